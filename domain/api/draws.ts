@@ -1,0 +1,80 @@
+import { z } from 'zod';
+import { LIMITS } from '../limits.ts';
+import { DRAW_OUTCOMES } from '../vocabulary.ts';
+import { Instant, Month, requiredText } from './common.ts';
+
+export const MonthParams = z.object({ month: Month });
+
+export const Prize = z.object({
+  name: requiredText(LIMITS.prizeNameLength),
+  count: z.int().min(1).max(LIMITS.prizeCount),
+});
+export type Prize = z.infer<typeof Prize>;
+
+/** Body of `PUT /operator/draws/{month}`. */
+export const PrizesInput = z.object({ prizes: z.array(Prize).max(LIMITS.prizeKinds) });
+export type PrizesInput = z.infer<typeof PrizesInput>;
+
+/** Body and reply of `PUT /operator/draw-rules`. */
+export const DrawRules = z.object({
+  sponsor: requiredText(LIMITS.ruleLength),
+  selectionMethod: requiredText(LIMITS.ruleLength),
+  entryDeadline: requiredText(LIMITS.ruleLength),
+  awardDate: requiredText(LIMITS.ruleLength),
+});
+export type DrawRules = z.infer<typeof DrawRules>;
+
+/** `GET /draws/current`. `rules` is null until an admin sets them. */
+export const CurrentDraw = z.object({
+  month: Month,
+  prizes: z.array(Prize),
+  winners: z.int(),
+  rules: DrawRules.nullable(),
+  /** That Apple and Google are not sponsors. */
+  disclaimer: z.string(),
+});
+export type CurrentDraw = z.infer<typeof CurrentDraw>;
+
+export const DrawResult = z.object({
+  month: Month,
+  outcome: z.enum(DRAW_OUTCOMES),
+  prize: z.string().nullable(),
+  voucherCode: z.string().nullable(),
+  revealedAt: Instant.nullable(),
+  redeemedAt: Instant.nullable(),
+});
+export type DrawResult = z.infer<typeof DrawResult>;
+
+/** `GET /draws`: each past month in which the customer earned a stamp, newest first. */
+export const DrawResultList = z.object({ draws: z.array(DrawResult) });
+export type DrawResultList = z.infer<typeof DrawResultList>;
+
+export const OperatorDraw = z.object({
+  month: Month,
+  prizes: z.array(Prize),
+  entrants: z.int(),
+  /** Whether the month is over in every store's zone. */
+  ended: z.boolean(),
+  run: z.object({ at: Instant, by: z.string(), winners: z.int(), redeemed: z.int() }).nullable(),
+});
+export type OperatorDraw = z.infer<typeof OperatorDraw>;
+
+/** `GET /operator/draws`: next month, this month, last month and any other with stamps or prizes, newest first. */
+export const OperatorDrawList = z.object({ draws: z.array(OperatorDraw), rules: DrawRules.nullable() });
+export type OperatorDrawList = z.infer<typeof OperatorDrawList>;
+
+/** `POST /operator/draws/{month}/run` */
+export const DrawRun = z.object({ entrants: z.int(), winners: z.int() });
+export type DrawRun = z.infer<typeof DrawRun>;
+
+/** Body of `POST /operator/vouchers/check` and `/redeem`: 404 when unknown, 409 on redeeming twice. */
+export const VoucherInput = z.object({ code: requiredText(40) });
+export type VoucherInput = z.infer<typeof VoucherInput>;
+
+export const Voucher = z.object({
+  code: z.string(),
+  month: Month,
+  prize: z.string(),
+  redeemed: z.object({ at: Instant, by: z.string() }).nullable(),
+});
+export type Voucher = z.infer<typeof Voucher>;

@@ -1,0 +1,70 @@
+import { z } from 'zod';
+import { LIMITS } from '../limits.ts';
+import { MINUTES_PER_DAY, toMinutes } from '../time.ts';
+import { Id, Instant, Latitude, Longitude, requiredText, text } from './common.ts';
+
+const ClockTime = z.string().regex(/^([0-3]\d|4[0-7]):[0-5]\d$/, 'Write the time as HH:MM');
+
+const DayRanges = z
+  .array(
+    z
+      .tuple([ClockTime, ClockTime])
+      .refine(([opens]) => toMinutes(opens) < MINUTES_PER_DAY, 'Opening time must be before 24:00')
+      .refine(([opens, closes]) => opens < closes, 'Closing must be after opening; write 01:00 the next day as 25:00'),
+  )
+  .max(LIMITS.rangesPerDay)
+  .default([]);
+
+export const OpenHoursSchema = z.object({
+  weekly: z.strictObject({
+    mon: DayRanges,
+    tue: DayRanges,
+    wed: DayRanges,
+    thu: DayRanges,
+    fri: DayRanges,
+    sat: DayRanges,
+    sun: DayRanges,
+  }),
+  closed: z.array(z.iso.date()).max(LIMITS.closedDates).default([]),
+});
+
+/** Body of `POST /operator/stores`. */
+export const StoreInput = z.object({
+  code: requiredText(LIMITS.storeCodeLength).regex(/^[A-Za-z0-9]*$/, 'Use letters and digits only'),
+  name: requiredText(LIMITS.storeNameLength),
+  address: text(LIMITS.addressLength),
+  lat: Latitude,
+  lon: Longitude,
+  timeZone: requiredText(64),
+  seats: z.int().min(LIMITS.seats.min).max(LIMITS.seats.max),
+  openHours: OpenHoursSchema,
+  active: z.boolean().optional(),
+});
+export type StoreInput = z.infer<typeof StoreInput>;
+
+/** Body of `PUT /operator/stores/{id}`. A `version` that is no longer current gets 409 `store_changed`. */
+export const StoreUpdate = StoreInput.extend({ version: z.int32().optional() });
+export type StoreUpdate = z.infer<typeof StoreUpdate>;
+
+export const Store = StoreInput.omit({ active: true }).extend({
+  id: Id,
+  utcOffsetMinutes: z.int(),
+  nextOffset: z.object({ from: Instant, utcOffsetMinutes: z.int() }).nullable(),
+});
+export type Store = z.infer<typeof Store>;
+
+/** `GET /stores` */
+export const StoreList = z.object({ stores: z.array(Store) });
+export type StoreList = z.infer<typeof StoreList>;
+
+export const OperatorStore = Store.extend({
+  active: z.boolean(),
+  version: z.int(),
+  updatedAt: Instant,
+  updatedBy: z.string().nullable(),
+});
+export type OperatorStore = z.infer<typeof OperatorStore>;
+
+/** `GET /operator/stores`: every store for an admin, inactive ones too, and their own for staff. */
+export const OperatorStoreList = z.object({ stores: z.array(OperatorStore) });
+export type OperatorStoreList = z.infer<typeof OperatorStoreList>;

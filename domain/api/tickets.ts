@@ -1,0 +1,55 @@
+import { z } from 'zod';
+import { LIMITS } from '../limits.ts';
+import { CHILD_AGE_BANDS, QUESTIONS, TICKET_STATES } from '../vocabulary.ts';
+import { Id, Instant, Month, text } from './common.ts';
+
+/**
+ * Body of `POST /tickets`. Refusals: 422 `bad_barcode`, `unknown_store`, `inactive_store`, `not_today`;
+ * 409 `ticket_used`; 429 `daily_limit`, `too_many_refusals`.
+ */
+export const ScanInput = z
+  .object({
+    barcode: text(LIMITS.barcodeLength),
+    forChild: z.boolean(),
+    childAgeBand: z.enum(CHILD_AGE_BANDS).nullish(),
+  })
+  .refine((scan) => !scan.forChild || scan.childAgeBand, {
+    path: ['childAgeBand'],
+    message: "Give the child's age band",
+  });
+export type ScanInput = z.infer<typeof ScanInput>;
+
+export const Ticket = z.object({
+  id: Id,
+  storeId: Id,
+  storeName: z.string(),
+  barcode: z.string(),
+  forChild: z.boolean(),
+  childAgeBand: z.enum(CHILD_AGE_BANDS).nullable(),
+  state: z.enum(TICKET_STATES),
+  scannedAt: Instant,
+  opensAt: Instant,
+  expiresAt: Instant,
+});
+export type Ticket = z.infer<typeof Ticket>;
+
+/** `GET /tickets`, newest first. */
+export const TicketList = z.object({ tickets: z.array(Ticket) });
+export type TicketList = z.infer<typeof TicketList>;
+
+/** Body of `POST /tickets/{id}/answers`. Refusals: 409 `not_open_yet`, `ticket_expired`, `already_answered`. */
+export const AnswerInput = z.object({
+  scores: z.array(z.int().min(1).max(5)).length(QUESTIONS.length),
+  comment: text(LIMITS.commentLength).nullish(),
+});
+export type AnswerInput = z.infer<typeof AnswerInput>;
+
+export const AnswerReply = z.object({ stamp: z.object({ id: Id, month: Month }) });
+export type AnswerReply = z.infer<typeof AnswerReply>;
+
+export const Stamp = z.object({ id: Id, month: Month, createdAt: Instant });
+export type Stamp = z.infer<typeof Stamp>;
+
+/** `GET /stamps`, oldest first. */
+export const StampList = z.object({ stamps: z.array(Stamp), currentMonth: Month });
+export type StampList = z.infer<typeof StampList>;

@@ -1,0 +1,20 @@
+/** Bounds that both a form and the server enforce. They hold no zod, so the phone can import them. */
+export const LIMITS = {
+  nicknameLength: 40,
+  stationNameLength: 300,
+  stationQueryLength: 100,
+  cutIntervalDays: { min: 14, max: 120 },
+  commentLength: 500,
+  barcodeLength: 100,
+  storeCodeLength: 20,
+  storeNameLength: 200,
+  addressLength: 300,
+  seats: { min: 1, max: 999 },
+  waiting: 9999,
+  rangesPerDay: 6,
+  closedDates: 400,
+  prizeKinds: 20,
+  prizeNameLength: 100,
+  prizeCount: 100_000,
+  ruleLength: 1000,
+} as const;
