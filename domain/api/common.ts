@@ -14,9 +14,8 @@ export const text = (maxLength: number): z.ZodString =>
 export const requiredText = (maxLength: number): z.ZodString => text(maxLength).min(1, 'Required');
 
 /** A query filter, where an empty or absent value means all. */
-export const filterOf = <const Values extends readonly [string, ...string[]]>(
-  values: Values,
-): z.ZodOptional<z.ZodEnum<z.core.util.ToEnum<Values[number] | ''>>> => z.enum([...values, '' as const]).optional();
+export const filterOf = <Value extends string>(values: readonly Value[]): z.ZodOptional<z.ZodLiteral<Value | ''>> =>
+  z.literal<(Value | '')[]>([...values, '']).optional();
 
 export const Id = z.uuid();
 export const IdParams = z.object({ id: Id });
