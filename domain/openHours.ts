@@ -54,3 +54,17 @@ export function isOpenAt(hours: OpenHours, { date, minutes }: WallClock): boolea
 export function sameHoursEveryDay(ranges: HoursRange[]): OpenHours['weekly'] {
   return Object.fromEntries(WEEKDAYS.map((day) => [day, ranges])) as OpenHours['weekly'];
 }
+
+/** When an open store next closes, or a closed one next opens. Null if that is more than a week away. */
+export function nextOpenChange(hours: OpenHours, now: WallClock): WallClock | null {
+  const isOpen = isOpenAt(hours, now);
+  for (let days = 0; days <= WEEKDAYS.length; days++) {
+    const date = addDays(now.date, days);
+    const minutes = [0, ...spansOnDate(hours, date).flat()]
+      .filter((edge) => edge > (days === 0 ? now.minutes : -1) && edge < MINUTES_PER_DAY)
+      .sort((a, b) => a - b)
+      .find((edge) => isOpenAt(hours, { date, minutes: edge }) !== isOpen);
+    if (minutes !== undefined) return { date, minutes };
+  }
+  return null;
+}
