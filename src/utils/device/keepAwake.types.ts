@@ -1,0 +1,2 @@
+/** Keeps the screen from locking until the returned function is called. */
+export type KeepAwake = () => () => void;
