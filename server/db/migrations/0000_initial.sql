@@ -1,0 +1,108 @@
+CREATE TABLE "answers" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"ticket_id" uuid,
+	"store_id" uuid NOT NULL,
+	"person_key" uuid NOT NULL,
+	"scores" smallint[] NOT NULL,
+	"comment" text,
+	"gender" text NOT NULL,
+	"age_band" text,
+	"style" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"counted" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "answers_ticketId_unique" UNIQUE("ticket_id")
+);
+--> statement-breakpoint
+CREATE TABLE "audit_log" (
+	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "audit_log_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"at" timestamp (3) with time zone NOT NULL,
+	"by" text NOT NULL,
+	"subject" text NOT NULL,
+	"summary" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "operators" (
+	"email" text PRIMARY KEY NOT NULL,
+	"role" text NOT NULL,
+	"store_ids" uuid[] DEFAULT '{}' NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "revisions" (
+	"topic" text PRIMARY KEY NOT NULL,
+	"revision" bigint NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "satisfaction_grades" (
+	"store_id" uuid PRIMARY KEY NOT NULL,
+	"grades" text NOT NULL,
+	"valid_from" timestamp (3) with time zone NOT NULL,
+	"valid_until" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "stores" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"code" text NOT NULL,
+	"name" text NOT NULL,
+	"address" text NOT NULL,
+	"lat" double precision NOT NULL,
+	"lon" double precision NOT NULL,
+	"time_zone" text NOT NULL,
+	"open_hours" jsonb NOT NULL,
+	"seats" integer NOT NULL,
+	"active" boolean DEFAULT true NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	"updated_by" text
+);
+--> statement-breakpoint
+CREATE TABLE "users" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"auth_id" text NOT NULL,
+	"email" text,
+	"deleted_at" timestamp (3) with time zone,
+	"is_new" boolean DEFAULT true NOT NULL,
+	"nickname" text DEFAULT '' NOT NULL,
+	"gender" text DEFAULT 'unstated' NOT NULL,
+	"age_band" text,
+	"preferred_style" text DEFAULT 'other' NOT NULL,
+	"station_name" text,
+	"station_lat" double precision,
+	"station_lon" double precision,
+	"cut_interval_days" integer DEFAULT 30 NOT NULL,
+	"reminder_on" boolean DEFAULT false NOT NULL,
+	"last_cut_at" timestamp (3) with time zone,
+	"push_token" text,
+	CONSTRAINT "users_authId_unique" UNIQUE("auth_id")
+);
+--> statement-breakpoint
+CREATE TABLE "desk_entries" (
+	"store_id" uuid NOT NULL,
+	"desk" uuid NOT NULL,
+	"sequence" integer NOT NULL,
+	"at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "desk_entries_store_id_desk_pk" PRIMARY KEY("store_id","desk")
+);
+--> statement-breakpoint
+CREATE TABLE "live_waits" (
+	"store_id" uuid PRIMARY KEY NOT NULL,
+	"waiting" smallint NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "wait_samples" (
+	"store_id" uuid NOT NULL,
+	"day" date NOT NULL,
+	"slot" smallint NOT NULL,
+	"waiting" smallint NOT NULL,
+	"at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "wait_samples_store_id_day_slot_pk" PRIMARY KEY("store_id","day","slot")
+);
+--> statement-breakpoint
+ALTER TABLE "answers" ADD CONSTRAINT "answers_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "satisfaction_grades" ADD CONSTRAINT "satisfaction_grades_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "desk_entries" ADD CONSTRAINT "desk_entries_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "live_waits" ADD CONSTRAINT "live_waits_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "wait_samples" ADD CONSTRAINT "wait_samples_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "answers_by_store" ON "answers" USING btree ("store_id","created_at");--> statement-breakpoint
+CREATE INDEX "answers_uncounted" ON "answers" USING btree ("store_id") WHERE not "answers"."counted";--> statement-breakpoint
+CREATE UNIQUE INDEX "stores_code_unique" ON "stores" USING btree (upper("code"));
