@@ -1,0 +1,17 @@
+.dialog {
+  width: min(34rem, 100% - 32px);
+  padding: 24px;
+  border: 1px solid var(--outline);
+  border-radius: var(--cardRadius);
+  background: var(--card);
+  color: var(--ink);
+
+  &::backdrop {
+    background: var(--scrim);
+  }
+}
+
+.actions {
+  justify-content: flex-end;
+  margin-top: 8px;
+}

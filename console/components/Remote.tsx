@@ -1,0 +1,70 @@
+import { CircleAlert, WifiOff } from 'lucide-react';
+import type { ReactElement, ReactNode } from 'react';
+import { failureMessage, isUnreachable } from '../utils/failure';
+import { formatMoment } from '../utils/format';
+import { strings } from '../utils/strings';
+import { Button, Spinner } from './Button';
+import { Notice } from './Notice';
+import { EmptyState } from './Page';
+import styles from './Page.module.css';
+
+const words = strings.common;
+
+export interface RemoteQuery<Data> {
+  currentData?: Data;
+  error?: unknown;
+  isFetching: boolean;
+  fulfilledTimeStamp?: number;
+  refetch: () => unknown;
+}
+
+interface Props<Data> {
+  query: RemoteQuery<Data>;
+  /** What to show instead of the children when the data holds nothing. */
+  empty?: (data: Data) => ReactNode;
+  children: (data: Data) => ReactNode;
+}
+
+export function Loading(): ReactElement {
+  return (
+    <p className={styles.loading} role="status">
+      <Spinner />
+      {words.loading}
+    </p>
+  );
+}
+
+/** Every state of a request: loading, offline, failed, empty, ready, and ready but no longer refreshing. */
+export function Remote<Data>({ query, empty, children }: Props<Data>): ReactElement {
+  const { currentData, error, isFetching, fulfilledTimeStamp = 0 } = query;
+  const retry = (
+    <Button busy={isFetching} onClick={() => query.refetch()}>
+      {words.retry}
+    </Button>
+  );
+
+  if (currentData === undefined) {
+    if (!error) return <Loading />;
+    const offline = isUnreachable(error);
+    return (
+      <div role="alert">
+        <EmptyState
+          icon={offline ? WifiOff : CircleAlert}
+          title={offline ? words.unreachable : words.loadFailed}
+          description={failureMessage(error)}
+          actions={retry}
+        />
+      </div>
+    );
+  }
+  return (
+    <>
+      {Boolean(error) && (
+        <Notice tone="warn" action={retry}>
+          {words.staleSince(formatMoment(fulfilledTimeStamp))}
+        </Notice>
+      )}
+      {empty?.(currentData) || children(currentData)}
+    </>
+  );
+}

@@ -1,0 +1,88 @@
+import { useCombobox } from 'downshift';
+import { ChevronDown } from 'lucide-react';
+import { useMemo, useState, type ReactElement, type Ref } from 'react';
+import { formatNumber } from '../utils/format';
+import { createSearch } from '../utils/search';
+import { strings } from '../utils/strings';
+import { IconButton } from './Button';
+import { Field, type Labelled, type Option } from './Field';
+import styles from './Field.module.css';
+
+const MOST_OPTIONS_SHOWN = 50;
+const words = strings.common.select;
+
+export interface SearchOption extends Option {
+  /** Shown beside the label, and searched with it. */
+  detail?: string;
+}
+
+interface Props extends Labelled {
+  options: readonly SearchOption[];
+  value: string | null;
+  onChange: (value: string) => void;
+  placeholder?: string;
+  ref?: Ref<HTMLInputElement>;
+}
+
+/** A select box for long lists, narrowed by typing. */
+export function SearchSelect({ options, value, onChange, placeholder, ref, ...field }: Props): ReactElement {
+  const [query, setQuery] = useState<string | null>(null);
+  const search = useMemo(() => createSearch(options, ({ label, detail }) => `${label} ${detail ?? ''}`), [options]);
+  const matches = useMemo(() => search(query ?? ''), [search, query]);
+  const shown = matches.slice(0, MOST_OPTIONS_SHOWN);
+  const chosen = options.find((option) => option.value === value) ?? null;
+
+  const box = useCombobox({
+    items: shown,
+    selectedItem: chosen,
+    inputValue: query ?? chosen?.label ?? '',
+    itemToKey: (option) => option?.value,
+    itemToString: (option) => option?.label ?? '',
+    onSelectedItemChange: ({ selectedItem }) => selectedItem && onChange(selectedItem.value),
+    onIsOpenChange: ({ isOpen }) => !isOpen && setQuery(null),
+    stateReducer: (state, { type, changes }) => {
+      // Enter takes the best match, and leaving the box takes nothing.
+      if (type === useCombobox.stateChangeTypes.InputChange) return { ...changes, highlightedIndex: 0 };
+      if (type === useCombobox.stateChangeTypes.InputBlur) return { ...changes, selectedItem: state.selectedItem };
+      return changes;
+    },
+  });
+
+  return (
+    <Field {...field}>
+      {(control) => (
+        <div className={styles.adorned}>
+          <input
+            {...box.getInputProps({
+              ...control,
+              ref,
+              placeholder,
+              'aria-labelledby': undefined,
+              onChange: (event) => setQuery(event.currentTarget.value),
+              onFocus: (event) => event.currentTarget.select(),
+            })}
+          />
+          <IconButton {...box.getToggleButtonProps()} icon={ChevronDown} label={words.showOptions} />
+          <div className={styles.menu} hidden={!box.isOpen}>
+            <ul {...box.getMenuProps({ 'aria-label': words.options })}>
+              {box.isOpen &&
+                shown.map((option, index) => (
+                  <li
+                    key={option.value}
+                    data-highlighted={index === box.highlightedIndex}
+                    {...box.getItemProps({ item: option, index, 'aria-selected': option === chosen })}
+                  >
+                    {option.label} <span className="caption">{option.detail}</span>
+                  </li>
+                ))}
+            </ul>
+            {matches.length === 0 && <p className="caption">{words.noMatch}</p>}
+            {matches.length > shown.length && (
+              <p className="caption">{words.more(formatNumber(matches.length - shown.length))}</p>
+            )}
+          </div>
+        </div>
+      )}
+    </Field>
+  );
+}

@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+import { createBrowserRouter, Navigate, useOutletContext } from 'react-router';
+import { RouterProvider } from 'react-router/dom';
+import type { Operator } from '#domain/api/operators';
+import { LinkButton } from '../components/Button';
+import { Crashed } from '../components/Crashed';
+import { Page } from '../components/Page';
+import { strings } from '../utils/strings';
+import { Gate } from './Gate';
+import { PAGES, type ConsolePage } from './pages';
+
+function NotFound(): ReactElement {
+  const { notFound, crash } = strings.common;
+  return (
+    <Page title={notFound.title}>
+      <p>{notFound.body}</p>
+      <div>
+        <LinkButton to="/">{crash.home}</LinkButton>
+      </div>
+    </Page>
+  );
+}
+
+function Home(): ReactElement {
+  return <Navigate to={useOutletContext<Operator>().role === 'admin' ? '/stores' : '/desk'} replace />;
+}
+
+function Guarded({ page: { staff, Screen } }: { page: ConsolePage }): ReactElement {
+  return useOutletContext<Operator>().role === 'admin' || staff ? <Screen /> : <NotFound />;
+}
+
+const router = createBrowserRouter(
+  [
+    {
+      element: <Gate />,
+      errorElement: <Crashed standalone />,
+      children: [
+        { index: true, element: <Home /> },
+        ...PAGES.map((page) => ({ path: page.path, element: <Guarded page={page} />, errorElement: <Crashed /> })),
+        { path: '*', element: <NotFound /> },
+      ],
+    },
+  ],
+  { basename: import.meta.env.BASE_URL },
+);
+
+export function RootNavigator(): ReactElement {
+  return <RouterProvider router={router} />;
+}
