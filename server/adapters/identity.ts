@@ -1,0 +1,66 @@
+import type { Auth } from 'firebase-admin/auth';
+import { LRUCache } from 'lru-cache';
+import { SECOND_MS } from '#domain/time';
+import { ApiError, unavailable } from '../http/errors.ts';
+
+export interface Identity {
+  authId: string;
+  /** In lower case. Null unless the sign-in service has verified it. */
+  verifiedEmail: string | null;
+}
+
+export interface IdentityProvider {
+  /** Rejects with 401 for a bad token, and with 503 when it cannot be checked. */
+  verify(token: string): Promise<Identity>;
+  /** Succeeds when the user is already gone. Rejects with 503 otherwise. */
+  deleteUser(authId: string): Promise<void>;
+}
+
+const MAX_CACHED_TOKENS = 20_000;
+const TIMEOUT_MS = 5 * SECOND_MS;
+const SERVICE = 'The sign-in service';
+
+// The SDK gives a failure to fetch Google's keys the same code as a forged token. Only the message differs.
+const KEY_OUTAGE = /^Error (fetching public keys|while making request)/;
+
+export const badToken = (): ApiError => new ApiError(401, 'unauthenticated', 'Sign in to continue');
+
+function isOutage({ code = '', message }: Error & { code?: string }): boolean {
+  return !code.startsWith('auth/') || code === 'auth/internal-error' || KEY_OUTAGE.test(message);
+}
+
+/** The SDK fetches keys with no time limit. */
+function withinTimeout<Result>(work: Promise<Result>): Promise<Result> {
+  return new Promise((resolve, reject) => {
+    const timer = setTimeout(() => reject(new Error('Timed out')), TIMEOUT_MS);
+    work.then(resolve, reject).finally(() => clearTimeout(timer));
+  });
+}
+
+/** Firebase Authentication. A token's signature is checked once; whether its account still exists is not its concern. */
+export function firebaseIdentity(auth: Auth): IdentityProvider {
+  const verified = new LRUCache<string, { identity: Identity; expiresAtMs: number }>({ max: MAX_CACHED_TOKENS });
+
+  return {
+    async verify(token) {
+      const known = verified.get(token);
+      if (known && Date.now() < known.expiresAtMs) return known.identity;
+
+      const claims = await withinTimeout(auth.verifyIdToken(token)).catch((error) => {
+        throw error instanceof SyntaxError || !isOutage(error) ? badToken() : unavailable(SERVICE);
+      });
+      const identity = {
+        authId: claims.uid,
+        verifiedEmail: (claims.email_verified && claims.email?.toLowerCase()) || null,
+      };
+      verified.set(token, { identity, expiresAtMs: claims.exp * SECOND_MS });
+      return identity;
+    },
+
+    async deleteUser(authId) {
+      await withinTimeout(auth.deleteUser(authId)).catch((error) => {
+        if (error.code !== 'auth/user-not-found') throw unavailable(SERVICE);
+      });
+    },
+  };
+}

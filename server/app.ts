@@ -1,0 +1,88 @@
+import Fastify, { type FastifyServerOptions } from 'fastify';
+import { serializerCompiler, validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
+import { SERVER_TIME_HEADER } from '#domain/time';
+import { Changes } from './cache/changes.ts';
+import type { Clock } from './clock.ts';
+import type { Api, Context, Dependencies, Module } from './context.ts';
+import { enforceAccess } from './http/access.ts';
+import { appointFirstAdmins, callersIn } from './http/callers.ts';
+import { errorHandler, notFound, refuseMalformedRequest, type CrashReporter } from './http/errors.ts';
+import { describeRoutes } from './http/openApi.ts';
+import { MODULES } from './modules/index.ts';
+import { StoreDirectory } from './modules/stores/directory.ts';
+
+/** For JSON. Uploads have limits of their own. */
+export const BODY_LIMIT_BYTES = 64 * 1024;
+/** Room for an email address, percent-encoded. */
+const MAX_PATH_PARAMETER_LENGTH = 1024;
+
+export interface AppOptions {
+  /** Logging, proxies and timeouts. */
+  fastify?: FastifyServerOptions;
+  /** Runs on the root scope before any route is added: the place for headers and rate limits. */
+  beforeRoutes?: Module;
+  /** Routes beside the API's, such as static files and the demo's. */
+  modules?: Module[];
+  /** Hears of each error that became a 500, already scrubbed of query values. */
+  reportCrash?: CrashReporter;
+}
+
+function contextOf(dependencies: Dependencies): Context {
+  const { db, clock } = dependencies;
+  const changes = new Changes(db, clock);
+  return {
+    ...dependencies,
+    changes,
+    directory: new StoreDirectory(db, changes),
+    actorOf: ({ operator }) => ({ by: operator.email, at: new Date(clock.now()) }),
+  };
+}
+
+function stampServerTime(app: Api, clock: Clock): void {
+  let last = { ms: NaN, text: '' };
+  app.addHook('onSend', (_request, reply, _payload, done) => {
+    const ms = clock.now();
+    if (ms !== last.ms) last = { ms, text: new Date(ms).toISOString() };
+    reply.header(SERVER_TIME_HEADER, last.text);
+    done();
+  });
+}
+
+/** Many clients label every request as JSON, also one that has no body. */
+function acceptEmptyJson(app: Api): void {
+  const parse = app.getDefaultJsonParser('error', 'error');
+  app.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, body, done) =>
+    body === '' ? done(null) : parse(request, body, done),
+  );
+}
+
+/** The whole API, ready for `listen` or `inject`. Closing it leaves the dependencies open. */
+export async function buildApp(dependencies: Dependencies, options: AppOptions = {}): Promise<Api> {
+  const context = contextOf(dependencies);
+  const handleError = errorHandler(options.reportCrash);
+  const app = Fastify({
+    bodyLimit: BODY_LIMIT_BYTES,
+    routerOptions: { maxParamLength: MAX_PATH_PARAMETER_LENGTH },
+    frameworkErrors: handleError,
+    clientErrorHandler: refuseMalformedRequest,
+    return503OnClosing: false,
+    ...options.fastify,
+  }).withTypeProvider<ZodTypeProvider>();
+
+  app.setValidatorCompiler(validatorCompiler);
+  app.setSerializerCompiler(serializerCompiler);
+  app.setErrorHandler(handleError);
+  app.setNotFoundHandler((_request, reply) => reply.send(notFound('Route')));
+  acceptEmptyJson(app);
+  stampServerTime(app, context.clock);
+  enforceAccess(app, context.identity, callersIn(context.db));
+  await options.beforeRoutes?.(app, context);
+  await describeRoutes(app);
+  for (const module of [...MODULES, ...(options.modules ?? [])]) {
+    await app.register(async (scope) => module(scope.withTypeProvider<ZodTypeProvider>(), context));
+  }
+
+  await appointFirstAdmins(context.db, context.adminEmails);
+  await app.ready();
+  return app;
+}

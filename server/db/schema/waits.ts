@@ -1,0 +1,41 @@
+import { date, integer, pgTable, primaryKey, smallint, uuid } from 'drizzle-orm/pg-core';
+import { instant } from './columns.ts';
+import { stores } from './stores.ts';
+
+export const liveWaits = pgTable('live_waits', {
+  storeId: uuid()
+    .primaryKey()
+    .references(() => stores.id),
+  waiting: smallint().notNull(),
+  updatedAt: instant().notNull(),
+});
+
+/** The latest entry accepted from each open desk page, so that one that was overtaken can be ignored. */
+export const deskEntries = pgTable(
+  'desk_entries',
+  {
+    storeId: uuid()
+      .notNull()
+      .references(() => stores.id),
+    desk: uuid().notNull(),
+    sequence: integer().notNull(),
+    at: instant().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.storeId, table.desk] })],
+);
+
+/** One count for each half hour of a store's own calendar. The latest `at` in a slot stands. */
+export const waitSamples = pgTable(
+  'wait_samples',
+  {
+    storeId: uuid()
+      .notNull()
+      .references(() => stores.id),
+    day: date().notNull(),
+    /** Half hours since the store's midnight, 0 to 47. */
+    slot: smallint().notNull(),
+    waiting: smallint().notNull(),
+    at: instant().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.storeId, table.day, table.slot] })],
+);

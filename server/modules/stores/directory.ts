@@ -1,0 +1,49 @@
+import type { Changes } from '../../cache/changes.ts';
+import type { Database } from '../../db/database.ts';
+import { stores, type StoreRow } from '../../db/schema/stores.ts';
+
+export interface KnownStores {
+  /** Every store, in order of code. */
+  all: StoreRow[];
+  active: StoreRow[];
+  byId: Map<string, StoreRow>;
+  /** Keyed in upper case. */
+  byCode: Map<string, StoreRow>;
+}
+
+async function loadStores(db: Database): Promise<KnownStores> {
+  const all = await db.select().from(stores).orderBy(stores.code);
+  return {
+    all,
+    active: all.filter((store) => store.active),
+    byId: new Map(all.map((store) => [store.id, store])),
+    byCode: new Map(all.map((store) => [store.code.toUpperCase(), store])),
+  };
+}
+
+/** The stores, in memory, at most a second behind other processes. Read it before a transaction, never inside one. */
+export class StoreDirectory {
+  private kept?: { revision: number; stores: KnownStores | Promise<KnownStores> };
+
+  constructor(
+    private readonly db: Database,
+    private readonly changes: Changes,
+  ) {}
+
+  /** The same object until a store changes. */
+  get(): KnownStores | Promise<KnownStores> {
+    const revisions = this.changes.revisions();
+    return revisions instanceof Promise ? revisions.then(({ stores }) => this.at(stores)) : this.at(revisions.stores);
+  }
+
+  private at(revision = 0): KnownStores | Promise<KnownStores> {
+    if (this.kept?.revision === revision) return this.kept.stores;
+    const loading = loadStores(this.db);
+    const kept: typeof this.kept = (this.kept = { revision, stores: loading });
+    loading.then(
+      (loaded) => (kept.stores = loaded),
+      () => this.kept === kept && (this.kept = undefined),
+    );
+    return loading;
+  }
+}

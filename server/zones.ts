@@ -1,0 +1,40 @@
+import moment from 'moment-timezone';
+import { wallClockAt, type WallClock, type ZoneOffsets } from '#domain/time';
+
+/** The IANA spelling of a zone name given in any case, or undefined when there is no such zone. */
+export function canonicalZoneName(name: string): string | undefined {
+  zoneNames ??= new Map(moment.tz.names().map((known) => [known.toLowerCase(), known]));
+  return zoneNames.get(name.toLowerCase());
+}
+let zoneNames: Map<string, string> | undefined;
+
+const zones = new Map<string, moment.MomentZone>();
+
+function zoneNamed(name: string): moment.MomentZone {
+  let zone = zones.get(name);
+  if (!zone) {
+    zone = moment.tz.zone(name) ?? undefined;
+    if (!zone) throw new Error(`Unknown time zone ${name}`);
+    zones.set(name, zone);
+  }
+  return zone;
+}
+
+/** Minutes ahead of UTC. moment-timezone counts them the other way round. */
+export function utcOffsetIn(timeZone: string, atMs: number): number {
+  return 0 - Math.round(zoneNamed(timeZone).utcOffset(atMs));
+}
+
+export function wallClockIn(timeZone: string, atMs: number): WallClock {
+  return wallClockAt(atMs, utcOffsetIn(timeZone, atMs));
+}
+
+export function zoneOffsetsAt(timeZone: string, atMs: number): ZoneOffsets {
+  const change = zoneNamed(timeZone).untils.find((until) => until > atMs && Number.isFinite(until));
+  return {
+    utcOffsetMinutes: utcOffsetIn(timeZone, atMs),
+    nextOffset: change
+      ? { from: new Date(change).toISOString(), utcOffsetMinutes: utcOffsetIn(timeZone, change) }
+      : null,
+  };
+}
