@@ -21,6 +21,16 @@ CREATE TABLE "audit_log" (
 	"summary" text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "cut_models" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"number" integer GENERATED ALWAYS AS IDENTITY (sequence name "cut_models_number_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 1 CACHE 1),
+	"image_key" text NOT NULL,
+	"gender" text NOT NULL,
+	"length" text NOT NULL,
+	"active" boolean DEFAULT true NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "operators" (
 	"email" text PRIMARY KEY NOT NULL,
 	"role" text NOT NULL,
@@ -37,6 +47,17 @@ CREATE TABLE "satisfaction_grades" (
 	"grades" text NOT NULL,
 	"valid_from" timestamp (3) with time zone NOT NULL,
 	"valid_until" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "service_turns" (
+	"service" text PRIMARY KEY NOT NULL,
+	"next_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "station_searches" (
+	"key" text PRIMARY KEY NOT NULL,
+	"stations" jsonb NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "stores" (
@@ -105,4 +126,5 @@ ALTER TABLE "live_waits" ADD CONSTRAINT "live_waits_store_id_stores_id_fk" FOREI
 ALTER TABLE "wait_samples" ADD CONSTRAINT "wait_samples_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "answers_by_store" ON "answers" USING btree ("store_id","created_at");--> statement-breakpoint
 CREATE INDEX "answers_uncounted" ON "answers" USING btree ("store_id") WHERE not "answers"."counted";--> statement-breakpoint
+CREATE INDEX "station_searches_by_expiry" ON "station_searches" USING btree ("expires_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "stores_code_unique" ON "stores" USING btree (upper("code"));
