@@ -1,0 +1,35 @@
+const { readdirSync } = require('node:fs');
+
+const PUBLISHED_UNTRANSPILED = [
+  '@?react-native[^/]*',
+  '@react-navigation',
+  '@bugsnag',
+  '@notifee',
+  '@sayem314',
+  '@shopify',
+  '@reduxjs',
+  'react-redux',
+  'immer',
+  'standard-navigation',
+  'query-string',
+  'decode-uri-component',
+  'filter-obj',
+  'split-on-first',
+  'supercluster',
+  'kdbush',
+  '@?firebase',
+];
+
+module.exports = {
+  preset: '@react-native/jest-preset',
+  roots: ['<rootDir>/src', '<rootDir>/test'],
+  testMatch: ['<rootDir>/src/**/*.test.{ts,tsx}', '<rootDir>/test/native/*.test.ts'],
+  testTimeout: 90_000,
+  moduleNameMapper: { '^#domain/(.*)$': '<rootDir>/domain/$1.ts' },
+  transform: { '^.+\\.(jsx|mjs)$': 'babel-jest' },
+  transformIgnorePatterns: [`node_modules/(?!(${PUBLISHED_UNTRANSPILED.join('|')})/)`],
+  setupFilesAfterEnv: [
+    '<rootDir>/test/app/setup.ts',
+    ...readdirSync(`${__dirname}/test/device`).map((file) => `<rootDir>/test/device/${file}`),
+  ],
+};

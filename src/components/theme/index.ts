@@ -1,0 +1,2 @@
+export { makeStyles, ThemeProvider, useTheme, type Theme } from './ThemeProvider';
+export { DISPLAY_FONT, radius, size, space, typeStyle, TYPE_SCALE, type TypeVariant } from './tokens';

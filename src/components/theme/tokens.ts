@@ -1,0 +1,29 @@
+import type { TextStyle } from 'react-native';
+
+export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
+export const radius = { control: 6, card: 10, round: 999 } as const;
+export const size = { target: 44, control: 48, contentWidth: 640 } as const;
+
+/** Both the file's name, which Android goes by, and its PostScript name, which iOS goes by. */
+export const DISPLAY_FONT = 'BarlowCondensed-SemiBold';
+
+type TypeStyle = TextStyle & { fontSize: number; lineHeight: number };
+
+/** Large type grows less with the person's text size, as it does in the system's own apps. */
+export const TYPE_SCALE = {
+  hero: { maxScale: 1.2, style: { fontFamily: DISPLAY_FONT, fontSize: 56, lineHeight: 60 } },
+  title: { maxScale: 1.4, style: { fontFamily: DISPLAY_FONT, fontSize: 32, lineHeight: 36 } },
+  heading: { maxScale: 1.7, style: { fontFamily: DISPLAY_FONT, fontSize: 22, lineHeight: 26 } },
+  body: { maxScale: 2, style: { fontSize: 16, lineHeight: 22 } },
+  strong: { maxScale: 2, style: { fontSize: 16, lineHeight: 22, fontWeight: '600' } },
+  label: { maxScale: 2, style: { fontSize: 14, lineHeight: 18, fontWeight: '600' } },
+  caption: { maxScale: 2, style: { fontSize: 13, lineHeight: 18 } },
+} satisfies Record<string, { maxScale: number; style: TypeStyle }>;
+
+export type TypeVariant = keyof typeof TYPE_SCALE;
+
+export function typeStyle(variant: TypeVariant, scale: number): TypeStyle {
+  const { style, maxScale } = TYPE_SCALE[variant];
+  const factor = Math.min(scale, maxScale);
+  return { ...style, fontSize: style.fontSize * factor, lineHeight: style.lineHeight * factor };
+}

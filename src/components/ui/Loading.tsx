@@ -1,0 +1,13 @@
+import type { ReactElement } from 'react';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { strings } from '../../utils/strings';
+import { space, useTheme } from '../theme';
+
+export function Loading(): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <ActivityIndicator size="large" color={colors.inkSoft} aria-label={strings.common.loading} style={styles.fill} />
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flexGrow: 1, padding: space.xxl } });

@@ -1,0 +1,123 @@
+import { useMemo, useState, type ReactElement } from 'react';
+import { FlatList, View } from 'react-native';
+import { searchKey } from '../../utils/format/searchKey';
+import { strings } from '../../utils/strings';
+import { makeStyles, size, space } from '../theme';
+import { Icon } from './Icon';
+import { Sheet } from './Sheet';
+import { Text } from './Text';
+import { TextField } from './TextField';
+import { Touchable } from './Touchable';
+
+const SEARCHABLE_ABOVE = 16;
+
+export interface Option<Value> {
+  value: Value;
+  label: string;
+  /** A second line, which is searched too. */
+  detail?: string;
+}
+
+interface OptionSheetProps<Value> {
+  title: string;
+  options: readonly Option<Value>[];
+  value: Value;
+  searchable?: boolean;
+  onChoose(value: Value): void;
+  onClose(): void;
+}
+
+export function OptionSheet<Value>(props: OptionSheetProps<Value>): ReactElement {
+  const { title, options, value, searchable = options.length > SEARCHABLE_ABOVE, onChoose, onClose } = props;
+  const styles = useStyles();
+  const [query, setQuery] = useState('');
+  const matches = useMemo(() => {
+    const wanted = searchKey(query);
+    return wanted
+      ? options.filter(({ label, detail = '' }) => searchKey(`${label} ${detail}`).includes(wanted))
+      : options;
+  }, [options, query]);
+
+  return (
+    <Sheet title={title} onClose={onClose} tall={searchable}>
+      {searchable && (
+        <TextField
+          label={strings.common.search}
+          placeholder={strings.common.search}
+          hideLabel
+          inputMode="search"
+          autoCorrect={false}
+          value={query}
+          onChangeText={setQuery}
+          style={styles.search}
+        />
+      )}
+      <FlatList
+        role="radiogroup"
+        aria-label={title}
+        data={matches}
+        keyExtractor={(option) => String(option.value)}
+        initialNumToRender={SEARCHABLE_ABOVE * 3}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.list}
+        ListEmptyComponent={
+          <Text color="inkSoft" center style={styles.none}>
+            {strings.common.noMatches}
+          </Text>
+        }
+        renderItem={({ item }) => (
+          <OptionRow option={item} chosen={item.value === value} onPress={() => onChoose(item.value)} />
+        )}
+      />
+    </Sheet>
+  );
+}
+
+function OptionRow({
+  option,
+  chosen,
+  onPress,
+}: {
+  option: Option<unknown>;
+  chosen: boolean;
+  onPress(): void;
+}): ReactElement {
+  const styles = useStyles();
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={chosen}
+      aria-label={[option.label, option.detail].filter(Boolean).join(', ')}
+      onPress={onPress}
+      style={[styles.row, chosen && styles.chosen]}
+    >
+      <View style={styles.words}>
+        <Text variant={chosen ? 'strong' : 'body'}>{option.label}</Text>
+        {!!option.detail && (
+          <Text variant="caption" color="inkSoft">
+            {option.detail}
+          </Text>
+        )}
+      </View>
+      {chosen && <Icon name="check" color="accent" />}
+    </Touchable>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  search: { paddingHorizontal: space.lg, paddingBottom: space.md },
+  list: { paddingBottom: space.lg },
+  none: { padding: space.xl },
+  row: {
+    minHeight: size.control + space.xs,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
+    borderTopWidth: 1,
+    borderTopColor: colors.line,
+  },
+  chosen: { backgroundColor: colors.accentSoft },
+  words: { flex: 1 },
+}));

@@ -1,0 +1,3 @@
+import type { SpaceKeyProps } from './spaceKey.types';
+
+export const spaceKeyProps: SpaceKeyProps = () => ({});

@@ -1,0 +1,32 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
+import type { StackScreenProps } from '@react-navigation/stack';
+
+// In a browser, params are written into the address, so they hold strings only.
+
+export type TabRoutes = {
+  Chart: undefined;
+  Forecast: { storeId?: string } | undefined;
+  Survey: undefined;
+  Map: undefined;
+  Me: undefined;
+};
+
+export type RootRoutes = {
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+};
+
+export type RootScreenProps<Name extends keyof RootRoutes> = StackScreenProps<RootRoutes, Name>;
+
+export type TabScreenProps<Name extends keyof TabRoutes> = CompositeScreenProps<
+  BottomTabScreenProps<TabRoutes, Name>,
+  RootScreenProps<'Tabs'>
+>;
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- React Navigation reads the routes from this namespace
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+    interface RootParamList extends RootRoutes {}
+  }
+}

@@ -1,0 +1,3 @@
+import { Stack } from './stack';
+
+export const visitScreens = <Stack.Group>{null}</Stack.Group>;

@@ -1,0 +1,41 @@
+import { fetchBaseQuery, type BaseQueryApi, type FetchBaseQueryError } from '@reduxjs/toolkit/query';
+import queryString from 'query-string';
+import type { ErrorReply } from '#domain/api/common';
+import { SERVER_TIME_HEADER } from '#domain/time';
+import type { ApiFailure } from '../../utils/apiFailure';
+import { appConfig } from '../../utils/services/config';
+import { serverClockHeard } from '../clock/slice';
+
+const TIMEOUT_MS = 12_000;
+
+export interface ApiRequest {
+  url: string;
+  method?: 'GET' | 'POST' | 'PUT' | 'DELETE';
+  /** Empty and null values are left out. */
+  params?: Record<string, string | number | null | undefined>;
+  body?: unknown;
+  headers?: Record<string, string>;
+}
+
+export type ApiResult = { data: unknown; error?: undefined } | { error: ApiFailure; data?: undefined };
+
+const fetchJson = fetchBaseQuery({
+  timeout: TIMEOUT_MS,
+  paramsSerializer: (params) => queryString.stringify(params, { skipNull: true, skipEmptyString: true }),
+});
+
+function failureOf(error: FetchBaseQueryError): ApiFailure {
+  if (error.status === 'FETCH_ERROR') return { kind: 'offline' };
+  if (error.status === 'TIMEOUT_ERROR') return { kind: 'timeout' };
+  const reason = (error.data as Partial<ErrorReply> | null)?.error;
+  if (typeof error.status !== 'number' || error.status >= 500 || !reason?.code) return { kind: 'broken' };
+  return { kind: 'refused', status: error.status, code: reason.code, message: reason.message };
+}
+
+/** One round trip, which also sets the app's idea of the server's clock. */
+export async function sendRequest(request: ApiRequest, context: BaseQueryApi): Promise<ApiResult> {
+  const { data, error, meta } = await fetchJson({ ...request, url: appConfig().apiUrl + request.url }, context, {});
+  const serverTime = meta?.response?.headers.get(SERVER_TIME_HEADER);
+  if (serverTime) context.dispatch(serverClockHeard(Date.parse(serverTime) - Date.now()));
+  return error ? { error: failureOf(error) } : { data };
+}

@@ -1,0 +1,10 @@
+import { followDevice } from './network/followDevice';
+import { followOtherTabs, storeOnLeaving } from './persistence/keepStorageCurrent';
+import type { BackgroundTask } from './types';
+
+export const BACKGROUND_TASKS: BackgroundTask[] = [
+  followDevice,
+  storeOnLeaving,
+  followOtherTabs,
+  // features
+];

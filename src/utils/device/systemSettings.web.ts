@@ -1,0 +1,3 @@
+import type { OpenSystemSettings } from './systemSettings.types';
+
+export const openSystemSettings: OpenSystemSettings = async () => false;

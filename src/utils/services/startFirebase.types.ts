@@ -1,0 +1,3 @@
+import type { AppConfig } from './config';
+
+export type StartFirebase = (config: AppConfig) => void;

@@ -1,0 +1,69 @@
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { App, startApp } from '../../App';
+import type { AppStore } from '../../src/store/createAppStore';
+import { configFromNative, type NativeSettings } from '../../src/utils/services/nativeSettings';
+import { startDemo, type Demo, type DemoOptions } from '../demo';
+import { network } from '../device/network';
+import { system } from '../device/system';
+
+let demo: Demo | undefined;
+
+/** The file's server, for fakes that stand in for a native SDK which talks to it. */
+export const currentDemo = () => demo;
+
+/** Starts one real server for the test file. Without it, the phone is offline. */
+export function withDemo(options: DemoOptions = { empty: true }): () => Demo {
+  beforeAll(async () => void (demo = await startDemo(options)), 180_000);
+  afterAll(() => demo?.stop());
+  return () => demo!;
+}
+
+/** A cold start, which does not wait for stored state. The device keeps what an earlier launch left on it. */
+export async function startPhone(settings: Partial<NativeSettings> = {}): Promise<AppStore['store']> {
+  if (!demo) network.online = false;
+  const apiUrl = demo?.url ?? 'http://127.0.0.1';
+  const app = startApp(
+    configFromNative({ apiUrl, emulatorUrl: '', bugsnagKey: '', hasMapsKey: true, ...settings }, true),
+  );
+  render(<App {...app} />);
+  await act(async () => undefined);
+  return app.store;
+}
+
+/** A cold start, up to the first screen. */
+export async function launchApp(settings?: Partial<NativeSettings>): Promise<AppStore['store']> {
+  const store = await startPhone(settings);
+  await screen.findByRole('tab', { name: 'Chart', includeHiddenElements: true });
+  return store;
+}
+
+/** Sends the app to the background and ends it, as a phone does. */
+export async function quitApp() {
+  await system.toBackground();
+  screen.unmount();
+  await system.toForeground();
+}
+
+export async function restartApp(settings?: Partial<NativeSettings>) {
+  await quitApp();
+  return launchApp(settings);
+}
+
+export async function press(name: string | RegExp, role = 'button') {
+  const control = await screen.findByRole(role, { name });
+  await waitFor(() => expect(control).toBeEnabled());
+  await act(async () => fireEvent.press(control));
+}
+
+export const openTab = (name: string) => press(name, 'tab');
+
+export async function type(label: string | RegExp, text: string) {
+  const field = await screen.findByLabelText(label);
+  await act(async () => fireEvent.changeText(field, text));
+}
+
+/** Picks an option in the select box with this label. */
+export async function choose(label: string, option: string | RegExp) {
+  await press(new RegExp(`^${label}, `));
+  await press(option, 'radio');
+}

@@ -1,0 +1,9 @@
+import '@shopify/flash-list/jestSetup';
+import { configure } from '@testing-library/react-native';
+import 'react-native-gesture-handler/jestSetup';
+import './firebaseApp';
+
+jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
+
+// The app talks to a real server, so waits are for real round trips.
+configure({ asyncUtilTimeout: 15_000 });

@@ -1,0 +1,30 @@
+@font-face {
+  font-family: BarlowCondensed-SemiBold;
+  src: url('../assets/fonts/BarlowCondensed-SemiBold.ttf');
+}
+
+@font-face {
+  font-family: MaterialCommunityIcons;
+  src: url('react-native-vector-icons/Fonts/MaterialCommunityIcons.ttf');
+}
+
+html,
+body,
+#root {
+  height: 100%;
+  margin: 0;
+}
+
+body {
+  overflow: hidden;
+  background: light-dark(#f6f1e7, #14181f);
+}
+
+#root {
+  display: flex;
+}
+
+:focus-visible {
+  outline: 2px solid light-dark(#24508f, #8fb4ee);
+  outline-offset: -2px;
+}
