@@ -21,6 +21,35 @@ CREATE TABLE "audit_log" (
 	"summary" text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "draw_results" (
+	"user_id" uuid NOT NULL,
+	"month" text NOT NULL,
+	"prize" text,
+	"voucher_code" text,
+	"redeemed_at" timestamp (3) with time zone,
+	"redeemed_by" text,
+	CONSTRAINT "draw_results_user_id_month_pk" PRIMARY KEY("user_id","month")
+);
+--> statement-breakpoint
+CREATE TABLE "draw_rules" (
+	"only_row" boolean PRIMARY KEY DEFAULT true NOT NULL,
+	"sponsor" text NOT NULL,
+	"selection_method" text NOT NULL,
+	"entry_deadline" text NOT NULL,
+	"award_date" text NOT NULL,
+	CONSTRAINT "draw_rules_only_row" CHECK ("draw_rules"."only_row")
+);
+--> statement-breakpoint
+CREATE TABLE "draws" (
+	"month" text PRIMARY KEY NOT NULL,
+	"prizes" jsonb NOT NULL,
+	"run_at" timestamp (3) with time zone,
+	"run_by" text,
+	"entrants" integer DEFAULT 0 NOT NULL,
+	"winners" integer DEFAULT 0 NOT NULL,
+	"redeemed" integer DEFAULT 0 NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "cut_models" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"number" integer GENERATED ALWAYS AS IDENTITY (sequence name "cut_models_number_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 1 CACHE 1),
@@ -76,10 +105,35 @@ CREATE TABLE "stores" (
 	"updated_by" text
 );
 --> statement-breakpoint
+CREATE TABLE "stamps" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"ticket_id" uuid NOT NULL,
+	"month" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "stamps_one_per_ticket" UNIQUE("ticket_id")
+);
+--> statement-breakpoint
+CREATE TABLE "tickets" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid,
+	"store_id" uuid NOT NULL,
+	"barcode" text NOT NULL,
+	"day" date NOT NULL,
+	"nth_of_day" smallint DEFAULT 1 NOT NULL,
+	"scanned_at" timestamp (3) with time zone NOT NULL,
+	"child_age_band" text,
+	"idempotency_key" text,
+	CONSTRAINT "tickets_barcode_unique" UNIQUE("barcode"),
+	CONSTRAINT "tickets_daily_limit" UNIQUE("user_id","day","nth_of_day")
+);
+--> statement-breakpoint
 CREATE TABLE "users" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"auth_id" text NOT NULL,
-	"email" text,
+	"entrant_key" text,
+	"person_secret" uuid DEFAULT gen_random_uuid(),
+	"refused_scans" timestamp (3) with time zone[] DEFAULT '{}' NOT NULL,
 	"deleted_at" timestamp (3) with time zone,
 	"is_new" boolean DEFAULT true NOT NULL,
 	"nickname" text DEFAULT '' NOT NULL,
@@ -120,11 +174,20 @@ CREATE TABLE "wait_samples" (
 );
 --> statement-breakpoint
 ALTER TABLE "answers" ADD CONSTRAINT "answers_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "draw_results" ADD CONSTRAINT "draw_results_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "satisfaction_grades" ADD CONSTRAINT "satisfaction_grades_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "stamps" ADD CONSTRAINT "stamps_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "stamps" ADD CONSTRAINT "stamps_ticket_id_tickets_id_fk" FOREIGN KEY ("ticket_id") REFERENCES "public"."tickets"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tickets" ADD CONSTRAINT "tickets_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tickets" ADD CONSTRAINT "tickets_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "desk_entries" ADD CONSTRAINT "desk_entries_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "live_waits" ADD CONSTRAINT "live_waits_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "wait_samples" ADD CONSTRAINT "wait_samples_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "answers_by_store" ON "answers" USING btree ("store_id","created_at");--> statement-breakpoint
 CREATE INDEX "answers_uncounted" ON "answers" USING btree ("store_id") WHERE not "answers"."counted";--> statement-breakpoint
+CREATE UNIQUE INDEX "draw_results_by_voucher" ON "draw_results" USING btree ("voucher_code") WHERE "draw_results"."voucher_code" is not null;--> statement-breakpoint
 CREATE INDEX "station_searches_by_expiry" ON "station_searches" USING btree ("expires_at");--> statement-breakpoint
-CREATE UNIQUE INDEX "stores_code_unique" ON "stores" USING btree (upper("code"));
+CREATE UNIQUE INDEX "stores_code_unique" ON "stores" USING btree (upper("code"));--> statement-breakpoint
+CREATE INDEX "stamps_by_user" ON "stamps" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "stamps_by_month" ON "stamps" USING btree ("month");--> statement-breakpoint
+CREATE INDEX "tickets_by_store" ON "tickets" USING btree ("store_id");
