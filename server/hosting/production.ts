@@ -1,0 +1,47 @@
+import type { ClientConfig } from '#domain/api/clientConfig';
+import { MINUTE_MS, SECOND_MS } from '#domain/time';
+import type { AppOptions } from '../app.ts';
+import type { Module } from '../context.ts';
+import { crashReporter, type ReportCrash } from './crashReports.ts';
+import { logOptions, logRequests } from './logging.ts';
+import { limitRates } from './rateLimits.ts';
+import { addSecurityHeaders } from './securityHeaders.ts';
+import type { Settings } from './settings.ts';
+import { optionalClientConfig, PAGE_ROUTE, webApps } from './webApps.ts';
+
+/** Long enough to receive the largest import on a slow line. */
+const REQUEST_TIMEOUT_MS = 10 * MINUTE_MS;
+/** Longer than load balancers keep an idle connection, so that they are never handed one that has just closed. */
+const KEEP_ALIVE_MS = 620 * SECOND_MS;
+
+const home: Module = (app) => void app.get('/', PAGE_ROUTE, (_request, reply) => reply.redirect('/app/'));
+
+/** Everything that `serve` puts around the API: logs, headers, limits, crash reports and the web apps. */
+export function productionOptions(settings: Settings): AppOptions & { reportCrash: ReportCrash } {
+  const clientConfig: ClientConfig = {
+    firebase: {
+      apiKey: settings.FIREBASE_API_KEY,
+      appId: settings.FIREBASE_APP_ID,
+      projectId: settings.FIREBASE_PROJECT_ID,
+      authDomain: `${settings.FIREBASE_PROJECT_ID}.firebaseapp.com`,
+      storageBucket: settings.FIREBASE_STORAGE_BUCKET,
+    },
+    emulators: null,
+    ...optionalClientConfig(settings),
+  };
+  return {
+    fastify: {
+      ...logOptions(settings.LOG_LEVEL),
+      trustProxy: !settings.TRUST_PROXY.includes('none') && settings.TRUST_PROXY,
+      requestTimeout: REQUEST_TIMEOUT_MS,
+      keepAliveTimeout: KEEP_ALIVE_MS,
+    },
+    async beforeRoutes(app) {
+      addSecurityHeaders(app);
+      logRequests(app);
+      await limitRates(app, { account: settings.RATE_LIMIT_PER_ACCOUNT, address: settings.RATE_LIMIT_PER_ADDRESS });
+    },
+    modules: [home, ...webApps(() => clientConfig)],
+    reportCrash: crashReporter(settings, 'production'),
+  };
+}
