@@ -1,0 +1,21 @@
+import { availableParallelism } from 'node:os';
+import { defineConfig } from '@playwright/test';
+import type { Options } from './e2e/support/index.ts';
+
+const LAPTOP = { width: 1280, height: 800 };
+
+export default defineConfig<Options>({
+  // Playwright empties this folder when it starts, so runs that overlap each need their own.
+  outputDir: process.env.E2E_OUTPUT ?? 'test-results',
+  forbidOnly: process.env.CI === 'true',
+  workers: Math.max(1, Math.min(4, Math.ceil(availableParallelism() / 2))),
+  timeout: 90_000,
+  expect: { timeout: 15_000 },
+  reporter: 'list',
+  use: { locale: 'en-US', timezoneId: 'Asia/Tokyo', screenshot: 'only-on-failure', actionTimeout: 30_000 },
+  projects: [
+    { name: 'app', testDir: 'e2e/app', use: { builds: { app: true }, viewport: { width: 390, height: 844 } } },
+    { name: 'console', testDir: 'e2e/console', use: { builds: { console: true }, viewport: LAPTOP } },
+    { name: 'demo', testDir: 'e2e/demo', use: { builds: { app: true, console: true }, viewport: LAPTOP } },
+  ],
+});
