@@ -74,6 +74,11 @@ export class ReplyCache {
   }
 }
 
+/** As `Promise.all`, but with no promise when both values are at hand. */
+export function both<A, B>(a: A | Promise<A>, b: B | Promise<B>): [A, B] | Promise<[A, B]> {
+  return a instanceof Promise || b instanceof Promise ? Promise.all([a, b]) : [a, b];
+}
+
 /** Calls `respond` without waiting a turn when the value is at hand, and sends the error if either fails. */
 export function sendWhenReady<Value>(
   reply: FastifyReply,

@@ -1,8 +1,11 @@
 import type { Changes } from '../../cache/changes.ts';
 import type { Database } from '../../db/database.ts';
 import { stores, type StoreRow } from '../../db/schema/stores.ts';
+import { notFound } from '../../http/errors.ts';
 
 export interface KnownStores {
+  /** Changes whenever a store does. */
+  revision: number;
   /** Every store, in order of code. */
   all: StoreRow[];
   active: StoreRow[];
@@ -11,9 +14,10 @@ export interface KnownStores {
   byCode: Map<string, StoreRow>;
 }
 
-async function loadStores(db: Database): Promise<KnownStores> {
+async function loadStores(db: Database, revision: number): Promise<KnownStores> {
   const all = await db.select().from(stores).orderBy(stores.code);
   return {
+    revision,
     all,
     active: all.filter((store) => store.active),
     byId: new Map(all.map((store) => [store.id, store])),
@@ -38,7 +42,7 @@ export class StoreDirectory {
 
   private at(revision = 0): KnownStores | Promise<KnownStores> {
     if (this.kept?.revision === revision) return this.kept.stores;
-    const loading = loadStores(this.db);
+    const loading = loadStores(this.db, revision);
     const kept: typeof this.kept = (this.kept = { revision, stores: loading });
     loading.then(
       (loaded) => (kept.stores = loaded),
@@ -46,4 +50,11 @@ export class StoreDirectory {
     );
     return loading;
   }
+}
+
+/** Customers cannot tell a deactivated store from one that never existed. */
+export function activeStore({ byId }: KnownStores, id: string): StoreRow {
+  const store = byId.get(id.toLowerCase());
+  if (!store?.active) throw notFound('Store');
+  return store;
 }

@@ -1,0 +1,55 @@
+import { Satisfaction, SatisfactionQuery } from '#domain/api/satisfaction';
+import { filterIndex, NOT_ENOUGH, verdictOf } from '#domain/satisfaction';
+import { SECOND_MS } from '#domain/time';
+import { Fresh } from '../../cache/fresh.ts';
+import { both, ReplyCache, sendWhenReady } from '../../cache/replies.ts';
+import type { Module } from '../../context.ts';
+import type { KnownStores } from '../stores/directory.ts';
+import { currentGrades } from './grades.ts';
+
+/** A new answer is promised to show within a minute. */
+const MAX_AGE_MS = 50 * SECOND_MS;
+
+/** The stored grades, turned to give all stores under one filter. */
+class GradeTable {
+  private readonly versions = new Map<number, { revision: number; version: string }>();
+
+  constructor(private readonly gradesByStore: Map<string, string>) {}
+
+  gradeOf(storeId: string, filter: number): string {
+    return this.gradesByStore.get(storeId)?.[filter] ?? NOT_ENOUGH;
+  }
+
+  /** Spells out the filter's grades, so that a reply is rebuilt only when one of its faces has changed. */
+  versionOf({ revision, active }: KnownStores, filter: number): string {
+    const known = this.versions.get(filter);
+    if (known?.revision === revision) return known.version;
+    const version = [revision, ' ', ...active.map(({ id }) => this.gradeOf(id, filter))].join('');
+    this.versions.set(filter, { revision, version });
+    return version;
+  }
+}
+
+export const satisfactionRoutes: Module = (app, { db, clock, directory }) => {
+  const table = new Fresh(clock, MAX_AGE_MS, async () => new GradeTable(await currentGrades(db, clock)));
+  const replies = new ReplyCache();
+
+  app.get(
+    '/satisfaction',
+    {
+      config: { access: 'public' },
+      schema: {
+        summary: "Each active store's face, from the last 180 days of matching answers",
+        querystring: SatisfactionQuery,
+        response: { 200: Satisfaction },
+      },
+    },
+    ({ query }, reply) =>
+      sendWhenReady(reply, both(directory.get(), table.get()), ([stores, grades]) => {
+        const filter = filterIndex(query);
+        replies.send(reply, String(filter), grades.versionOf(stores, filter), (): Satisfaction => ({
+          stores: stores.active.map(({ id }) => ({ storeId: id, ...verdictOf(grades.gradeOf(id, filter)) })),
+        }));
+      }),
+  );
+};

@@ -1,0 +1,83 @@
+import { IdParams } from '#domain/api/common';
+import { Forecast, ForecastQuery, LiveCount, LiveInput, LiveList } from '#domain/api/waits';
+import { both, ReplyCache, sendWhenReady } from '../../cache/replies.ts';
+import type { Module } from '../../context.ts';
+import { activeStore } from '../stores/directory.ts';
+import { findStore } from '../stores/service.ts';
+import { forecaster, todayAt } from './forecasts.ts';
+import { recordLiveCount } from './live.ts';
+import { LiveBoard } from './liveBoard.ts';
+
+export const waitRoutes: Module = (app, { db, clock, changes, directory }) => {
+  const board = new LiveBoard(db, clock);
+  const forecastFor = forecaster(db);
+  const liveReplies = new ReplyCache();
+  const forecastReplies = new ReplyCache();
+
+  app.get(
+    '/live',
+    {
+      config: { access: 'public' },
+      schema: { summary: 'The latest count of every active store that has one', response: { 200: LiveList } },
+    },
+    (_request, reply) =>
+      sendWhenReady(reply, both(directory.get(), board.get()), ([stores, { serial, byStore }]) =>
+        liveReplies.send(reply, 'all', `${stores.revision} ${serial}`, (): LiveList => ({
+          live: stores.active.flatMap(({ id }) => byStore.get(id) ?? []),
+        })),
+      ),
+  );
+
+  app.get(
+    '/stores/:id/live',
+    {
+      config: { access: 'public' },
+      schema: { summary: "A store's latest count", params: IdParams, response: { 200: LiveCount } },
+    },
+    ({ params }, reply) =>
+      sendWhenReady(reply, both(directory.get(), board.get()), ([stores, { byStore }]) => {
+        const { id } = activeStore(stores, params.id);
+        const count = byStore.get(id);
+        liveReplies.send(reply, id, count, (): LiveCount => ({
+          waiting: count?.waiting ?? null,
+          updatedAt: count?.updatedAt ?? null,
+        }));
+      }),
+  );
+
+  app.get(
+    '/stores/:id/forecast',
+    {
+      config: { access: 'public' },
+      schema: {
+        summary: 'Expected people waiting in each open half hour of a weekday',
+        params: IdParams,
+        querystring: ForecastQuery,
+        response: { 200: Forecast },
+      },
+    },
+    ({ params, query: { weekday } }, reply) =>
+      sendWhenReady(reply, both(directory.get(), changes.revisions()), ([stores, { samples }]) => {
+        const store = activeStore(stores, params.id);
+        const today = todayAt(store, clock.now());
+        // Live counts only touch today, which no forecast uses, unless the clock has been set back.
+        const version = `${today} ${store.version} ${samples} ${clock.jumps}`;
+        forecastReplies.send(reply, store.id + weekday, version, () =>
+          forecastFor(store, today, Number(weekday), version),
+        );
+      }),
+  );
+
+  app.put(
+    '/operator/stores/:id/live',
+    {
+      config: { access: 'storeStaff' },
+      schema: { summary: 'Enter the count', params: IdParams, body: LiveInput, response: { 200: LiveCount } },
+    },
+    async ({ params, body }) => {
+      const count = await recordLiveCount(db, await findStore(db, params.id), body, clock.now());
+      board.noteWrite();
+      return count;
+    },
+  );
+};
