@@ -14,7 +14,7 @@ export const ProfileFields = z.object({
   stationLon: Longitude.nullable(),
   cutIntervalDays: z.int().min(LIMITS.cutIntervalDays.min).max(LIMITS.cutIntervalDays.max),
   reminderOn: z.boolean(),
-  lastCutAt: Instant.nullable(),
+  lastCutAt: Instant.regex(/^(19[7-9]|2\d\d)/, 'Give a time in the years 1970 to 2999').nullable(),
   pushToken: requiredText(4096).nullable(),
 });
 export type ProfileFields = z.infer<typeof ProfileFields>;

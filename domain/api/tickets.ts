@@ -19,6 +19,9 @@ export const ScanInput = z
   });
 export type ScanInput = z.infer<typeof ScanInput>;
 
+/** Sending an accepted barcode again with the same key returns its ticket instead of 409. */
+export const ScanHeaders = z.looseObject({ 'idempotency-key': text(255).optional() });
+
 export const Ticket = z.object({
   id: Id,
   storeId: Id,

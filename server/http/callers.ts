@@ -4,6 +4,7 @@ import { batched } from '../db/batched.ts';
 import type { Database } from '../db/database.ts';
 import { operators } from '../db/schema/operators.ts';
 import { users, type UserRow } from '../db/schema/users.ts';
+import { entrantKeyOf } from '../modules/me/pseudonyms.ts';
 
 /** Asks the database on every request, so that a deletion or a revoked role holds at once in every process. */
 export interface Callers {
@@ -33,7 +34,10 @@ export function callersIn(db: Database): Callers {
     async user(authId, email) {
       const known = await findUser(authId);
       if (known) return known;
-      await db.insert(users).values({ authId, email }).onConflictDoNothing();
+      await db
+        .insert(users)
+        .values({ authId, entrantKey: entrantKeyOf(email) })
+        .onConflictDoNothing();
       return (await findUser(authId)) as UserRow;
     },
     isDeleted: async (authId) => Boolean((await findUser(authId))?.deletedAt),

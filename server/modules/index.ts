@@ -1,10 +1,15 @@
 import type { Module } from '../context.ts';
+import { drawRoutes } from './draws/routes.ts';
+import { feedbackRoutes } from './feedback/routes.ts';
 import { healthRoutes } from './health.ts';
 import { satisfactionRoutes } from './satisfaction/routes.ts';
 import { storeRoutes } from './stores/routes.ts';
 import { waitRoutes } from './waits/routes.ts';
+import { meRoutes } from './me/routes.ts';
 import { modelRoutes } from './models/routes.ts';
+import { operatorRoutes } from './operators/routes.ts';
 import { stationRoutes } from './stations/routes.ts';
+import { ticketRoutes } from './tickets/routes.ts';
 
 // prettier-ignore
 export const MODULES: Module[] = [
@@ -14,4 +19,9 @@ export const MODULES: Module[] = [
   satisfactionRoutes,
   modelRoutes,
   stationRoutes,
+  meRoutes,
+  ticketRoutes,
+  drawRoutes,
+  feedbackRoutes,
+  operatorRoutes,
 ];

@@ -1,0 +1,53 @@
+import { sql } from 'drizzle-orm';
+import { boolean, check, integer, jsonb, pgTable, primaryKey, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import type { Prize } from '#domain/api/draws';
+import { instant } from './columns.ts';
+import { users } from './users.ts';
+
+export const draws = pgTable('draws', {
+  month: text().primaryKey(),
+  prizes: jsonb().$type<Prize[]>().notNull(),
+  /** Null until the draw has run. */
+  runAt: instant(),
+  runBy: text(),
+  /** The totals are kept here because deleting an account removes its result. */
+  entrants: integer().notNull().default(0),
+  winners: integer().notNull().default(0),
+  redeemed: integer().notNull().default(0),
+});
+
+export type DrawRow = typeof draws.$inferSelect;
+
+/** One row for each account that entered. When it is revealed follows from the account's stamps. */
+export const drawResults = pgTable(
+  'draw_results',
+  {
+    userId: uuid()
+      .notNull()
+      .references(() => users.id),
+    month: text().notNull(),
+    /** Null for a loss. */
+    prize: text(),
+    voucherCode: text(),
+    redeemedAt: instant(),
+    redeemedBy: text(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.userId, table.month] }),
+    uniqueIndex('draw_results_by_voucher')
+      .on(table.voucherCode)
+      .where(sql`${table.voucherCode} is not null`),
+  ],
+);
+
+export const drawRules = pgTable(
+  'draw_rules',
+  {
+    onlyRow: boolean().primaryKey().default(true),
+    sponsor: text().notNull(),
+    selectionMethod: text().notNull(),
+    entryDeadline: text().notNull(),
+    awardDate: text().notNull(),
+  },
+  (table) => [check('draw_rules_only_row', sql`${table.onlyRow}`)],
+);

@@ -1,0 +1,50 @@
+import { z } from 'zod';
+import { AuditLog, AuditQuery, EmailParams, Operator, OperatorList, RoleInput } from '#domain/api/operators';
+import type { Module } from '../../context.ts';
+import { operators } from '../../db/schema/operators.ts';
+import { readActivity } from './activity.ts';
+import { grantRole, revokeRole } from './roles.ts';
+
+export const operatorRoutes: Module = (app, { db, actorOf }) => {
+  app.get(
+    '/operator/me',
+    { config: { access: 'operator' }, schema: { summary: "The caller's role", response: { 200: Operator } } },
+    async ({ operator }) => operator,
+  );
+
+  app.get(
+    '/operator/roles',
+    { config: { access: 'admin' }, schema: { summary: 'Everyone with a role', response: { 200: OperatorList } } },
+    async () => ({ operators: await db.select().from(operators).orderBy(operators.email) }),
+  );
+
+  app.put(
+    '/operator/roles/:email',
+    {
+      config: { access: 'admin' },
+      schema: { summary: 'Grant or change a role', params: EmailParams, body: RoleInput, response: { 200: Operator } },
+    },
+    (request) => grantRole(db, actorOf(request), request.params.email, request.body),
+  );
+
+  app.delete(
+    '/operator/roles/:email',
+    {
+      config: { access: 'admin' },
+      schema: { summary: 'Revoke a role', params: EmailParams, response: { 204: z.undefined() } },
+    },
+    async (request, reply) => {
+      await revokeRole(db, actorOf(request), request.params.email);
+      return reply.code(204).send();
+    },
+  );
+
+  app.get(
+    '/operator/audit',
+    {
+      config: { access: 'admin' },
+      schema: { summary: 'Who changed what, newest first', querystring: AuditQuery, response: { 200: AuditLog } },
+    },
+    ({ query }) => readActivity(db, query.before),
+  );
+};
