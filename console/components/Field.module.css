@@ -53,6 +53,7 @@
 
   & > button {
     position: absolute;
+    top: 0;
     right: 0;
     background: none;
   }
@@ -134,5 +135,34 @@
   & p {
     padding: 8px 12px;
     background: var(--paper);
+  }
+}
+
+/* A dialog would clip a floating list. */
+dialog .menu {
+  position: static;
+  margin-top: 4px;
+}
+
+.chips {
+  display: flex;
+  flex-wrap: wrap;
+  gap: 8px;
+  margin: 0;
+  padding: 0;
+
+  & li {
+    display: flex;
+    align-items: center;
+    padding-left: 12px;
+    border-radius: var(--controlRadius);
+    background: var(--sunken);
+    font: var(--label);
+    overflow-wrap: anywhere;
+  }
+
+  & button {
+    width: 44px;
+    min-height: 44px;
   }
 }

@@ -106,3 +106,23 @@
     font: var(--hero);
   }
 }
+
+.storeSelect {
+  width: min(20rem, 100vw - 32px);
+}
+
+.saveBar {
+  position: sticky;
+  z-index: 1050;
+  bottom: 0;
+  gap: 8px;
+  padding-block: 12px;
+  border-top: 1px solid var(--outline);
+  background: var(--paper);
+
+  & p {
+    margin-right: auto;
+    color: var(--warn);
+    font: var(--label);
+  }
+}

@@ -1,6 +1,15 @@
 import type { LucideIcon } from 'lucide-react';
 import * as icons from 'lucide-react';
 import type { ComponentType } from 'react';
+import { ActivityScreen } from '../screens/activity/ActivityScreen';
+import { DeskScreen } from '../screens/desk/DeskScreen';
+import { DrawScreen } from '../screens/draw/DrawScreen';
+import { RulesScreen } from '../screens/draw/RulesScreen';
+import { FeedbackScreen } from '../screens/feedback/FeedbackScreen';
+import { PeopleScreen } from '../screens/people/PeopleScreen';
+import { NewStoreScreen, StoreEditorScreen } from '../screens/stores/StoreEditorScreen';
+import { StoresScreen } from '../screens/stores/StoresScreen';
+import { VouchersScreen } from '../screens/vouchers/VouchersScreen';
 import { strings } from '../utils/strings';
 
 export interface ConsolePage {
@@ -15,7 +24,20 @@ export interface ConsolePage {
 const { nav } = strings.common;
 
 export const PAGES: ConsolePage[] = [
-  // desk and stores go here
-  // import and models go here
-  // the rest go here
+  { path: 'desk', Screen: DeskScreen, staff: true, tab: { label: nav.desk, icon: icons.Armchair } },
+  { path: 'stores', Screen: StoresScreen, tab: { label: nav.stores, icon: icons.Store } },
+  { path: 'stores/new', Screen: NewStoreScreen },
+  { path: 'stores/:id', Screen: StoreEditorScreen },
+  { path: 'draw', Screen: DrawScreen, tab: { label: nav.draw, icon: icons.Dices } },
+  { path: 'draw/rules', Screen: RulesScreen },
+  { path: 'draw/:month', Screen: DrawScreen },
+  { path: 'vouchers', Screen: VouchersScreen, staff: true, tab: { label: nav.vouchers, icon: icons.Ticket } },
+  {
+    path: 'feedback',
+    Screen: FeedbackScreen,
+    staff: true,
+    tab: { label: nav.feedback, icon: icons.MessageSquareText },
+  },
+  { path: 'people', Screen: PeopleScreen, tab: { label: nav.people, icon: icons.Users } },
+  { path: 'activity', Screen: ActivityScreen, tab: { label: nav.activity, icon: icons.History } },
 ];

@@ -3,10 +3,12 @@ import { setupListeners } from '@reduxjs/toolkit/query';
 import type { ClientConfig } from '#domain/api/clientConfig';
 import { refusalOf } from '../utils/failure';
 import { api, type Services } from './api';
+import { desk } from './desk';
 import { accountChanged, session } from './session';
+import { storeList } from './stores';
 import { toasts } from './toasts';
 
-const reducer = combineSlices(api, session, toasts, {
+const reducer = combineSlices(api, session, toasts, desk, storeList, {
   mapTiles: (state: ClientConfig['mapTiles'] = null) => state,
 });
 

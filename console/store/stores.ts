@@ -1,3 +1,5 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { ExportFormat } from '#domain/api/imports';
 import type { OperatorStore, OperatorStoreList, StoreInput, StoreUpdate } from '#domain/api/stores';
 import { api } from './api';
 
@@ -21,7 +23,38 @@ export const storesApi = api.injectEndpoints({
       query: ({ id, ...body }) => ({ url: `operator/stores/${id}`, method: 'PUT', body }),
       invalidatesTags: ['Stores'],
     }),
+    /** Gives an object URL, since a file cannot be kept in the store. */
+    exportStores: build.mutation<string, ExportFormat>({
+      query: (format) => ({
+        url: 'operator/exports/stores',
+        params: { format },
+        responseHandler: async (reply) => (reply.ok ? URL.createObjectURL(await reply.blob()) : reply.json()),
+      }),
+    }),
   }),
 });
 
-export const { useStoresQuery, useStoreQuery, useCreateStoreMutation, useUpdateStoreMutation } = storesApi;
+export const {
+  useStoresQuery,
+  useStoreQuery,
+  useCreateStoreMutation,
+  useUpdateStoreMutation,
+  useExportStoresMutation,
+} = storesApi;
+
+export interface StoreListView {
+  query: string;
+  status: 'all' | 'active' | 'inactive';
+  page: number;
+  sort?: string;
+  descending?: boolean;
+}
+
+/** Where the operator was in the list, kept while they edit a store. */
+export const storeList = createSlice({
+  name: 'storeList',
+  initialState: { query: '', status: 'all', page: 0 } as StoreListView,
+  reducers: {
+    changed: (state, { payload }: PayloadAction<Partial<StoreListView>>) => ({ ...state, page: 0, ...payload }),
+  },
+});

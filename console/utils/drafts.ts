@@ -6,8 +6,8 @@ export const drafts = {
   read<Draft>(key: string): Draft | null {
     return JSON.parse(sessionStorage.getItem(PREFIX + key) ?? 'null') as Draft | null;
   },
-  write(key: string, draft: unknown): void {
-    sessionStorage.setItem(PREFIX + key, JSON.stringify(draft));
+  write(key: string, json: string): void {
+    sessionStorage.setItem(PREFIX + key, json);
     onScreen.add(key);
   },
   /** The form has left the screen, and its draft waits for its return. */

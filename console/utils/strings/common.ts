@@ -9,6 +9,15 @@ export const common = {
   unreachable: 'No connection',
   loadFailed: 'This did not load',
   notSaved: 'Not saved',
+  unsaved: 'Unsaved changes',
+  fixErrors: 'Not saved. Correct the marked fields and save again.',
+  remove: (item: string): string => `Remove ${item}`,
+  store: {
+    label: 'Store',
+    placeholder: 'Search by name or code',
+    choose: { title: 'Choose a store', description: 'Pick one in the box above. This device will remember it.' },
+    none: { title: 'No store to show', description: 'An admin can add or reactivate stores under Stores.' },
+  },
   staleSince: (moment: string): string => `Could not refresh. Showing what was loaded on ${moment}.`,
   failure: {
     offline: 'The server cannot be reached. Check the connection and try again.',

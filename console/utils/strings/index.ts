@@ -1,8 +1,22 @@
+import { activity } from './activity';
 import { common } from './common';
+import { desk } from './desk';
+import { draw } from './draw';
+import { feedback } from './feedback';
+import { people } from './people';
 import { signIn } from './signIn';
+import { stores } from './stores';
+import { vouchers } from './vouchers';
 
 /** All of the console's wording. */
 export const strings = {
   common,
   signIn,
+  activity,
+  desk,
+  draw,
+  feedback,
+  people,
+  stores,
+  vouchers,
 };

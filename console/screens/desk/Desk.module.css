@@ -1,0 +1,111 @@
+.desk {
+  display: grid;
+  grid-template: 'ticket status' 8.75rem 'ticket shortcuts' 1fr / minmax(0, 3fr) minmax(0, 2fr);
+  gap: 16px 24px;
+
+  @media (width < 960px) {
+    grid-template: 'ticket' 'status' minmax(7.5rem, auto) 'shortcuts' / minmax(0, 1fr);
+  }
+}
+
+.ticket {
+  display: grid;
+  grid-area: ticket;
+  grid-template: auto 1fr auto auto / minmax(0, 1fr);
+  justify-items: center;
+  gap: 16px;
+  padding-top: 24px;
+  border: 1px solid var(--line);
+  border-radius: var(--cardRadius);
+  background: var(--card);
+  container-type: inline-size;
+
+  & label {
+    font: var(--heading);
+    letter-spacing: 0.06em;
+    text-transform: uppercase;
+  }
+}
+
+.stepper {
+  display: grid;
+  grid-template-columns: 1fr minmax(0, 1.6fr) 1fr;
+  align-items: center;
+  gap: 12px;
+  width: 100%;
+  padding-inline: 4cqi;
+
+  & button {
+    aspect-ratio: 1;
+    padding: 0;
+    border: 2px solid var(--ink);
+    border-radius: var(--cardRadius);
+    font-size: 9cqi;
+  }
+
+  & input {
+    width: 100%;
+    height: 38cqi;
+    padding: 0;
+    border: 0;
+    border-bottom: 2px dotted var(--outline);
+    border-radius: 0;
+    background: none;
+    font: 600 32cqi / 1 var(--sign);
+    text-align: center;
+
+    &[data-long='true'] {
+      font-size: 17cqi;
+    }
+
+    &[aria-invalid='true'] {
+      color: var(--accent);
+    }
+
+    &::placeholder {
+      color: var(--inkSoft);
+    }
+  }
+}
+
+.stub {
+  width: 100%;
+  margin-top: 8px;
+  padding: 4cqi;
+  border-top: 2px dashed var(--line);
+
+  & button {
+    width: 100%;
+    min-height: 5rem;
+    font: var(--title);
+  }
+}
+
+.status {
+  display: grid;
+  grid-area: status;
+  grid-template-rows: 1fr auto;
+  gap: 8px;
+
+  & strong {
+    font: var(--heading);
+  }
+}
+
+.shortcuts {
+  display: grid;
+  grid-area: shortcuts;
+  grid-template-columns: repeat(4, 1fr);
+  gap: 8px;
+
+  & button {
+    min-height: 4.5rem;
+    padding: 0;
+    font: var(--title);
+  }
+
+  & button[aria-pressed='true'] {
+    background: var(--ink);
+    color: var(--paper);
+  }
+}

@@ -1,0 +1,85 @@
+.scroller {
+  position: relative;
+  overflow-x: auto;
+}
+
+.chart {
+  width: 100%;
+  border-spacing: 0;
+
+  & :is(th, td) {
+    position: relative;
+    padding: 0;
+    text-align: center;
+  }
+
+  & thead th {
+    min-width: 4.5rem;
+    padding-bottom: 8px;
+    color: var(--inkSoft);
+    font: var(--caption);
+    white-space: nowrap;
+  }
+
+  & tbody :is(th, td) {
+    border-top: 1px solid var(--line);
+  }
+
+  & th:first-child {
+    position: sticky;
+    z-index: 1;
+    left: 0;
+    width: 8rem;
+    min-width: 8rem;
+    background: var(--card);
+    text-align: start;
+  }
+
+  & tbody th {
+    font-weight: 600;
+
+    & span {
+      display: block;
+    }
+  }
+
+  & svg {
+    display: block;
+    width: 100%;
+    contain: inline-size;
+  }
+
+  & line {
+    stroke: var(--ink);
+    stroke-width: 2;
+  }
+
+  & :is(circle, text) {
+    fill: var(--ink);
+  }
+
+  & text {
+    font: 600 17px var(--sign);
+    text-anchor: middle;
+  }
+
+  & td:last-child :is(circle, text) {
+    fill: var(--accent);
+  }
+}
+
+.comments {
+  margin: 0;
+  padding: 0;
+  columns: 22rem;
+  column-gap: 32px;
+  list-style: none;
+
+  & li {
+    padding-block: 12px;
+    border-top: 1px solid var(--line);
+    white-space: pre-line;
+    overflow-wrap: anywhere;
+    break-inside: avoid;
+  }
+}

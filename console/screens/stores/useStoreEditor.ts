@@ -1,0 +1,147 @@
+import { useState } from 'react';
+import { useNavigate } from 'react-router';
+import type { OperatorStore, StoreInput } from '#domain/api/stores';
+import { sameHoursEveryDay } from '#domain/openHours';
+import { useAppDispatch, useToast } from '../../store/hooks';
+import { storesApi, useCreateStoreMutation, useUpdateStoreMutation } from '../../store/stores';
+import { refusalOf } from '../../utils/failure';
+import { useEditor, type Editor } from '../../utils/hooks/useEditor';
+import { strings } from '../../utils/strings';
+import {
+  mergeEdits,
+  NO_CLOSING,
+  storeResolver,
+  toStoreValues,
+  type Merge,
+  type StoreField,
+  type StoreValues,
+} from './storeForm';
+
+const words = strings.stores;
+
+const FIELD_OF_REFUSAL: Partial<Record<string, StoreField>> = {
+  code_taken: 'code',
+  code_fixed: 'code',
+};
+
+export interface Conflict extends Merge {
+  theirs: OperatorStore;
+  /** They also deactivated or reactivated it. */
+  activeChanged: boolean;
+}
+
+export interface StoreEditor extends Editor<OperatorStore | null, StoreValues, StoreInput> {
+  error: unknown;
+  conflict: Conflict | null;
+  save: () => Promise<void>;
+  discard: () => void;
+  settleConflict: (values: StoreValues | null) => void;
+  /** Changes nothing else, and leaves unsaved edits as they are. Rejects with the failure. */
+  setActive: (active: boolean) => Promise<void>;
+}
+
+function blankStore(timeZone: string): StoreValues {
+  const weekly = sameHoursEveryDay([['10:00', '20:00']]);
+  return {
+    name: '',
+    code: '',
+    seats: '',
+    address: '',
+    lat: '',
+    lon: '',
+    timeZone,
+    ...weekly,
+    closed: [],
+    closing: NO_CLOSING,
+  };
+}
+
+export function useStoreEditor(saved: OperatorStore | null, usualTimeZone: string): StoreEditor {
+  const dispatch = useAppDispatch();
+  const navigate = useNavigate();
+  const toast = useToast();
+  const [create] = useCreateStoreMutation();
+  const [update] = useUpdateStoreMutation();
+  const [error, setError] = useState<unknown>();
+  const [conflict, setConflict] = useState<Conflict | null>(null);
+  const [blank] = useState(() => blankStore(usualTimeZone));
+  const editor = useEditor({
+    draftKey: `store.${saved?.id ?? 'new'}`,
+    saved,
+    toValues: (store) => (store ? toStoreValues(store) : blank),
+    resolver: storeResolver,
+  });
+  const { form, base, rebase } = editor;
+
+  const loadLatest = (id: string): Promise<OperatorStore> =>
+    dispatch(storesApi.endpoints.store.initiate(id, { subscribe: false, forceRefetch: true })).unwrap();
+
+  async function saveOver(over: OperatorStore, input: StoreInput): Promise<void> {
+    const sent = form.getValues();
+    const { data, error: failure } = await update({
+      ...input,
+      id: over.id,
+      version: over.version,
+      active: over.active,
+    });
+    if (data) {
+      // Whatever was typed while the request travelled stays, as an unsaved edit.
+      rebase(data, mergeEdits(sent, form.getValues(), toStoreValues(data)).values);
+      return toast(words.editor.saved(data.name));
+    }
+    if (refusalOf(failure)?.code !== 'store_changed') throw failure;
+
+    const theirs = await loadLatest(over.id);
+    const merge = mergeEdits(toStoreValues(over), toStoreValues(input), toStoreValues(theirs));
+    const activeChanged = theirs.active !== over.active;
+    // Nothing to ask about, as when the "other" save was this one, and its reply was lost.
+    if (!activeChanged && merge.taken.length + merge.clashes.length === 0) return saveOver(theirs, input);
+    setConflict({ ...merge, theirs, activeChanged });
+  }
+
+  async function saveNew(input: StoreInput): Promise<void> {
+    const created = await create(input).unwrap();
+    rebase(null);
+    toast(words.editor.saved(created.name));
+    await navigate(`/stores/${created.id}`, { replace: true });
+  }
+
+  const submitOver = (over: OperatorStore | null): Promise<void> =>
+    form.handleSubmit(async (input) => {
+      setError(undefined);
+      try {
+        await (over ? saveOver(over, input) : saveNew(input));
+      } catch (failure) {
+        const refusal = refusalOf(failure);
+        const field = refusal && FIELD_OF_REFUSAL[refusal.code];
+        if (field) form.setError(field, { message: refusal.message }, { shouldFocus: true });
+        else setError(failure);
+      }
+    })();
+
+  return {
+    ...editor,
+    error,
+    conflict,
+    save: () => submitOver(base),
+    discard() {
+      setError(undefined);
+      rebase(saved && base && saved.version > base.version ? saved : base);
+    },
+    settleConflict(values) {
+      setConflict(null);
+      if (!values || !conflict) return;
+      rebase(conflict.theirs, values);
+      void submitOver(conflict.theirs);
+    },
+    async setActive(active) {
+      if (!base) return;
+      const latest = await loadLatest(base.id);
+      const changed = await update({ ...latest, active }).unwrap();
+      // Edits that started from an older version keep it, so that saving them still meets the other person's.
+      if (!editor.dirty) rebase(changed);
+      else rebase(latest.version === base.version ? changed : { ...base, active }, form.getValues());
+      toast((active ? words.activation.reactivated : words.activation.deactivated)(changed.name));
+    },
+  };
+}

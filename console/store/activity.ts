@@ -1,0 +1,12 @@
+import type { AuditLog } from '#domain/api/operators';
+import { api } from './api';
+
+export const { useActivityInfiniteQuery } = api.injectEndpoints({
+  endpoints: (build) => ({
+    activity: build.infiniteQuery<AuditLog, void, number | null>({
+      infiniteQueryOptions: { initialPageParam: null, getNextPageParam: ({ next }) => next },
+      query: ({ pageParam }) => ({ url: 'operator/audit', params: { before: pageParam ?? undefined } }),
+      keepUnusedDataFor: 0,
+    }),
+  }),
+});

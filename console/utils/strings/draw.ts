@@ -1,0 +1,61 @@
+import { counted } from './plural';
+
+export const draw = {
+  description: 'Everyone with a stamp in a month has the same chance, and wins at most once.',
+  months: 'Months',
+  entrantCount: (count: number): string => counted(count, 'entrant'),
+  stages: {
+    upcoming: 'Upcoming',
+    open: 'Taking entries',
+    needsPrizes: 'Needs prizes',
+    ready: 'Ready to run',
+    nobody: 'No entrants',
+    drawn: 'Drawn',
+  },
+  figures: { entrants: 'Entrants', prizes: 'Prizes', winners: 'Winners', redeemed: 'Redeemed' },
+  record: (by: string, moment: string): string => `Run by ${by} on ${moment}.`,
+  revealHint: 'Each entrant learns their result when they next earn a stamp.',
+  run: {
+    action: 'Run draw',
+    notEnded: 'It can be run once the month has ended at every store.',
+    noPrizes: 'Set at least one prize first.',
+    unsaved: 'Save the prizes first.',
+    title: (month: string): string => `Run the draw for ${month}?`,
+    body: (winners: number, entrants: number): string =>
+      `${counted(winners, 'winner')} will be picked at random from ${counted(entrants, 'entrant')}.`,
+    leftOver: (count: number): string =>
+      `There are more prizes than entrants, so ${counted(count, 'prize')} from the end of the list will be left over.`,
+    final: 'A draw is run once. It cannot be undone, and its prizes can no longer change.',
+    done: (winners: number): string => `Draw complete: ${counted(winners, 'winner')}`,
+  },
+  prizes: {
+    title: 'Prizes',
+    hint: 'List the best first. Customers see a month’s prizes on the survey start screen.',
+    name: 'Prize',
+    count: 'Winners',
+    nameOf: (position: number): string => `Prize ${position}`,
+    countOf: (position: number): string => `Winners of prize ${position}`,
+    remove: (position: number): string => `Remove prize ${position}`,
+    line: (name: string, count: number): string => `${count.toLocaleString('en-GB')} × ${name}`,
+    none: 'No prizes are set for this month.',
+    add: 'Add a prize',
+    copy: (month: string): string => `Copy from ${month}`,
+    save: 'Save prizes',
+    saved: 'Prizes saved',
+  },
+  rules: {
+    title: 'Draw rules',
+    description: 'The app stores require these in the app. They show on the survey start screen, for every month.',
+    missing: 'No rules are set. The app stores require them before customers can enter a draw.',
+    write: 'Write the rules',
+    fields: {
+      sponsor: { label: 'Sponsor', hint: 'The company that runs the draw, and how to reach it.' },
+      selectionMethod: { label: 'How winners are chosen', hint: 'At random, with the same chance for each entrant.' },
+      entryDeadline: { label: 'Entry deadline', hint: 'For example: the last day of each month.' },
+      awardDate: { label: 'When prizes are awarded', hint: 'For example: with your first stamp of a later month.' },
+    },
+    added: 'Added for you: the number of winners, and this notice.',
+    save: 'Save rules',
+    saved: 'Rules saved',
+  },
+};

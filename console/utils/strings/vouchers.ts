@@ -1,0 +1,18 @@
+export const vouchers = {
+  description: 'Check a winner’s code, then redeem it as you hand over the prize.',
+  code: 'Voucher code',
+  codeHint: 'On the customer’s stamp sheet. Dashes and capitals do not matter.',
+  placeholder: 'XXXX-XXXX-XXXX',
+  check: 'Check',
+  unknown: 'No voucher has this code. Compare it with the customer’s screen.',
+  voucher: 'Voucher',
+  wonIn: (month: string): string => `Won in the draw for ${month}`,
+  valid: 'Valid, and not used yet',
+  redeem: 'Redeem',
+  confirmTitle: 'Redeem this voucher?',
+  confirmBody: (prize: string): string => `The prize is “${prize}”. A voucher can be redeemed only once.`,
+  redeemed: 'Redeemed. Hand over the prize.',
+  used: 'Already redeemed',
+  usedBy: (by: string, moment: string): string => `By ${by} on ${moment}.`,
+  next: 'Check another',
+};
