@@ -46,6 +46,10 @@ export const BLANK_CHART: ChartContent = {
 
 const CONTENT_KEYS = Object.keys(BLANK_CHART) as (keyof ChartContent)[];
 
+export function contentOf({ id, createdAt, updatedAt, ...content }: Chart): ChartContent {
+  return content;
+}
+
 export function isSameContent(a: ChartContent, b: ChartContent): boolean {
   return CONTENT_KEYS.every((key) => a[key] === b[key]);
 }

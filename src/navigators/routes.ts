@@ -14,6 +14,10 @@ export type TabRoutes = {
 
 export type RootRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  ChartEditor: undefined;
+  ChartCamera: undefined;
+  ModelPicker: undefined;
+  ShowChart: { chartId: string } | undefined;
 };
 
 export type RootScreenProps<Name extends keyof RootRoutes> = StackScreenProps<RootRoutes, Name>;

@@ -1,3 +1,4 @@
+import { removeOrphanedPhotos } from './charts/photos';
 import { followDevice } from './network/followDevice';
 import { followOtherTabs, storeOnLeaving } from './persistence/keepStorageCurrent';
 import type { BackgroundTask } from './types';
@@ -6,5 +7,6 @@ export const BACKGROUND_TASKS: BackgroundTask[] = [
   followDevice,
   storeOnLeaving,
   followOtherTabs,
+  removeOrphanedPhotos,
   // features
 ];

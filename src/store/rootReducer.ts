@@ -1,5 +1,7 @@
 import { combineReducers } from '@reduxjs/toolkit';
 import { api } from './api/api';
+import { storedChartDraft } from './charts/draftSlice';
+import { storedCharts } from './charts/slice';
 import { storedClock } from './clock/slice';
 import { networkSlice } from './network/slice';
 import type { Vault } from './persistence/Vault';
@@ -11,6 +13,8 @@ export function createRootReducer(vault: Vault) {
     api: api.reducer,
     network: networkSlice.reducer,
     clock: vault.keep('clock', storedClock),
+    charts: vault.keep('charts', storedCharts),
+    chartDraft: vault.keep('chartDraft', storedChartDraft),
     settings: vault.keep('settings', storedSettings),
   });
 }

@@ -24,6 +24,7 @@ NativeModules.ReactNativeBlobUtil = {
   removeListeners() {},
   exists: (path: string, callback: (exists: boolean, isFolder: boolean) => void) => callback(existsSync(path), false),
   readFile: (path: string, encoding: 'base64') => files.readFile(path, encoding),
+  ls: (path: string) => files.readdir(path),
   cp: (from: string, to: string, callback: Callback) => report(files.copyFile(from, to), callback),
   // As on Android, a missing file is an error.
   unlink: (path: string, callback: Callback) => report(files.unlink(path), callback),

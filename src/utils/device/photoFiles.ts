@@ -10,9 +10,8 @@ const { fs } = BlobUtil;
 /** 96 kB of a file, in base64. An Exif block comes first and is at most 64 kB. */
 const HEAD_LENGTH = 128 * 1024;
 
-function pathOf(name: string): string {
-  return `${fs.dirs.DocumentDir}/chart-photos/${name}`;
-}
+const folder = (): string => `${fs.dirs.DocumentDir}/chart-photos`;
+const pathOf = (name: string): string => `${folder()}/${name}`;
 
 /** iOS applies the Exif orientation as it draws. Android's decoder ignores it. */
 async function correctionFor(path: string): Promise<Correction> {
@@ -74,6 +73,10 @@ export const photoFiles: PhotoFiles = {
   async uriOf(name) {
     const path = pathOf(name);
     return (await fs.exists(path)) ? `file://${encodeURI(path)}` : null;
+  },
+
+  async list() {
+    return (await fs.exists(folder())) ? fs.ls(folder()) : [];
   },
 
   async remove(name) {

@@ -13,6 +13,7 @@ export interface PhotoFiles {
   copy(from: string, to: string): Promise<void>;
   /** An address that `Image` can show, or null if the file is gone. */
   uriOf(name: string): Promise<string | null>;
+  list(): Promise<string[]>;
   /** Succeeds if the file is already gone. */
   remove(name: string): Promise<void>;
 }

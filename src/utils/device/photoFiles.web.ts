@@ -1,4 +1,4 @@
-import { createStore, del, get, set } from 'idb-keyval';
+import { createStore, del, get, keys, set } from 'idb-keyval';
 import { storedPhotoSize } from '#domain/chart';
 import { DOWNLOAD_TIMEOUT_MS, PHOTO_QUALITY, type PhotoFiles } from './photoFiles.types';
 
@@ -47,6 +47,8 @@ export const photoFiles: PhotoFiles = {
     addresses.set(name, address);
     return address;
   },
+
+  list: () => keys<string>(folder),
 
   async remove(name) {
     await del(name, folder);

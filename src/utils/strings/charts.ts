@@ -17,8 +17,7 @@ export const charts = {
   spokenAmount: (measure: Measure, amount: number): string => `${amount}, ${word(measure, amount)}`,
   less: 'Less change',
   more: 'More change',
-  head: 'A head from the side, shaded more strongly where more is cut',
-  photo: { label: 'Chart photo', none: 'No photo', missing: 'Photo no longer on this device' },
+  photo: { label: 'Chart photo', missing: 'Photo no longer on this device' },
   list: {
     title: 'My charts',
     new: 'New',
@@ -28,7 +27,7 @@ export const charts = {
     showChart: (title: string): string => `Show ${title} to stylist`,
     editChart: (title: string, date: string): string => `Edit ${title}, ${date}`,
     unsaved: (title: string): string => `You have unsaved changes to “${title}”.`,
-    resume: 'Continue editing',
+    resume: 'Continue',
   },
   editor: {
     newTitle: 'New chart',
@@ -41,7 +40,6 @@ export const charts = {
     photoFailed: 'That photo could not be added. Try another, or free some space on this device.',
     dialHeading: 'How big a change today?',
     zonesHeading: 'How much off?',
-    detailsHeading: 'Details',
     title: 'Title',
     titleExample: 'My usual',
     note: 'Note for the stylist',
@@ -49,9 +47,10 @@ export const charts = {
     show: 'Show to stylist',
     duplicate: 'Duplicate',
     copySuffix: ' (copy)',
-    duplicated: 'Copy saved. You are now editing the copy, and the original is as you last saved it.',
+    done: { save: 'Chart saved', duplicate: 'Copy saved. You are now editing the copy.', delete: 'Chart deleted' },
     delete: 'Delete',
     deleteTitle: 'Delete this chart?',
+    deleteConfirm: 'Delete chart',
     deleteMessage: 'The chart and its photo are only on this device. This cannot be undone.',
     failed: {
       save: 'The chart could not be saved. Your changes are still here. Free some space and try again.',
@@ -61,7 +60,7 @@ export const charts = {
   },
   camera: {
     title: 'Camera',
-    hint: 'Saved as your stylist sees you, not as in a mirror.',
+    hint: { front: 'Saved as your stylist sees you, not as in a mirror.', back: 'Get the whole haircut in the frame.' },
     shutter: 'Take photo',
     flip: 'Switch camera',
     unavailableTitle: 'The camera did not start',
@@ -78,8 +77,8 @@ export const charts = {
     empty: 'None have been added yet. Use the camera or your library instead.',
     showAll: 'Show all models',
     tile: (position: number, gender: string, length: string): string => `Model ${position}: ${length}, ${gender}`,
-    noPicture: 'Picture unavailable',
+    noPicture: 'Picture unavailable. Tap to try again.',
     failed: 'That picture could not be downloaded. Check your signal and try again.',
   },
-  show: { closeHint: 'Tap anywhere to close', note: 'Note' },
+  show: { closeHint: 'Tap anywhere to close' },
 };

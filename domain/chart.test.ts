@@ -1,0 +1,35 @@
+import fc from 'fast-check';
+import { describe, expect, test } from 'vitest';
+import { BLANK_CHART, isChart, stepOf, storedPhotoSize } from './chart.ts';
+
+test('each of the five words covers twenty amounts, and the last takes 100 too', () => {
+  expect([0, 19, 20, 39, 40, 59, 60, 79, 80, 100].map(stepOf)).toEqual([0, 0, 1, 1, 2, 2, 3, 3, 4, 4]);
+});
+
+test('a stored photo fits 1,600 px, keeps its shape and is never enlarged', () => {
+  const side = fc.integer({ min: 1, max: 20_000 });
+  fc.assert(
+    fc.property(side, side, (width, height) => {
+      const stored = storedPhotoSize({ width, height });
+      const longest = Math.max(width, height);
+      expect(Math.max(stored.width, stored.height)).toBe(Math.min(1600, longest));
+      expect(Math.min(stored.width, stored.height)).toBeGreaterThan(0);
+      expect(Math.abs(stored.width * height - stored.height * width)).toBeLessThanOrEqual(longest);
+    }),
+    { seed: 1600 },
+  );
+});
+
+describe('a stored chart', () => {
+  const chart = { ...BLANK_CHART, id: 'a', createdAt: '2027-01-05T00:00:00Z', updatedAt: '2027-01-05T00:00:00Z' };
+
+  test('is accepted whole', () => expect(isChart(chart)).toBe(true));
+
+  test.each(Object.keys(chart))('is refused without its %s', (key) => {
+    expect(isChart({ ...chart, [key]: undefined })).toBe(false);
+  });
+
+  test.each([101, -1, 2.5, '50', null])('is refused with a dial of %j', (dial) => {
+    expect(isChart({ ...chart, dial })).toBe(false);
+  });
+});

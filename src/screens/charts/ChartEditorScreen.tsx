@@ -1,0 +1,79 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { space, useTheme } from '../../components/theme';
+import { Button, Notice, Screen } from '../../components/ui';
+import type { RootScreenProps } from '../../navigators/routes';
+import { useKeyboardOpen } from '../../utils/hooks/useKeyboardOpen';
+import { strings } from '../../utils/strings';
+import { DialSection, ZonesSection } from './editor/AmountSections';
+import { DetailsSection } from './editor/DetailsSection';
+import { LeaveGuard } from './editor/LeaveGuard';
+import { PhotoSection } from './editor/PhotoSection';
+import { useChartActions } from './editor/useChartActions';
+import { usePhotoErrand } from './usePhotoErrand';
+
+const words = strings.charts.editor;
+
+/** Each control reads its own part of the draft, so that changing one leaves the others alone. */
+export function ChartEditorScreen({ navigation }: RootScreenProps<'ChartEditor'>): ReactElement {
+  const { largeText } = useTheme();
+  const isTyping = useKeyboardOpen();
+  const libraryErrand = usePhotoErrand();
+  const { isSaved, running, failed, save, duplicate, remove } = useChartActions();
+  const isWaitingForPhoto = libraryErrand.isBusy;
+
+  const showButton = (
+    <Button label={words.show} onPress={() => navigation.navigate('ShowChart')} style={!largeText && styles.show} />
+  );
+  const footer = (
+    <>
+      {failed && <Notice tone="error" message={words.failed[failed]} />}
+      <View style={styles.row}>
+        {!largeText && showButton}
+        <Button
+          kind="primary"
+          label={strings.common.save}
+          busy={running === 'save'}
+          disabled={isWaitingForPhoto}
+          onPress={save}
+          style={styles.save}
+        />
+      </View>
+    </>
+  );
+
+  return (
+    <Screen
+      title={isSaved ? words.editTitle : words.newTitle}
+      onBack={navigation.goBack}
+      footer={isTyping && largeText && !failed ? undefined : footer}
+    >
+      <LeaveGuard isWriting={running !== null} />
+      {largeText && showButton}
+      <PhotoSection libraryErrand={libraryErrand} />
+      <DialSection />
+      <ZonesSection />
+      <DetailsSection />
+      {isSaved && (
+        <View style={styles.more}>
+          <Button
+            kind="quiet"
+            icon="content-copy"
+            label={words.duplicate}
+            busy={running === 'duplicate'}
+            disabled={isWaitingForPhoto}
+            onPress={duplicate}
+          />
+          <Button kind="danger" icon="trash-can-outline" label={words.delete} onPress={remove} />
+        </View>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: space.sm },
+  show: { flexGrow: 1, paddingHorizontal: space.sm },
+  save: { flexGrow: 2 },
+  more: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', gap: space.sm },
+});

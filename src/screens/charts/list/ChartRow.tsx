@@ -1,0 +1,95 @@
+import moment from 'moment';
+import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
+import Svg, { Line } from 'react-native-svg';
+import type { Chart } from '#domain/chart';
+import { ChartPhoto } from '../../../components/chart/ChartPhoto';
+import { HeadDiagram } from '../../../components/chart/HeadDiagram';
+import { makeStyles, radius, space, useTheme } from '../../../components/theme';
+import { Icon, Text, Touchable } from '../../../components/ui';
+import { strings } from '../../../utils/strings';
+import { chartTitle } from '../chartTitle';
+
+interface ChartRowProps {
+  chart: Chart;
+  onEdit(chart: Chart): void;
+  onShow(chart: Chart): void;
+}
+
+/** A ticket, whose stub puts the chart in front of the stylist. */
+export const ChartRow = memo(function ChartRow({ chart, onEdit, onShow }: ChartRowProps): ReactElement {
+  const styles = useStyles();
+  const { colors, largeText } = useTheme();
+  const words = strings.charts.list;
+  const title = chartTitle(chart);
+  const date = moment(chart.updatedAt).format('D MMM YYYY');
+  const head = <HeadDiagram amounts={chart} width="84%" height="84%" />;
+  const perforationEnd = largeText ? { x2: '100%', y1: 1, y2: 1 } : { x1: 1, x2: 1, y2: '100%' };
+  return (
+    <View style={styles.ticket}>
+      <Touchable aria-label={words.editChart(title, date)} onPress={() => onEdit(chart)} style={styles.body}>
+        <View style={styles.thumbnail}>
+          {chart.photoUri ? <ChartPhoto name={chart.photoUri} fit="cover" placeholder={head} /> : head}
+        </View>
+        <View style={styles.text}>
+          <Text variant="heading" numberOfLines={2}>
+            {title}
+          </Text>
+          <Text variant="label">{strings.charts.word('dial', chart.dial)}</Text>
+          <Text variant="caption" color="inkSoft">
+            {date}
+          </Text>
+        </View>
+      </Touchable>
+      <View style={styles.perforation}>
+        <Svg width="100%" height="100%" style={styles.holes} aria-hidden>
+          <Line {...perforationEnd} stroke={colors.outline} strokeWidth={1.5} strokeDasharray="3 5" />
+        </Svg>
+      </View>
+      <Touchable aria-label={words.showChart(title)} onPress={() => onShow(chart)} style={styles.stub}>
+        <Icon name="arrow-expand" color="accent" />
+        <Text variant="heading" color="accent">
+          {words.show}
+        </Text>
+      </Touchable>
+    </View>
+  );
+});
+
+const useStyles = makeStyles(({ colors, largeText }) => ({
+  ticket: {
+    flexDirection: largeText ? 'column' : 'row',
+    marginBottom: space.md,
+    borderWidth: 1,
+    borderColor: colors.line,
+    borderRadius: radius.card,
+    backgroundColor: colors.card,
+  },
+  body: {
+    ...(!largeText && { flex: 1 }),
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    padding: space.sm,
+  },
+  thumbnail: {
+    width: 72,
+    height: 92,
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    borderRadius: radius.control,
+    backgroundColor: colors.sunken,
+  },
+  text: { flex: 1, gap: 2 },
+  perforation: largeText ? { height: 2 } : { width: 2 },
+  holes: { position: 'absolute' },
+  stub: {
+    minWidth: 72,
+    flexDirection: largeText ? 'row' : 'column',
+    alignItems: 'center',
+    justifyContent: 'center',
+    columnGap: space.sm,
+    padding: space.sm,
+  },
+}));
