@@ -98,7 +98,9 @@ describeApi(
       const replies = await Promise.all(emails.map((email) => api.as(email).get(AS_CUSTOMER)));
       const rows = await api.db.select().from(users);
       expect(rows).toHaveLength(2);
-      expect(replies.map(({ body }) => rows.find(({ id }) => id === body.userId)?.email)).toEqual(emails);
+      expect(replies.map(({ body }) => rows.find(({ id }) => id === body.userId)?.authId)).toEqual(
+        emails.map((email) => `uid-${email}`),
+      );
     });
 
     it('honours a revoked role and a deleted account at once', async () => {
