@@ -1,6 +1,10 @@
 import { sql } from 'drizzle-orm';
 import type { JWTPayload } from 'jose';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 import type { StoreInput } from '#domain/api/stores';
+import { diskImageStore } from '../adapters/diskImageStore.ts';
 import { firebaseIdentity } from '../adapters/identity.ts';
 import { buildApp, type AppOptions } from '../app.ts';
 import { AdjustableClock } from '../clock.ts';
@@ -88,10 +92,14 @@ export class TestApi {
   private async start(): Promise<void> {
     const firebase = authOnLoopback(this.keys.port);
     this.cleanUps.push(firebase.close);
+    const imageFolder = await mkdtemp(join(tmpdir(), 'images-'));
+    this.cleanUps.push(() => rm(imageFolder, { recursive: true }));
     const dependencies: Dependencies = {
       db: this.db,
       clock: this.clock,
       identity: firebaseIdentity(firebase.auth),
+      images: diskImageStore(imageFolder),
+      geocoder: { scope: '', attribution: '© OpenStreetMap contributors', search: async () => [] },
       adminEmails: [ADMIN_EMAIL],
       ...this.setup.dependencies?.(),
     };

@@ -1,0 +1,74 @@
+import { and, eq, gt, lte } from 'drizzle-orm';
+import { LRUCache } from 'lru-cache';
+import { hash } from 'node:crypto';
+import type { Station } from '#domain/api/stations';
+import { DAY_MS, HOUR_MS } from '#domain/time';
+import type { Context } from '../../context.ts';
+import { stationSearches } from '../../db/schema/stations.ts';
+import { ApiError, unavailable } from '../../http/errors.ts';
+import { awaitTurn } from './turns.ts';
+
+const KEEP_FOUND_MS = 30 * DAY_MS;
+const KEEP_NOT_FOUND_MS = DAY_MS;
+const KEPT_IN_MEMORY = 2000;
+/** More than this could not all get a turn in time. */
+const MAX_WAITING = 4;
+
+const busy = (): ApiError => new ApiError(429, 'search_busy', 'Station search is busy. Try again in a moment.');
+
+/** Looks in memory, then in the database that all processes share, and only then asks the geocoder. */
+export function stationSearch({
+  db,
+  clock,
+  geocoder,
+}: Pick<Context, 'db' | 'clock' | 'geocoder'>): (query: string) => Promise<Station[]> {
+  const recent = new LRUCache<string, Promise<Station[]>>({ max: KEPT_IN_MEMORY, ttl: HOUR_MS });
+  let waiting = 0;
+
+  async function remembered(key: string): Promise<Station[] | undefined> {
+    const [row] = await db
+      .select()
+      .from(stationSearches)
+      .where(and(eq(stationSearches.key, key), gt(stationSearches.expiresAt, new Date(clock.now()))));
+    return row?.stations;
+  }
+
+  async function remember(key: string, stations: Station[]): Promise<void> {
+    const entry = {
+      stations,
+      expiresAt: new Date(clock.now() + (stations.length > 0 ? KEEP_FOUND_MS : KEEP_NOT_FOUND_MS)),
+    };
+    await db.delete(stationSearches).where(lte(stationSearches.expiresAt, new Date(clock.now())));
+    await db
+      .insert(stationSearches)
+      .values({ key, ...entry })
+      .onConflictDoUpdate({ target: stationSearches.key, set: entry });
+  }
+
+  async function lookUp(words: string): Promise<Station[]> {
+    const key = hash('sha256', `${geocoder.scope} ${words}`, 'base64url');
+    const known = await remembered(key);
+    if (known) return known;
+
+    if (waiting === MAX_WAITING) throw busy();
+    waiting += 1;
+    if (!(await awaitTurn(db).finally(() => (waiting -= 1)))) throw busy();
+
+    const stations = await geocoder.search(words).catch((cause) => {
+      throw Object.assign(unavailable('Station search'), { cause });
+    });
+    await remember(key, stations);
+    return stations;
+  }
+
+  return (query) => {
+    const words = query.normalize('NFKC').toLowerCase().replace(/\s+/g, ' ');
+    let stations = recent.get(words);
+    if (!stations) {
+      stations = lookUp(words);
+      recent.set(words, stations);
+      stations.catch(() => recent.delete(words));
+    }
+    return stations;
+  };
+}
