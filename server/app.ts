@@ -58,7 +58,7 @@ function acceptEmptyJson(app: Api): void {
 
 /** The whole API, ready for `listen` or `inject`. Closing it leaves the dependencies open. */
 export async function buildApp(dependencies: Dependencies, options: AppOptions = {}): Promise<Api> {
-  const context = contextOf(dependencies);
+  const context: Context = { ...contextOf(dependencies), reportCrash: options.reportCrash };
   const handleError = errorHandler(options.reportCrash);
   const app = Fastify({
     bodyLimit: BODY_LIMIT_BYTES,

@@ -54,9 +54,8 @@ export const ImportResult = z.object({
   created: z.int(),
   updated: z.int(),
   unchanged: z.int(),
-  /** One entry a store, for the first few hundred of `changedStores`. */
-  changes: z.array(ImportChange),
-  changedStores: z.int(),
+  /** Only after a dry run: one entry a store, for the first few hundred of those that would change. */
+  preview: z.object({ changedStores: z.int(), changes: z.array(ImportChange) }).optional(),
   /** What the import decided on the operator's behalf. */
   notes: z.array(z.string()),
   table: ImportTable,

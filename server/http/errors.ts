@@ -56,22 +56,24 @@ function asRefusal(error: FastifyError): ApiError | undefined {
 
 export type CrashReporter = (error: Error, request: FastifyRequest) => void;
 
+/** What to tell the caller. An error that is not theirs to read is logged and reported instead. */
+export function refusalFor(error: FastifyError, request: FastifyRequest, reportCrash?: CrashReporter): ApiError {
+  const refusal = asRefusal(error);
+  if (refusal?.statusCode === 503) request.log.warn({ err: withoutQueryValues(error) }, 'A service is unreachable');
+  if (refusal) return refusal;
+  const scrubbed = withoutQueryValues(error);
+  request.log.error({ err: scrubbed }, 'Request failed');
+  reportCrash?.(scrubbed, request);
+  return new ApiError(500, 'internal', 'Something went wrong on our side');
+}
+
 export function errorHandler(
   reportCrash?: CrashReporter,
 ): (error: FastifyError, request: FastifyRequest, reply: FastifyReply) => void {
   return (error, request, reply) => {
-    let refusal = asRefusal(error);
-    if (!refusal) {
-      const scrubbed = withoutQueryValues(error);
-      request.log.error({ err: scrubbed }, 'Request failed');
-      reportCrash?.(scrubbed, request);
-      refusal = new ApiError(500, 'internal', 'Something went wrong on our side');
-    } else if (refusal.statusCode === 503) {
-      request.log.warn({ err: withoutQueryValues(error) }, 'A service is unreachable');
-      reply.header('retry-after', 1);
-    } else if (refusal.statusCode === 401) {
-      reply.header('www-authenticate', 'Bearer');
-    }
+    const refusal = refusalFor(error, request, reportCrash);
+    if (refusal.statusCode === 503) reply.header('retry-after', 1);
+    if (refusal.statusCode === 401) reply.header('www-authenticate', 'Bearer');
     reply.code(refusal.statusCode).type('application/json; charset=utf-8').send(JSON.stringify(refusal.body));
   };
 }

@@ -2,6 +2,7 @@ import type { Module } from '../context.ts';
 import { drawRoutes } from './draws/routes.ts';
 import { feedbackRoutes } from './feedback/routes.ts';
 import { healthRoutes } from './health.ts';
+import { importRoutes } from './imports/routes.ts';
 import { satisfactionRoutes } from './satisfaction/routes.ts';
 import { storeRoutes } from './stores/routes.ts';
 import { waitRoutes } from './waits/routes.ts';
@@ -24,4 +25,5 @@ export const MODULES: Module[] = [
   drawRoutes,
   feedbackRoutes,
   operatorRoutes,
+  importRoutes,
 ];

@@ -1,0 +1,109 @@
+import { describe, expect, it } from 'vitest';
+import { WEEKDAYS } from '#domain/vocabulary';
+import { parsePair, placeProblem } from './coordinates.ts';
+import { formatDayHours, parseDayHours, parseWeekdays, parseWeekHours } from './hours.ts';
+import { splitDates } from './storeRow.ts';
+
+describe('opening hours', () => {
+  it.each([
+    ['10:00–20:00', '10:00-20:00'],
+    ['１０：００～２０：００', '10:00-20:00'],
+    ['9:30 〜 20:00:00', '09:30-20:00'],
+    ['9am to 5:30 PM', '09:00-17:30'],
+    ['9.30-18.00', '09:30-18:00'],
+    ['0930-1800', '09:30-18:00'],
+    ['9h-18h30', '09:00-18:30'],
+    ['午前10時から午後7時半まで', '10:00-19:30'],
+    ['10:00-13:00 14:00-20:00', '10:00-13:00, 14:00-20:00'],
+    ['10:00-13:00\n14:00-20:00', '10:00-13:00, 14:00-20:00'],
+    ['18:00-2:00', '18:00-26:00'],
+    ['10:00-00:00', '10:00-24:00'],
+    ['11:00～翌5:00', '11:00-29:00'],
+    ['24時間営業', '00:00-24:00'],
+    ['定休日', 'closed'],
+  ])('reads %j', (cell, hours) => {
+    expect(formatDayHours(parseDayHours(cell))).toBe(hours);
+    expect(formatDayHours(parseWeekHours(cell).wed)).toBe(hours);
+  });
+
+  it.each([
+    ['9:00-5:00', /Write 5 pm as 17:00/],
+    ['20:00-10:00', /does not close after it opens/],
+    ['2-8pm', /morning or the afternoon/],
+    ['10:00', /not opening hours/],
+    ['10:00-20:75', /not opening hours/],
+    ['10:00-20:00 (last entry 19:30)', /not opening hours/],
+    ['平日 10:00-20:00 土日祝 9:00-18:00', /not opening hours/],
+  ])('refuses %j', (cell, cause) => expect(() => parseWeekHours(cell)).toThrow(cause));
+
+  it.each([
+    'Mo-Fr 10:00-20:00; Sa 09:00-18:00',
+    'Weekdays: 10am-8pm, Saturday: 9am-6pm, Sunday: closed',
+    '月～金 10:00～20:00 土曜日 9:00～18:00 日曜 定休日',
+    '10:00-20:00; Sat 9:00-18:00; Sun off',
+  ])('reads a week from %j', (cell) => {
+    const weekly = parseWeekHours(cell);
+    expect(WEEKDAYS.map((day) => formatDayHours(weekly[day]))).toEqual([
+      'closed',
+      ...Array(5).fill('10:00-20:00'),
+      '09:00-18:00',
+    ]);
+  });
+
+  it.each([
+    ['月火水', ['mon', 'tue', 'wed']],
+    ['毎週火曜日・日曜日', ['tue', 'sun']],
+    ['Fri-Mon', ['fri', 'sat', 'sun', 'mon']],
+    ['Tuesday and Thurs.', ['tue', 'thu']],
+    ['年中無休', []],
+  ])('reads the weekdays %j', (cell, days) => expect(parseWeekdays(cell)).toEqual(days));
+
+  it.each(['第2火曜日', '祝日', '1月1日'])('does not take %j for a weekly day', (cell) =>
+    expect(() => parseWeekdays(cell)).toThrow('not a list of weekdays'),
+  );
+});
+
+describe('coordinates', () => {
+  it.each([
+    '35.5,139.75',
+    '(35.5, 139.75)',
+    '35,5; 139,75',
+    '35,5 139,75',
+    '３５．５、１３９．７５',
+    '35°30′N 139°45′E',
+    `35° 30' 0" N, 139° 45' 0" E`,
+    '北緯35度30分 東経139度45分',
+    'POINT(139.75 35.5)',
+  ])('reads %j', (cell) => expect(parsePair(cell)).toEqual({ lat: 35.5, lon: 139.75 }));
+
+  it.each(['−33.5, −70.75', '33.5S 70.75W', '-33°30′, -70°45′'])('keeps the signs of %j', (cell) =>
+    expect(parsePair(cell)).toEqual({ lat: -33.5, lon: -70.75 }),
+  );
+
+  it.each(['35,658', '35.6', 'Shibuya', '35,6,139,7', '139.75E 35.5N'])('refuses %j', (cell) =>
+    expect(() => parsePair(cell)).toThrow('not a latitude and a longitude'),
+  );
+
+  it.each([
+    ['Europe/Madrid', 40.42, -3.7],
+    ['Europe/Rome', 38.12, 13.36],
+    ['Europe/London', 55.95, -3.19],
+    ['America/New_York', 42.36, -71.06],
+  ])('tells a place in %s from its swap', (zone, lat, lon) => {
+    expect(placeProblem({ lat, lon }, zone)).toBeUndefined();
+    expect(placeProblem({ lat: lon, lon: lat }, zone)?.message).toContain('look swapped');
+  });
+
+  it('accepts a place that is far from the city of its zone', () => {
+    expect(placeProblem({ lat: 39.47, lon: 75.99 }, 'Asia/Shanghai')).toBeUndefined();
+    expect(placeProblem({ lat: -50.34, lon: -72.27 }, 'America/Argentina/Buenos_Aires')).toBeUndefined();
+  });
+});
+
+it.each([
+  ['2027-01-01 2027-01-02', ['2027-01-01', '2027-01-02']],
+  ['2027-01-01,2027-01-02', ['2027-01-01', '2027-01-02']],
+  ['Jan 1, 2027, Jan 2, 2027', ['Jan 1, 2027', 'Jan 2, 2027']],
+  ['2027年1月1日、2027年1月2日', ['2027年1月1日', '2027年1月2日']],
+  ['2027-01-01 00:00:00', ['2027-01-01 00:00:00']],
+])('splits the closed dates %j', (cell, dates) => expect(splitDates(cell)).toEqual(dates));

@@ -1,0 +1,115 @@
+import type { DateOrder, StoreField } from '#domain/importFields';
+import type { Point } from '#domain/geo';
+import { LIMITS } from '#domain/limits';
+import { sameHoursEveryDay, type OpenHours } from '#domain/openHours';
+import { WEEKDAYS } from '#domain/vocabulary';
+import { parseText, parseWholeNumber, parseYesNo, plain } from '../../tables/cells.ts';
+import { parseDate } from '../../tables/dates.ts';
+import { attempt, CellError, quoted } from '../../tables/errors.ts';
+import { canonicalZoneName } from '../../zones.ts';
+import { parseDegrees, parsePair } from './coordinates.ts';
+import { parseDayHours, parseWeekdays, parseWeekHours } from './hours.ts';
+
+/** A row's cells. A field with no column is absent, which differs from a blank cell. */
+export type StoreCells = Partial<Record<StoreField, string>>;
+
+/** What a row says about a store. Whatever it does not say is undefined. */
+export interface StoreFacts {
+  name?: string;
+  address?: string;
+  place?: Point;
+  timeZone?: string;
+  seats?: number;
+  weekly?: OpenHours['weekly'];
+  closed?: string[];
+  active?: boolean;
+}
+
+export type Complain = (field: StoreField, message: string) => void;
+type Read = <Value>(field: StoreField, parse: (cell: string) => Value) => Value | undefined;
+
+// A comma separates dates, except before the year of "Jan 31, 2027".
+const DATE_SEPARATOR = /[;、|\n]|,(?! ?\d{4}(?![-/.年\d]))|(?<=[-/.]\d+|日) +(?=\d+[-/.年])/;
+const NO_DATES = /^(none|なし|-)$/i;
+
+export function splitDates(cell: string): string[] {
+  const dates = plain(cell).split(DATE_SEPARATOR);
+  return dates.map((date) => date.trim()).filter((date) => date !== '' && !NO_DATES.test(date));
+}
+
+function parseZone(cell: string): string {
+  const zone = canonicalZoneName(plain(cell).replaceAll(' ', '_'));
+  if (!zone) throw new CellError(`${quoted(cell)} is not a time zone. Write its IANA name, such as Asia/Tokyo.`);
+  return zone;
+}
+
+/** Both of two fields, or neither. */
+function isWhole(cells: StoreCells, [a, b]: [StoreField, StoreField], complain: Complain): boolean {
+  if (cells[a] && cells[b]) return true;
+  if (cells[a] || cells[b]) complain(cells[a] ? b : a, `Is blank, but ${cells[a] ? a : b} is given. Give both.`);
+  return false;
+}
+
+function readPlace(cells: StoreCells, read: Read, complain: Complain): Point | undefined {
+  if (!cells.lat && !cells.lon) return read('coordinates', parsePair);
+  if (!isWhole(cells, ['lat', 'lon'], complain)) return undefined;
+  const [lat, lon] = [read('lat', parseDegrees), read('lon', parseDegrees)];
+  return lat === undefined || lon === undefined ? undefined : { lat, lon };
+}
+
+function readUsualHours(cells: StoreCells, read: Read, complain: Complain): OpenHours['weekly'] | undefined {
+  if (cells.hours) return read('hours', parseWeekHours);
+  if (!isWhole(cells, ['opens', 'closes'], complain)) return undefined;
+  return read('opens', (opens) => sameHoursEveryDay(parseDayHours(`${opens}-${cells.closes}`)));
+}
+
+/** The usual hours, less the days off, with each weekday's own column having the last word. */
+function readWeekly(
+  cells: StoreCells,
+  fallback: OpenHours['weekly'] | undefined,
+  read: Read,
+  complain: Complain,
+): OpenHours['weekly'] | undefined {
+  const usual = readUsualHours(cells, read, complain);
+  const daysOpen = read('daysOpen', parseWeekdays);
+  const daysOff = read('daysOff', parseWeekdays);
+  const listsDays = WEEKDAYS.some((day) => cells[day]);
+  const base = usual ?? fallback ?? (listsDays ? sameHoursEveryDay([]) : undefined);
+  if (!base) return undefined;
+
+  const weekly = { ...base };
+  for (const day of WEEKDAYS) {
+    const leftBlank = listsDays && !usual && cells[day] === '';
+    if (leftBlank || daysOff?.includes(day) || daysOpen?.includes(day) === false) weekly[day] = [];
+    weekly[day] = read(day, parseDayHours) ?? weekly[day];
+  }
+  return weekly;
+}
+
+/** `fallbackWeekly` is the week that the row's weekday columns amend when it gives no usual hours. */
+export function readStoreFacts(
+  cells: StoreCells,
+  { fallbackWeekly, dateOrder }: { fallbackWeekly?: OpenHours['weekly']; dateOrder?: DateOrder },
+  complain: Complain,
+): StoreFacts {
+  const read: Read = (field, parse) => {
+    const cell = cells[field];
+    return cell
+      ? attempt(
+          () => parse(cell),
+          (message) => complain(field, message),
+        )
+      : undefined;
+  };
+  const closed = read('closed', (cell) => [...new Set(splitDates(cell).map((date) => parseDate(date, dateOrder)))]);
+  return {
+    name: read('name', parseText),
+    address: read('address', parseText),
+    place: readPlace(cells, read, complain),
+    timeZone: read('timeZone', parseZone),
+    seats: read('seats', (cell) => parseWholeNumber(cell, LIMITS.seats)),
+    weekly: readWeekly(cells, fallbackWeekly, read, complain),
+    closed: closed?.sort(),
+    active: read('active', parseYesNo),
+  };
+}

@@ -1,0 +1,165 @@
+import { sql } from 'drizzle-orm';
+import { readFileSync } from 'node:fs';
+import { beforeEach, expect, it } from 'vitest';
+import type { ImportOptions } from '#domain/api/imports';
+import { IMPORT_LIMITS } from '#domain/importFields';
+import { toClockTime } from '#domain/time';
+import { sharedData, skipWithoutSharedData } from '../../../test/sharedData.ts';
+import { waitSamples } from '../../db/schema/waits.ts';
+import { describeApi } from '../../testing/describeApi.ts';
+import { upload } from '../../testing/uploads.ts';
+import { formatted, workbook } from '../../testing/workbooks.ts';
+
+const csv = (...rows: string[]): string => ['code,time,waiting', ...rows].join('\n');
+const CLEAN = csv('001,2026-12-01 10:30,3', '001,2026-12-15 00:00,0');
+const EXPECTED = ['2026-12-01 10:30 3', '2026-12-15 00:00 0'];
+
+describeApi('importing wait history', (api) => {
+  const send = (file: string | Buffer, options?: ImportOptions, query = '') =>
+    api.admin.post(`/operator/imports/waits${query}`, upload(file, { options }));
+  const stored = async () =>
+    (await api.db.select().from(waitSamples).orderBy(waitSamples.day, waitSamples.slot)).map(
+      ({ day, slot, waiting }) => `${day} ${toClockTime(slot * 30)} ${waiting}`,
+    );
+  let tokyoId: string;
+  beforeEach(async () => {
+    tokyoId = (await api.addStore({ code: '001' })).id;
+    await api.addStore({ code: 'ZH', timeZone: 'Europe/Zurich' });
+  });
+
+  it('feeds the forecast at once', async () => {
+    const forecast = async () => (await api.anonymous.get(`/stores/${tokyoId}/forecast?weekday=2`)).body.slots;
+    expect(await forecast()).toEqual([]);
+    await send(csv('001,2026-12-22 10:31,1', '001,2026-12-29 10:45,9', '001,2027-01-05T01:59:59Z,4'));
+    expect(await forecast()).toMatchObject([{ time: '10:30', waiting: 4 }]);
+  });
+
+  it('previews exactly what it then does, and changes nothing the second time', async () => {
+    await send(csv('001,2026-12-01 10:30,8', '001,2026-12-02 10:59,5'));
+    const file = `${CLEAN}\n001,2026-12-02 10:40,1`;
+    const counts = { created: 1, updated: 1, unchanged: 1 };
+
+    const { body } = await send(file, {}, '?dryRun=true');
+    expect(body).toMatchObject(counts);
+    expect(body.preview.changes).toMatchObject([
+      { code: '001', details: ['1 new sample', '1 sample replaced', '2026-12-01 to 2026-12-15'] },
+    ]);
+    expect(await stored()).toEqual(['2026-12-01 10:30 8', '2026-12-02 10:30 5']);
+
+    expect((await send(file)).body).toMatchObject(counts);
+    expect((await send(file)).body).toMatchObject({ created: 0, updated: 0, unchanged: 3 });
+    expect(await stored()).toEqual([EXPECTED[0], '2026-12-02 10:30 5', EXPECTED[1]]);
+  });
+
+  it('keeps the latest reading of a half hour, leaves blanks as gaps, and says so', async () => {
+    const { body } = await send(csv('001,2026-12-01 10:50,7', '001,2026-12-01 10:35,2', '001,2026-12-01 11:00,'));
+    expect(await stored()).toEqual(['2026-12-01 10:30 7']);
+    expect(body.notes).toEqual([
+      expect.stringMatching(/^1 row with a blank/),
+      expect.stringMatching(/^1 row replaced/),
+    ]);
+  });
+
+  it('files times by the store’s clock on both sides of daylight saving, and in the repeated hour', async () => {
+    const { body } = await send(
+      csv(
+        'zh,2026-03-29T00:45Z,1',
+        'zh,2026-03-29T01:00Z,2',
+        'zh,2026-10-25 02:10,3',
+        'zh,2026-10-25 02:10,4',
+        'zh,2026-10-25T02:35+01:00,5',
+        'zh,2026-10-25T02:55+02:00,6',
+      ),
+    );
+    expect(await stored()).toEqual([
+      '2026-03-29 01:30 1',
+      '2026-03-29 03:00 2',
+      '2026-10-25 02:00 4',
+      '2026-10-25 02:30 5',
+    ]);
+    expect(body.notes).toContainEqual(expect.stringMatching(/^2 rows in the hour that daylight saving repeats/));
+  });
+
+  it.each<[string, string, ImportOptions?]>([
+    [
+      'Japanese headers and dates',
+      '店番,日時,待ち人数\n００１,2026年12月1日(火) 10時30分,３人\n001,2026/12/14 24:00,0',
+    ],
+    ['the date and time apart', 'Store;Date;Time;Queue\n001;2026-12-01;10:30:00;3,0\n001;2026-12-15 00:00;12:00 AM;0'],
+    ['only a date column', CLEAN.replace('time', 'date')],
+    ['a date column beside whole times', 'code,date,time,waiting\n001,x,2026-12-01 10:30,3\n001,x,2026-12-15 0:00,0'],
+    ['the day first, as a later row shows', csv('001,01/12/2026 10:30,3', '001,15/12/2026 00:00,0')],
+    ['the month first, as a later row shows', csv('001,12/1/2026 10:30 AM,3', '001,12/15/2026 12:00 AM,0')],
+    ['two-digit years in a chosen order', csv('001,1.12.26 10:30,3', '001,15.12.26 0:00,0'), { dateOrder: 'dayFirst' }],
+    ['offsets', csv('001,2026-11-30T20:30:00.000-05:00,3', '001,2026-12-14 15:00 UTC,0')],
+    ['one store for the file', 'time,waiting\n2026-12-01 10:30,3\n2026-12-15 0:00,0', { defaults: { code: '001' } }],
+  ])('gives the same samples with %s', async (_, file, options) => {
+    expect(await send(file, options)).toMatchObject({ status: 200 });
+    expect(await stored()).toEqual(EXPECTED);
+  });
+
+  it('gives the same samples from Excel’s date cells, which fall a hair short of the minute', async () => {
+    const when = (days: number) => formatted(days, 'm/d/yy h:mm');
+    const rows = [
+      ['code', 'time', 'waiting'],
+      ['001', when(46357.4374999999), 3],
+      [formatted(1, '000'), when(46371), 0],
+    ];
+    await send(await workbook({ Waits: rows }));
+    expect(await stored()).toEqual(EXPECTED);
+  });
+
+  it.each([
+    ['001,01/02/2026 10:00,1', 'time', /ambiguous: the day or the month/],
+    ['ZH,2026-03-29 02:30,1', 'time', /never happened in Europe\/Zurich/],
+    ['001,2026-02-30 10:00,1', 'time', /not a day of the calendar/],
+    ['001,2026-12-01,1', 'time', /no time of day/],
+    ['001,46357.4375,1', 'time', /spreadsheet's number for a date/],
+    ['001,2026-12-01 10:00,-1', 'waiting', /not between 0 and 9999/],
+    ['001,2026-12-01 10:00,2.5', 'waiting', /not a whole number/],
+    ['001,2026-12-01 10:00,1.200', 'waiting', /thousands or a decimal/],
+    ['1,2026-12-01 10:00,1', 'code', /If it is 001/],
+    ['Total,2026-12-01 10:00,1', 'code', /No store has the code "Total"/],
+  ])('writes nothing for the row %s', async (row, column, cause) => {
+    const { status, body } = await send(`${CLEAN}\n${row}`);
+    expect([status, body.error.rows]).toEqual([422, [{ row: 4, column, message: expect.stringMatching(cause) }]]);
+    expect(await stored()).toEqual([]);
+  });
+
+  it('refuses a file whose dates disagree about their order', async () => {
+    const { body } = await send(csv('001,13/01/2026 10:00,1', '001,01/14/2026 10:00,1'));
+    expect(body.error.rows).toMatchObject([{ row: 3, message: expect.stringContaining('does not put the day first') }]);
+  });
+
+  it('counts every problem, but lists a repeated one only so often', async () => {
+    const { body } = await send(csv(...Array(3000).fill('X,2026-12-01 10:00,1'), 'Y,2026-12-01 10:00,1'));
+    expect(body.problemCount).toBe(3001);
+    expect(body.error.rows).toHaveLength(201);
+    expect(body.error.rows.at(-1).row).toBe(3002);
+  });
+
+  it('keeps nothing when saving fails part of the way through', async () => {
+    const halfHours = Array.from({ length: 6000 }, (_, at) => new Date(Date.UTC(2026, 0, 1, 0, at * 30)).toISOString());
+    await api.db.execute(sql`alter table wait_samples add constraint unlucky check (waiting <> 13)`);
+    const quiet = await api.secondProcess({ reportCrash: () => {} });
+    const file = csv(...halfHours.map((time, at) => `001,${time},${at === 5999 ? 13 : 1}`));
+    const { status } = await quiet.admin.post('/operator/imports/waits', upload(file));
+    await api.db.execute(sql`alter table wait_samples drop constraint unlucky`);
+
+    expect(status).toBe(500);
+    expect(await stored()).toEqual([]);
+  });
+
+  it('refuses too many rows', async () => {
+    const { status, body } = await send(CLEAN + '\n1,,'.repeat(IMPORT_LIMITS.waits.rows + 200));
+    expect([status, body.error.message]).toEqual([413, expect.stringContaining('more than 1,500,000 rows')]);
+  });
+
+  it.skipIf(skipWithoutSharedData)('takes ten months of Swiss gym counts as they are', async () => {
+    for (let site = 1; site <= 16; site += 1) {
+      await api.addStore({ code: `G${String(site).padStart(2, '0')}`, timeZone: 'Europe/Zurich' });
+    }
+    expect((await send(readFileSync(sharedData('waits/fitnesspark_people.csv')))).body.created).toBe(108_399);
+    expect(await api.db.$count(waitSamples)).toBe(108_399);
+  });
+});

@@ -1,0 +1,151 @@
+import type { DateOrder, WaitField } from '#domain/importFields';
+import { LIMITS } from '#domain/limits';
+import { SLOT_MINUTES } from '#domain/openHours';
+import { DAY_MS, MINUTE_MS, SECOND_MS } from '#domain/time';
+import type { StoreRow } from '../../db/schema/stores.ts';
+import { parseCode, parseWholeNumber, plain } from '../../tables/cells.ts';
+import { findDateOrder } from '../../tables/dateOrder.ts';
+import { orderShownBy, parseDateTime, toClockMs, type DateTime } from '../../tables/dates.ts';
+import { attempt, CellError, quoted } from '../../tables/errors.ts';
+import type { Row } from '../../tables/sheet.ts';
+import type { Table } from '../../tables/table.ts';
+import { utcOffsetIn } from '../../zones.ts';
+import { sampleOf, type WaitSample } from '../waits/samples.ts';
+import { counted, refuseUnknownFields, type ImportJob, type ImportSource } from './job.ts';
+import { withoutLeadingZeros } from './storePlan.ts';
+
+const SLOT_MS = SLOT_MINUTES * MINUTE_MS;
+const COUNTS = LIMITS.waiting + 1;
+
+/** One store's latest reading in each half hour. Each is packed into one number, so that a million stay small. */
+export class StoreReadings {
+  private readonly slots = new Map<number, number>();
+
+  constructor(readonly store: StoreRow) {}
+
+  get size(): number {
+    return this.slots.size;
+  }
+
+  add(atMs: number, waiting: number): void {
+    const slot = Math.floor((atMs + utcOffsetIn(this.store.timeZone, atMs) * MINUTE_MS) / SLOT_MS);
+    const second = Math.floor(atMs / SECOND_MS);
+    if (second >= Math.floor((this.slots.get(slot) ?? 0) / COUNTS)) this.slots.set(slot, second * COUNTS + waiting);
+  }
+
+  *samples(): Generator<WaitSample> {
+    for (const packed of this.slots.values()) {
+      yield sampleOf(this.store, Math.floor(packed / COUNTS) * SECOND_MS, packed % COUNTS);
+    }
+  }
+}
+
+/** The instants that a time can mean: none when the clocks skipped it, and two when they repeated it. */
+function instantsOf({ wallMs, utcOffsetMinutes }: DateTime, timeZone: string): number[] {
+  if (utcOffsetMinutes !== null) return [wallMs - utcOffsetMinutes * MINUTE_MS];
+  const [before, after] = [utcOffsetIn(timeZone, wallMs - DAY_MS), utcOffsetIn(timeZone, wallMs + DAY_MS)];
+  if (before === after) return [wallMs - before * MINUTE_MS];
+  return [before, after]
+    .filter((offset) => utcOffsetIn(timeZone, wallMs - offset * MINUTE_MS) === offset)
+    .map((offset) => wallMs - offset * MINUTE_MS);
+}
+
+/** The date and the time may share a column or have one each. */
+function timeOf(table: Table<WaitField>, row: Row): string {
+  const [date, time] = [table.cell(row, 'date'), table.cell(row, 'time')];
+  if (!date || !time) return time || date;
+  const hasOwnDate = /\d{4}|\d\/\d/.test(plain(time)) && Number.isNaN(toClockMs(plain(time)));
+  return hasOwnDate ? time : `${date.replace(/[T ]0?0:00(:00)?$/, '')} ${time}`;
+}
+
+function storeFinder(byCode: Map<string, StoreRow>): (code: string) => StoreRow | string {
+  const byBareCode = new Map([...byCode.keys()].map((code) => [withoutLeadingZeros(code), code]));
+  return (code) => {
+    const store = byCode.get(code.toUpperCase());
+    if (store) return store;
+    if (code === '') return 'The store code is blank';
+    const lookalike = byBareCode.get(withoutLeadingZeros(code));
+    return `No store has the code ${quoted(code)}. ${
+      lookalike ? `If it is ${lookalike}, format the codes as text to keep leading zeros.` : 'Add the store first.'
+    }`;
+  };
+}
+
+function checkColumns(source: ImportSource<WaitField>, { defaults }: ImportJob['options']): void {
+  refuseUnknownFields('defaults', defaults, ['code']);
+  if (!source.has('code') && !defaults?.code) {
+    source.complain('code', 'No column holds the store code. Match one, or choose the store for the whole file.');
+  }
+  if (!source.has('time') && !source.has('date')) source.complain('time', 'No column holds the time. Match one.');
+  if (!source.has('waiting')) source.complain('waiting', 'No column holds the number waiting. Match one.');
+  source.stopIfProblems();
+}
+
+/** Reads every row, or refuses the file with all of its problems. */
+export async function readWaits(
+  source: ImportSource<WaitField>,
+  { options, actor }: ImportJob,
+  byCode: Map<string, StoreRow>,
+): Promise<StoreReadings[]> {
+  checkColumns(source, options);
+  const { table, problems, notes } = source;
+  const findStore = storeFinder(byCode);
+  const timeField = source.has('time') ? 'time' : 'date';
+  const readings = new Map<StoreRow, StoreReadings>();
+  const tally = { read: 0, blank: 0, repeated: 0, future: 0 };
+  let dateOrder: DateOrder | undefined = options.dateOrder;
+  let orderSettled = dateOrder !== undefined;
+
+  for await (const row of source.rows()) {
+    const timeText = timeOf(table, row);
+    if (!orderSettled && orderShownBy(timeText)) {
+      dateOrder = await findDateOrder(table.rows(), (other) => [timeOf(table, other)]);
+      orderSettled = true;
+      if (dateOrder) notes.push(`Dates are read with the ${dateOrder.replace('First', '')} first, as some must be.`);
+    }
+    const complainOf = (field: WaitField) => (message: string) => problems.add(row.number, field, message);
+
+    const store = findStore(parseCode(source.has('code') ? table.cell(row, 'code') : String(options.defaults?.code)));
+    if (typeof store === 'string') complainOf('code')(store);
+    const time = attempt(() => {
+      if (timeText === '') throw new CellError('The time is blank');
+      return parseDateTime(timeText, dateOrder);
+    }, complainOf(timeField));
+    const waitingText = table.cell(row, 'waiting');
+    if (waitingText === '') {
+      tally.blank += 1;
+      continue;
+    }
+    const waiting = attempt(
+      () => parseWholeNumber(waitingText, { min: 0, max: LIMITS.waiting }),
+      complainOf('waiting'),
+    );
+    if (typeof store === 'string' || !time || waiting === undefined) continue;
+
+    const [atMs, again] = instantsOf(time, store.timeZone);
+    if (atMs === undefined) {
+      complainOf(timeField)(
+        `${quoted(timeText)} never happened in ${store.timeZone}: the clocks went forward for daylight saving. ` +
+          'If these times are in another zone, add its offset.',
+      );
+      continue;
+    }
+    tally.read += 1;
+    if (again !== undefined) tally.repeated += 1;
+    if (atMs > actor.at.getTime()) tally.future += 1;
+    if (!readings.has(store)) readings.set(store, new StoreReadings(store));
+    readings.get(store)?.add(atMs, waiting);
+  }
+  source.stopIfProblems();
+
+  const stores = [...readings.values()];
+  const superseded = stores.reduce((left, { size }) => left - size, tally.read);
+  const remarks: [number, string][] = [
+    [tally.blank, 'with a blank count left out, since a blank is a gap and not a zero'],
+    [superseded, 'replaced by a later reading in the same half hour'],
+    [tally.repeated, 'in the hour that daylight saving repeats, read as the first of the two'],
+    [tally.future, 'dated in the future. Check the dates: forecasts will use them once their day has passed'],
+  ];
+  notes.push(...remarks.flatMap(([count, remark]) => (count > 0 ? `${counted(count, 'row')} ${remark}.` : [])));
+  return stores;
+}

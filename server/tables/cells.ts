@@ -1,0 +1,62 @@
+import { CellError, quoted } from './errors.ts';
+
+const DASHES = /[\u2010-\u2015\u2212]/g;
+const FORMULA_START = /^'*[=+\-@＝＋－＠]/;
+const SPREADSHEET_ERROR = /^#(N\/A|REF!|VALUE!|NAME\?|DIV\/0!|NUM!|NULL!|SPILL!|ERROR!)$/;
+const YES = /^(true|yes|y|1|on|active|open|有効|はい|営業中|[○〇◯✓])$/;
+const NO = /^(false|no|n|0|off|inactive|closed|無効|いいえ|閉店|休業|[×✕])$/;
+
+/** For cells that hold a value rather than prose: full-width forms and typographic dashes become plain ones. */
+export function plain(cell: string): string {
+  return /^[ -~]*$/.test(cell) ? cell : cell.normalize('NFKC').replace(DASHES, '-').trim();
+}
+
+/** A leading apostrophe makes a spreadsheet treat the cell as text. `parseText` takes it off again. */
+export function escapeFormula(text: string): string {
+  return FORMULA_START.test(text) ? `'${text}` : text;
+}
+
+/** One line of composed text. */
+export function tidyText(text: string): string {
+  return text
+    .normalize('NFC')
+    .replace(/[\p{Cc}\u00a0\u202f\u2028\u2029]+/gu, ' ')
+    .replace(/[\u200b\ufeff]/g, '')
+    .trim();
+}
+
+export function parseText(cell: string): string {
+  if (SPREADSHEET_ERROR.test(cell)) throw new CellError(`${quoted(cell)} is a spreadsheet error. Mend its formula.`);
+  if (cell.includes('\ufffd')) {
+    throw new CellError(`${quoted(cell)} has characters that were lost when it was saved in the wrong encoding`);
+  }
+  return tidyText(cell.startsWith("'") && FORMULA_START.test(cell) ? cell.slice(1) : cell);
+}
+
+/** People protect a code's leading zeros by writing '007 or ="007". */
+export function parseCode(cell: string): string {
+  return plain(cell).replace(/^'|^="(.*)"$/, '$1');
+}
+
+/** NaN unless the text is one number, with a decimal point or comma and no grouping. */
+export function toDecimal(text: string): number {
+  return /^[+-]?(\d+([.,]\d*)?|[.,]\d+)(e[+-]?\d+)?$/i.test(text) ? Number(text.replace(',', '.')) : NaN;
+}
+
+export function parseWholeNumber(cell: string, { min, max }: { min: number; max: number }): number {
+  const text = plain(cell).replace(/[人名席]$/, '');
+  if (/^[1-9]\d{0,2}[.,]\d{3}$/.test(text)) {
+    throw new CellError(`${quoted(cell)} could be thousands or a decimal. Write a whole number with no separator.`);
+  }
+  const value = toDecimal(text.replace(/(?<=\d)[ '](?=\d{3}$)/, ''));
+  if (!Number.isInteger(value)) throw new CellError(`${quoted(cell)} is not a whole number`);
+  if (value < min || value > max) throw new CellError(`${quoted(cell)} is not between ${min} and ${max}`);
+  return value === 0 ? 0 : value;
+}
+
+export function parseYesNo(cell: string): boolean {
+  const text = plain(cell).toLowerCase();
+  if (YES.test(text)) return true;
+  if (NO.test(text)) return false;
+  throw new CellError(`${quoted(cell)} is neither true nor false`);
+}
