@@ -14,6 +14,7 @@ const light = {
   warn: '#7D5200',
   warnSoft: '#F8EBC8',
   pole: '#24508F',
+  water: '#C3D3E4',
   scrim: '#0B0F16A6',
 };
 
@@ -35,6 +36,7 @@ const dark: Palette = {
   warn: '#F0C466',
   warnSoft: '#392F16',
   pole: '#8FB4EE',
+  water: '#111D31',
   scrim: '#000000B3',
 };
 

@@ -9,7 +9,15 @@ export const addresses: Addresses = {
   config: {
     initialRouteName: 'Tabs',
     screens: {
-      Tabs: { screens: { Chart: '', Forecast: 'forecast', Survey: 'survey', Map: 'map', Me: 'me' } },
+      Tabs: {
+        screens: {
+          Chart: '',
+          Forecast: 'forecast',
+          Survey: 'survey',
+          Map: { path: 'map', screens: { Stores: '', Satisfaction: 'satisfaction' } },
+          Me: 'me',
+        },
+      },
     },
   },
   getPathFromState: (state, config) => BASE + getPathFromState(state, config).slice(1),

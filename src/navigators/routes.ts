@@ -4,16 +4,19 @@ import type { StackScreenProps } from '@react-navigation/stack';
 
 // In a browser, params are written into the address, so they hold strings only.
 
+export type MapRoutes = { Stores: undefined; Satisfaction: undefined };
+
 export type TabRoutes = {
   Chart: undefined;
   Forecast: { storeId?: string } | undefined;
   Survey: undefined;
-  Map: undefined;
+  Map: NavigatorScreenParams<MapRoutes> | undefined;
   Me: undefined;
 };
 
 export type RootRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  StoreDetail: { storeId: string };
   ChartEditor: undefined;
   ChartCamera: undefined;
   ModelPicker: undefined;

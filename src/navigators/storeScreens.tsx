@@ -1,3 +1,4 @@
+import { StoreDetailScreen } from '../screens/stores/StoreDetailScreen';
 import { Stack } from './stack';
 
-export const storeScreens = <Stack.Group>{null}</Stack.Group>;
+export const storeScreens = <Stack.Screen name="StoreDetail" component={StoreDetailScreen} />;

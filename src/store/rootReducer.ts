@@ -3,15 +3,21 @@ import { api } from './api/api';
 import { storedChartDraft } from './charts/draftSlice';
 import { storedCharts } from './charts/slice';
 import { storedClock } from './clock/slice';
+import { locationSlice } from './location/slice';
+import { mapSlice } from './map/slice';
 import { networkSlice } from './network/slice';
 import type { Vault } from './persistence/Vault';
 import { storedSettings } from './settings/slice';
+import { storesSlice } from './stores/slice';
 
 // eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- RootState is inferred from this
 export function createRootReducer(vault: Vault) {
   return combineReducers({
     api: api.reducer,
     network: networkSlice.reducer,
+    stores: storesSlice.reducer,
+    location: locationSlice.reducer,
+    map: mapSlice.reducer,
     clock: vault.keep('clock', storedClock),
     charts: vault.keep('charts', storedCharts),
     chartDraft: vault.keep('chartDraft', storedChartDraft),

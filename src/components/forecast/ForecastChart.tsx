@@ -1,0 +1,173 @@
+import { useState, type ReactElement } from 'react';
+import { Pressable, StyleSheet, Text as NativeText, View } from 'react-native';
+import type { ForecastSlot } from '#domain/api/waits';
+import { SLOT_MINUTES } from '#domain/openHours';
+import { toMinutes } from '#domain/time';
+import { strings } from '../../utils/strings';
+import { DISPLAY_FONT, makeStyles, space } from '../theme';
+import { Text } from '../ui';
+
+const PLOT_HEIGHT = 132;
+/** Above the tallest range, for a number. */
+const HEADROOM = 16;
+const AXIS_HEIGHT = 22;
+const SCALE_WIDTH = 22;
+const HOUR_LABEL_WIDTH = 36;
+const DIGIT_WIDTH = 6.5;
+const SMALLEST_TOP = 4;
+
+export interface Column {
+  time: string;
+  /** Undefined where there is too little history. */
+  slot: ForecastSlot | undefined;
+  hasPassed: boolean;
+}
+
+interface ForecastChartProps {
+  label: string;
+  columns: Column[];
+  chosenTime: string;
+  onChoose(time: string): void;
+}
+
+/** A round, even top for the scale, so that the line halfway up is a whole number too. */
+function topOf(highest: number): number {
+  const step = highest <= 20 ? 2 : 10 ** Math.max(1, Math.floor(Math.log10(highest / 2)));
+  return Math.max(SMALLEST_TOP, Math.ceil(highest / step) * step);
+}
+
+/** The whole hours that have room for a label. */
+function labelledTimes(columns: Column[], columnWidth: number): Set<string> {
+  const times = new Set<string>();
+  let freeFrom = 0;
+  columns.forEach(({ time }, index) => {
+    if (index < freeFrom || !time.endsWith(':00')) return;
+    times.add(time);
+    freeFrom = index + (HOUR_LABEL_WIDTH + space.sm) / columnWidth;
+  });
+  return times;
+}
+
+// Bars are narrower than a thumb, so tapping one is a shortcut: the Time select does the same.
+export function ForecastChart({ label, columns, chosenTime, onChoose }: ForecastChartProps): ReactElement {
+  const styles = useStyles();
+  const [width, setWidth] = useState(300);
+  const slots = columns.flatMap(({ slot }) => slot ?? []);
+  const top = topOf(Math.max(...slots.map(({ high, waiting }) => Math.max(high, waiting))));
+  const heightOf = (count: number): number => (count / top) * PLOT_HEIGHT;
+  const columnWidth = width / columns.length;
+  const hasRoomForCounts = slots.every(({ waiting }) => String(waiting).length * DIGIT_WIDTH < columnWidth);
+  const labelled = labelledTimes(columns, columnWidth);
+
+  return (
+    <View style={styles.chart}>
+      <View role="group" aria-label={label} style={styles.frame}>
+        {[0, top / 2, top].map((count) => (
+          <View key={count} aria-hidden style={[styles.gridLine, { bottom: AXIS_HEIGHT + heightOf(count) - 1 }]}>
+            <NativeText allowFontScaling={false} style={[styles.figure, styles.scale]}>
+              {count}
+            </NativeText>
+          </View>
+        ))}
+        <View style={styles.columns} onLayout={({ nativeEvent: { layout } }) => layout.width && setWidth(layout.width)}>
+          {columns.map(({ time, slot, hasPassed }, index) => {
+            const isChosen = time === chosenTime;
+            const before = columns[index - 1];
+            const followsBreak = before && toMinutes(time) - toMinutes(before.time) > SLOT_MINUTES;
+            const spoken = slot ? strings.forecast.bar(slot) : strings.forecast.emptyBar(time);
+            return (
+              <Pressable
+                key={time}
+                role="img"
+                aria-label={isChosen ? strings.forecast.chosenBar(spoken) : spoken}
+                tabIndex={-1}
+                onPress={() => onChoose(time)}
+                style={[styles.column, followsBreak && styles.afterBreak]}
+              >
+                {isChosen && <View style={styles.spotlight} />}
+                {slot && (
+                  <>
+                    <View
+                      style={[
+                        styles.range,
+                        isChosen && styles.chosenRange,
+                        { bottom: heightOf(slot.low), height: heightOf(slot.high - slot.low) },
+                      ]}
+                    />
+                    {hasRoomForCounts && (
+                      <NativeText allowFontScaling={false} style={[styles.figure, isChosen && styles.chosenFigure]}>
+                        {slot.waiting}
+                      </NativeText>
+                    )}
+                    <View
+                      testID={`bar-${time}`}
+                      style={[
+                        styles.bar,
+                        hasPassed && styles.passedBar,
+                        isChosen && styles.chosenBar,
+                        { height: heightOf(slot.waiting) },
+                      ]}
+                    />
+                  </>
+                )}
+                {isChosen && <View style={styles.pointer} />}
+                {labelled.has(time) && (
+                  <NativeText allowFontScaling={false} style={[styles.figure, styles.hour]}>
+                    {time}
+                  </NativeText>
+                )}
+              </Pressable>
+            );
+          })}
+        </View>
+      </View>
+      <View aria-hidden style={styles.key}>
+        <View style={styles.keyEntry}>
+          <View style={[styles.swatch, styles.barSwatch]} />
+          <Text variant="caption" color="inkSoft">
+            {strings.forecast.usual}
+          </Text>
+        </View>
+        <View style={styles.keyEntry}>
+          <View style={styles.swatch} />
+          <Text variant="caption" color="inkSoft">
+            {strings.forecast.range}
+          </Text>
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  chart: { gap: space.xs },
+  frame: { paddingLeft: SCALE_WIDTH, paddingBottom: AXIS_HEIGHT },
+  gridLine: { position: 'absolute', left: SCALE_WIDTH, right: 0, height: 1, backgroundColor: colors.line },
+  figure: { fontFamily: DISPLAY_FONT, fontSize: 13, lineHeight: 15, color: colors.inkSoft },
+  scale: { position: 'absolute', top: -8, left: -SCALE_WIDTH - 10, width: SCALE_WIDTH + 4, textAlign: 'right' },
+  hour: { position: 'absolute', bottom: -AXIS_HEIGHT, width: HOUR_LABEL_WIDTH, textAlign: 'center' },
+  columns: { flexDirection: 'row', height: PLOT_HEIGHT + HEADROOM },
+  column: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
+  afterBreak: { marginLeft: space.md },
+  spotlight: { ...StyleSheet.absoluteFill, borderRadius: 2, backgroundColor: colors.accentSoft },
+  range: { position: 'absolute', left: '7%', right: '7%', borderRadius: 2, backgroundColor: colors.sunken },
+  chosenRange: { backgroundColor: colors.accent, opacity: 0.2 },
+  // A count of zero still shows, unlike a slot with no estimate.
+  bar: { width: '52%', maxWidth: 28, minHeight: 2, backgroundColor: colors.ink },
+  passedBar: { backgroundColor: colors.outline },
+  chosenBar: { backgroundColor: colors.accent },
+  chosenFigure: { color: colors.ink },
+  pointer: {
+    position: 'absolute',
+    bottom: -7,
+    borderBottomWidth: 5,
+    borderLeftWidth: 5,
+    borderRightWidth: 5,
+    borderColor: 'transparent',
+    borderBottomColor: colors.accent,
+  },
+  key: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: space.lg },
+  keyEntry: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  swatch: { width: 12, height: 12, borderRadius: 2, backgroundColor: colors.sunken },
+  barSwatch: { width: 7, borderRadius: 0, backgroundColor: colors.ink },
+}));

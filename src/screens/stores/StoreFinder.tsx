@@ -1,0 +1,172 @@
+import { useIsFocused, useNavigation, useNavigationState, useRoute } from '@react-navigation/native';
+import { useCallback, useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { FlatList, ScrollView, View } from 'react-native';
+import type { Store } from '#domain/api/stores';
+import type { Ranked } from '#domain/geo';
+import type { Camera } from '#domain/mapCamera';
+import type { Pin } from '../../components/device/map/pins';
+import { canShowMap, StoreMap } from '../../components/device/map/StoreMap';
+import { makeStyles, space } from '../../components/theme';
+import { EmptyState, Freshness, IconButton, RemoteView, Sheet, Text } from '../../components/ui';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectOrigin, useNearbyStores } from '../../store/location/useNearbyStores';
+import { cameraMoved, chosenStoreCleared, listExpanded, selectMap } from '../../store/map/slice';
+import { selectOwnFilters, useGoodForYou } from '../../store/satisfaction/hooks';
+import { selectStoreCopy } from '../../store/stores/slice';
+import { useKeyboardOpen } from '../../utils/hooks/useKeyboardOpen';
+import type { Remote } from '../../utils/remote';
+import { strings } from '../../utils/strings';
+import { OriginLine } from './OriginLine';
+import { RefreshTrouble } from './RefreshTrouble';
+import { StoreList } from './StoreList';
+import { StoreRow, type Reading } from './StoreRow';
+import { useLocateOnTap } from './useLocateOnTap';
+
+const STORES_IN_FIRST_VIEW = 5;
+
+/** What one of the map's tabs lays over the stores. */
+interface Overlay {
+  remote: Remote<unknown>;
+  /** For when `remote` has failed with nothing to show. */
+  missing: string;
+  now: number;
+  pinOf(store: Store): Pin;
+  readingOf(store: Store): Reading;
+  controls?: ReactNode;
+  legend?: ReactNode;
+}
+
+/** The map with the store list under it, which both tabs share. */
+export function StoreFinder(overlay: Overlay): ReactElement {
+  const stores = useNearbyStores(useIsFocused());
+  const styles = useStyles();
+  if (stores.data?.length) return <MapAndList overlay={overlay} stores={stores} ranked={stores.data} />;
+  return (
+    <ScrollView tabIndex={0} contentContainerStyle={styles.nothing}>
+      <RemoteView remote={stores}>
+        {() => <EmptyState picture="store-outline" title={strings.map.noStoresTitle} message={strings.map.noStores} />}
+      </RemoteView>
+    </ScrollView>
+  );
+}
+
+interface MapAndListProps {
+  overlay: Overlay;
+  stores: Remote<unknown>;
+  ranked: Ranked<Store>[];
+}
+
+function MapAndList({ overlay, stores, ranked }: MapAndListProps): ReactElement {
+  const styles = useStyles();
+  const dispatch = useAppDispatch();
+  const navigation = useNavigation();
+  const inFront = useIsFocused();
+  const { camera, chosenStoreId, isListExpanded } = useAppSelector(selectMap);
+  const unranked = useAppSelector(selectStoreCopy)!.data;
+  const origin = useAppSelector(selectOrigin);
+  const hasProfile = useAppSelector(selectOwnFilters) !== null;
+  const isGoodForYou = useGoodForYou(inFront);
+  const locateOnTap = useLocateOnTap();
+  const [group, setGroup] = useState<Store[] | null>(null);
+
+  // Only the chosen tab has a map, which stays while Store detail covers it.
+  const { key } = useRoute();
+  const isChosenTab = useNavigationState(({ routes, index }) => routes[index]?.key === key);
+  const isTyping = useKeyboardOpen() && inFront;
+  const hasMap = canShowMap() && isChosenTab && !isListExpanded && !isTyping;
+
+  const nearest = useMemo(() => ranked.slice(0, STORES_IN_FIRST_VIEW).map(({ place }) => place), [ranked]);
+  const chosen = useMemo(() => ranked.find(({ place }) => place.id === chosenStoreId), [ranked, chosenStoreId]);
+  const moveCamera = useCallback((to: Camera) => void dispatch(cameraMoved(to)), [dispatch]);
+  const openStore = useCallback(
+    (store: Store) => {
+      setGroup(null);
+      navigation.navigate('StoreDetail', { storeId: store.id });
+    },
+    [navigation],
+  );
+
+  const renderRow = ({ place, metres }: Ranked<Store>): ReactElement => (
+    <StoreRow
+      store={place}
+      metres={metres}
+      now={overlay.now}
+      reading={overlay.readingOf(place)}
+      isGoodForYou={isGoodForYou(place.id)}
+      onPress={() => openStore(place)}
+    />
+  );
+
+  const header = (isSearching: boolean): ReactElement => (
+    <>
+      {chosen && !isSearching && (
+        <View testID="chosen-store" style={styles.chosen}>
+          <View style={styles.fill}>{renderRow(chosen)}</View>
+          <IconButton icon="close" label={strings.map.clearChosen} onPress={() => dispatch(chosenStoreCleared())} />
+        </View>
+      )}
+      <View style={styles.header}>
+        <RefreshTrouble remote={overlay.remote} missing={overlay.missing} fallback={stores} />
+        {overlay.controls}
+        {!isSearching && overlay.legend}
+        <OriginLine />
+      </View>
+    </>
+  );
+
+  return (
+    <View style={styles.fill}>
+      {hasMap && (
+        <View style={styles.map}>
+          <StoreMap
+            stores={unranked}
+            origin={origin}
+            nearest={nearest}
+            camera={camera}
+            chosen={chosen?.place}
+            pinOf={overlay.pinOf}
+            onCameraChange={moveCamera}
+            onOpenStore={openStore}
+            onOpenGroup={setGroup}
+            onLocate={locateOnTap}
+          />
+        </View>
+      )}
+      <StoreList
+        stores={ranked}
+        topKey={chosen?.place.id}
+        header={header}
+        renderRow={renderRow}
+        onSearch={() => dispatch(listExpanded(true))}
+        footer={
+          <View style={styles.footer}>
+            {!hasProfile && (
+              <Text variant="caption" color="inkSoft" center>
+                {strings.map.goodForYouHint}
+              </Text>
+            )}
+            {!overlay.remote.failure && <Freshness remote={overlay.remote} />}
+          </View>
+        }
+      />
+      {group && (
+        <Sheet title={strings.map.sameBuilding(group.length)} onClose={() => setGroup(null)}>
+          <FlatList
+            data={ranked.filter(({ place }) => group.includes(place))}
+            keyExtractor={({ place }) => place.id}
+            renderItem={({ item }) => renderRow(item)}
+          />
+        </Sheet>
+      )}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors, largeText }) => ({
+  fill: { flex: 1 },
+  nothing: { flexGrow: 1, padding: space.lg },
+  map: { flex: largeText ? 0.6 : 1.1, minHeight: 156, borderBottomWidth: 1, borderBottomColor: colors.line },
+  chosen: { flexDirection: 'row', marginBottom: space.sm, backgroundColor: colors.card },
+  header: { gap: space.sm, paddingHorizontal: space.lg, paddingBottom: space.sm },
+  footer: { gap: space.sm, padding: space.lg, borderTopWidth: 1, borderTopColor: colors.line },
+}));
