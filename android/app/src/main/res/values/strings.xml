@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">HaircutSalon</string>
+    <string name="app_name">Haircut Salon</string>
 </resources>
