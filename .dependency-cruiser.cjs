@@ -1,0 +1,41 @@
+const TEST = '\\.test\\.tsx?$';
+
+const forbid = (name, from, to, options = {}) => ({
+  name,
+  severity: 'error',
+  from: { path: from, pathNot: TEST },
+  to: { path: to, ...options },
+});
+const valuesOnly = { dependencyTypesNot: ['type-only'] };
+
+module.exports = {
+  forbidden: [
+    // The app and the console have the same layers: navigators → screens → components, store → utils → domain.
+    forbid('screens-take-only-route-types', '^(src|console)/screens/', '^$1/navigators/', valuesOnly),
+    forbid('features-keep-their-screens', '^(src|console)/screens/([^/]+)/', '^$1/screens/', {
+      pathNot: '^$1/screens/$2/',
+    }),
+    forbid('components-are-props-in-pixels-out', '^(src|console)/components/', '^$1/(navigators|screens|store)/'),
+    forbid('store-knows-no-views', '^(src|console)/store/', '^$1/(navigators|screens|components)/'),
+    forbid('utils-are-the-bottom-layer', '^(src|console)/utils/', '^$1/(navigators|screens|components|store)/'),
+
+    forbid('domain-is-pure', '^domain/', '.', {
+      pathNot: '^domain/|node_modules/(zod|lodash|moment|moment-timezone)/',
+    }),
+    forbid('programs-share-only-domain', '^(src|server|console)/', '^(src|server|console|web|test|e2e|bench)/', {
+      pathNot: '^$1/',
+    }),
+    forbid('phone-takes-only-api-types', '^src/', '^domain/api/|node_modules/zod/', valuesOnly),
+    forbid('phone-imports-lodash-by-function', '^src/', 'node_modules/lodash/lodash\\.js$', valuesOnly),
+    { name: 'no-cycles', severity: 'error', from: {}, to: { circular: true, viaOnly: valuesOnly } },
+  ],
+  options: {
+    doNotFollow: { path: 'node_modules' },
+    tsPreCompilationDeps: true,
+    enhancedResolveOptions: {
+      exportsFields: ['exports'],
+      conditionNames: ['import', 'require', 'default'],
+      extensions: ['.ts', '.tsx', '.web.ts', '.web.tsx', '.js', '.json'],
+    },
+  },
+};
