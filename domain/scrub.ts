@@ -17,10 +17,7 @@ const PRIVATE_TEXT: [pattern: RegExp, replacement: string][] = [
   [/\bBearer(?:\s|%20|\+)+[^\s"']+/gi, `Bearer ${REDACTED}`],
   [/eyJ[\w-]+\.[\w-]+\.[\w-]*/g, REDACTED],
   [/[\w-]{0,64}:APA91[\w-]+/g, REDACTED],
-  [
-    new RegExp(`[^\\s@"'<>(),;:/]{1,128}${encoded('@', '40')}[^\\s@"'<>(),;:/.]{1,63}(?:\\.[a-z][\\w-]*)+`, 'gi'),
-    REDACTED,
-  ],
+  [new RegExp(`[^\\s@"'<>(),;:/]{1,128}${encoded('@', '40')}[^\\s@"'<>(),;:/]{1,250}\\.[a-z][\\w-]*`, 'gi'), REDACTED],
   [/[a-z\d]{1,20}-\d{8}-\d+/gi, REDACTED],
   [/-?\b\d{1,3}\.\d{3,}(?:\s*,\s*|%2C)-?\d{1,3}\.\d{3,}/gi, REDACTED],
 ];
