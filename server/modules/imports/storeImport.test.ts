@@ -8,7 +8,7 @@ import type { ImportOptions } from '#domain/api/imports';
 import { StoreInput } from '#domain/api/stores';
 import { IMPORT_LIMITS } from '#domain/importFields';
 import { sameHoursEveryDay } from '#domain/openHours';
-import { sharedData, skipWithoutSharedData } from '../../../test/sharedData.ts';
+import { sharedData, skipSharedData } from '../../../test/demo/sharedData.ts';
 import { queryRows } from '../../db/database.ts';
 import { auditLog } from '../../db/schema/audit.ts';
 import { stores } from '../../db/schema/stores.ts';
@@ -315,7 +315,7 @@ B2,Café Bern,Marktgasse 1,"46.948, 7.4474",Europe/Zurich,2,18:00,翌1:00`;
     expect(await refusal(swollen)).toMatch(/^413 .* unpacks to more than 400 MB/);
   });
 
-  describe.skipIf(skipWithoutSharedData)('the city of Takamatsu’s lists', () => {
+  describe.skipIf(skipSharedData)('the city of Takamatsu’s lists', () => {
     it('imports the workbook of 524 shops', async () => {
       const file = readFileSync(sharedData('shops/takamatsu_retail_shops.xlsx'));
       expect((await send(file, { columns: { code: 'property' }, defaults: DEFAULTS })).body.created).toBe(524);

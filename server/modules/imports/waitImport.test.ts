@@ -4,7 +4,7 @@ import { beforeEach, expect, it } from 'vitest';
 import type { ImportOptions } from '#domain/api/imports';
 import { IMPORT_LIMITS } from '#domain/importFields';
 import { toClockTime } from '#domain/time';
-import { sharedData, skipWithoutSharedData } from '../../../test/sharedData.ts';
+import { sharedData, skipSharedData } from '../../../test/demo/sharedData.ts';
 import { waitSamples } from '../../db/schema/waits.ts';
 import { describeApi } from '../../testing/describeApi.ts';
 import { upload } from '../../testing/uploads.ts';
@@ -155,7 +155,7 @@ describeApi('importing wait history', (api) => {
     expect([status, body.error.message]).toEqual([413, expect.stringContaining('more than 1,500,000 rows')]);
   });
 
-  it.skipIf(skipWithoutSharedData)('takes ten months of Swiss gym counts as they are', async () => {
+  it.skipIf(skipSharedData)('takes ten months of Swiss gym counts as they are', async () => {
     for (let site = 1; site <= 16; site += 1) {
       await api.addStore({ code: `G${String(site).padStart(2, '0')}`, timeZone: 'Europe/Zurich' });
     }

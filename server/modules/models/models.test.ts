@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import sharp from 'sharp';
 import { afterAll, describe, expect, it } from 'vitest';
 import { MODEL_PICTURE_LIMITS } from '#domain/importFields';
-import { sharedData, skipWithoutSharedData } from '../../../test/sharedData.ts';
+import { sharedData, skipSharedData } from '../../../test/demo/sharedData.ts';
 import { diskImageStore } from '../../adapters/diskImageStore.ts';
 import { auditLog } from '../../db/schema/audit.ts';
 import { storageRoutes } from '../../demo/storageRoutes.ts';
@@ -36,7 +36,7 @@ describe('preparing a picture', () => {
     expect([...(await sharp(stored).raw().toBuffer()).subarray(0, 3)]).toEqual([255, 255, 255]);
   });
 
-  it.skipIf(skipWithoutSharedData).each([2, 3, 4, 5, 6, 7, 8])('stands EXIF orientation %i upright', async (turn) => {
+  it.skipIf(skipSharedData).each([2, 3, 4, 5, 6, 7, 8])('stands EXIF orientation %i upright', async (turn) => {
     const thumbnail = async (number: number) => {
       const stored = await preparePicture(readFileSync(sharedData(`photos/Portrait_${number}.jpg`)));
       return sharp(stored).resize(16, 24, { fit: 'fill' }).greyscale().raw().toBuffer();

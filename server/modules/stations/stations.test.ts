@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { afterAll, beforeAll, beforeEach, expect, it } from 'vitest';
 import { DAY_MS } from '#domain/time';
-import { sharedData, skipWithoutSharedData } from '../../../test/sharedData.ts';
+import { sharedData, skipSharedData } from '../../../test/demo/sharedData.ts';
 import { nominatim } from '../../adapters/nominatim.ts';
 import { describeApi } from '../../testing/describeApi.ts';
 import { serveOnLoopback, type Loopback } from '../../testing/loopback.ts';
@@ -49,18 +49,18 @@ describeApi(
       });
     });
 
-    it.skipIf(skipWithoutSharedData)('puts the railway station before the monument, once', async () => {
+    it.skipIf(skipSharedData)('puts the railway station before the monument, once', async () => {
       expect(await recorded('with-stations')).toEqual([
         { name: expect.stringMatching(/^Brandenburger Tor/), lat: 52.5166047, lon: 13.3809897 },
         { name: expect.stringMatching(/^Porte de Brandebourg/), lat: 52.5162699, lon: 13.3777034 },
       ]);
     });
 
-    it.skipIf(skipWithoutSharedData)('keeps the order of a reply with no station', async () => {
+    it.skipIf(skipSharedData)('keeps the order of a reply with no station', async () => {
       expect((await recorded('without-stations'))[0]).toMatchObject({ lat: 50.8419916 });
     });
 
-    it.skipIf(skipWithoutSharedData)('finds nothing in an empty reply', async () => {
+    it.skipIf(skipSharedData)('finds nothing in an empty reply', async () => {
       expect(await recorded('empty')).toEqual([]);
     });
 
