@@ -16,6 +16,6 @@ export default defineConfig<Options>({
   projects: [
     { name: 'app', testDir: 'e2e/app', use: { builds: { app: true }, viewport: { width: 390, height: 844 } } },
     { name: 'console', testDir: 'e2e/console', use: { builds: { console: true }, viewport: LAPTOP } },
-    { name: 'demo', testDir: 'e2e/demo', use: { builds: { app: true, console: true }, viewport: LAPTOP } },
+    { name: 'demo', testDir: 'e2e/demo', use: { builds: { app: true, console: true, demo: true }, viewport: LAPTOP } },
   ],
 });

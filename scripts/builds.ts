@@ -3,6 +3,7 @@ import { createHash } from 'node:crypto';
 import { once } from 'node:events';
 import { existsSync, mkdirSync, readdirSync, readFileSync, renameSync, rmSync, statSync, writeFileSync } from 'node:fs';
 import { dirname, join, relative } from 'node:path';
+import { gzipSync } from 'node:zlib';
 import lockfile from 'proper-lockfile';
 import { HOUR_MS, SECOND_MS } from '#domain/time';
 import { binOf, ROOT } from './project.ts';
@@ -21,6 +22,10 @@ async function vite(config: string, outDir: string): Promise<void> {
   const child = spawn(process.execPath, [binOf('vite'), ...args], { cwd: ROOT, stdio: 'inherit', env });
   const [status] = await once(child, 'exit');
   if (status !== 0) throw new Error(`Vite could not build ${config}`);
+  // The server sends a file's .gz twin to browsers that take it.
+  for (const file of filesIn(join(outDir, 'assets'))) {
+    if (/\.(js|css|wasm|ttf|svg)$/.test(file)) writeFileSync(`${file}.gz`, gzipSync(readFileSync(file)));
+  }
 }
 
 async function bundleServer(outdir: string): Promise<void> {
@@ -51,6 +56,11 @@ const TARGETS = {
     sources: ['console', 'assets'],
     entry: 'index.html',
     build: (outDir) => vite('console/vite.config.ts', outDir),
+  },
+  demo: {
+    sources: ['server/demo/page', 'assets'],
+    entry: 'index.html',
+    build: (outDir) => vite('server/demo/page/vite.config.ts', outDir),
   },
 } satisfies Record<string, Target>;
 

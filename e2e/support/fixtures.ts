@@ -8,7 +8,7 @@ import { CHROMIUM_PATH, chromiumOptions, NO_CHROMIUM } from './chromium.ts';
 
 export interface Options {
   /** The web builds that a spec opens. They are brought up to date first. */
-  builds: { app?: boolean; console?: boolean };
+  builds: { app?: boolean; console?: boolean; demo?: boolean };
   /** Starts the demo with its sample chain instead of empty. */
   sampleChain: boolean;
   /** Starts a new demo for each test instead of one for the file. */

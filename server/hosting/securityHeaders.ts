@@ -42,7 +42,8 @@ export function pageHeaders({ emulators, bugsnag, mapTiles }: ClientConfig): Rec
     'object-src': ["'none'"],
     'base-uri': ["'none'"],
     'form-action': ["'self'"],
-    'frame-ancestors': ["'none'"],
+    // The demo page shows the app in a frame.
+    'frame-ancestors': [emulators ? "'self'" : "'none'"],
   };
   return {
     'content-security-policy': Object.entries(policy)
@@ -52,6 +53,5 @@ export function pageHeaders({ emulators, bugsnag, mapTiles }: ClientConfig): Rec
     // A sign-in link's code is in the address. Tile servers and key restrictions need the origin.
     'referrer-policy': 'strict-origin',
     'cross-origin-opener-policy': 'same-origin',
-    'x-frame-options': 'DENY',
   };
 }
