@@ -26,7 +26,11 @@ module.exports = {
   roots: ['<rootDir>/src', '<rootDir>/test'],
   testMatch: ['<rootDir>/src/**/*.test.{ts,tsx}'],
   testTimeout: 90_000,
-  moduleNameMapper: { '^#domain/(.*)$': '<rootDir>/domain/$1.ts' },
+  moduleNameMapper: {
+    // Metro takes these from their sources. Their compiled copies look for generated files in the wrong place.
+    '^(react-native-(?:nitro-image|vision-camera(?:-barcode-scanner)?))$': '<rootDir>/node_modules/$1/src/index.ts',
+    '^#domain/(.*)$': '<rootDir>/domain/$1.ts',
+  },
   transform: { '^.+\\.(jsx|mjs)$': 'babel-jest' },
   transformIgnorePatterns: [`node_modules/(?!(${PUBLISHED_UNTRANSPILED.join('|')})/)`],
   setupFilesAfterEnv: [
