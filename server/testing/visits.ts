@@ -1,4 +1,4 @@
-import { expect } from 'vitest';
+import assert from 'node:assert/strict';
 import type { Prize } from '#domain/api/draws';
 import type { AnswerInput, ScanInput } from '#domain/api/tickets';
 import { formatBarcode } from '#domain/barcode';
@@ -45,12 +45,12 @@ export async function visit(
   const tickets = [];
   for (const customer of customers) {
     const scanned = await customer.post('/tickets', { barcode: newBarcode(api, store), forChild: false, ...input });
-    expect(outcomeOf(scanned)).toBe('201');
+    assert.equal(outcomeOf(scanned), '201');
     tickets.push(scanned.body);
   }
   api.clock.advance(HOUR_MS);
   for (const [index, customer] of customers.entries()) {
-    expect(outcomeOf(await answer(customer, tickets[index].id, input))).toBe('201');
+    assert.equal(outcomeOf(await answer(customer, tickets[index].id, input)), '201');
   }
   return tickets;
 }
@@ -60,7 +60,7 @@ export function customers(api: TestApi, count: number): TestClient[] {
 }
 
 export async function setPrizes(api: TestApi, month: string, prizes: Prize[]): Promise<void> {
-  expect(outcomeOf(await api.admin.put(`/operator/draws/${month}`, { prizes }))).toBe('200');
+  assert.equal(outcomeOf(await api.admin.put(`/operator/draws/${month}`, { prizes })), '200');
 }
 
 export const runDraw = (api: TestApi, month: string): Promise<TestReply> =>

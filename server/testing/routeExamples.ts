@@ -1,0 +1,196 @@
+import { randomUUID } from 'node:crypto';
+import sharp from 'sharp';
+import { HOUR_MS } from '#domain/time';
+import type { StoreRow } from '../db/schema/stores.ts';
+import type { Access } from '../http/access.ts';
+import type { TestClient, TestReply } from './client.ts';
+import { storeInput } from './fixtures.ts';
+import type { TestApi } from './testApi.ts';
+import { upload } from './uploads.ts';
+import { newBarcode, scan, SCORES, setPrizes, winVoucher } from './visits.ts';
+
+export interface ExampleRequest {
+  params?: Record<string, unknown>;
+  query?: Record<string, unknown>;
+  headers?: Record<string, unknown>;
+  body?: unknown;
+  /** Makes the body a multipart one: this file, and `body` as its fields. */
+  file?: Buffer;
+}
+
+export interface Scene {
+  api: TestApi;
+  store: StoreRow;
+  customer: TestClient;
+}
+
+type Example = (scene: Scene) => ExampleRequest | Promise<ExampleRequest>;
+
+const bare: Example = () => ({});
+const atStore: Example = ({ store }) => ({ params: { id: store.id } });
+const voucher: Example = async ({ api, store, customer }) => ({
+  body: { code: await winVoucher(api, store, customer) },
+});
+
+const PRIZES = [{ name: 'Free cut', count: 1 }];
+const MODEL_TAGS = { gender: 'female', length: 'short' };
+const HOURS = { weekly: storeInput().openHours.weekly, closed: ['2027-01-01'] };
+
+async function modelUpload(): Promise<ExampleRequest> {
+  const picture = sharp({ create: { width: 400, height: 400, channels: 3, background: 'tan' } });
+  return { body: MODEL_TAGS, file: await picture.png().toBuffer() };
+}
+
+const importOf =
+  (csv: string, options: object): Example =>
+  () => ({ query: { dryRun: 'false' }, body: { options }, file: Buffer.from(csv) });
+
+/**
+ * Every route of the API: who is meant to reach it, stated apart from the route's own declaration, and a request
+ * that succeeds. A new route fails the access test until it is listed here.
+ */
+export const ROUTES: Record<string, [Access, Example]> = {
+  'GET /healthz': ['public', bare],
+  'GET /openapi.json': ['public', bare],
+  'GET /stores': ['public', bare],
+  'GET /live': ['public', bare],
+  'GET /stores/{id}/live': ['public', atStore],
+  'GET /stores/{id}/forecast': ['public', ({ store }) => ({ params: { id: store.id }, query: { weekday: '2' } })],
+  'GET /satisfaction': ['public', () => ({ query: { gender: 'male', ageBand: '70+', style: 'buzz' } })],
+  'GET /models': ['public', () => ({ query: MODEL_TAGS })],
+  'GET /stations': ['public', () => ({ query: { q: 'Shibuya' } })],
+  'GET /draws/current': ['public', bare],
+
+  'GET /me': ['customer', bare],
+  'PUT /me': [
+    'customer',
+    () => ({
+      body: {
+        nickname: 'Kim',
+        gender: 'female',
+        ageBand: '30s',
+        preferredStyle: 'long',
+        stationName: 'Shibuya',
+        stationLat: 35.658,
+        stationLon: 139.7016,
+        cutIntervalDays: 45,
+        reminderOn: true,
+        lastCutAt: '2026-12-01T01:00:00Z',
+        pushToken: 'token',
+      },
+    }),
+  ],
+  'DELETE /me': ['customer', bare],
+  'POST /tickets': [
+    'customer',
+    ({ api, store }) => ({
+      headers: { 'idempotency-key': 'key' },
+      body: { barcode: newBarcode(api, store), forChild: true, childAgeBand: 'child' },
+    }),
+  ],
+  'GET /tickets': ['customer', bare],
+  'POST /tickets/{id}/answers': [
+    'customer',
+    async ({ api, store, customer }) => {
+      const { body: ticket } = await scan(customer, newBarcode(api, store));
+      api.clock.advance(HOUR_MS);
+      return { params: { id: ticket.id }, body: { scores: SCORES, comment: 'Good' } };
+    },
+  ],
+  'GET /stamps': ['customer', bare],
+  'GET /draws': ['customer', bare],
+
+  'GET /operator/me': ['operator', bare],
+  'GET /operator/stores': ['operator', bare],
+  'POST /operator/vouchers/check': ['operator', voucher],
+  'POST /operator/vouchers/redeem': ['operator', voucher],
+
+  'PUT /operator/stores/{id}/live': [
+    'storeStaff',
+    ({ store }) => ({ params: { id: store.id }, body: { waiting: 3, entry: { desk: randomUUID(), sequence: 1 } } }),
+  ],
+  'GET /operator/stores/{id}/feedback': ['storeStaff', atStore],
+
+  'GET /operator/stores/{id}': ['admin', atStore],
+  'POST /operator/stores': ['admin', () => ({ body: storeInput({ code: 'NEW', openHours: HOURS, active: true }) })],
+  'PUT /operator/stores/{id}': [
+    'admin',
+    ({ store }) => ({ params: { id: store.id }, body: { ...storeInput({ openHours: HOURS }), version: 1 } }),
+  ],
+  'POST /operator/imports/stores': [
+    'admin',
+    importOf('code,shop,address,lat,lon,hours\nNEW,Ebisu,1-1 Ebisu,35.64,139.71,10:00-20:00', {
+      columns: { name: 'shop' },
+      defaults: { timeZone: 'Asia/Tokyo', seats: 3 },
+      skipRows: [9],
+      headerRow: 1,
+    }),
+  ],
+  'POST /operator/imports/waits': [
+    'admin',
+    importOf('code,time,queue\n001,2027-01-05 10:30,4', { columns: { waiting: 'queue' } }),
+  ],
+  'GET /operator/exports/stores': ['admin', () => ({ query: { format: 'xlsx' } })],
+  'GET /operator/models': ['admin', bare],
+  'POST /operator/models': ['admin', modelUpload],
+  'PATCH /operator/models/{id}': [
+    'admin',
+    async ({ api }) => {
+      const { body: model } = await send(api.admin, 'POST /operator/models', await modelUpload());
+      return { params: { id: model.id }, body: { ...MODEL_TAGS, active: false } };
+    },
+  ],
+  'GET /operator/draws': ['admin', bare],
+  'PUT /operator/draws/{month}': ['admin', () => ({ params: { month: '2027-01' }, body: { prizes: PRIZES } })],
+  'POST /operator/draws/{month}/run': [
+    'admin',
+    async ({ api }) => {
+      await setPrizes(api, '2026-12', PRIZES);
+      return { params: { month: '2026-12' } };
+    },
+  ],
+  'PUT /operator/draw-rules': [
+    'admin',
+    () => ({ body: { sponsor: 'Us', selectionMethod: 'At random', entryDeadline: 'Month end', awardDate: 'The 5th' } }),
+  ],
+  'GET /operator/roles': ['admin', bare],
+  'PUT /operator/roles/{email}': [
+    'admin',
+    ({ store }) => ({ params: { email: 'new@example.com' }, body: { role: 'staff', storeIds: [store.id] } }),
+  ],
+  'DELETE /operator/roles/{email}': [
+    'admin',
+    async ({ api, store }) => {
+      await api.staffOf([store.id], 'leaver@example.com');
+      return { params: { email: 'leaver@example.com' } };
+    },
+  ],
+  'GET /operator/audit': ['admin', () => ({ query: { before: '100' } })],
+};
+
+export async function newScene(api: TestApi): Promise<Scene> {
+  return { api, store: await api.addStore(), customer: api.as('customer@example.com') };
+}
+
+const asText = (value: unknown): string => (typeof value === 'string' ? value : (JSON.stringify(value) ?? ''));
+
+/** Unlike encodeURIComponent, it lets a lone surrogate through, as the bytes that a careless client would send. */
+const encode = (value: unknown): string =>
+  asText(value).replace(/\p{Surrogate}|[^\p{Surrogate}]+/gu, (part) =>
+    /\p{Surrogate}/u.test(part) ? '%ED%A0%80' : encodeURIComponent(part),
+  );
+
+export function send(caller: TestClient, route: string, request: ExampleRequest): Promise<TestReply> {
+  const { params = {}, query = {}, headers = {}, file } = request;
+  const [method, template] = route.split(' ') as [string, string];
+  const path = template.replace(/\{(\w+)\}/g, (_, name) => encode(params[name]));
+  const url = `${path}?${Object.entries(query)
+    .map(([name, value]) => `${name}=${encode(value)}`)
+    .join('&')}`;
+  const sent = Object.fromEntries(Object.entries(headers).map(([name, value]) => [name, asText(value)]));
+
+  if (file) return caller.request(method, url, upload(file, request.body as Record<string, unknown>), sent);
+  if (request.body === undefined) return caller.request(method, url, undefined, sent);
+  const json = Buffer.isBuffer(request.body) ? request.body : JSON.stringify(request.body);
+  return caller.request(method, url, json, { 'content-type': 'application/json', ...sent });
+}
