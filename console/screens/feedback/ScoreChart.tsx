@@ -34,13 +34,13 @@ function Point({ score, before, after, lowest }: PointProps): ReactElement {
     PLOT.top + ((BEST_SCORE - value) / (BEST_SCORE - lowest)) * (PLOT.bottom - PLOT.top);
   return (
     <>
-      <span className="visuallyHidden">{score.toFixed(1)}</span>
+      <span className="visuallyHidden">{score.toFixed(2)}</span>
       <svg width="100%" height={PLOT.height} aria-hidden>
         {before !== undefined && <line x1="-50%" y1={y(before)} x2="50%" y2={y(score)} />}
         {after !== undefined && <line x1="50%" y1={y(score)} x2="150%" y2={y(after)} />}
         <circle cx="50%" cy={y(score)} r={4} />
         <text x="50%" y={y(score) - 10}>
-          {score.toFixed(1)}
+          {score.toFixed(2)}
         </text>
       </svg>
     </>
@@ -71,7 +71,7 @@ export function ScoreChart({ months }: Feedback): ReactElement {
           </thead>
           <tbody>
             {QUESTIONS.map((question, position) => {
-              const scores = calendar.map(({ means }) => means && Number(means[position]!.toFixed(1)));
+              const scores = calendar.map(({ means }) => means?.[position]);
               const [latest, previous] = [scores.at(-1), scores.at(-2)];
               return (
                 <tr key={question}>

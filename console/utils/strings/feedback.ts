@@ -13,7 +13,7 @@ export const feedback = {
     return: 'Would return',
   },
   change: (change: number): string =>
-    change === 0 ? 'No change' : `${change > 0 ? '▲ Up' : '▼ Down'} ${Math.abs(change).toFixed(1)}`,
+    change === 0 ? 'No change' : `${change > 0 ? '▲ Up' : '▼ Down'} ${Math.abs(change).toFixed(2)}`,
   tooFew: 'Too few',
   comments: 'Comments',
   commentsHint: 'Anonymous, and in no particular order.',

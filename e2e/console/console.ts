@@ -1,0 +1,45 @@
+import type { Locator, Page } from '@playwright/test';
+import { ADMIN_EMAIL, expect, type Demo } from '../support/index.ts';
+
+export const SIZES = { laptop: { width: 1280, height: 800 }, tablet: { width: 820, height: 1180 } };
+
+export const button = (within: Page | Locator, name: string): Locator =>
+  within.getByRole('button', { name, exact: true });
+
+export const field = (within: Page | Locator, label: string): Locator => within.getByLabel(label, { exact: true });
+
+export const heading = (page: Page, name: string): Locator => page.getByRole('heading', { name, exact: true });
+
+export const tab = (page: Page, name: string): Locator =>
+  page.getByRole('navigation', { name: 'Pages' }).getByRole('link', { name });
+
+export async function askForLink(page: Page, demo: Demo, email: string): Promise<string> {
+  await field(page, 'Email address').fill(email);
+  await button(page, 'Email me a link').click();
+  await expect(heading(page, 'Check your email')).toBeVisible();
+  return demo.signInLinkFor(email);
+}
+
+/** Signs in by the emailed link, and lands on `path` inside the console. */
+export async function signIn(page: Page, demo: Demo, path = '', email = ADMIN_EMAIL): Promise<void> {
+  await page.goto(`${demo.url}/console/${path}`);
+  await page.goto(await askForLink(page, demo, email));
+  await expect(button(page, 'Sign out')).toBeVisible();
+}
+
+export async function makeStaff(demo: Demo, email: string, stores: { id: string }[]): Promise<string> {
+  const body = { role: 'staff', storeIds: stores.map(({ id }) => id) };
+  await demo.asAdmin('PUT', `/operator/roles/${encodeURIComponent(email)}`, { body });
+  return email;
+}
+
+export async function choose(page: Page, label: string, option: string): Promise<void> {
+  await page.getByRole('combobox', { name: label }).fill(option);
+  await page.getByRole('option', { name: option }).click();
+}
+
+/** The code that a winner sees once a later stamp has revealed the result. */
+export async function voucherOf(demo: Demo, email: string): Promise<string> {
+  const { draws } = await demo.call('GET', '/draws', { token: await demo.signIn(email) });
+  return draws[0].voucherCode;
+}

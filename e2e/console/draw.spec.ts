@@ -1,0 +1,105 @@
+import { answerVisits, createStore, expect, expectAccessible, test } from '../support/index.ts';
+import { button, field, heading, makeStaff, signIn, tab, voucherOf } from './console.ts';
+
+test.use({ demoPerTest: true });
+
+const WINNERS = ['ann@example.com', 'ben@example.com'];
+
+test('an admin sets rules and prizes, and runs the draw once the month is over', async ({ page, demo }) => {
+  await demo.setClock('2027-03-10T03:00Z');
+  const store = await createStore(demo);
+  await answerVisits(
+    demo,
+    WINNERS.map((email) => ({ store, email })),
+  );
+  await signIn(page, demo, 'draw');
+  await expect(heading(page, 'March 2027')).toBeVisible();
+
+  await page.getByRole('link', { name: 'Write the rules' }).click();
+  await field(page, 'Sponsor').fill('The chain');
+  await button(page, 'Save rules').click();
+  await expect(field(page, 'How winners are chosen')).toHaveAccessibleDescription('Required');
+  await field(page, 'How winners are chosen').fill('At random');
+  await field(page, 'Entry deadline').fill('Month end');
+  await field(page, 'When prizes are awarded').fill('With the next stamp');
+  await button(page, 'Save rules').click();
+  await expect(page.getByText('Rules saved')).toBeVisible();
+
+  await tab(page, 'Draw').click();
+  await button(page, 'Add a prize').click();
+  await field(page, 'Prize 1').fill('Gift voucher');
+  await field(page, 'Winners of prize 1').fill('0');
+  await button(page, 'Save prizes').click();
+  await expect(field(page, 'Winners of prize 1')).toHaveAccessibleDescription('Must be 1 or more');
+  await field(page, 'Winners of prize 1').fill('3');
+  await button(page, 'Save prizes').click();
+  await expect(page.getByText('Prizes saved')).toBeVisible();
+  await expect(button(page, 'Run draw')).toBeDisabled();
+  await expect(page.getByText('once the month has ended at every store')).toBeVisible();
+  await expect
+    .poll(() => demo.call('GET', '/draws/current'))
+    .toMatchObject({ prizes: [{ name: 'Gift voucher', count: 3 }], rules: { sponsor: 'The chain' } });
+
+  await demo.setClock('2027-04-02T03:00Z');
+  await page.goto('/console/draw');
+  await expect(page.getByRole('link', { name: 'March 2027' })).toContainText('Ready to run');
+  const dialog = page.getByRole('dialog', { name: 'Run the draw for March 2027?' });
+  await button(page, 'Run draw').click();
+  await expect(dialog).toContainText('2 winners will be picked at random from 2 entrants');
+  await expect(dialog).toContainText('1 prize from the end of the list will be left over');
+  await expectAccessible(page);
+  await page.keyboard.press('Escape');
+  await expect(button(page, 'Run draw')).toBeFocused();
+
+  await button(page, 'Run draw').click();
+  await button(dialog, 'Run draw').click();
+  await expect(page.getByText(/Run by admin@example.com on 2 Apr 2027, 12:0/)).toBeVisible();
+  await expect(page.getByRole('definition')).toHaveText(['2', '2', '0']);
+  await expect(button(page, 'Run draw')).toBeHidden();
+
+  await page.getByRole('link', { name: 'April 2027' }).click();
+  await button(page, 'Copy from March 2027').click();
+  await expect(field(page, 'Prize 1')).toHaveValue('Gift voucher');
+  await page.getByRole('link', { name: 'May 2027' }).click();
+  await button(page.getByRole('dialog'), 'Discard changes').click();
+  await expect(page.getByText('No prizes are set for this month')).toBeVisible();
+});
+
+test('staff redeem a voucher once, however it is typed', async ({ page, demo }) => {
+  await demo.setClock('2027-03-10T03:00Z');
+  const store = await createStore(demo);
+  const visits = WINNERS.map((email) => ({ store, email }));
+  await answerVisits(demo, visits);
+  await demo.asAdmin('PUT', '/operator/draws/2027-03', { body: { prizes: [{ name: 'Free cut', count: 2 }] } });
+  await demo.setClock('2027-04-02T03:00Z');
+  await demo.asAdmin('POST', '/operator/draws/2027-03/run');
+  await answerVisits(demo, visits);
+  const [first, second] = await Promise.all(WINNERS.map((email) => voucherOf(demo, email)));
+
+  await signIn(page, demo, 'vouchers', await makeStaff(demo, 'desk@example.com', [store]));
+  const voucher = page.getByRole('region', { name: 'Voucher' });
+  const check = async (code: string) => {
+    await field(page, 'Voucher code').fill(code);
+    await expect(voucher).toBeHidden();
+    await page.keyboard.press('Enter');
+  };
+  await check('AAAA-BBBB-CCCC');
+  await expect(field(page, 'Voucher code')).toHaveAccessibleDescription(/No voucher has this code/);
+
+  await check(first!.toLowerCase().replaceAll('-', ' '));
+  await expect(voucher).toContainText('Free cut');
+  await button(page, 'Redeem').click();
+  await button(page.getByRole('dialog'), 'Redeem').click();
+  await expect(voucher).toContainText('Redeemed. Hand over the prize.');
+  await button(page, 'Check another').click();
+  await check(first!);
+  await expect(voucher).toContainText('Already redeemed By desk@example.com');
+  await expectAccessible(page);
+
+  // Another store redeems it between the check and the confirmation.
+  await check(second!);
+  await button(page, 'Redeem').click();
+  await demo.asAdmin('POST', '/operator/vouchers/redeem', { body: { code: second } });
+  await button(page.getByRole('dialog'), 'Redeem').click();
+  await expect(voucher).toContainText('Already redeemed By admin@example.com');
+});

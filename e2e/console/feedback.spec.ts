@@ -1,0 +1,37 @@
+import { answerVisits, createStore, expect, expectAccessible, test } from '../support/index.ts';
+import { choose, field, heading, makeStaff, signIn } from './console.ts';
+
+test('staff see finished months of five people or more, with comments as plain text', async ({ page, demo }) => {
+  const store = await createStore(demo, { name: 'Nakano' });
+  const quiet = await createStore(demo, { name: 'Koenji' });
+  for (const [month, people, result, comment] of [
+    ['01', 5, 2, 'From January'],
+    ['02', 4, 1, 'From too few'],
+    ['03', 5, 3, 'From March'],
+    ['04', 5, 5, '<img src=x onerror=alert(1)> 最高'],
+  ] as const) {
+    await demo.setClock(`2027-${month}-10T03:00Z`);
+    const visit = (index: number) => ({ store, scores: [result, 4, 4, 4, 4], comment: index ? undefined : comment });
+    await answerVisits(
+      demo,
+      Array.from({ length: people }, (_, index) => visit(index)),
+    );
+  }
+  await demo.setClock('2027-05-10T03:00Z');
+  await signIn(page, demo, 'feedback', await makeStaff(demo, 'reader@example.com', [store, quiet]));
+
+  await choose(page, 'Store', 'Koenji');
+  await expect(heading(page, 'No feedback to show yet')).toBeVisible();
+
+  await choose(page, 'Store', 'Nakano');
+  await expect(page.getByRole('row', { name: 'Cut result' })).toHaveAccessibleName(
+    'Cut result ▲ Up 2.00 2.00 Too few 3.00 5.00',
+  );
+  await expect(page.getByRole('rowheader')).toHaveCount(5);
+  await expect(page.getByRole('listitem')).toHaveText(['<img src=x onerror=alert(1)> 最高']);
+  await expectAccessible(page);
+
+  await expect(field(page, 'Month').getByRole('option')).toHaveText([/April/, /March/, /January/]);
+  await field(page, 'Month').selectOption('2027-01');
+  await expect(page.getByRole('listitem')).toHaveText(['From January']);
+});

@@ -1,0 +1,78 @@
+import { ADMIN_EMAIL, createStore, expect, expectAccessible, test } from '../support/index.ts';
+import { button, choose, field, heading, signIn, tab } from './console.ts';
+
+test('an admin grants, changes and revokes a role, and Activity records each step', async ({ page, demo }) => {
+  const email = 'mei+desk@example.com';
+  const ueno = await createStore(demo, { name: 'Ueno' });
+  await createStore(demo, { name: 'Kanda' });
+  const dialog = page.getByRole('dialog');
+  const row = page.getByRole('row', { name: email });
+  await signIn(page, demo, 'people');
+
+  await button(page, 'Add person').click();
+  await field(dialog, 'Email address').fill('Mei+Desk@example.com');
+  await button(dialog, 'Save').click();
+  await expect(dialog).toContainText('Choose at least one store');
+  await choose(page, 'Add a store', 'Ueno');
+  await choose(page, 'Add a store', 'Kanda');
+  await expectAccessible(page);
+  await button(dialog, 'Save').click();
+  await expect(row).toContainText(/Staff.*Ueno, Kanda/);
+
+  await button(page, 'Add person').click();
+  await field(dialog, 'Email address').fill(email);
+  await button(dialog, 'Save').click();
+  await expect(field(dialog, 'Email address')).toHaveAccessibleDescription(/already has a role/);
+  await button(dialog, 'Cancel').click();
+
+  await button(page, `Edit ${email}`).click();
+  await button(dialog, 'Remove Kanda').click();
+  await button(dialog, 'Save').click();
+  await expect(row).not.toContainText('Kanda');
+  expect(await demo.call('GET', '/operator/me', { token: await demo.signIn(email) })).toMatchObject({
+    storeIds: [ueno.id],
+  });
+
+  await field(page, 'Search people').fill('ueno');
+  await expect(page.getByRole('row')).toHaveCount(2);
+  await button(page, `Revoke ${email}`).click();
+  await button(dialog, 'Revoke').click();
+  await expect(heading(page, 'Nobody matches')).toBeVisible();
+
+  await tab(page, 'Activity').click();
+  await expect(page.getByRole('row', { name: email })).toHaveText([/Revoked.*admin@example.com/, /Made/, /Made/]);
+});
+
+test('the last admin cannot leave, but can once there is another', async ({ page, demo }) => {
+  const dialog = page.getByRole('dialog');
+  await signIn(page, demo, 'people');
+  await button(page, `Revoke ${ADMIN_EMAIL}`).click();
+  await button(dialog, 'Revoke').click();
+  await expect(dialog.getByRole('alert')).toContainText('This is the last admin');
+  await button(dialog, 'Cancel').click();
+
+  await button(page, 'Add person').click();
+  await field(dialog, 'Email address').fill('heir@example.com');
+  await dialog.getByRole('radio', { name: /^Admin/ }).check();
+  await button(dialog, 'Save').click();
+  await button(page, `Revoke ${ADMIN_EMAIL}`).click();
+  await button(dialog, 'Revoke').click();
+  await expect(heading(page, 'No access yet')).toBeVisible();
+
+  const token = await demo.signIn('heir@example.com');
+  await demo.call('PUT', `/operator/roles/${ADMIN_EMAIL}`, { token, body: { role: 'admin' } });
+});
+
+test('Activity pages back through older changes', async ({ page, demo }) => {
+  for (let number = 0; number < 55; number++) await createStore(demo, { code: `LOG${number}` });
+  await signIn(page, demo, 'activity');
+  const created = page.getByRole('row', { name: 'Created store LOG' });
+  await expect(created).toHaveCount(50);
+
+  await page.route('**/operator/audit*', (route) => route.abort(), { times: 1 });
+  await button(page, 'Show older').click();
+  await expect(page.getByRole('alert')).toContainText('cannot be reached');
+  await button(page, 'Show older').click();
+  await expect(created).toHaveCount(55);
+  await expect(button(page, 'Show older')).toBeHidden();
+});

@@ -1,0 +1,235 @@
+import { readFileSync } from 'node:fs';
+import type { OperatorStore } from '#domain/api/stores';
+import { createStore, expect, expectAccessible, test, type Demo } from '../support/index.ts';
+import { button, choose, field, heading, signIn, tab } from './console.ts';
+
+const load = (demo: Demo, id: string) => demo.asAdmin<OperatorStore>('GET', `/operator/stores/${id}`);
+const change = async (demo: Demo, id: string, fields: Partial<OperatorStore>) =>
+  demo.asAdmin('PUT', `/operator/stores/${id}`, { body: { ...(await load(demo, id)), ...fields } });
+
+test('a new store is checked field by field, and saved as it was meant', async ({ page, context, demo }) => {
+  await createStore(demo, { code: 'TAKEN', name: 'Shibuya' });
+  await signIn(page, demo, 'stores/new');
+  await field(page, 'Code').fill('no spaces');
+  await field(page, 'Latitude').fill('139.7');
+  await field(page, 'Friday closes').fill('1');
+  await button(page, 'Create store').click();
+  await expect(field(page, 'Name')).toBeFocused();
+  await expect(field(page, 'Name')).toHaveAccessibleDescription('Required');
+  await expect(field(page, 'Code')).toHaveAccessibleDescription('Use letters and digits only');
+  await expect(field(page, 'Latitude')).toHaveAccessibleDescription('Must be 90 or less');
+  await expect(field(page, 'Longitude')).toHaveAccessibleDescription('Enter a number');
+  await expect(page.getByRole('group', { name: 'Friday' })).toContainText('write 01:00 the next day as 25:00');
+  await expectAccessible(page);
+
+  await field(page, 'Name').fill('渋谷 <b>East</b>');
+  await field(page, 'Code').fill('taken');
+  await field(page, 'Seats').fill('５');
+  await context.grantPermissions(['clipboard-read', 'clipboard-write']);
+  await page.evaluate('navigator.clipboard.writeText("35.667, 139.7016")');
+  await field(page, 'Latitude').press('ControlOrMeta+v');
+  await expect(page.getByText('Nearest other store: Shibuya, 1 km away.')).toBeVisible();
+  await choose(page, 'Time zone', 'Zurich');
+  await field(page, 'Monday opens').fill('930');
+  await button(page, 'Copy Monday to all').click();
+  await field(page, 'Friday closes').fill('25');
+  await button(page, 'Remove hours on Sunday').click();
+  await field(page, 'Saturday closes').fill('12:00');
+  await button(page, 'Add hours on Saturday').click();
+  await field(page, 'Saturday opens (period 2)').fill('13');
+  await field(page, 'Saturday closes (period 2)').fill('1800');
+  await field(page, 'Date').fill('2027-12-31');
+  await field(page, 'Until (optional)').fill('2028-01-02');
+  await button(page, 'Create store').click();
+  await expect(page.getByText('Press Add to include these dates')).toBeVisible();
+  await button(page, 'Add').click();
+  await button(page, 'Remove 1 Jan 2028').click();
+  await button(page, 'Create store').click();
+  await expect(field(page, 'Code')).toHaveAccessibleDescription(/Another store already has the code/);
+
+  await field(page, 'Code').fill('007');
+  await button(page, 'Create store').click();
+  await expect(heading(page, '渋谷 <b>East</b>')).toBeVisible();
+  expect(await load(demo, page.url().split('/').at(-1)!)).toMatchObject({
+    code: '007',
+    seats: 5,
+    lat: 35.667,
+    lon: 139.7016,
+    timeZone: 'Europe/Zurich',
+    openHours: {
+      weekly: {
+        thu: [['09:30', '20:00']],
+        fri: [['09:30', '25:00']],
+        sat: [
+          ['09:30', '12:00'],
+          ['13:00', '18:00'],
+        ],
+        sun: [],
+      },
+      closed: ['2027-12-31', '2028-01-02'],
+    },
+  });
+});
+
+test("two people edit one store, and nobody's typing is lost", async ({ page, browser, demo }) => {
+  const { id } = await createStore(demo);
+  await demo.asAdmin('PUT', '/operator/roles/aki@example.com', { body: { role: 'admin' } });
+  const colleague = await browser.newPage();
+  await signIn(colleague, demo, `stores/${id}`, 'aki@example.com');
+  await signIn(page, demo, `stores/${id}`);
+
+  for (const [editor, edits] of [
+    [page, { Name: 'My name', Address: 'My address', 'Monday opens': '08:00' }],
+    [colleague, { Name: 'Their name', Address: 'Their address', Seats: '9' }],
+  ] as const) {
+    for (const [label, value] of Object.entries(edits)) await field(editor, label).fill(value);
+  }
+  await button(colleague, 'Save store').click();
+  await expect(heading(colleague, 'Their name')).toBeVisible();
+  await colleague.close();
+
+  const dialog = page.getByRole('dialog', { name: 'Someone else changed this store' });
+  await button(page, 'Save store').click();
+  await expect(dialog).toContainText('aki@example.com saved it');
+  await button(dialog, 'Keep editing').click();
+  await expect(field(page, 'Name')).toHaveValue('My name');
+
+  await button(page, 'Save store').click();
+  await expect(dialog).toContainText('Seats: 9');
+  await field(dialog, 'Yours: My name').check();
+  await button(dialog, 'Save together').click();
+  await expect(dialog.getByRole('alert')).toHaveText('Choose one');
+  await expectAccessible(page);
+  expect(await load(demo, id)).toMatchObject({ name: 'Their name' });
+
+  await field(dialog, 'Theirs: Their address').check();
+  await button(dialog, 'Save together').click();
+  await expect(page.getByText('My name saved')).toBeVisible();
+  expect(await load(demo, id)).toMatchObject({
+    name: 'My name',
+    address: 'Their address',
+    seats: 9,
+    openHours: { weekly: { mon: [['08:00', '24:00']] } },
+  });
+  await expect(page.getByText('Unsaved changes')).toBeHidden();
+});
+
+test('a save whose reply is lost keeps the edit, and its retry meets no conflict', async ({ page, demo }) => {
+  const { id } = await createStore(demo);
+  await signIn(page, demo, `stores/${id}`);
+  await field(page, 'Name').fill('Saved twice');
+  await page.route('**/operator/stores/*', (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await button(page, 'Save store').click();
+  await expect(page.getByRole('alert')).toContainText('Not saved The server cannot be reached');
+  await button(page, 'Save store').click();
+  await expect(page.getByText('Saved twice saved')).toBeVisible();
+  await expect(page.getByRole('alert')).toBeHidden();
+});
+
+test('unsaved edits outlive a reload, and leaving asks first', async ({ page, demo }) => {
+  const { id, name } = await createStore(demo);
+  await signIn(page, demo, `stores/${id}`);
+  await field(page, 'Name').fill('Half typed');
+  page.once('dialog', (question) => question.accept());
+  await page.reload();
+  await expect(field(page, 'Name')).toHaveValue('Half typed');
+
+  await tab(page, 'People').click();
+  await button(page, 'Keep editing').click();
+  await expect(field(page, 'Name')).toHaveValue('Half typed');
+  await tab(page, 'People').click();
+  await button(page.getByRole('dialog'), 'Discard changes').click();
+  await expect(heading(page, 'People')).toBeVisible();
+  await page.goBack();
+  await expect(field(page, 'Name')).toHaveValue(name);
+});
+
+test("deactivation hides a store, and neither saves nor overwrites anyone's edits", async ({ page, demo }) => {
+  const { id, name } = await createStore(demo);
+  const isPublic = async () => JSON.stringify(await demo.call('GET', '/stores')).includes(id);
+  await signIn(page, demo, `stores/${id}`);
+  await field(page, 'Name').fill('Not saved yet');
+  await change(demo, id, { seats: 12 });
+
+  await button(page, 'Deactivate').click();
+  await button(page.getByRole('dialog'), 'Deactivate').click();
+  await expect(page.getByText('This store is inactive')).toBeVisible();
+  await expect.poll(isPublic).toBe(false);
+  expect(await load(demo, id)).toMatchObject({ name, seats: 12 });
+
+  await button(page, 'Save store').click();
+  await button(page, 'Save together').click();
+  await expect(heading(page, 'Not saved yet')).toBeVisible();
+  expect(await load(demo, id)).toMatchObject({ seats: 12, active: false });
+
+  await button(page, 'Reactivate').click();
+  await button(page.getByRole('dialog'), 'Reactivate').click();
+  await expect.poll(isPublic).toBe(true);
+});
+
+test('the map preview loads tiles once an address for them is set, and its pin can be dragged', async ({
+  page,
+  demo,
+}) => {
+  const { id, lat, lon } = await createStore(demo);
+  const mapTiles = { url: `${demo.url}/tiles/{z}/{x}/{y}.png`, attribution: 'Tiles by a test' };
+  const config = await demo.call('GET', '/client-config');
+  await page.route('**/client-config', (route) => route.fulfill({ json: { ...config, mapTiles } }));
+  const tile = page.waitForRequest('**/tiles/16/58199/25811.png');
+  await signIn(page, demo, `stores/${id}`);
+  await tile;
+  await expect(page.getByText('Tiles by a test')).toBeVisible();
+
+  await page.locator('.leaflet-container').evaluate((map) => map.scrollIntoView({ block: 'center' }));
+  await page
+    .locator('.leaflet-marker-icon')
+    .dragTo(page.locator('.leaflet-container'), { targetPosition: { x: 350, y: 60 } });
+  await expect.poll(async () => Number(await field(page, 'Latitude').inputValue())).toBeGreaterThan(lat);
+  expect(Number(await field(page, 'Longitude').inputValue())).toBeGreaterThan(lon);
+});
+
+test.describe('with 6,000 stores', () => {
+  test.use({ demoPerTest: true });
+
+  test('the table draws a page at a time, searches, sorts, keeps its place and exports', async ({ page, demo }) => {
+    const rows = Array.from(
+      { length: 6000 },
+      (_, n) =>
+        `${String(n).padStart(4, '0')},Branch ${n},Ward ${n % 23},35.6,139.7,Asia/Tokyo,${(n % 9) + 1},10:00-20:00`,
+    );
+    const content = ['code,name,address,lat,lon,timeZone,seats,hours', ...rows].join('\n');
+    await demo.asAdmin('POST', '/operator/imports/stores', { file: { name: 'stores.csv', content } });
+    await signIn(page, demo);
+    const names = page.getByRole('table').getByRole('link');
+    await expect(page.getByText('6,000 active stores')).toBeVisible();
+    await expect(names).toHaveCount(50);
+
+    await button(page, 'Name').click();
+    await button(page, 'Name').click();
+    await button(page, 'Next page').click();
+    await expect(names.first()).toHaveText('Branch 5949');
+
+    await field(page, 'Search stores').fill('ＢＲＡＮＣＨ 4321');
+    await expect(names).toHaveText(['Branch 4321']);
+    await page.getByRole('cell', { name: '4321', exact: true }).click();
+    await field(page, 'Name').fill('Branch 4321 West');
+    await button(page, 'Save store').click();
+    await expect(page.getByText('Branch 4321 West saved')).toBeVisible();
+    await page.goBack();
+    await expect(names).toHaveText(['Branch 4321 West']);
+
+    await field(page, 'Status').selectOption('Inactive');
+    await button(page, 'Show all stores').click();
+    await expect(names).toHaveCount(50);
+
+    await button(page, 'Export').click();
+    await page.getByRole('radio', { name: 'CSV' }).check();
+    const [download] = await Promise.all([page.waitForEvent('download'), button(page, 'Download').click()]);
+    expect(download.suggestedFilename()).toBe('stores.csv');
+    expect(
+      readFileSync(await download.path(), 'utf8')
+        .trim()
+        .split('\n'),
+    ).toHaveLength(6001);
+  });
+});
