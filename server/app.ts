@@ -63,7 +63,9 @@ export async function buildApp(dependencies: Dependencies, options: AppOptions =
   const app = Fastify({
     bodyLimit: BODY_LIMIT_BYTES,
     routerOptions: { maxParamLength: MAX_PATH_PARAMETER_LENGTH },
-    frameworkErrors: handleError,
+    // These come before routing, so no hook runs for them.
+    frameworkErrors: (error, request, reply) =>
+      handleError(error, request, reply.header(SERVER_TIME_HEADER, new Date(context.clock.now()).toISOString())),
     clientErrorHandler: refuseMalformedRequest,
     return503OnClosing: false,
     ...options.fastify,

@@ -51,7 +51,7 @@ function instantsOf({ wallMs, utcOffsetMinutes }: DateTime, timeZone: string): n
 }
 
 /** The date and the time may share a column or have one each. */
-function timeOf(table: Table<WaitField>, row: Row): string {
+export function timeOf(table: Pick<Table<WaitField>, 'cell'>, row: Row): string {
   const [date, time] = [table.cell(row, 'date'), table.cell(row, 'time')];
   if (!date || !time) return time || date;
   const hasOwnDate = /\d{4}|\d\/\d/.test(plain(time)) && Number.isNaN(toClockMs(plain(time)));

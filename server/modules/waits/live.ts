@@ -1,54 +1,55 @@
-import { and, eq, lt } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import type { LiveCount, LiveInput } from '#domain/api/waits';
-import { DAY_MS } from '#domain/time';
-import { lockUntilCommit, type Database } from '../../db/database.ts';
-import { deskEntries, liveWaits } from '../../db/schema/waits.ts';
-import { sampleOf, saveSamples } from './samples.ts';
+import { prepareRows, type Database } from '../../db/database.ts';
+import { liveWaits } from '../../db/schema/waits.ts';
+import { sampleOf } from './samples.ts';
 
-/** Whether this is the latest entry from its desk. A repeated or overtaken one is not. */
-async function acceptEntry(
-  tx: Database,
-  storeId: string,
-  { desk, sequence }: NonNullable<LiveInput['entry']>,
-  at: Date,
-): Promise<boolean> {
-  const accepted = await tx
-    .insert(deskEntries)
-    .values({ storeId, desk, sequence, at })
-    .onConflictDoUpdate({
-      target: [deskEntries.storeId, deskEntries.desk],
-      set: { sequence, at },
-      setWhere: lt(deskEntries.sequence, sequence),
-    })
-    .returning({ desk: deskEntries.desk });
-  await tx
-    .delete(deskEntries)
-    .where(and(eq(deskEntries.storeId, storeId), lt(deskEntries.at, new Date(at.getTime() - DAY_MS))));
-  return accepted.length > 0;
-}
+const { placeholder } = sql;
+const [storeId, desk, at] = [
+  sql`${placeholder('storeId')}::uuid`,
+  sql`${placeholder('desk')}::uuid`,
+  sql`${placeholder('at')}::timestamptz`,
+];
+
+// One statement, since every desk in the chain calls it all day. It returns no row for a repeated or overtaken entry.
+const RECORD_COUNT = sql`
+  with entry as (
+    insert into desk_entries as kept (store_id, desk, sequence, at)
+    select ${storeId}, ${desk}, ${placeholder('sequence')}, ${at} where ${desk} is not null
+    on conflict (store_id, desk) do update set sequence = excluded.sequence, at = excluded.at
+    where kept.sequence < excluded.sequence
+    returning 1
+  ), forgotten as (
+    delete from desk_entries where (store_id, desk) in (
+      select store_id, desk from desk_entries
+      where store_id = ${storeId} and desk <> ${desk} and at < ${at} - interval '24 hours' for update skip locked)
+  ), live as (
+    insert into live_waits (store_id, waiting, updated_at)
+    select ${storeId}, ${placeholder('waiting')}, ${at} where ${desk} is null or exists (select from entry)
+    on conflict (store_id) do update set waiting = excluded.waiting, updated_at = excluded.updated_at
+    returning store_id, waiting, updated_at
+  ), sample as (
+    insert into wait_samples (store_id, day, slot, waiting, at)
+    select store_id, ${placeholder('day')}, ${placeholder('slot')}, waiting, updated_at from live
+    on conflict (store_id, day, slot) do update set waiting = excluded.waiting, at = excluded.at
+  )
+  select from live`;
+
+const statements = new WeakMap<Database, (values: Record<string, unknown>) => Promise<unknown[]>>();
 
 /** Stores a count, which also becomes the sample of its half hour, and gives the count that now stands. */
-export function recordLiveCount(
+export async function recordLiveCount(
   db: Database,
   store: { id: string; timeZone: string },
   { waiting, entry }: LiveInput,
   atMs: number,
 ): Promise<LiveCount> {
-  const updatedAt = new Date(atMs);
-  return db.transaction(async (tx) => {
-    if (entry) {
-      // Two desks of one store would otherwise clear each other's old rows in opposite orders.
-      await lockUntilCommit(tx, `desk ${store.id}`);
-      if (!(await acceptEntry(tx, store.id, entry, updatedAt))) {
-        const [standing] = await tx.select().from(liveWaits).where(eq(liveWaits.storeId, store.id));
-        return { waiting: standing?.waiting ?? null, updatedAt: standing?.updatedAt.toISOString() ?? null };
-      }
-    }
-    await tx
-      .insert(liveWaits)
-      .values({ storeId: store.id, waiting, updatedAt })
-      .onConflictDoUpdate({ target: liveWaits.storeId, set: { waiting, updatedAt } });
-    await saveSamples(tx, [sampleOf(store, atMs, waiting)]);
-    return { waiting, updatedAt: updatedAt.toISOString() };
-  });
+  const record = statements.get(db) ?? prepareRows(db, 'record_count', RECORD_COUNT);
+  statements.set(db, record);
+  const sample = sampleOf(store, atMs, waiting);
+  const accepted = await record({ ...sample, desk: entry?.desk ?? null, sequence: entry?.sequence ?? null });
+  if (accepted.length > 0) return { waiting, updatedAt: sample.at.toISOString() };
+
+  const [standing] = await db.select().from(liveWaits).where(eq(liveWaits.storeId, store.id));
+  return { waiting: standing?.waiting ?? null, updatedAt: standing?.updatedAt.toISOString() ?? null };
 }

@@ -75,7 +75,9 @@ export const waitRoutes: Module = (app, { db, clock, changes, directory }) => {
       schema: { summary: 'Enter the count', params: IdParams, body: LiveInput, response: { 200: LiveCount } },
     },
     async ({ params, body }) => {
-      const count = await recordLiveCount(db, await findStore(db, params.id), body, clock.now());
+      // A store that another process has only just added is not in the directory yet.
+      const store = (await directory.get()).byId.get(params.id) ?? (await findStore(db, params.id));
+      const count = await recordLiveCount(db, store, body, clock.now());
       board.noteWrite();
       return count;
     },

@@ -1,0 +1,60 @@
+import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { afterAll, expect, it } from 'vitest';
+import { dayNumberOf } from '#domain/forecast';
+import { sharedData, skipSharedData } from '../../test/demo/sharedData.ts';
+import { addScores, coverage, errorReduction, scoreByRollingOrigin } from './score.ts';
+import { readSeries } from './series.ts';
+
+const folder = mkdtempSync(join(tmpdir(), 'backtest-'));
+afterAll(() => rmSync(folder, { recursive: true }));
+
+function seriesIn(text: string) {
+  writeFileSync(join(folder, 'series.csv'), text);
+  return readSeries(join(folder, 'series.csv'));
+}
+
+const SAVED_FORMS = {
+  clean: 'site,local_time,people\nA,2026-01-13T10:05,9\nA,2026-01-13T10:29,3\nA,2026-01-14T00:00,0\n',
+  'a European spreadsheet':
+    '\ufeffQueue report\r\n\r\n COUNT ;Local Time;Site\r\n3,0;13.01.2026 10:29;a\r\n9;13.01.2026 10:05;A\r\n\r\n0;14.01.2026 00:00;A\r\n',
+  'unknown headers and tabs': 'garage\twhen\tcars\nA\t2026-01-13 10:29:00\t3\nA\t2026-01-14 00:00:00\t0\n',
+  'no header': 'A,2026-01-13 10:29,3\nA,2026-01-14 00:00,0\n',
+  'gaps, offsets and an index':
+    ',site,time,count\n0,A,2026-01-13T10:29+09:00,3.0\n1,A,2026-01-13T11:00+09:00,NaN\n2,A,2026-01-14T00:00+09:00,0\n3,A,2026-01-14T01:00+09:00,\n',
+};
+
+it.each(Object.entries(SAVED_FORMS))('reads the same history from %s', async (_name, text) => {
+  const day = dayNumberOf('2026-01-13');
+  const history = new Map([
+    [day, Object.assign([], { 20: 3 })],
+    [day + 1, [0]],
+  ]);
+  expect(await seriesIn(text)).toEqual(new Map([['A', history]]));
+});
+
+it.each([
+  ['site,time,count\nA,2026-01-13 10:00,-1', /not between/],
+  ['site,time,count\nA,01/02/2026 10:00,1', /ambiguous/],
+  ['site,time,count\nA,2026-01-13 10:00,1,5', /more cells/],
+  ['time,count\n2026-01-13 10:00,1', /Expected the columns/],
+  ['site,time,free,taken\nA,2026-01-13 10:00,1,2', /Expected the columns/],
+])('names what is wrong with %j', async (text, message) => {
+  await expect(seriesIn(text)).rejects.toThrow(message);
+});
+
+it('scores each day from earlier days alone', () => {
+  const weekly = new Map([2, 4, 9, 5, 20].map((count, week) => [7 * week, [count]]));
+  // The bars are 4 and 5, with ranges of 2 to 9.
+  expect(scoreByRollingOrigin(weekly)).toEqual({ forecast: 2, inRange: 1, compared: 2, error: 16, lastWeekError: 19 });
+});
+
+it.skipIf(skipSharedData)('meets its targets on the visitors of 16 gyms', async () => {
+  const sites = await readSeries(sharedData('waits', 'fitnesspark_people.csv'));
+  const total = [...sites.values()].map(scoreByRollingOrigin).reduce(addScores);
+  expect(sites.size).toBe(16);
+  expect(errorReduction(total)).toBeGreaterThanOrEqual(0.1);
+  expect(coverage(total)).toBeGreaterThanOrEqual(0.75);
+  expect(coverage(total)).toBeLessThanOrEqual(0.85);
+});

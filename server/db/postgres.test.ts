@@ -1,0 +1,42 @@
+import { sql } from 'drizzle-orm';
+import { afterAll, beforeAll, describe, expect, inject, it } from 'vitest';
+import { createDatabase, startPostgres, type PostgresCluster } from '../testing/postgresCluster.ts';
+import { queryRows } from './database.ts';
+import { isDatabaseOutage } from './errors.ts';
+import { openPostgres } from './postgres.ts';
+
+describe.skipIf(!inject('postgresUrl'))('PostgreSQL', () => {
+  let cluster: PostgresCluster;
+  beforeAll(async () => void (cluster = await startPostgres({ fsync: 'off' })));
+  afterAll(() => cluster?.destroy());
+
+  it('migrates once when several processes start together', async () => {
+    const url = await createDatabase(cluster.url);
+    const connections = await Promise.all(Array.from({ length: 6 }, () => openPostgres(url)));
+    const applied = await queryRows<{ hash: string }>(
+      connections[0]!.db,
+      sql`select hash from drizzle.__drizzle_migrations`,
+    );
+    expect(applied.length).toBeGreaterThan(0);
+    expect(new Set(applied.map(({ hash }) => hash)).size).toBe(applied.length);
+    await Promise.all(connections.map((connection) => connection.close()));
+  });
+
+  it('reports an outage as such, also inside a transaction, and recovers with its whole pool', async () => {
+    const { db, close } = await openPostgres(await createDatabase(cluster.url), { poolSize: 1 });
+    const outcomeOf = (work: Promise<unknown>) => work.then(() => 'done', isDatabaseOutage);
+    const inTransaction = () => db.transaction((tx) => tx.execute(sql`select 1`));
+
+    const interrupted = db.transaction(async (tx) => {
+      await cluster.stop('immediate');
+      await tx.execute(sql`select 1`);
+    });
+    expect(await outcomeOf(interrupted)).toBe(true);
+    expect([await outcomeOf(db.execute(sql`select 1`)), await outcomeOf(inTransaction())]).toEqual([true, true]);
+
+    await cluster.start();
+    expect(await outcomeOf(inTransaction())).toBe('done');
+    expect(await outcomeOf(db.execute(sql`select nonsense`))).toBe(false);
+    await close();
+  });
+});
