@@ -52,7 +52,8 @@ export async function restartApp(settings?: Partial<NativeSettings>) {
 export async function press(name: string | RegExp, role = 'button') {
   const control = await screen.findByRole(role, { name });
   await waitFor(() => expect(control).toBeEnabled());
-  await act(async () => fireEvent.press(control));
+  // A handler's promise is not awaited, since it may be waiting for the answer to a question.
+  await act(async () => void fireEvent.press(control));
 }
 
 export const openTab = (name: string) => press(name, 'tab');
