@@ -46,6 +46,12 @@
   }
 }
 
+.button.primary:disabled {
+  background: var(--sunken);
+  color: var(--inkSoft);
+  opacity: 1;
+}
+
 .danger {
   border-color: var(--accent);
   color: var(--accent);

@@ -3,6 +3,7 @@
   max-height: 84dvh;
   margin-top: 10dvh;
   padding: 24px;
+  scroll-padding-bottom: 96px;
   border: 1px solid var(--outline);
   border-radius: var(--cardRadius);
   background: var(--card);
@@ -14,6 +15,10 @@
 }
 
 .actions {
+  position: sticky;
+  bottom: -24px;
   justify-content: flex-end;
-  margin-top: 8px;
+  margin: -4px 0 -24px;
+  padding: 12px 0 24px;
+  background: var(--card);
 }

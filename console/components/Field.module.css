@@ -142,6 +142,10 @@
 dialog .menu {
   position: static;
   margin-top: 4px;
+
+  & ul {
+    max-height: 10rem;
+  }
 }
 
 .chips {

@@ -6,11 +6,11 @@
   margin-inline: auto;
   padding: 32px;
 
-  @media (width < 1100px) {
+  @media (width < 68.75em) {
     padding: 24px;
   }
 
-  @media (width < 640px) {
+  @media (width < 40em) {
     padding: 16px;
   }
 }
@@ -54,7 +54,7 @@
   border-radius: var(--cardRadius);
   background: var(--card);
 
-  @media (width < 640px) {
+  @media (width < 40em) {
     padding: 16px;
   }
 }
@@ -124,5 +124,10 @@
     margin-right: auto;
     color: var(--warn);
     font: var(--label);
+  }
+
+  /* On a phone it would cover a third of the form. */
+  @media (width < 40em) {
+    position: static;
   }
 }

@@ -45,7 +45,7 @@
       white-space: nowrap;
     }
 
-    @media (width < 1100px) {
+    @media (width < 68.75em) {
       &[data-wide-only='true'] {
         display: none;
       }

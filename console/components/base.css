@@ -120,6 +120,12 @@ legend {
   gap: 16px;
 }
 
+/* In a table cell: wide enough to read, and never widened by one long word. */
+.cellText {
+  min-width: 11rem;
+  overflow-wrap: anywhere;
+}
+
 .soft {
   color: var(--inkSoft);
 }

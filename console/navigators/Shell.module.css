@@ -78,7 +78,7 @@
 }
 
 /* A rail on a tablet. */
-@media (width < 1100px) {
+@media (width < 68.75em) {
   .shell {
     grid-template-columns: 5.75rem minmax(0, 1fr);
   }
@@ -115,7 +115,7 @@
 }
 
 /* A strip that scrolls sideways on a phone. */
-@media (width < 640px) {
+@media (width < 40em) {
   .shell {
     display: block;
   }

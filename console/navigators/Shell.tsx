@@ -55,6 +55,7 @@ export function Shell({ operator }: { operator: Operator }): ReactElement {
   const main = useRef<HTMLElement>(null);
 
   useEffect(() => {
+    document.querySelector('header [aria-current]')?.scrollIntoView({ block: 'nearest', inline: 'center' });
     scrollTo(0, 0);
     // A page that wants a field focused has already taken the focus.
     if (!main.current?.contains(document.activeElement)) main.current?.focus({ preventScroll: true });

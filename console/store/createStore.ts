@@ -8,8 +8,13 @@ import { accountChanged, session } from './session';
 import { storeList } from './stores';
 import { toasts } from './toasts';
 
+interface Settings {
+  mapTiles: ClientConfig['mapTiles'];
+  isDemo: boolean;
+}
+
 const reducer = combineSlices(api, session, toasts, desk, storeList, {
-  mapTiles: (state: ClientConfig['mapTiles'] = null) => state,
+  settings: (state: Settings = { mapTiles: null, isDemo: false }) => state,
 });
 
 /** A 403 means that the operator's role has changed under them, so the pages on offer must change too. */
@@ -23,10 +28,10 @@ const recheckRole: Middleware = (store) => (next) => (action) => {
 };
 
 // eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- the store's types are inferred from it
-export function createStore(services: Services, { mapTiles }: Pick<ClientConfig, 'mapTiles'>) {
+export function createStore(services: Services, { mapTiles, emulators }: ClientConfig) {
   const store = configureStore({
     reducer,
-    preloadedState: { mapTiles },
+    preloadedState: { settings: { mapTiles, isDemo: emulators !== null } },
     middleware: (defaults) => defaults({ thunk: { extraArgument: services } }).concat(api.middleware, recheckRole),
   });
   setupListeners(store.dispatch);

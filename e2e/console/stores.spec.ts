@@ -97,13 +97,13 @@ test("two people edit one store, and nobody's typing is lost", async ({ page, br
   await button(page, 'Save store').click();
   await expect(dialog).toContainText('Seats: 9');
   await field(dialog, 'Yours: My name').check();
-  await button(dialog, 'Save together').click();
+  await button(dialog, 'Merge and save').click();
   await expect(dialog.getByRole('alert')).toHaveText('Choose one');
   await expectAccessible(page);
   expect(await load(demo, id)).toMatchObject({ name: 'Their name' });
 
   await field(dialog, 'Theirs: Their address').check();
-  await button(dialog, 'Save together').click();
+  await button(dialog, 'Merge and save').click();
   await expect(page.getByText('My name saved')).toBeVisible();
   expect(await load(demo, id)).toMatchObject({
     name: 'My name',
@@ -158,7 +158,7 @@ test("deactivation hides a store, and neither saves nor overwrites anyone's edit
   expect(await load(demo, id)).toMatchObject({ name, seats: 12 });
 
   await button(page, 'Save store').click();
-  await button(page, 'Save together').click();
+  await button(page, 'Merge and save').click();
   await expect(heading(page, 'Not saved yet')).toBeVisible();
   expect(await load(demo, id)).toMatchObject({ seats: 12, active: false });
 

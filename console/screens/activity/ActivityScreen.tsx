@@ -15,8 +15,8 @@ const words = strings.activity;
 const COLUMNS: Column<AuditEntry>[] = [
   { header: words.when, cell: ({ at }) => <time dateTime={at}>{formatMoment(at)}</time>, nowrap: true },
   { header: words.area, cell: ({ subject }) => <Badge>{words.subjects[subject]}</Badge>, wideOnly: true },
-  { header: words.what, cell: ({ summary }) => summary },
-  { header: words.who, cell: ({ by }) => <span className="soft">{by}</span> },
+  { header: words.what, cell: ({ summary }) => <p className="cellText">{summary}</p> },
+  { header: words.who, cell: ({ by }) => <p className="cellText soft">{by}</p> },
 ];
 
 export function ActivityScreen(): ReactElement {

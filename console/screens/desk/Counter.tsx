@@ -86,7 +86,8 @@ export function Counter({ value, lost, onEnter, children }: Props): ReactElement
         </div>
       </form>
       <div className={styles.status}>{children}</div>
-      <div className={styles.shortcuts} role="group" aria-label={words.shortcuts}>
+      <div className={styles.shortcuts} role="group" aria-labelledby={`${id}-shortcuts`}>
+        <p id={`${id}-shortcuts`}>{words.shortcuts}</p>
         {SHORTCUTS.map((count) => (
           <Button
             key={count}

@@ -1,9 +1,9 @@
 .desk {
   display: grid;
-  grid-template: 'ticket status' 8.75rem 'ticket shortcuts' 1fr / minmax(0, 3fr) minmax(0, 2fr);
+  grid-template: 'ticket status' 10rem 'ticket shortcuts' 1fr / minmax(0, 3fr) minmax(0, 2fr);
   gap: 16px 24px;
 
-  @media (width < 960px) {
+  @media (width < 60em) {
     grid-template: 'ticket' 'status' minmax(7.5rem, auto) 'shortcuts' / minmax(0, 1fr);
   }
 }
@@ -95,8 +95,13 @@
 .shortcuts {
   display: grid;
   grid-area: shortcuts;
-  grid-template-columns: repeat(4, 1fr);
+  grid-template: auto repeat(3, 1fr) / repeat(4, 1fr);
   gap: 8px;
+
+  & p {
+    grid-column: 1 / -1;
+    font: var(--label);
+  }
 
   & button {
     min-height: 4.5rem;

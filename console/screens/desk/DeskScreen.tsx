@@ -1,6 +1,6 @@
 import { useEffect, useRef, type ReactElement } from 'react';
 import type { Store } from '#domain/api/stores';
-import { SECOND_MS } from '#domain/time';
+import { HOUR_MS, SECOND_MS } from '#domain/time';
 import { Remote } from '../../components/Remote';
 import { StorePage } from '../../components/StorePage';
 import { enterCount, useCountQuery } from '../../store/desk';
@@ -39,8 +39,10 @@ function Desk({ store }: { store: Store }): ReactElement {
 }
 
 export function DeskScreen(): ReactElement {
+  // A desk stays open for weeks, and its store's hours change meanwhile.
+  const stores = useStoresQuery(undefined, { pollingInterval: HOUR_MS });
   return (
-    <StorePage title={strings.common.nav.desk} query={useStoresQuery()} activeOnly>
+    <StorePage title={strings.common.nav.desk} query={stores} activeOnly>
       {(store) => <Desk store={store} />}
     </StorePage>
   );

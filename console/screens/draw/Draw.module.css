@@ -46,7 +46,7 @@
   }
 }
 
-@media (width < 960px) {
+@media (width < 60em) {
   .layout {
     grid-template-columns: minmax(0, 1fr);
   }

@@ -15,7 +15,7 @@
 
   & thead th {
     min-width: 4.5rem;
-    padding-bottom: 8px;
+    padding: 0 4px 8px;
     color: var(--inkSoft);
     font: var(--caption);
     white-space: nowrap;
@@ -31,6 +31,7 @@
     left: 0;
     width: 8rem;
     min-width: 8rem;
+    padding-left: 0;
     background: var(--card);
     text-align: start;
   }
@@ -64,7 +65,7 @@
   }
 
   & td:last-child :is(circle, text) {
-    fill: var(--accent);
+    fill: var(--pole);
   }
 }
 

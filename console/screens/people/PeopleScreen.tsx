@@ -57,13 +57,13 @@ function PeopleTable({ operators, stores, onStart }: TableProps): ReactElement {
       header: words.email,
       sortBy: ({ email }) => email,
       cell: ({ email }) => (
-        <span className={styles.email}>
+        <p className="cellText">
           <strong>{email}</strong> {email === ownEmail && <Badge>{words.you}</Badge>}
-        </span>
+        </p>
       ),
     },
     { header: words.role, cell: ({ role }) => strings.common.roles[role], sortBy: ({ role }) => role },
-    { header: words.stores, cell: storesOf },
+    { header: words.stores, cell: (person) => <p className="cellText">{storesOf(person)}</p> },
     {
       header: words.actions,
       hideHeader: true,

@@ -44,6 +44,7 @@ function AddressForm({ action, problem, onSubmit }: AddressFormProps): ReactElem
 export function SignInScreen(): ReactElement {
   const auth = useAuth();
   const expired = useAppSelector((state) => state.session.expired);
+  const isDemo = useAppSelector((state) => state.settings.isDemo);
   const [sentTo, setSentTo] = useState<string>();
   const [problem, setProblem] = useState<SignInProblem>();
 
@@ -61,6 +62,11 @@ export function SignInScreen(): ReactElement {
     return (
       <Doorway title={words.sentTitle}>
         <p role="status">{words.sent(sentTo)}</p>
+        {isDemo && (
+          <Notice>
+            {words.demo.noEmail} <a href="/demo/">{words.demo.openPage}</a>
+          </Notice>
+        )}
         <Button onClick={() => setSentTo(undefined)}>{words.startAgain}</Button>
       </Doorway>
     );
@@ -69,6 +75,7 @@ export function SignInScreen(): ReactElement {
     <Doorway title={words.title}>
       {expired && <Notice tone="warn">{words.expired}</Notice>}
       <p className="soft">{words.intro}</p>
+      {isDemo && <Notice>{words.demo.admin}</Notice>}
       <AddressForm action={words.send} problem={problem} onSubmit={send} />
     </Doorway>
   );

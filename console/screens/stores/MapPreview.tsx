@@ -24,7 +24,7 @@ interface Props {
 
 /** The typed position among the nearest other stores, which gives away a slip such as swapped coordinates. */
 export function MapPreview({ lat, lon, others, onMove }: Props): ReactElement {
-  const tiles = useAppSelector((state) => state.mapTiles);
+  const tiles = useAppSelector((state) => state.settings.mapTiles);
   const position = useMemo(() => Position.safeParse({ lat: parseNumber(lat), lon: parseNumber(lon) }).data, [lat, lon]);
   const neighbours = useMemo(
     () => (position ? sortBy(others, (store) => distanceMetres(position, store)).slice(0, NEIGHBOURS_DRAWN) : []),

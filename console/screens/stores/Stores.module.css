@@ -9,7 +9,7 @@
     text-align: end;
   }
 
-  @media (width < 640px) {
+  @media (width < 40em) {
     grid-template-columns: minmax(0, 1fr);
   }
 }
@@ -38,14 +38,14 @@
 
 .columns {
   display: grid;
-  grid-template-columns: repeat(auto-fit, minmax(min(28rem, 100%), 1fr));
+  grid-template-columns: repeat(auto-fit, minmax(min(27rem, 100%), 1fr));
   align-items: start;
   gap: 16px;
 }
 
 .day {
   display: grid;
-  grid-template-columns: 6.5rem minmax(0, 1fr) auto;
+  grid-template-columns: 7.25rem minmax(0, 1fr) auto;
   align-items: start;
   padding-block: 8px;
   border-top: 1px solid var(--line);
@@ -59,7 +59,7 @@
     border-color: var(--accent);
   }
 
-  @media (width < 640px) {
+  @media (width < 40em) {
     grid-template-columns: minmax(0, 1fr) auto;
 
     & > strong {

@@ -4,7 +4,8 @@ import { Link, useNavigate } from 'react-router';
 import type { OperatorStore } from '#domain/api/stores';
 import type { LiveList } from '#domain/api/waits';
 import { isStale } from '#domain/liveWait';
-import { MINUTE_MS } from '#domain/time';
+import { isOpenAt } from '#domain/openHours';
+import { MINUTE_MS, storeWallClock } from '#domain/time';
 import { Button, LinkButton } from '../../components/Button';
 import { SearchField, SelectField } from '../../components/Field';
 import { Badge } from '../../components/Notice';
@@ -27,8 +28,12 @@ type Row = OperatorStore & { live?: LiveList['live'][number] };
 
 const statusOf = (store: OperatorStore): 'active' | 'inactive' => (store.active ? 'active' : 'inactive');
 
-function Waiting({ waiting, updatedAt }: NonNullable<Row['live']>): ReactElement {
+/** Marks the open stores whose desks have fallen behind. */
+function Waiting({ store }: { store: Row }): ReactElement {
   const now = useServerNow();
+  if (!isOpenAt(store.openHours, storeWallClock(store, now))) return <span className="caption">{words.closedNow}</span>;
+  if (!store.live) return <span className="caption">{words.noCount}</span>;
+  const { waiting, updatedAt } = store.live;
   const age = formatAge(now - Date.parse(updatedAt));
   return (
     <span className={styles.waiting}>
@@ -53,7 +58,7 @@ const COLUMNS: Column<Row>[] = [
   { header: words.fields.seats, cell: ({ seats }) => seats, sortBy: ({ seats }) => seats, wideOnly: true },
   {
     header: words.waiting,
-    cell: ({ live }) => (live ? <Waiting {...live} /> : <span className="caption">{words.noCount}</span>),
+    cell: (store) => store.active && <Waiting store={store} />,
     sortBy: ({ live }) => live?.waiting ?? '',
     nowrap: true,
   },

@@ -22,7 +22,7 @@
     margin-top: calc(1.125rem + 4px);
   }
 
-  @media (width < 640px) {
+  @media (width < 40em) {
     grid-template-columns: minmax(0, 1fr);
 
     & > button {

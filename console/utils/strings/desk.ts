@@ -5,7 +5,7 @@ export const desk = {
   typeHint: 'Tap the number to type it',
   fewer: 'One fewer',
   more: 'One more',
-  shortcuts: 'Set the count',
+  shortcuts: 'Or set it in one tap',
   setTo: (count: number): string => `Set to ${count}`,
   stillCorrect: 'Still correct',
   send: 'Send this count',

@@ -46,7 +46,7 @@ export const draw = {
   rules: {
     title: 'Draw rules',
     description: 'The app stores require these in the app. They show on the survey start screen, for every month.',
-    missing: 'No rules are set. The app stores require them before customers can enter a draw.',
+    missing: 'No rules are set. The app stores require them in any app that holds a draw.',
     write: 'Write the rules',
     fields: {
       sponsor: { label: 'Sponsor', hint: 'The company that runs the draw, and how to reach it.' },

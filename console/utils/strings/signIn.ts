@@ -14,6 +14,11 @@ export const signIn = {
   noRoleTitle: 'No access yet',
   noRole: (email: string): string => `${email} has no role in the console. Ask an admin to add it under People.`,
   checkAgain: 'Check again',
+  demo: {
+    admin: 'In this demo, admin@example.com is an admin.',
+    noEmail: 'This demo sends no email.',
+    openPage: 'Find the link on the demo page',
+  },
   problem: {
     network: 'The sign-in service cannot be reached. Check the connection and try again.',
     badLink: 'This link has expired or was already used. Ask for a new one.',

@@ -10,6 +10,7 @@ export const stores = {
   statuses: { all: 'All stores', active: 'Active', inactive: 'Inactive' },
   found: (count: number): string => counted(count, 'store'),
   waiting: 'Waiting',
+  closedNow: 'Closed now',
   noCount: 'No count',
   changed: 'Last changed',
   empty: { title: 'No stores yet', description: 'Add the first one, or import the whole chain from a spreadsheet.' },
@@ -96,13 +97,13 @@ export const stores = {
   conflict: {
     title: 'Someone else changed this store',
     body: (by: string | null, moment: string): string =>
-      `${by ?? 'Someone'} saved it on ${moment}, while you were editing. Nothing of yours has been lost or saved yet.`,
+      `${by ?? 'Someone'} saved it on ${moment}, while you were editing. Your changes are still here, and not saved yet.`,
     taken: 'Their changes, which will be kept',
     clash: (field: string): string => `You both changed ${field}. Which should stay?`,
     unanswered: 'Choose one',
     yours: 'Yours',
     theirs: 'Theirs',
     blank: '(blank)',
-    confirm: 'Save together',
+    confirm: 'Merge and save',
   },
 };
