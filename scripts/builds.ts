@@ -6,11 +6,12 @@ import { dirname, join, relative } from 'node:path';
 import { gzipSync } from 'node:zlib';
 import lockfile from 'proper-lockfile';
 import { HOUR_MS, SECOND_MS } from '#domain/time';
+import { bundleServer } from './bundleServer.ts';
 import { binOf, ROOT } from './project.ts';
 
 interface Target {
   sources: string[];
-  /** The one file without a hash in its name. It names all the others. */
+  /** The file that names the others. */
   entry: string;
   build(outDir: string): Promise<void>;
 }
@@ -28,25 +29,9 @@ async function vite(config: string, outDir: string): Promise<void> {
   }
 }
 
-async function bundleServer(outdir: string): Promise<void> {
-  const { build } = await import('esbuild');
-  await build({
-    absWorkingDir: ROOT,
-    entryPoints: { cli: 'server/cli/main.ts' },
-    outdir,
-    bundle: true,
-    splitting: true,
-    packages: 'external',
-    platform: 'node',
-    target: 'node20',
-    format: 'esm',
-    logLevel: 'error',
-  });
-}
-
 const SHARED_SOURCES = ['domain', 'package-lock.json'];
 const TARGETS = {
-  server: { sources: ['server'], entry: 'cli.js', build: bundleServer },
+  server: { sources: ['server', 'scripts/bundleServer.ts'], entry: 'cli.js', build: bundleServer },
   app: {
     sources: ['App.tsx', 'src', 'web', 'assets'],
     entry: 'index.html',

@@ -57,7 +57,9 @@ async function installAndRun(name: string, source: string): Promise<void> {
   mkdirSync(folder);
   writeFileSync(join(folder, 'package.json'), '{}');
   run(folder, 'npm', 'install', '--no-audit', '--no-fund', source);
-  assert(!existsSync(join(folder, 'node_modules/react-native')), 'Development dependencies were installed');
+  for (const tool of ['react-native', 'firebase-tools']) {
+    assert(!existsSync(join(folder, 'node_modules', tool)), `${tool} was installed, but is for development only`);
+  }
 
   const demo = spawn(join(folder, 'node_modules/.bin', PRODUCT.name), ['demo', '--port', '0'], {
     cwd: folder,
