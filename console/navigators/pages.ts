@@ -6,6 +6,8 @@ import { DeskScreen } from '../screens/desk/DeskScreen';
 import { DrawScreen } from '../screens/draw/DrawScreen';
 import { RulesScreen } from '../screens/draw/RulesScreen';
 import { FeedbackScreen } from '../screens/feedback/FeedbackScreen';
+import { ImportScreen } from '../screens/import/ImportScreen';
+import { ModelsScreen } from '../screens/models/ModelsScreen';
 import { PeopleScreen } from '../screens/people/PeopleScreen';
 import { NewStoreScreen, StoreEditorScreen } from '../screens/stores/StoreEditorScreen';
 import { StoresScreen } from '../screens/stores/StoresScreen';
@@ -28,6 +30,8 @@ export const PAGES: ConsolePage[] = [
   { path: 'stores', Screen: StoresScreen, tab: { label: nav.stores, icon: icons.Store } },
   { path: 'stores/new', Screen: NewStoreScreen },
   { path: 'stores/:id', Screen: StoreEditorScreen },
+  { path: 'import', Screen: ImportScreen, tab: { label: nav.import, icon: icons.FileUp } },
+  { path: 'models', Screen: ModelsScreen, tab: { label: nav.models, icon: icons.Images } },
   { path: 'draw', Screen: DrawScreen, tab: { label: nav.draw, icon: icons.Dices } },
   { path: 'draw/rules', Screen: RulesScreen },
   { path: 'draw/:month', Screen: DrawScreen },

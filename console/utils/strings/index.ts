@@ -3,6 +3,8 @@ import { common } from './common';
 import { desk } from './desk';
 import { draw } from './draw';
 import { feedback } from './feedback';
+import { imports } from './imports';
+import { models } from './models';
 import { people } from './people';
 import { signIn } from './signIn';
 import { stores } from './stores';
@@ -16,6 +18,8 @@ export const strings = {
   desk,
   draw,
   feedback,
+  imports,
+  models,
   people,
   stores,
   vouchers,

@@ -1,0 +1,78 @@
+import { useEffect, useState } from 'react';
+import type { ImportOptions, ImportResult, ImportTable } from '#domain/api/imports';
+import type { ImportKind } from '#domain/importFields';
+import { useAppDispatch, useToast } from '../../store/hooks';
+import { sendImport, type ImportVerdict, type Progress } from '../../store/imports';
+import { strings } from '../../utils/strings';
+
+const words = strings.imports;
+/** Long enough to finish typing a default before the file is checked again. */
+const PAUSE_MS = 400;
+const STARTING: Progress = { phase: 'uploading', fraction: 0 };
+
+export interface ImportDraft {
+  kind: ImportKind;
+  file: File;
+  options: ImportOptions;
+}
+
+export interface ImportState {
+  /** The latest verdict. While `progress` is set it may be of an earlier draft. */
+  verdict?: ImportVerdict;
+  /** The file as last understood, which outlasts a request that failed. */
+  table?: ImportTable;
+  progress?: Progress;
+  applying: boolean;
+  apply(): Promise<void>;
+}
+
+/** Checks the draft again whenever it changes. Only the draft that was checked last can be applied. */
+export function useImport(draft: ImportDraft, onImported: (result: ImportResult) => void): ImportState {
+  const dispatch = useAppDispatch();
+  const toast = useToast();
+  const [checked, setChecked] = useState<{ draft: ImportDraft; verdict: ImportVerdict }>();
+  const [understood, setUnderstood] = useState<{ file: File; table: ImportTable }>();
+  const [progress, setProgress] = useState(STARTING);
+  const [applying, setApplying] = useState(false);
+
+  useEffect(() => {
+    const stale = new AbortController();
+    const timer = setTimeout(async () => {
+      const verdict = await dispatch(
+        sendImport({ ...draft, dryRun: true, signal: stale.signal, onProgress: setProgress }),
+      );
+      if (stale.signal.aborted) return;
+      const table = (verdict.result ?? verdict.failure)?.table;
+      if (table) setUnderstood({ file: draft.file, table });
+      setChecked({ draft, verdict });
+      setProgress(STARTING);
+    }, PAUSE_MS);
+    return () => {
+      clearTimeout(timer);
+      stale.abort();
+    };
+  }, [dispatch, draft]);
+
+  // An import goes on when the operator moves to another page, so its end is told in a toast too.
+  async function apply(): Promise<void> {
+    setApplying(true);
+    const verdict = await dispatch(sendImport({ ...draft, dryRun: false, onProgress: setProgress }));
+    setApplying(false);
+    setProgress(STARTING);
+    if (verdict.result) {
+      toast(words.done.title(draft.file.name));
+      onImported(verdict.result);
+    } else {
+      toast(verdict.failure ? words.status.failed : words.status.unsure, 'bad');
+      setChecked({ draft, verdict });
+    }
+  }
+
+  return {
+    verdict: checked?.draft.file === draft.file ? checked.verdict : undefined,
+    table: understood?.file === draft.file ? understood.table : undefined,
+    progress: applying || checked?.draft !== draft ? progress : undefined,
+    applying,
+    apply,
+  };
+}

@@ -1,0 +1,71 @@
+.filters {
+  display: grid;
+  grid-template-columns: repeat(auto-fill, minmax(min(11rem, 100%), 1fr));
+  gap: 16px;
+}
+
+.tiles {
+  display: grid;
+  grid-template-columns: repeat(auto-fill, minmax(min(17rem, 100%), 1fr));
+  align-items: start;
+  gap: 16px;
+  margin: 0;
+  padding: 0;
+  list-style: none;
+}
+
+.tile {
+  display: grid;
+  grid-template-columns: minmax(0, 1fr) minmax(0, 1fr);
+  gap: 8px;
+  padding: 12px;
+  border: 1px solid var(--line);
+  border-radius: var(--cardRadius);
+  background: var(--card);
+
+  & > :is(button, p) {
+    grid-column: 1 / -1;
+  }
+
+  &[data-active='false'] img {
+    opacity: 0.4;
+  }
+}
+
+.picture {
+  position: relative;
+  display: grid;
+  grid-column: 1 / -1;
+  place-items: center;
+  aspect-ratio: 1;
+  overflow: hidden;
+  border-radius: var(--controlRadius);
+  background: var(--sunken);
+  color: var(--inkSoft);
+
+  & img {
+    position: absolute;
+    width: 100%;
+    height: 100%;
+    object-fit: contain;
+  }
+
+  & > div {
+    position: absolute;
+    inset: 8px auto auto 8px;
+  }
+}
+
+.fileName {
+  display: flex;
+  grid-column: 1 / -1;
+  align-items: center;
+  justify-content: space-between;
+  font: var(--label);
+
+  & span {
+    overflow: hidden;
+    text-overflow: ellipsis;
+    white-space: nowrap;
+  }
+}
