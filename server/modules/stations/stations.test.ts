@@ -93,8 +93,9 @@ describeApi(
       received.forEach(({ at }, turn) => expect(at - started).toBeGreaterThanOrEqual(turn * 1000));
     });
 
-    it('refuses an empty search without asking', async () => {
+    it('refuses an empty or undecodable search without asking', async () => {
       expect((await search('  ')).status).toBe(422);
+      expect((await api.anonymous.get('/stations?q=%8F%61')).status).toBe(422);
       expect(received).toEqual([]);
     });
   },
