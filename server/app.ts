@@ -2,6 +2,7 @@ import Fastify, { type FastifyServerOptions } from 'fastify';
 import { serializerCompiler, validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
 import { SERVER_TIME_HEADER } from '#domain/time';
 import { Changes } from './cache/changes.ts';
+import { Shortcuts } from './cache/shortcuts.ts';
 import type { Clock } from './clock.ts';
 import type { Api, Context, Dependencies, Module } from './context.ts';
 import { enforceAccess } from './http/access.ts';
@@ -38,14 +39,14 @@ function contextOf(dependencies: Dependencies): Context {
   };
 }
 
-function stampServerTime(app: Api, clock: Clock): void {
+/** Formats the time once for each millisecond rather than for each reply. */
+function serverTimeBy(clock: Clock): () => string {
   let last = { ms: NaN, text: '' };
-  app.addHook('onSend', (_request, reply, _payload, done) => {
+  return () => {
     const ms = clock.now();
     if (ms !== last.ms) last = { ms, text: new Date(ms).toISOString() };
-    reply.header(SERVER_TIME_HEADER, last.text);
-    done();
-  });
+    return last.text;
+  };
 }
 
 /** Many clients label every request as JSON, also one that has no body. */
@@ -60,12 +61,13 @@ function acceptEmptyJson(app: Api): void {
 export async function buildApp(dependencies: Dependencies, options: AppOptions = {}): Promise<Api> {
   const context: Context = { ...contextOf(dependencies), reportCrash: options.reportCrash };
   const handleError = errorHandler(options.reportCrash);
+  const serverTime = serverTimeBy(context.clock);
   const app = Fastify({
     bodyLimit: BODY_LIMIT_BYTES,
     routerOptions: { maxParamLength: MAX_PATH_PARAMETER_LENGTH },
     // These come before routing, so no hook runs for them.
     frameworkErrors: (error, request, reply) =>
-      handleError(error, request, reply.header(SERVER_TIME_HEADER, new Date(context.clock.now()).toISOString())),
+      handleError(error, request, reply.header(SERVER_TIME_HEADER, serverTime())),
     clientErrorHandler: refuseMalformedRequest,
     return503OnClosing: false,
     ...options.fastify,
@@ -76,7 +78,11 @@ export async function buildApp(dependencies: Dependencies, options: AppOptions =
   app.setErrorHandler(handleError);
   app.setNotFoundHandler((_request, reply) => reply.send(notFound('Route')));
   acceptEmptyJson(app);
-  stampServerTime(app, context.clock);
+  app.addHook('onSend', (_request, reply, _payload, done) => {
+    reply.header(SERVER_TIME_HEADER, serverTime());
+    done();
+  });
+  app.decorate('shortcuts', new Shortcuts(app, serverTime));
   enforceAccess(app, context.identity, callersIn(context.db));
   await options.beforeRoutes?.(app, context);
   await describeRoutes(app);

@@ -1,68 +1,44 @@
 import type { FastifyReply } from 'fastify';
 import { LRUCache } from 'lru-cache';
-import { hash } from 'node:crypto';
-import { promisify } from 'node:util';
-import { gzip } from 'node:zlib';
 import { MINUTE_MS } from '#domain/time';
 import type { Clock } from '../clock.ts';
 import type { Changes, Topic } from './changes.ts';
+import { acceptsGzip, encode, ENCODED_HEADERS, isAlreadyHeld, type Encoded } from './encoded.ts';
+import { whenReady, type Eventually } from './eventually.ts';
 
-const compress = promisify(gzip);
-
+/** For each route. */
 const MAX_BYTES = 64 * 2 ** 20;
-const ENTRY_OVERHEAD_BYTES = 600;
-const MIN_BYTES_TO_COMPRESS = 512;
-const ACCEPTS_GZIP = /\bgzip\b(?!\s*;\s*q=0(\.0*)?\s*(,|$))/i;
+const ENTRY_OVERHEAD_BYTES = 400;
 
 /** Days, months and offsets change on a quarter of an hour in every zone. */
-export const CALENDAR_TICK_MS = 15 * MINUTE_MS;
+const CALENDAR_TICK_MS = 15 * MINUTE_MS;
 
-interface Encoded {
-  bytes: Buffer;
-  headers: { etag: string } & Record<string, string>;
-}
-
-async function encode(body: unknown, mayCompress: boolean): Promise<Encoded> {
-  const json = Buffer.from(JSON.stringify(body));
-  const headers = {
-    'content-type': 'application/json; charset=utf-8',
-    'cache-control': 'no-cache',
-    vary: 'accept-encoding',
-    etag: `W/"${hash('sha1', json, 'base64url')}"`,
-  };
-  if (!mayCompress || json.length < MIN_BYTES_TO_COMPRESS) return { bytes: json, headers };
-  // The copy lets go of zlib's 16 kB chunk, of which a small result is a slice.
-  return { bytes: Buffer.from(await compress(json)), headers: { ...headers, 'content-encoding': 'gzip' } };
-}
-
-function send(reply: FastifyReply, { bytes, headers }: Encoded): void {
-  reply.headers(headers);
-  if (reply.request.headers['if-none-match']?.includes(headers.etag)) reply.code(304).send();
-  else reply.send(bytes);
+/** Which reply a request should get now. */
+export interface Wanted {
+  key: string;
+  /** The reply kept under the key is rebuilt when this is no longer the same value. */
+  version: unknown;
+  /** The whole body. It is sent as it is, without passing through the route's response schema. */
+  build(): unknown;
 }
 
 interface Entry {
   version: unknown;
-  encoded: Encoded | Promise<Encoded>;
+  encoded: Eventually<Encoded>;
 }
 
-/** JSON replies kept as the bytes that go on the wire. Each is built once for each version, however many ask. */
-export class ReplyCache {
+/** Builds each version of a reply once, however many ask for it. */
+class ReplyCache {
   private readonly entries = new LRUCache<string, Entry>({
     maxSize: MAX_BYTES,
     sizeCalculation: ({ encoded }) => ENTRY_OVERHEAD_BYTES + ('bytes' in encoded ? encoded.bytes.length : 0),
   });
 
-  /** Sends the reply kept under `key`, after building it if its `version` is another. Never throws. */
-  send(reply: FastifyReply, key: string, version: unknown, build: () => unknown): void {
-    const mayCompress = ACCEPTS_GZIP.test(reply.request.headers['accept-encoding'] ?? '');
-    const slot = (mayCompress ? 'z' : 'p') + key;
+  get({ key, version, build }: Wanted, mayCompress: boolean): Eventually<Encoded> {
+    const slot = mayCompress ? key : `plain ${key}`;
     const kept = this.entries.get(slot);
-    const { encoded } = kept && kept.version === version ? kept : this.rebuild(slot, version, mayCompress, build);
-    sendWhenReady(reply, encoded, (ready) => send(reply, ready));
-  }
+    if (kept && kept.version === version) return kept.encoded;
 
-  private rebuild(slot: string, version: unknown, mayCompress: boolean, build: () => unknown): Entry {
     const encoded = (async () => encode(await build(), mayCompress))();
     const entry = { version, encoded };
     this.entries.set(slot, entry);
@@ -70,45 +46,64 @@ export class ReplyCache {
       (ready) => this.entries.peek(slot) === entry && this.entries.set(slot, { version, encoded: ready }),
       () => this.entries.peek(slot) === entry && this.entries.delete(slot),
     );
-    return entry;
+    return encoded;
   }
 }
 
-/** As `Promise.all`, but with no promise when both values are at hand. */
-export function both<A, B>(a: A | Promise<A>, b: B | Promise<B>): [A, B] | Promise<[A, B]> {
-  return a instanceof Promise || b instanceof Promise ? Promise.all([a, b]) : [a, b];
+function send(reply: FastifyReply, encoded: Encoded): void {
+  reply.headers(ENCODED_HEADERS).header('etag', encoded.etag);
+  if (encoded.isCompressed) reply.header('content-encoding', 'gzip');
+  if (isAlreadyHeld(reply.request.headers, encoded)) reply.code(304).send();
+  else reply.send(encoded.bytes);
 }
 
-/** Calls `respond` without waiting a turn when the value is at hand, and sends the error if either fails. */
-export function sendWhenReady<Value>(
-  reply: FastifyReply,
-  value: Value | Promise<Value>,
-  respond: (value: Value) => void,
-): void {
-  if (value instanceof Promise) value.then(respond).catch((error) => reply.send(error));
-  else respond(value);
+interface Asked<Params, Query> {
+  params: Params;
+  query: Query;
+}
+type Handler<Params, Query> = (request: Asked<Params, Query>, reply: FastifyReply) => void;
+
+/**
+ * The handler of a public GET whose replies are kept as bytes. `locate` runs for every request, so it must be quick,
+ * and may depend on nothing in the request but its path and query.
+ */
+export function cached<Params, Query>(
+  locate: (asked: Asked<Params, Query>) => Eventually<Wanted>,
+): Handler<Params, Query> {
+  const cache = new ReplyCache();
+  const finder =
+    (asked: Asked<Params, Query>) =>
+    (mayCompress: boolean): Eventually<Encoded> =>
+      whenReady(locate(asked), (wanted) => cache.get(wanted, mayCompress));
+
+  return ({ params, query }, reply) => {
+    // Without a schema the query is whatever the caller appended, which must not multiply the entries.
+    const find = finder({ params, query: (reply.routeOptions.schema?.querystring ? query : null) as Query });
+    const sent = whenReady(find(acceptsGzip(reply.request.headers)), (encoded) => {
+      reply.server.shortcuts.remember(reply.request, find);
+      send(reply, encoded);
+    });
+    if (sent instanceof Promise) sent.catch((error) => reply.send(error));
+  };
 }
 
 interface Prebuilt<Query> {
   topics: Topic[];
   /** Set it when the body depends on the date. */
   followsCalendar?: boolean;
-  /** The whole body. It is sent as it is, without passing through the route's response schema. */
   build(query: Query): Promise<unknown>;
 }
 
-/** A route handler that serves `build`'s result, for each query, until one of its topics changes. */
+/** `cached`, for a reply that stands until one of its topics changes. */
 export function prebuilt<Query>(
   { changes, clock }: { changes: Changes; clock: Clock },
   { topics, followsCalendar, build }: Prebuilt<Query>,
-): (request: { query: Query }, reply: FastifyReply) => void {
-  const cache = new ReplyCache();
-  return ({ query }, reply) =>
-    sendWhenReady(reply, changes.revisions(), (revisions) => {
-      const tick = followsCalendar ? Math.floor(clock.now() / CALENDAR_TICK_MS) : 0;
-      const version = `${tick} ${topics.map((topic) => revisions[topic]).join()}`;
-      // Without a schema for it, the query is whatever the caller sent, and must not multiply the entries.
-      const key = reply.request.routeOptions.schema?.querystring ? JSON.stringify(query) : '';
-      cache.send(reply, key, version, () => build(query));
-    });
+): Handler<unknown, Query> {
+  return cached(({ query }) =>
+    whenReady(changes.revisions(), (revisions) => {
+      let version = followsCalendar ? `${Math.floor(clock.now() / CALENDAR_TICK_MS)}` : '';
+      for (const topic of topics) version += ` ${revisions[topic]}`;
+      return { key: JSON.stringify(query), version, build: () => build(query) };
+    }),
+  );
 }

@@ -2,7 +2,7 @@ import swagger from '@fastify/swagger';
 import type { FastifyInstance } from 'fastify';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import { ErrorReply } from '#domain/api/common';
-import { ReplyCache } from '../cache/replies.ts';
+import { cached } from '../cache/replies.ts';
 import { ACCESS_DESCRIPTIONS } from './access.ts';
 
 /** Serves /openapi.json, in which each operation states who may call it, in words and as `x-access`. */
@@ -29,8 +29,9 @@ export async function describeRoutes(app: FastifyInstance): Promise<void> {
     },
   });
 
-  const cache = new ReplyCache();
-  app.get('/openapi.json', { config: { access: 'public' }, schema: { summary: 'This document' } }, (_request, reply) =>
-    cache.send(reply, '', 1, () => app.swagger()),
+  app.get(
+    '/openapi.json',
+    { config: { access: 'public' }, schema: { summary: 'This document' } },
+    cached(() => ({ key: '', version: 1, build: () => app.swagger() })),
   );
 }

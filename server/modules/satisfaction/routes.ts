@@ -1,8 +1,9 @@
 import { Satisfaction, SatisfactionQuery } from '#domain/api/satisfaction';
 import { filterIndex, NOT_ENOUGH, verdictOf } from '#domain/satisfaction';
 import { SECOND_MS } from '#domain/time';
+import { whenBothReady } from '../../cache/eventually.ts';
 import { Fresh } from '../../cache/fresh.ts';
-import { both, ReplyCache, sendWhenReady } from '../../cache/replies.ts';
+import { cached } from '../../cache/replies.ts';
 import type { Module } from '../../context.ts';
 import type { KnownStores } from '../stores/directory.ts';
 import { currentGrades } from './grades.ts';
@@ -32,7 +33,6 @@ class GradeTable {
 
 export const satisfactionRoutes: Module = (app, { db, clock, directory }) => {
   const table = new Fresh(clock, MAX_AGE_MS, async () => new GradeTable(await currentGrades(db, clock)));
-  const replies = new ReplyCache();
 
   app.get(
     '/satisfaction',
@@ -44,12 +44,17 @@ export const satisfactionRoutes: Module = (app, { db, clock, directory }) => {
         response: { 200: Satisfaction },
       },
     },
-    ({ query }, reply) =>
-      sendWhenReady(reply, both(directory.get(), table.get()), ([stores, grades]) => {
+    cached<unknown, SatisfactionQuery>(({ query }) =>
+      whenBothReady(directory.get(), table.get(), (stores, grades) => {
         const filter = filterIndex(query);
-        replies.send(reply, String(filter), grades.versionOf(stores, filter), (): Satisfaction => ({
-          stores: stores.active.map(({ id }) => ({ storeId: id, ...verdictOf(grades.gradeOf(id, filter)) })),
-        }));
+        return {
+          key: String(filter),
+          version: grades.versionOf(stores, filter),
+          build: (): Satisfaction => ({
+            stores: stores.active.map(({ id }) => ({ storeId: id, ...verdictOf(grades.gradeOf(id, filter)) })),
+          }),
+        };
       }),
+    ),
   );
 };

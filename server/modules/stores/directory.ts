@@ -1,4 +1,5 @@
 import type { Changes } from '../../cache/changes.ts';
+import { whenReady, type Eventually } from '../../cache/eventually.ts';
 import type { Database } from '../../db/database.ts';
 import { stores, type StoreRow } from '../../db/schema/stores.ts';
 import { notFound } from '../../http/errors.ts';
@@ -27,7 +28,7 @@ async function loadStores(db: Database, revision: number): Promise<KnownStores> 
 
 /** The stores, in memory, at most a second behind other processes. Read it before a transaction, never inside one. */
 export class StoreDirectory {
-  private kept?: { revision: number; stores: KnownStores | Promise<KnownStores> };
+  private kept?: { revision: number; stores: Eventually<KnownStores> };
 
   constructor(
     private readonly db: Database,
@@ -35,12 +36,11 @@ export class StoreDirectory {
   ) {}
 
   /** The same object until a store changes. */
-  get(): KnownStores | Promise<KnownStores> {
-    const revisions = this.changes.revisions();
-    return revisions instanceof Promise ? revisions.then(({ stores }) => this.at(stores)) : this.at(revisions.stores);
+  get(): Eventually<KnownStores> {
+    return whenReady(this.changes.revisions(), ({ stores }) => this.at(stores));
   }
 
-  private at(revision = 0): KnownStores | Promise<KnownStores> {
+  private at(revision = 0): Eventually<KnownStores> {
     if (this.kept?.revision === revision) return this.kept.stores;
     const loading = loadStores(this.db, revision);
     const kept: typeof this.kept = (this.kept = { revision, stores: loading });

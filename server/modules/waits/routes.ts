@@ -1,6 +1,7 @@
 import { IdParams } from '#domain/api/common';
 import { Forecast, ForecastQuery, LiveCount, LiveInput, LiveList } from '#domain/api/waits';
-import { both, ReplyCache, sendWhenReady } from '../../cache/replies.ts';
+import { whenBothReady } from '../../cache/eventually.ts';
+import { cached } from '../../cache/replies.ts';
 import type { Module } from '../../context.ts';
 import { activeStore } from '../stores/directory.ts';
 import { findStore } from '../stores/service.ts';
@@ -11,8 +12,6 @@ import { LiveBoard } from './liveBoard.ts';
 export const waitRoutes: Module = (app, { db, clock, changes, directory }) => {
   const board = new LiveBoard(db, clock);
   const forecastFor = forecaster(db);
-  const liveReplies = new ReplyCache();
-  const forecastReplies = new ReplyCache();
 
   app.get(
     '/live',
@@ -20,12 +19,13 @@ export const waitRoutes: Module = (app, { db, clock, changes, directory }) => {
       config: { access: 'public' },
       schema: { summary: 'The latest count of every active store that has one', response: { 200: LiveList } },
     },
-    (_request, reply) =>
-      sendWhenReady(reply, both(directory.get(), board.get()), ([stores, { serial, byStore }]) =>
-        liveReplies.send(reply, 'all', `${stores.revision} ${serial}`, (): LiveList => ({
-          live: stores.active.flatMap(({ id }) => byStore.get(id) ?? []),
-        })),
-      ),
+    cached(() =>
+      whenBothReady(directory.get(), board.get(), ({ revision, active }, { serial, byStore }) => ({
+        key: '',
+        version: `${revision} ${serial}`,
+        build: (): LiveList => ({ live: active.flatMap(({ id }) => byStore.get(id) ?? []) }),
+      })),
+    ),
   );
 
   app.get(
@@ -34,15 +34,17 @@ export const waitRoutes: Module = (app, { db, clock, changes, directory }) => {
       config: { access: 'public' },
       schema: { summary: "A store's latest count", params: IdParams, response: { 200: LiveCount } },
     },
-    ({ params }, reply) =>
-      sendWhenReady(reply, both(directory.get(), board.get()), ([stores, { byStore }]) => {
+    cached<{ id: string }, unknown>(({ params }) =>
+      whenBothReady(directory.get(), board.get(), (stores, { byStore }) => {
         const { id } = activeStore(stores, params.id);
         const count = byStore.get(id);
-        liveReplies.send(reply, id, count, (): LiveCount => ({
-          waiting: count?.waiting ?? null,
-          updatedAt: count?.updatedAt ?? null,
-        }));
+        return {
+          key: id,
+          version: count,
+          build: (): LiveCount => ({ waiting: count?.waiting ?? null, updatedAt: count?.updatedAt ?? null }),
+        };
       }),
+    ),
   );
 
   app.get(
@@ -56,16 +58,15 @@ export const waitRoutes: Module = (app, { db, clock, changes, directory }) => {
         response: { 200: Forecast },
       },
     },
-    ({ params, query: { weekday } }, reply) =>
-      sendWhenReady(reply, both(directory.get(), changes.revisions()), ([stores, { samples }]) => {
+    cached<{ id: string }, { weekday: string }>(({ params, query: { weekday } }) =>
+      whenBothReady(directory.get(), changes.revisions(), (stores, { samples }) => {
         const store = activeStore(stores, params.id);
         const today = todayAt(store, clock.now());
         // Live counts only touch today, which no forecast uses, unless the clock has been set back.
         const version = `${today} ${store.version} ${samples} ${clock.jumps}`;
-        forecastReplies.send(reply, store.id + weekday, version, () =>
-          forecastFor(store, today, Number(weekday), version),
-        );
+        return { key: store.id + weekday, version, build: () => forecastFor(store, today, Number(weekday), version) };
       }),
+    ),
   );
 
   app.put(
