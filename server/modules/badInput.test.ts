@@ -53,7 +53,7 @@ function trialsFor(route: string, example: ExampleRequest): Trial[] {
 
   const trials = paths.flatMap((path) => {
     const type = typeOf(get(example, path));
-    const bad = [...BAD_TEXT];
+    const bad: unknown[] = [...BAD_TEXT];
     // Outside a JSON body every value is text, and an import's defaults may be of several types.
     if (path[0] === 'body' && !file) {
       bad.push(...HUGE_NUMBERS, ...ONE_OF_EACH_TYPE.filter((value) => typeOf(value) !== type));

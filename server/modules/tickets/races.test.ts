@@ -1,4 +1,4 @@
-import { isNotNull } from 'drizzle-orm';
+import { isNotNull, sql } from 'drizzle-orm';
 import countBy from 'lodash/countBy.js';
 import { beforeEach, expect, it } from 'vitest';
 import { HOUR_MS } from '#domain/time';
@@ -31,6 +31,8 @@ describeOnPostgres('simultaneous requests to two processes', (api) => {
   beforeEach(async () => {
     store = await api.addStore();
     other = await api.secondProcess();
+    // Requests that each had to open a connection first would hardly overlap.
+    await Promise.all(Array.from({ length: 10 }, () => api.db.execute(sql`select pg_sleep(0.05)`)));
   });
 
   const atOnce = (count: number, send: (process: TestApi, index: number) => Promise<TestReply>) =>
@@ -60,8 +62,17 @@ describeOnPostgres('simultaneous requests to two processes', (api) => {
   });
 
   it('50 different barcodes from one account make three', async () => {
-    const replies = await atOnce(50, (process) => scan(process.as(KIM), newBarcode(api, store)));
-    expect(countBy(replies, 'status')).toEqual({ 201: 3, 429: 47 });
+    await api.as(KIM).get('/me');
+    // The account is held until more scans than the limit are in the database, each having counted no ticket yet.
+    const { replies } = await api.db.transaction(async (tx) => {
+      await tx.select().from(users).for('update');
+      const replies = atOnce(50, (process) => scan(process.as(KIM), newBarcode(api, store)));
+      const blocked = sql`not granted and pid in (select pid from pg_locks where relation = 'users'::regclass
+        and database = (select oid from pg_database where datname = current_database()))`;
+      await expect.poll(() => tx.$count(sql`pg_locks`, blocked), { timeout: 30_000 }).toBeGreaterThan(3);
+      return { replies };
+    });
+    expect(countBy(await replies, 'status')).toEqual({ 201: 3, 429: 47 });
     expect(await api.db.$count(tickets)).toBe(3);
   });
 
