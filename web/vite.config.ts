@@ -10,6 +10,8 @@ export default defineConfig(({ mode }) => ({
   root: here('.'),
   base: '/app/',
   plugins: [react()],
+  // Metro's reading of a default import from CommonJS, which the icon package relies on, rather than Node's.
+  legacy: { inconsistentCjsInterop: true },
   define: { global: 'globalThis', __DEV__: JSON.stringify(mode === 'development') },
   resolve: {
     extensions,
