@@ -5,7 +5,7 @@ import { api } from './api/api';
 import { BACKGROUND_TASKS } from './backgroundTasks';
 import { Vault } from './persistence/Vault';
 import { createRootReducer } from './rootReducer';
-import type { AppDispatch, RootState, StoreServices, TaskContext } from './types';
+import type { AppDispatch, BackgroundTask, RootState, StoreServices, TaskContext } from './types';
 
 export interface AppStore {
   store: Store<RootState> & { dispatch: AppDispatch };
@@ -32,12 +32,21 @@ export function createAppStore(): AppStore {
   const persistor = persistStore(store, null, () => markLoaded());
   const context: TaskContext = { ...services, ...store, listen: listeners.startListening };
 
+  // An outside service that fails to start must not keep anyone from their charts.
+  function startTask(task: BackgroundTask): ReturnType<BackgroundTask> {
+    try {
+      return task(context);
+    } catch (error) {
+      crashReporter.report(error);
+    }
+  }
+
   function run(onReady: () => void): () => void {
     let stopped = false;
-    let stops: ((() => void) | void)[] = [];
+    let stops: ReturnType<BackgroundTask>[] = [];
     void loaded.then(() => {
       if (stopped) return;
-      stops = BACKGROUND_TASKS.map((task) => task(context));
+      stops = BACKGROUND_TASKS.map(startTask);
       onReady();
     });
     return () => {

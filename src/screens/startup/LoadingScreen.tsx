@@ -26,7 +26,7 @@ export function LoadingScreen({ vault }: { vault: Vault }): ReactElement {
       title={slow ? words.slowTitle : words.failedTitle}
       message={slow ? words.slow : words.failed(what)}
     >
-      <Button kind="primary" label={strings.common.retry} onPress={problem.retry} />
+      <Button kind="primary" label={strings.common.retry} onPress={vault.retryAll} />
       <Button label={words.startFresh} onPress={askToStartFresh} />
     </FullScreenMessage>
   );

@@ -49,6 +49,9 @@ export class Vault {
 
   readonly currentProblem = (): LoadProblem | undefined => this.problems.values().next().value;
 
+  /** Storage that fails usually fails for every slice, and one tap should try them all. */
+  readonly retryAll = (): void => this.problems.forEach((problem) => problem.retry());
+
   readonly subscribe = (listener: () => void): (() => void) => {
     this.listeners.add(listener);
     return () => this.listeners.delete(listener);
