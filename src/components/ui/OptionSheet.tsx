@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { useMemo, useRef, useState, type ReactElement } from 'react';
 import { FlatList, View } from 'react-native';
 import { searchKey } from '../../utils/format/searchKey';
 import { strings } from '../../utils/strings';
@@ -10,6 +10,7 @@ import { TextField } from './TextField';
 import { Touchable } from './Touchable';
 
 const SEARCHABLE_ABOVE = 16;
+const DRAWN_AT_FIRST = 50;
 
 export interface Option<Value> {
   value: Value;
@@ -38,6 +39,16 @@ export function OptionSheet<Value>(props: OptionSheetProps<Value>): ReactElement
       : options;
   }, [options, query]);
 
+  const list = useRef<FlatList>(null);
+  const revealed = useRef(false);
+  // A long list opens at its chosen row. One that is not drawn whole is for searching, and opens at the top.
+  const revealChosen = (_width: number, height: number): void => {
+    if (revealed.current || options.length > DRAWN_AT_FIRST) return;
+    revealed.current = true;
+    const rowsAbove = options.findIndex((option) => option.value === value) - 2;
+    if (rowsAbove > 0) list.current?.scrollToOffset({ offset: (rowsAbove * height) / options.length, animated: false });
+  };
+
   return (
     <Sheet title={title} onClose={onClose} tall={searchable}>
       {searchable && (
@@ -53,11 +64,13 @@ export function OptionSheet<Value>(props: OptionSheetProps<Value>): ReactElement
         />
       )}
       <FlatList
+        ref={list}
         role="radiogroup"
         aria-label={title}
         data={matches}
         keyExtractor={(option) => String(option.value)}
-        initialNumToRender={SEARCHABLE_ABOVE * 3}
+        initialNumToRender={DRAWN_AT_FIRST}
+        onContentSizeChange={revealChosen}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.list}
         ListEmptyComponent={
