@@ -32,6 +32,20 @@ const voucher: Example = async ({ api, store, customer }) => ({
   body: { code: await winVoucher(api, store, customer) },
 });
 
+export const PROFILE = {
+  nickname: 'キム',
+  gender: 'female',
+  ageBand: '70+',
+  preferredStyle: 'long',
+  stationName: 'Shibuya',
+  stationLat: 35.658,
+  stationLon: 139.7016,
+  cutIntervalDays: 45,
+  reminderOn: true,
+  lastCutAt: '2026-12-01T01:00:00.000Z',
+  pushToken: 'push-token',
+};
+
 const PRIZES = [{ name: 'Free cut', count: 1 }];
 const MODEL_TAGS = { gender: 'female', length: 'short' };
 const HOURS = { weekly: storeInput().openHours.weekly, closed: ['2027-01-01'] };
@@ -62,24 +76,7 @@ export const ROUTES: Record<string, [Access, Example]> = {
   'GET /draws/current': ['public', bare],
 
   'GET /me': ['customer', bare],
-  'PUT /me': [
-    'customer',
-    () => ({
-      body: {
-        nickname: 'Kim',
-        gender: 'female',
-        ageBand: '30s',
-        preferredStyle: 'long',
-        stationName: 'Shibuya',
-        stationLat: 35.658,
-        stationLon: 139.7016,
-        cutIntervalDays: 45,
-        reminderOn: true,
-        lastCutAt: '2026-12-01T01:00:00Z',
-        pushToken: 'token',
-      },
-    }),
-  ],
+  'PUT /me': ['customer', () => ({ body: PROFILE })],
   'DELETE /me': ['customer', bare],
   'POST /tickets': [
     'customer',

@@ -8,24 +8,11 @@ import { stamps, tickets } from '../../db/schema/tickets.ts';
 import { users } from '../../db/schema/users.ts';
 import type { TestClient } from '../../testing/client.ts';
 import { describeApi } from '../../testing/describeApi.ts';
+import { PROFILE } from '../../testing/routeExamples.ts';
 import { answer, newBarcode, outcomeOf, scan, SCORES, visit, winVoucher } from '../../testing/visits.ts';
 
 const KIM = 'kim@example.com';
 const KIM_UID = `uid-${KIM}`;
-
-const PROFILE = {
-  nickname: 'キム',
-  gender: 'female',
-  ageBand: '70+',
-  preferredStyle: 'long',
-  stationName: 'Shibuya',
-  stationLat: 35.658,
-  stationLon: 139.7016,
-  cutIntervalDays: 45,
-  reminderOn: true,
-  lastCutAt: '2026-12-01T01:00:00.000Z',
-  pushToken: 'push-token',
-};
 
 describeApi('the account', (api) => {
   let kim: TestClient;
