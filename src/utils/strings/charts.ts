@@ -25,7 +25,7 @@ export const charts = {
     empty: 'A photo, a dial and four sliders tell your stylist what you want, with no need to find the words.',
     show: 'Show',
     showChart: (title: string): string => `Show ${title} to stylist`,
-    editChart: (title: string, date: string): string => `Edit ${title}, ${date}`,
+    editChart: (title: string, change: string, date: string): string => `Edit ${title}, ${change}, ${date}`,
     unsaved: (title: string): string => `You have unsaved changes to “${title}”.`,
     resume: 'Continue',
   },

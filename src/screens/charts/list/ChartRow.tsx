@@ -22,12 +22,13 @@ export const ChartRow = memo(function ChartRow({ chart, onEdit, onShow }: ChartR
   const { colors, largeText } = useTheme();
   const words = strings.charts.list;
   const title = chartTitle(chart);
+  const change = strings.charts.word('dial', chart.dial);
   const date = moment(chart.updatedAt).format('D MMM YYYY');
   const head = <HeadDiagram amounts={chart} width="84%" height="84%" />;
   const perforationEnd = largeText ? { x2: '100%', y1: 1, y2: 1 } : { x1: 1, x2: 1, y2: '100%' };
   return (
     <View style={styles.ticket}>
-      <Touchable aria-label={words.editChart(title, date)} onPress={() => onEdit(chart)} style={styles.body}>
+      <Touchable aria-label={words.editChart(title, change, date)} onPress={() => onEdit(chart)} style={styles.body}>
         <View style={styles.thumbnail}>
           {chart.photoUri ? <ChartPhoto name={chart.photoUri} fit="cover" placeholder={head} /> : head}
         </View>
@@ -35,7 +36,7 @@ export const ChartRow = memo(function ChartRow({ chart, onEdit, onShow }: ChartR
           <Text variant="heading" numberOfLines={2}>
             {title}
           </Text>
-          <Text variant="label">{strings.charts.word('dial', chart.dial)}</Text>
+          <Text variant="label">{change}</Text>
           <Text variant="caption" color="inkSoft">
             {date}
           </Text>

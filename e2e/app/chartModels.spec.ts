@@ -1,0 +1,66 @@
+import { expect, test } from '../support/index.ts';
+import { chartPhoto, newChart, photoFolder, saveAs, setZones, slider } from './chartControls.ts';
+import { button, choose } from './controls.ts';
+import { review } from './review.ts';
+
+test.use({ sampleChain: true });
+
+test('acceptance 4: offline, the model picker says "Models unavailable offline"', async ({ page, context }) => {
+  await newChart(page);
+  await context.setOffline(true);
+  await button(page, 'Models').click();
+  await expect(page.getByText('Models unavailable offline')).toBeVisible();
+  await review(page, 'charts-models-offline');
+  await context.setOffline(false);
+  await expect(button(page, /^Model 1: /)).toBeEnabled();
+});
+
+test('a picked model stays on its chart, and on a duplicate, with no connection', async ({ page, context }) => {
+  await newChart(page);
+  await setZones(page, { Fringe: 10, Sides: 15, Top: 10, Back: 25 });
+  await saveAs(page, 'Just the ends, and a title that is long enough to wrap');
+  await button(page, 'New').click();
+  await button(page, 'Models').click();
+  await expect(button(page, /^Model 4: /)).toBeEnabled();
+  await review(page, 'charts-models');
+  await choose(page, 'Gender', 'Male');
+  await choose(page, 'Length', 'Short');
+  await button(page, 'Model 1: Short, Male').click();
+  await expect(chartPhoto(page)).toBeVisible();
+
+  await context.setOffline(true);
+  await slider(page, 'Overall').press('PageUp');
+  await setZones(page, { Fringe: 35, Sides: 85, Top: 45, Back: 70 });
+  await page.getByLabel('Note for the stylist').fill('Parting on my left. Please keep the sideburns.');
+  await saveAs(page, 'My usual');
+  await button(page, /^Edit My usual/).click();
+  await expect(chartPhoto(page)).toBeVisible();
+  await review(page, 'charts-editor');
+  await button(page, 'Duplicate').click();
+  await expect(page.getByLabel('Title', { exact: true })).toHaveValue('My usual (copy)');
+  await review(page, 'charts-editor-details');
+  await button(page, 'Back').click();
+  await review(page, 'charts-list');
+
+  await button(page, /^Edit My usual, /).click();
+  await button(page, 'Delete').click();
+  await review(page, 'charts-editor-delete');
+  await button(page, 'Delete chart').click();
+  await expect.poll(() => photoFolder(page, 'count')).toBe(1);
+  await button(page, 'Show My usual (copy) to stylist').click();
+  await expect(chartPhoto(page)).toBeVisible();
+  await expect(page.getByText('Chart deleted')).toBeHidden();
+  await review(page, 'charts-show');
+});
+
+test('a model whose picture fails gets a placeholder tile, which tries again', async ({ page }) => {
+  await page.route('**/v0/b/**', (route) => route.fulfill({ status: 404 }));
+  await newChart(page);
+  await button(page, 'Models').click();
+  const tile = button(page, /^Model 1: .*Picture unavailable/);
+  await expect(tile).toBeVisible();
+  await review(page, 'charts-models-no-pictures');
+  await page.unrouteAll();
+  await tile.click();
+  await expect(button(page, /^Model 1: [^.]*$/).locator('img')).toBeAttached();
+});
