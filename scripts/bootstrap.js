@@ -1,6 +1,7 @@
 // Installs the packages if they are missing. Plain JavaScript, since on a fresh clone nothing can read TypeScript yet.
-import { spawnSync } from 'node:child_process';
+import { spawn } from 'node:child_process';
 import { existsSync, readFileSync } from 'node:fs';
+import { setInterval } from 'node:timers';
 
 const read = (path) => JSON.parse(readFileSync(path, 'utf8'));
 const { dependencies, devDependencies } = read('package.json');
@@ -13,6 +14,7 @@ if (!finished || !Object.entries({ ...dependencies, ...devDependencies }).every(
   console.error('Installing packages. The first time takes a few minutes.');
   const command = existsSync('node_modules') ? 'install --no-save' : 'ci';
   // The last two undo what an outer `npm install --global` or `npm pack --dry-run` passes down.
-  const flags = '--include=dev --ignore-scripts --progress --global=false --dry-run=false';
-  process.exit(spawnSync(`npm ${command} ${flags}`, { stdio: 'inherit', shell: true }).status ?? 1);
+  const flags = '--include=dev --ignore-scripts --loglevel=warn --global=false --dry-run=false';
+  spawn(`npm ${command} ${flags}`, { stdio: 'inherit', shell: true }).on('exit', (status) => process.exit(status ?? 1));
+  setInterval(() => console.error(`Still installing, after ${Math.round(process.uptime())} s…`), 15_000);
 }

@@ -26,6 +26,7 @@ export function crashReporter(settings: OptionalServices, releaseStage: string):
     autoDetectErrors: false,
     autoTrackSessions: false,
     enabledBreadcrumbTypes: [],
+    sendCode: false,
     logger: null,
     onError: scrubReport,
   });

@@ -17,7 +17,7 @@ const KEEP_ALIVE_MS = 620 * SECOND_MS;
 const home: Module = (app) => void app.get('/', PAGE_ROUTE, (_request, reply) => reply.redirect('/app/'));
 
 /** Everything that `serve` puts around the API: logs, headers, limits, crash reports and the web apps. */
-export function productionOptions(settings: Settings): AppOptions & { reportCrash: ReportCrash } {
+export function productionOptions(settings: Settings, dist?: string): AppOptions & { reportCrash: ReportCrash } {
   const clientConfig: ClientConfig = {
     firebase: {
       apiKey: settings.FIREBASE_API_KEY,
@@ -41,7 +41,7 @@ export function productionOptions(settings: Settings): AppOptions & { reportCras
       logRequests(app);
       await limitRates(app, { account: settings.RATE_LIMIT_PER_ACCOUNT, address: settings.RATE_LIMIT_PER_ADDRESS });
     },
-    modules: [home, ...webApps(() => clientConfig)],
+    modules: [home, ...webApps(() => clientConfig, dist)],
     reportCrash: crashReporter(settings, 'production'),
   };
 }

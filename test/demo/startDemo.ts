@@ -35,6 +35,8 @@ export interface DemoOptions {
   /** A folder that outlives the demo. Without it the data is temporary. */
   data?: string;
   env?: Record<string, string>;
+  /** The program to run, if not the sources. */
+  script?: string;
 }
 
 /** A blank PGlite cluster, made once, since copying one takes a tenth of the time that making one does. */
@@ -57,10 +59,10 @@ function blankCluster(): string {
 }
 
 /** Starts `haircut-salon-booking demo` in a process of its own, on a free port. */
-export async function startDemo({ empty = true, data, env }: DemoOptions = {}): Promise<Demo> {
+export async function startDemo({ empty = true, data, env, script }: DemoOptions = {}): Promise<Demo> {
   const folder = data ?? mkdtempSync(join(tmpdir(), 'salon-demo-'));
   if (!existsSync(join(folder, 'database'))) cpSync(blankCluster(), join(folder, 'database'), { recursive: true });
-  const command = runCommand(['demo', '--port', '0', '--data', folder, ...(empty ? ['--empty'] : [])], { env });
+  const command = runCommand(['demo', '--port', '0', '--data', folder, ...(empty ? ['--empty'] : [])], { env, script });
   const url = (await command.waitFor(/(http:\S+)\/demo\//))[1]!;
 
   const request: Demo['request'] = (method, path, options) => send(url + path, method, options);

@@ -59,6 +59,7 @@ ol > li::before {
   font-weight: normal;
 }
 h1 {
+  margin-bottom: 8px;
   font-size: 56px;
   line-height: 60px;
 }
@@ -198,6 +199,7 @@ ol > li::before {
 }
 #links a {
   display: inline-flex;
+  padding-block: 8px;
   align-items: center;
   text-decoration: none;
   overflow-wrap: anywhere;
@@ -287,8 +289,9 @@ iframe {
     flex-wrap: nowrap;
     gap: 4px;
   }
-  .clock button {
-    flex: 1;
+  .clock button,
+  .stub button {
+    flex: auto;
     padding: 0 4px;
     font-size: 14px;
     line-height: 18px;
@@ -308,7 +311,8 @@ iframe {
     grid-template-columns: minmax(0, 1fr);
   }
   #qrcode {
-    object-fit: contain;
+    justify-self: center;
+    width: 72px;
   }
   #code {
     font-size: 22px;
