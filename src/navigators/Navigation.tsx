@@ -10,6 +10,7 @@ import { chartScreens } from './chartScreens';
 import { navigationRef, Stack } from './stack';
 import { storeScreens } from './storeScreens';
 import { Tabs } from './Tabs';
+import { VisitLinks } from './VisitLinks';
 import { visitScreens } from './visitScreens';
 
 type Place = Partial<NavigationState> & Pick<NavigationState, 'routes'>;
@@ -57,6 +58,7 @@ function Screens({ lastPlace }: { lastPlace: RefObject<Place | undefined> }): Re
         {visitScreens}
         {storeScreens}
       </Stack.Navigator>
+      <VisitLinks />
     </NavigationContainer>
   );
 }

@@ -16,6 +16,10 @@ export type TabRoutes = {
 
 export type RootRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  SignIn: { then: 'Scan' | 'Survey' } | undefined;
+  Scan: { barcode: string } | undefined;
+  SurveyGame: { ticketId: string };
+  Stamps: { earned: string } | undefined;
   StoreDetail: { storeId: string };
   ChartEditor: undefined;
   ChartCamera: undefined;

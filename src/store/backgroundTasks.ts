@@ -1,14 +1,24 @@
+import { keepAlerts } from './alerts/keepAlerts';
 import { removeOrphanedPhotos } from './charts/photos';
+import { followDemoClock } from './clock/followDemoClock';
 import { followDevice } from './network/followDevice';
 import { followOtherTabs, storeOnLeaving } from './persistence/keepStorageCurrent';
+import { followAuth } from './session/followAuth';
+import { syncProfile } from './settings/syncProfile';
 import { keepCopies } from './stores/keepCopies';
 import type { BackgroundTask } from './types';
+import { followTickets } from './visits/followTickets';
 
 export const BACKGROUND_TASKS: BackgroundTask[] = [
   followDevice,
   storeOnLeaving,
   followOtherTabs,
   keepCopies,
+  followAuth,
+  followTickets,
+  syncProfile,
+  keepAlerts,
+  followDemoClock,
   removeOrphanedPhotos,
   // features
 ];

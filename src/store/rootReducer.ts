@@ -1,4 +1,5 @@
 import { combineReducers } from '@reduxjs/toolkit';
+import { alertsSlice } from './alerts/slice';
 import { api } from './api/api';
 import { storedChartDraft } from './charts/draftSlice';
 import { storedCharts } from './charts/slice';
@@ -7,8 +8,11 @@ import { locationSlice } from './location/slice';
 import { mapSlice } from './map/slice';
 import { networkSlice } from './network/slice';
 import type { Vault } from './persistence/Vault';
+import { storedSession } from './session/slice';
 import { storedSettings } from './settings/slice';
 import { storesSlice } from './stores/slice';
+import { storedVisitDrafts } from './visits/draftsSlice';
+import { storedVisits } from './visits/slice';
 
 // eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- RootState is inferred from this
 export function createRootReducer(vault: Vault) {
@@ -21,6 +25,10 @@ export function createRootReducer(vault: Vault) {
     clock: vault.keep('clock', storedClock),
     charts: vault.keep('charts', storedCharts),
     chartDraft: vault.keep('chartDraft', storedChartDraft),
+    session: vault.keep('session', storedSession),
+    visits: vault.keep('visits', storedVisits),
+    visitDrafts: vault.keep('visitDrafts', storedVisitDrafts),
+    alerts: alertsSlice.reducer,
     settings: vault.keep('settings', storedSettings),
   });
 }

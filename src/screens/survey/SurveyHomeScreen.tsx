@@ -1,7 +1,42 @@
 import type { ReactElement } from 'react';
-import { Screen } from '../../components/ui';
+import { DrawDetails } from '../../components/survey/DrawDetails';
+import { Button, Loading, RemoteView, Screen } from '../../components/ui';
+import type { TabScreenProps } from '../../navigators/routes';
+import { useRemote } from '../../store/api/useRemote';
+import { useAppSelector } from '../../store/hooks';
+import { selectAccount } from '../../store/session/slice';
+import { useCurrentDrawQuery } from '../../store/visits/endpoints';
 import { strings } from '../../utils/strings';
+import { ActiveTickets } from './home/ActiveTickets';
+import { HowItWorks } from './home/HowItWorks';
+import { StampSheetLink } from './home/StampSheetLink';
 
-export function SurveyHomeScreen(): ReactElement {
-  return <Screen title={strings.common.tabs.Survey}>{null}</Screen>;
+const words = strings.survey;
+
+export function SurveyHomeScreen({ navigation }: TabScreenProps<'Survey'>): ReactElement {
+  const account = useAppSelector(selectAccount);
+  const draw = useRemote(useCurrentDrawQuery());
+  const scan = (): void => (account ? navigation.navigate('Scan') : navigation.navigate('SignIn', { then: 'Scan' }));
+  return (
+    <Screen
+      title={words.title}
+      footer={<Button kind="primary" icon="barcode-scan" label={words.home.scan} onPress={scan} />}
+    >
+      {account === undefined && <Loading />}
+      {account === null && (
+        <HowItWorks title={words.locked.title}>
+          <Button icon="lock-outline" label={strings.me.signIn.title} onPress={() => navigation.navigate('SignIn')} />
+        </HowItWorks>
+      )}
+      {account && (
+        <>
+          <ActiveTickets />
+          <StampSheetLink onPress={() => navigation.navigate('Stamps')} />
+        </>
+      )}
+      <RemoteView remote={draw} offlineTitle={words.draw.offline} hideAge>
+        {(current) => <DrawDetails draw={current} />}
+      </RemoteView>
+    </Screen>
+  );
 }

@@ -1,0 +1,19 @@
+import type { ReactElement } from 'react';
+import { strings } from '../../utils/strings';
+import { Notice, useOpenSettings } from '../ui';
+
+/** Says that notifications are off. Its button prompts, and goes to Settings where the system no longer will. */
+export function NotificationNotice({ message, ask }: { message: string; ask(): Promise<boolean> }): ReactElement {
+  const openSettings = useOpenSettings();
+  const allow = async (): Promise<void> => {
+    if (!(await ask())) await openSettings();
+  };
+  return (
+    <Notice
+      tone="warn"
+      icon="bell-off-outline"
+      message={message}
+      action={{ label: strings.me.reminder.allow, onPress: allow }}
+    />
+  );
+}

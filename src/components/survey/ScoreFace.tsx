@@ -1,0 +1,76 @@
+import type { ReactElement } from 'react';
+import { Animated } from 'react-native';
+import type { Palette } from '#domain/palette';
+import { Icon, type IconName } from '../ui';
+import { keyframes, useEntrance } from './useEntrance';
+
+interface Look {
+  idle: IconName;
+  chosen: IconName;
+  color: keyof Palette;
+  /** Keyframes: degrees of turn, and the rise as a share of the face's size. */
+  turn: number[];
+  rise: number[];
+}
+
+// A shake of the head, a droop, a shrug, a nod and a jump for joy.
+const LOOKS: Look[] = [
+  {
+    idle: 'emoticon-angry-outline',
+    chosen: 'emoticon-angry',
+    color: 'accent',
+    turn: [0, -18, 18, -18, 18, 0],
+    rise: [0, 0],
+  },
+  {
+    idle: 'emoticon-sad-outline',
+    chosen: 'emoticon-sad',
+    color: 'accent',
+    turn: [0, -14, -14, 0],
+    rise: [0, -0.12, -0.12, 0],
+  },
+  { idle: 'emoticon-neutral-outline', chosen: 'emoticon-neutral', color: 'warn', turn: [0, 12, -12, 0], rise: [0, 0] },
+  { idle: 'emoticon-happy-outline', chosen: 'emoticon-happy', color: 'pole', turn: [0, 0], rise: [0, 0.16, 0, 0.1, 0] },
+  {
+    idle: 'emoticon-excited-outline',
+    chosen: 'emoticon-excited',
+    color: 'good',
+    turn: [0, 360],
+    rise: [0, 0.3, 0.3, 0],
+  },
+];
+
+export const SCORES = LOOKS.map((_, index) => index + 1);
+
+interface ScoreFaceProps {
+  score: number;
+  size: number;
+  chosen?: boolean;
+  /** Plays the face's own movement. */
+  reacting?: boolean;
+}
+
+export function ScoreFace({ score, size, chosen = true, reacting = false }: ScoreFaceProps): ReactElement {
+  const look = LOOKS[score - 1] as Look;
+  const progress = useEntrance(reacting);
+  const transform = [
+    {
+      translateY: keyframes(
+        progress,
+        look.rise.map((share) => -share * size),
+      ),
+    },
+    { scale: keyframes(progress, [1, 1.2, 1.1, 1]) },
+    {
+      rotate: keyframes(
+        progress,
+        look.turn.map((degrees) => `${degrees}deg`),
+      ),
+    },
+  ];
+  return (
+    <Animated.View aria-hidden style={{ transform }}>
+      <Icon name={chosen ? look.chosen : look.idle} size={size} color={look.color} />
+    </Animated.View>
+  );
+}

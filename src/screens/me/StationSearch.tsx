@@ -1,0 +1,89 @@
+import throttle from 'lodash/throttle';
+import { useEffect, useMemo, type ReactElement } from 'react';
+import { ScrollView, View } from 'react-native';
+import type { Station } from '#domain/api/stations';
+import { LIMITS } from '#domain/limits';
+import { SECOND_MS } from '#domain/time';
+import { makeStyles, radius, size, space } from '../../components/theme';
+import { EmptyState, IconButton, Loading, Sheet, Text, TextField, Touchable } from '../../components/ui';
+import { useLazySearchStationsQuery } from '../../store/settings/endpoints';
+import { describeFailure, toFailure } from '../../utils/apiFailure';
+import { useAnnouncement } from '../../utils/hooks/useAnnouncement';
+import { strings } from '../../utils/strings';
+
+const words = strings.me.station;
+
+interface StationSearchProps {
+  query: string;
+  onQuery(query: string): void;
+  onChoose(station: Station): void;
+  onClose(): void;
+}
+
+/** Nominatim's usage policy forbids searching as one types, so nothing is sent until the search is submitted. */
+export function StationSearch({ query, onQuery, onChoose, onClose }: StationSearchProps): ReactElement {
+  const styles = useStyles();
+  const [search, { currentData, error, isFetching }] = useLazySearchStationsQuery({
+    refetchOnFocus: false,
+    refetchOnReconnect: false,
+  });
+  const searchSparingly = useMemo(() => throttle((name: string) => void search(name, true), SECOND_MS), [search]);
+  useEffect(() => searchSparingly.cancel, [searchSparingly]);
+  const submit = (): void => (query.trim() ? searchSparingly(query.trim()) : undefined);
+  const nothingFound = !isFetching && (!!error || currentData?.stations.length === 0);
+  useAnnouncement(nothingFound ? words.none : undefined);
+
+  return (
+    <Sheet title={words.label} onClose={onClose} tall>
+      <View style={styles.search}>
+        <TextField
+          label={words.name}
+          placeholder={words.name}
+          hideLabel
+          autoFocus
+          autoCorrect={false}
+          inputMode="search"
+          enterKeyHint="search"
+          maxLength={LIMITS.stationQueryLength}
+          value={query}
+          onChangeText={onQuery}
+          onSubmitEditing={submit}
+          style={styles.field}
+        />
+        <IconButton icon="magnify" color="onAccent" label={strings.common.search} onPress={submit} style={styles.go} />
+      </View>
+      <ScrollView aria-live="polite" keyboardShouldPersistTaps="handled">
+        {isFetching && <Loading />}
+        {nothingFound && (
+          <EmptyState
+            picture="train"
+            title={words.none}
+            message={error ? describeFailure(toFailure(error)) : words.tryAnother}
+          />
+        )}
+        {currentData?.stations.map((station, index) => {
+          const [name, ...place] = station.name.split(', ');
+          return (
+            <Touchable key={index} aria-label={station.name} onPress={() => onChoose(station)} style={styles.result}>
+              <Text variant="strong">{name}</Text>
+              <Text variant="caption" color="inkSoft">
+                {place.join(', ')}
+              </Text>
+            </Touchable>
+          );
+        })}
+        <Text variant="caption" color="inkSoft" center style={styles.note}>
+          {currentData?.attribution ?? (isFetching || error ? '' : words.howTo)}
+        </Text>
+      </ScrollView>
+    </Sheet>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  search: { flexDirection: 'row', gap: space.sm, paddingHorizontal: space.lg, paddingBottom: space.md },
+  field: { flex: 1 },
+  go: { width: size.control, borderRadius: radius.control, backgroundColor: colors.accent },
+  result: { paddingHorizontal: space.lg, paddingVertical: space.md, borderTopWidth: 1, borderTopColor: colors.line },
+  note: { padding: space.lg },
+}));

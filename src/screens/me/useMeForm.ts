@@ -1,0 +1,67 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useMemo, useRef, useState } from 'react';
+import { useForm, type Control } from 'react-hook-form';
+import { useConfirm, useToast } from '../../components/ui';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectSettings, type Settings } from '../../store/settings/slice';
+import { saveSettings } from '../../store/settings/thunks';
+import { strings } from '../../utils/strings';
+import { changesIn, toFormValues, type MeValues } from './formValues';
+
+export interface MeForm {
+  control: Control<MeValues>;
+  hasEdits: boolean;
+  /** The last save did not reach the device's storage. */
+  notStored: boolean;
+  save(): Promise<void>;
+  /** For a switch, which takes effect without the Save button. */
+  saveNow(changes: Partial<Settings>): Promise<boolean>;
+  discard(): void;
+}
+
+export function useMeForm(returnToForm: () => void): MeForm {
+  const dispatch = useAppDispatch();
+  const toast = useToast();
+  const confirm = useConfirm();
+  const settings = useAppSelector(selectSettings);
+  const saved = useMemo(() => toFormValues(settings), [settings]);
+  // A profile that arrives from the server, or a scan, updates only the fields that are not being edited.
+  const { control, formState, handleSubmit, reset } = useForm({
+    values: saved,
+    resetOptions: { keepDirtyValues: true },
+  });
+  const hasEdits = Object.keys(formState.dirtyFields).length > 0;
+  const [notStored, setNotStored] = useState(false);
+
+  async function saveNow(changes: Partial<Settings>): Promise<boolean> {
+    const stored = await dispatch(saveSettings(changes)).then(
+      () => true,
+      () => false,
+    );
+    setNotStored(!stored);
+    return stored;
+  }
+
+  const save = handleSubmit(async (values) => {
+    const changes = changesIn(values, settings);
+    reset(toFormValues({ ...settings, ...changes }), { keepDirtyValues: false });
+    if (await saveNow(changes)) toast(strings.me.saved);
+  }, returnToForm);
+
+  const onLeave = useRef<() => Promise<void>>(undefined);
+  onLeave.current = async () => {
+    const { title, message, later } = strings.me.leaving;
+    if (hasEdits && (await confirm({ title, message, confirmLabel: strings.common.save, cancelLabel: later })))
+      await save();
+  };
+  useFocusEffect(useCallback(() => () => void onLeave.current?.(), []));
+
+  return {
+    control,
+    hasEdits,
+    notStored,
+    save: () => save(),
+    saveNow,
+    discard: () => reset(undefined, { keepDirtyValues: false }),
+  };
+}

@@ -1,0 +1,30 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { space } from '../../../components/theme';
+import { Card, Text } from '../../../components/ui';
+import { strings } from '../../../utils/strings';
+
+export function HowItWorks({ title, children }: { title: string; children?: ReactNode }): ReactElement {
+  return (
+    <Card>
+      <Text variant="heading" role="heading">
+        {title}
+      </Text>
+      {strings.survey.home.steps.map((step, index) => (
+        <View key={step} style={styles.step}>
+          <Text variant="title" color="accent" style={styles.number}>
+            {index + 1}
+          </Text>
+          <Text style={styles.words}>{step}</Text>
+        </View>
+      ))}
+      {children}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  step: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  number: { minWidth: 22, textAlign: 'center' },
+  words: { flex: 1 },
+});

@@ -1,0 +1,38 @@
+import {
+  connectAuthEmulator,
+  getAuth,
+  isSignInWithEmailLink,
+  onAuthStateChanged,
+  sendSignInLinkToEmail,
+  signInWithEmailLink,
+  signOut,
+} from '@react-native-firebase/auth';
+import once from 'lodash/once';
+import { appConfig } from '../config';
+import type { AuthSdk } from './authSdk.types';
+
+/** Android's application id and iOS's bundle id. Firebase opens the link in the app that has it. */
+export const APP_ID = 'com.haircutsalon.app';
+
+const auth = once(() => {
+  const { emulators } = appConfig();
+  if (emulators) connectAuthEmulator(getAuth(), emulators.authUrl);
+  return getAuth();
+});
+
+export const authSdk: AuthSdk = {
+  currentUser: () => auth().currentUser,
+  onAuthStateChanged: (listener) => onAuthStateChanged(auth(), listener),
+  sendSignInLinkToEmail: (email) =>
+    sendSignInLinkToEmail(auth(), email, {
+      url: `https://${auth().app.options.projectId}.firebaseapp.com`,
+      handleCodeInApp: true,
+      android: { packageName: APP_ID },
+      iOS: { bundleId: APP_ID },
+    }),
+  isSignInWithEmailLink: (url) => isSignInWithEmailLink(auth(), url),
+  signInWithEmailLink: (email, link) => signInWithEmailLink(auth(), email, link),
+  signOut: () => signOut(auth()),
+  // A phone has no address bar to clear.
+  forgetLink: () => undefined,
+};
