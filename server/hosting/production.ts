@@ -5,7 +5,7 @@ import type { Module } from '../context.ts';
 import { crashReporter, type ReportCrash } from './crashReports.ts';
 import { logOptions, logRequests } from './logging.ts';
 import { limitRates } from './rateLimits.ts';
-import { addSecurityHeaders } from './securityHeaders.ts';
+import { addSecurityHeaders, EVERY_REPLY } from './securityHeaders.ts';
 import type { Settings } from './settings.ts';
 import { optionalClientConfig, PAGE_ROUTE, webApps } from './webApps.ts';
 
@@ -29,17 +29,21 @@ export function productionOptions(settings: Settings, dist?: string): AppOptions
     emulators: null,
     ...optionalClientConfig(settings),
   };
+  const proxies = settings.TRUST_PROXY.includes('none') ? [] : settings.TRUST_PROXY;
   return {
     fastify: {
       ...logOptions(settings.LOG_LEVEL),
-      trustProxy: !settings.TRUST_PROXY.includes('none') && settings.TRUST_PROXY,
+      trustProxy: proxies.length > 0 && proxies,
       requestTimeout: REQUEST_TIMEOUT_MS,
       keepAliveTimeout: KEEP_ALIVE_MS,
     },
-    async beforeRoutes(app) {
+    beforeRoutes(app) {
       addSecurityHeaders(app);
       logRequests(app);
-      await limitRates(app, { account: settings.RATE_LIMIT_PER_ACCOUNT, address: settings.RATE_LIMIT_PER_ADDRESS });
+      const perMinute = { account: settings.RATE_LIMIT_PER_ACCOUNT, address: settings.RATE_LIMIT_PER_ADDRESS };
+      const admits = limitRates(app, perMinute, proxies);
+      // At the debug level every read is logged, which takes the hooks.
+      if (settings.LOG_LEVEL !== 'debug') app.shortcuts.open({ headers: EVERY_REPLY, admits });
     },
     modules: [home, ...webApps(() => clientConfig, dist)],
     reportCrash: crashReporter(settings, 'production'),

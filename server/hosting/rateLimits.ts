@@ -1,6 +1,9 @@
-import rateLimit, { type RateLimitOptions } from '@fastify/rate-limit';
+import proxyAddr from '@fastify/proxy-addr';
+import { normalizeIP } from '@fastify/rate-limit';
 import type { FastifyRequest, onRequestHookHandler } from 'fastify';
-import { MINUTE_MS } from '#domain/time';
+import { LRUCache } from 'lru-cache';
+import type { IncomingMessage } from 'node:http';
+import { MINUTE_MS, SECOND_MS } from '#domain/time';
 import type { Api } from '../context.ts';
 import { ApiError } from '../http/errors.ts';
 
@@ -8,25 +11,50 @@ import { ApiError } from '../http/errors.ts';
 export const STATION_SEARCHES_PER_MINUTE = 30;
 const CALLERS_REMEMBERED = 50_000;
 
-const accountOf = ({ user, operator }: FastifyRequest): string => user?.authId ?? operator.email;
+/** Counts a request, and gives the seconds that its caller has to wait: 0 while they are within the limit. */
+type Counter = (caller: string) => number;
+
+/** Synchronous, unlike the rate-limit plugin's, so that cached replies can be counted without entering Fastify. */
+function countPerMinute(max: number): Counter {
+  const windows = new LRUCache<string, { endsAtMs: number; count: number }>({ max: CALLERS_REMEMBERED });
+  return (caller) => {
+    const now = performance.now();
+    let window = windows.get(caller);
+    if (!window || window.endsAtMs <= now) windows.set(caller, (window = { endsAtMs: now + MINUTE_MS, count: 0 }));
+    window.count += 1;
+    return window.count > max ? Math.ceil((window.endsAtMs - now) / SECOND_MS) : 0;
+  };
+}
+
+function limitBy(callerOf: (request: FastifyRequest) => string, count: Counter): onRequestHookHandler {
+  return (request, reply, done) => {
+    const seconds = count(callerOf(request));
+    if (seconds === 0) return done();
+    reply.header('retry-after', seconds);
+    done(new ApiError(429, 'rate_limited', `Too many requests. Try again in ${seconds} s.`));
+  };
+}
 
 /**
  * Signed-in requests count against their account, so customers on one shop's Wi-Fi never use up each other's share.
- * Public ones count against their address. Each process counts for itself.
+ * Public ones count against their address. Each process counts for itself. The result counts a public request that
+ * bypasses the hooks, and tells whether it is within the limit.
  */
-export async function limitRates(app: Api, perMinute: { account: number; address: number }): Promise<void> {
-  await app.register(rateLimit, {
-    global: false,
-    timeWindow: MINUTE_MS,
-    addHeadersOnExceeding: { 'x-ratelimit-limit': false, 'x-ratelimit-remaining': false, 'x-ratelimit-reset': false },
-    errorResponseBuilder: (_request, { after }) =>
-      new ApiError(429, 'rate_limited', `Too many requests. Try again in ${after}.`),
-  });
-  const limiter = (options: RateLimitOptions): onRequestHookHandler =>
-    app.rateLimit({ cache: CALLERS_REMEMBERED, ...options }) as onRequestHookHandler;
-  const byAccount = limiter({ max: perMinute.account, keyGenerator: accountOf });
-  const byAddress = limiter({ max: perMinute.address });
-  const stationSearches = limiter({ max: STATION_SEARCHES_PER_MINUTE });
+export function limitRates(
+  app: Api,
+  perMinute: { account: number; address: number },
+  proxies: string[],
+): (request: IncomingMessage) => boolean {
+  const isProxy = proxyAddr.compile(proxies);
+  const addressOf = (request: IncomingMessage): string => {
+    const address = proxyAddr(request, isProxy) ?? '';
+    // One subscriber has a whole IPv6 subnet.
+    return address.includes(':') ? normalizeIP(address) : address;
+  };
+  const countAddress = countPerMinute(perMinute.address);
+  const byAddress = limitBy(({ raw }) => addressOf(raw), countAddress);
+  const stationSearches = limitBy(({ raw }) => addressOf(raw), countPerMinute(STATION_SEARCHES_PER_MINUTE));
+  const byAccount = limitBy(({ user, operator }) => user?.authId ?? operator.email, countPerMinute(perMinute.account));
 
   app.addHook('onRoute', (route) => {
     // A load balancer must never take a refusal for ill health.
@@ -36,4 +64,5 @@ export async function limitRates(app: Api, perMinute: { account: number; address
     // After the route's guard, which has found the account by then.
     route.onRequest = [route.onRequest ?? [], limit].flat();
   });
+  return (request) => countAddress(addressOf(request)) === 0;
 }

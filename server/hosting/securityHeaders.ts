@@ -2,7 +2,7 @@ import type { ClientConfig } from '#domain/api/clientConfig';
 import type { Api } from '../context.ts';
 
 // Each of these is sent with every reply, so the list is only what matters to JSON.
-const EVERY_REPLY = {
+export const EVERY_REPLY = {
   'strict-transport-security': 'max-age=31536000',
   'x-content-type-options': 'nosniff',
   'cache-control': 'no-store',
