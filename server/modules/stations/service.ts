@@ -1,8 +1,7 @@
 import { and, eq, gt, lte } from 'drizzle-orm';
-import { LRUCache } from 'lru-cache';
 import { hash } from 'node:crypto';
 import type { Station } from '#domain/api/stations';
-import { DAY_MS, HOUR_MS } from '#domain/time';
+import { DAY_MS } from '#domain/time';
 import type { Context } from '../../context.ts';
 import { stationSearches } from '../../db/schema/stations.ts';
 import { ApiError, unavailable } from '../../http/errors.ts';
@@ -10,19 +9,20 @@ import { awaitTurn } from './turns.ts';
 
 const KEEP_FOUND_MS = 30 * DAY_MS;
 const KEEP_NOT_FOUND_MS = DAY_MS;
-const KEPT_IN_MEMORY = 2000;
 /** More than this could not all get a turn in time. */
 const MAX_WAITING = 4;
 
 const busy = (): ApiError => new ApiError(429, 'search_busy', 'Station search is busy. Try again in a moment.');
 
-/** Looks in memory, then in the database that all processes share, and only then asks the geocoder. */
+/** The same for searches that differ only in case, width or spacing. */
+export const searchKey = (query: string): string => query.normalize('NFKC').toLowerCase().replace(/\s+/g, ' ');
+
+/** Looks in the database that all processes share, and only then asks the geocoder. */
 export function stationSearch({
   db,
   clock,
   geocoder,
 }: Pick<Context, 'db' | 'clock' | 'geocoder'>): (query: string) => Promise<Station[]> {
-  const recent = new LRUCache<string, Promise<Station[]>>({ max: KEPT_IN_MEMORY, ttl: HOUR_MS });
   let waiting = 0;
 
   async function remembered(key: string): Promise<Station[] | undefined> {
@@ -45,8 +45,8 @@ export function stationSearch({
       .onConflictDoUpdate({ target: stationSearches.key, set: entry });
   }
 
-  async function lookUp(words: string): Promise<Station[]> {
-    const key = hash('sha256', `${geocoder.scope} ${words}`, 'base64url');
+  return async (query) => {
+    const key = hash('sha256', `${geocoder.scope} ${searchKey(query)}`, 'base64url');
     const known = await remembered(key);
     if (known) return known;
 
@@ -54,21 +54,10 @@ export function stationSearch({
     waiting += 1;
     if (!(await awaitTurn(db).finally(() => (waiting -= 1)))) throw busy();
 
-    const stations = await geocoder.search(words).catch((cause) => {
+    const stations = await geocoder.search(query).catch((cause) => {
       throw Object.assign(unavailable('Station search'), { cause });
     });
     await remember(key, stations);
-    return stations;
-  }
-
-  return (query) => {
-    const words = query.normalize('NFKC').toLowerCase().replace(/\s+/g, ' ');
-    let stations = recent.get(words);
-    if (!stations) {
-      stations = lookUp(words);
-      recent.set(words, stations);
-      stations.catch(() => recent.delete(words));
-    }
     return stations;
   };
 }
