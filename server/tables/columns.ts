@@ -17,9 +17,9 @@ const fold = (header: string): string =>
 
 const foldAll = memoize((headers: readonly string[]) => headers.map(fold));
 
-/** "Latitude (deg)" gives "latitude". */
+/** "Latitude (deg)" gives "latitude". "Waiting (min)" stays whole, since minutes are not what "waiting" counts. */
 const foldWithoutRemarks = (header: string): string =>
-  fold(header.normalize('NFKC').replace(/[([【][^()[\]【】]*[)\]】]|※.*/gs, ''));
+  fold(header.normalize('NFKC').replace(/[([【](?!min|分)[^()[\]【】]*[)\]】]|※.*/gs, ''));
 
 /** Gives every column a name of its own, so that a blank or repeated header can still be chosen. */
 export function nameColumns(cells: string[], width: number): string[] {

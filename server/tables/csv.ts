@@ -1,7 +1,7 @@
 import { createReadStream } from 'node:fs';
 import { stat } from 'node:fs/promises';
 import { pipeline } from 'node:stream';
-import { CsvError, parse } from 'csv-parse';
+import { CsvError, parse, type Parser } from 'csv-parse';
 import { IMPORT_LIMITS, type TextEncoding } from '#domain/importFields';
 import { TableError, tooManyRows } from './errors.ts';
 import type { Row, Sheet } from './sheet.ts';
@@ -49,6 +49,14 @@ function explain(error: unknown, encoding: TextEncoding): unknown {
   );
 }
 
+/**
+ * csv-parse 7 builds an Error, and drops it, for each row whose width is not that of the first. Under a title that is
+ * every row, and takes longer than the parsing. This can go once it stops doing so.
+ */
+function expectRowsLike(parser: Parser, cells: string[]): void {
+  (parser as unknown as { state: { expectedRecordLength: number } }).state.expectedRecordLength = cells.length;
+}
+
 /** Counting line ends takes a moment, where parsing up to the row limit would take many seconds. */
 async function refuseTooManyLines(path: string): Promise<void> {
   let lines = 0;
@@ -79,6 +87,7 @@ export async function csvSheets(path: string, encoding: TextEncoding): Promise<S
       try {
         for await (const cells of records as AsyncIterable<string[]>) {
           if (++number > MAX_ROWS + LINES_ABOVE_ROWS) throw tooManyRows(MAX_ROWS);
+          expectRowsLike(records, cells);
           yield { number, cells: cells.length > IMPORT_LIMITS.columns ? cells.slice(0, IMPORT_LIMITS.columns) : cells };
         }
       } catch (error) {

@@ -43,6 +43,7 @@ export const STORE_HEADERS: FieldHeaders<StoreField> = {
 export const WAIT_HEADERS: FieldHeaders<WaitField> = {
   code: oneOf(`${CODE}, store, site, shop, salon, branch, 店舗`),
   time: oneOf(`time, date time, date and time, timestamp, local time, local date time, at, recorded at, sampled at,
+    time utc, timestamp utc, date time utc, utc time, utc,
     日時, 計測日時, 記録日時, 時刻, 時間`),
   date: oneOf('date, local date, 日付, 年月日'),
   // "Wait" and "wait time" are left out: they hold minutes, not people.

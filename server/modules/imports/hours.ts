@@ -6,8 +6,6 @@ import { plain } from '../../tables/cells.ts';
 import { toClockMs } from '../../tables/dates.ts';
 import { CellError, quoted } from '../../tables/errors.ts';
 
-export const CLOSED_ALL_DAY = 'closed';
-
 const MAX_CELL_LENGTH = 500;
 const LATEST_SMALL_HOUR = 6 * 60;
 const AFTERNOON = 13 * 60;
@@ -23,7 +21,11 @@ const DAY_GROUP = String.raw`(?:\b(?:daily|every day|weekdays?|weekends?)\b|毎�
 const DAYS = new RegExp(`(${DAY_GROUP})|(${DAY})(?:-(${DAY}))?`, 'g');
 const DAY_LIST = new RegExp(`((?:(?:${DAY_GROUP}|${DAY})[-,、・/& ]*)+):?`);
 
-const normalise = (cell: string): string => plain(cell).toLowerCase().replace(RANGE_MARK, '-');
+function normalise(cell: string): string {
+  if (cell.length > MAX_CELL_LENGTH)
+    throw new CellError(`${quoted(cell)} is longer than ${MAX_CELL_LENGTH} characters`);
+  return plain(cell).toLowerCase().replace(RANGE_MARK, '-');
+}
 
 function dayNumber(name: string): number {
   const japanese = JAPANESE_DAYS.indexOf(name.charAt(0));
@@ -86,24 +88,19 @@ function rangesIn(text: string, cell: string): HoursRange[] {
   return ranges;
 }
 
-function shortEnough(cell: string): string {
-  if (cell.length > MAX_CELL_LENGTH) throw new CellError(`${quoted(cell)} is too long to be opening hours`);
-  return cell;
-}
-
 /** One day: "10:00-13:00, 14:00-20:00" or "closed". */
 export function parseDayHours(cell: string): HoursRange[] {
-  return rangesIn(normalise(shortEnough(cell)), cell);
+  return rangesIn(normalise(cell), cell);
 }
 
 export function formatDayHours(ranges: HoursRange[]): string {
-  return ranges.map((range) => range.join('-')).join(', ') || CLOSED_ALL_DAY;
+  return ranges.map((range) => range.join('-')).join(', ') || 'closed';
 }
 
 /** "10:00-20:00" for every day, or "Mon-Fri 10:00-20:00; Sat 9:00-18:00", where days not named are closed. */
 export function parseWeekHours(cell: string): OpenHours['weekly'] {
   // 翌日 ("next day") and 定休日 ("closed") end in the character for Sunday.
-  const text = normalise(shortEnough(cell)).replace(/(?<=翌|定休|休業)日/g, '');
+  const text = normalise(cell).replace(/(?<=翌|定休|休業)日/g, '');
   const [everyDay = '', ...named] = text.split(DAY_LIST);
   const weekly = sameHoursEveryDay(everyDay.trim() || named.length === 0 ? rangesIn(everyDay, cell) : []);
   for (let at = 0; at < named.length; at += 2) {

@@ -10,6 +10,8 @@ import { Problems } from './problems.ts';
 
 export const LISTED_CHANGES = 500;
 
+const DATE_OR_DECIMAL = /^-?\d+[-/.,]\d+[-/.,:T\d ]*$/;
+
 export interface ImportJob {
   path: string;
   options: ImportOptions;
@@ -32,7 +34,7 @@ class RowsRefused extends ApiError {
     private readonly table: ImportTable,
   ) {
     const rows = problems.listed.toSorted((a, b) => a.row - b.row);
-    const first = `Row ${rows[0]?.row}: ${rows[0]?.message}`;
+    const first = `Row ${rows[0]?.row}${rows[0]?.column ? `, ${rows[0].column}` : ''}: ${rows[0]?.message}`;
     super(
       422,
       'invalid_rows',
@@ -102,6 +104,8 @@ function checkColumns<Field extends string>(source: ImportSource<Field>, { colum
     const headers = indexes.map((index) => quoted(description.headers[index] ?? '')).join(' and ');
     source.complain(field, `Columns ${headers} could each be the ${field}. Choose one.`);
   }
+  const value = Object.values(description.columns).find((header) => DATE_OR_DECIMAL.test(header));
+  if (value) source.complain(null, `${quoted(value)} is a value, not a header. Add a row of headers above the data.`);
   if (!sheet && rivalSheets.length > 0) {
     const sheets = [description.sheet ?? '', ...rivalSheets].map(quoted).join(', ');
     source.complain(null, `The sheets ${sheets} all have such a table. Choose one, and import the others after it.`);

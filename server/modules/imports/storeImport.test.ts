@@ -271,6 +271,8 @@ B2,Café Bern,Marktgasse 1,"46.948, 7.4474",Europe/Zurich,2,18:00,翌1:00`;
       ['a chosen column that is absent', CLEAN, /^1 name: No column is headed "Title"/, { columns: { name: 'Title' } }],
       ['a default that cannot be read', CLEAN, /^options.defaults.seats: "x"/, { defaults: { seats: 'x' } }],
       ['an unknown field', CLEAN, /^options.columns: "colour" is not one of/, { columns: { colour: 'name' } }],
+      ['a row of totals', `${CLEAN}Total,,,82.6,147.1,,6,`, /^4 code: "Total" marks a row of totals/],
+      ['a row of units', CLEAN.replace('\n', '\n,,,deg,deg,,,\n'), /^2 code: .* holds units/],
       ['an empty file', '', /^The file is empty/],
       ['an old workbook', Buffer.from('d0cf11e0a1b11ae1', 'hex'), /old .xls workbook/],
       ['a broken workbook', Buffer.from('504b030414000000', 'hex'), /damaged/],

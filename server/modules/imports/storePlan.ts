@@ -7,6 +7,7 @@ import { escapeFormula, parseCode, tidyText } from '../../tables/cells.ts';
 import { findDateOrder } from '../../tables/dateOrder.ts';
 import { quoted } from '../../tables/errors.ts';
 import type { Row } from '../../tables/sheet.ts';
+import { notAStoreRow, withoutLeadingZeros } from './codes.ts';
 import { placeProblem } from './coordinates.ts';
 import { refuseUnknownFields, type ImportJob, type ImportSource } from './job.ts';
 import { differences, type StoreValues } from './storeCells.ts';
@@ -29,8 +30,6 @@ const NEEDS: [fact: keyof StoreFacts, name: string, columns: [StoreField, ...Sto
   ['seats', 'a number of seats', ['seats']],
   ['weekly', 'opening hours', ['hours', 'opens', 'closes', 'mon', 'tue', 'wed', 'thu', 'fri', 'sat', 'sun']],
 ];
-
-export const withoutLeadingZeros = (code: string): string => code.replace(/^0+(?=\d+$)/, '');
 
 function readDefaults({ defaults = {}, dateOrder }: ImportJob['options']): StoreFacts {
   refuseUnknownFields('defaults', defaults, STORE_FIELDS.slice(1));
@@ -84,8 +83,11 @@ class StorePlanner {
       this.source.problems.add(row.number, this.columnFor(field), message);
     };
     const cells = cellsOf(this.source, row);
-    const code = this.readCode(parseCode(cells.code ?? ''), row, complain);
+    const code = parseCode(cells.code ?? '');
     const existing = this.byCode.get(code.toUpperCase());
+    const stray = !existing && notAStoreRow(code);
+    if (stray) return void complain('code', stray);
+    this.checkCode(code, row, complain);
 
     const before = existing ? factsOf(existing) : this.defaults;
     const given = readStoreFacts(
@@ -96,7 +98,7 @@ class StorePlanner {
     if (existing && cells.closed === '') given.closed = [];
     const facts: StoreFacts = { ...before, ...Object.fromEntries(Object.entries(given).filter(([, v]) => v != null)) };
 
-    if (!existing) this.checkNewStore(code, facts, faulty, complain);
+    if (!existing && !faulty.has('code')) this.checkNewStore(code, facts, faulty, complain);
     const { name, address = '', place, timeZone, seats, weekly, closed = [], active = true } = facts;
     if (place && (place.lat !== existing?.lat || place.lon !== existing.lon)) {
       const problem = placeProblem(place, timeZone);
@@ -122,14 +124,12 @@ class StorePlanner {
     return [field, ...group].find((column) => this.source.has(column)) ?? field;
   }
 
-  private readCode(code: string, row: Row, complain: Complain): string {
+  private checkCode(code: string, row: Row, complain: Complain): void {
     const issue = StoreInput.shape.code.safeParse(code).error?.issues[0];
     const earlierRow = this.rowOfCode.get(code.toUpperCase());
-    if (code === '') complain('code', 'The store code is blank');
-    else if (issue) complain('code', `${quoted(code)} is not a store code. ${issue.message}.`);
+    if (issue) complain('code', `${quoted(code)} is not a store code. ${issue.message}.`);
     else if (earlierRow) complain('code', `Duplicate code: ${code} is also on row ${earlierRow}`);
     else this.rowOfCode.set(code.toUpperCase(), row.number);
-    return code;
   }
 
   private checkNewStore(code: string, facts: StoreFacts, faulty: Set<StoreField>, complain: Complain): void {

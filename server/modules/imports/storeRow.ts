@@ -29,7 +29,7 @@ export type Complain = (field: StoreField, message: string) => void;
 type Read = <Value>(field: StoreField, parse: (cell: string) => Value) => Value | undefined;
 
 // A comma separates dates, except before the year of "Jan 31, 2027".
-const DATE_SEPARATOR = /[;、|\n]|,(?! ?\d{4}(?![-/.年\d]))|(?<=[-/.]\d+|日) +(?=\d+[-/.年])/;
+const DATE_SEPARATOR = /[;、|\n]|,(?! ?\d{4}(?![-/.年\d]))|(?= )(?<=[-/.]\d+|日) +(?=\d+[-/.年])/;
 const NO_DATES = /^(none|なし|-)$/i;
 
 export function splitDates(cell: string): string[] {

@@ -92,6 +92,7 @@ describeApi('importing wait history', (api) => {
     ['the month first, as a later row shows', csv('001,12/1/2026 10:30 AM,3', '001,12/15/2026 12:00 AM,0')],
     ['two-digit years in a chosen order', csv('001,1.12.26 10:30,3', '001,15.12.26 0:00,0'), { dateOrder: 'dayFirst' }],
     ['offsets', csv('001,2026-11-30T20:30:00.000-05:00,3', '001,2026-12-14 15:00 UTC,0')],
+    ['a header that says UTC', 'code,Time (UTC),waiting\n001,2026-12-01 01:30,3\n001,2026-12-14 15:00,0'],
     ['one store for the file', 'time,waiting\n2026-12-01 10:30,3\n2026-12-15 0:00,0', { defaults: { code: '001' } }],
   ])('gives the same samples with %s', async (_, file, options) => {
     expect(await send(file, options)).toMatchObject({ status: 200 });
@@ -119,11 +120,20 @@ describeApi('importing wait history', (api) => {
     ['001,2026-12-01 10:00,2.5', 'waiting', /not a whole number/],
     ['001,2026-12-01 10:00,1.200', 'waiting', /thousands or a decimal/],
     ['1,2026-12-01 10:00,1', 'code', /If it is 001/],
-    ['Total,2026-12-01 10:00,1', 'code', /No store has the code "Total"/],
+    ['X9,2026-12-01 10:00,1', 'code', /No store has the code "X9"/],
+    ['Total,2026-12-01 10:00,1', 'code', /row of totals/],
   ])('writes nothing for the row %s', async (row, column, cause) => {
     const { status, body } = await send(`${CLEAN}\n${row}`);
     expect([status, body.error.rows]).toEqual([422, [{ row: 4, column, message: expect.stringMatching(cause) }]]);
     expect(await stored()).toEqual([]);
+  });
+
+  it('takes neither minutes for people nor the first row of data for a header', async () => {
+    const minutes = await send(CLEAN.replace('waiting', 'Waiting (min)'));
+    expect(minutes.body.error.message).toContain('No column holds the number waiting');
+    const columns = { code: '001', time: '2026-12-01 10:30', waiting: '3' };
+    const headless = await send(CLEAN.replace(/.*\n/, ''), { columns });
+    expect(headless.body.error.message).toContain('is a value, not a header');
   });
 
   it('refuses a file whose dates disagree about their order', async () => {

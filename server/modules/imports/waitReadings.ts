@@ -1,3 +1,4 @@
+import { setImmediate as letOthersRun } from 'node:timers/promises';
 import type { DateOrder, WaitField } from '#domain/importFields';
 import { LIMITS } from '#domain/limits';
 import { SLOT_MINUTES } from '#domain/openHours';
@@ -11,32 +12,39 @@ import type { Row } from '../../tables/sheet.ts';
 import type { Table } from '../../tables/table.ts';
 import { utcOffsetIn } from '../../zones.ts';
 import { sampleOf, type WaitSample } from '../waits/samples.ts';
+import { notAStoreRow, withoutLeadingZeros } from './codes.ts';
 import { counted, refuseUnknownFields, type ImportJob, type ImportSource } from './job.ts';
-import { withoutLeadingZeros } from './storePlan.ts';
 
 const SLOT_MS = SLOT_MINUTES * MINUTE_MS;
 const COUNTS = LIMITS.waiting + 1;
 
-/** One store's latest reading in each half hour. Each is packed into one number, so that a million stay small. */
+/** A reading as one number. An array of these takes eight bytes a row, where objects would take a hundred. */
+const pack = (atMs: number, waiting: number): number => Math.floor(atMs / SECOND_MS) * COUNTS + waiting;
+const timeIn = (packed: number): number => Math.floor(packed / COUNTS) * SECOND_MS;
+
+/** One store's latest reading in each of its half hours. Of two at the same time, the later row stands. */
 export class StoreReadings {
-  private readonly slots = new Map<number, number>();
+  private readonly packed: Float64Array;
 
-  constructor(readonly store: StoreRow) {}
-
-  get size(): number {
-    return this.slots.size;
+  constructor(
+    readonly store: StoreRow,
+    inFileOrder: number[],
+  ) {
+    const latest = new Map<number, number>();
+    for (const reading of inFileOrder) {
+      const atMs = timeIn(reading);
+      const slot = Math.floor((atMs + utcOffsetIn(store.timeZone, atMs) * MINUTE_MS) / SLOT_MS);
+      if (atMs >= timeIn(latest.get(slot) ?? 0)) latest.set(slot, reading);
+    }
+    this.packed = Float64Array.from(latest.values()).sort();
   }
 
-  add(atMs: number, waiting: number): void {
-    const slot = Math.floor((atMs + utcOffsetIn(this.store.timeZone, atMs) * MINUTE_MS) / SLOT_MS);
-    const second = Math.floor(atMs / SECOND_MS);
-    if (second >= Math.floor((this.slots.get(slot) ?? 0) / COUNTS)) this.slots.set(slot, second * COUNTS + waiting);
+  get size(): number {
+    return this.packed.length;
   }
 
   *samples(): Generator<WaitSample> {
-    for (const packed of this.slots.values()) {
-      yield sampleOf(this.store, Math.floor(packed / COUNTS) * SECOND_MS, packed % COUNTS);
-    }
+    for (const reading of this.packed) yield sampleOf(this.store, timeIn(reading), reading % COUNTS);
   }
 }
 
@@ -63,7 +71,8 @@ function storeFinder(byCode: Map<string, StoreRow>): (code: string) => StoreRow 
   return (code) => {
     const store = byCode.get(code.toUpperCase());
     if (store) return store;
-    if (code === '') return 'The store code is blank';
+    const stray = notAStoreRow(code);
+    if (stray) return stray;
     const lookalike = byBareCode.get(withoutLeadingZeros(code));
     return `No store has the code ${quoted(code)}. ${
       lookalike ? `If it is ${lookalike}, format the codes as text to keep leading zeros.` : 'Add the store first.'
@@ -91,7 +100,9 @@ export async function readWaits(
   const { table, problems, notes } = source;
   const findStore = storeFinder(byCode);
   const timeField = source.has('time') ? 'time' : 'date';
-  const readings = new Map<StoreRow, StoreReadings>();
+  const headedUtc = /(utc|gmt)(?! ?[+-] ?\d)/i.test(table.description.columns[timeField] ?? '');
+  if (headedUtc) notes.push('Times with no offset are read as UTC, as their header says.');
+  const readings = new Map<StoreRow, number[]>();
   const tally = { read: 0, blank: 0, repeated: 0, future: 0 };
   let dateOrder: DateOrder | undefined = options.dateOrder;
   let orderSettled = dateOrder !== undefined;
@@ -122,7 +133,7 @@ export async function readWaits(
     );
     if (typeof store === 'string' || !time || waiting === undefined) continue;
 
-    const [atMs, again] = instantsOf(time, store.timeZone);
+    const [atMs, again] = instantsOf(time, headedUtc ? 'UTC' : store.timeZone);
     if (atMs === undefined) {
       complainOf(timeField)(
         `${quoted(timeText)} never happened in ${store.timeZone}: the clocks went forward for daylight saving. ` +
@@ -133,12 +144,16 @@ export async function readWaits(
     tally.read += 1;
     if (again !== undefined) tally.repeated += 1;
     if (atMs > actor.at.getTime()) tally.future += 1;
-    if (!readings.has(store)) readings.set(store, new StoreReadings(store));
-    readings.get(store)?.add(atMs, waiting);
+    if (!readings.has(store)) readings.set(store, []);
+    readings.get(store)?.push(pack(atMs, waiting));
   }
   source.stopIfProblems();
 
-  const stores = [...readings.values()];
+  const stores: StoreReadings[] = [];
+  for (const [store, inFileOrder] of readings) {
+    stores.push(new StoreReadings(store, inFileOrder));
+    await letOthersRun();
+  }
   const superseded = stores.reduce((left, { size }) => left - size, tally.read);
   const remarks: [number, string][] = [
     [tally.blank, 'with a blank count left out, since a blank is a gap and not a zero'],
