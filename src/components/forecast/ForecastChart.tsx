@@ -7,7 +7,7 @@ import { strings } from '../../utils/strings';
 import { DISPLAY_FONT, makeStyles, space } from '../theme';
 import { Text } from '../ui';
 
-const PLOT_HEIGHT = 132;
+const PLOT_HEIGHT = 148;
 /** Above the tallest range, for a number. */
 const HEADROOM = 16;
 const AXIS_HEIGHT = 22;
@@ -139,7 +139,7 @@ export function ForecastChart({ label, columns, chosenTime, onChoose }: Forecast
   );
 }
 
-const useStyles = makeStyles(({ colors }) => ({
+const useStyles = makeStyles(({ colors, dark }) => ({
   chart: { gap: space.xs },
   frame: { paddingLeft: SCALE_WIDTH, paddingBottom: AXIS_HEIGHT },
   gridLine: { position: 'absolute', left: SCALE_WIDTH, right: 0, height: 1, backgroundColor: colors.line },
@@ -150,7 +150,13 @@ const useStyles = makeStyles(({ colors }) => ({
   column: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
   afterBreak: { marginLeft: space.md },
   spotlight: { ...StyleSheet.absoluteFill, borderRadius: 2, backgroundColor: colors.accentSoft },
-  range: { position: 'absolute', left: '7%', right: '7%', borderRadius: 2, backgroundColor: colors.sunken },
+  range: {
+    position: 'absolute',
+    left: '7%',
+    right: '7%',
+    borderRadius: 2,
+    backgroundColor: dark ? colors.line : colors.sunken,
+  },
   chosenRange: { backgroundColor: colors.accent, opacity: 0.2 },
   // A count of zero still shows, unlike a slot with no estimate.
   bar: { width: '52%', maxWidth: 28, minHeight: 2, backgroundColor: colors.ink },
@@ -168,6 +174,6 @@ const useStyles = makeStyles(({ colors }) => ({
   },
   key: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: space.lg },
   keyEntry: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
-  swatch: { width: 12, height: 12, borderRadius: 2, backgroundColor: colors.sunken },
+  swatch: { width: 12, height: 12, borderRadius: 2, backgroundColor: dark ? colors.line : colors.sunken },
   barSwatch: { width: 7, borderRadius: 0, backgroundColor: colors.ink },
 }));

@@ -23,7 +23,6 @@ export function QuietTimes({ title, slots, chosenTime, onChoose }: QuietTimesPro
         {slots.map((slot) => (
           <Touchable
             key={slot.time}
-            aria-label={strings.forecast.quietTime(slot)}
             onPress={() => onChoose(slot.time)}
             style={[styles.time, slot.time === chosenTime && styles.chosen]}
           >
@@ -31,7 +30,7 @@ export function QuietTimes({ title, slots, chosenTime, onChoose }: QuietTimesPro
               {slot.time}
             </Text>
             <Text variant="caption" color="good">
-              {strings.forecast.about(slot.waiting)}
+              {strings.map.wait.count(slot.waiting)}
             </Text>
           </Touchable>
         ))}

@@ -40,15 +40,16 @@ export function SatisfactionMapScreen(): ReactElement {
       pinOf={pinOf}
       readingOf={(store) => {
         const { face, says } = pinOf(store);
-        const view = face && (
-          <View style={styles.reading}>
-            <Face face={face} size={32} />
-            <Text variant="caption" color="inkSoft" center style={styles.words}>
-              {says}
-            </Text>
-          </View>
+        return (
+          face && (
+            <View style={styles.reading}>
+              <Face face={face} size={32} />
+              <Text variant="caption" color="inkSoft" center style={styles.words}>
+                {says}
+              </Text>
+            </View>
+          )
         );
-        return { says, view };
       }}
       controls={
         <View style={styles.filters}>

@@ -6,11 +6,11 @@ import type { Ranked } from '#domain/geo';
 import type { Camera } from '#domain/mapCamera';
 import type { Pin } from '../../components/device/map/pins';
 import { canShowMap, StoreMap } from '../../components/device/map/StoreMap';
-import { makeStyles, space } from '../../components/theme';
+import { makeStyles, radius, space } from '../../components/theme';
 import { EmptyState, Freshness, IconButton, RemoteView, Sheet, Text } from '../../components/ui';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectOrigin, useNearbyStores } from '../../store/location/useNearbyStores';
-import { cameraMoved, chosenStoreCleared, listExpanded, selectMap } from '../../store/map/slice';
+import { cameraMoved, chosenStoreCleared, queryChanged, selectMap } from '../../store/map/slice';
 import { selectOwnFilters, useGoodForYou } from '../../store/satisfaction/hooks';
 import { selectStoreCopy } from '../../store/stores/slice';
 import { useKeyboardOpen } from '../../utils/hooks/useKeyboardOpen';
@@ -19,10 +19,10 @@ import { strings } from '../../utils/strings';
 import { OriginLine } from './OriginLine';
 import { RefreshTrouble } from './RefreshTrouble';
 import { StoreList } from './StoreList';
-import { StoreRow, type Reading } from './StoreRow';
+import { StoreRow } from './StoreRow';
 import { useLocateOnTap } from './useLocateOnTap';
 
-const STORES_IN_FIRST_VIEW = 5;
+const STORES_IN_FIRST_VIEW = 3;
 
 /** What one of the map's tabs lays over the stores. */
 interface Overlay {
@@ -31,15 +31,19 @@ interface Overlay {
   missing: string;
   now: number;
   pinOf(store: Store): Pin;
-  readingOf(store: Store): Reading;
+  readingOf(store: Store): ReactNode;
   controls?: ReactNode;
   legend?: ReactNode;
 }
 
 /** The map with the store list under it, which both tabs share. */
-export function StoreFinder(overlay: Overlay): ReactElement {
+export function StoreFinder(overlay: Overlay): ReactElement | null {
   const stores = useNearbyStores(useIsFocused());
   const styles = useStyles();
+  // One map is mounted at a time. Unlike focus, this stays true while Store detail covers it.
+  const { key } = useRoute();
+  const isChosenTab = useNavigationState(({ routes, index }) => routes[index]?.key === key);
+  if (!isChosenTab) return null;
   if (stores.data?.length) return <MapAndList overlay={overlay} stores={stores} ranked={stores.data} />;
   return (
     <ScrollView tabIndex={0} contentContainerStyle={styles.nothing}>
@@ -61,7 +65,7 @@ function MapAndList({ overlay, stores, ranked }: MapAndListProps): ReactElement 
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const inFront = useIsFocused();
-  const { camera, chosenStoreId, isListExpanded } = useAppSelector(selectMap);
+  const { camera, chosenStoreId, isListExpanded, query } = useAppSelector(selectMap);
   const unranked = useAppSelector(selectStoreCopy)!.data;
   const origin = useAppSelector(selectOrigin);
   const hasProfile = useAppSelector(selectOwnFilters) !== null;
@@ -69,11 +73,8 @@ function MapAndList({ overlay, stores, ranked }: MapAndListProps): ReactElement 
   const locateOnTap = useLocateOnTap();
   const [group, setGroup] = useState<Store[] | null>(null);
 
-  // Only the chosen tab has a map, which stays while Store detail covers it.
-  const { key } = useRoute();
-  const isChosenTab = useNavigationState(({ routes, index }) => routes[index]?.key === key);
   const isTyping = useKeyboardOpen() && inFront;
-  const hasMap = canShowMap() && isChosenTab && !isListExpanded && !isTyping;
+  const hasMap = canShowMap() && !isListExpanded && !isTyping;
 
   const nearest = useMemo(() => ranked.slice(0, STORES_IN_FIRST_VIEW).map(({ place }) => place), [ranked]);
   const chosen = useMemo(() => ranked.find(({ place }) => place.id === chosenStoreId), [ranked, chosenStoreId]);
@@ -101,7 +102,7 @@ function MapAndList({ overlay, stores, ranked }: MapAndListProps): ReactElement 
     <>
       {chosen && !isSearching && (
         <View testID="chosen-store" style={styles.chosen}>
-          <View style={styles.fill}>{renderRow(chosen)}</View>
+          <View style={styles.chosenRow}>{renderRow(chosen)}</View>
           <IconButton icon="close" label={strings.map.clearChosen} onPress={() => dispatch(chosenStoreCleared())} />
         </View>
       )}
@@ -137,7 +138,8 @@ function MapAndList({ overlay, stores, ranked }: MapAndListProps): ReactElement 
         topKey={chosen?.place.id}
         header={header}
         renderRow={renderRow}
-        onSearch={() => dispatch(listExpanded(true))}
+        query={query}
+        onQueryChange={(text) => dispatch(queryChanged(text))}
         footer={
           <View style={styles.footer}>
             {!hasProfile && (
@@ -166,7 +168,18 @@ const useStyles = makeStyles(({ colors, largeText }) => ({
   fill: { flex: 1 },
   nothing: { flexGrow: 1, padding: space.lg },
   map: { flex: largeText ? 0.6 : 1.1, minHeight: 156, borderBottomWidth: 1, borderBottomColor: colors.line },
-  chosen: { flexDirection: 'row', marginBottom: space.sm, backgroundColor: colors.card },
+  chosen: {
+    flexDirection: 'row',
+    marginHorizontal: space.lg,
+    marginBottom: space.sm,
+    overflow: 'hidden',
+    borderWidth: 1,
+    borderRadius: radius.control,
+    borderColor: colors.accent,
+    backgroundColor: colors.card,
+  },
+  // Hides the rule that parts a row from the one above.
+  chosenRow: { flex: 1, marginTop: -1, marginRight: -space.lg },
   header: { gap: space.sm, paddingHorizontal: space.lg, paddingBottom: space.sm },
   footer: { gap: space.sm, padding: space.lg, borderTopWidth: 1, borderTopColor: colors.line },
 }));

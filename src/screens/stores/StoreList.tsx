@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useDeferredValue, useEffect, useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { useDeferredValue, useEffect, useMemo, useRef, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Store } from '#domain/api/stores';
 import type { Ranked } from '#domain/geo';
@@ -24,13 +24,14 @@ interface StoreListProps {
   header(isSearching: boolean): ReactNode;
   footer: ReactElement;
   renderRow(store: Ranked<Store>): ReactElement;
-  onSearch(): void;
+  query: string;
+  onQueryChange(query: string): void;
 }
 
-export function StoreList({ stores, topKey, header, footer, renderRow, onSearch }: StoreListProps): ReactElement {
+export function StoreList(props: StoreListProps): ReactElement {
+  const { stores, topKey, header, footer, renderRow, query, onQueryChange } = props;
   const styles = useStyles();
   const list = useRef<FlashListRef<Ranked<Store>>>(null);
-  const [query, setQuery] = useState('');
   const wanted = searchKey(useDeferredValue(query));
   const found = useMemo(() => {
     const terms = wanted.split(/\s+/);
@@ -51,13 +52,10 @@ export function StoreList({ stores, topKey, header, footer, renderRow, onSearch 
           inputMode="search"
           autoCorrect={false}
           value={query}
-          onChangeText={(text) => {
-            setQuery(text);
-            onSearch();
-          }}
+          onChangeText={onQueryChange}
           style={styles.fill}
         />
-        {!!query && <IconButton icon="close" label={strings.map.clearSearch} onPress={() => setQuery('')} />}
+        {!!query && <IconButton icon="close" label={strings.map.clearSearch} onPress={() => onQueryChange('')} />}
       </View>
       <FlashList
         ref={list}

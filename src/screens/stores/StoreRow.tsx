@@ -7,17 +7,12 @@ import { formatDistance } from '../../utils/format/distance';
 import { strings } from '../../utils/strings';
 import { openingOf } from './waitStatus';
 
-/** What a tab says about a store at the end of its row. */
-export interface Reading {
-  says: string;
-  view: ReactNode;
-}
-
 interface StoreRowProps {
   store: Store;
   metres: number | null;
   now: number;
-  reading: Reading;
+  /** What the tab says about the store. */
+  reading: ReactNode;
   isGoodForYou: boolean;
   onPress(): void;
 }
@@ -27,9 +22,8 @@ export function StoreRow({ store, metres, now, reading, isGoodForYou, onPress }:
   const { isOpen, state, next } = openingOf(store, now);
   const distance = metres === null ? null : formatDistance(metres);
   const hours = [state, next].filter(Boolean).join(isOpen ? ' ' : ', ');
-  const spoken = [store.name, reading.says, isGoodForYou && strings.map.goodForYou, distance, hours, store.address];
   return (
-    <Touchable testID="store-row" aria-label={spoken.filter(Boolean).join(', ')} onPress={onPress} style={styles.row}>
+    <Touchable testID="store-row" onPress={onPress} style={styles.row}>
       <View style={styles.words}>
         <Text variant="strong" numberOfLines={2}>
           {store.name}
@@ -45,7 +39,7 @@ export function StoreRow({ store, metres, now, reading, isGoodForYou, onPress }:
         )}
         {isGoodForYou && <Badge tone="good" icon="thumb-up" label={strings.map.goodForYou} />}
       </View>
-      <View style={styles.reading}>{reading.view}</View>
+      <View style={styles.reading}>{reading}</View>
     </Touchable>
   );
 }
@@ -59,8 +53,8 @@ const useStyles = makeStyles(({ colors, largeText }) => ({
     borderTopWidth: 1,
     borderTopColor: colors.line,
   },
-  words: { flexGrow: 1, flexShrink: 1, gap: 2 },
+  words: { flex: largeText ? undefined : 1, gap: 2 },
   reading: largeText
-    ? { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm }
-    : { width: 104, alignItems: 'flex-end', justifyContent: 'center' },
+    ? { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: space.sm }
+    : { maxWidth: 112, flexShrink: 0, alignItems: 'flex-end', justifyContent: 'center' },
 }));

@@ -10,60 +10,53 @@ import { LIVE_POLL_MS, useLiveCounts } from '../../store/stores/hooks';
 import { formatAge } from '../../utils/format/age';
 import { strings } from '../../utils/strings';
 import { StoreFinder } from './StoreFinder';
-import type { Reading } from './StoreRow';
-import { waitPinOf } from './waitStatus';
+import { waitLookOf, waitPinOf } from './waitStatus';
 
 const COUNT_COLORS = { quiet: 'good', moderate: 'ink', busy: 'accent', stale: 'warn' } as const;
 
 export function StoresMapScreen(): ReactElement {
   const counts = useLiveCounts(useIsFocused());
   const now = useServerNow(LIVE_POLL_MS);
-  const { largeText } = useTheme();
   return (
     <StoreFinder
       remote={counts}
       missing={strings.map.countsFailed}
       now={now}
       pinOf={(store) => waitPinOf(store, counts.data?.[store.id], now)}
-      readingOf={(store) => readingOf(store, counts.data?.[store.id], now, largeText)}
+      readingOf={(store) => <WaitReading store={store} count={counts.data?.[store.id]} now={now} />}
     />
   );
 }
 
-function readingOf(store: Store, count: StoreCount | undefined, now: number, largeText: boolean): Reading {
-  const { look, text, says } = waitPinOf(store, count, now);
+function WaitReading({ store, count, now }: { store: Store; count?: StoreCount; now: number }): ReactElement | null {
+  const { largeText } = useTheme();
+  const look = waitLookOf(store, count, now);
+  const words = strings.map.wait;
   // The row's opening hours already say so.
-  if (look === 'closed') return { says: '', view: null };
+  if (look === 'closed') return null;
   if (!count || look === 'unknown') {
-    return {
-      says,
-      view: (
-        <Text variant="caption" color="inkSoft">
-          {says}
-        </Text>
-      ),
-    };
+    return (
+      <Text variant="caption" color="inkSoft">
+        {words.unknown}
+      </Text>
+    );
   }
   const age = formatAge(now - Date.parse(count.updatedAt));
-  const color = COUNT_COLORS[look];
-  return {
-    says: `${says}, ${age}`,
-    view: (
-      <>
-        <View style={styles.count}>
-          <Text variant="title" color={color}>
-            {text}
-          </Text>
-          <Text variant="label" color={color}>
-            {strings.map.wait.unit}
-          </Text>
-        </View>
-        <Text variant="caption" color={look === 'stale' ? 'warn' : 'inkSoft'} style={!largeText && styles.age}>
-          {look === 'stale' ? `${age}, ${strings.map.wait.stale}` : age}
+  return (
+    <>
+      <View style={styles.count}>
+        <Text variant="title" color={COUNT_COLORS[look]}>
+          {count.waiting}
         </Text>
-      </>
-    ),
-  };
+        <Text variant="label" color={COUNT_COLORS[look]}>
+          {words.unit}
+        </Text>
+      </View>
+      <Text variant="caption" color={look === 'stale' ? 'warn' : 'inkSoft'} style={!largeText && styles.age}>
+        {look === 'stale' ? `${age}, ${words.stale}` : age}
+      </Text>
+    </>
+  );
 }
 
 const styles = StyleSheet.create({

@@ -15,7 +15,7 @@ export function waitLookOf(store: Store, count: StoreCount | undefined, now: num
   return isStale(count.updatedAt, now) ? 'stale' : crowdOf(count.waiting, store.seats);
 }
 
-export function waitPinOf(store: Store, count: StoreCount | undefined, now: number): Extract<Pin, { look: WaitLook }> {
+export function waitPinOf(store: Store, count: StoreCount | undefined, now: number): Pin {
   const look = waitLookOf(store, count, now);
   if (look === 'closed') return { look, text: words.wait.closed, says: words.wait.closed };
   if (!count) return { look, text: '–', says: words.wait.unknown };
@@ -28,10 +28,12 @@ export function openingOf(store: Store, now: number): { isOpen: boolean; state: 
   const clock = storeWallClock(store, now);
   const isOpen = isOpenAt(store.openHours, clock);
   const change = nextOpenChange(store.openHours, clock);
-  // Within the next 24 hours, a time alone can mean only one moment.
-  const isNear = change?.date === addDays(clock.date, 1) && change.minutes < clock.minutes;
-  const time = change && (isNear ? toClockTime(change.minutes) : formatStoreTime(change, clock.date));
-  return isOpen
-    ? { isOpen, state: words.hours.open, next: time && words.hours.until(time) }
-    : { isOpen, state: words.wait.closed, next: time && words.hours.opens(time) };
+  const state = isOpen ? words.hours.open : words.wait.closed;
+  if (!change) return { isOpen, state, next: isOpen ? words.hours.always : null };
+
+  const isTomorrow = change.date === addDays(clock.date, 1);
+  const time = isTomorrow ? toClockTime(change.minutes) : formatStoreTime(change, clock.date);
+  // "Until 01:00" is clear enough in the evening.
+  const when = isTomorrow && !(isOpen && change.minutes < clock.minutes) ? words.hours.tomorrow(time) : time;
+  return { isOpen, state, next: isOpen ? words.hours.until(when) : words.hours.opens(when) };
 }

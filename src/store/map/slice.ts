@@ -11,6 +11,7 @@ interface MapState {
   /** The store that a link asked to see. */
   chosenStoreId: string | null;
   isListExpanded: boolean;
+  query: string;
   filters: Required<SatisfactionQuery>;
 }
 
@@ -18,6 +19,7 @@ const initialState: MapState = {
   camera: null,
   chosenStoreId: null,
   isListExpanded: false,
+  query: '',
   filters: EVERYONE,
 };
 
@@ -35,9 +37,14 @@ export const mapSlice = createSlice({
       state.camera = withZoom(store, ZOOM.neighbourhood);
       state.chosenStoreId = store.id;
       state.isListExpanded = false;
+      state.query = '';
     },
     listExpanded(state, { payload }: PayloadAction<boolean>) {
       state.isListExpanded = payload;
+    },
+    queryChanged(state, { payload }: PayloadAction<string>) {
+      state.query = payload;
+      if (payload) state.isListExpanded = true;
     },
     filtersChanged(state, { payload }: PayloadAction<SatisfactionQuery>) {
       Object.assign(state.filters, payload);
@@ -46,5 +53,6 @@ export const mapSlice = createSlice({
   selectors: { selectMap: (state) => state, selectFilters: (state) => state.filters },
 });
 
-export const { cameraMoved, chosenStoreCleared, storeShownOnMap, listExpanded, filtersChanged } = mapSlice.actions;
+export const { cameraMoved, chosenStoreCleared, storeShownOnMap, listExpanded, queryChanged, filtersChanged } =
+  mapSlice.actions;
 export const { selectMap, selectFilters } = mapSlice.selectors;

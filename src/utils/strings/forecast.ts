@@ -21,8 +21,6 @@ export const forecast = {
   basis: (weekday: string): string => `An estimate from the last 8 ${weekday}s, not the live count.`,
   quietest: 'Quietest times',
   quietestLeft: 'Quietest times left today',
-  about: (waiting: number): string => `about ${waiting}`,
-  quietTime: ({ time, waiting }: ForecastSlot): string => `Choose ${time}, about ${waiting} waiting`,
   liveLink: 'See the live count on the map',
   notEnoughTitle: 'Not enough data for this store',
   notEnough: 'A forecast needs three weeks of counts. Try another day or store, or check the live count.',

@@ -5,7 +5,7 @@ import { boundsOf, TILE_SIZE, ZOOM, type Camera, type Size } from '#domain/mapCa
 
 /** A map holds 150 markers at most, and two are kept for the customer's position and the chosen store. */
 const MAX_MARKERS = 148;
-const CLUSTER_RADIUS = 56;
+const CLUSTER_RADIUS = 48;
 /** Markers just outside the view are mounted too, so that a short pan shows no gap. */
 const OVERSCAN = 1.5;
 

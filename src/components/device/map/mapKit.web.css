@@ -4,7 +4,9 @@
   inset: 0;
   isolation: isolate;
   background: var(--sunken);
-  font-family: system-ui, sans-serif;
+  font:
+    10px / 14px system-ui,
+    sans-serif;
 }
 
 .store-map :focus-visible {
@@ -17,42 +19,40 @@
   filter: invert(1) hue-rotate(180deg) brightness(0.85) saturate(0.5);
 }
 
-.store-map-marker > div {
-  display: grid;
+.store-map-marker > div,
+.store-map-marker [data-marker] {
+  display: flex;
+  flex-direction: column;
   height: 100%;
 }
 
-.store-map-paper {
-  --rule: color-mix(in srgb, var(--outline) 16%, transparent);
-  box-sizing: border-box;
-  padding: 2px 5px;
-  border: solid color-mix(in srgb, var(--outline) 45%, transparent);
-  border-width: 1px 0 0 1px;
+.store-map-paper .leaflet-tile {
+  --rule: color-mix(in srgb, var(--outline) 15%, transparent);
   background:
-    linear-gradient(var(--rule) 1px, transparent 0) -1px -1px / 32px 32px,
-    linear-gradient(90deg, var(--rule) 1px, transparent 0) -1px -1px / 32px 32px;
-  color: var(--inkSoft);
-  font-size: 9px;
-  letter-spacing: 0.04em;
+    linear-gradient(var(--rule) 1px, transparent 0) 0 0 / 128px 128px,
+    linear-gradient(90deg, var(--rule) 1px, transparent 0) 0 0 / 128px 128px,
+    linear-gradient(var(--rule) 1px, transparent 0) 0 0 / 32px 32px,
+    linear-gradient(90deg, var(--rule) 1px, transparent 0) 0 0 / 32px 32px;
 }
 
 .store-map-ring {
   stroke: var(--pole);
   stroke-width: 1;
-  stroke-opacity: 0.55;
-  stroke-dasharray: 2 4;
-  fill: var(--card);
-  fill-opacity: 0.2;
+  stroke-opacity: 0.5;
+  fill: var(--pole);
+  fill-opacity: 0.025;
 }
 
-.store-map .store-map-ring-label {
-  padding: 0 3px;
-  border: 0;
-  box-shadow: none;
-  background: var(--paper);
+.store-map-ring-label {
   color: var(--pole);
-  font-size: 10px;
   font-weight: 600;
+  text-align: center;
+}
+
+.store-map-ring-label span {
+  padding: 0 3px;
+  border-radius: 3px;
+  background: var(--paper);
 }
 
 .store-map .leaflet-control-scale-line {

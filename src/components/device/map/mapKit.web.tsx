@@ -1,4 +1,4 @@
-import { divIcon, type Marker as LeafletMarker } from 'leaflet';
+import { divIcon } from 'leaflet';
 import 'leaflet/dist/leaflet.css';
 import { useEffect, useMemo, useRef, useState, type CSSProperties, type ReactElement } from 'react';
 import { createPortal } from 'react-dom';
@@ -71,6 +71,8 @@ function LeafletCanvas({ camera, size, origin, label, onGesture, children }: Map
         zoomControl={false}
         attributionControl={false}
         worldCopyJump
+        // Leaflet would measure a hidden tab as having no size, and cannot fly from there.
+        trackResize={false}
       >
         {mapTiles ? (
           <>
@@ -89,7 +91,6 @@ function LeafletCanvas({ camera, size, origin, label, onGesture, children }: Map
 }
 
 function PortalMarker({ id, lat, lon, label, box, layer, onPress, children }: MapMarkerProps): ReactElement {
-  const marker = useRef<LeafletMarker>(null);
   const [host] = useState(() => document.createElement('div'));
   const position = useMemo(() => ({ lat, lng: lon }), [lat, lon]);
   const icon = useMemo(
@@ -103,16 +104,8 @@ function PortalMarker({ id, lat, lon, label, box, layer, onPress, children }: Ma
     [host, box],
   );
 
-  useEffect(() => {
-    const element = marker.current?.getElement();
-    element?.setAttribute('role', onPress ? 'button' : 'img');
-    element?.setAttribute('aria-label', label);
-    element?.setAttribute('data-marker', id);
-  }, [id, label, onPress, icon]);
-
   return (
     <Marker
-      ref={marker}
       position={position}
       icon={icon}
       zIndexOffset={layer * LAYER_STEP}
@@ -123,7 +116,12 @@ function PortalMarker({ id, lat, lon, label, box, layer, onPress, children }: Ma
         keydown: ({ originalEvent }) => ['Enter', ' '].includes(originalEvent.key) && onPress?.(),
       }}
     >
-      {createPortal(children, host)}
+      {createPortal(
+        <div role="img" aria-label={label} data-marker={id}>
+          {children}
+        </div>,
+        host,
+      )}
     </Marker>
   );
 }

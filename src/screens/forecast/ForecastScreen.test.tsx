@@ -1,0 +1,148 @@
+import { screen, within } from '@testing-library/react-native';
+import { PALETTES } from '#domain/palette';
+import { choose, launchApp, openTab, press, withDemo } from '../../../test/app';
+import { findMarker, layOutMap } from '../../../test/app/map';
+import { importWaits, skipSharedData } from '../../../test/demo';
+import * as places from '../../../test/demo/places';
+import { gps } from '../../../test/device/geolocation';
+import { googleMap } from '../../../test/device/maps';
+import { network } from '../../../test/device/network';
+
+const demo = withDemo();
+let town: places.Town;
+
+beforeAll(async () => {
+  town = await places.createTown(demo());
+  await places.importUsualWeeks(demo(), town.shibuya.code);
+  await places.countTown(demo(), town);
+});
+
+beforeEach(() => demo().setClock(places.FRIDAY_NOON));
+
+const findSelect = (name: string) => screen.findByRole('button', { name });
+const optionLabels = () => screen.getAllByRole('radio').map((option) => option.props.accessibilityLabel);
+
+async function openForecast() {
+  gps.answer = places.NEAR_SHIBUYA;
+  await launchApp();
+  await openTab('Forecast');
+  await findSelect('Store, Shibuya');
+}
+
+function bars(): [time: string, waiting: number][] {
+  return screen.getAllByRole('img', { name: /waiting, likely/ }).map((bar) => {
+    const [, time, waiting] = /^(\S+), about (\d+)/.exec(bar.props.accessibilityLabel)!;
+    return [time!, Number(waiting)];
+  });
+}
+
+test('acceptance 5: next Tuesday shows the slot medians, with the chosen slot highlighted', async () => {
+  await openForecast();
+  await choose('Date', 'Tue 12 Jan');
+  await choose('Time', '17:30');
+
+  await screen.findByRole('img', { name: /^17:30, about 9 waiting, likely \d+ to \d+, chosen$/ });
+  expect(network.requests).toContain(`GET /stores/${town.shibuya.id}/forecast?weekday=2`);
+  expect(bars()).toEqual(places.USUAL_DAY.map((median, slot) => [places.slotTime(slot), median]));
+  expect(screen.getByTestId('bar-17:30')).toHaveStyle({ backgroundColor: PALETTES.light.accent });
+  expect(screen.getByTestId('bar-17:00')).toHaveStyle({ backgroundColor: PALETTES.light.ink });
+  expect(screen.getByTestId('queue-count')).toHaveTextContent(/Tue 12 Jan, 17:30.*9people waitingLikely \d+ to \d+/);
+});
+
+test('offers the stores nearest first, and 14 days by the store’s calendar and the server’s clock', async () => {
+  // Still the 8th in UTC.
+  await demo().setClock('2027-01-09T00:30:00+09:00');
+  await openForecast();
+  await press('Store, Shibuya');
+  expect(optionLabels().map((label) => label.split(',')[0])).toEqual([
+    'Shibuya',
+    'Harajuku',
+    'Uehara',
+    'Ikejiri',
+    'Ebisu',
+  ]);
+  await press('Close');
+  await press(/^Date, /);
+  const dates = optionLabels();
+  expect([dates.length, dates[0], dates[4], dates[13]]).toEqual([
+    14,
+    'Sat 9 Jan, Today',
+    'Wed 13 Jan, Closed',
+    'Fri 22 Jan',
+  ]);
+});
+
+test('suggests only quiet times that are still ahead', async () => {
+  await openForecast();
+  await screen.findByText('Quietest times left today');
+  expect(screen.queryByRole('button', { name: /^10:30/ })).toBeNull();
+  await press(/^14:30/);
+  await findSelect('Time, 14:30');
+  await choose('Date', 'Tue 12 Jan');
+  await screen.findByRole('button', { name: /^10:30/ });
+});
+
+test('tells apart no history, a gap in it, and a closed day', async () => {
+  const dates = ['2026-12-18', '2026-12-25', '2027-01-01'];
+  await importWaits(
+    demo(),
+    dates.map((date) => ({ code: town.uehara.code, time: `${date} 15:00`, waiting: 4 })),
+  );
+  await openForecast();
+  await choose('Store', /^Harajuku/);
+  await screen.findByText('Not enough data for this store');
+
+  await choose('Store', /^Uehara/);
+  await screen.findByText('No estimate for this time');
+  expect(bars()).toEqual([['15:00', 4]]);
+
+  await choose('Store', /^Shibuya/);
+  await choose('Date', 'Wed 13 Jan, Closed');
+  await screen.findByText('Closed on Wed 13 Jan');
+  await press('Show Thu 14 Jan');
+  await findSelect('Date, Thu 14 Jan');
+});
+
+test('offline it keeps a loaded day, explains another, and loads that on reconnecting', async () => {
+  await openForecast();
+  await screen.findByTestId('queue-count');
+  await network.setOnline(false);
+  await screen.findByText(/^Offline\. Last updated/);
+  expect(bars()).toHaveLength(20);
+
+  await choose('Date', 'Tue 12 Jan');
+  await screen.findByText('Forecast unavailable offline');
+  await network.setOnline(true);
+  await screen.findByText(/^Expected Tue 12 Jan/);
+});
+
+test('a failure is not shown as missing history, and can be retried', async () => {
+  network.intercept = async (request, send) =>
+    request.url.includes('/forecast') ? new Response('Bad gateway', { status: 502 }) : send();
+  await openForecast();
+  await screen.findByText('This did not load');
+  network.intercept = undefined;
+  await press('Try again');
+  await screen.findByTestId('queue-count');
+});
+
+test('its link opens the map on that store, with the live count', async () => {
+  await openForecast();
+  await choose('Store', /^Harajuku/);
+  await press('See the live count on the map');
+  await layOutMap();
+  await findMarker('Harajuku, 9 waiting');
+  expect(googleMap.camera?.center).toEqual({ latitude: town.harajuku.lat, longitude: town.harajuku.lon });
+  expect(within(screen.getByTestId('chosen-store')).getByText('Harajuku')).toBeOnTheScreen();
+});
+
+(skipSharedData ? test.skip : test)('a real history goes in through the import route, and shows', async () => {
+  const medians = await places.importGyms(demo(), 'G12', 1);
+  expect(medians.size).toBeGreaterThan(20);
+  await openForecast();
+  await choose('Store', /^Gym G12/);
+  await findSelect('Date, Mon 2 Feb');
+  await choose('Time', '18:00');
+  await screen.findByText('Expected Mon 2 Feb, 18:00');
+  expect(new Map(bars())).toEqual(medians);
+});

@@ -1,0 +1,257 @@
+import { act, screen, waitFor, within } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+import { PALETTES } from '#domain/palette';
+import { choose, launchApp, openTab, press, quitApp, type, withDemo } from '../../../test/app';
+import { findMarker, listedStores, markerLabels, moveMapTo, openMap, tapMarker } from '../../../test/app/map';
+import { setLiveCount } from '../../../test/demo';
+import * as places from '../../../test/demo/places';
+import { storage } from '../../../test/device/asyncStorage';
+import { gps } from '../../../test/device/geolocation';
+import { googleMap } from '../../../test/device/maps';
+import { network } from '../../../test/device/network';
+import { system } from '../../../test/device/system';
+import { settingsChanged, type Settings } from '../../store/settings/slice';
+
+const demo = withDemo();
+let town: places.Town;
+
+beforeAll(async () => {
+  town = await places.createTown(demo());
+  await places.answerInTown(demo(), town);
+});
+
+beforeEach(async () => {
+  await places.countTown(demo(), town);
+  gps.answer = places.NEAR_SHIBUYA;
+});
+
+afterEach(() => {
+  jest.useRealTimers();
+  jest.restoreAllMocks();
+});
+
+async function launchWith(settings: Partial<Settings> = {}) {
+  const store = await launchApp();
+  await act(async () => void store.dispatch(settingsChanged(settings)));
+  await openMap();
+  await findMarker(/^Ebisu, 4 waiting, may be out of date$/);
+}
+
+describe('the Stores tab', () => {
+  test('pins show each state on Google’s map, and the list is nearest first', async () => {
+    await launchWith();
+    expect(markerLabels().sort()).toEqual([
+      'Ebisu, 4 waiting, may be out of date',
+      'Harajuku, 9 waiting',
+      'Ikejiri, Closed',
+      'Shibuya, 2 waiting',
+      'Uehara, No count',
+      'Your location',
+    ]);
+    expect(googleMap.camera?.center).toEqual({ latitude: 35.6605, longitude: 139.6975 });
+    expect(listedStores()).toEqual(['Shibuya', 'Harajuku', 'Uehara', 'Ikejiri', 'Ebisu']);
+    await waitFor(() => expect(screen.getByLabelText('Shibuya, 2 waiting')).toHaveProp('tracksViewChanges', false));
+  });
+
+  test('search matches names and addresses, whatever their width or case', async () => {
+    await launchWith();
+    await type('Search stores', ' ＪＩＮＧＵ shibuya');
+    expect(listedStores()).toEqual(['Harajuku']);
+  });
+
+  test('"good for you" goes by the customer’s own gender, age band and style', async () => {
+    await launchWith({ gender: 'male', ageBand: '30s', preferredStyle: 'short' });
+    const row = await screen.findByRole('button', { name: /Good for you/ });
+    expect(within(row).getByText('Shibuya')).toBeOnTheScreen();
+    expect(network.requests).toContain('GET /satisfaction?ageBand=30s&gender=male&style=short');
+  });
+
+  test('three happy answers from people like the customer earn no badge', async () => {
+    await launchWith({ gender: 'female', ageBand: '20s', preferredStyle: 'long' });
+    await tapMarker('Shibuya, 2 waiting');
+    await screen.findByText('Big smile');
+    expect(screen.queryByText('Good for you', { includeHiddenElements: true })).toBeNull();
+  });
+
+  test('counts are polled in one request, only while the screen and the app are in front', async () => {
+    jest.useFakeTimers({ advanceTimers: true, doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'] });
+    const polls = () => network.requests.filter((request) => request.endsWith('/live'));
+    const wait = (seconds: number) => act(() => jest.advanceTimersByTimeAsync(seconds * 1000));
+    await launchWith();
+    await setLiveCount(demo(), town.shibuya, 5);
+    await wait(30);
+    await findMarker('Shibuya, 5 waiting');
+    expect(polls()).toEqual(['GET /live', 'GET /live']);
+
+    await system.toBackground();
+    await wait(120);
+    expect(polls()).toHaveLength(2);
+    await setLiveCount(demo(), town.shibuya, 6);
+    await system.toForeground();
+    await findMarker('Shibuya, 6 waiting');
+
+    await openTab('Chart');
+    await wait(120);
+    expect(polls()).toHaveLength(3);
+    await setLiveCount(demo(), town.shibuya, 7);
+    await openTab('Map');
+    await findMarker('Shibuya, 7 waiting');
+  });
+
+  test('offline after a restart, stores and counts show with their time', async () => {
+    await launchWith();
+    await waitFor(() => expect(storage.written).toContain('copy/live'));
+    await quitApp();
+    network.online = false;
+    await launchWith();
+    await screen.findByText(/^Offline\. Last updated just now/);
+    await tapMarker('Ebisu, 4 waiting, may be out of date');
+    await screen.findByText('Updated 11:49 · 20 min ago');
+    await screen.findByText('Satisfaction is unavailable offline.');
+  });
+
+  test.each([
+    ['cut short', '[{"id":'],
+    ['of another shape', '[{"id":"1"}]'],
+  ])('a stored copy that is %s is dropped, and replaced once online', async (_, page) => {
+    storage.rows.set('copy/stores', JSON.stringify({ version: 1, pages: 1, loadedAt: 0 }));
+    storage.rows.set('copy/stores/0', page);
+    network.online = false;
+    await launchApp();
+    await openTab('Map');
+    await screen.findByText('You are offline');
+    await network.setOnline(true);
+    await waitFor(() => expect(JSON.parse(storage.rows.get('copy/stores/0')!)).toHaveLength(5));
+  });
+});
+
+describe('location', () => {
+  const atEbisu = { latitude: 35.6467, longitude: 139.7101 };
+
+  test.each([
+    ['denied', 'Nearest to Ebisu first · Location is not allowed'],
+    ['timedOut', 'Nearest to Ebisu first · Finding you took too long'],
+    ['unavailable', 'Nearest to Ebisu first · Location is off or unavailable'],
+    ['silent', 'Nearest to Ebisu first'],
+  ] as const)('when it is %s, the map and list start from the saved station', async (answer, line) => {
+    gps.answer = answer;
+    await launchWith(places.EBISU_STATION);
+    await screen.findByText(line);
+    expect(googleMap.camera?.center).toEqual(atEbisu);
+    expect(listedStores().slice(0, 2)).toEqual(['Ebisu', 'Shibuya']);
+  });
+
+  test('with no station either, stores are by name and the map is fitted to them', async () => {
+    gps.answer = 'unavailable';
+    await launchWith();
+    expect(listedStores()).toEqual(['Ebisu', 'Harajuku', 'Ikejiri', 'Shibuya', 'Uehara']);
+    expect(markerLabels()).toHaveLength(5);
+    expect(googleMap.camera).toMatchObject({ center: { latitude: expect.closeTo(35.6576, 3) }, zoom: 13 });
+  });
+
+  test('allowed in Settings, it takes over on the way back', async () => {
+    gps.answer = 'denied';
+    await launchWith(places.EBISU_STATION);
+    await press('Go to my location');
+    await press('Settings');
+    expect(system.settingsOpened).toBe(1);
+    await system.toBackground();
+    gps.answer = places.NEAR_SHIBUYA;
+    await system.toForeground();
+    await screen.findByText('Nearest to you first');
+    expect(googleMap.camera?.center).toEqual({ latitude: 35.6605, longitude: 139.6975 });
+  });
+
+  test('a late fix does not take the map away from where the customer has put it', async () => {
+    gps.answer = 'timedOut';
+    await launchWith(places.EBISU_STATION);
+    await moveMapTo({ ...town.uehara, zoom: 16 });
+    gps.answer = places.NEAR_SHIBUYA;
+    await system.toForeground();
+    await screen.findByText('Nearest to you first');
+    expect(googleMap.camera?.center).toEqual(atEbisu);
+    expect(markerLabels().sort()).toEqual(['Uehara, No count', 'Your location']);
+  });
+});
+
+test('without a Maps key the map is never mounted, and the list serves', async () => {
+  await launchApp({ hasMapsKey: false });
+  await openTab('Map');
+  await press(/^Harajuku/);
+  await screen.findByText('Opening hours');
+  expect(screen.queryByTestId('store-map', { includeHiddenElements: true })).toBeNull();
+  expect(screen.queryByRole('button', { name: 'Show only the list', includeHiddenElements: true })).toBeNull();
+});
+
+test('acceptance 10: a store with 3 matching answers has a grey marker', async () => {
+  await launchWith();
+  await openMap('Satisfaction');
+  await findMarker('Shibuya, Big smile');
+  expect(screen.getAllByTestId('google-map', { includeHiddenElements: true })).toHaveLength(1);
+
+  await choose('Gender', 'Female');
+  const marker = await findMarker('Shibuya, Not enough answers');
+  const [face] = within(marker).getAllByText(/./u, { includeHiddenElements: true });
+  expect(face).toHaveStyle({ color: PALETTES.light.inkSoft });
+  await findMarker('Harajuku, Frown');
+  expect(screen.getByText(/^Grey: not enough answers/)).toBeOnTheScreen();
+});
+
+test('faces that failed to load are not passed off as grey, or as another filter’s', async () => {
+  await launchWith();
+  await openMap('Satisfaction');
+  await findMarker('Shibuya, Big smile');
+  network.intercept = async () => new Response('', { status: 503 });
+  await choose('Age', '30s');
+  await screen.findByText('Satisfaction did not load.');
+  await findMarker('Shibuya, Satisfaction not loaded');
+  network.intercept = undefined;
+  await press('Try again');
+  await findMarker('Harajuku, Not enough answers');
+});
+
+describe('Store detail', () => {
+  test('acceptance 12: a count from 20 minutes ago "may be out of date"', async () => {
+    await launchWith();
+    await tapMarker(/^Ebisu, 4 waiting, may be out of date$/);
+    await screen.findByText('Updated 11:49 · 20 min ago');
+    expect(screen.getByText('may be out of date')).toBeOnTheScreen();
+  });
+
+  test('shows the store, and leads to directions and its forecast', async () => {
+    await launchWith();
+    await tapMarker('Shibuya, 2 waiting');
+    await screen.findByText('Big smile');
+    for (const text of [
+      '1-2-3 Dogenzaka, Shibuya',
+      '500 m from you · 4 seats',
+      'until 20:00',
+      'Updated 12:10 · just now',
+      'Friday (today)',
+      'Closed on Wed 13 Jan',
+      'Also closed: Thu 11 Feb',
+    ]) {
+      expect(screen.getByText(text)).toBeOnTheScreen();
+    }
+    expect(screen.queryByText('may be out of date')).toBeNull();
+
+    await press('Directions');
+    expect(system.openedUrls).toEqual(['https://www.google.com/maps/dir/?api=1&destination=35.6575,139.7016']);
+    jest.spyOn(Linking, 'openURL').mockRejectedValue(new Error('No activity found'));
+    await press('Directions');
+    await screen.findByText('No app on this device could open the directions.');
+    await press('Forecast for this store');
+    await screen.findByRole('button', { name: 'Store, Shibuya' });
+  });
+
+  test('a closed store says so above its last count', async () => {
+    await launchWith();
+    await tapMarker('Ikejiri, Closed');
+    await screen.findByText('opens 10:00 tomorrow');
+    expect(screen.getAllByText(/^(Closed|Last count|Updated .*)$/).map(({ props }) => props.children)).toEqual([
+      'Closed',
+      'Last count',
+      'Updated 11:49 · 20 min ago',
+    ]);
+  });
+});
