@@ -12,12 +12,12 @@ import { declareScopePublic } from './access.ts';
 
 const probes: Module = (app) => {
   for (const access of ['public', 'customer', 'operator', 'storeStaff', 'admin'] as const) {
-    app.get(`/${access}/stores/:id`, { config: { access } }, async (request) => ({ userId: request.user?.id }));
+    app.get(`/probe/${access}/stores/:id`, { config: { access } }, async (request) => ({ userId: request.user?.id }));
   }
   app.post('/guarded', { config: { access: 'admin' }, schema: { body: z.object({}) } }, async () => ({}));
 };
 const STORE = randomUUID();
-const AS_CUSTOMER = `/customer/stores/${STORE}`;
+const AS_CUSTOMER = `/probe/customer/stores/${STORE}`;
 const EMAIL = 'kim@example.com';
 
 describeApi(
@@ -34,7 +34,7 @@ describeApi(
         api.as('ADMIN@example.com'),
       ];
       const statuses = (access: string) =>
-        Promise.all(callers.map(async (caller) => (await caller.get(`/${access}/stores/${STORE}`)).status));
+        Promise.all(callers.map(async (caller) => (await caller.get(`/probe/${access}/stores/${STORE}`)).status));
       expect(await statuses('public')).toEqual([200, 200, 200, 200, 200]);
       expect(await statuses('customer')).toEqual([401, 200, 200, 200, 200]);
       expect(await statuses('operator')).toEqual([401, 403, 200, 200, 200]);
@@ -76,7 +76,7 @@ describeApi(
 
     it('gives no role to an address that is not verified', async () => {
       const impostor = api.as('admin@example.com', { sub: 'impostor', email_verified: false });
-      expect((await impostor.get(`/admin/stores/${STORE}`)).status).toBe(403);
+      expect((await impostor.get(`/probe/admin/stores/${STORE}`)).status).toBe(403);
     });
 
     it('stops trusting a cached token when it expires', async () => {
@@ -105,20 +105,20 @@ describeApi(
 
     it('honours a revoked role and a deleted account at once', async () => {
       const staff = await api.staffOf([STORE], EMAIL);
-      expect((await staff.get(`/operator/stores/${STORE}`)).status).toBe(200);
+      expect((await staff.get(`/probe/operator/stores/${STORE}`)).status).toBe(200);
       await api.db.delete(operators).where(eq(operators.email, EMAIL));
-      expect((await staff.get(`/operator/stores/${STORE}`)).status).toBe(403);
+      expect((await staff.get(`/probe/operator/stores/${STORE}`)).status).toBe(403);
 
       expect((await api.admin.get(AS_CUSTOMER)).status).toBe(200);
       await api.db.update(users).set({ deletedAt: new Date() });
       expect((await api.admin.get(AS_CUSTOMER)).status).toBe(401);
-      expect((await api.admin.get(`/admin/stores/${STORE}`)).status).toBe(401);
+      expect((await api.admin.get(`/probe/admin/stores/${STORE}`)).status).toBe(401);
     });
 
     it('appoints the admins of the setting only while there is no admin', async () => {
       await api.db.update(operators).set({ email: 'successor@example.com' });
       await api.secondProcess();
-      expect((await api.admin.get(`/admin/stores/${STORE}`)).status).toBe(403);
+      expect((await api.admin.get(`/probe/admin/stores/${STORE}`)).status).toBe(403);
     });
 
     it('does not start with a route that declares no access', async () => {
