@@ -73,7 +73,7 @@ describe.skipIf(!clusterUrl)('serve', () => {
     await expect(startServer({ ...settings, PORT: port })).rejects.toThrow(`Port ${port} is already in use`);
   });
 
-  it('finishes a request that is under way when it is told to stop', async () => {
+  it('finishes a request that is under way when it is told to stop, even twice', async () => {
     const keys = await KeyServer.start();
     onTestFinished(() => keys.close());
     const server = await startServer(await newDatabase(), keys);
@@ -87,6 +87,7 @@ describe.skipIf(!clusterUrl)('serve', () => {
 
     const ended = server.stop('SIGTERM');
     await server.waitFor(/"Stopping"/);
+    void server.stop('SIGTERM');
     request.end(JSON.stringify({ nickname: 'Kim' }));
     const [response] = await once(request, 'response');
     expect(response.resume().statusCode).toBe(200);
