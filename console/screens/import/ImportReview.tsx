@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import { ArrowDown } from 'lucide-react';
+import { useRef, type ReactElement } from 'react';
 import type { ImportOptions, ImportResult } from '#domain/api/imports';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
@@ -27,14 +28,17 @@ interface Props {
 
 function statusOf({ progress, applying, verdict }: ImportState): string {
   if (progress) return words.status[progress.phase === 'saving' && !applying ? 'comparing' : progress.phase];
-  if (verdict?.result) return words.status[verdict.result.created + verdict.result.updated > 0 ? 'ready' : 'nothing'];
-  if (verdict?.failure?.problemCount) return words.problems.title(verdict.failure.problemCount);
-  return verdict?.failure?.error.message ?? failureMessage(verdict?.error);
+  const { result, failure, error } = verdict ?? {};
+  if (result) return words.status.summary(result.created, result.updated);
+  if (failure?.problemCount)
+    return `${words.problems.title(failure.problemCount)}. ${failure.error.rows?.[0]?.message}`;
+  return failure?.error.message ?? failureMessage(error);
 }
 
 export function ImportReview({ draft, onChange, onFiles, onCancel, onImported }: Props): ReactElement {
   const state = useImport(draft, onImported);
   const { verdict, table, progress, applying } = state;
+  const details = useRef<HTMLDivElement>(null);
   const { kind, options } = draft;
   const { result, failure } = verdict ?? {};
   const change = (changes: ImportOptions): void => onChange({ ...draft, options: { ...options, ...changes } });
@@ -52,26 +56,33 @@ export function ImportReview({ draft, onChange, onFiles, onCancel, onImported }:
           </ColumnsCard>
         )}
         {table && kind === 'stores' && <DefaultsCard message={failure?.error.message} {...settings} />}
-        {Boolean(options.skipRows?.length) && (
-          <Notice
-            tone="warn"
-            action={<Button onClick={() => change({ skipRows: [] })}>{words.problems.unskip}</Button>}
-          >
-            {words.problems.skipped(options.skipRows ?? [])}
-          </Notice>
-        )}
-        {failure?.problemCount && <ProblemsCard failure={failure} {...settings} />}
-        {result && (
-          <Card title={words.preview.title}>
-            <Outcome kind={kind} result={result} />
-          </Card>
-        )}
+        <div ref={details} className="stack">
+          {Boolean(options.skipRows?.length) && (
+            <Notice
+              tone="warn"
+              action={<Button onClick={() => change({ skipRows: [] })}>{words.problems.unskip}</Button>}
+            >
+              {words.problems.skipped(options.skipRows ?? [])}
+            </Notice>
+          )}
+          {failure?.problemCount && <ProblemsCard failure={failure} {...settings} />}
+          {result && (
+            <Card title={words.preview.title}>
+              <Outcome kind={kind} result={result} />
+            </Card>
+          )}
+        </div>
       </fieldset>
       <div className={classes('row', pageStyles.saveBar)}>
         <div className={styles.status} data-blocked={blocked}>
           <span role="status">{statusOf(state)}</span>
           {progress && <progress aria-label={statusOf(state)} value={progress.fraction} />}
         </div>
+        {!progress && (result || failure?.problemCount) && (
+          <Button variant="quiet" icon={ArrowDown} onClick={() => details.current?.scrollIntoView()}>
+            {words.status.show}
+          </Button>
+        )}
         <Button disabled={applying} onClick={onCancel}>
           {strings.common.cancel}
         </Button>

@@ -6,7 +6,7 @@
 
 .tiles {
   display: grid;
-  grid-template-columns: repeat(auto-fill, minmax(min(17rem, 100%), 1fr));
+  grid-template-columns: repeat(auto-fill, minmax(min(18rem, 100%), 1fr));
   align-items: start;
   gap: 16px;
   margin: 0;
@@ -17,13 +17,13 @@
 .tile {
   display: grid;
   grid-template-columns: minmax(0, 1fr) minmax(0, 1fr);
-  gap: 8px;
+  gap: 8px 12px;
   padding: 12px;
   border: 1px solid var(--line);
   border-radius: var(--cardRadius);
   background: var(--card);
 
-  & > :is(button, p) {
+  & > p {
     grid-column: 1 / -1;
   }
 
@@ -35,9 +35,8 @@
 .picture {
   position: relative;
   display: grid;
-  grid-column: 1 / -1;
+  grid-row: span 3;
   place-items: center;
-  aspect-ratio: 1;
   overflow: hidden;
   border-radius: var(--controlRadius);
   background: var(--sunken);
@@ -47,7 +46,7 @@
     position: absolute;
     width: 100%;
     height: 100%;
-    object-fit: contain;
+    object-fit: cover;
   }
 
   & > div {
@@ -58,7 +57,6 @@
 
 .fileName {
   display: flex;
-  grid-column: 1 / -1;
   align-items: center;
   justify-content: space-between;
   font: var(--label);

@@ -32,9 +32,9 @@ export function ModelsScreen(): ReactElement {
       {hasQueue && <QueueCard queue={queue} />}
       <Remote
         query={query}
-        empty={(models) => models.length === 0 && <EmptyState icon={Images} {...words.gallery.empty} />}
+        empty={(models) => models.length === 0 && !hasQueue && <EmptyState icon={Images} {...words.gallery.empty} />}
       >
-        {(models) => <Gallery models={models} />}
+        {(models) => models.length > 0 && <Gallery models={models} />}
       </Remote>
     </Page>
   );

@@ -130,8 +130,11 @@ export const imports = {
     reading: 'Checking the rows…',
     saving: 'Saving…',
     comparing: 'Comparing with what is stored…',
-    ready: 'Nothing has been saved yet.',
-    nothing: 'Everything in this file is already stored.',
+    summary: (created: number, updated: number): string =>
+      created + updated === 0
+        ? 'Everything in this file is already stored.'
+        : `${counted(created, 'new', 'new')} and ${counted(updated, 'changed', 'changed')}. Nothing is saved yet.`,
+    show: 'Details',
     failed: 'The file was not imported',
     unsure: 'The connection was lost, so the import may or may not have finished. Importing again is safe.',
   },
