@@ -19,6 +19,7 @@ test('a picked model stays on its chart, and on a duplicate, with no connection'
   await newChart(page);
   await setZones(page, { Fringe: 10, Sides: 15, Top: 10, Back: 25 });
   await saveAs(page, 'Just the ends, and a title that is long enough to wrap');
+  await expect(page.getByText('Chart saved')).toBeHidden();
   await button(page, 'New').click();
   await button(page, 'Models').click();
   await expect(button(page, /^Model 4: /)).toBeEnabled();
@@ -33,6 +34,7 @@ test('a picked model stays on its chart, and on a duplicate, with no connection'
   await setZones(page, { Fringe: 35, Sides: 85, Top: 45, Back: 70 });
   await page.getByLabel('Note for the stylist').fill('Parting on my left. Please keep the sideburns.');
   await saveAs(page, 'My usual');
+  await expect(page.getByText('Chart saved')).toBeHidden();
   await button(page, /^Edit My usual/).click();
   await expect(chartPhoto(page)).toBeVisible();
   await review(page, 'charts-editor');
@@ -51,13 +53,16 @@ test('a picked model stays on its chart, and on a duplicate, with no connection'
   await expect(chartPhoto(page)).toBeVisible();
   await expect(page.getByText('Chart deleted')).toBeHidden();
   await review(page, 'charts-show');
+
+  await page.setViewportSize({ width: 844, height: 390 });
+  await expect(page.getByText(/keep the sideburns/)).toBeInViewport({ ratio: 0.99 });
 });
 
 test('a model whose picture fails gets a placeholder tile, which tries again', async ({ page }) => {
   await page.route('**/v0/b/**', (route) => route.fulfill({ status: 404 }));
   await newChart(page);
   await button(page, 'Models').click();
-  const tile = button(page, /^Model 1: .*Picture unavailable/);
+  const tile = button(page, /^Model 1: .*No picture/);
   await expect(tile).toBeVisible();
   await review(page, 'charts-models-no-pictures');
   await page.unrouteAll();

@@ -42,7 +42,7 @@ export function Head({ width, height, isLabelled, children }: HeadProps & { chil
           const { leader, ...place } = LABELS[zone];
           return (
             <G key={zone}>
-              <Path d={leader} stroke={colors.inkSoft} strokeWidth={1.2} />
+              <Path d={leader} fill="none" stroke={colors.inkSoft} strokeWidth={1.2} />
               <SvgText {...place} fill={colors.ink} fontFamily={DISPLAY_FONT} fontSize={22}>
                 {strings.charts.measure[zone]}
               </SvgText>

@@ -15,5 +15,5 @@ export function PhotoPlaceholder({ icon, message }: { icon: IconName; message: s
 }
 
 const styles = StyleSheet.create({
-  placeholder: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: space.xs, padding: space.sm },
+  placeholder: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: space.xs, padding: space.lg },
 });

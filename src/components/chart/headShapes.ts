@@ -2,8 +2,8 @@ import type { Zone } from '#domain/chart';
 
 // A head in profile, facing left.
 
-export const PLAIN_VIEW = '44 10 166 198';
-export const LABELLED_VIEW = '-34 10 318 198';
+export const PLAIN_VIEW = '48 12 152 196';
+export const LABELLED_VIEW = '-34 12 318 196';
 
 export const LABELS = {
   fringe: { x: 26, y: 71, textAnchor: 'end', leader: 'M32 64H82' },
@@ -16,23 +16,24 @@ export const FACE =
   'M96 204C100 192 101 180 99 168C90 171 79 172 73 168C67 164 69 157 68 152C64 150 64 147 67 144C63 142 63 139 65 136' +
   'L65 131C59 130 55 128 56 124C59 117 65 110 65 102C63 96 63 90 65 82C70 54 94 38 124 38C158 38 182 62 182 95' +
   'C182 116 172 130 164 144C158 158 160 184 168 204';
-export const EAR = 'M117 108C118 98 134 97 135 109C136 119 130 129 124 130C120 130 118 126 118 122';
+export const EAR =
+  'M118 108C119 98 134 97 135 109C136 119 130 129 124 130C117 130 117 120 118 108ZM124 109Q130 106 128 118';
 export const FEATURES = 'M74 107Q80 111 86 106M67 144Q73 146 78 142';
 
-/** Each zone's outline. `length` runs from 1, barely cut, to 0, cropped close. */
+/** Each zone's outline. `length` runs from 1, barely cut, to 0, cropped close. Where two zones meet, neither moves. */
 export const ZONE_SHAPES: Record<Zone, (length: number) => string> = {
   fringe: (length) =>
-    `M${88 - 11 * length} ${44 - 14 * length}Q${69 - 17 * length} ${55 - 6 * length} ${64 - 11 * length} ${72 + 26 * length}` +
-    `Q${82 - 4 * length} ${70 + 32 * length} 96 ${74 + 18 * length}L104 64Z`,
+    `M86 42Q${68 - 12 * length} ${52 + 2 * length} ${63 - 8 * length} ${72 + 26 * length}` +
+    `l${8 + 2 * length} ${-4 * length}l3 ${1 + 5 * length}l${7 + 2 * length} ${-1 - 8 * length}l2 ${1 + 4 * length}` +
+    `Q94 ${74 + 14 * length} 98 80L104 64Z`,
   top: (length) =>
-    `M${88 - 11 * length} ${44 - 14 * length}C${112 - 4 * length} ${28 - 22 * length} ${156 + 10 * length} ${30 - 22 * length} ` +
-    `${175 + 14 * length} ${60 - 10 * length}L154 74Q130 60 104 64Z`,
+    `M86 42C${110 - 6 * length} ${28 - 15 * length} ${156 + 8 * length} ${28 - 11 * length} 178 60` +
+    'L154 74Q130 60 104 64Z',
   sides: (length) =>
-    `M104 64Q130 60 154 74Q${153 + 2 * length} 94 ${146 + 2 * length} ${104 + 28 * length}` +
-    `L${138 + length} ${102 + 30 * length}C138 ${90 + 6 * length} 114 ${88 + 6 * length} 113 ${104 + 22 * length}` +
-    `L${104 - length} ${104 + 22 * length}Q${102 - 4 * length} 92 96 ${74 + 18 * length}Z`,
+    `M104 64Q130 60 154 74L148 104V${108 + 26 * length}Q136 ${100 + 42 * length} 126 ${98 + 30 * length}` +
+    `Q116 ${96 + 30 * length} 108 ${108 + 24 * length}Q${104 - 2 * length} ${96 + 8 * length} 98 80Z`,
   back: (length) =>
-    `M${175 + 14 * length} ${60 - 10 * length}C${190 + 18 * length} ${82 - 4 * length} ${188 + 16 * length} ${110 + 16 * length} ` +
-    `${174 + 16 * length} ${132 + 42 * length}Q${162 + 4 * length} ${136 + 46 * length} ${148 - 2 * length} ${128 + 38 * length}` +
-    `L${146 + 2 * length} ${104 + 28 * length}Q${153 + 2 * length} 94 154 74Z`,
+    `M178 60C${190 + 8 * length} ${80 + 4 * length} ${187 + 12 * length} ${110 + 16 * length} ` +
+    `${172 + 18 * length} ${134 + 40 * length}l${-6 - 5 * length} ${-1 - 5 * length}l-3 ${3 + 9 * length}` +
+    `l${-6 - 5 * length} ${-3 - 8 * length}l-2 ${1 + 6 * length}Q148 ${130 + 36 * length} 148 ${122 + 24 * length}V104L154 74Z`,
 };

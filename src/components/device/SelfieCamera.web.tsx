@@ -30,8 +30,11 @@ export function SelfieCamera({ ref, facing, isActive, onReady, onUnavailable }: 
       // Only the style below mirrors the picture, so the frame itself is as the stylist would see it.
       async takePhoto() {
         const frame = video.current as HTMLVideoElement;
-        const canvas = new OffscreenCanvas(frame.videoWidth, frame.videoHeight);
-        canvas.getContext('2d')?.drawImage(frame, 0, 0);
+        const { videoWidth, videoHeight, clientWidth, clientHeight } = frame;
+        // A webcam sees more than the viewfinder shows, and only what was shown is kept.
+        const scale = Math.min(videoWidth / clientWidth, videoHeight / clientHeight);
+        const canvas = new OffscreenCanvas(clientWidth * scale, clientHeight * scale);
+        canvas.getContext('2d')?.drawImage(frame, (canvas.width - videoWidth) / 2, (canvas.height - videoHeight) / 2);
         const file = await canvas.convertToBlob({ type: 'image/jpeg', quality: 0.95 });
         return { uri: URL.createObjectURL(file), isMirrored: false };
       },

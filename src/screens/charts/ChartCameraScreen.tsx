@@ -4,7 +4,7 @@ import { ActivityIndicator, ScrollView, View } from 'react-native';
 import { SelfieCamera } from '../../components/device/SelfieCamera';
 import type { Facing, SelfieCameraHandle } from '../../components/device/SelfieCamera.types';
 import { makeStyles, radius, size, space, useTheme } from '../../components/theme';
-import { Button, EmptyState, IconButton, Notice, Screen, Text, Touchable } from '../../components/ui';
+import { Button, EmptyState, Icon, IconButton, Notice, Screen, Text, Touchable } from '../../components/ui';
 import type { RootScreenProps } from '../../navigators/routes';
 import { addDevicePhoto } from '../../store/charts/photos';
 import { useAppDispatch } from '../../store/hooks';
@@ -50,7 +50,11 @@ export function ChartCameraScreen({ navigation }: RootScreenProps<'ChartCamera'>
           style={styles.shutter}
         >
           <View style={styles.release}>
-            {errand.isBusy && <ActivityIndicator color={colors.onAccent} aria-hidden />}
+            {errand.isBusy ? (
+              <ActivityIndicator color={colors.onAccent} aria-hidden />
+            ) : (
+              <Icon name="camera" size={26} color="onAccent" />
+            )}
           </View>
         </Touchable>
         <IconButton icon="camera-flip-outline" label={words.flip} disabled={errand.isBusy} onPress={switchCamera} />
@@ -111,5 +115,11 @@ const useStyles = makeStyles(({ colors }) => ({
     borderColor: colors.ink,
     borderRadius: radius.round,
   },
-  release: { flex: 1, justifyContent: 'center', borderRadius: radius.round, backgroundColor: colors.accent },
+  release: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.round,
+    backgroundColor: colors.accent,
+  },
 }));

@@ -4,7 +4,7 @@ import { useCallback, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Chart } from '#domain/chart';
 import { space } from '../../components/theme';
-import { Button, Screen, useConfirm } from '../../components/ui';
+import { Button, Notice, Screen, useConfirm } from '../../components/ui';
 import type { TabScreenProps } from '../../navigators/routes';
 import { selectDraft, selectHasUnsavedEdits } from '../../store/charts/draftSlice';
 import { selectCharts } from '../../store/charts/slice';
@@ -14,7 +14,6 @@ import { strings } from '../../utils/strings';
 import { chartTitle } from './chartTitle';
 import { ChartRow } from './list/ChartRow';
 import { NoCharts } from './list/NoCharts';
-import { UnsavedEdits } from './list/UnsavedEdits';
 
 const words = strings.charts.list;
 
@@ -43,7 +42,12 @@ export function ChartListScreen({ navigation }: TabScreenProps<'Chart'>): ReactE
 
   const newButton = <Button kind="primary" icon="plus" label={words.new} onPress={() => edit()} />;
   const notice = leftOver && (
-    <UnsavedEdits title={chartTitle(leftOver.content)} onResume={() => navigation.navigate('ChartEditor')} />
+    <Notice
+      tone="warn"
+      icon="pencil-outline"
+      message={words.unsaved(chartTitle(leftOver.content))}
+      action={{ label: words.resume, onPress: () => navigation.navigate('ChartEditor') }}
+    />
   );
 
   if (charts.length === 0) {

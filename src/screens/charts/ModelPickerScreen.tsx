@@ -17,8 +17,9 @@ import {
 import type { RootScreenProps } from '../../navigators/routes';
 import { useRemote } from '../../store/api/useRemote';
 import { addModelPhoto } from '../../store/charts/photos';
-import { useAppDispatch } from '../../store/hooks';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { useModelsQuery, type ModelFilter } from '../../store/models/endpoints';
+import { selectSettings, type Settings } from '../../store/settings/slice';
 import { isUnreachable } from '../../utils/apiFailure';
 import { strings } from '../../utils/strings';
 import { ModelTile } from './models/ModelTile';
@@ -30,10 +31,19 @@ const GENDER_OPTIONS = filterOptionsOf(GENDERS, strings.common.gender);
 const LENGTH_OPTIONS = filterOptionsOf(HAIR_LENGTHS, strings.common.hairLength);
 const THREE_COLUMNS_FROM = 560;
 
+/** The grid opens on the models that are most like the customer. */
+function filterFor({ gender, preferredStyle }: Settings): ModelFilter {
+  return {
+    gender: gender === 'female' || gender === 'male' ? gender : '',
+    length: HAIR_LENGTHS.find((length) => length === preferredStyle) ?? '',
+  };
+}
+
 export function ModelPickerScreen({ navigation }: RootScreenProps<'ModelPicker'>): ReactElement {
   const dispatch = useAppDispatch();
   const columns = useWindowDimensions().width < THREE_COLUMNS_FROM ? 2 : 3;
-  const [filter, setFilter] = useState(ALL_MODELS);
+  const settings = useAppSelector(selectSettings);
+  const [filter, setFilter] = useState(() => filterFor(settings));
   const [chosenId, setChosenId] = useState<string>();
   const errand = usePhotoErrand();
   const fetched = useRemote(useModelsQuery(filter, { refetchOnMountOrArgChange: true }));

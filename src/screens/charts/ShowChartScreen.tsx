@@ -10,7 +10,6 @@ import { selectChart } from '../../store/charts/slice';
 import { useAppSelector } from '../../store/hooks';
 import { keepAwake } from '../../utils/device/keepAwake';
 import { strings } from '../../utils/strings';
-import { chartTitle } from './chartTitle';
 import { RequestSheet } from './show/RequestSheet';
 
 /** Shows a saved chart, or with no id what is in the editor, saved or not. */
@@ -41,7 +40,7 @@ export function ShowChartScreen({ navigation, route }: RootScreenProps<'ShowChar
           <View>
             <View style={styles.header}>
               <Text variant="title" role="heading" style={styles.title}>
-                {chartTitle(chart)}
+                {chart.title.trim() || strings.charts.show.untitled}
               </Text>
               <IconButton icon="close" label={strings.common.close} onPress={close} />
             </View>

@@ -38,7 +38,9 @@ describe('in the editor', () => {
 
   test('dragging a slider redraws only that slider and its zone of the head', () => {
     const redrawn = redrawnBy(() => slide('Sides', range(51, 101)));
-    const own = [ZoneSlider, HeadZone].map((type) => screen.UNSAFE_getAllByType(type as never)[1]!);
+    const own = [ZoneSlider, HeadZone].map(
+      (type) => screen.UNSAFE_getByType(ChartEditorScreen).findAllByType(type)[1]!,
+    );
     expect(amountOf('Sides')).toBe(100);
     expect(own.map((element) => redrawn.includes(element))).toEqual([true, true]);
     expect(outside(redrawn, own)).toEqual([]);

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { NativeModules } from 'react-native';
 import type { CutModel } from '#domain/api/models';
 import { choose, launchApp, press, withDemo } from '../../../test/app';
@@ -8,6 +8,7 @@ import { appFolder } from '../../../test/device/appFolder';
 import { network } from '../../../test/device/network';
 import { system } from '../../../test/device/system';
 import { cornersPicture, pictureDifference, SAME_PICTURE } from '../../../test/pictures';
+import { settingsChanged } from '../../store/settings/slice';
 
 const demo = withDemo();
 let longModel: CutModel;
@@ -17,8 +18,10 @@ beforeAll(async () => {
   longModel = await uploadModel(demo(), await cornersPicture(), { gender: 'female', length: 'long' });
 });
 
+let store: Awaited<ReturnType<typeof launchApp>>;
+
 beforeEach(async () => {
-  await launchApp({ emulatorUrl: demo().url });
+  store = await launchApp({ emulatorUrl: demo().url });
   await press('New');
 });
 
@@ -52,6 +55,12 @@ test('the filters narrow the grid, and the picked picture is copied to the phone
   expect(await pictureDifference(appFolder.photos()[0]!, await cornersPicture())).toBeLessThan(SAME_PICTURE);
 });
 
+test("the grid opens on the customer's gender and preferred length", async () => {
+  act(() => void store.dispatch(settingsChanged({ gender: 'male', preferredStyle: 'short' })));
+  await press('Models');
+  expect((await tiles()).map(({ props }) => props.accessibilityLabel)).toEqual(['Model 1: Short, Male']);
+});
+
 test('a failed list is not mistaken for an empty one', async () => {
   network.intercept = async () => new Response('<h1>Bad gateway</h1>', { status: 502 });
   await press('Models');
@@ -65,11 +74,11 @@ test('a picture with no address gets a placeholder tile, which tries again', asy
   network.intercept = async (request, send) =>
     request.url.includes('/v0/b/') ? new Response('', { status: 404 }) : send();
   await press('Models');
-  const unavailable = /Long, Female\. Picture unavailable/;
+  const unavailable = /No picture.*Long, Female/;
   await screen.findByRole('button', { name: unavailable });
   network.intercept = undefined;
   await press(unavailable);
-  await press(/Long, Female$/);
+  await press(/: Long, Female$/);
   await screen.findByLabelText('Chart photo');
 });
 

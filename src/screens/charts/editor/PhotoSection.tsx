@@ -107,15 +107,21 @@ export function PhotoSection({ libraryErrand }: { libraryErrand: PhotoErrand }):
 const useStyles = makeStyles(({ colors, largeText }) => ({
   section: { flexDirection: largeText ? 'column' : 'row', gap: space.md },
   frame: {
-    ...(largeText ? { minHeight: 220 } : { flex: 1, minHeight: 204 }),
+    // Kept upright, since filling a wide frame would crop the hair away.
+    ...(largeText ? { width: 220, minHeight: 270, alignSelf: 'center' } : { flex: 1, maxWidth: 172, minHeight: 208 }),
     overflow: 'hidden',
     borderRadius: radius.card,
     backgroundColor: colors.sunken,
   },
-  emptyFrame: { borderWidth: 1, borderStyle: 'dashed', borderColor: colors.outline },
+  emptyFrame: {
+    ...(largeText && { width: '100%', minHeight: 150 }),
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderColor: colors.outline,
+  },
   remove: {
     position: 'absolute',
-    top: space.xs,
+    bottom: space.xs,
     right: space.xs,
     borderRadius: radius.round,
     backgroundColor: colors.card,

@@ -32,11 +32,12 @@ export const ChartRow = memo(function ChartRow({ chart, onEdit, onShow }: ChartR
         <View style={styles.thumbnail}>
           {chart.photoUri ? <ChartPhoto name={chart.photoUri} fit="cover" placeholder={head} /> : head}
         </View>
+        {/* The spaces keep the lines apart for voice control, which reads a button's text as one run. */}
         <View style={styles.text}>
           <Text variant="heading" numberOfLines={2}>
-            {title}
+            {title}{' '}
           </Text>
-          <Text variant="label">{change}</Text>
+          <Text variant="label">{change} </Text>
           <Text variant="caption" color="inkSoft">
             {date}
           </Text>

@@ -23,7 +23,7 @@ export function ModelTile({ model, position, isDownloading, onPick }: ModelTileP
   const isUnavailable = url ? url === brokenUrl : isError;
   const length = strings.common.hairLength[model.length];
   const gender = strings.common.gender[model.gender];
-  const label = words.tile(position, gender, length);
+  const tags = `${length}, ${gender}`;
 
   const retry = (): void => {
     setBrokenUrl(undefined);
@@ -32,7 +32,7 @@ export function ModelTile({ model, position, isDownloading, onPick }: ModelTileP
 
   return (
     <Touchable
-      aria-label={isUnavailable ? `${label}. ${words.noPicture}` : label}
+      aria-label={words.tile(position, isUnavailable ? `${words.noPicture} ${tags}` : tags)}
       aria-busy={isDownloading}
       disabled={!url && !isError}
       onPress={url && !isUnavailable ? () => onPick(model, url) : retry}
@@ -40,7 +40,7 @@ export function ModelTile({ model, position, isDownloading, onPick }: ModelTileP
     >
       <View style={styles.picture}>
         {isUnavailable ? (
-          <PhotoPlaceholder icon="image-off-outline" message={words.noPicture} />
+          <PhotoPlaceholder icon="image-off-outline" message={`${words.noPicture} `} />
         ) : (
           url && (
             <Image
@@ -54,17 +54,17 @@ export function ModelTile({ model, position, isDownloading, onPick }: ModelTileP
         )}
         {isDownloading && <ActivityIndicator color={colors.accent} aria-hidden style={styles.spinner} />}
       </View>
-      <Text variant="label">
-        {length}{' '}
+      <View style={styles.tags}>
+        <Text variant="label">{length} </Text>
         <Text variant="caption" color="inkSoft">
           {gender}
         </Text>
-      </Text>
+      </View>
     </Touchable>
   );
 }
 
-const useStyles = makeStyles(({ colors }) => ({
+const useStyles = makeStyles(({ colors, largeText }) => ({
   tile: { gap: space.xs, padding: space.md / 2 },
   picture: {
     aspectRatio: 4 / 5,
@@ -74,6 +74,7 @@ const useStyles = makeStyles(({ colors }) => ({
     borderRadius: radius.card,
     backgroundColor: colors.sunken,
   },
+  tags: { flexDirection: largeText ? 'column' : 'row', justifyContent: 'space-between', paddingHorizontal: 2 },
   image: { position: 'absolute', width: '100%', height: '100%' },
   spinner: { padding: space.md, borderRadius: radius.round, backgroundColor: colors.card },
 }));

@@ -43,7 +43,9 @@ export function RequestSheet({ chart }: { chart: ChartContent }): ReactElement {
       <View style={[styles.pictures, isWide && styles.half]}>
         {chart.photoUri ? (
           <View style={styles.photo}>
-            <ChartPhoto name={chart.photoUri} fit="contain" placeholder={missing} />
+            <View style={styles.grow}>
+              <ChartPhoto name={chart.photoUri} fit="contain" placeholder={missing} />
+            </View>
           </View>
         ) : (
           head
@@ -79,19 +81,27 @@ export function RequestSheet({ chart }: { chart: ChartContent }): ReactElement {
   );
 }
 
-const useStyles = makeStyles(({ colors }) => ({
+const useStyles = makeStyles(({ colors, largeText }) => ({
   sheet: { flexGrow: 1, gap: space.sm, paddingTop: space.xs },
   wideSheet: { flexDirection: 'row', gap: space.xl },
-  half: { flex: 1, justifyContent: 'center' },
-  pictures: { flexGrow: 1, flexDirection: 'row', gap: space.sm },
-  photo: { flex: 1, overflow: 'hidden', borderRadius: radius.card, backgroundColor: colors.sunken },
-  side: { width: '40%', gap: space.xs, justifyContent: 'center' },
+  half: { flexGrow: 1, flexShrink: 1, flexBasis: 0 },
+  pictures: { flexGrow: 3, flexDirection: 'row', gap: space.sm },
+  // Mounted like a print, since the whole picture must show whatever its shape.
+  photo: {
+    flex: 1,
+    padding: space.xs,
+    borderWidth: 1,
+    borderColor: colors.line,
+    borderRadius: radius.control,
+    backgroundColor: colors.card,
+  },
+  side: { width: largeText ? '40%' : '35%', gap: space.xs, justifyContent: 'center' },
   wideSide: { width: '48%' },
   overall: { alignItems: 'stretch' },
   dial: { aspectRatio: 1, marginBottom: -space.md },
   grow: { flex: 1, minHeight: 64 },
   drawing: { position: 'absolute', width: '100%', height: '100%' },
-  readings: { gap: space.md },
+  readings: { flexGrow: 1, justifyContent: 'space-evenly', gap: space.md },
   closeReadings: { gap: space.xs },
   zone: { gap: 2 },
   note: {
