@@ -45,5 +45,6 @@ const router = createBrowserRouter(
 );
 
 export function RootNavigator(): ReactElement {
-  return <RouterProvider router={router} />;
+  // A page that stayed mounted through a transition could set its own address, and cancel the move away from it.
+  return <RouterProvider router={router} useTransitions={false} />;
 }

@@ -1,5 +1,5 @@
-import type { Locator, Page } from '@playwright/test';
-import { ADMIN_EMAIL, expect, type Demo } from '../support/index.ts';
+import { expect, type Locator, type Page } from '@playwright/test';
+import { ADMIN_EMAIL, type Demo } from '../../test/demo/index.ts';
 
 export const SIZES = { laptop: { width: 1280, height: 800 }, tablet: { width: 820, height: 1180 } };
 

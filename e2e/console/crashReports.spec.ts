@@ -1,8 +1,6 @@
-import { createServer } from 'node:http';
-import type { AddressInfo } from 'node:net';
-import { text } from 'node:stream/consumers';
 import type { Page } from '@playwright/test';
-import { ADMIN_EMAIL, createStore, expect, expectAccessible, startDemo, test } from '../support/index.ts';
+import { withCrashReports } from '../support/bugsnag.ts';
+import { ADMIN_EMAIL, createStore, expect, expectAccessible, test } from '../support/index.ts';
 import { askForLink, button, field, heading, signIn, tab } from './console.ts';
 
 /** Makes the next use of a built-in throw, as a fault in a page's code would. */
@@ -14,15 +12,7 @@ const breakRendering = (page: Page, message: string) =>
   }, message);
 
 test('a crash reaches Bugsnag without the address, the token or the sign-in code', async ({ page, pageFaults }) => {
-  const received: string[] = [];
-  const bugsnag = createServer(async (request, reply) => {
-    if (request.method === 'POST') received.push(await text(request));
-    reply.writeHead(200, { 'access-control-allow-origin': '*', 'access-control-allow-headers': '*' }).end();
-  });
-  await new Promise<void>((listening) => bugsnag.listen(0, '127.0.0.1', listening));
-  const notifyUrl = `http://127.0.0.1:${(bugsnag.address() as AddressInfo).port}/`;
-  const demo = await startDemo({ env: { BUGSNAG_API_KEY: 'a'.repeat(32), BUGSNAG_NOTIFY_URL: notifyUrl } });
-  try {
+  await withCrashReports(async (demo, received) => {
     await createStore(demo);
     await page.goto(`${demo.url}/console/people`);
     const link = await askForLink(page, demo, ADMIN_EMAIL);
@@ -50,10 +40,7 @@ test('a crash reaches Bugsnag without the address, the token or the sign-in code
       expect(reports).not.toContain(secret);
     }
     expect(pageFaults.splice(0)).toEqual([expect.stringContaining('Never caught')]);
-  } finally {
-    await demo.stop();
-    bugsnag.close();
-  }
+  });
 });
 
 test('without a key nothing is sent, and the way back keeps unsaved edits', async ({ page, demo }) => {

@@ -62,7 +62,8 @@ test('quick taps on a slow line go out in order, and the last one stands', async
   const { served } = await openDesk(page, demo, 0);
   const held: Route[] = [];
   await page.route(ENTRIES, (route) => void held.push(route));
-  for (const name of [...Array(9).fill('One more'), 'One fewer']) await button(page, name).tap();
+  await button(page, 'One more').click({ clickCount: 9 });
+  await button(page, 'One fewer').tap();
   await expect(field(page, 'People waiting')).toHaveValue('8');
   expect(held).toHaveLength(1);
 

@@ -38,6 +38,7 @@ for (const [size, viewport] of Object.entries(SIZES)) {
       await page.goto('/console/');
       await review(page, 'Sign in', `${size}-sign-in`);
       await signIn(page, demo, `desk?store=${store.id}`);
+      await expect(page.getByText(`${store.name} · ${store.code}`)).toBeVisible();
       await expect(page.getByRole('navigation', { name: 'Pages' }).getByRole('link')).toHaveText(ADMIN_PAGES);
       for (const name of ADMIN_PAGES) {
         await tab(page, name).click();

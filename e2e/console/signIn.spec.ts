@@ -7,14 +7,14 @@ test('the emailed link leads to the page that was asked for, and the sign-in out
   page,
   demo,
 }) => {
-  await page.goto('/console/people');
+  await page.goto('/console/people?from=bookmark');
   await button(page, 'Email me a link').click();
   await expect(page.getByRole('alert')).toContainText('Enter an email address');
   await expectAccessible(page);
 
   await page.goto(await askForLink(page, demo, 'Admin@Example.com'));
   await expect(heading(page, 'People')).toBeVisible();
-  await expect(page).toHaveURL('/console/people');
+  await expect(page).toHaveURL('/console/people?from=bookmark');
   await page.reload();
   await button(page, 'Sign out').click();
   await expect(heading(page, 'Sign in')).toBeVisible();

@@ -1,10 +1,10 @@
-import { ScrollText } from 'lucide-react';
-import type { ReactElement } from 'react';
-import { Navigate, NavLink, useParams } from 'react-router';
+import { CalendarX, ScrollText } from 'lucide-react';
+import { useState, type ReactElement } from 'react';
+import { Link, useParams } from 'react-router';
 import type { OperatorDraw, OperatorDrawList } from '#domain/api/draws';
 import { LinkButton } from '../../components/Button';
 import { Badge, Notice } from '../../components/Notice';
-import { Page } from '../../components/Page';
+import { EmptyState, Page } from '../../components/Page';
 import { Remote } from '../../components/Remote';
 import { useDrawsQuery } from '../../store/draws';
 import { formatMonth } from '../../utils/format';
@@ -16,17 +16,17 @@ import { monthNeedingAttention, STAGE_TONES, stageOf } from './stage';
 
 const words = strings.draw;
 
-function Months({ draws }: { draws: OperatorDraw[] }): ReactElement {
+function Months({ draws, shown }: { draws: OperatorDraw[]; shown: OperatorDraw }): ReactElement {
   return (
     <nav className={styles.months} aria-label={words.months}>
       {draws.map((draw) => {
         const stage = stageOf(draw, draws);
         return (
-          <NavLink key={draw.month} to={`/draw/${draw.month}`}>
+          <Link key={draw.month} to={`/draw/${draw.month}`} aria-current={draw === shown || undefined}>
             <strong>{formatMonth(draw.month)}</strong>
             <span className="caption">{words.entrantCount(draw.entrants)}</span>
             <Badge tone={STAGE_TONES[stage]}>{words.stages[stage]}</Badge>
-          </NavLink>
+          </Link>
         );
       })}
     </nav>
@@ -35,8 +35,17 @@ function Months({ draws }: { draws: OperatorDraw[] }): ReactElement {
 
 function Draws({ draws, rules }: OperatorDrawList): ReactElement {
   const { month } = useParams();
-  const draw = draws.find((listed) => listed.month === month);
-  if (!draw) return <Navigate to={`/draw/${monthNeedingAttention(draws)}`} replace />;
+  // Chosen once, so that the page stays on a month after its draw is run.
+  const [firstShown] = useState(() => monthNeedingAttention(draws));
+  const draw = draws.find((listed) => listed.month === (month ?? firstShown));
+  if (!draw)
+    return (
+      <EmptyState
+        icon={CalendarX}
+        title={words.noSuchMonth}
+        actions={<LinkButton to="/draw">{words.showMonths}</LinkButton>}
+      />
+    );
 
   const earlier = draws.find((other) => other.month < draw.month && other.prizes.length > 0);
   return (
@@ -47,11 +56,11 @@ function Draws({ draws, rules }: OperatorDrawList): ReactElement {
         </Notice>
       )}
       <div className={styles.layout}>
-        <Months draws={draws} />
+        <Months draws={draws} shown={draw} />
         {draw.run ? (
           <DrawRecord draw={draw} run={draw.run} />
         ) : (
-          <PendingDraw key={draw.month} draw={draw} earlier={earlier} />
+          <PendingDraw key={month} draw={draw} earlier={earlier} />
         )}
       </div>
     </>

@@ -10,7 +10,7 @@ import { TextField } from '../../components/Field';
 import { Notice } from '../../components/Notice';
 import { Loading } from '../../components/Remote';
 import { useAppSelector, useAuth } from '../../store/hooks';
-import { signInProblemOf, type SignInProblem } from '../../utils/services/auth';
+import { signInProblemOf, withoutLinkParams, type SignInProblem } from '../../utils/services/auth';
 import { strings } from '../../utils/strings';
 
 const words = strings.signIn;
@@ -51,7 +51,7 @@ export function SignInScreen(): ReactElement {
   const send = async (email: string): Promise<void> => {
     setProblem(undefined);
     try {
-      await auth.sendLink(email, location.origin + location.pathname);
+      await auth.sendLink(email, location.href);
       setSentTo(email);
     } catch (error) {
       setProblem(signInProblemOf(error));
@@ -85,12 +85,15 @@ export function SignInScreen(): ReactElement {
 export function SignInLinkScreen(): ReactElement {
   const auth = useAuth();
   const navigate = useNavigate();
-  const { pathname } = useLocation();
+  const { pathname, search } = useLocation();
   const signedIn = useAppSelector((state) => Boolean(state.session.email));
   const [knownAddress] = useState(auth.addressAwaitingLink);
   const [problem, setProblem] = useState<SignInProblem>();
 
-  const dropLink = useCallback(() => navigate(pathname, { replace: true }), [navigate, pathname]);
+  const dropLink = useCallback(
+    () => navigate({ pathname, search: withoutLinkParams(search) }, { replace: true }),
+    [navigate, pathname, search],
+  );
   const complete = useCallback(
     (email: string) =>
       auth.completeSignIn(email, location.href).then(dropLink, (error) => setProblem(signInProblemOf(error))),

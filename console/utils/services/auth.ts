@@ -43,6 +43,13 @@ export function signInProblemOf(error: unknown): SignInProblem {
   return (error instanceof FirebaseError && PROBLEMS[error.code]) || 'refused';
 }
 
+/** A page's own query, without what Firebase added to make it a sign-in link. */
+export function withoutLinkParams(search: string): string {
+  const params = new URLSearchParams(search);
+  for (const name of ['mode', 'oobCode', 'apiKey', 'lang', 'continueUrl']) params.delete(name);
+  return params.toString();
+}
+
 export function createAuth({ firebase, emulators }: ClientConfig): Auth {
   const auth = initializeAuth(initializeApp(firebase, FIREBASE_APP_NAME), { persistence: browserLocalPersistence });
   if (emulators) connectAuthEmulator(auth, emulators.authUrl, { disableWarnings: true });

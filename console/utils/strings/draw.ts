@@ -3,6 +3,8 @@ import { counted } from './plural';
 export const draw = {
   description: 'Everyone with a stamp in a month has the same chance, and wins at most once.',
   months: 'Months',
+  noSuchMonth: 'That month has no draw',
+  showMonths: 'Show the months',
   entrantCount: (count: number): string => counted(count, 'entrant'),
   stages: {
     upcoming: 'Upcoming',
