@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { WEEKDAYS } from '#domain/vocabulary';
 import { parsePair, placeProblem } from './coordinates.ts';
-import { formatDayHours, parseDayHours, parseWeekdays, parseWeekHours } from './hours.ts';
+import { formatDayHours, parseDayHours, parseDaysOpen, parseWeekdays, parseWeekHours } from './hours.ts';
 import { splitDates } from './storeRow.ts';
 
 describe('opening hours', () => {
@@ -19,6 +19,7 @@ describe('opening hours', () => {
     ['18:00-2:00', '18:00-26:00'],
     ['10:00-00:00', '10:00-24:00'],
     ['11:00～翌5:00', '11:00-29:00'],
+    ['0:00-0:00', '00:00-24:00'],
     ['24時間営業', '00:00-24:00'],
     ['定休日', 'closed'],
   ])('reads %j', (cell, hours) => {
@@ -33,7 +34,7 @@ describe('opening hours', () => {
     ['10:00', /not opening hours/],
     ['10:00-20:75', /not opening hours/],
     ['10:00-20:00 (last entry 19:30)', /not opening hours/],
-    ['平日 10:00-20:00 土日祝 9:00-18:00', /not opening hours/],
+    ['平日 10:00-20:00 土日祝 9:00-18:00', /names public holidays/],
   ])('refuses %j', (cell, cause) => expect(() => parseWeekHours(cell)).toThrow(cause));
 
   it.each([
@@ -58,7 +59,12 @@ describe('opening hours', () => {
     ['年中無休', []],
   ])('reads the weekdays %j', (cell, days) => expect(parseWeekdays(cell)).toEqual(days));
 
-  it.each(['第2火曜日', '祝日', '1月1日'])('does not take %j for a weekly day', (cell) =>
+  it('accepts public holidays among the days open, but not among the days off', () => {
+    expect(parseDaysOpen('土・祝日')).toEqual(['sat']);
+    expect(() => parseWeekdays('土・祝日')).toThrow('names public holidays');
+  });
+
+  it.each(['第2火曜日', '1月1日'])('does not take %j for a weekly day', (cell) =>
     expect(() => parseWeekdays(cell)).toThrow('not a list of weekdays'),
   );
 });

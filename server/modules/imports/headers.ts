@@ -10,9 +10,9 @@ const weekday = (name: string, japanese: string): string[] =>
   [name.slice(0, 3), name].flatMap((day) => [day, `${day} hours`]).concat(japanese, `${japanese}曜`, `${japanese}曜日`);
 
 export const STORE_HEADERS: FieldHeaders<StoreField> = {
-  code: oneOf(`${CODE}, id`),
+  code: oneOf(`${CODE}, 施設番号, 施設コード, id`),
   name: oneOf(
-    'name, store name, shop name, salon name, branch name, store, shop, 店舗名, 店舗名称, 店名, 名称, 施設名, 名前',
+    'name, store name, shop name, salon name, branch name, store, shop, 店舗名, 店舗名称, 店名, 名称, 施設名, 施設名称, 名前',
   ),
   address: oneOf('address, store address, full address, street address, addr, 住所, 所在地, 所在地_連結表記, 店舗住所'),
   lat: oneOf('lat, latitude, 緯度'),

@@ -14,6 +14,7 @@ const JAPANESE_DAYS = '日月火水木金土';
 const RANGE_MARK = /\s*(?:[-~〜ー]|から|\bto\b)\s*/g;
 const CLOSED = /^(closed|off|休み?|休業日?|定休日?|[-×])$/;
 const ALL_DAY = /^(24 ?h(ours|rs)?|24\/7|24時間(営業)?)$/;
+const PUBLIC_HOLIDAYS = /祝祭?日?|\bph\b|(public |bank )?holidays?/g;
 const NO_DAYS = /^(none|なし|無し?|無休|年中無休|-)$/;
 
 const DAY = String.raw`(?:\b(?:mo|tu|we|th|fr|sa|su)(?:n|e|es|d|dnes|u|ur|urs|i|t|tur)?(?:days?)?\b\.?|[${JAPANESE_DAYS}](?:曜日?)?)`;
@@ -24,7 +25,11 @@ const DAY_LIST = new RegExp(`((?:(?:${DAY_GROUP}|${DAY})[-,、・/& ]*)+):?`);
 function normalise(cell: string): string {
   if (cell.length > MAX_CELL_LENGTH)
     throw new CellError(`${quoted(cell)} is longer than ${MAX_CELL_LENGTH} characters`);
-  return plain(cell).toLowerCase().replace(RANGE_MARK, '-');
+  const text = plain(cell).toLowerCase().replace(RANGE_MARK, '-');
+  if (text.match(PUBLIC_HOLIDAYS)) {
+    throw new CellError(`${quoted(cell)} names public holidays. Take them out, and list any closed ones as dates.`);
+  }
+  return text;
 }
 
 function dayNumber(name: string): number {
@@ -46,9 +51,14 @@ export function parseWeekdays(cell: string): Weekday[] {
   const text = normalise(cell).replace('毎週', '');
   if (NO_DAYS.test(text)) return [];
   if (!/^([,、・/&;\s]|and)*$/.test(text.replace(DAYS, ''))) {
-    throw new CellError(`${quoted(cell)} is not a list of weekdays, such as Mon-Fri. Give holidays as closed dates.`);
+    throw new CellError(`${quoted(cell)} is not a list of weekdays, such as Mon-Fri`);
   }
   return daysIn(text);
+}
+
+/** Stores open on public holidays unless those are closed dates, so naming them here adds nothing. */
+export function parseDaysOpen(cell: string): Weekday[] {
+  return parseWeekdays(cell.toLowerCase().replace(PUBLIC_HOLIDAYS, '') || cell);
 }
 
 function minutesOf(time: string): number {
@@ -64,7 +74,7 @@ function toRange(opensText: string, closesText: string, cell: string): HoursRang
   }
   // "9:00-5:00" may mean five in the afternoon, while "18:00-2:00" and "10:00-01:00" can only run past midnight.
   const onlyNight = opens >= AFTERNOON || /^0|a\.?m|午前/.test(closesText);
-  if (closes < opens && closes <= LATEST_SMALL_HOUR && onlyNight) closes += MINUTES_PER_DAY;
+  if ((closes < opens || closes === 0) && closes <= LATEST_SMALL_HOUR && onlyNight) closes += MINUTES_PER_DAY;
   if (closes <= opens) {
     throw new CellError(
       `${quoted(cell)} does not close after it opens. Write 5 pm as 17:00, and 1 am next day as 25:00.`,

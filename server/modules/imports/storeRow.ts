@@ -8,7 +8,7 @@ import { parseDate } from '../../tables/dates.ts';
 import { attempt, CellError, quoted } from '../../tables/errors.ts';
 import { canonicalZoneName } from '../../zones.ts';
 import { parseDegrees, parsePair } from './coordinates.ts';
-import { parseDayHours, parseWeekdays, parseWeekHours } from './hours.ts';
+import { parseDayHours, parseDaysOpen, parseWeekdays, parseWeekHours } from './hours.ts';
 
 /** A row's cells. A field with no column is absent, which differs from a blank cell. */
 export type StoreCells = Partial<Record<StoreField, string>>;
@@ -71,7 +71,7 @@ function readWeekly(
   complain: Complain,
 ): OpenHours['weekly'] | undefined {
   const usual = readUsualHours(cells, read, complain);
-  const daysOpen = read('daysOpen', parseWeekdays);
+  const daysOpen = read('daysOpen', parseDaysOpen);
   const daysOff = read('daysOff', parseWeekdays);
   const listsDays = WEEKDAYS.some((day) => cells[day]);
   const base = usual ?? fallback ?? (listsDays ? sameHoursEveryDay([]) : undefined);

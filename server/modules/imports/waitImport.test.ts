@@ -1,12 +1,14 @@
 import { sql } from 'drizzle-orm';
+import { once } from 'node:events';
 import { readFileSync } from 'node:fs';
 import { beforeEach, expect, it } from 'vitest';
 import type { ImportOptions } from '#domain/api/imports';
 import { IMPORT_LIMITS } from '#domain/importFields';
 import { toClockTime } from '#domain/time';
 import { sharedData, skipSharedData } from '../../../test/demo/sharedData.ts';
+import { lockUntilCommit, queryRows } from '../../db/database.ts';
 import { waitSamples } from '../../db/schema/waits.ts';
-import { describeApi } from '../../testing/describeApi.ts';
+import { describeApi, describeOnPostgres } from '../../testing/describeApi.ts';
 import { upload } from '../../testing/uploads.ts';
 import { formatted, workbook } from '../../testing/workbooks.ts';
 
@@ -171,5 +173,31 @@ describeApi('importing wait history', (api) => {
     }
     expect((await send(readFileSync(sharedData('waits/fitnesspark_people.csv')))).body.created).toBe(108_399);
     expect(await api.db.$count(waitSamples)).toBe(108_399);
+  });
+});
+
+describeOnPostgres('an import whose caller hangs up', (api) => {
+  it('saves nothing, and holds up no later import', async () => {
+    await api.addStore({ code: '001' });
+    const origin = await api.app.listen({ host: '127.0.0.1', port: 0 });
+    const headers = { authorization: `Bearer ${await api.keys.tokenFor('admin@example.com')}` };
+
+    await api.db.transaction(async (tx) => {
+      await lockUntilCommit(tx, 'wait import');
+      const connected = once(api.app.server, 'connection');
+      const reply = await fetch(`${origin}/operator/imports/waits?progress=true`, {
+        method: 'POST',
+        body: upload(CLEAN),
+        headers,
+      });
+      const blocked = sql`select 1 from pg_stat_activity where datname = current_database() and wait_event = 'advisory'`;
+      await expect.poll(() => queryRows(api.db, blocked), { timeout: 20_000 }).toHaveLength(1);
+      const [socket] = await connected;
+      await Promise.all([new Promise((closed) => socket.once('close', closed)), reply.body!.cancel()]);
+    });
+
+    await api.admin.post('/operator/imports/waits', upload(csv('001,2026-11-01 10:00,7')));
+    expect(await api.db.select().from(waitSamples)).toMatchObject([{ waiting: 7 }]);
+    api.app.server.closeAllConnections();
   });
 });
