@@ -4,9 +4,9 @@ import { serve } from '../hosting/serve.ts';
 import { readSettings } from '../hosting/settings.ts';
 import { authOnLoopback } from './keyServer.ts';
 
-await serve(readSettings(process.env), firebaseIdentity(authOnLoopback(Number(process.argv[2])).auth));
-
 // Lets a test cause an error that nothing catches.
 process.on('SIGWINCH', () => {
   if (process.env.CRASH_MESSAGE) throw new Error(process.env.CRASH_MESSAGE);
 });
+
+await serve(readSettings(process.env), firebaseIdentity(authOnLoopback(Number(process.argv[2])).auth));
