@@ -7,7 +7,7 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 
 const SHOWN_FOR_MS = 2500;
-const ABOVE_TAB_BAR = 84;
+const ABOVE_FOOTER_AND_TABS = 144;
 
 const ToastContext = createContext<(message: string) => void>(() => undefined);
 
@@ -32,7 +32,7 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
     <ToastContext value={show}>
       {children}
       {toast && (
-        <View role="status" style={[styles.toast, { bottom: insets.bottom + ABOVE_TAB_BAR }]}>
+        <View role="status" style={[styles.toast, { bottom: insets.bottom + ABOVE_FOOTER_AND_TABS }]}>
           <Icon name="check" size={18} color="paper" />
           <Text variant="label" color="paper" style={styles.message}>
             {toast.message}

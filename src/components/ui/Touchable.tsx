@@ -1,7 +1,6 @@
 import type { ReactElement, ReactNode, Ref } from 'react';
 import { Pressable, StyleSheet, type PressableProps, type StyleProp, type View, type ViewStyle } from 'react-native';
 import { size } from '../theme';
-import { spaceKeyProps } from './spaceKey';
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
   onPress(): void;
@@ -18,7 +17,6 @@ export function Touchable({ role = 'button', onPress, disabled, style, ...props 
       onPress={() => onPress()}
       disabled={disabled}
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed, disabled && styles.disabled]}
-      {...(!disabled && spaceKeyProps(role, onPress))}
       {...props}
     />
   );

@@ -1,3 +1,0 @@
-import type { SpaceKeyProps } from './spaceKey.types';
-
-export const spaceKeyProps: SpaceKeyProps = () => ({});
