@@ -1,11 +1,14 @@
 import { hash } from 'node:crypto';
 import type { IncomingHttpHeaders } from 'node:http';
 import { promisify } from 'node:util';
-import { gzip } from 'node:zlib';
+import { gzip, gzipSync } from 'node:zlib';
+import { whenReady, type Eventually } from './eventually.ts';
 
 const compress = promisify(gzip);
 
 const MIN_BYTES_TO_COMPRESS = 512;
+/** Below this, handing the work to another thread costs more than doing it. */
+const MIN_BYTES_FOR_A_THREAD = 8192;
 const ACCEPTS_GZIP = /\bgzip\b(?!\s*;\s*q=0(\.0*)?\s*(,|$))/i;
 
 /** A JSON reply as the bytes that go on the wire. */
@@ -28,12 +31,18 @@ export const acceptsGzip = (headers: IncomingHttpHeaders): boolean =>
 export const isAlreadyHeld = (headers: IncomingHttpHeaders, { etag }: Encoded): boolean =>
   headers['if-none-match']?.includes(etag) ?? false;
 
-export async function encode(body: unknown, mayCompress: boolean): Promise<Encoded> {
+/** A small buffer is a slice of a shared one, all of which it would keep alive for as long as it is cached. */
+function ownCopyOf(slice: Buffer): Buffer {
+  const bytes = Buffer.allocUnsafeSlow(slice.length);
+  slice.copy(bytes);
+  return bytes;
+}
+
+/** Not an async function, which would keep the body alive while the bytes wait for a thread. */
+export function encode(body: unknown, mayCompress: boolean): Eventually<Encoded> {
   const json = Buffer.from(JSON.stringify(body));
-  const isCompressed = mayCompress && json.length >= MIN_BYTES_TO_COMPRESS;
-  const encoded = isCompressed ? await compress(json) : json;
-  // A small buffer is a slice of a shared one, all of which it would keep alive for as long as it is cached.
-  const bytes = Buffer.allocUnsafeSlow(encoded.length);
-  encoded.copy(bytes);
-  return { bytes, etag: `W/"${hash('sha1', json, 'base64url')}"`, isCompressed };
+  const etag = `W/"${hash('sha1', json, 'base64url')}"`;
+  if (!mayCompress || json.length < MIN_BYTES_TO_COMPRESS) return { bytes: ownCopyOf(json), etag, isCompressed: false };
+  const compressed = json.length < MIN_BYTES_FOR_A_THREAD ? gzipSync(json) : compress(json);
+  return whenReady<Buffer, Encoded>(compressed, (bytes) => ({ bytes: ownCopyOf(bytes), etag, isCompressed: true }));
 }

@@ -10,6 +10,7 @@ import type { Api } from '../context.ts';
 import { withoutQueryValues } from '../db/errors.ts';
 import { openPostgres } from '../db/postgres.ts';
 import { closeOnExit, refuseAddress } from './lifecycle.ts';
+import { keepHeapTight } from './memory.ts';
 import { PRODUCT } from './product.ts';
 import { productionOptions } from './production.ts';
 import type { Settings } from './settings.ts';
@@ -21,6 +22,7 @@ function refuseDatabase(error: NodeJS.ErrnoException): never {
 
 /** Runs the product on PostgreSQL and Firebase. Only code, never a setting, can supply another `identity`. */
 export async function serve(settings: Settings, identity?: IdentityProvider): Promise<Api> {
+  keepHeapTight();
   const { DATABASE_URL, DATABASE_POOL_SIZE, HOST, PORT } = settings;
   const database = await openPostgres(DATABASE_URL, { poolSize: DATABASE_POOL_SIZE }).catch(refuseDatabase);
   const firebase = initializeApp({ projectId: settings.FIREBASE_PROJECT_ID, credential: applicationDefault() });

@@ -1,6 +1,6 @@
 import { Satisfaction, SatisfactionQuery } from '#domain/api/satisfaction';
 import { filterIndex, NOT_ENOUGH, verdictOf } from '#domain/satisfaction';
-import { SECOND_MS } from '#domain/time';
+import { MINUTE_MS, SECOND_MS } from '#domain/time';
 import { whenBothReady } from '../../cache/eventually.ts';
 import { Fresh } from '../../cache/fresh.ts';
 import { cached } from '../../cache/replies.ts';
@@ -10,6 +10,8 @@ import { currentGrades } from './grades.ts';
 
 /** A new answer is promised to show within a minute. */
 const MAX_AGE_MS = 50 * SECOND_MS;
+/** Grading otherwise waits for a request, and the first one after a quiet night would wait for the whole backlog. */
+const CATCH_UP_MS = 10 * MINUTE_MS;
 
 /** The stored grades, turned to give all stores under one filter. */
 class GradeTable {
@@ -33,6 +35,9 @@ class GradeTable {
 
 export const satisfactionRoutes: Module = (app, { db, clock, directory }) => {
   const table = new Fresh(clock, MAX_AGE_MS, async () => new GradeTable(await currentGrades(db, clock)));
+  // A failure here also meets the next request, which reports it.
+  const catchUp = setInterval(() => Promise.resolve(table.get()).catch(() => {}), CATCH_UP_MS).unref();
+  app.addHook('onClose', async () => clearInterval(catchUp));
 
   app.get(
     '/satisfaction',

@@ -25,6 +25,8 @@ export const storeRoutes: Module = (app, context) => {
     {
       config: { access: 'operator' },
       schema: { summary: 'Every store for an admin, and their own for staff', response: { 200: OperatorStoreList } },
+      // Checking thousands of stores against the schema again would hold up every other request.
+      serializerCompiler: () => JSON.stringify,
     },
     async ({ operator }) => ({
       stores: (await directory.get()).all
