@@ -21,4 +21,9 @@
   margin: -4px 0 -24px;
   padding: 12px 0 24px;
   background: var(--card);
+
+  /* An open list needs the room. */
+  .dialog:has([aria-expanded='true']) & {
+    position: static;
+  }
 }
