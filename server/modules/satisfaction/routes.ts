@@ -48,6 +48,11 @@ export const satisfactionRoutes: Module = (app, { db, clock, directory }) => {
         querystring: SatisfactionQuery,
         response: { 200: Satisfaction },
       },
+      preValidation({ query }: { query: { ageBand?: string } }, _reply, done) {
+        // A plus sign that was not percent-encoded arrives as a space.
+        if (query.ageBand === '70 ') query.ageBand = '70+';
+        done();
+      },
     },
     cached<unknown, SatisfactionQuery>(({ query }) =>
       whenBothReady(directory.get(), table.get(), (stores, grades) => {

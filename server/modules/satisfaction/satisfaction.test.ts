@@ -49,6 +49,7 @@ describeApi('satisfaction', (api) => {
     await answer(store, [25, 25, 25], { ageBand: '70+' });
     await answer(store, [25, 25], { ageBand: null });
     expect(await served('?ageBand=70%2B')).toEqual([{ storeId: store.id, face: 'notEnough', goodForYou: false }]);
+    expect(await faceOf('?ageBand=70+')).toBe('notEnough');
     expect(await faceOf('?gender=&ageBand=&style=')).toBe('bigSmile');
     expect((await api.anonymous.get('/satisfaction?style=mullet')).status).toBe(422);
   });
