@@ -1,7 +1,8 @@
 import type { Page } from '@playwright/test';
 import { createStore, expect, sharedData, skipSharedData, test } from '../support/index.ts';
 import { button, choose, field, heading, signIn, SIZES, tab } from './console.ts';
-import { chooseFiles, review } from './files.ts';
+import { chooseFiles } from './files.ts';
+import { review } from './review.ts';
 
 test.use({ demoPerTest: true });
 

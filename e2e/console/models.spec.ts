@@ -2,7 +2,8 @@ import type { Page } from '@playwright/test';
 import sharp from 'sharp';
 import { expect, test, uploadModel } from '../support/index.ts';
 import { button, field, heading, signIn, SIZES, tab } from './console.ts';
-import { chooseFiles, review } from './files.ts';
+import { chooseFiles } from './files.ts';
+import { review } from './review.ts';
 
 test.use({ demoPerTest: true, builds: { app: true, console: true } });
 

@@ -1,26 +1,20 @@
-import { join } from 'node:path';
 import type { Page } from '@playwright/test';
 import type { OperatorStoreList } from '#domain/api/stores';
-import { expect, expectAccessible, PROJECT_ROOT, test, type Demo } from '../support/index.ts';
+import { expect, test, type Demo } from '../support/index.ts';
 import { heading, makeStaff, signIn, SIZES, tab } from './console.ts';
+import { review } from './review.ts';
 
 const STAFF_PAGES = ['Desk', 'Vouchers', 'Feedback'];
 const ADMIN_PAGES = ['Desk', 'Stores', 'Import', 'Models', 'Draw', 'Vouchers', 'Feedback', 'People', 'Activity'];
 
 test.use({ sampleChain: true });
 
-/** Holds the page to axe and to the window's width, in light and dark. With SCREENSHOTS set it joins the gallery. */
-async function review(page: Page, title: string, picture: string) {
+async function reviewPage(page: Page, title: string, picture: string) {
   await expect(heading(page, title)).toBeVisible();
   await expect(page.getByText('Loading…')).toBeHidden();
   await expect(page.getByRole('alert')).toBeHidden();
   expect(await page.evaluate(() => document.documentElement.scrollWidth - innerWidth), 'sideways overflow').toBe(0);
-  for (const colorScheme of ['dark', 'light'] as const) {
-    await page.emulateMedia({ colorScheme });
-    await expectAccessible(page);
-    const path = join(PROJECT_ROOT, 'build/screenshots/console', `${picture}-${colorScheme}.png`.toLowerCase());
-    if (process.env.SCREENSHOTS) await page.screenshot({ path });
-  }
+  await review(page, picture.toLowerCase());
 }
 
 async function firstStore(demo: Demo) {
@@ -36,22 +30,22 @@ for (const [size, viewport] of Object.entries(SIZES)) {
       test.slow();
       const store = await firstStore(demo);
       await page.goto('/console/');
-      await review(page, 'Sign in', `${size}-sign-in`);
+      await reviewPage(page, 'Sign in', `${size}-sign-in`);
       await signIn(page, demo, `desk?store=${store.id}`);
       await expect(page.getByText(`${store.name} · ${store.code}`)).toBeVisible();
       await expect(page.getByRole('navigation', { name: 'Pages' }).getByRole('link')).toHaveText(ADMIN_PAGES);
       for (const name of ADMIN_PAGES) {
         await tab(page, name).click();
-        await review(page, name, `${size}-${name}`);
+        await reviewPage(page, name, `${size}-${name}`);
       }
 
       await tab(page, 'Stores').click();
       await page.getByRole('link', { name: store.name, exact: true }).click();
       await expect(page.getByRole('button', { name: 'Zoom in' })).toBeVisible();
-      await review(page, store.name, `${size}-store`);
+      await reviewPage(page, store.name, `${size}-store`);
       await tab(page, 'Draw').click();
       await page.getByRole('link', { name: 'Draw rules' }).click();
-      await review(page, 'Draw rules', `${size}-rules`);
+      await reviewPage(page, 'Draw rules', `${size}-rules`);
     });
 
     test("staff get their store's three pages, and no others by address", async ({ page, demo }) => {
@@ -61,7 +55,7 @@ for (const [size, viewport] of Object.entries(SIZES)) {
       await expect(page.getByRole('navigation', { name: 'Pages' }).getByRole('link')).toHaveText(STAFF_PAGES);
       for (const name of STAFF_PAGES) {
         await tab(page, name).click();
-        await review(page, name, `${size}-staff-${name}`);
+        await reviewPage(page, name, `${size}-staff-${name}`);
       }
 
       const closedToStaff = ADMIN_PAGES.filter((name) => !STAFF_PAGES.includes(name));

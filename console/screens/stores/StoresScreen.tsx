@@ -7,7 +7,7 @@ import { isStale } from '#domain/liveWait';
 import { isOpenAt } from '#domain/openHours';
 import { MINUTE_MS, storeWallClock } from '#domain/time';
 import { Button, LinkButton } from '../../components/Button';
-import { SearchField, SelectField } from '../../components/Field';
+import { optionsOf, SearchField, SelectField } from '../../components/Field';
 import { Badge } from '../../components/Notice';
 import { EmptyState, Page } from '../../components/Page';
 import { Remote } from '../../components/Remote';
@@ -22,7 +22,7 @@ import { ExportButton } from './ExportButton';
 import styles from './Stores.module.css';
 
 const words = strings.stores;
-const STATUS_OPTIONS = Object.entries(words.statuses).map(([value, label]) => ({ value, label }));
+const STATUS_OPTIONS = optionsOf(words.statuses);
 
 type Row = OperatorStore & { live?: LiveList['live'][number] };
 
