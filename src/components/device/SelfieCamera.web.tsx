@@ -1,33 +1,15 @@
-import { useEffect, useEffectEvent, useImperativeHandle, useRef, type ReactElement } from 'react';
+import { useImperativeHandle, useRef, type ReactElement } from 'react';
 import { PHOTO_MAX_PIXELS } from '#domain/chart';
+import { CameraVideo } from './CameraVideo.web';
 import type { SelfieCameraProps } from './SelfieCamera.types';
 
-export function SelfieCamera({ ref, facing, isActive, onReady, onUnavailable }: SelfieCameraProps): ReactElement {
+export function SelfieCamera({ ref, ...camera }: SelfieCameraProps): ReactElement {
   const video = useRef<HTMLVideoElement>(null);
-  const reportUnavailable = useEffectEvent(onUnavailable);
-
-  useEffect(() => {
-    if (!isActive) return;
-    let isCurrent = true;
-    const open = async (): Promise<MediaStream> => {
-      const facingMode = facing === 'front' ? 'user' : 'environment';
-      const stream = await navigator.mediaDevices.getUserMedia({ video: { facingMode, width: PHOTO_MAX_PIXELS } });
-      if (isCurrent && video.current) video.current.srcObject = stream;
-      return stream;
-    };
-    const opening = open().catch(() => {
-      if (isCurrent) reportUnavailable();
-    });
-    return () => {
-      isCurrent = false;
-      void opening.then((stream) => stream?.getTracks().forEach((track) => track.stop()));
-    };
-  }, [facing, isActive]);
 
   useImperativeHandle(
     ref,
     () => ({
-      // Only the style below mirrors the picture, so the frame itself is as the stylist would see it.
+      // Only a style mirrors the viewfinder, so the frame itself is as the stylist would see it.
       async takePhoto() {
         const frame = video.current as HTMLVideoElement;
         const { videoWidth, videoHeight, clientWidth, clientHeight } = frame;
@@ -42,21 +24,5 @@ export function SelfieCamera({ ref, facing, isActive, onReady, onUnavailable }: 
     [],
   );
 
-  return (
-    <video
-      ref={video}
-      aria-hidden
-      autoPlay
-      muted
-      playsInline
-      onPlaying={onReady}
-      style={{
-        position: 'absolute',
-        width: '100%',
-        height: '100%',
-        objectFit: 'cover',
-        transform: facing === 'front' ? 'scaleX(-1)' : undefined,
-      }}
-    />
-  );
+  return <CameraVideo ref={video} width={PHOTO_MAX_PIXELS} {...camera} />;
 }
