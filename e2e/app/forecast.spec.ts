@@ -80,7 +80,7 @@ test.describe('in a town of five stores', () => {
 
   test('links to the live count on the map, and Store detail links back', async ({ page }) => {
     await choose(page, 'Store', /^Harajuku/);
-    await button(page, 'See the live count on the map').click();
+    await button(page, 'Live count on the map').click();
     await expect(button(page, 'Harajuku, 9 waiting')).toBeInViewport();
     await review(page, 'map-chosen-store');
 

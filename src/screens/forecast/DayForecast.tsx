@@ -12,7 +12,7 @@ import { space } from '../../components/theme';
 import { Card, EmptyState, RemoteView, Text } from '../../components/ui';
 import { useRemote } from '../../store/api/useRemote';
 import { useForecastQuery } from '../../store/forecast/endpoints';
-import { formatStoreDate, formatWeekday } from '../../utils/format/storeTime';
+import { formatWeekday } from '../../utils/format/storeTime';
 import { strings } from '../../utils/strings';
 
 const words = strings.forecast;
@@ -43,9 +43,9 @@ export function DayForecast({ store, now, date, times, time, onChooseTime }: Day
         <Card>
           {chosen ? (
             <QueueCount
-              caption={words.expected(formatStoreDate(date), time)}
+              caption={words.expected(time)}
               waiting={chosen.waiting}
-              color="accent"
+              color="ink"
               crowd={crowdOf(chosen.waiting, store.seats)}
               detail={words.likely(chosen)}
             />

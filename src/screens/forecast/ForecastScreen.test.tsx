@@ -46,7 +46,7 @@ test('acceptance 5: next Tuesday shows the slot medians, with the chosen slot hi
   expect(bars()).toEqual(places.USUAL_DAY.map((median, slot) => [places.slotTime(slot), median]));
   expect(screen.getByTestId('bar-17:30')).toHaveStyle({ backgroundColor: PALETTES.light.accent });
   expect(screen.getByTestId('bar-17:00')).toHaveStyle({ backgroundColor: PALETTES.light.ink });
-  expect(screen.getByTestId('queue-count')).toHaveTextContent(/Tue 12 Jan, 17:30.*9people waitingLikely \d+ to \d+/);
+  expect(screen.getByTestId('queue-count')).toHaveTextContent(/^Expected at 17:30.*9people waitingLikely \d+ to \d+/);
 });
 
 test('offers the stores nearest first, and 14 days by the store’s calendar and the server’s clock', async () => {
@@ -113,7 +113,7 @@ test('offline it keeps a loaded day, explains another, and loads that on reconne
   await choose('Date', 'Tue 12 Jan');
   await screen.findByText('Forecast unavailable offline');
   await network.setOnline(true);
-  await screen.findByText(/^Expected Tue 12 Jan/);
+  await screen.findByText('Estimated from the last 8 Tuesdays');
 });
 
 test('a failure is not shown as missing history, and can be retried', async () => {
@@ -129,7 +129,7 @@ test('a failure is not shown as missing history, and can be retried', async () =
 test('its link opens the map on that store, with the live count', async () => {
   await openForecast();
   await choose('Store', /^Harajuku/);
-  await press('See the live count on the map');
+  await press('Live count on the map');
   await layOutMap();
   await findMarker('Harajuku, 9 waiting');
   expect(googleMap.camera?.center).toEqual({ latitude: town.harajuku.lat, longitude: town.harajuku.lon });
@@ -143,6 +143,6 @@ test('its link opens the map on that store, with the live count', async () => {
   await choose('Store', /^Gym G12/);
   await findSelect('Date, Mon 2 Feb');
   await choose('Time', '18:00');
-  await screen.findByText('Expected Mon 2 Feb, 18:00');
+  await screen.findByText('Expected at 18:00');
   expect(new Map(bars())).toEqual(medians);
 });

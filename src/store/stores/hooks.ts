@@ -26,10 +26,11 @@ export function useStores(inFront: boolean): Remote<readonly Store[]> {
 export function useLiveCounts(inFront: boolean): Remote<CountsByStore> {
   const data = useAppSelector(selectCountsByStore);
   const loadedAt = useAppSelector(selectLiveCopy)?.loadedAt;
+  // `skipPollingIfUnfocused` would still fetch in the background each time the signal came back.
+  const isAppInFront = useAppSelector((state) => state.api.config.focused);
   const query = storesApi.useLiveQuery(undefined, {
-    skip: !inFront,
+    skip: !inFront || !isAppInFront,
     pollingInterval: LIVE_POLL_MS,
-    skipPollingIfUnfocused: true,
     refetchOnMountOrArgChange: LIVE_FRESH_SECONDS,
   });
   return { ...useRemote(query), data, loadedAt };

@@ -19,6 +19,15 @@
   filter: invert(1) hue-rotate(180deg) brightness(0.85) saturate(0.5);
 }
 
+/* The empty corners of a marker's box must not cover its neighbours. */
+.store-map .leaflet-marker-icon.store-map-marker {
+  pointer-events: none;
+}
+
+.store-map-marker [data-marker] > * {
+  pointer-events: auto;
+}
+
 .store-map-marker > div,
 .store-map-marker [data-marker] {
   display: flex;

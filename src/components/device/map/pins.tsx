@@ -15,7 +15,7 @@ export type WaitLook = Crowd | 'stale' | 'closed' | 'unknown';
 /** What a store's marker shows, and `says` aloud. A face that has not loaded is undefined. */
 export type Pin = { says: string } & ({ look: WaitLook; text: string } | { face: FaceName | undefined });
 
-export const STORE_BOX: MarkerBox = { width: 76, height: 60, anchorY: 44 };
+export const STORE_BOX: MarkerBox = { width: 100, height: 60, anchorY: 44 };
 export const ROUND_BOX: MarkerBox = { width: 46, height: 46, anchorY: 23 };
 
 type Color = keyof Palette;
@@ -95,7 +95,7 @@ export function OriginPin({ isStation }: { isStation: boolean }): ReactElement {
 const centred = { alignItems: 'center', justifyContent: 'center' } as const;
 
 const useStyles = makeStyles(({ colors }) => ({
-  storeBox: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
+  storeBox: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', pointerEvents: 'box-none' },
   tag: {
     ...centred,
     flexDirection: 'row',

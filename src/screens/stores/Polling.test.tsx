@@ -1,0 +1,43 @@
+import { act } from '@testing-library/react-native';
+import { launchApp, openTab, withDemo } from '../../../test/app';
+import { findMarker, openMap } from '../../../test/app/map';
+import { createStore, setLiveCount } from '../../../test/demo';
+import { network } from '../../../test/device/network';
+import { system } from '../../../test/device/system';
+
+// In a file of its own: fake timers cannot clear the real ones that NetInfo keeps from an earlier launch.
+
+const demo = withDemo();
+
+afterEach(() => jest.useRealTimers());
+
+test('counts are polled in one request, only while the screen and the app are in front', async () => {
+  jest.useFakeTimers({ advanceTimers: true, doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'] });
+  const polls = () => network.requests.filter((request) => request.endsWith('/live'));
+  const wait = (seconds: number) => act(() => jest.advanceTimersByTimeAsync(seconds * 1000));
+  const store = await createStore(demo(), { name: 'Shibuya' });
+  await setLiveCount(demo(), store, 2);
+  await launchApp();
+  await openMap();
+  await findMarker('Shibuya, 2 waiting');
+  await setLiveCount(demo(), store, 5);
+  await wait(30);
+  await findMarker('Shibuya, 5 waiting');
+  expect(polls()).toEqual(['GET /live', 'GET /live']);
+
+  await system.toBackground();
+  await wait(120);
+  await network.setOnline(false);
+  await network.setOnline(true);
+  expect(polls()).toHaveLength(2);
+  await setLiveCount(demo(), store, 6);
+  await system.toForeground();
+  await findMarker('Shibuya, 6 waiting');
+
+  await openTab('Chart');
+  await wait(120);
+  expect(polls()).toHaveLength(3);
+  await setLiveCount(demo(), store, 7);
+  await openTab('Map');
+  await findMarker('Shibuya, 7 waiting');
+});
