@@ -3,6 +3,13 @@ import { spawn } from 'node:child_process';
 import { existsSync, readFileSync } from 'node:fs';
 import { setInterval } from 'node:timers';
 
+// npm prepares a git dependency with a second `npm install`, which inherits --global and overwrites the first.
+if (process.env._PACOTE_NO_PREPARE_ && process.env.npm_config_global === 'true') {
+  console.error('npm cannot build this package for a global install from git. Install it without --global,');
+  console.error('or run `npm pack GIT_URL` and install the file that it makes.');
+  process.exit(1);
+}
+
 const read = (path) => JSON.parse(readFileSync(path, 'utf8'));
 const { dependencies, devDependencies } = read('package.json');
 const isInstalled = ([name, version]) =>

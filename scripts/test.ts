@@ -1,6 +1,7 @@
 import { spawnSync } from 'node:child_process';
 import { existsSync, mkdirSync, readFileSync, rmSync } from 'node:fs';
 import { join, relative } from 'node:path';
+import { MINUTE_MS } from '#domain/time';
 import { binOf, ROOT } from './project.ts';
 import { outcomesOfJest, outcomesOfPlaywright, summarise, withExitStatus, type Outcome } from './testReport.ts';
 
@@ -13,6 +14,7 @@ interface Step {
 }
 
 const REPORT = join(ROOT, 'build', `test-report-${process.pid}.json`);
+const STEP_TIMEOUT_MS = 45 * MINUTE_MS;
 const TYPESCRIPT_PROJECTS = ['.', 'server', 'console', 'server/demo/page'];
 
 const npm = process.env.npm_execpath;
@@ -29,7 +31,8 @@ const STEPS: Step[] = [
     args: [binOf('vitest'), 'run', '--reporter=default', '--reporter=json', `--outputFile.json=${REPORT}`],
     read: outcomesOfJest,
   },
-  { name: 'jest', args: [binOf('jest'), '--json', `--outputFile=${REPORT}`], read: outcomesOfJest },
+  // Jest ends its workers by force, but without them it would wait for the app's timers for ever.
+  { name: 'jest', args: [binOf('jest'), '--forceExit', '--json', `--outputFile=${REPORT}`], read: outcomesOfJest },
   {
     name: 'playwright',
     args: [binOf('@playwright/test', 'playwright'), 'test', '--reporter=list,json'],
@@ -41,7 +44,7 @@ function run({ name, args, read }: Step): Outcome[] {
   console.log(`\n=== ${name} ===`);
   const startedAt = Date.now();
   const env = { ...process.env, PLAYWRIGHT_JSON_OUTPUT_FILE: REPORT };
-  const { status } = spawnSync(process.execPath, args, { cwd: ROOT, stdio: 'inherit', env });
+  const { status } = spawnSync(process.execPath, args, { cwd: ROOT, stdio: 'inherit', env, timeout: STEP_TIMEOUT_MS });
   const reported = read && existsSync(REPORT) ? read(JSON.parse(readFileSync(REPORT, 'utf8')) as never) : [];
   rmSync(REPORT, { force: true });
   console.log(`=== ${name}: ${status === 0 ? 'ok' : 'FAILED'} in ${Math.round((Date.now() - startedAt) / 1000)} s ===`);
