@@ -9,6 +9,7 @@ import { mapSlice } from './map/slice';
 import { networkSlice } from './network/slice';
 import type { Vault } from './persistence/Vault';
 import { storedSession } from './session/slice';
+import { typingSlice } from './session/typingSlice';
 import { storedSettings } from './settings/slice';
 import { storesSlice } from './stores/slice';
 import { storedVisitDrafts } from './visits/draftsSlice';
@@ -29,6 +30,7 @@ export function createRootReducer(vault: Vault) {
     visits: vault.keep('visits', storedVisits),
     visitDrafts: vault.keep('visitDrafts', storedVisitDrafts),
     alerts: alertsSlice.reducer,
+    typing: typingSlice.reducer,
     settings: vault.keep('settings', storedSettings),
   });
 }

@@ -6,7 +6,9 @@ import { makeStyles, radius, size, space } from '../theme';
 import { Icon, IconButton, Text, Touchable } from '../ui';
 import type { NotificationBannersView } from './NotificationBanners.types';
 
-/** The newest notification, over the top of the page as a phone shows it. The others wait behind it. */
+const PLACE = { order: -1, width: '100%', maxWidth: size.contentWidth, alignSelf: 'center' };
+
+/** The newest notification, at the top of the page. It stays until it is dealt with, so it covers nothing. */
 export const NotificationBanners: NotificationBannersView = () => {
   const styles = useStyles();
   const tray = useSyncExternalStore(browserTray.subscribe, browserTray.snapshot);
@@ -14,15 +16,15 @@ export const NotificationBanners: NotificationBannersView = () => {
   if (!newest) return null;
   const { id, title, body } = newest;
   return (
-    <View role="alert" style={styles.place}>
+    <div role="alert" style={PLACE}>
       <View style={styles.banner}>
         <Touchable onPress={() => browserTray.tap(id)} style={styles.open}>
           <Icon name="bell-ring-outline" color="paper" />
           <View style={styles.words}>
-            <Text variant="strong" color="paper">
+            <Text variant="strong" color="paper" numberOfLines={1}>
               {title}
             </Text>
-            <Text variant="caption" color="paper">
+            <Text variant="caption" color="paper" numberOfLines={2}>
               {body}
             </Text>
           </View>
@@ -34,12 +36,11 @@ export const NotificationBanners: NotificationBannersView = () => {
           onPress={() => browserTray.remove([id])}
         />
       </View>
-    </View>
+    </div>
   );
 };
 
 const useStyles = makeStyles(({ colors }) => ({
-  place: { position: 'absolute', top: 0, width: '100%', maxWidth: size.contentWidth, alignSelf: 'center' },
   banner: { flexDirection: 'row', margin: space.sm, borderRadius: radius.card, backgroundColor: colors.ink },
   open: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.md, padding: space.md, paddingRight: 0 },
   words: { flex: 1 },

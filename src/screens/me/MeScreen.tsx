@@ -1,8 +1,7 @@
-import type { ReactElement } from 'react';
-import { useFormState } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { useRef, type ReactElement } from 'react';
+import { StyleSheet, View, type ScrollView } from 'react-native';
 import { space } from '../../components/theme';
-import { Button, Notice, Screen, Text } from '../../components/ui';
+import { Button, Notice, Screen } from '../../components/ui';
 import type { TabScreenProps } from '../../navigators/routes';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectHasUnsentSettings, selectSyncFailure } from '../../store/settings/slice';
@@ -17,25 +16,21 @@ const words = strings.me;
 
 export function MeScreen({ navigation }: TabScreenProps<'Me'>): ReactElement {
   const dispatch = useAppDispatch();
-  const form = useMeForm(() => navigation.navigate('Tabs', { screen: 'Me' }, { pop: true }));
-  const { errors } = useFormState({ control: form.control });
+  const scroll = useRef<ScrollView>(null);
+  const nextCutTop = useRef(0);
+  const form = useMeForm(() => {
+    navigation.navigate('Tabs', { screen: 'Me' }, { pop: true });
+    // Every field that can be at fault is in that section.
+    scroll.current?.scrollTo({ y: nextCutTop.current, animated: false });
+  });
   const syncFailure = useAppSelector((state) => (selectHasUnsentSettings(state) ? selectSyncFailure(state) : null));
   const retry = strings.common.retry;
-  // The field at fault may be scrolled out of sight.
-  const faultyField = errors.lastCutDay ? words.reminder.lastCutDay : errors.interval && words.reminder.interval;
 
   const footer = form.hasEdits ? (
-    <>
-      {faultyField && (
-        <Text variant="label" color="accent">
-          {words.check(faultyField)}
-        </Text>
-      )}
-      <View style={styles.buttons}>
-        <Button kind="quiet" label={strings.common.unsaved.discard} onPress={form.discard} />
-        <Button kind="primary" label={strings.common.save} onPress={form.save} style={styles.save} />
-      </View>
-    </>
+    <View style={styles.buttons}>
+      <Button kind="quiet" label={strings.common.unsaved.discard} onPress={form.discard} />
+      <Button kind="primary" label={strings.common.save} onPress={form.save} style={styles.save} />
+    </View>
   ) : form.notStored ? (
     <Notice tone="error" message={words.notStored} action={{ label: retry, onPress: form.save }} />
   ) : (
@@ -49,9 +44,11 @@ export function MeScreen({ navigation }: TabScreenProps<'Me'>): ReactElement {
   );
 
   return (
-    <Screen title={words.title} footer={footer}>
+    <Screen title={words.title} footer={footer} scrollRef={scroll}>
       <ProfileSection control={form.control} />
-      <ReminderSection control={form.control} onToggle={(reminderOn) => form.saveNow({ reminderOn })} />
+      <View onLayout={({ nativeEvent }) => (nextCutTop.current = nativeEvent.layout.y)}>
+        <ReminderSection control={form.control} onToggle={(reminderOn) => form.saveNow({ reminderOn })} />
+      </View>
       <AccountSection hasEdits={form.hasEdits} onSignIn={() => navigation.navigate('SignIn')} onLeft={form.discard} />
     </Screen>
   );

@@ -64,7 +64,7 @@ export function StationSearch({ query, onQuery, onChoose, onClose }: StationSear
         {currentData?.stations.map((station, index) => {
           const [name, ...place] = station.name.split(', ');
           return (
-            <Touchable key={index} aria-label={station.name} onPress={() => onChoose(station)} style={styles.result}>
+            <Touchable key={index} onPress={() => onChoose(station)} style={styles.result}>
               <Text variant="strong">{name}</Text>
               <Text variant="caption" color="inkSoft">
                 {place.join(', ')}

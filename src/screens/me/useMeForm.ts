@@ -1,8 +1,11 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useMemo, useRef, useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import cloneDeep from 'lodash/cloneDeep';
+import pick from 'lodash/pick';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { useForm, type Control } from 'react-hook-form';
 import { useConfirm, useToast } from '../../components/ui';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectTypedSettings, typed } from '../../store/session/typingSlice';
 import { selectSettings, type Settings } from '../../store/settings/slice';
 import { saveSettings } from '../../store/settings/thunks';
 import { strings } from '../../utils/strings';
@@ -19,19 +22,32 @@ export interface MeForm {
   discard(): void;
 }
 
-export function useMeForm(returnToForm: () => void): MeForm {
+export function useMeForm(showFault: () => void): MeForm {
   const dispatch = useAppDispatch();
   const toast = useToast();
   const confirm = useConfirm();
   const settings = useAppSelector(selectSettings);
   const saved = useMemo(() => toFormValues(settings), [settings]);
   // A profile that arrives from the server, or a scan, updates only the fields that are not being edited.
-  const { control, formState, handleSubmit, reset } = useForm({
+  const { control, formState, handleSubmit, reset, setValue, subscribe } = useForm({
     values: saved,
     resetOptions: { keepDirtyValues: true },
   });
   const hasEdits = Object.keys(formState.dirtyFields).length > 0;
   const [notStored, setNotStored] = useState(false);
+
+  useEffect(() => {
+    const unsaved = dispatch((_dispatch, getState) => selectTypedSettings(getState())) as Partial<MeValues>;
+    for (const field of Object.keys(unsaved) as (keyof MeValues)[]) {
+      setValue(field, unsaved[field] ?? null, { shouldDirty: true });
+    }
+    return subscribe({
+      formState: { values: true, dirtyFields: true },
+      // The store freezes what it is given, and the form changes its values in place.
+      callback: ({ values, dirtyFields = {} }) =>
+        dispatch(typed({ settings: cloneDeep(pick(values, Object.keys(dirtyFields))) })),
+    });
+  }, [dispatch, setValue, subscribe]);
 
   async function saveNow(changes: Partial<Settings>): Promise<boolean> {
     const stored = await dispatch(saveSettings(changes)).then(
@@ -46,7 +62,7 @@ export function useMeForm(returnToForm: () => void): MeForm {
     const changes = changesIn(values, settings);
     reset(toFormValues({ ...settings, ...changes }), { keepDirtyValues: false });
     if (await saveNow(changes)) toast(strings.me.saved);
-  }, returnToForm);
+  }, showFault);
 
   const onLeave = useRef<() => Promise<void>>(undefined);
   onLeave.current = async () => {
@@ -54,7 +70,8 @@ export function useMeForm(returnToForm: () => void): MeForm {
     if (hasEdits && (await confirm({ title, message, confirmLabel: strings.common.save, cancelLabel: later })))
       await save();
   };
-  useFocusEffect(useCallback(() => () => void onLeave.current?.(), []));
+  const navigation = useNavigation();
+  useEffect(() => navigation.addListener('blur', () => void onLeave.current?.()), [navigation]);
 
   return {
     control,

@@ -7,6 +7,8 @@ import type { RootScreenProps } from '../../navigators/routes';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectSession, signInRestarted } from '../../store/session/slice';
 import { finishSignIn, sendSignInLink } from '../../store/session/thunks';
+import { selectTypedEmail, typed } from '../../store/session/typingSlice';
+import { useAnnouncement } from '../../utils/hooks/useAnnouncement';
 import { strings } from '../../utils/strings';
 import { EmailForm } from './EmailForm';
 
@@ -16,18 +18,19 @@ export function SignInScreen({ navigation, route }: RootScreenProps<'SignIn'>): 
   const dispatch = useAppDispatch();
   const toast = useToast();
   const { account, linkSentTo, link, verifying, problem, expired } = useAppSelector(selectSession);
-  const [text, setText] = useState(linkSentTo ?? '');
+  const text = useAppSelector(selectTypedEmail) ?? linkSentTo ?? '';
+  const setText = (email: string): void => void dispatch(typed({ email }));
   const [sending, setSending] = useState(false);
 
   const finished = useIsFocused() && !!account;
   const then = route.params?.then;
+  useAnnouncement(finished ? words.done : undefined);
   useEffect(() => {
     if (!finished) return;
-    toast(words.done);
     if (then === 'Scan') navigation.replace('Scan');
     else if (then === 'Survey') navigation.popTo('Tabs', { screen: 'Survey' });
     else navigation.goBack();
-  }, [finished, then, navigation, toast]);
+  }, [finished, then, navigation]);
 
   async function send(email: string): Promise<void> {
     setSending(true);

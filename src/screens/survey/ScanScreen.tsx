@@ -1,8 +1,10 @@
 import { useEffect, useState, type ReactElement } from 'react';
-import { Screen, useDiscardGuard, useToast } from '../../components/ui';
+import { Screen, useDiscardGuard } from '../../components/ui';
 import type { RootScreenProps } from '../../navigators/routes';
 import { askToNotify } from '../../store/alerts/thunks';
-import { useAppDispatch } from '../../store/hooks';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectTypedBarcode, typed } from '../../store/session/typingSlice';
+import { useAnnouncement } from '../../utils/hooks/useAnnouncement';
 import { strings } from '../../utils/strings';
 import { CodeEntry } from './scan/CodeEntry';
 import { ConfirmTicket } from './scan/ConfirmTicket';
@@ -13,31 +15,36 @@ const words = strings.survey.scan;
 
 function Scan({ navigation, route }: RootScreenProps<'Scan'>): ReactElement {
   const dispatch = useAppDispatch();
-  const toast = useToast();
   const [barcode, setBarcode] = useState(route.params?.barcode ?? null);
-  const [typed, setTyped] = useState('');
+  const text = useAppSelector(selectTypedBarcode);
+  const setText = (typedText: string): void => void dispatch(typed({ barcode: typedText }));
   const [added, setAdded] = useState(false);
-  const [tried, setTried] = useState(false);
-  useDiscardGuard(typed.trim() !== '' && !tried);
+  // Typed text leaves the field when it is sent, and comes back to be corrected if the server refuses it.
+  const [sentText, setSentText] = useState('');
+  useDiscardGuard(text.trim() !== '', () => setText(''));
 
+  useAnnouncement(added ? words.added : undefined);
   useEffect(() => {
     if (!added) return;
-    toast(words.added);
     if (navigation.isFocused()) navigation.goBack();
     // Asked now, when the reason for it is plain.
     void dispatch(askToNotify());
-  }, [added, dispatch, navigation, toast]);
+  }, [added, dispatch, navigation]);
 
   if (barcode) {
     return (
       <ConfirmTicket
         barcode={barcode}
         onBack={navigation.goBack}
-        onSend={() => setTried(true)}
+        onSend={() => {
+          if (text) setSentText(text);
+          setText('');
+        }}
         onAdded={() => setAdded(true)}
         onRescan={() => {
           setBarcode(null);
-          setTried(false);
+          setText(text || sentText);
+          setSentText('');
         }}
       />
     );
@@ -46,11 +53,11 @@ function Scan({ navigation, route }: RootScreenProps<'Scan'>): ReactElement {
     <Screen title={words.title} onBack={navigation.goBack}>
       <Viewfinder
         onTicket={(scanned) => {
-          setTyped('');
+          setText('');
           setBarcode((first) => first ?? scanned);
         }}
       />
-      <CodeEntry text={typed} onChange={setTyped} onTicket={setBarcode} />
+      <CodeEntry text={text} onChange={setText} onTicket={setBarcode} />
     </Screen>
   );
 }

@@ -37,7 +37,7 @@ test('acceptance 8: six taps answer the ticket, and a stamp appears for this mon
   expect(sent).toEqual([{ scores: [5, 4, 3, 2, 1], comment: null }]);
   expect((await api('GET', '/tickets')).tickets).toMatchObject([{ state: 'answered' }]);
   await press('Back');
-  await screen.findByRole('button', { name: 'Stamp sheet, 1 stamp this month' });
+  await screen.findByRole('button', { name: '1 stamp this month' });
   expect(screen.queryByRole('button', { name: /survey/ })).toBeNull();
   expect([...tray.showing.keys(), ...tray.scheduled.keys()]).toEqual([]);
 });
@@ -100,7 +100,7 @@ test('acceptance 9: a drawn month is pending until a stamp of this month shows t
   const outcomes = [];
   for (const email of emails) {
     const { api } = await launchSignedIn(email);
-    await press(/^Stamp sheet/);
+    await press(/Stamp sheet/);
     await screen.findByText('April 2031');
     expect(screen.getByText('Pending')).toBeOnTheScreen();
     await press('Back');
@@ -118,7 +118,7 @@ test('acceptance 9: a drawn month is pending until a stamp of this month shows t
     await network.setOnline(false);
     await restartApp();
     await openTab('Survey');
-    await press('Stamp sheet, 1 stamp this month');
+    await press('1 stamp this month');
     await screen.findByText(outcome === 'won' ? 'Won' : 'Lost');
     if (voucherCode) expect(screen.getByText(voucherCode)).toBeOnTheScreen();
 

@@ -10,17 +10,20 @@ import { strings } from '../../utils/strings';
 import { ActiveTickets } from './home/ActiveTickets';
 import { HowItWorks } from './home/HowItWorks';
 import { StampSheetLink } from './home/StampSheetLink';
+import { useActiveTickets } from './home/useActiveTickets';
 
 const words = strings.survey;
 
 export function SurveyHomeScreen({ navigation }: TabScreenProps<'Survey'>): ReactElement {
   const account = useAppSelector(selectAccount);
   const draw = useRemote(useCurrentDrawQuery());
+  const tickets = useActiveTickets();
+  const scanKind = tickets.open.length > 0 ? 'secondary' : 'primary';
   const scan = (): void => (account ? navigation.navigate('Scan') : navigation.navigate('SignIn', { then: 'Scan' }));
   return (
     <Screen
       title={words.title}
-      footer={<Button kind="primary" icon="barcode-scan" label={words.home.scan} onPress={scan} />}
+      footer={<Button kind={scanKind} icon="barcode-scan" label={words.home.scan} onPress={scan} />}
     >
       {account === undefined && <Loading />}
       {account === null && (
@@ -30,7 +33,7 @@ export function SurveyHomeScreen({ navigation }: TabScreenProps<'Survey'>): Reac
       )}
       {account && (
         <>
-          <ActiveTickets />
+          <ActiveTickets {...tickets} />
           <StampSheetLink onPress={() => navigation.navigate('Stamps')} />
         </>
       )}

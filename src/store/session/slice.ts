@@ -69,6 +69,9 @@ const sessionSlice = createSlice({
     deletionStarted(state) {
       state.deleting = true;
     },
+    accountFoundWhole(state) {
+      state.deleting = false;
+    },
   },
   extraReducers: (builder) =>
     builder.addCase(accountLeft, (_state, { payload: reason }) => ({
@@ -91,6 +94,7 @@ export const {
   signInFailed,
   signInRestarted,
   deletionStarted,
+  accountFoundWhole,
 } = sessionSlice.actions;
 export const { selectSession, selectAccount } = sessionSlice.selectors;
 

@@ -4,7 +4,7 @@ import { oneAtATime } from '../../utils/oneAtATime';
 import { crashReporter } from '../../utils/services/crashReporter';
 import { push } from '../../utils/services/push/push';
 import { api } from '../api/api';
-import { selectAccount, signedIn } from '../session/slice';
+import { accountFoundWhole, selectAccount, signedIn } from '../session/slice';
 import type { BackgroundTask } from '../types';
 import { visitsApi } from '../visits/endpoints';
 import { profileApi, UNTRACKED } from './endpoints';
@@ -32,6 +32,8 @@ export const syncProfile: BackgroundTask = ({ dispatch, getState, listen }) => {
       // Read first: any write would hide that the account is new and should take all of the device's settings.
       const profile = await dispatch(readProfile.initiate(undefined, UNTRACKED)).unwrap();
       dispatch(profileReceived({ profile }));
+      // A deletion that never arrived must not be carried out later, unasked.
+      dispatch(accountFoundWhole());
       registeredToken = profile.pushToken;
       registerPushToken();
       if (!selectHasUnsentSettings(getState())) return;

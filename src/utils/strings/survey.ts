@@ -22,12 +22,13 @@ export const survey = {
       'Get a stamp, and enter the draw.',
     ],
     unsent: (barcode: string): string => `Ticket ${barcode} has not been sent yet.`,
+    send: 'Send',
     alertsOff: 'Allow notifications to hear when your survey opens.',
   },
   ticket: {
     ownCut: 'Your cut',
-    childsCut: (ageBand: string): string => `Child’s cut (${ageBand})`,
-    number: (digits: string): string => `No. ${digits}`,
+    childsCut: (ageBand: string): string => `Child’s cut (${ageBand.replace(' ', '\u00a0')})`,
+    number: (digits: string): string => `No.\u00a0${digits}`,
     opensIn: 'Survey opens in',
     closesIn: (left: string): string => `Open for ${left} more`,
     start: 'Start survey',
@@ -36,7 +37,7 @@ export const survey = {
   alert: {
     channel: 'Surveys',
     title: 'Your survey is open',
-    body: (ticket: string): string => `${ticket}. Five taps earn a stamp.`,
+    body: (ticket: string): string => `${ticket}. Five questions earn a stamp.`,
   },
   draw: {
     title: (month: string): string => `${month} draw`,
@@ -59,7 +60,7 @@ export const survey = {
     noCamera: 'The camera is not available. Type the code from the ticket instead.',
     denied: 'Camera access is off. Allow it, or type the code from the ticket.',
     code: 'Ticket code',
-    codeHint: `Printed under the barcode, like ${EXAMPLE}`,
+    codeHint: `Under the barcode, like ${EXAMPLE}`,
     badCode: `That is not a ticket code. It has three parts, like ${EXAMPLE}.`,
     next: 'Continue',
     whose: 'Whose cut is this?',
@@ -77,7 +78,7 @@ export const survey = {
     progress: (number: number, count: number): string => `Question ${number} of ${count}`,
     questions: {
       result: { topic: 'Cut', ask: 'How is the cut?', words: ['Awful', 'Poor', 'OK', 'Good', 'Love it'] },
-      speed: { topic: 'Speed', ask: 'Was it quick?', words: ['Ages', 'Slow', 'OK', 'Quick', 'A flash'] },
+      speed: { topic: 'Speed', ask: 'Was it quick?', words: ['Ages', 'Slow', 'OK', 'Quick', 'Speedy'] },
       manner: { topic: 'Staff', ask: 'How were the staff?', words: ['Rude', 'Cold', 'OK', 'Kind', 'Lovely'] },
       cleanliness: {
         topic: 'Cleanliness',
@@ -87,7 +88,7 @@ export const survey = {
       return: {
         topic: 'Coming back',
         ask: 'Would you come back?',
-        words: ['Never', 'Unsure', 'Maybe', 'Likely', 'For sure'],
+        words: ['Never', 'Unsure', 'Maybe', 'Likely', 'Yes!'],
       },
     } satisfies Record<Question, { topic: string; ask: string; words: [string, string, string, string, string] }>,
     face: (word: string, score: number): string => `${word}, ${score} of 5`,

@@ -1,37 +1,27 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { ticketStateAt } from '#domain/ticketState';
-import { HOUR_MS, SECOND_MS } from '#domain/time';
 import { NotificationNotice } from '../../../components/survey/NotificationNotice';
 import { TicketCard } from '../../../components/survey/TicketCard';
 import { Notice, RemoteView } from '../../../components/ui';
 import { selectAlertsBlocked } from '../../../store/alerts/slice';
 import { askToNotify } from '../../../store/alerts/thunks';
-import { useServerNow } from '../../../store/clock/serverNow';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { selectSurveyDrafts, selectUnsentScans } from '../../../store/visits/draftsSlice';
-import { useTickets } from '../../../store/visits/hooks';
 import { strings } from '../../../utils/strings';
 import { HowItWorks } from './HowItWorks';
+import type { ActiveTicketsState } from './useActiveTickets';
 
 const words = strings.survey.home;
 
-export function ActiveTickets(): ReactElement {
+export function ActiveTickets({ remote, now, open, waiting }: ActiveTicketsState): ReactElement {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
-  const remote = useTickets();
   const drafts = useAppSelector(selectSurveyDrafts);
   const unsentScans = useAppSelector(selectUnsentScans);
   const alertsBlocked = useAppSelector(selectAlertsBlocked);
 
-  const tickets = remote.data ?? [];
-  const mayCountDown = tickets.some(({ state }) => state === 'waiting' || state === 'open');
-  const now = useServerNow(useIsFocused() && mayCountDown ? SECOND_MS : HOUR_MS);
-  const waiting = tickets.filter((ticket) => ticketStateAt(ticket, now) === 'waiting');
-  const open = tickets.filter((ticket) => ticketStateAt(ticket, now) === 'open');
-  // The server lists the newest first, and what needs attention soonest is the oldest.
-  const active = [...open.reverse(), ...[...waiting].reverse()];
-  const unsent = Object.keys(unsentScans).filter((barcode) => !tickets.some((ticket) => ticket.barcode === barcode));
+  const active = [...open, ...waiting];
+  const unsent = Object.keys(unsentScans).filter((code) => !remote.data?.some(({ barcode }) => barcode === code));
 
   return (
     <>
@@ -40,7 +30,7 @@ export function ActiveTickets(): ReactElement {
           key={barcode}
           tone="warn"
           message={words.unsent(barcode)}
-          action={{ label: strings.common.retry, onPress: () => navigation.navigate('Scan', { barcode }) }}
+          action={{ label: words.send, onPress: () => navigation.navigate('Scan', { barcode }) }}
         />
       ))}
       <RemoteView

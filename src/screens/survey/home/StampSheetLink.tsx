@@ -13,7 +13,7 @@ export function StampSheetLink({ onPress }: { onPress(): void }): ReactElement {
   const hasNews = useUnseenResults().length > 0;
   const detail = hasNews ? words.newResult : sheet && words.stampCount(stampsIn(sheet, sheet.currentMonth));
   return (
-    <Touchable aria-label={[words.stamps, detail].filter(Boolean).join(', ')} onPress={onPress}>
+    <Touchable onPress={onPress}>
       <Card style={styles.row}>
         <Icon name={hasNews ? 'email-seal-outline' : 'stamper'} size={28} color="accent" />
         <View style={styles.words}>

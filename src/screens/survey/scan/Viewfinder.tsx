@@ -5,7 +5,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { parseBarcode } from '#domain/barcode';
 import { PALETTES } from '#domain/palette';
 import { BarcodeScanner } from '../../../components/device/BarcodeScanner';
-import { makeStyles, radius, space } from '../../../components/theme';
+import { makeStyles, radius, size, space } from '../../../components/theme';
 import { Notice, Text, useOpenSettings } from '../../../components/ui';
 import { watchForeground } from '../../../utils/device/foreground';
 import { useCameraPermission } from '../../../utils/hooks/useCameraPermission';
@@ -81,11 +81,12 @@ const useStyles = makeStyles(() => ({
   },
   target: {
     width: '84%',
-    height: '56%',
+    height: '64%',
     justifyContent: 'center',
     borderRadius: radius.card,
     borderWidth: 3,
     borderColor: PALETTES.light.card,
+    boxShadow: `0 0 0 ${size.contentWidth}px ${PALETTES.light.scrim}`,
   },
   beam: { height: 2, marginHorizontal: space.md, backgroundColor: PALETTES.light.accent },
 }));

@@ -12,7 +12,7 @@ import { stampsIn } from './stampsIn';
 const words = strings.survey.stamps;
 
 const BADGES = {
-  pending: { tone: 'warn', icon: 'email-seal-outline' },
+  pending: { tone: 'warn', icon: 'timer-sand' },
   won: { tone: 'good', icon: 'gift-open' },
   lost: { tone: 'neutral', icon: 'email-open-outline' },
 } as const;

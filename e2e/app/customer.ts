@@ -1,0 +1,22 @@
+import type { Page } from '@playwright/test';
+import { expect, type Demo } from '../support/index.ts';
+import { button } from './controls.ts';
+
+/** Text that can be seen, since the screens under the top one stay in the page. */
+export const seen = (page: Page, text: string | RegExp) =>
+  page.getByText(text, { exact: true }).filter({ visible: true });
+
+export async function askForLink(page: Page, demo: Demo, email: string) {
+  await page.goto(`${demo.url}/app/survey`);
+  await button(page, 'Sign in').click();
+  await page.getByLabel('Email address').fill(email);
+  await button(page, 'Email me a link').click();
+  await expect(seen(page, 'Check your email')).toBeVisible();
+  return demo.signInLinkFor(email);
+}
+
+/** Signs in through the screens, and ends on Survey home. */
+export async function signIn(page: Page, demo: Demo, email: string) {
+  await page.goto(await askForLink(page, demo, email));
+  await expect(button(page, /Stamp sheet\s*\d/)).toBeVisible();
+}

@@ -1,0 +1,81 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { choose, launchApp, openTab, press, restartApp, type } from '../../../test/app';
+import { comeBackToApp, setPhoneClock } from '../../../test/app/visit';
+import { tray } from '../../../test/device/notifee';
+
+const ID = 'cut-reminder';
+const TOGGLE = 'Remind me to get a cut';
+
+const june = (day: number, hour: number) => new Date(2031, 5, day, hour).getTime();
+const firesAt = () => tray.scheduled.get(ID)?.trigger.timestamp;
+
+/** With no account and no network, at 08:00 on 10 June. */
+async function turnOnReminder(dayInMay: string) {
+  setPhoneClock(june(10, 8));
+  await launchApp();
+  await openTab('Me');
+  await choose('Last cut month', 'May 2031');
+  await choose('Last cut day', dayInMay);
+  await press(TOGGLE, 'switch');
+  await press('Save');
+}
+
+test('acceptance 11: with an interval of 30 days and a cut 30 days ago, the reminder comes at 10:00', async () => {
+  await turnOnReminder('Sun 11');
+  await screen.findByText('Next reminder: Tue 10 Jun at 10:00');
+  const { notification, trigger } = tray.scheduled.get(ID)!;
+  expect(trigger).toEqual({ type: 0, timestamp: june(10, 10), repeatFrequency: -1, alarmManager: { type: 3 } });
+  expect(notification.title).toBe('Time for a cut');
+
+  setPhoneClock(june(10, 10));
+  tray.fireUntil(june(10, 10));
+  await tray.tap(ID);
+  expect(screen.getByRole('tab', { name: 'Forecast' })).toBeSelected();
+});
+
+test('a reminder already due fires once, at the next 10:00', async () => {
+  await turnOnReminder('Thu 1');
+  await waitFor(() => expect(firesAt()).toBe(june(10, 10)));
+  await screen.findByText(/^Next reminder/);
+
+  setPhoneClock(june(10, 11));
+  tray.fireUntil(june(10, 11));
+  await restartApp();
+  await openTab('Me');
+  await screen.findByText(/^Reminded on Tue 10 Jun/);
+  expect(tray.scheduled.size).toBe(0);
+
+  await type('Cut interval in days', '20');
+  await press('Save');
+  await waitFor(() => expect(firesAt()).toBe(june(11, 10)));
+});
+
+test('turning the toggle off cancels the reminder, without Save', async () => {
+  await turnOnReminder('Sat 31');
+  await waitFor(() => expect(firesAt()).toBe(june(30, 10)));
+  await press(TOGGLE, 'switch');
+  await waitFor(() => expect(tray.scheduled.size).toBe(0));
+});
+
+test('with permission denied the toggle says so, and the reminder starts once it is given', async () => {
+  tray.promptAnswer = 'denied';
+  await turnOnReminder('Sat 31');
+  await screen.findByText('Notification permission is needed for the reminder.');
+  expect(tray.scheduled.size).toBe(0);
+
+  tray.permission = 'granted';
+  await comeBackToApp();
+  await waitFor(() => expect(firesAt()).toBe(june(30, 10)));
+  expect(screen.queryByText(/permission is needed/)).toBeNull();
+});
+
+test("the reminder's tap does not lose typed text", async () => {
+  await turnOnReminder('Sun 11');
+  await screen.findByText(/^Next reminder/);
+  await type('Nickname', 'Half typed');
+  tray.fireUntil(june(10, 10));
+  await tray.tap(ID);
+  await press('Not now');
+  await openTab('Me');
+  expect(screen.getByLabelText('Nickname')).toHaveDisplayValue('Half typed');
+});

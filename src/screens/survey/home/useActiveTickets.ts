@@ -1,0 +1,27 @@
+import { useIsFocused } from '@react-navigation/native';
+import type { Ticket } from '#domain/api/tickets';
+import { ticketStateAt } from '#domain/ticketState';
+import { HOUR_MS, SECOND_MS } from '#domain/time';
+import type { TicketState } from '#domain/vocabulary';
+import { useServerNow } from '../../../store/clock/serverNow';
+import { useTickets } from '../../../store/visits/hooks';
+import type { Remote } from '../../../utils/remote';
+
+export interface ActiveTicketsState {
+  remote: Remote<Ticket[]>;
+  /** By the server's clock. */
+  now: number;
+  /** Both oldest first, since the oldest needs attention soonest. */
+  open: Ticket[];
+  waiting: Ticket[];
+}
+
+export function useActiveTickets(): ActiveTicketsState {
+  const remote = useTickets();
+  const tickets = remote.data ?? [];
+  const mayCountDown = tickets.some(({ state }) => state === 'waiting' || state === 'open');
+  const now = useServerNow(useIsFocused() && mayCountDown ? SECOND_MS : HOUR_MS);
+  const inState = (state: TicketState): Ticket[] =>
+    tickets.filter((ticket) => ticketStateAt(ticket, now) === state).reverse();
+  return { remote, now, open: inState('open'), waiting: inState('waiting') };
+}
