@@ -120,6 +120,14 @@ describe('location', () => {
     expect(googleMap.camera).toMatchObject({ center: { latitude: expect.closeTo(35.6576, 3) }, zoom: 13 });
   });
 
+  test('far from every store, the map opens on the stores, and goes to the customer when asked', async () => {
+    gps.answer = { lat: 51.5, lon: -0.12 };
+    await launchWith();
+    expect(markerLabels()).toHaveLength(6);
+    await press('Go to my location');
+    expect(googleMap.camera?.center).toEqual({ latitude: 51.5, longitude: -0.12 });
+  });
+
   test('allowed in Settings, it takes over on the way back', async () => {
     gps.answer = 'denied';
     await launchWith(places.EBISU_STATION);

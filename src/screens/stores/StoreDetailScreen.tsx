@@ -5,7 +5,7 @@ import { Linking, View } from 'react-native';
 import type { Store } from '#domain/api/stores';
 import { distanceMetres } from '#domain/geo';
 import { storeWallClock } from '#domain/time';
-import { makeStyles, space } from '../../components/theme';
+import { makeStyles, space, useTheme } from '../../components/theme';
 import { Button, EmptyState, Icon, RemoteView, Screen, Text, useToast } from '../../components/ui';
 import type { RootScreenProps } from '../../navigators/routes';
 import { useServerNow } from '../../store/clock/serverNow';
@@ -21,6 +21,9 @@ import { SatisfactionCard } from './SatisfactionCard';
 
 const words = strings.map.detail;
 
+/** A longer name may be cut short in the title, so it is given again in full. */
+const TITLE_LETTERS = 48;
+
 function directionsTo({ lat, lon }: Store): string {
   const query = queryString.stringify({ api: 1, destination: [lat, lon] }, { arrayFormat: 'comma' });
   return `https://www.google.com/maps/dir/?${query}`;
@@ -33,6 +36,7 @@ function distanceFrom(origin: Origin, store: Store): string {
 
 export function StoreDetailScreen({ route, navigation }: RootScreenProps<'StoreDetail'>): ReactElement {
   const styles = useStyles();
+  const { largeText } = useTheme();
   const toast = useToast();
   const inFront = useIsFocused();
   const stores = useStores(inFront);
@@ -59,6 +63,9 @@ export function StoreDetailScreen({ route, navigation }: RootScreenProps<'StoreD
       <View style={styles.place}>
         <Icon name="map-marker-outline" color="inkSoft" />
         <View style={styles.fill}>
+          {store.name.length > (largeText ? TITLE_LETTERS / 2 : TITLE_LETTERS) && (
+            <Text variant="strong">{store.name}</Text>
+          )}
           {!!store.address && <Text selectable>{store.address}</Text>}
           <Text variant="caption" color="inkSoft">
             {facts.filter(Boolean).join(' · ')}

@@ -3,7 +3,7 @@ import { useCallback, useMemo, useState, type ReactElement, type ReactNode } fro
 import { FlatList, ScrollView, View } from 'react-native';
 import type { Store } from '#domain/api/stores';
 import type { Ranked } from '#domain/geo';
-import type { Camera } from '#domain/mapCamera';
+import { withZoom, ZOOM, type Camera } from '#domain/mapCamera';
 import type { Pin } from '../../components/device/map/pins';
 import { canShowMap, StoreMap } from '../../components/device/map/StoreMap';
 import { makeStyles, radius, space } from '../../components/theme';
@@ -23,6 +23,8 @@ import { StoreRow } from './StoreRow';
 import { useLocateOnTap } from './useLocateOnTap';
 
 const STORES_IN_FIRST_VIEW = 3;
+/** Centred on someone this far from every store, the map would open on nothing. */
+const OUT_OF_REACH_METRES = 300_000;
 
 /** What one of the map's tabs lays over the stores. */
 interface Overlay {
@@ -70,13 +72,17 @@ function MapAndList({ overlay, stores, ranked }: MapAndListProps): ReactElement 
   const origin = useAppSelector(selectOrigin);
   const hasProfile = useAppSelector(selectOwnFilters) !== null;
   const isGoodForYou = useGoodForYou(inFront);
-  const locateOnTap = useLocateOnTap();
+  const isOutOfReach = origin?.station === null && (ranked[0]?.metres ?? 0) > OUT_OF_REACH_METRES;
+  const locateOnTap = useLocateOnTap(isOutOfReach ? withZoom(origin, ZOOM.neighbourhood) : null);
   const [group, setGroup] = useState<Store[] | null>(null);
 
   const isTyping = useKeyboardOpen() && inFront;
   const hasMap = canShowMap() && !isListExpanded && !isTyping;
 
-  const nearest = useMemo(() => ranked.slice(0, STORES_IN_FIRST_VIEW).map(({ place }) => place), [ranked]);
+  const nearest = useMemo(
+    () => (isOutOfReach ? [] : ranked.slice(0, STORES_IN_FIRST_VIEW).map(({ place }) => place)),
+    [ranked, isOutOfReach],
+  );
   const chosen = useMemo(() => ranked.find(({ place }) => place.id === chosenStoreId), [ranked, chosenStoreId]);
   const moveCamera = useCallback((to: Camera) => void dispatch(cameraMoved(to)), [dispatch]);
   const openStore = useCallback(

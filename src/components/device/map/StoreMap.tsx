@@ -17,9 +17,9 @@ export const canShowMap = (): boolean => mapKit.isAvailable();
 interface StoreMapProps {
   stores: readonly Store[];
   origin: (Point & { station: string | null }) | null;
-  /** The stores that the first view takes in, when there is an origin. */
+  /** The stores that the first view takes in around the origin. With none, it is fitted to all stores. */
   nearest: readonly Store[];
-  /** Null for the first view: centred on the origin, or fitted to all stores without one. */
+  /** Null for the first view. */
   camera: Camera | null;
   chosen: Store | undefined;
   pinOf(store: Store): Pin;
@@ -47,7 +47,9 @@ function MeasuredMap(props: StoreMapProps & { size: Size }): ReactElement {
   const { stores, origin, nearest, chosen, size, pinOf, onCameraChange, onOpenStore, onOpenGroup, onLocate } = props;
   const styles = useStyles();
   const camera = useMemo(
-    () => props.camera ?? (origin ? cameraAround(origin, nearest, size) : cameraFitting(stores, size)),
+    () =>
+      props.camera ??
+      (origin && nearest.length > 0 ? cameraAround(origin, nearest, size) : cameraFitting(stores, size)),
     [props.camera, origin, nearest, stores, size],
   );
   const index = clustersOf(stores);
