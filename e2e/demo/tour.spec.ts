@@ -17,8 +17,10 @@ async function visit(page: Page, app: FrameLocator, camera: FakeCamera, picture:
 
   await button(page, '+1 hour').click();
   await button(app, /^Start survey/).click();
-  for (const word of ['Love it', 'A flash', 'Lovely', 'Shiny', 'For sure'])
-    await app.getByLabel(`${word}, 5 of 5`).click();
+  for (let question = 1; question <= 5; question++) {
+    await expect(app.getByText(`Question ${question} of 5`)).toBeVisible();
+    await app.getByLabel(/, 5 of 5$/).click();
+  }
   await button(app, 'Submit and get my stamp').click();
 }
 
