@@ -20,5 +20,4 @@ export const BACKGROUND_TASKS: BackgroundTask[] = [
   keepAlerts,
   followDemoClock,
   removeOrphanedPhotos,
-  // features
 ];

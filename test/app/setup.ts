@@ -6,7 +6,7 @@ import './firebaseApp';
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
 
 // The app talks to a real server, so waits are for real round trips.
-configure({ asyncUtilTimeout: 15_000 });
+configure({ asyncUtilTimeout: 30_000 });
 
 // React Navigation's stack reads this deprecated export as it loads. This can go when it no longer does.
 const warn = console.warn;

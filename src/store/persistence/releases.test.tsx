@@ -1,0 +1,53 @@
+import { fileURLToPath } from 'node:url';
+import { screen } from '@testing-library/react-native';
+import { launchApp, openTab, press } from '../../../test/app';
+import { amountOf, editChart } from '../../../test/app/charts';
+import { imagedReleases, restoreDeviceImage, THIS_RELEASE } from '../../../test/app/deviceImage';
+import { cornersPicture, pictureDifference, SAME_PICTURE } from '../../../test/pictures';
+
+test('there is an image of this release; `npm run fixture:device` makes it', () => {
+  expect(imagedReleases()).toContain(THIS_RELEASE);
+});
+
+// There is no server here, so all that shows comes from the device.
+describe.each(imagedReleases())('a phone that was used with release %s', (release) => {
+  beforeEach(async () => {
+    restoreDeviceImage(release);
+    await launchApp();
+  });
+
+  test('has its chart, photo and unsaved edit', async () => {
+    await press('Continue');
+    expect(await screen.findByLabelText('Title')).toHaveDisplayValue('Half done');
+    await press('Back');
+    await press('Discard');
+
+    await editChart('My usual');
+    expect(['Fringe', 'Sides', 'Top', 'Back'].map(amountOf)).toEqual([20, 40, 60, 80]);
+    expect(screen.getByLabelText('Note for the stylist')).toHaveDisplayValue('耳は出して ✂️');
+    const photo = fileURLToPath((await screen.findByLabelText('Chart photo')).props.source.uri);
+    expect(await pictureDifference(photo, await cornersPicture())).toBeLessThan(SAME_PICTURE);
+  });
+
+  test('has its settings', async () => {
+    await openTab('Me');
+    expect(screen.getByLabelText('Nickname')).toHaveDisplayValue('Kim');
+    expect(screen.getByLabelText('Cut interval in days')).toHaveDisplayValue('45');
+    expect(screen.getByRole('button', { name: 'Preferred style, Buzz' })).toBeOnTheScreen();
+    expect(screen.getByRole('switch', { name: /^Remind me/ })).toBeChecked();
+  });
+
+  test('has its stamp and half-finished survey', async () => {
+    await openTab('Survey');
+    await screen.findByText('1 stamp this month');
+    await press(/^Continue survey/);
+    await screen.findByText('Question 3 of 5');
+    await press('Previous question');
+    expect(screen.getByRole('radio', { name: /, 2 of 5$/ })).toBeChecked();
+  });
+
+  test('has its stores and counts', async () => {
+    await openTab('Map');
+    expect(await screen.findByRole('button', { name: /Dogenzaka/ })).toHaveTextContent(/7\s*waiting/);
+  });
+});
