@@ -7,11 +7,10 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 
 const SHOWN_FOR_MS = 2500;
-const ABOVE_FOOTER_AND_TABS = 144;
 
 const ToastContext = createContext<(message: string) => void>(() => undefined);
 
-/** Says briefly that something worked. A failure belongs in a `Notice`, which stays. */
+/** Says briefly that something worked, over the title, where it hides no main action. A failure belongs in a `Notice`, which stays. */
 export function useToast(): (message: string) => void {
   return use(ToastContext);
 }
@@ -32,7 +31,7 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
     <ToastContext value={show}>
       {children}
       {toast && (
-        <View role="status" style={[styles.toast, { bottom: insets.bottom + ABOVE_FOOTER_AND_TABS }]}>
+        <View role="status" style={[styles.toast, { top: insets.top + space.sm }]}>
           <Icon name="check" size={18} color="paper" />
           <Text variant="label" color="paper" style={styles.message}>
             {toast.message}
