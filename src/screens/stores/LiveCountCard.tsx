@@ -57,7 +57,7 @@ function Count(props: { store: Store; count: StoreCount; isOpen: boolean; now: n
         crowd={isLive ? crowdOf(count.waiting, store.seats) : null}
       />
       <View style={styles.age}>
-        <Text variant="caption" color="inkSoft">
+        <Text variant="caption" color="inkSoft" style={styles.updated}>
           {words.updated(time, formatAge(now - countedAt))}
         </Text>
         {mayBeWrong && <Badge tone="warn" icon="clock-alert-outline" label={strings.map.wait.stale} />}
@@ -71,5 +71,6 @@ const useStyles = makeStyles(({ colors }) => {
   return {
     opening: { ...line, paddingBottom: space.md, borderBottomWidth: 1, borderBottomColor: colors.line },
     age: line,
+    updated: { flexShrink: 1 },
   };
 });
