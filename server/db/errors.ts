@@ -20,7 +20,8 @@ export function violates(error: unknown, constraint: string): boolean {
 const OUTAGE_CODE =
   /^(ECONN(REFUSED|RESET)|EPIPE|ETIMEDOUT|E(HOST|NET)UNREACH|ENOTFOUND|EAI_AGAIN|08\d{3}|57P0[123]|53300|25006)$/;
 // pg gives these no code.
-const OUTAGE_MESSAGE = /^(Connection terminated|timeout exceeded when trying to connect|Client .* is not queryable)/;
+const OUTAGE_MESSAGE =
+  /^(Connection terminated|Query read timeout|timeout exceeded when trying to connect|Client .* is not queryable)/;
 
 export function isDatabaseOutage(error: unknown): boolean {
   const cause = driverErrorOf(error);

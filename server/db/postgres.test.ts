@@ -1,7 +1,7 @@
 import { sql } from 'drizzle-orm';
 import { afterAll, beforeAll, describe, expect, inject, it } from 'vitest';
 import { createDatabase, startPostgres, type PostgresCluster } from '../testing/postgresCluster.ts';
-import { queryRows } from './database.ts';
+import { queryRows, type Database } from './database.ts';
 import { isDatabaseOutage } from './errors.ts';
 import { openPostgres } from './postgres.ts';
 
@@ -37,6 +37,18 @@ describe.skipIf(!inject('postgresUrl'))('PostgreSQL', () => {
     await cluster.start();
     expect(await outcomeOf(inTransaction())).toBe('done');
     expect(await outcomeOf(db.execute(sql`select nonsense`))).toBe(false);
+    await close();
+  });
+
+  it('gives up on a connection that stops answering, and never uses it again', async () => {
+    const { db, close } = await openPostgres(await createDatabase(cluster.url), { poolSize: 1, queryTimeoutMs: 2000 });
+    const backendOf = async (on: Database) =>
+      (await queryRows<{ pid: number }>(on, sql`select pg_backend_pid() as pid`))[0]!.pid;
+
+    const stuck = await backendOf(db);
+    const outcome = await db.transaction((tx) => tx.execute(sql`select pg_sleep(30)`)).catch(isDatabaseOutage);
+    expect(outcome).toBe(true);
+    expect(await db.transaction(backendOf)).not.toBe(stuck);
     await close();
   });
 });
