@@ -1,4 +1,4 @@
-const TEST = '\\.test\\.tsx?$';
+const TEST = '\\.test\\.tsx?$|^server/testing/';
 
 const forbid = (name, from, to, options = {}) => ({
   name,
@@ -25,6 +25,7 @@ module.exports = {
     forbid('programs-share-only-domain', '^(src|server|console)/', '^(src|server|console|web|test|e2e|bench)/', {
       pathNot: '^$1/',
     }),
+    forbid('test-support-stays-in-tests', '^server/', '^server/testing/'),
     forbid('phone-takes-only-api-types', '^src/', '^domain/api/|node_modules/zod/', valuesOnly),
     forbid('phone-imports-lodash-by-function', '^src/', 'node_modules/lodash/lodash\\.js$', valuesOnly),
     { name: 'no-cycles', severity: 'error', from: {}, to: { circular: true, viaOnly: valuesOnly } },
