@@ -3,10 +3,10 @@ import { LRUCache } from 'lru-cache';
 import { MINUTE_MS } from '#domain/time';
 import type { Clock } from '../clock.ts';
 import type { Changes, Topic } from './changes.ts';
-import { acceptsGzip, encode, ENCODED_HEADERS, isAlreadyHeld, type Encoded } from './encoded.ts';
+import { acceptsGzip, encode, ENCODED_HEADERS, isAlreadyHeld, unpack, type Encoded } from './encoded.ts';
 import { whenReady, type Eventually } from './eventually.ts';
 
-/** For each route. */
+/** For each route, and again for its clients that refuse gzip. */
 const MAX_BYTES = 64 * 2 ** 20;
 const ENTRY_OVERHEAD_BYTES = 400;
 
@@ -34,17 +34,16 @@ class ReplyCache {
     sizeCalculation: ({ encoded }) => ENTRY_OVERHEAD_BYTES + ('bytes' in encoded ? encoded.bytes.length : 0),
   });
 
-  get({ key, version, build }: Wanted, mayCompress: boolean): Eventually<Encoded> {
-    const slot = mayCompress ? key : `plain ${key}`;
-    const kept = this.entries.get(slot);
+  get(key: string, version: unknown, make: () => Promise<Encoded>): Eventually<Encoded> {
+    const kept = this.entries.get(key);
     if (kept && kept.version === version) return kept.encoded;
 
-    const encoded = (async () => encode(await build(), mayCompress))();
+    const encoded = make();
     const entry = { version, encoded };
-    this.entries.set(slot, entry);
+    this.entries.set(key, entry);
     encoded.then(
-      (ready) => this.entries.peek(slot) === entry && this.entries.set(slot, { version, encoded: ready }),
-      () => this.entries.peek(slot) === entry && this.entries.delete(slot),
+      (ready) => this.entries.peek(key) === entry && this.entries.set(key, { version, encoded: ready }),
+      () => this.entries.peek(key) === entry && this.entries.delete(key),
     );
     return encoded;
   }
@@ -70,11 +69,19 @@ type Handler<Params, Query> = (request: Asked<Params, Query>, reply: FastifyRepl
 export function cached<Params, Query>(
   locate: (asked: Asked<Params, Query>) => Eventually<Wanted>,
 ): Handler<Params, Query> {
-  const cache = new ReplyCache();
+  const built = new ReplyCache();
+  // Uncompressed replies may not all fit. Unpacking one again, on another thread, costs far less than building it.
+  const unpacked = new ReplyCache();
+  const replyFor = ({ key, version, build }: Wanted, mayCompress: boolean): Eventually<Encoded> =>
+    whenReady(
+      built.get(key, version, async () => encode(await build())),
+      (encoded) =>
+        mayCompress || !encoded.isCompressed ? encoded : unpacked.get(key, encoded.etag, () => unpack(encoded)),
+    );
   const finder =
     (asked: Asked<Params, Query>) =>
     (mayCompress: boolean): Eventually<Encoded> =>
-      whenReady(locate(asked), (wanted) => cache.get(wanted, mayCompress));
+      whenReady(locate(asked), (wanted) => replyFor(wanted, mayCompress));
 
   return ({ params, query }, reply) => {
     // Without a schema the query is whatever the caller appended, which must not multiply the entries.
