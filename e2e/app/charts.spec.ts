@@ -213,3 +213,13 @@ test('a camera that does not start offers another try', async ({ page, context }
   await button(page, 'Try again').click();
   await expect(button(page, 'Take photo')).toBeEnabled();
 });
+
+test('a double tap on Show leaves the chart in front of the stylist', async ({ page }) => {
+  await newChart(page);
+  await saveAs(page, 'Usual');
+  await button(page, 'Show Usual to stylist').dblclick();
+  await page.waitForTimeout(1000);
+  await expect(page.getByText('Tap anywhere to close')).toBeVisible();
+  await page.mouse.click(160, 420);
+  await expect(page.getByText('Tap anywhere to close')).toBeHidden();
+});

@@ -9,6 +9,7 @@ import { selectDraftContent } from '../../store/charts/draftSlice';
 import { selectChart } from '../../store/charts/slice';
 import { useAppSelector } from '../../store/hooks';
 import { keepAwake } from '../../utils/device/keepAwake';
+import { DOUBLE_TAP_MS, useHasElapsed } from '../../utils/hooks/useHasElapsed';
 import { strings } from '../../utils/strings';
 import { RequestSheet } from './show/RequestSheet';
 
@@ -18,6 +19,8 @@ export function ShowChartScreen({ navigation, route }: RootScreenProps<'ShowChar
   const { top, right, bottom, left } = useSafeAreaInsets();
   const chartId = route.params?.chartId;
   const chart = useAppSelector((state) => (chartId ? selectChart(state, chartId) : selectDraftContent(state)));
+  // A double tap on "Show" must not open the chart and close it again.
+  const closesOnTap = useHasElapsed(DOUBLE_TAP_MS);
   useFocusEffect(keepAwake);
 
   // A browser can come back to the address of a chart that has been deleted.
@@ -34,7 +37,7 @@ export function ShowChartScreen({ navigation, route }: RootScreenProps<'ShowChar
         <Pressable
           accessible={false}
           tabIndex={-1}
-          onPress={close}
+          onPress={() => closesOnTap && close()}
           style={[styles.sheet, { paddingBottom: bottom + space.sm }]}
         >
           <View>

@@ -9,6 +9,7 @@ import { system } from '../../../test/device/system';
 import { camera } from '../../../test/device/visionCamera';
 import { cornersPicture, pictureDifference, SAME_PICTURE } from '../../../test/pictures';
 import * as headDiagram from '../../components/chart/HeadDiagram';
+import { DOUBLE_TAP_MS } from '../../utils/hooks/useHasElapsed';
 
 const button = (name: string) => screen.getByRole('button', { name });
 
@@ -54,6 +55,7 @@ test('acceptance 3: one tap from a cold start shows the photo, dial and bars, an
   jest.useRealTimers();
   expect(screenLock.isKeptAwake).toBe(true);
 
+  await act(() => new Promise((resolve) => setTimeout(resolve, DOUBLE_TAP_MS)));
   await act(async () => fireEvent.press(screen.getByLabelText('Top: 60, A lot off')));
   await screen.findByText('My charts');
   expect(screenLock.isKeptAwake).toBe(false);
