@@ -1,8 +1,19 @@
-import { createContext, use, useCallback, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import {
+  createContext,
+  use,
+  useCallback,
+  useRef,
+  useState,
+  type ContextType,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
+import { DOUBLE_TAP_MS, useHasElapsed } from '../../utils/hooks/useHasElapsed';
 import { strings } from '../../utils/strings';
 import { space } from '../theme';
-import { Button } from './Button';
+import { Button, type ButtonProps } from './Button';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
 
@@ -15,21 +26,30 @@ export interface Question {
 }
 
 type Confirm = (question: Question) => Promise<boolean>;
+type AskingScreen = ContextType<typeof NavigationContext>;
+type Ask = (question: Question, screen: AskingScreen) => Promise<boolean>;
 
-const ConfirmContext = createContext<Confirm>(() => Promise.reject(new Error('useConfirm needs a ConfirmProvider')));
+const ConfirmContext = createContext<Ask>(() => Promise.reject(new Error('useConfirm needs a ConfirmProvider')));
 
-/** Asks a question, and resolves to whether the answer was yes. */
+/** Asks a question, and resolves to whether the answer was yes. Leaving the screen that asked counts as no. */
 export function useConfirm(): Confirm {
-  return use(ConfirmContext);
+  const ask = use(ConfirmContext);
+  const screen = use(NavigationContext);
+  return useCallback((question) => ask(question, screen), [ask, screen]);
+}
+
+/** It comes up under the finger that asked, and a double tap on "Delete" must not answer the question too. */
+function YesButton(props: Pick<ButtonProps, 'label' | 'onPress'>): ReactElement {
+  return <Button kind="primary" disabled={!useHasElapsed(DOUBLE_TAP_MS)} {...props} />;
 }
 
 export function ConfirmProvider({ children }: { children: ReactNode }): ReactElement {
-  const [question, setQuestion] = useState<Question | null>(null);
+  const [question, setQuestion] = useState<(Question & { screen: AskingScreen }) | null>(null);
   const settle = useRef<(confirmed: boolean) => void>(undefined);
 
-  const confirm = useCallback<Confirm>((asked) => {
+  const ask = useCallback<Ask>((asked, screen) => {
     settle.current?.(false);
-    setQuestion(asked);
+    setQuestion({ ...asked, screen });
     return new Promise((resolve) => (settle.current = resolve));
   }, []);
 
@@ -39,18 +59,20 @@ export function ConfirmProvider({ children }: { children: ReactNode }): ReactEle
   };
 
   return (
-    <ConfirmContext value={confirm}>
+    <ConfirmContext value={ask}>
       {children}
       {question && (
-        <Sheet title={question.title} onClose={() => answer(false)}>
-          <ScrollView contentContainerStyle={styles.body}>
-            {!!question.message && <Text style={styles.message}>{question.message}</Text>}
-            <Button kind="primary" label={question.confirmLabel} onPress={() => answer(true)} />
-            {question.cancelLabel !== null && (
-              <Button label={question.cancelLabel ?? strings.common.cancel} onPress={() => answer(false)} />
-            )}
-          </ScrollView>
-        </Sheet>
+        <NavigationContext value={question.screen}>
+          <Sheet title={question.title} onClose={() => answer(false)}>
+            <ScrollView contentContainerStyle={styles.body}>
+              {!!question.message && <Text style={styles.message}>{question.message}</Text>}
+              <YesButton label={question.confirmLabel} onPress={() => answer(true)} />
+              {question.cancelLabel !== null && (
+                <Button label={question.cancelLabel ?? strings.common.cancel} onPress={() => answer(false)} />
+              )}
+            </ScrollView>
+          </Sheet>
+        </NavigationContext>
       )}
     </ConfirmContext>
   );

@@ -5,6 +5,7 @@ import { strings } from '../../utils/strings';
 import { makeStyles, radius, size, space, useTheme } from '../theme';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
+import { useSheetTurn } from './useSheetTurn';
 
 interface SheetProps {
   title: string;
@@ -15,15 +16,17 @@ interface SheetProps {
 }
 
 /** A panel over the bottom of the screen, shown for as long as it is mounted. Its content does its own scrolling. */
-export function Sheet({ title, onClose, tall, children }: SheetProps): ReactElement {
+export function Sheet({ title, onClose, tall, children }: SheetProps): ReactElement | null {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const { reducedMotion } = useTheme();
+  if (!useSheetTurn(onClose)) return null;
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      animationType={useTheme().reducedMotion ? 'none' : 'fade'}
+      animationType={reducedMotion ? 'none' : 'fade'}
       aria-label={title}
       onRequestClose={onClose}
     >
