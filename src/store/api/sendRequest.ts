@@ -24,8 +24,9 @@ const fetchJson = fetchBaseQuery({
   paramsSerializer: (params) => queryString.stringify(params, { skipNull: true, skipEmptyString: true }),
 });
 
-function failureOf(error: FetchBaseQueryError): ApiFailure {
-  if (error.status === 'FETCH_ERROR') return { kind: 'offline' };
+function failureOf(error: FetchBaseQueryError, wasAborted: boolean): ApiFailure {
+  // React Native's AbortController drops the reason, so on a phone a timeout looks like any other failed fetch.
+  if (error.status === 'FETCH_ERROR') return { kind: wasAborted ? 'timeout' : 'offline' };
   if (error.status === 'TIMEOUT_ERROR') return { kind: 'timeout' };
   const reason = (error.data as Partial<ErrorReply> | null)?.error;
   if (typeof error.status !== 'number' || error.status >= 500 || !reason?.code) return { kind: 'broken' };
@@ -34,8 +35,11 @@ function failureOf(error: FetchBaseQueryError): ApiFailure {
 
 /** One round trip, which also sets the app's idea of the server's clock. */
 export async function sendRequest(request: ApiRequest, context: BaseQueryApi): Promise<ApiResult> {
+  const sentAt = Date.now();
   const { data, error, meta } = await fetchJson({ ...request, url: appConfig().apiUrl + request.url }, context, {});
   const serverTime = meta?.response?.headers.get(SERVER_TIME_HEADER);
-  if (serverTime) context.dispatch(serverClockHeard(Date.parse(serverTime) - Date.now()));
-  return error ? { error: failureOf(error) } : { data };
+  // A reply that waited while the phone had the app suspended tells a time that is long past.
+  const isPrompt = Date.now() - sentAt <= TIMEOUT_MS;
+  if (serverTime && isPrompt) context.dispatch(serverClockHeard(Date.parse(serverTime) - Date.now()));
+  return error ? { error: failureOf(error, meta?.request.signal.aborted === true) } : { data };
 }
