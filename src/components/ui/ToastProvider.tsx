@@ -3,23 +3,25 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAnnouncement } from '../../utils/hooks/useAnnouncement';
 import { makeStyles, radius, space } from '../theme';
-import { Icon } from './Icon';
+import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
 const SHOWN_FOR_MS = 2500;
 
-const ToastContext = createContext<(message: string) => void>(() => undefined);
+type ShowToast = (message: string, icon?: IconName) => void;
 
-/** Says briefly that something worked, over the title, where it hides no main action. A failure belongs in a `Notice`, which stays. */
-export function useToast(): (message: string) => void {
+const ToastContext = createContext<ShowToast>(() => undefined);
+
+/** Says briefly how a tap turned out, over the title. A failure that needs action belongs in a `Notice`, which stays. */
+export function useToast(): ShowToast {
   return use(ToastContext);
 }
 
 export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const [toast, setToast] = useState<{ message: string } | null>(null);
-  const show = useCallback((message: string) => setToast({ message }), []);
+  const [toast, setToast] = useState<{ message: string; icon: IconName } | null>(null);
+  const show = useCallback<ShowToast>((message, icon = 'check') => setToast({ message, icon }), []);
   useAnnouncement(toast?.message);
   useEffect(() => {
     if (!toast) return;
@@ -32,7 +34,7 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
       {children}
       {toast && (
         <View role="status" style={[styles.toast, { top: insets.top + space.sm }]}>
-          <Icon name="check" size={18} color="paper" />
+          <Icon name={toast.icon} size={18} color="paper" />
           <Text variant="label" color="paper" style={styles.message}>
             {toast.message}
           </Text>

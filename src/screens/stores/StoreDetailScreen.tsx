@@ -78,7 +78,9 @@ export function StoreDetailScreen({ route, navigation }: RootScreenProps<'StoreD
           kind="primary"
           icon="directions"
           label={words.directions}
-          onPress={() => Linking.openURL(directionsTo(store)).catch(() => toast(words.directionsFailed))}
+          onPress={() =>
+            Linking.openURL(directionsTo(store)).catch(() => toast(words.directionsFailed, 'alert-outline'))
+          }
           style={styles.action}
         />
         <Button

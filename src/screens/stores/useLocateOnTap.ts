@@ -18,7 +18,7 @@ export function useLocateOnTap(camera: Camera | null): () => Promise<void> {
     if (!locate.fulfilled.match(outcome) || !('failure' in outcome.payload)) return;
     const { failure } = outcome.payload;
     const title = strings.map.locationFailure[failure];
-    if (failure !== 'denied') return toast(title);
+    if (failure !== 'denied') return toast(title, 'alert-outline');
     const wantsSettings = await confirm({
       title,
       message: strings.map.locationDenied,
