@@ -24,7 +24,7 @@ test('acceptance 11: with an interval of 30 days and a cut 30 days ago, the remi
   await expect(seen(page, 'Next reminder: Tue 10 Jun at 10:00')).toBeVisible();
   await review(page, 'me-reminder');
 
-  const banner = button(page, /^Time for a cut/);
+  const banner = button(page, /^It’s time for a cut/);
   await demo.setClock('2031-06-10T09:59:53+09:00');
   await banner.waitFor();
   expect((await demo.now()).getTime()).toBeGreaterThan(Date.parse('2031-06-10T09:59:58+09:00'));

@@ -25,7 +25,7 @@ test('acceptance 11: with an interval of 30 days and a cut 30 days ago, the remi
   await screen.findByText('Next reminder: Tue 10 Jun at 10:00');
   const { notification, trigger } = tray.scheduled.get(ID)!;
   expect(trigger).toEqual({ type: 0, timestamp: june(10, 10), repeatFrequency: -1, alarmManager: { type: 3 } });
-  expect(notification.title).toBe('Time for a cut');
+  expect(notification.title).toBe('It’s time for a cut');
 
   setPhoneClock(june(10, 10));
   tray.fireUntil(june(10, 10));

@@ -57,7 +57,7 @@ describe('the Stores tab', () => {
 
   test('"good for you" goes by the customer’s own gender, age band and style', async () => {
     await launchWith({ gender: 'male', ageBand: '30s', preferredStyle: 'short' });
-    const row = await screen.findByRole('button', { name: /Good for you/ });
+    const row = await screen.findByRole('button', { name: /good for you/ });
     expect(within(row).getByText('Shibuya')).toBeOnTheScreen();
     expect(network.requests).toContain('GET /satisfaction?ageBand=30s&gender=male&style=short');
   });
@@ -66,7 +66,7 @@ describe('the Stores tab', () => {
     await launchWith({ gender: 'female', ageBand: '20s', preferredStyle: 'long' });
     await tapMarker('Shibuya, 2 waiting');
     await screen.findByText('Big smile');
-    expect(screen.queryByText('Good for you', { includeHiddenElements: true })).toBeNull();
+    expect(screen.queryByText('good for you', { includeHiddenElements: true })).toBeNull();
   });
 
   test('offline after a restart, stores and counts show with their time', async () => {

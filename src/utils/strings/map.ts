@@ -34,7 +34,7 @@ export const map = {
     timedOut: 'Finding you took too long',
   } satisfies Record<LocationFailure, string>,
   locationDenied: 'Allow location in Settings to see the stores nearest to you, or save your station under Me.',
-  goodForYou: 'Good for you',
+  goodForYou: 'good for you',
   goodForYouMeaning: 'Customers of your gender, age and style rate this store highly.',
   goodForYouHint: 'Add your gender, age and style under Me to see which stores are good for you.',
   filters: { gender: 'Gender', ageBand: 'Age', style: 'Style' },

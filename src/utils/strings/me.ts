@@ -38,7 +38,7 @@ export const me = {
     permissionNeeded: 'Notification permission is needed for the reminder.',
     allow: 'Allow',
     channel: 'Cut reminders',
-    title: 'Time for a cut',
+    title: 'It’s time for a cut',
     body: 'Your usual interval has passed. See when your store is quiet.',
   },
   account: {
