@@ -32,7 +32,7 @@ test('two tabs do not write over each other’s charts', async ({ page, context 
   await saveChart(other, 'From the second tab');
 
   await page.goto('/app/');
-  await expect(page.getByText(/^From the (first|second) tab$/)).toHaveCount(2);
+  await expect(button(page, /^Edit From the (first|second) tab/)).toHaveCount(2);
 });
 
 test('unreadable charts stop the app until they are set aside', async ({ page }) => {

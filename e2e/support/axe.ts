@@ -8,10 +8,20 @@ const FIND_VIOLATIONS = `(async () => {
   return (await axe.run({ preload: false })).violations;
 })()`;
 
+// React Native's animations move styles from script, frame by frame, where `getAnimations` cannot see them.
+const UNTIL_STYLES_REST = `(async () => {
+  let restingFrames = 0;
+  const watcher = new MutationObserver(() => (restingFrames = 0));
+  watcher.observe(document.body, { subtree: true, attributeFilter: ['style', 'aria-hidden'] });
+  for (let frame = 0; frame < 180 && restingFrames++ < 8; frame++) await new Promise(requestAnimationFrame);
+  watcher.disconnect();
+})()`;
+
 /** Fails on any serious or critical fault that axe finds in the page as it now stands. */
 export async function expectAccessible(page: Page): Promise<void> {
   // Evaluating the source, unlike adding a script tag, works under the page's Content-Security-Policy.
   await page.evaluate(axe.source);
+  await page.evaluate(UNTIL_STYLES_REST);
   const violations = await page.evaluate<axe.Result[]>(FIND_VIOLATIONS);
   const faults = violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')

@@ -8,6 +8,13 @@ jest.mock('react-native-safe-area-context', () => require('react-native-safe-are
 // The app talks to a real server, so waits are for real round trips.
 configure({ asyncUtilTimeout: 30_000 });
 
-// React Navigation's stack reads this deprecated export as it loads. This can go when it no longer does.
-const warn = console.warn;
-console.warn = (...parts) => void (String(parts[0]).startsWith('InteractionManager has been') || warn(...parts));
+const EXPECTED_NOISE = {
+  // React Navigation's stack reads this deprecated export as it loads. This can go when it no longer does.
+  warn: /^InteractionManager has been deprecated/,
+  // A real server's replies and real timers arrive when they will, which may be between two `act` calls.
+  error: /^An update to %s inside a test was not wrapped in act/,
+};
+for (const level of ['warn', 'error'] as const) {
+  const print = console[level];
+  console[level] = (...parts) => void (EXPECTED_NOISE[level].test(String(parts[0])) || print(...parts));
+}

@@ -10,7 +10,12 @@ NativeModules.BugsnagReactNative = {
     bugsnag.started = true;
     return { apiKey: '0123456789abcdef0123456789abcdef', autoTrackSessions: false };
   },
-  getPayloadInfo: () => ({ app: {}, device: {}, threads: [], breadcrumbs: bugsnag.breadcrumbs.map((b) => ({ ...b })) }),
+  getPayloadInfoAsync: async () => ({
+    app: {},
+    device: {},
+    threads: [],
+    breadcrumbs: bugsnag.breadcrumbs.map((b) => ({ ...b })),
+  }),
   dispatchAsync: async (event: object) => bugsnag.events.push(event),
   leaveBreadcrumb: (breadcrumb: object) => bugsnag.breadcrumbs.push(breadcrumb),
   updateContext: ignore,
