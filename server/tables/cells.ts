@@ -3,12 +3,18 @@ import { CellError, quoted } from './errors.ts';
 const DASHES = /[\u2010-\u2015\u2212]/g;
 const FORMULA_START = /^'*[=+\-@＝＋－＠]/;
 const SPREADSHEET_ERROR = /^#(N\/A|REF!|VALUE!|NAME\?|DIV\/0!|NUM!|NULL!|SPILL!|ERROR!)$/;
+const MISSING = /^(|-|na|n\/a|nan|null|none)$/i;
 const YES = /^(true|yes|y|1|on|active|open|有効|はい|営業中|[○〇◯✓])$/;
 const NO = /^(false|no|n|0|off|inactive|closed|無効|いいえ|閉店|休業|[×✕])$/;
 
 /** For cells that hold a value rather than prose: full-width forms and typographic dashes become plain ones. */
 export function plain(cell: string): string {
   return /^[ -~]*$/.test(cell) ? cell : cell.normalize('NFKC').replace(DASHES, '-').trim();
+}
+
+/** Blank, or one of the ways in which databases, statistics tools and people write that there is no value. */
+export function isMissing(cell: string): boolean {
+  return MISSING.test(plain(cell));
 }
 
 /** A leading apostrophe makes a spreadsheet treat the cell as text. `parseText` takes it off again. */

@@ -16,6 +16,7 @@ it.each([
   ['YYYYMMDD[T]HHmm'],
   ['ddd, D MMM YYYY HH:mm'],
   ['DD-MMM-YYYY h:mm A'],
+  ['D-MMM-YY H:mm'],
   ['MMMM Do, YYYY [at] h:mma'],
   ['DD.MM.YYYY HH:mm', 'dayFirst'],
   ['M/D/YY h:mm:ss A', 'monthFirst'],

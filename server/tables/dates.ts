@@ -9,7 +9,7 @@ const MONTHS = 'january february march april may june july august september octo
 // Each leaves the time of day, if there is one, in `rest`.
 const YEAR_FIRST = /^(?<y>\d{4}) ?[-/.年] ?(?<m>\d\d?) ?[-/.月] ?(?<d>\d\d?)(?!\d)日?(?<rest>.*)$/;
 const COMPACT = /^(?<y>20\d\d)(?<m>\d\d)(?<d>\d\d)(?<rest>.*)$/;
-const DAY_THEN_NAME = /^(?<d>\d\d?)(?:st|nd|rd|th)?[-. ]*(?<m>[a-z]{3,9})[-., ]*(?<y>\d{4})(?<rest>.*)$/i;
+const DAY_THEN_NAME = /^(?<d>\d\d?)(?:st|nd|rd|th)?[-. ]*(?<m>[a-z]{3,9})[-., ]*(?<y>\d{4}|(?<=-)\d\d)(?<rest>.*)$/i;
 const NAME_THEN_DAY = /^(?<m>[a-z]{3,9})[. ]+(?<d>\d\d?)(?:st|nd|rd|th)?[, ]+(?<y>\d{4})(?<rest>.*)$/i;
 const YEAR_LAST = /^(?<a>\d\d?)[-/.](?<b>\d\d?)[-/.](?<y>\d{4}|\d\d)(?!\d)(?<rest>.*)$/;
 
@@ -40,10 +40,17 @@ export function toClockMs(text: string): number {
   return hours * HOUR_MS + minutes * MINUTE_MS + seconds * SECOND_MS;
 }
 
-/** What a date such as 31/01/2026 proves about its file: an order, 'either', or null for other forms of date. */
+/** True for a date whose day and month are both numbers before its year, so that their order matters. */
+export function needsDateOrder(cell: string): boolean {
+  return YEAR_LAST.test(plain(cell).replace(WEEKDAY, ''));
+}
+
+/** What a date such as 31/01/2026 proves about its file: an order, 'either', or null when it proves nothing. */
 export function orderShownBy(cell: string): DateOrder | 'either' | null {
   const parts = YEAR_LAST.exec(plain(cell).replace(WEEKDAY, ''))?.groups;
-  if (parts?.y?.length !== 4) return null;
+  if (!parts) return null;
+  // 31/12/26 may start with its year, but 12/31/26 has no other reading.
+  if (parts.y?.length === 2) return Number(parts.a) <= 12 && Number(parts.b) > 12 ? 'monthFirst' : null;
   if (Number(parts.a) > 12) return 'dayFirst';
   return Number(parts.b) > 12 ? 'monthFirst' : 'either';
 }
@@ -53,7 +60,7 @@ type DateParts = Partial<Record<'y' | 'm' | 'd' | 'rest', string>>;
 function yearLastParts(cell: string, text: string, order: DateOrder | undefined): DateParts | undefined {
   const parts = YEAR_LAST.exec(text)?.groups;
   if (!parts) return undefined;
-  const { a, b, y = '', rest } = parts;
+  const { a, b, y, rest } = parts;
   const shown = orderShownBy(text);
   if (!order && shown === null) {
     throw new CellError(`${quoted(cell)} is ambiguous with a two-digit year. Write YYYY-MM-DD, or set the date order.`);
@@ -70,7 +77,7 @@ function yearLastParts(cell: string, text: string, order: DateOrder | undefined)
     );
   }
   const [d, m] = (order ?? shown) === 'dayFirst' ? [a, b] : [b, a];
-  return { y: y.padStart(4, '20'), m, d, rest };
+  return { y, m, d, rest };
 }
 
 function splitDate(cell: string, order: DateOrder | undefined): { dayMs: number; rest: string } {
@@ -85,7 +92,8 @@ function splitDate(cell: string, order: DateOrder | undefined): { dayMs: number;
         : `${quoted(cell)} is not a date. Write it as YYYY-MM-DD.`,
     );
   }
-  const { y, m = '', d, rest = '' } = parts;
+  const { m = '', d, rest = '' } = parts;
+  const y = parts.y?.padStart(4, '20');
   const month = Number.isNaN(Number(m)) ? MONTHS.findIndex((name) => name.startsWith(m.toLowerCase())) : Number(m) - 1;
   const day = new Date(Date.UTC(Number(y), month, Number(d)));
   if (day.getUTCMonth() !== month) throw new CellError(`${quoted(cell)} is not a day of the calendar`);

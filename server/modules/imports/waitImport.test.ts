@@ -93,6 +93,13 @@ describeApi('importing wait history', (api) => {
     ['the day first, as a later row shows', csv('001,01/12/2026 10:30,3', '001,15/12/2026 00:00,0')],
     ['the month first, as a later row shows', csv('001,12/1/2026 10:30 AM,3', '001,12/15/2026 12:00 AM,0')],
     ['two-digit years in a chosen order', csv('001,1.12.26 10:30,3', '001,15.12.26 0:00,0'), { dateOrder: 'dayFirst' }],
+    ['two-digit years, as American Excel saves them', csv('001,12/1/26 10:30,3', '001,12/15/26 0:00,0')],
+    [
+      'dates padded with midnight, and spans of time',
+      'code,date,time,waiting\n001,2026-12-01T00:00:00.000,10:30～11:00,3\n001,12/15/2026 12:00:00 AM,0:00-2:00,0',
+    ],
+    ['missing counts', `${CLEAN}\n001,2026-12-02 10:00,NA\n001,2026-12-03 10:00,-`],
+    ['a header that names an offset', 'code,Time (GMT+1),waiting\n001,2026-12-01 02:30,3\n001,2026-12-14 16:00,0'],
     ['offsets', csv('001,2026-11-30T20:30:00.000-05:00,3', '001,2026-12-14 15:00 UTC,0')],
     ['a header that says UTC', 'code,Time (UTC),waiting\n001,2026-12-01 01:30,3\n001,2026-12-14 15:00,0'],
     ['one store for the file', 'time,waiting\n2026-12-01 10:30,3\n2026-12-15 0:00,0', { defaults: { code: '001' } }],
@@ -136,6 +143,18 @@ describeApi('importing wait history', (api) => {
     const columns = { code: '001', time: '2026-12-01 10:30', waiting: '3' };
     const headless = await send(CLEAN.replace(/.*\n/, ''), { columns });
     expect(headless.body.error.message).toContain('is a value, not a header');
+  });
+
+  it('takes the store’s winter offset in a header for its zone, in summer too', async () => {
+    await send('code,Time (GMT+01:00),waiting\nZH,2026-07-01 10:30,3');
+    expect(await stored()).toEqual(['2026-07-01 10:30 3']);
+  });
+
+  it('does not file a whole day under midnight when the hour is in a column that it does not know', async () => {
+    const file = 'code,date,hr,waiting\n001,2026-12-01 00:00:00,10,3\n001,2026-12-01 00:00:00,11,4';
+    expect((await send(file)).body.error.message).toContain('Match the column with the time of day');
+    await send(file, { columns: { time: 'hr' } });
+    expect(await stored()).toEqual(['2026-12-01 10:00 3', '2026-12-01 11:00 4']);
   });
 
   it('refuses a file whose dates disagree about their order', async () => {

@@ -4,9 +4,9 @@ import { LIMITS } from '#domain/limits';
 import { SLOT_MINUTES } from '#domain/openHours';
 import { DAY_MS, MINUTE_MS, SECOND_MS } from '#domain/time';
 import type { StoreRow } from '../../db/schema/stores.ts';
-import { parseCode, parseWholeNumber, plain } from '../../tables/cells.ts';
+import { isMissing, parseCode, parseWholeNumber, plain } from '../../tables/cells.ts';
 import { findDateOrder } from '../../tables/dateOrder.ts';
-import { orderShownBy, parseDateTime, toClockMs, type DateTime } from '../../tables/dates.ts';
+import { needsDateOrder, parseDateTime, toClockMs, type DateTime } from '../../tables/dates.ts';
 import { attempt, CellError, quoted } from '../../tables/errors.ts';
 import type { Row } from '../../tables/sheet.ts';
 import type { Table } from '../../tables/table.ts';
@@ -17,6 +17,11 @@ import { counted, refuseUnknownFields, type ImportJob, type ImportSource } from 
 
 const SLOT_MS = SLOT_MINUTES * MINUTE_MS;
 const COUNTS = LIMITS.waiting + 1;
+const HALF_YEAR_MS = 182 * DAY_MS;
+/** Databases pad a date that has no time of day with midnight. */
+const MIDNIGHT = /[T ](0?0:00(:00(\.0+)?)?|12:00(:00)? ?AM)$/i;
+const END_OF_SPAN = /(?<=^\d\d?:\d\d) ?[-~〜] ?(\d\d?:\d\d)?$/;
+const HEADER_OFFSET = /(?:(?<![a-z])(?:utc|gmt)|(?:utc|gmt)(?![a-z]))(?: ?([+-]) ?(\d\d?)(?::?(\d\d))?)?/i;
 
 /** A reading as one number. An array of these takes eight bytes a row, where objects would take a hundred. */
 const pack = (atMs: number, waiting: number): number => Math.floor(atMs / SECOND_MS) * COUNTS + waiting;
@@ -63,7 +68,24 @@ export function timeOf(table: Pick<Table<WaitField>, 'cell'>, row: Row): string 
   const [date, time] = [table.cell(row, 'date'), table.cell(row, 'time')];
   if (!date || !time) return time || date;
   const hasOwnDate = /\d{4}|\d\/\d/.test(plain(time)) && Number.isNaN(toClockMs(plain(time)));
-  return hasOwnDate ? time : `${date.replace(/[T ]0?0:00(:00)?$/, '')} ${time}`;
+  return hasOwnDate ? time : `${date.replace(MIDNIGHT, '')} ${plain(time).replace(END_OF_SPAN, '')}`;
+}
+
+/** Minutes ahead of UTC, from a header such as "Time (UTC)" or "Time (GMT+9)". */
+function offsetNamedBy(header: string): number | undefined {
+  const named = HEADER_OFFSET.exec(plain(header));
+  if (!named) return undefined;
+  const [, sign, hours = 0, minutes = 0] = named;
+  return (sign === '-' ? -1 : 1) * (Number(hours) * 60 + Number(minutes));
+}
+
+/** "GMT+1" over a Zurich store's times is a name for its zone, and stays the same in summer. UTC is always UTC. */
+function withHeaderOffset(time: DateTime, offset: number | undefined, timeZone: string): DateTime {
+  if (offset === undefined || time.utcOffsetMinutes !== null) return time;
+  const isOwnZone =
+    offset !== 0 &&
+    [0, HALF_YEAR_MS / 2, HALF_YEAR_MS].some((ms) => utcOffsetIn(timeZone, time.wallMs - ms) === offset);
+  return isOwnZone ? time : { ...time, utcOffsetMinutes: offset };
 }
 
 function storeFinder(byCode: Map<string, StoreRow>): (code: string) => StoreRow | string {
@@ -100,16 +122,16 @@ export async function readWaits(
   const { table, problems, notes } = source;
   const findStore = storeFinder(byCode);
   const timeField = source.has('time') ? 'time' : 'date';
-  const headedUtc = /(utc|gmt)(?! ?[+-] ?\d)/i.test(table.description.columns[timeField] ?? '');
-  if (headedUtc) notes.push('Times with no offset are read as UTC, as their header says.');
+  const headerOffset = offsetNamedBy(table.description.columns[timeField] ?? '');
+  if (headerOffset !== undefined) notes.push('Times with no offset are read in the zone that their header names.');
   const readings = new Map<StoreRow, number[]>();
-  const tally = { read: 0, blank: 0, repeated: 0, future: 0 };
+  const tally = { read: 0, blank: 0, repeated: 0, future: 0, midnight: 0 };
   let dateOrder: DateOrder | undefined = options.dateOrder;
   let orderSettled = dateOrder !== undefined;
 
   for await (const row of source.rows()) {
     const timeText = timeOf(table, row);
-    if (!orderSettled && orderShownBy(timeText)) {
+    if (!orderSettled && needsDateOrder(timeText)) {
       dateOrder = await findDateOrder(table.rows(), (other) => [timeOf(table, other)]);
       orderSettled = true;
       if (dateOrder) notes.push(`Dates are read with the ${dateOrder.replace('First', '')} first, as some must be.`);
@@ -123,7 +145,7 @@ export async function readWaits(
       return parseDateTime(timeText, dateOrder);
     }, complainOf(timeField));
     const waitingText = table.cell(row, 'waiting');
-    if (waitingText === '') {
+    if (isMissing(waitingText)) {
       tally.blank += 1;
       continue;
     }
@@ -133,7 +155,7 @@ export async function readWaits(
     );
     if (typeof store === 'string' || !time || waiting === undefined) continue;
 
-    const [atMs, again] = instantsOf(time, headedUtc ? 'UTC' : store.timeZone);
+    const [atMs, again] = instantsOf(withHeaderOffset(time, headerOffset, store.timeZone), store.timeZone);
     if (atMs === undefined) {
       complainOf(timeField)(
         `${quoted(timeText)} never happened in ${store.timeZone}: the clocks went forward for daylight saving. ` +
@@ -142,6 +164,7 @@ export async function readWaits(
       continue;
     }
     tally.read += 1;
+    if (time.wallMs % DAY_MS === 0) tally.midnight += 1;
     if (again !== undefined) tally.repeated += 1;
     if (atMs > actor.at.getTime()) tally.future += 1;
     if (!readings.has(store)) readings.set(store, []);
@@ -155,6 +178,10 @@ export async function readWaits(
     await letOthersRun();
   }
   const superseded = stores.reduce((left, { size }) => left - size, tally.read);
+  if (superseded > 0 && tally.midnight === tally.read && !source.has('time')) {
+    source.complain('time', 'Every date is at midnight, and some repeat. Match the column with the time of day.');
+    source.stopIfProblems();
+  }
   const remarks: [number, string][] = [
     [tally.blank, 'with a blank count left out, since a blank is a gap and not a zero'],
     [superseded, 'replaced by a later reading in the same half hour'],
