@@ -1,8 +1,12 @@
 import moment from 'moment-timezone';
 import { wallClockAt, type WallClock, type ZoneOffsets } from '#domain/time';
 
+/** IANA keeps these for old software. People write them for New York and Denver, but they have no daylight saving. */
+const MISLEADING_NAMES = /^(EST|MST)$/i;
+
 /** The IANA spelling of a zone name given in any case, or undefined when there is no such zone. */
 export function canonicalZoneName(name: string): string | undefined {
+  if (MISLEADING_NAMES.test(name)) return undefined;
   zoneNames ??= new Map(moment.tz.names().map((known) => [known.toLowerCase(), known]));
   return zoneNames.get(name.toLowerCase());
 }

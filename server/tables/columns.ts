@@ -13,6 +13,7 @@ const fold = (header: string): string =>
   header
     .normalize('NFKC')
     .toLowerCase()
+    .replace(/#\s*$/, 'no')
     .replace(/[^\p{L}\p{N}]/gu, '');
 
 const foldAll = memoize((headers: readonly string[]) => headers.map(fold));

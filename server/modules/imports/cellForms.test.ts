@@ -21,6 +21,10 @@ describe('opening hours', () => {
     ['11:00～翌5:00', '11:00-29:00'],
     ['0:00-0:00', '00:00-24:00'],
     ['24時間営業', '00:00-24:00'],
+    ['Open 24 hours', '00:00-24:00'],
+    ['noon - midnight', '12:00-24:00'],
+    ['10:00-02:00', '10:00-26:00'],
+    ['6:00-23:00', '06:00-23:00'],
     ['定休日', 'closed'],
   ])('reads %j', (cell, hours) => {
     expect(formatDayHours(parseDayHours(cell))).toBe(hours);
@@ -31,6 +35,11 @@ describe('opening hours', () => {
     ['9:00-5:00', /Write 5 pm as 17:00/],
     ['20:00-10:00', /does not close after it opens/],
     ['2-8pm', /morning or the afternoon/],
+    ['9:00-12:00, 1:00-5:00', /morning or the afternoon/],
+    ['Mon-Sat 9:00-18:00; Sun 1-5', /morning or the afternoon/],
+    ['09:00-05:00', /Write 5 pm as 17:00/],
+    ['10:00-20:00 Mon-Fri, Sun closed', /days after their hours/],
+    ['Closed Mon, Tue-Sat 10:00-18:00', /days after their hours/],
     ['10:00', /not opening hours/],
     ['10:00-20:75', /not opening hours/],
     ['10:00-20:00 (last entry 19:30)', /not opening hours/],
@@ -42,6 +51,7 @@ describe('opening hours', () => {
     'Weekdays: 10am-8pm, Saturday: 9am-6pm, Sunday: closed',
     '月～金 10:00～20:00 土曜日 9:00～18:00 日曜 定休日',
     '10:00-20:00; Sat 9:00-18:00; Sun off',
+    'Mon-Sat 10:00-20:00 | Sat 9:00-18:00',
   ])('reads a week from %j', (cell) => {
     const weekly = parseWeekHours(cell);
     expect(WEEKDAYS.map((day) => formatDayHours(weekly[day]))).toEqual([
@@ -49,6 +59,11 @@ describe('opening hours', () => {
       ...Array(5).fill('10:00-20:00'),
       '09:00-18:00',
     ]);
+  });
+
+  it('keeps the morning of a day that is named again for its afternoon', () => {
+    const { mon, sat } = parseWeekHours('Mo-Sa 09:00-12:00, Mo-Fr 14:00-18:00');
+    expect([mon, sat].map(formatDayHours)).toEqual(['09:00-12:00, 14:00-18:00', '09:00-12:00']);
   });
 
   it.each([
@@ -73,6 +88,7 @@ describe('coordinates', () => {
   it.each([
     '35.5,139.75',
     '(35.5, 139.75)',
+    '1 Main St\nSpringfield 01103\n(35.5, 139.75)',
     '35,5; 139,75',
     '35,5 139,75',
     '３５．５、１３９．７５',

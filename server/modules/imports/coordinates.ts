@@ -8,6 +8,7 @@ const { zones: ZONE_CITIES } = createRequire(import.meta.url)('moment-timezone/d
 };
 const NEAR_ZONE_METRES = 1_500_000;
 const MAX_CELL_LENGTH = 100;
+const MAX_ADDRESSED_LENGTH = 500;
 
 const NUMBER = String.raw`\d+(?:[.,]\d+)?`;
 const SEXAGESIMAL = new RegExp(
@@ -15,6 +16,8 @@ const SEXAGESIMAL = new RegExp(
 );
 const HEMISPHERE = /^([NSEW]|[北南]緯|[東西]経) ?| ?([NSEW])$/i;
 const EAST_OR_WEST = /^[EW東西]|[EW]$/i;
+/** Open-data portals put the pair in brackets, on a line under the address. */
+const ADDRESS_LINES = /^.*\n(?=\([^\n]*\)$)/s;
 const WELL_KNOWN_TEXT = /^POINT ?\((\S+) (\S+)\)$/i;
 
 function toDegrees(text: string): number {
@@ -35,7 +38,7 @@ export function parseDegrees(cell: string): number {
 
 /** Latitude, then longitude, in one cell. Undefined for a cell such as "," that a formula made from two blanks. */
 export function parsePair(cell: string): Point | undefined {
-  const text = plain(cell.slice(0, MAX_CELL_LENGTH));
+  const text = plain(cell.slice(-MAX_ADDRESSED_LENGTH).replace(ADDRESS_LINES, '').slice(0, MAX_CELL_LENGTH));
   if (/^[,;\s]*$/.test(text)) return undefined;
   const point = WELL_KNOWN_TEXT.exec(text);
   const inner = text.replace(/^['([]|[)\]]$/g, '').trim();

@@ -68,6 +68,33 @@ describeApi('importing stores', (api) => {
     );
   });
 
+  it('takes a dash or NULL for an unknown value, and not for a store that never opens', async () => {
+    await send(CLEAN);
+    expect((await send('Store #,lat,lon,seats,hours\n007,NULL,NULL,N/A,-')).body).toMatchObject({ unchanged: 1 });
+    await send('code,name,lat,lon,seats,hours\nC3,New,35,139,-,－', { defaults: DEFAULTS });
+    expect((await stored())[2]).toMatchObject({ seats: 3, openHours: everyDay('10:00', '19:00') });
+  });
+
+  it('reads weekdays under a header for closed dates as days off', async () => {
+    const file = `${HEADER},休業日\n${SHIBUYA},毎週火曜日\n${BERN},2027-01-01`;
+    expect(await problems(file.replace('毎週火曜日', '不定休'))).toEqual([expect.stringMatching(/^2 休業日: /)]);
+    await send(file);
+    expect((await stored()).map(({ openHours }) => [openHours.weekly.tue, openHours.closed])).toEqual([
+      [[], []],
+      [[['18:00', '25:00']], ['2027-01-01']],
+    ]);
+  });
+
+  it('says so when a column is taken for an opening time that has no closing time', async () => {
+    expect(await problems('code,name,lat,lon,Open\n1,A,35,139,yes', { defaults: DEFAULTS })).toEqual([
+      '2 Open: Is read as opens, but nothing gives closes. Match both, or neither.',
+    ]);
+  });
+
+  it('refuses a zone abbreviation, which would leave out daylight saving', async () => {
+    expect(await problems(CLEAN.replace('Europe/Zurich', 'EST'))).toEqual([expect.stringContaining('IANA name')]);
+  });
+
   it('previews the columns, rows and changes without writing', async () => {
     await api.addStore({ ...EXPECTED[0], seats: 9 });
     const { body } = await send(`Our stores\n\n${CLEAN}`, {}, '?dryRun=true');
@@ -255,7 +282,7 @@ B2,Café Bern,Marktgasse 1,"46.948, 7.4474",Europe/Zurich,2,18:00,翌1:00`;
       ['a quotation mark left open', `${HEADER}\n${BERN}\n1,"A,b`, /^3 null: Row 3 opens a quotation mark/],
       [
         'a row counted after a cell of two lines',
-        `${HEADER}\n1,"A\nB",,35,139,UTC,1,1-2\n2,B,,35,139,UTC,0,1-2`,
+        `${HEADER}\n1,"A\nB",,35,139,UTC,1,10-20\n2,B,,35,139,UTC,0,10-20`,
         /^3 seats/,
       ],
       [

@@ -3,7 +3,7 @@ import type { Point } from '#domain/geo';
 import { LIMITS } from '#domain/limits';
 import { sameHoursEveryDay, type OpenHours } from '#domain/openHours';
 import { WEEKDAYS } from '#domain/vocabulary';
-import { parseText, parseWholeNumber, parseYesNo, plain } from '../../tables/cells.ts';
+import { isMissing, parseText, parseWholeNumber, parseYesNo, plain } from '../../tables/cells.ts';
 import { parseDate } from '../../tables/dates.ts';
 import { attempt, CellError, quoted } from '../../tables/errors.ts';
 import { canonicalZoneName } from '../../zones.ts';
@@ -46,7 +46,10 @@ function parseZone(cell: string): string {
 /** Both of two fields, or neither. */
 function isWhole(cells: StoreCells, [a, b]: [StoreField, StoreField], complain: Complain): boolean {
   if (cells[a] && cells[b]) return true;
-  if (cells[a] || cells[b]) complain(cells[a] ? b : a, `Is blank, but ${cells[a] ? a : b} is given. Give both.`);
+  const [given, lacking] = cells[a] ? [a, b] : [b, a];
+  if (!cells[given]) return false;
+  if (lacking in cells) complain(lacking, `Is blank, but ${given} is given. Give both.`);
+  else complain(given, `Is read as ${given}, but nothing gives ${lacking}. Match both, or neither.`);
   return false;
 }
 
@@ -86,18 +89,31 @@ function readWeekly(
   return weekly;
 }
 
+/** "-" or "NULL" in these says that the value is unknown. Under a weekday, "-" says closed. */
+const MAY_BE_UNKNOWN = ['lat', 'lon', 'coordinates', 'timeZone', 'seats', 'hours', 'opens', 'closes'] as const;
+
+function asMeant(written: StoreCells): StoreCells {
+  const cells = { ...written };
+  for (const field of MAY_BE_UNKNOWN) if (cells[field] && isMissing(cells[field])) cells[field] = '';
+  // Headers such as "Closed" and 休業日 stand over weekdays as often as over dates.
+  const { closed = '', daysOff } = cells;
+  const namesWeekdays = splitDates(closed).length > 0 && !/\d/.test(plain(closed));
+  return namesWeekdays && !daysOff ? { ...cells, closed: undefined, daysOff: closed } : cells;
+}
+
 /** `fallbackWeekly` is the week that the row's weekday columns amend when it gives no usual hours. */
 export function readStoreFacts(
-  cells: StoreCells,
+  written: StoreCells,
   { fallbackWeekly, dateOrder }: { fallbackWeekly?: OpenHours['weekly']; dateOrder?: DateOrder },
   complain: Complain,
 ): StoreFacts {
+  const cells = asMeant(written);
   const read: Read = (field, parse) => {
     const cell = cells[field];
     return cell
       ? attempt(
           () => parse(cell),
-          (message) => complain(field, message),
+          (message) => complain(field === 'daysOff' && !written.daysOff ? 'closed' : field, message),
         )
       : undefined;
   };
