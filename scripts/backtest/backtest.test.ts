@@ -20,6 +20,7 @@ const SAVED_FORMS = {
   'a European spreadsheet':
     '\ufeffQueue report\r\n\r\n COUNT ;Local Time;Site\r\n3,0;13.01.2026 10:29;a\r\n9;13.01.2026 10:05;A\r\n\r\n0;14.01.2026 00:00;A\r\n',
   'unknown headers and tabs': 'garage\twhen\tcars\nA\t2026-01-13 10:29:00\t3\nA\t2026-01-14 00:00:00\t0\n',
+  'unknown headers after an index': ',garage,when,cars\n0,A,1/13/26 10:29,3\n1,A,1/14/26 0:00,0\n',
   'no header': 'A,2026-01-13 10:29,3\nA,2026-01-14 00:00,0\n',
   'gaps, offsets and an index':
     ',site,time,count\n0,A,2026-01-13T10:29+09:00,3.0\n1,A,2026-01-13T11:00+09:00,NaN\n2,A,2026-01-14T00:00+09:00,0\n3,A,2026-01-14T01:00+09:00,\n',
@@ -42,6 +43,11 @@ it.each([
   ['site,time,free,taken\nA,2026-01-13 10:00,1,2', /Expected the columns/],
 ])('names what is wrong with %j', async (text, message) => {
   await expect(seriesIn(text)).rejects.toThrow(message);
+});
+
+it('finds the separator under unknown headers when the rows also hold commas', async () => {
+  const sites = await seriesIn('Standort;Zeit;Anzahl\nBern, Nord;13.01.2026 10:00;3,0\n');
+  expect([...sites.keys()]).toEqual(['BERN, NORD']);
 });
 
 it('scores each day from earlier days alone', () => {

@@ -4,7 +4,7 @@ import { SLOT_MINUTES } from '#domain/openHours';
 import { MINUTE_MS } from '#domain/time';
 import { WAIT_HEADERS } from '../../server/modules/imports/headers.ts';
 import { timeOf } from '../../server/modules/imports/waitReadings.ts';
-import { parseCode, parseWholeNumber } from '../../server/tables/cells.ts';
+import { isMissing, parseCode, parseWholeNumber } from '../../server/tables/cells.ts';
 import { findDateOrder } from '../../server/tables/dateOrder.ts';
 import { parseDateTime } from '../../server/tables/dates.ts';
 import { CellError, TableError } from '../../server/tables/errors.ts';
@@ -12,12 +12,12 @@ import type { Row } from '../../server/tables/sheet.ts';
 import { withTable, type Table } from '../../server/tables/table.ts';
 
 const COUNTS = { min: 0, max: 10_000_000 };
-/** How statistics tools write a missing value. */
-const GAP = /^(|na|n\/a|nan|null|none)$/i;
 
 /** A field that no header names takes the next unclaimed column, in the order site, time, count. */
 function cellsOf({ columns, description }: Table<WaitField>): Pick<Table<WaitField>, 'cell'> {
   const claimed = Object.values(columns);
+  // pandas and R save their row numbers first, under a blank header.
+  if (description.headers[0] === 'Column A' && description.headers.length > 3) claimed.push(0);
   const spare = description.headers.map((_, index) => index).filter((index) => !claimed.includes(index));
   const unnamed = (['code', 'time', 'waiting'] as const).filter(
     (field) => columns[field] === undefined && !(field === 'time' && columns.date !== undefined),
@@ -38,7 +38,7 @@ async function readSites(table: Table<WaitField>): Promise<Map<string, WaitHisto
   function read(row: Row): void {
     if (table.overflows(row)) throw new CellError('The row has more cells than the header');
     const countText = cells.cell(row, 'waiting');
-    if (GAP.test(countText)) return;
+    if (isMissing(countText)) return;
     const site = parseCode(cells.cell(row, 'code')).toUpperCase();
     if (site === '') throw new CellError('The site is blank');
     const atMs = parseDateTime(timeOf(cells, row), order).wallMs;

@@ -88,7 +88,11 @@ async function tryEach<Field extends string>(
     }
   }
   if (failure && readings.every(({ header }) => filledCells(header) < 2)) throw failure;
-  return readings.sort((a, b) => b.score - a.score || filledCells(b.header) - filledCells(a.header));
+  // Split at the wrong separator, the header is one cell, and a row of data with commas in it is taken instead.
+  const lineOf = ({ sheet, header }: Reading<Field>): number => (sheet.name === null ? header.number : 0);
+  return readings.sort(
+    (a, b) => b.score - a.score || filledCells(b.header) - filledCells(a.header) || lineOf(a) - lineOf(b),
+  );
 }
 
 function toTable<Field extends string>(best: Reading<Field>, others: Reading<Field>[], names: string[]): Table<Field> {
