@@ -98,6 +98,11 @@ describeApi('importing wait history', (api) => {
       'dates padded with midnight, and spans of time',
       'code,date,time,waiting\n001,2026-12-01T00:00:00.000,10:30～11:00,3\n001,12/15/2026 12:00:00 AM,0:00-2:00,0',
     ],
+    [
+      'a skipped row in another order',
+      csv('001,13/01/2026 9:00,1', '001,12/1/2026 10:30,3', '001,12/15/2026 0:00,0'),
+      { skipRows: [2] },
+    ],
     ['missing counts', `${CLEAN}\n001,2026-12-02 10:00,NA\n001,2026-12-03 10:00,-`],
     ['a header that names an offset', 'code,Time (GMT+1),waiting\n001,2026-12-01 02:30,3\n001,2026-12-14 16:00,0'],
     ['offsets', csv('001,2026-11-30T20:30:00.000-05:00,3', '001,2026-12-14 15:00 UTC,0')],

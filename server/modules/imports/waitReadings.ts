@@ -132,7 +132,10 @@ export async function readWaits(
   for await (const row of source.rows()) {
     const timeText = timeOf(table, row);
     if (!orderSettled && needsDateOrder(timeText)) {
-      dateOrder = await findDateOrder(table.rows(), (other) => [timeOf(table, other)]);
+      const skipped = new Set(options.skipRows);
+      dateOrder = await findDateOrder(table.rows(), (other) =>
+        skipped.has(other.number) ? [] : [timeOf(table, other)],
+      );
       orderSettled = true;
       if (dateOrder) notes.push(`Dates are read with the ${dateOrder.replace('First', '')} first, as some must be.`);
     }
