@@ -29,14 +29,15 @@ function dateStyle(epochMs: number, showsTime: boolean): NumberStyle {
   };
 }
 
-/** Dates become ISO text, and a format such as 0000 keeps its leading zeros. Other numbers keep every digit. */
+/** Dates become ISO text, and 0000 or "S"000 gives the code that it shows. Other numbers keep every digit. */
 export function numberStyle(formatId: number, customFormat: string | undefined, epochMs: number): NumberStyle {
   const format = (customFormat ?? builtInFormat(formatId)).split(';')[0] ?? '';
   const symbols = format.replace(/"[^"]*"|[\\_*].|\[(?![hms]+\])[^\]]*\]|General|Standard/gi, '');
   if (/[ymdhs]/i.test(symbols)) return dateStyle(epochMs, /h/i.test(symbols));
   if (/^0{2,}$/.test(symbols)) {
+    const prefix = /^(?:"[a-z\d]+"|\\[a-z])+/i.exec(format)?.[0].replace(/["\\]/g, '') ?? '';
     return (value) =>
-      Number.isInteger(value) && value >= 0 ? String(value).padStart(symbols.length, '0') : String(value);
+      Number.isInteger(value) && value >= 0 ? prefix + String(value).padStart(symbols.length, '0') : String(value);
   }
   return String;
 }

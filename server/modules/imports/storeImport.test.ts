@@ -91,6 +91,16 @@ describeApi('importing stores', (api) => {
     ]);
   });
 
+  it('reads a code’s prefix and the hours as a workbook shows them', async () => {
+    const [opens, closes] = [46000.375, 46000.75].map((days) => formatted(days, 'h:mm'));
+    const rows = [
+      ['code', 'name', 'lat', 'lon', 'opens', 'closes'],
+      [formatted(6, '"S"000'), 'A', 35, 139, opens, closes],
+    ];
+    await send(await workbook({ Stores: rows }), { defaults: DEFAULTS });
+    expect(await stored()).toMatchObject([{ code: 'S006', openHours: everyDay('09:00', '18:00') }]);
+  });
+
   it('refuses a zone abbreviation, which would leave out daylight saving', async () => {
     expect(await problems(CLEAN.replace('Europe/Zurich', 'EST'))).toEqual([expect.stringContaining('IANA name')]);
   });

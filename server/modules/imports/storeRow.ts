@@ -30,6 +30,8 @@ type Read = <Value>(field: StoreField, parse: (cell: string) => Value) => Value 
 
 // A comma separates dates, except before the year of "Jan 31, 2027".
 const DATE_SEPARATOR = /[;、|\n]|,(?! ?\d{4}(?![-/.年\d]))|(?= )(?<=[-/.]\d+|日) +(?=\d+[-/.年])/;
+/** A time cell can hold a date that its format hides, and databases export times on 1899-12-30. */
+const DATE_OF_TIME_CELL = /^\d{4}[-/]\d\d?[-/]\d\d?[T ]/;
 const NO_DATES = /^(none|なし|-)$/i;
 
 export function splitDates(cell: string): string[] {
@@ -63,7 +65,8 @@ function readPlace(cells: StoreCells, read: Read, complain: Complain): Point | u
 function readUsualHours(cells: StoreCells, read: Read, complain: Complain): OpenHours['weekly'] | undefined {
   if (cells.hours) return read('hours', parseWeekHours);
   if (!isWhole(cells, ['opens', 'closes'], complain)) return undefined;
-  return read('opens', (opens) => sameHoursEveryDay(parseDayHours(`${opens}-${cells.closes}`)));
+  const range = [cells.opens, cells.closes].map((time) => time?.replace(DATE_OF_TIME_CELL, '')).join('-');
+  return read('opens', () => sameHoursEveryDay(parseDayHours(range)));
 }
 
 /** The usual hours, less the days off, with each weekday's own column having the last word. */
