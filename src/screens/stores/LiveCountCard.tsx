@@ -27,7 +27,11 @@ export function LiveCountCard({ store, count, isKnown, now }: LiveCountCardProps
     <Card>
       <View style={styles.opening}>
         <Badge tone={isOpen ? 'good' : 'error'} icon={isOpen ? 'door-open' : 'door-closed'} label={state} />
-        {next && <Text color="inkSoft">{next}</Text>}
+        {next && (
+          <Text color="inkSoft" style={styles.wraps}>
+            {next}
+          </Text>
+        )}
       </View>
       {count ? (
         <Count store={store} count={count} isOpen={isOpen} now={now} />
@@ -57,7 +61,7 @@ function Count(props: { store: Store; count: StoreCount; isOpen: boolean; now: n
         crowd={isLive ? crowdOf(count.waiting, store.seats) : null}
       />
       <View style={styles.age}>
-        <Text variant="caption" color="inkSoft" style={styles.updated}>
+        <Text variant="caption" color="inkSoft" style={styles.wraps}>
           {words.updated(time, formatAge(now - countedAt))}
         </Text>
         {mayBeWrong && <Badge tone="warn" icon="clock-alert-outline" label={strings.map.wait.stale} />}
@@ -71,6 +75,6 @@ const useStyles = makeStyles(({ colors }) => {
   return {
     opening: { ...line, paddingBottom: space.md, borderBottomWidth: 1, borderBottomColor: colors.line },
     age: line,
-    updated: { flexShrink: 1 },
+    wraps: { flexShrink: 1 },
   };
 });

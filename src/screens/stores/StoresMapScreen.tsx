@@ -52,7 +52,11 @@ function WaitReading({ store, count, now }: { store: Store; count?: StoreCount; 
           {words.unit}
         </Text>
       </View>
-      <Text variant="caption" color={look === 'stale' ? 'warn' : 'inkSoft'} style={!largeText && styles.age}>
+      <Text
+        variant="caption"
+        color={look === 'stale' ? 'warn' : 'inkSoft'}
+        style={largeText ? styles.wraps : styles.age}
+      >
         {look === 'stale' ? `${age}, ${words.stale}` : age}
       </Text>
     </>
@@ -60,6 +64,7 @@ function WaitReading({ store, count, now }: { store: Store; count?: StoreCount; 
 }
 
 const styles = StyleSheet.create({
+  wraps: { flexShrink: 1 },
   count: { flexDirection: 'row', alignItems: 'baseline', gap: space.xs },
   age: { textAlign: 'right' },
 });
