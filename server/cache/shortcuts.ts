@@ -60,7 +60,8 @@ export class Shortcuts {
   private recall({ method, url = '', headers }: IncomingMessage): Encoded | undefined {
     if (method !== 'GET' || !this.isOpen) return undefined;
     try {
-      const encoded = this.known.get(url)?.(acceptsGzip(headers));
+      // Keeping tens of thousands of URLs in order of use costs more than relearning one that drops out.
+      const encoded = this.known.peek(url)?.(acceptsGzip(headers));
       if (!(encoded instanceof Promise)) return encoded;
       encoded.catch(() => {});
     } catch {
