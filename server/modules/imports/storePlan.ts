@@ -11,7 +11,14 @@ import { notAStoreRow, withoutLeadingZeros } from './codes.ts';
 import { placeProblem } from './coordinates.ts';
 import { refuseUnknownFields, type ImportJob, type ImportSource } from './job.ts';
 import { differences, type StoreValues } from './storeCells.ts';
-import { readStoreFacts, splitDates, type Complain, type StoreCells, type StoreFacts } from './storeRow.ts';
+import {
+  readStoreFacts,
+  withUnknownsBlank,
+  splitDates,
+  type Complain,
+  type StoreCells,
+  type StoreFacts,
+} from './storeRow.ts';
 
 const ROWS_BETWEEN_PAUSES = 200;
 
@@ -82,7 +89,7 @@ class StorePlanner {
       faulty.add(field);
       this.source.problems.add(row.number, this.columnFor(field), message);
     };
-    const cells = cellsOf(this.source, row);
+    const cells = withUnknownsBlank(cellsOf(this.source, row));
     const code = parseCode(cells.code ?? '');
     const existing = this.byCode.get(code.toUpperCase());
     const stray = !existing && notAStoreRow(code);

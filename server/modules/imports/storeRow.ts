@@ -95,9 +95,14 @@ function readWeekly(
 /** "-" or "NULL" in these says that the value is unknown. Under a weekday, "-" says closed. */
 const MAY_BE_UNKNOWN = ['lat', 'lon', 'coordinates', 'timeZone', 'seats', 'hours', 'opens', 'closes'] as const;
 
-function asMeant(written: StoreCells): StoreCells {
+/** For a file's cells only. A default that an operator typed is never dropped without a word. */
+export function withUnknownsBlank(written: StoreCells): StoreCells {
   const cells = { ...written };
   for (const field of MAY_BE_UNKNOWN) if (cells[field] && isMissing(cells[field])) cells[field] = '';
+  return cells;
+}
+
+function asMeant(cells: StoreCells): StoreCells {
   // Headers such as "Closed" and 休業日 stand over weekdays as often as over dates.
   const { closed = '', daysOff } = cells;
   const namesWeekdays = splitDates(closed).length > 0 && !/\d/.test(plain(closed));
