@@ -41,7 +41,6 @@ export const survey = {
   },
   draw: {
     title: (month: string): string => `${month} draw`,
-    prizeDraw: 'Prize draw',
     summary: 'One stamp this month enters you. The result shows with your first stamp in a later month.',
     winners: (count: number): string => plural(count, 'winner'),
     noPrizes: 'This month’s prizes have not been announced yet.',
