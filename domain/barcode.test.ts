@@ -31,13 +31,14 @@ describe('parseBarcode', () => {
       wide: fc.boolean(),
       hyphen: fc.constantFrom('-', '‐', '–', '−', 'ー', 'ｰ'),
       space: fc.constantFrom('', ' ', '\u3000', '\t', '\r\n'),
+      prefix: fc.constantFrom('', ']C0', ']C1', ']Q1', ']d2', ']C1\u001d', '\u0002]Q3 '),
     });
     fc.assert(
-      fc.property(ticket, spelling, (parts, { zeros, lower, wide, hyphen, space }) => {
+      fc.property(ticket, spelling, (parts, { zeros, lower, wide, hyphen, space, prefix }) => {
         let text = formatBarcode({ ...parts, number: '0'.repeat(zeros) + parts.number }).replaceAll('-', hyphen);
         if (lower) text = text.toLowerCase();
         if (wide) text = fullWidth(text);
-        expect(parseBarcode(space + text + space)).toEqual({ ...parts, canonical: formatBarcode(parts) });
+        expect(parseBarcode(space + prefix + text + space)).toEqual({ ...parts, canonical: formatBarcode(parts) });
       }),
       SEEDED,
     );
@@ -60,6 +61,8 @@ describe('parseBarcode', () => {
     'A-20270201-1a',
     'A-B-20270201-1',
     'A-20270201-1\nB-20270201-2',
+    ']C-20270201-1',
+    ']C1]C1A-20270201-1',
     'ß-20270201-1',
     `${'A'.repeat(21)}-20270201-1`,
     `A-20270201-${'1'.repeat(100)}`,

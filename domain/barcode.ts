@@ -18,6 +18,9 @@ const PATTERN = new RegExp(`^([A-Za-z0-9]{1,${LIMITS.storeCodeLength}})-(\\d{4})
 // Phone keyboards put these where a hyphen was meant. The last is what the key gives in Japanese input.
 const HYPHEN_LOOKALIKES = /[\u2010-\u2015\u2212\u30fc]/g;
 
+// A scanner may first name the symbology that it read, as in "]C1", and frame it all in control characters.
+const SCANNER_FRAME = /^[^!-\uffff]*(\][A-Za-z][A-Za-z0-9][^!-\uffff]*)?|[^!-\uffff]+$/g;
+
 /** Typed text with full-width characters and dashes in their plain forms. */
 export function toPlainCharacters(text: string): string {
   return text.normalize('NFKC').replace(HYPHEN_LOOKALIKES, '-');
@@ -39,7 +42,7 @@ export function formatBarcode({
 
 /** Null when the text is not a ticket's barcode. Leading zeros matter in the store code, but not in the number. */
 export function parseBarcode(text: string): Barcode | null {
-  const plain = toPlainCharacters(text).trim();
+  const plain = toPlainCharacters(text).trim().replace(SCANNER_FRAME, '');
   const match = plain.length <= LIMITS.barcodeLength ? PATTERN.exec(plain) : null;
   if (!match) return null;
   const [, storeCode = '', year, month, day, digits = ''] = match;
