@@ -9,25 +9,59 @@ export type HoursRange = [opens: string, closes: string];
 export interface OpenHours {
   weekly: Record<Weekday, HoursRange[]>;
   closed: string[];
+  /** On the chain's public holidays. Without it the weekday's hours apply, and an empty list means closed. */
+  holiday?: HoursRange[];
+  /** How long before each closing the last customer is taken. */
+  lastEntryMinutes?: number;
 }
+
+/** The dates in the chain's calendar. */
+export type Holidays = ReadonlySet<string>;
+export const NO_HOLIDAYS: Holidays = new Set();
 
 type Span = [from: number, to: number];
 
-function rangesOn(hours: OpenHours, weekday: number): HoursRange[] {
-  return hours.weekly[WEEKDAYS[weekday % 7] as Weekday];
+const rangesOnWeekday = (hours: OpenHours, weekday: number): HoursRange[] =>
+  hours.weekly[WEEKDAYS[weekday % 7] as Weekday];
+
+/** The periods that start on a date. */
+export function rangesOnDate(hours: OpenHours, date: string, holidays: Holidays = NO_HOLIDAYS): HoursRange[] {
+  if (hours.closed.includes(date)) return [];
+  return hours.holiday && holidays.has(date) ? hours.holiday : rangesOnWeekday(hours, weekdayOf(date));
 }
 
-/** The open minutes of one calendar day: its own ranges, and what runs over from the night before. */
-function spansOf(own: HoursRange[], nightBefore: HoursRange[]): Span[] {
-  const shifted = (ranges: HoursRange[], by: number): Span[] =>
-    ranges.map(([opens, closes]) => [toMinutes(opens) + by, toMinutes(closes) + by]);
-  return [...shifted(nightBefore, -MINUTES_PER_DAY), ...shifted(own, 0)];
+function spansOf(ranges: HoursRange[], daysLater: number): Span[] {
+  const shift = daysLater * MINUTES_PER_DAY;
+  return ranges.map(([opens, closes]) => [toMinutes(opens) + shift, toMinutes(closes) + shift]);
 }
 
-function spansOnDate(hours: OpenHours, date: string): Span[] {
-  const trading = (day: string): HoursRange[] => (hours.closed.includes(day) ? [] : rangesOn(hours, weekdayOf(day)));
-  return spansOf(trading(date), trading(addDays(date, -1)));
+const byStart = (a: Span, b: Span): number => a[0] - b[0];
+
+/** Periods that touch are one, so a store that is open round the clock has no last entry at midnight. */
+function joined(spans: Span[]): Span[] {
+  const whole: Span[] = [];
+  for (const [from, to] of spans.sort(byStart)) {
+    const last = whole[whole.length - 1];
+    if (last && from <= last[1]) last[1] = Math.max(last[1], to);
+    else whole.push([from, to]);
+  }
+  return whole;
 }
+
+/** From opening to closing, in minutes since a date's midnight, with what runs over from the night before. */
+export function tradingSpans(hours: OpenHours, date: string, holidays: Holidays = NO_HOLIDAYS): Span[] {
+  const days = hours.lastEntryMinutes ? [-1, 0, 1] : [-1, 0];
+  return joined(days.flatMap((day) => spansOf(rangesOnDate(hours, day ? addDays(date, day) : date, holidays), day)));
+}
+
+function entrySpans(hours: OpenHours, date: string, holidays: Holidays): Span[] {
+  return tradingSpans(hours, date, holidays)
+    .map(([from, to]): Span => [from, to - (hours.lastEntryMinutes ?? 0)])
+    .filter(([from, to]) => from < to);
+}
+
+const isWithin = (spans: Span[], minutes: number): boolean =>
+  spans.some(([from, to]) => from <= minutes && minutes < to);
 
 function slotsWithin(spans: Span[]): string[] {
   const slots: string[] = [];
@@ -37,34 +71,53 @@ function slotsWithin(spans: Span[]): string[] {
   return slots;
 }
 
-/** Start times of the slots in which the store is open on an ordinary such weekday. */
+/** Start times of the slots in which the store is open, up to closing, on an ordinary such weekday. */
 export function openSlotsOnWeekday(hours: OpenHours, weekday: number): string[] {
-  return slotsWithin(spansOf(rangesOn(hours, weekday), rangesOn(hours, weekday + 6)));
+  return slotsWithin([
+    ...spansOf(rangesOnWeekday(hours, weekday + 6), -1),
+    ...spansOf(rangesOnWeekday(hours, weekday), 0),
+  ]);
 }
 
-/** As `openSlotsOnWeekday`, with closed dates taken into account. */
-export function openSlotsOnDate(hours: OpenHours, date: string): string[] {
-  return slotsWithin(spansOnDate(hours, date));
+/** Start times of the slots of a date in which the store takes customers. */
+export function openSlotsOnDate(hours: OpenHours, date: string, holidays: Holidays = NO_HOLIDAYS): string[] {
+  return slotsWithin(entrySpans(hours, date, holidays));
 }
 
-export function isOpenAt(hours: OpenHours, { date, minutes }: WallClock): boolean {
-  return spansOnDate(hours, date).some(([from, to]) => from <= minutes && minutes < to);
+/** Whether the store takes customers, which it does up to its last entry. */
+export function isOpenAt(hours: OpenHours, { date, minutes }: WallClock, holidays: Holidays = NO_HOLIDAYS): boolean {
+  return isWithin(entrySpans(hours, date, holidays), minutes);
+}
+
+/** Still cutting, but taking nobody new. */
+export function isPastLastEntry(hours: OpenHours, now: WallClock, holidays: Holidays = NO_HOLIDAYS): boolean {
+  return isWithin(tradingSpans(hours, now.date, holidays), now.minutes) && !isOpenAt(hours, now, holidays);
 }
 
 export function sameHoursEveryDay(ranges: HoursRange[]): OpenHours['weekly'] {
   return Object.fromEntries(WEEKDAYS.map((day) => [day, ranges])) as OpenHours['weekly'];
 }
 
-/** When an open store next closes, or a closed one next opens. Null if that is more than a week away. */
-export function nextOpenChange(hours: OpenHours, now: WallClock): WallClock | null {
-  const isOpen = isOpenAt(hours, now);
+/** When an open store next stops taking customers, or a closed one opens. Null if that is more than a week away. */
+export function nextOpenChange(hours: OpenHours, now: WallClock, holidays: Holidays = NO_HOLIDAYS): WallClock | null {
+  const isOpen = isOpenAt(hours, now, holidays);
   for (let days = 0; days <= WEEKDAYS.length; days++) {
     const date = addDays(now.date, days);
-    const minutes = [0, ...spansOnDate(hours, date).flat()]
+    const spans = entrySpans(hours, date, holidays);
+    const minutes = [0, ...spans.flat()]
       .filter((edge) => edge > (days === 0 ? now.minutes : -1) && edge < MINUTES_PER_DAY)
-      .sort((a, b) => a - b)
-      .find((edge) => isOpenAt(hours, { date, minutes: edge }) !== isOpen);
+      .find((edge) => isWithin(spans, edge) !== isOpen);
     if (minutes !== undefined) return { date, minutes };
   }
   return null;
+}
+
+/** The days with a period that starts before another has ended, which may be the night before's. */
+export function overlappingDays(hours: OpenHours): (Weekday | 'holiday')[] {
+  const overlap = (own: HoursRange[], nightBefore: HoursRange[] = []): boolean =>
+    [...joined(spansOf(nightBefore, -1)), ...spansOf(own, 0).sort(byStart)].some(
+      ([from], index, spans) => index > 0 && from < spans[index - 1]![1],
+    );
+  const days = WEEKDAYS.filter((day, weekday) => overlap(hours.weekly[day], rangesOnWeekday(hours, weekday + 6)));
+  return overlap(hours.holiday ?? []) ? [...days, 'holiday'] : days;
 }

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { LANGUAGES } from '../languages.ts';
 import { LIMITS } from '../limits.ts';
 import { MINUTES_PER_DAY, toMinutes } from '../time.ts';
 import { Id, Instant, Latitude, Longitude, requiredText, text } from './common.ts';
@@ -12,27 +13,37 @@ const DayRanges = z
       .refine(([opens]) => toMinutes(opens) < MINUTES_PER_DAY, 'Opening time must be before 24:00')
       .refine(([opens, closes]) => opens < closes, 'Closing must be after opening; write 01:00 the next day as 25:00'),
   )
-  .max(LIMITS.rangesPerDay)
-  .default([]);
+  .max(LIMITS.rangesPerDay);
+const WeekdayRanges = DayRanges.default([]);
 
 export const OpenHoursSchema = z.object({
   weekly: z.strictObject({
-    mon: DayRanges,
-    tue: DayRanges,
-    wed: DayRanges,
-    thu: DayRanges,
-    fri: DayRanges,
-    sat: DayRanges,
-    sun: DayRanges,
+    mon: WeekdayRanges,
+    tue: WeekdayRanges,
+    wed: WeekdayRanges,
+    thu: WeekdayRanges,
+    fri: WeekdayRanges,
+    sat: WeekdayRanges,
+    sun: WeekdayRanges,
   }),
   closed: z.array(z.iso.date()).max(LIMITS.closedDates).default([]),
+  /** On the chain's public holidays. Without it the weekday's hours apply, and an empty list means closed. */
+  holiday: DayRanges.optional(),
+  lastEntryMinutes: z.int().min(1).max(LIMITS.lastEntryMinutes).optional(),
 });
+
+const Translations = z.partialRecord(
+  z.enum(LANGUAGES),
+  z.object({ name: text(LIMITS.storeNameLength).optional(), address: text(LIMITS.addressLength).optional() }),
+);
 
 /** Body of `POST /operator/stores`. */
 export const StoreInput = z.object({
   code: requiredText(LIMITS.storeCodeLength).regex(/^[A-Za-z0-9]*$/, 'Use letters and digits only'),
   name: requiredText(LIMITS.storeNameLength),
   address: text(LIMITS.addressLength),
+  /** Left out of a change, they stay as they are. */
+  translations: Translations.optional(),
   lat: Latitude,
   lon: Longitude,
   timeZone: requiredText(64),

@@ -1,6 +1,7 @@
 import { sql } from 'drizzle-orm';
 import { boolean, doublePrecision, integer, jsonb, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import type { OpenHours } from '#domain/openHours';
+import type { Translations } from '#domain/storeNames';
 import { instant } from './columns.ts';
 
 export const stores = pgTable(
@@ -11,6 +12,7 @@ export const stores = pgTable(
     code: text().notNull(),
     name: text().notNull(),
     address: text().notNull(),
+    translations: jsonb().$type<Translations>().notNull().default({}),
     lat: doublePrecision().notNull(),
     lon: doublePrecision().notNull(),
     timeZone: text().notNull(),

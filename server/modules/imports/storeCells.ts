@@ -2,7 +2,7 @@ import type { StoreInput } from '#domain/api/stores';
 import { escapeFormula } from '../../tables/cells.ts';
 import { formatDayHours } from './hours.ts';
 
-export type StoreValues = Required<StoreInput>;
+export type StoreValues = Required<Omit<StoreInput, 'translations'>>;
 
 const hoursOn =
   (day: keyof StoreValues['openHours']['weekly']) =>

@@ -1,6 +1,7 @@
 import { eq } from 'drizzle-orm';
 import isEqual from 'lodash/isEqual.js';
 import type { StoreInput, StoreUpdate } from '#domain/api/stores';
+import { withoutBlanks } from '#domain/storeNames';
 import { recordAudit, type Actor } from '../../audit.ts';
 import type { Database } from '../../db/database.ts';
 import { violates } from '../../db/errors.ts';
@@ -13,6 +14,7 @@ const FIELD_NAMES: Record<keyof StoreInput, string> = {
   code: 'code',
   name: 'name',
   address: 'address',
+  translations: 'names in other languages',
   lat: 'latitude',
   lon: 'longitude',
   timeZone: 'time zone',
@@ -24,7 +26,8 @@ const FIELD_NAMES: Record<keyof StoreInput, string> = {
 function normalised(input: StoreInput): StoreInput {
   const timeZone = canonicalZoneName(input.timeZone);
   if (!timeZone) throw new ApiError(422, 'unknown_time_zone', 'timeZone: Use an IANA name, such as Asia/Tokyo');
-  return { ...input, timeZone, openHours: { ...input.openHours, closed: [...new Set(input.openHours.closed)].sort() } };
+  const openHours = { ...input.openHours, closed: [...new Set(input.openHours.closed)].sort() };
+  return { ...input, timeZone, openHours, translations: withoutBlanks(input.translations ?? {}) };
 }
 
 async function savedUnlessCodeTaken(code: string, write: Promise<StoreRow[]>): Promise<StoreRow> {
@@ -65,7 +68,10 @@ export async function updateStore(tx: Database, id: string, update: StoreUpdate,
     );
   }
 
-  const next = { ...normalised(input), active: input.active ?? current.active };
+  const next = {
+    ...normalised({ translations: current.translations, ...input }),
+    active: input.active ?? current.active,
+  };
   const changed = (Object.keys(FIELD_NAMES) as (keyof StoreInput)[]).filter((key) => !isEqual(next[key], current[key]));
   if (changed.length === 0) return current;
   if (next.code.toUpperCase() !== current.code.toUpperCase() && (await hasTickets(tx, id))) {

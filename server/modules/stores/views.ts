@@ -4,7 +4,9 @@ import { zoneOffsetsAt } from '../../zones.ts';
 
 export function publicStore(row: StoreRow, nowMs: number): Store {
   const { id, code, name, address, lat, lon, timeZone, openHours, seats } = row;
-  return { id, code, name, address, lat, lon, timeZone, openHours, seats, ...zoneOffsetsAt(timeZone, nowMs) };
+  const translations = Object.keys(row.translations).length > 0 ? row.translations : undefined;
+  const offsets = zoneOffsetsAt(timeZone, nowMs);
+  return { id, code, name, address, translations, lat, lon, timeZone, openHours, seats, ...offsets };
 }
 
 export function operatorStore(row: StoreRow, nowMs: number): OperatorStore {
