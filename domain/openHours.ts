@@ -54,7 +54,8 @@ export function tradingSpans(hours: OpenHours, date: string, holidays: Holidays 
   return joined(days.flatMap((day) => spansOf(rangesOnDate(hours, day ? addDays(date, day) : date, holidays), day)));
 }
 
-function entrySpans(hours: OpenHours, date: string, holidays: Holidays): Span[] {
+/** As `tradingSpans`, but each ends at its last entry. */
+export function entrySpans(hours: OpenHours, date: string, holidays: Holidays): Span[] {
   return tradingSpans(hours, date, holidays)
     .map(([from, to]): Span => [from, to - (hours.lastEntryMinutes ?? 0)])
     .filter(([from, to]) => from < to);
