@@ -1,6 +1,7 @@
 import { keepAlerts } from './alerts/keepAlerts';
 import { removeOrphanedPhotos } from './charts/photos';
 import { followDemoClock } from './clock/followDemoClock';
+import { followLanguage } from './language/followLanguage';
 import { followDevice } from './network/followDevice';
 import { followOtherTabs, storeOnLeaving } from './persistence/keepStorageCurrent';
 import { followAuth } from './session/followAuth';
@@ -10,6 +11,7 @@ import type { BackgroundTask } from './types';
 import { followTickets } from './visits/followTickets';
 
 export const BACKGROUND_TASKS: BackgroundTask[] = [
+  followLanguage,
   followDevice,
   storeOnLeaving,
   followOtherTabs,

@@ -4,6 +4,7 @@ import { api } from './api/api';
 import { storedChartDraft } from './charts/draftSlice';
 import { storedCharts } from './charts/slice';
 import { storedClock } from './clock/slice';
+import { storedLanguage } from './language/slice';
 import { locationSlice } from './location/slice';
 import { mapSlice } from './map/slice';
 import { networkSlice } from './network/slice';
@@ -24,6 +25,7 @@ export function createRootReducer(vault: Vault) {
     location: locationSlice.reducer,
     map: mapSlice.reducer,
     clock: vault.keep('clock', storedClock),
+    language: vault.keep('language', storedLanguage),
     charts: vault.keep('charts', storedCharts),
     chartDraft: vault.keep('chartDraft', storedChartDraft),
     session: vault.keep('session', storedSession),

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
-import { strings } from '../../utils/strings';
+import { currentWords, strings } from '../../utils/strings';
 import { space } from '../theme';
 import { Field, useFieldStyles, type FieldProps } from './Field';
 import { Icon } from './Icon';
@@ -61,17 +61,17 @@ export function Select<Value>(props: SelectProps<Value>): ReactElement {
 
 export function optionsOf<Value extends string>(
   values: readonly Value[],
-  labels: Record<Value, string>,
+  labels: Record<Value, string> | ((value: Value) => string),
 ): Option<Value>[] {
-  return values.map((value) => ({ value, label: labels[value] }));
+  return values.map((value) => ({ value, label: typeof labels === 'function' ? labels(value) : labels[value] }));
 }
 
 /** Options for a filter: "All", whose value is empty, then the rest. */
 export function filterOptionsOf<Value extends string>(
   values: readonly Value[],
-  labels: Record<Value, string>,
+  labels: Record<Value, string> | ((value: Value) => string),
 ): Option<Value | ''>[] {
-  return [{ value: '', label: strings.common.all }, ...optionsOf(values, labels)];
+  return [{ value: '', label: currentWords().t('common.all') }, ...optionsOf(values, labels)];
 }
 
 const styles = StyleSheet.create({

@@ -7,3 +7,6 @@ import { survey } from './survey';
 
 /** All of the app's wording. */
 export const strings = { common, charts, forecast, map, survey, me };
+
+export type { T, WordKey } from './catalogues';
+export { currentWords, setLanguage, useWords, wordsIn, type Words } from './words';

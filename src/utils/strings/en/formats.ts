@@ -1,0 +1,31 @@
+export const formats = {
+  /** The names that the patterns draw on, with spaces between. Weeks start on Sunday. */
+  names: {
+    months: 'January February March April May June July August September October November December',
+    monthsShort: 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec',
+    weekdays: 'Sunday Monday Tuesday Wednesday Thursday Friday Saturday',
+    weekdaysShort: 'Sun Mon Tue Wed Thu Fri Sat',
+  },
+  /** In moment's notation. */
+  patterns: { day: 'ddd D MMM', date: 'D MMM YYYY', dayOfMonth: 'ddd D', month: 'MMMM YYYY' },
+  dayAndTime: '{{day}} {{time}}',
+  justNow: 'just now',
+  minutesAgo: '{{count}} min ago',
+  hoursAgo_one: '{{count}} hour ago',
+  hoursAgo_other: '{{count}} hours ago',
+  daysAgo_one: '{{count}} day ago',
+  daysAgo_other: '{{count}} days ago',
+  minutes_one: '{{count}} minute',
+  minutes_other: '{{count}} minutes',
+  hours_one: '{{count}} hour',
+  hours_other: '{{count}} hours',
+  days_one: '{{count}} day',
+  days_other: '{{count}} days',
+  metres: '{{length}} m',
+  kilometres: '{{length}} km',
+  decimalMark: '.',
+  hoursRange: '{{opens}} – {{closes}}',
+  hoursOvernight: '{{opens}} – {{closes}} next day',
+  allDay: 'Open 24 hours',
+  listSeparator: ', ',
+} as const;

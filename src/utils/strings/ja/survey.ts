@@ -1,0 +1,4 @@
+import type { Translation } from '#domain/catalogue';
+import type { survey as source } from '../en/survey';
+
+export const survey: Translation<typeof source> = {};
