@@ -22,7 +22,7 @@ it('numbers weekdays as the calendar does', () => {
 
 it('gives each open slot with three samples its exact median, inside its range', () => {
   const property = fc.property(histories, (history) => {
-    forecastWeek(history, TODAY, openEveryDay([0, 2])).forEach((bars, weekday) => {
+    forecastWeek(history, TODAY, openEveryDay([0, 2])).forEach(({ bars }, weekday) => {
       const expected = [0, 2].flatMap((slot) => {
         const samples = [...history]
           .filter(([day]) => day < TODAY && day >= TODAY - 56 && weekdayOfDay(day) === weekday)
@@ -56,7 +56,7 @@ it('takes nothing from today, later days, closed hours or more than 112 days ago
 
 it('has a range of no width for a queue that never varies', () => {
   const history: WaitHistory = new Map(Array.from({ length: 112 }, (_, back) => [TODAY - 1 - back, [3]]));
-  expect(forecastWeek(history, TODAY, openEveryDay([0]))[0]).toEqual([{ slot: 0, waiting: 3, low: 3, high: 3 }]);
+  expect(forecastWeek(history, TODAY, openEveryDay([0]))[0]!.bars).toEqual([{ slot: 0, waiting: 3, low: 3, high: 3 }]);
 });
 
 it.each([2, 5, 40])('holds about 80%% of random arrivals that peak at %i people', (peak) => {
@@ -70,7 +70,7 @@ it.each([2, 5, 40])('holds about 80%% of random arrivals that peak at %i people'
   const held = [...history]
     .slice(112)
     .flatMap(([day, counts]) =>
-      forecastWeek(history, day, openEveryDay(slots))[weekdayOfDay(day)]!.map(
+      forecastWeek(history, day, openEveryDay(slots))[weekdayOfDay(day)]!.bars.map(
         ({ slot, low, high }) => low <= counts[slot]! && counts[slot]! <= high,
       ),
     );

@@ -20,6 +20,12 @@ export interface SlotForecast {
   high: number;
 }
 
+export interface WeekdayForecast {
+  bars: SlotForecast[];
+  /** How many past such weekdays gave a sample to the bars. */
+  weeks: number;
+}
+
 /** Days since 1970-01-01, for a "YYYY-MM-DD" date. */
 export const dayNumberOf = (date: string): number => Date.parse(date) / DAY_MS;
 
@@ -87,13 +93,13 @@ const ROUNDING_SLACK = 1e-9;
  * The forecast for each weekday, as it stands on the day numbered `today`.
  * `openSlots` lists, for each weekday, the half hours in which the store is open.
  */
-export function forecastWeek(history: WaitHistory, today: number, openSlots: number[][]): SlotForecast[][] {
+export function forecastWeek(history: WaitHistory, today: number, openSlots: number[][]): WeekdayForecast[] {
   const errors = pastErrors(history, today, openSlots);
   const bounds = errors.length >= MIN_ERRORS ? errorBounds(errors) : undefined;
 
   return openSlots.map((slots, weekday) => {
     const day = today + ((weekday - weekdayOfDay(today) + 7) % 7);
-    return slots.flatMap((slot) => {
+    const bars = slots.flatMap((slot) => {
       const samples = samplesBefore(history, day, slot);
       if (samples.length < MIN_SAMPLES) return [];
       const waiting = roundedMedian(samples);
@@ -101,5 +107,7 @@ export function forecastWeek(history: WaitHistory, today: number, openSlots: num
       const low = Math.max(0, Math.ceil(waiting + bounds[0] * spreadAt(waiting) - ROUNDING_SLACK));
       return { slot, waiting, low, high: Math.floor(waiting + bounds[1] * spreadAt(waiting) + ROUNDING_SLACK) };
     });
+    const earlier = Array.from({ length: WINDOW_DAYS / 7 }, (_, week) => history.get(day - 7 * (week + 1)));
+    return { bars, weeks: earlier.filter((counts) => bars.some(({ slot }) => counts?.[slot] !== undefined)).length };
   });
 }

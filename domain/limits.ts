@@ -11,6 +11,7 @@ export const LIMITS = {
   addressLength: 300,
   seats: { min: 1, max: 999 },
   waiting: 9999,
+  feedKeyNameLength: 100,
   rangesPerDay: 6,
   closedDates: 400,
   lastEntryMinutes: 240,

@@ -3,18 +3,44 @@ import { LIMITS } from '../limits.ts';
 import { Id, Instant } from './common.ts';
 
 export const Waiting = z.int().min(0).max(LIMITS.waiting);
+const Cutting = z.int().min(0).max(LIMITS.seats.max);
 
-/** `GET /stores/{id}/live` */
-export const LiveCount = z.object({ waiting: Waiting.nullable(), updatedAt: Instant.nullable() });
+/** From taking a ticket to the start of the cut. The range is meant to hold 80% of waits. */
+export const Minutes = z.object({ expected: z.int(), low: z.int(), high: z.int() });
+export type Minutes = z.infer<typeof Minutes>;
+
+/** `GET /stores/{id}/live`. `cutting` is the stylists at work. `minutes` is null when closed or the count is stale. */
+export const LiveCount = z.object({
+  waiting: Waiting.nullable(),
+  updatedAt: Instant.nullable(),
+  cutting: Cutting.nullable(),
+  minutes: Minutes.nullable(),
+});
 export type LiveCount = z.infer<typeof LiveCount>;
 
 /** `GET /live` */
-export const LiveList = z.object({ live: z.array(z.object({ storeId: Id, waiting: Waiting, updatedAt: Instant })) });
+export const LiveList = z.object({
+  live: z.array(LiveCount.extend({ storeId: Id, waiting: Waiting, updatedAt: Instant })),
+});
 export type LiveList = z.infer<typeof LiveList>;
+
+/** `GET` and `PUT /operator/stores/{id}/live`: what customers see, and the store's feed while it is connected. */
+export const DeskView = LiveCount.extend({
+  feed: z
+    .object({
+      lastHeardAt: Instant,
+      /** The count was typed, and stands until the next event. */
+      isOverridden: z.boolean(),
+    })
+    .nullable(),
+});
+export type DeskView = z.infer<typeof DeskView>;
 
 /** Body of `PUT /operator/stores/{id}/live`. */
 export const LiveInput = z.object({
   waiting: Waiting,
+  /** Left out, it stays as it was earlier that day. */
+  cutting: Cutting.nullable().optional(),
   /** Lets the server ignore an entry that a later one from the same desk has overtaken. */
   entry: z.object({ desk: Id, sequence: z.int32().min(0) }).optional(),
 });
@@ -28,5 +54,13 @@ export const ForecastSlot = z.object({ time: z.string(), waiting: z.int(), low: 
 export type ForecastSlot = z.infer<typeof ForecastSlot>;
 
 /** `GET /stores/{id}/forecast`. Slots belong to the calendar day, so 00:30 on Saturday night is Sunday's. */
-export const Forecast = z.object({ slots: z.array(ForecastSlot) });
+export const Forecast = z.object({
+  slots: z.array(ForecastSlot),
+  /** How many of the last eight such weekdays gave a sample to these slots. */
+  weeks: z.int(),
+});
 export type Forecast = z.infer<typeof Forecast>;
+
+/** `GET /stores/{id}/outlook`: those of the four half hours after this one in which the store is open. */
+export const Outlook = z.object({ slots: z.array(ForecastSlot) });
+export type Outlook = z.infer<typeof Outlook>;

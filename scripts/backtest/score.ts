@@ -17,7 +17,7 @@ const ALWAYS_OPEN = WEEKDAYS.map(() => Array.from({ length: SLOTS_PER_DAY }, (_,
 export function scoreByRollingOrigin(history: WaitHistory): Score {
   const score = { forecast: 0, inRange: 0, compared: 0, error: 0, lastWeekError: 0 };
   for (const [day, counts] of history) {
-    for (const { slot, waiting, low, high } of forecastWeek(history, day, ALWAYS_OPEN)[weekdayOfDay(day)]!) {
+    for (const { slot, waiting, low, high } of forecastWeek(history, day, ALWAYS_OPEN)[weekdayOfDay(day)]!.bars) {
       const [actual, lastWeek] = [counts[slot], history.get(day - 7)?.[slot]];
       if (actual === undefined) continue;
       score.forecast += 1;

@@ -1,7 +1,7 @@
 import { sql } from 'drizzle-orm';
 import { LRUCache } from 'lru-cache';
 import type { Forecast } from '#domain/api/waits';
-import { forecastWeek, HISTORY_DAYS, type SlotForecast, type WaitHistory } from '#domain/forecast';
+import { forecastWeek, HISTORY_DAYS, type WaitHistory, type WeekdayForecast } from '#domain/forecast';
 import { openSlotsOnWeekday, SLOT_MINUTES } from '#domain/openHours';
 import { DAY_MS, MINUTE_MS, toClockTime, toMinutes } from '#domain/time';
 import { WEEKDAYS } from '#domain/vocabulary';
@@ -31,7 +31,7 @@ export function forecaster(
       group by wait_samples.day`,
   );
 
-  const weeks = new LRUCache<string, SlotForecast[][], { store: StoreRow; today: number }>({
+  const weeks = new LRUCache<string, WeekdayForecast[], { store: StoreRow; today: number }>({
     max: MAX_CACHED_WEEKS,
     ignoreFetchAbort: true,
     async fetchMethod(_key, _stale, { context: { store, today } }) {
@@ -50,6 +50,10 @@ export function forecaster(
 
   return async (store, today, weekday, version) => {
     const week = await weeks.forceFetch(`${store.id} ${version}`, { context: { store, today } });
-    return { slots: week[weekday]!.map(({ slot, ...bar }) => ({ time: toClockTime(slot * SLOT_MINUTES), ...bar })) };
+    const { bars, weeks: weeksSeen } = week[weekday]!;
+    return {
+      slots: bars.map(({ slot, ...bar }) => ({ time: toClockTime(slot * SLOT_MINUTES), ...bar })),
+      weeks: weeksSeen,
+    };
   };
 }

@@ -48,8 +48,13 @@ export async function recordLiveCount(
   statements.set(db, record);
   const sample = sampleOf(store, atMs, waiting);
   const accepted = await record({ ...sample, desk: entry?.desk ?? null, sequence: entry?.sequence ?? null });
-  if (accepted.length > 0) return { waiting, updatedAt: sample.at.toISOString() };
+  if (accepted.length > 0) return { waiting, updatedAt: sample.at.toISOString(), cutting: null, minutes: null };
 
   const [standing] = await db.select().from(liveWaits).where(eq(liveWaits.storeId, store.id));
-  return { waiting: standing?.waiting ?? null, updatedAt: standing?.updatedAt.toISOString() ?? null };
+  return {
+    waiting: standing?.waiting ?? null,
+    updatedAt: standing?.updatedAt.toISOString() ?? null,
+    cutting: null,
+    minutes: null,
+  };
 }

@@ -39,7 +39,7 @@ export class LiveBoard {
       for (const [storeId, waiting, updatedAt] of loaded?.counts ?? []) {
         const known = previous?.byStore.get(storeId);
         const isSame = known?.waiting === waiting && known.updatedAt === updatedAt;
-        byStore.set(storeId, isSame ? known : { storeId, waiting, updatedAt });
+        byStore.set(storeId, isSame ? known : { storeId, waiting, updatedAt, cutting: null, minutes: null });
         if (isSame) unchanged += 1;
       }
       const isSame = previous?.byStore.size === unchanged && byStore.size === unchanged;

@@ -41,7 +41,12 @@ export const waitRoutes: Module = (app, { db, clock, changes, directory }) => {
         return {
           key: id,
           version: count,
-          build: (): LiveCount => ({ waiting: count?.waiting ?? null, updatedAt: count?.updatedAt ?? null }),
+          build: (): LiveCount => ({
+            waiting: count?.waiting ?? null,
+            updatedAt: count?.updatedAt ?? null,
+            cutting: null,
+            minutes: null,
+          }),
         };
       }),
     ),

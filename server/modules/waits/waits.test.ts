@@ -15,10 +15,10 @@ describeApi('live counts', (api) => {
 
   it('is null before the first count, and shows each count at once', async () => {
     const [store, closed] = [await api.addStore(), await api.addStore({ active: false })];
-    expect(await liveAt(store)).toEqual({ waiting: null, updatedAt: null });
+    expect(await liveAt(store)).toEqual({ waiting: null, updatedAt: null, cutting: null, minutes: null });
     await enter(closed, 1);
     for (const waiting of [3, 0]) {
-      const count = { waiting, updatedAt: START_TIME };
+      const count = { waiting, updatedAt: START_TIME, cutting: null, minutes: null };
       expect((await enter(store, waiting)).body).toEqual(count);
       expect(await liveAt(store)).toEqual(count);
       expect((await api.anonymous.get('/live')).body).toEqual({ live: [{ storeId: store.id, ...count }] });
