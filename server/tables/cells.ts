@@ -22,6 +22,15 @@ export function escapeFormula(text: string): string {
   return FORMULA_START.test(text) ? `'${text}` : text;
 }
 
+/** True for text that a spreadsheet would run, or that `parseText` would tidy or refuse. */
+function needsProtection(text: string): boolean {
+  const bare = text.replace(/^'+/, '');
+  return FORMULA_START.test(bare) || SPREADSHEET_ERROR.test(bare) || bare.includes('\ufffd') || tidyText(bare) !== bare;
+}
+
+/** A leading apostrophe tells a spreadsheet, and `parseText`, to take the rest exactly as it is. */
+export const protectText = (text: string): string => (needsProtection(text) ? `'${text}` : text);
+
 /** One line of composed text. */
 export function tidyText(text: string): string {
   return text

@@ -47,6 +47,11 @@ export function unescapeText(text: string): string {
   return text.replace(/_x([\da-f]{4})_/gi, (_, hex: string) => String.fromCharCode(parseInt(hex, 16)));
 }
 
+export function escapeText(text: string): string {
+  const escape = (character: string): string => `_x${character.charCodeAt(0).toString(16).padStart(4, '0')}_`;
+  return text.replace(/_(?=x[\da-f]{4})|[\p{Cc}\ufffe\uffff]/giu, escape);
+}
+
 /** "C7" gives 2. */
 export function columnIndex(reference: string): number {
   let column = 0;
