@@ -26,7 +26,7 @@ module.exports = {
       pathNot: '^$1/',
     }),
     forbid('test-support-stays-in-tests', '^server/', '^server/testing/'),
-    forbid('phone-takes-only-api-types', '^src/', '^domain/api/|node_modules/zod/', valuesOnly),
+    forbid('phone-takes-only-api-types', '^src/', '^domain/api/(?!failure)|node_modules/zod/', valuesOnly),
     forbid('phone-imports-lodash-by-function', '^src/', 'node_modules/lodash/lodash\\.js$', valuesOnly),
     { name: 'no-cycles', severity: 'error', from: {}, to: { circular: true, viaOnly: valuesOnly } },
   ],

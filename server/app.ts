@@ -1,16 +1,16 @@
 import Fastify, { type FastifyServerOptions } from 'fastify';
 import { serializerCompiler, validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
 import { SERVER_TIME_HEADER } from '#domain/time';
-import { Changes } from './cache/changes.ts';
-import { Shortcuts } from './cache/shortcuts.ts';
+import { ReplyCache } from './cache/replies.ts';
 import type { Clock } from './clock.ts';
-import type { Api, Context, Dependencies, Module } from './context.ts';
+import { createContext, type Api, type Dependencies, type Module } from './context.ts';
 import { enforceAccess } from './http/access.ts';
-import { appointFirstAdmins, callersIn } from './http/callers.ts';
-import { errorHandler, notFound, refuseMalformedRequest, type CrashReporter } from './http/errors.ts';
+import { errorHandler, refuseMalformedRequest, type CrashReporter } from './http/errors.ts';
 import { describeRoutes } from './http/openApi.ts';
 import { MODULES } from './modules/index.ts';
-import { StoreDirectory } from './modules/stores/directory.ts';
+import { AccountService } from './modules/me/accounts.service.ts';
+import { OperatorService } from './modules/operators/service.ts';
+import { Refusal } from './refusals.ts';
 
 /** For JSON. Uploads have limits of their own. */
 export const BODY_LIMIT_BYTES = 64 * 1024;
@@ -26,17 +26,6 @@ export interface AppOptions {
   modules?: Module[];
   /** Hears of each error that became a 500, already scrubbed of query values. */
   reportCrash?: CrashReporter;
-}
-
-function contextOf(dependencies: Dependencies): Context {
-  const { db, clock } = dependencies;
-  const changes = new Changes(db, clock);
-  return {
-    ...dependencies,
-    changes,
-    directory: new StoreDirectory(db, changes),
-    actorOf: ({ operator }) => ({ by: operator.email, at: new Date(clock.now()) }),
-  };
 }
 
 /** Formats the time once for each millisecond rather than for each reply. */
@@ -59,7 +48,7 @@ function acceptEmptyJson(app: Api): void {
 
 /** The whole API, ready for `listen` or `inject`. Closing it leaves the dependencies open. */
 export async function buildApp(dependencies: Dependencies, options: AppOptions = {}): Promise<Api> {
-  const context: Context = { ...contextOf(dependencies), reportCrash: options.reportCrash };
+  const context = createContext(dependencies, options.reportCrash);
   const handleError = errorHandler(options.reportCrash);
   const serverTime = serverTimeBy(context.clock);
   const app = Fastify({
@@ -76,21 +65,22 @@ export async function buildApp(dependencies: Dependencies, options: AppOptions =
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(handleError);
-  app.setNotFoundHandler((_request, reply) => reply.send(notFound('Route')));
+  app.setNotFoundHandler((_request, reply) => reply.send(new Refusal('not_found', { what: 'route' })));
   acceptEmptyJson(app);
   app.addHook('onSend', (_request, reply, _payload, done) => {
     reply.header(SERVER_TIME_HEADER, serverTime());
     done();
   });
-  app.decorate('shortcuts', new Shortcuts(app, serverTime));
-  enforceAccess(app, context.identity, callersIn(context.db));
+  app.decorate('replies', new ReplyCache());
+  const operators = context.use(OperatorService);
+  enforceAccess(app, { identity: context.identity, accounts: context.use(AccountService), operators });
   await options.beforeRoutes?.(app, context);
   await describeRoutes(app);
   for (const module of [...MODULES, ...(options.modules ?? [])]) {
     await app.register(async (scope) => module(scope.withTypeProvider<ZodTypeProvider>(), context));
   }
 
-  await appointFirstAdmins(context.db, context.adminEmails);
+  await operators.appointFirstAdmins();
   await app.ready();
   return app;
 }

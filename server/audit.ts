@@ -1,19 +1,91 @@
-import type { AuditEntry } from '#domain/api/operators';
+import type { AuditCode, AuditEntry, AuditEvent, AuditValues } from '#domain/api/audit';
 import type { Database } from './db/database.ts';
 import { auditLog } from './db/schema/audit.ts';
+import type { Actor } from './writes.ts';
 
-/** Who is making a change, and when by the server's clock. */
-export interface Actor {
-  by: string;
-  at: Date;
+const STORE_FIELDS: Record<string, string> = {
+  lat: 'latitude',
+  lon: 'longitude',
+  timeZone: 'time zone',
+  openHours: 'opening hours',
+  active: 'status',
+};
+
+const counted = (count: number, noun: string): string =>
+  `${count.toLocaleString('en')} ${noun}${count === 1 ? '' : 's'}`;
+
+const storeEdit =
+  (verb: string) =>
+  ({ code, name, fields }: AuditValues['store_edited']): string =>
+    `${verb} store ${code} ${name} (${fields.map((field) => STORE_FIELDS[field] ?? field).join(', ')})`;
+
+const modelEdit =
+  (verb: string) =>
+  ({ gender, length }: AuditValues['model_added']): string =>
+    `${verb} a cut model (${gender}, ${length})`;
+
+function someStores({ count, codes }: AuditValues['stores_imported']['added'], verb: string): string {
+  const named = count === 0 ? '' : ` (${codes.join(', ')}${count > codes.length ? ', …' : ''})`;
+  return `${counted(count, 'store')} ${verb}${named}`;
 }
 
+type Wording<Code extends AuditCode> = [subject: AuditEntry['subject'], summary: (values: AuditValues[Code]) => string];
+
+const EVENTS: { [Code in AuditCode]: Wording<Code> } = {
+  // Stores
+  store_created: ['store', ({ code, name }) => `Created store ${code} ${name}`],
+  store_edited: ['store', storeEdit('Edited')],
+  store_deactivated: ['store', storeEdit('Deactivated')],
+  store_reactivated: ['store', storeEdit('Reactivated')],
+
+  // Roles
+  admin_granted: ['role', ({ email }) => `Made ${email} an admin`],
+  staff_granted: ['role', ({ email, storeCodes }) => `Made ${email} staff of ${storeCodes.join(', ')}`],
+  role_revoked: ['role', ({ email, role }) => `Revoked the ${role} role of ${email}`],
+
+  // Draws
+  prizes_set: [
+    'prizes',
+    ({ month, prizes }) =>
+      `Set the prizes for ${month}: ${prizes.map(({ name, count }) => `${count} × ${name}`).join(', ') || 'none'}`,
+  ],
+  rules_changed: ['rules', () => 'Changed the draw rules'],
+  draw_run: ['draw', (run) => `Ran the draw for ${run.month}: ${run.entrants} entered, ${run.winners} won`],
+  voucher_redeemed: ['voucher', ({ code, month, prize }) => `Redeemed ${code} from ${month}: ${prize}`],
+
+  // Imports
+  stores_imported: [
+    'import',
+    ({ added, changed }) => `Imported stores: ${someStores(added, 'added')}, ${someStores(changed, 'changed')}`,
+  ],
+  waits_imported: [
+    'import',
+    ({ stores, added, replaced }) =>
+      `Imported wait history of ${counted(stores, 'store')}: ` +
+      `${counted(added, 'sample')} added, ${replaced.toLocaleString('en')} replaced`,
+  ],
+
+  // The feed
+  feed_key_created: ['feed', ({ name, store }) => `Created the feed key ${name} for ${store ?? 'the whole chain'}`],
+  feed_key_revoked: ['feed', ({ name, store }) => `Revoked the feed key ${name} for ${store ?? 'the whole chain'}`],
+  feed_connected: ['feed', ({ store }) => `Connected store ${store} to the feed`],
+  feed_disconnected: ['feed', ({ store }) => `Disconnected store ${store} from the feed`],
+
+  // Models
+  model_added: ['model', modelEdit('Added')],
+  model_retagged: ['model', modelEdit('Retagged')],
+  model_deactivated: ['model', modelEdit('Deactivated')],
+  model_reactivated: ['model', modelEdit('Reactivated')],
+};
+
 /** Call it inside the change's own transaction, so that neither is stored without the other. */
-export async function recordAudit(
+export async function recordAudit<Code extends AuditCode>(
   tx: Database,
-  { by, at }: Actor,
-  subject: AuditEntry['subject'],
-  summary: string,
+  { by, at }: Pick<Actor, 'by' | 'at'>,
+  code: Code,
+  values: AuditValues[Code],
 ): Promise<void> {
-  await tx.insert(auditLog).values({ by, at, subject, summary });
+  const [subject, summarise]: Wording<Code> = EVENTS[code];
+  const event = { code, values } as AuditEvent;
+  await tx.insert(auditLog).values({ by, at, subject, summary: summarise(values), event });
 }

@@ -1,15 +1,15 @@
-import type { FastifyBaseLogger, FastifyInstance, RawServerDefault } from 'fastify';
+import type { FastifyBaseLogger, FastifyInstance, FastifyRequest, RawServerDefault } from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import type { IncomingMessage, ServerResponse } from 'node:http';
 import type { IdentityProvider } from './adapters/identity.ts';
 import type { ImageStore } from './adapters/imageStore.ts';
 import type { Geocoder } from './adapters/nominatim.ts';
-import type { Actor } from './audit.ts';
-import type { Changes } from './cache/changes.ts';
+import { Changes } from './cache/changes.ts';
 import type { Clock } from './clock.ts';
 import type { Database } from './db/database.ts';
+import { mayOperate } from './http/access.ts';
 import type { CrashReporter } from './http/errors.ts';
-import type { StoreDirectory } from './modules/stores/directory.ts';
+import { Writes, type Actor } from './writes.ts';
 
 /** Everything outside the process. Production, the demo and the tests each supply their own. */
 export interface Dependencies {
@@ -24,11 +24,12 @@ export interface Dependencies {
 
 export interface Context extends Dependencies {
   changes: Changes;
-  directory: StoreDirectory;
+  writes: Writes;
   /** For a reply that is already under way, and so cannot reach the error handler. */
   reportCrash?: CrashReporter;
-  /** The operator behind a request, and the time, for the audit log. */
-  actorOf(request: { operator: { email: string } }): Actor;
+  /** The app's one instance of a service, made on first use. */
+  use<Service>(service: new (context: Context) => Service): Service;
+  actorOf(request: FastifyRequest): Actor;
 }
 
 export type Api = FastifyInstance<
@@ -41,3 +42,25 @@ export type Api = FastifyInstance<
 
 /** A feature's routes. Each module has a Fastify scope of its own, so its plugins and hooks stay with it. */
 export type Module = (app: Api, context: Context) => void | Promise<void>;
+
+export function createContext(dependencies: Dependencies, reportCrash?: CrashReporter): Context {
+  const changes = new Changes(dependencies.db, dependencies.clock);
+  const services = new Map<unknown, unknown>();
+  const context: Context = {
+    ...dependencies,
+    changes,
+    writes: new Writes(changes),
+    reportCrash,
+    use(Service) {
+      if (!services.has(Service)) services.set(Service, new Service(context));
+      return services.get(Service) as InstanceType<typeof Service>;
+    },
+    actorOf: (request) => ({
+      by: request.operator.email,
+      at: new Date(context.clock.now()),
+      isAllowed: (operator) => mayOperate(operator, request),
+      idempotencyKey: request.headers['idempotency-key'] as string | undefined,
+    }),
+  };
+  return context;
+}

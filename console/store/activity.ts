@@ -1,4 +1,4 @@
-import type { AuditLog } from '#domain/api/operators';
+import type { AuditLog } from '#domain/api/audit';
 import { api } from './api';
 
 export const { useActivityInfiniteQuery } = api.injectEndpoints({

@@ -9,7 +9,10 @@ export const text = (maxLength: number): z.ZodString =>
     .string()
     .trim()
     .max(maxLength, `Use at most ${maxLength} characters`)
-    .refine((value) => !NUL_OR_LONE_SURROGATE.test(value), 'Contains a character that is not text');
+    .refine((value) => !NUL_OR_LONE_SURROGATE.test(value), {
+      message: 'Contains a character that is not text',
+      params: { reason: 'not_text' },
+    });
 
 export const requiredText = (maxLength: number): z.ZodString => text(maxLength).min(1, 'Required');
 
@@ -25,10 +28,12 @@ export const Latitude = z.number().min(-90).max(90);
 export const Longitude = z.number().min(-180).max(180);
 export const Email = z.email().max(254).toLowerCase();
 
-export const RowProblem = z.object({ row: z.int(), column: z.string().nullable(), message: z.string() });
-export type RowProblem = z.infer<typeof RowProblem>;
+/** For a write that is safe to send again after a lost reply. */
+export const IdempotencyHeaders = z.looseObject({ 'idempotency-key': text(255).optional() });
 
-export const ErrorReply = z.object({
-  error: z.object({ code: z.string(), message: z.string(), rows: z.array(RowProblem).optional() }),
-});
+const Coded = z.object({ code: z.string(), message: z.string(), values: z.looseObject({}).optional() });
+const RowProblem = Coded.partial({ code: true }).extend({ row: z.int(), column: z.string().nullable() });
+
+/** The outline of an error. errors.ts has each code's values. */
+export const ErrorReply = z.object({ error: Coded.extend({ rows: z.array(RowProblem).optional() }) });
 export type ErrorReply = z.infer<typeof ErrorReply>;

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { ROLES } from '../vocabulary.ts';
-import { Email, Id, Instant } from './common.ts';
+import { Email, Id } from './common.ts';
 
 export const EmailParams = z.object({ email: Email });
 
@@ -20,18 +20,3 @@ export type Operator = z.infer<typeof Operator>;
 /** `GET /operator/roles` */
 export const OperatorList = z.object({ operators: z.array(Operator) });
 export type OperatorList = z.infer<typeof OperatorList>;
-
-export const AuditQuery = z.object({ before: z.coerce.number().int().min(1).optional() });
-
-export const AuditEntry = z.object({
-  id: z.int(),
-  at: Instant,
-  by: z.string(),
-  subject: z.enum(['store', 'role', 'prizes', 'rules', 'draw', 'voucher', 'import', 'model']),
-  summary: z.string(),
-});
-export type AuditEntry = z.infer<typeof AuditEntry>;
-
-/** `GET /operator/audit`, newest first. Pass `next` as `before` for the following page. */
-export const AuditLog = z.object({ entries: z.array(AuditEntry), next: z.int().nullable() });
-export type AuditLog = z.infer<typeof AuditLog>;

@@ -1,7 +1,7 @@
 import type { Auth } from 'firebase-admin/auth';
 import { LRUCache } from 'lru-cache';
 import { SECOND_MS } from '#domain/time';
-import { ApiError, unavailable } from '../http/errors.ts';
+import { Outage } from './outage.ts';
 
 export interface Identity {
   authId: string;
@@ -10,20 +10,17 @@ export interface Identity {
 }
 
 export interface IdentityProvider {
-  /** Rejects with 401 for a bad token, and with 503 when it cannot be checked. */
-  verify(token: string): Promise<Identity>;
-  /** Succeeds when the user is already gone. Rejects with 503 otherwise. */
+  /** Null for a bad token. Throws an `Outage` when it cannot be checked. */
+  verify(token: string): Promise<Identity | null>;
+  /** Succeeds when the user is already gone. Throws an `Outage` for any other failure. */
   deleteUser(authId: string): Promise<void>;
 }
 
 const MAX_CACHED_TOKENS = 20_000;
 const TIMEOUT_MS = 5 * SECOND_MS;
-const SERVICE = 'The sign-in service';
 
 // The SDK gives a failure to fetch Google's keys the same code as a forged token. Only the message differs.
 const KEY_OUTAGE = /^Error (fetching public keys|while making request)/;
-
-export const badToken = (): ApiError => new ApiError(401, 'unauthenticated', 'Sign in to continue');
 
 function isOutage({ code = '', message }: Error & { code?: string }): boolean {
   return !code.startsWith('auth/') || code === 'auth/internal-error' || KEY_OUTAGE.test(message);
@@ -47,8 +44,9 @@ export function firebaseIdentity(auth: Auth): IdentityProvider {
       if (known && Date.now() < known.expiresAtMs) return known.identity;
 
       const claims = await withinTimeout(auth.verifyIdToken(token)).catch((error) => {
-        throw error instanceof SyntaxError || !isOutage(error) ? badToken() : unavailable(SERVICE);
+        if (!(error instanceof SyntaxError) && isOutage(error)) throw new Outage('signIn', error);
       });
+      if (!claims) return null;
       const identity = {
         authId: claims.uid,
         verifiedEmail: (claims.email_verified && claims.email?.toLowerCase()) || null,
@@ -59,7 +57,7 @@ export function firebaseIdentity(auth: Auth): IdentityProvider {
 
     async deleteUser(authId) {
       await withinTimeout(auth.deleteUser(authId)).catch((error) => {
-        if (error.code !== 'auth/user-not-found') throw unavailable(SERVICE);
+        if (error.code !== 'auth/user-not-found') throw new Outage('signIn', error);
       });
     },
   };

@@ -1,8 +1,6 @@
 import { hash } from 'node:crypto';
-import type { IncomingHttpHeaders } from 'node:http';
 import { promisify } from 'node:util';
 import { constants, gunzip, gzip, gzipSync } from 'node:zlib';
-import { whenReady, type Eventually } from './eventually.ts';
 
 const compress = promisify(gzip);
 const decompress = promisify(gunzip);
@@ -10,7 +8,6 @@ const decompress = promisify(gunzip);
 const MIN_BYTES_TO_COMPRESS = 512;
 /** Below this, handing the work to another thread costs more than doing it. */
 const MIN_BYTES_FOR_A_THREAD = 8192;
-const ACCEPTS_GZIP = /\bgzip\b(?!\s*;\s*q=0(\.0*)?\s*(,|$))/i;
 
 /** A JSON reply as the bytes that go on the wire. */
 export interface Encoded {
@@ -18,19 +15,6 @@ export interface Encoded {
   etag: string;
   isCompressed: boolean;
 }
-
-/** Every encoded reply has these, beside its ETag and its encoding. */
-export const ENCODED_HEADERS = {
-  'content-type': 'application/json; charset=utf-8',
-  'cache-control': 'no-cache',
-  vary: 'accept-encoding',
-};
-
-export const acceptsGzip = (headers: IncomingHttpHeaders): boolean =>
-  ACCEPTS_GZIP.test(headers['accept-encoding'] ?? '');
-
-export const isAlreadyHeld = (headers: IncomingHttpHeaders, { etag }: Encoded): boolean =>
-  headers['if-none-match']?.includes(etag) ?? false;
 
 /** A small buffer is a slice of a shared one, all of which it would keep alive for as long as it is cached. */
 function ownCopyOf(slice: Buffer): Buffer {
@@ -40,13 +24,11 @@ function ownCopyOf(slice: Buffer): Buffer {
   return bytes;
 }
 
-/** Not an async function, which would keep the body alive while the bytes wait for a thread. */
-export function encode(body: unknown): Eventually<Encoded> {
-  const json = Buffer.from(JSON.stringify(body));
+export async function encode(json: Buffer): Promise<Encoded> {
   const etag = `W/"${hash('sha1', json, 'base64url')}"`;
   if (json.length < MIN_BYTES_TO_COMPRESS) return { bytes: ownCopyOf(json), etag, isCompressed: false };
-  const compressed = json.length < MIN_BYTES_FOR_A_THREAD ? gzipSync(json) : compress(json);
-  return whenReady<Buffer, Encoded>(compressed, (bytes) => ({ bytes: ownCopyOf(bytes), etag, isCompressed: true }));
+  const bytes = json.length < MIN_BYTES_FOR_A_THREAD ? gzipSync(json) : await compress(json);
+  return { bytes: ownCopyOf(bytes), etag, isCompressed: true };
 }
 
 export async function unpack({ bytes, etag }: Encoded): Promise<Encoded> {

@@ -25,7 +25,7 @@ it('reloads in the background from half its age, and makes readers wait only at 
   const { clock, loads, fresh, loadWith } = setUp();
   await loadWith('old');
   clock.advance(MAX_AGE_MS / 2);
-  expect([fresh.get(), fresh.get(), loads.length]).toEqual(['old', 'old', 2]);
+  expect([await fresh.get(), await fresh.get(), loads.length]).toEqual(['old', 'old', 2]);
   clock.advance(MAX_AGE_MS / 2);
   expect(await loadWith('new')).toBe('new');
   expect(loads).toHaveLength(2);
@@ -38,7 +38,7 @@ it('never lets a load that began before a write answer a read after it', async (
   expect(await loadWith('after')).toBe('after');
   loads[0]!.resolve('before');
   await early;
-  expect(fresh.get()).toBe('after');
+  expect(await fresh.get()).toBe('after');
 });
 
 it('reloads after any jump of the clock', async () => {

@@ -23,7 +23,7 @@ export class Fresh<Value> {
     private readonly load: (previous?: Value) => Promise<Value>,
   ) {}
 
-  get(): Value | Promise<Value> {
+  async get(): Promise<Value> {
     const age = this.ageOf(this.loaded?.startedAt);
     if (!this.loaded || age >= this.maxAgeMs) return this.reload();
     if (age >= this.maxAgeMs / 2 && !this.loading) this.reload().catch(() => {});

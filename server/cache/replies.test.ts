@@ -3,7 +3,7 @@ import { beforeEach, expect, it } from 'vitest';
 import { z } from 'zod';
 import { SECOND_MS } from '#domain/time';
 import type { Module } from '../context.ts';
-import { unavailable } from '../http/errors.ts';
+import { Refusal } from '../refusals.ts';
 import { describeApi } from '../testing/describeApi.ts';
 import { prebuilt } from './replies.ts';
 
@@ -17,7 +17,11 @@ const listRoute: Module = (app, context) => {
     return { kind, content, padding: ' '.repeat(1000) };
   };
   const schema = { querystring: z.object({ kind: z.string().optional() }) };
-  app.get('/list', { config: { access: 'public' }, schema }, prebuilt(context, { topics: ['models'], build }));
+  app.get(
+    '/list',
+    { config: { access: 'public' }, schema },
+    prebuilt(context, { topics: ['models'], keyOf: ({ kind = '' }) => kind, build }),
+  );
 };
 
 describeApi(
@@ -55,7 +59,7 @@ describeApi(
 
     it('keeps no failure, and serves nothing out of date in its place', async () => {
       await api.anonymous.get('/list');
-      await change(unavailable('The database'));
+      await change(new Refusal('unavailable', { service: 'database' }));
       expect((await api.anonymous.get('/list')).status).toBe(503);
       content = 'mended';
       expect((await api.anonymous.get('/list')).body.content).toBe('mended');

@@ -1,96 +1,86 @@
-import type { FastifyReply } from 'fastify';
+import type { FastifyReply, FastifyRequest } from 'fastify';
 import { LRUCache } from 'lru-cache';
 import { MINUTE_MS } from '#domain/time';
 import type { Clock } from '../clock.ts';
 import type { Changes, Topic } from './changes.ts';
-import { acceptsGzip, encode, ENCODED_HEADERS, isAlreadyHeld, unpack, type Encoded } from './encoded.ts';
-import { whenReady, type Eventually } from './eventually.ts';
+import { encode, unpack, type Encoded } from './encoded.ts';
 
-/** For each route, and again for its clients that refuse gzip. */
-const MAX_BYTES = 64 * 2 ** 20;
+const MAX_BYTES = 96 * 2 ** 20;
 const ENTRY_OVERHEAD_BYTES = 400;
+const ACCEPTS_GZIP = /\bgzip\b(?!\s*;\s*q=0(\.0*)?\s*(,|$))/i;
 
 /** Days, months and offsets change on a quarter of an hour in every zone. */
 const CALENDAR_TICK_MS = 15 * MINUTE_MS;
 
-/** Which reply a request should get now. */
-export interface Wanted {
+/** Data that is worked out only when the version last seen under its key is no longer the same value. */
+export interface Versioned<Body> {
   key: string;
-  /** The reply kept under the key is rebuilt when this is no longer the same value. */
   version: unknown;
-  /** The whole body. It is sent as it is, without passing through the route's response schema. */
-  build(): unknown;
+  build(): Body | Promise<Body>;
 }
 
-interface Entry {
-  version: unknown;
-  encoded: Eventually<Encoded>;
-}
-
-/** Builds each version of a reply once, however many ask for it. */
-class ReplyCache {
-  private readonly entries = new LRUCache<string, Entry>({
+/** Builds each version of a reply once, however many ask for it. An app has one, for all its routes. */
+export class ReplyCache {
+  private readonly entries = new LRUCache<string, { version: unknown; encoded: Promise<Encoded> }>({
     maxSize: MAX_BYTES,
-    sizeCalculation: ({ encoded }) => ENTRY_OVERHEAD_BYTES + ('bytes' in encoded ? encoded.bytes.length : 0),
   });
 
-  get(key: string, version: unknown, make: () => Promise<Encoded>): Eventually<Encoded> {
+  get(key: string, version: unknown, make: () => Promise<Encoded>): Promise<Encoded> {
     const kept = this.entries.get(key);
     if (kept && kept.version === version) return kept.encoded;
 
-    const encoded = make();
-    const entry = { version, encoded };
-    this.entries.set(key, entry);
-    encoded.then(
-      (ready) => this.entries.peek(key) === entry && this.entries.set(key, { version, encoded: ready }),
-      () => this.entries.peek(key) === entry && this.entries.delete(key),
+    const entry = { version, encoded: make() };
+    const isCurrent = (): boolean => this.entries.peek(key) === entry;
+    this.entries.set(key, entry, { size: ENTRY_OVERHEAD_BYTES });
+    entry.encoded.then(
+      // A copy, since the cache does not weigh the same value again.
+      ({ bytes }) => isCurrent() && this.entries.set(key, { ...entry }, { size: ENTRY_OVERHEAD_BYTES + bytes.length }),
+      () => isCurrent() && this.entries.delete(key),
     );
-    return encoded;
+    return entry.encoded;
   }
 }
 
-function send(reply: FastifyReply, encoded: Encoded): void {
-  reply.headers(ENCODED_HEADERS).header('etag', encoded.etag);
-  if (encoded.isCompressed) reply.header('content-encoding', 'gzip');
-  if (isAlreadyHeld(reply.request.headers, encoded)) reply.code(304).send();
-  else reply.send(encoded.bytes);
+declare module 'fastify' {
+  interface FastifyInstance {
+    replies: ReplyCache;
+  }
 }
 
-interface Asked<Params, Query> {
-  params: Params;
-  query: Query;
-}
-type Handler<Params, Query> = (request: Asked<Params, Query>, reply: FastifyReply) => void;
+type Asked<Params, Query> = { params: Params; query: Query };
+type Handler<Params, Query> = (
+  request: Asked<Params, Query> & Pick<FastifyRequest, 'headers'>,
+  reply: FastifyReply,
+) => Promise<never>;
+
+let routes = 0;
 
 /**
- * The handler of a public GET whose replies are kept as bytes. `locate` runs for every request, so it must be quick,
- * and may depend on nothing in the request but its path and query.
+ * The handler of a public GET whose replies are kept as bytes. `locate` runs for every request, so it must be quick.
+ * The body is sent as it is built, without passing through the route's response schema.
  */
 export function cached<Params, Query>(
-  locate: (asked: Asked<Params, Query>) => Eventually<Wanted>,
+  locate: (asked: Asked<Params, Query>) => Promise<Versioned<unknown>>,
 ): Handler<Params, Query> {
-  const built = new ReplyCache();
-  // Uncompressed replies may not all fit. Unpacking one again, on another thread, costs far less than building it.
-  const unpacked = new ReplyCache();
-  const replyFor = ({ key, version, build }: Wanted, mayCompress: boolean): Eventually<Encoded> =>
-    whenReady(
-      built.get(key, version, async () => encode(await build())),
-      (encoded) =>
-        mayCompress || !encoded.isCompressed ? encoded : unpacked.get(key, encoded.etag, () => unpack(encoded)),
+  const route = ++routes;
+  return async (request, reply) => {
+    const { headers } = request;
+    const { replies } = reply.server;
+    const { key, version, build } = await locate(request);
+    let encoded = await replies.get(`${route} ${key}`, version, async () =>
+      encode(Buffer.from(JSON.stringify(await build()))),
     );
-  const finder =
-    (asked: Asked<Params, Query>) =>
-    (mayCompress: boolean): Eventually<Encoded> =>
-      whenReady(locate(asked), (wanted) => replyFor(wanted, mayCompress));
+    const { etag } = encoded;
+    reply.header('cache-control', 'no-cache').header('vary', 'accept-encoding').header('etag', etag);
+    if (headers['if-none-match']?.includes(etag)) return reply.code(304).send() as never;
 
-  return ({ params, query }, reply) => {
-    // Without a schema the query is whatever the caller appended, which must not multiply the entries.
-    const find = finder({ params, query: (reply.routeOptions.schema?.querystring ? query : null) as Query });
-    const sent = whenReady(find(acceptsGzip(reply.request.headers)), (encoded) => {
-      reply.server.shortcuts.remember(reply.request, find);
-      send(reply, encoded);
-    });
-    if (sent instanceof Promise) sent.catch((error) => reply.send(error));
+    if (encoded.isCompressed) {
+      const packed = encoded;
+      if (ACCEPTS_GZIP.test(headers['accept-encoding'] ?? '')) reply.header('content-encoding', 'gzip');
+      else encoded = await replies.get(`${route}/plain ${key}`, etag, () => unpack(packed));
+    }
+    reply.header('content-type', 'application/json; charset=utf-8');
+    return encoded.bytes as never;
   };
 }
 
@@ -98,19 +88,20 @@ interface Prebuilt<Query> {
   topics: Topic[];
   /** Set it when the body depends on the date. */
   followsCalendar?: boolean;
+  /** Tells apart the queries that get different replies. */
+  keyOf?(query: Query): string;
   build(query: Query): Promise<unknown>;
 }
 
 /** `cached`, for a reply that stands until one of its topics changes. */
 export function prebuilt<Query>(
   { changes, clock }: { changes: Changes; clock: Clock },
-  { topics, followsCalendar, build }: Prebuilt<Query>,
+  { topics, followsCalendar, keyOf, build }: Prebuilt<Query>,
 ): Handler<unknown, Query> {
-  return cached(({ query }) =>
-    whenReady(changes.revisions(), (revisions) => {
-      let version = followsCalendar ? `${Math.floor(clock.now() / CALENDAR_TICK_MS)}` : '';
-      for (const topic of topics) version += ` ${revisions[topic]}`;
-      return { key: JSON.stringify(query), version, build: () => build(query) };
-    }),
-  );
+  return cached(async ({ query }) => {
+    const revisions = await changes.revisions();
+    let version = followsCalendar ? `${Math.floor(clock.now() / CALENDAR_TICK_MS)}` : '';
+    for (const topic of topics) version += ` ${revisions[topic]}`;
+    return { key: keyOf?.(query) ?? '', version, build: () => build(query) };
+  });
 }

@@ -20,9 +20,11 @@ export async function queryRows<Row>(db: Database, query: SQL): Promise<Row[]> {
   return ((await db.execute(query)) as { rows: Row[] }).rows;
 }
 
-/** Waits until no other transaction holds the lock of this name, and holds it until this one ends. */
-export async function lockUntilCommit(tx: Database, name: string): Promise<void> {
-  await tx.execute(sql`select pg_advisory_xact_lock(hashtextextended(${name}, 0))`);
+/** Waits for the lock of this name, and holds it until this transaction ends. Shared holders do not wait for each other. */
+export async function lockUntilCommit(tx: Database, name: string, { shared = false } = {}): Promise<void> {
+  await tx.execute(
+    sql`select ${sql.raw(`pg_advisory_xact_lock${shared ? '_shared' : ''}`)}(hashtextextended(${name}, 0))`,
+  );
 }
 
 /** A raw query with `sql.placeholder`s, built once and planned once for each connection. Its name must be unique. */

@@ -5,7 +5,7 @@ import type { Module } from '../context.ts';
 import { crashReporter, type ReportCrash } from './crashReports.ts';
 import { logOptions, logRequests } from './logging.ts';
 import { limitRates } from './rateLimits.ts';
-import { addSecurityHeaders, EVERY_REPLY } from './securityHeaders.ts';
+import { addSecurityHeaders } from './securityHeaders.ts';
 import type { Settings } from './settings.ts';
 import { optionalClientConfig, PAGE_ROUTE, webApps } from './webApps.ts';
 
@@ -41,9 +41,7 @@ export function productionOptions(settings: Settings, dist?: string): AppOptions
       addSecurityHeaders(app);
       logRequests(app);
       const perMinute = { account: settings.RATE_LIMIT_PER_ACCOUNT, address: settings.RATE_LIMIT_PER_ADDRESS };
-      const admits = limitRates(app, perMinute, proxies);
-      // At the debug level every read is logged, which takes the hooks.
-      if (settings.LOG_LEVEL !== 'debug') app.shortcuts.open({ headers: EVERY_REPLY, admits });
+      limitRates(app, perMinute, proxies);
     },
     modules: [home, ...webApps(() => clientConfig, dist)],
     reportCrash: crashReporter(settings, 'production'),

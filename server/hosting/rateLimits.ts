@@ -5,7 +5,7 @@ import { LRUCache } from 'lru-cache';
 import type { IncomingMessage } from 'node:http';
 import { MINUTE_MS, SECOND_MS } from '#domain/time';
 import type { Api } from '../context.ts';
-import { ApiError } from '../http/errors.ts';
+import { Refusal } from '../refusals.ts';
 
 /** Station searches share one turn a second across the whole chain, so one address must not take them all. */
 export const STATION_SEARCHES_PER_MINUTE = 30;
@@ -31,7 +31,7 @@ function limitBy(callerOf: (request: FastifyRequest) => string, count: Counter):
     const seconds = count(callerOf(request));
     if (seconds === 0) return done();
     reply.header('retry-after', seconds);
-    done(new ApiError(429, 'rate_limited', `Too many requests. Try again in ${seconds} s.`));
+    done(new Refusal('rate_limited', { seconds }));
   };
 }
 
@@ -40,11 +40,7 @@ function limitBy(callerOf: (request: FastifyRequest) => string, count: Counter):
  * Public ones count against their address. Each process counts for itself. The result counts a public request that
  * bypasses the hooks, and tells whether it is within the limit.
  */
-export function limitRates(
-  app: Api,
-  perMinute: { account: number; address: number },
-  proxies: string[],
-): (request: IncomingMessage) => boolean {
+export function limitRates(app: Api, perMinute: { account: number; address: number }, proxies: string[]): void {
   const isProxy = proxyAddr.compile(proxies);
   const addressOf = (request: IncomingMessage): string => {
     const address = proxyAddr(request, isProxy) ?? '';
@@ -64,5 +60,4 @@ export function limitRates(
     // After the route's guard, which has found the account by then.
     route.onRequest = [route.onRequest ?? [], limit].flat();
   });
-  return (request) => countAddress(addressOf(request)) === 0;
 }

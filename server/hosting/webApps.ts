@@ -4,8 +4,8 @@ import { existsSync } from 'node:fs';
 import { extname, join } from 'node:path';
 import { ClientConfig } from '#domain/api/clientConfig';
 import type { Module } from '../context.ts';
-import { ApiError, notFound } from '../http/errors.ts';
 import { PACKAGE_ROOT } from '../packageRoot.ts';
+import { Refusal } from '../refusals.ts';
 import { pageHeaders } from './securityHeaders.ts';
 import type { OptionalServices } from './settings.ts';
 
@@ -33,13 +33,11 @@ export function singlePageApp(name: string, configFor: ClientConfigFor, dist = j
     app.get<{ Params: { '*': string } }>(`/${name}/*`, PAGE_ROUTE, async (request, reply) => {
       const path = request.params['*'];
       if (extname(path) !== '' && path !== 'index.html') {
-        if (!/^[\w@-]+([./][\w@-]+)*$/.test(path)) throw notFound('File');
+        if (!/^[\w@-]+([./][\w@-]+)*$/.test(path)) throw new Refusal('not_found', { what: 'file' });
         reply.header('vary', 'accept-encoding');
         return reply.sendFile(path, root, path.startsWith('assets/') ? HASHED_FILES : {});
       }
-      if (!existsSync(join(root, 'index.html'))) {
-        throw new ApiError(404, 'not_built', `The ${name} has not been built. Run: npm run build`);
-      }
+      if (!existsSync(join(root, 'index.html'))) throw new Refusal('not_built', { name });
       return reply.headers(pageHeaders(configFor(request))).sendFile('index.html', root);
     });
   };

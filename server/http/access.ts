@@ -1,9 +1,8 @@
 import type { FastifyInstance, FastifyRequest, RouteOptions } from 'fastify';
 import type { Operator } from '#domain/api/operators';
-import { badToken, type IdentityProvider } from '../adapters/identity.ts';
+import type { IdentityProvider } from '../adapters/identity.ts';
 import type { UserRow } from '../db/schema/users.ts';
-import type { Callers } from './callers.ts';
-import { ApiError } from './errors.ts';
+import { Refusal } from '../refusals.ts';
 
 export const ACCESS_DESCRIPTIONS = {
   public: 'Anyone. A token is ignored.',
@@ -28,43 +27,63 @@ declare module 'fastify' {
   }
 }
 
-function mayOperate({ role, storeIds }: Operator, access: Access, request: FastifyRequest): boolean {
+/** Who is asking. Each is read for every request. */
+interface Callers {
+  identity: IdentityProvider;
+  accounts: {
+    findOrCreate(authId: string, email: string): Promise<UserRow>;
+    isDeleted(authId: string): Promise<boolean>;
+  };
+  operators: { find(email: string): Promise<Operator | undefined> };
+}
+
+type Guard = (request: FastifyRequest) => Promise<void>;
+
+export function mayOperate({ role, storeIds }: Operator, request: FastifyRequest): boolean {
+  const { access } = request.routeOptions.config;
   if (role === 'admin' || access === 'operator') return true;
   return access === 'storeStaff' && storeIds.includes((request.params as { id: string }).id.toLowerCase());
 }
 
-function guardFor(
-  access: Access,
-  allowDeleted: boolean,
-  identity: IdentityProvider,
-  callers: Callers,
-): (request: FastifyRequest) => Promise<void> {
+export function bearerOf({ headers }: FastifyRequest): string {
+  const [scheme, token] = headers.authorization?.split(' ') ?? [];
+  if (scheme?.toLowerCase() !== 'bearer' || !token) throw new Refusal('unauthenticated');
+  return token;
+}
+
+function allowed(operator: Operator | undefined, request: FastifyRequest): Operator {
+  if (!operator || !mayOperate(operator, request)) throw new Refusal('forbidden');
+  return operator;
+}
+
+function guardFor(access: Access, allowDeleted: boolean, { identity, accounts, operators }: Callers): Guard {
   return async (request) => {
-    const [scheme, token] = request.headers.authorization?.split(' ') ?? [];
-    if (scheme?.toLowerCase() !== 'bearer' || !token) throw badToken();
-    const { authId, verifiedEmail } = await identity.verify(token);
+    const caller = await identity.verify(bearerOf(request));
+    if (!caller) throw new Refusal('unauthenticated');
+    const { authId, verifiedEmail } = caller;
     // Firebase also lets anyone sign up with a password under an address that is not theirs.
-    if (!verifiedEmail) throw new ApiError(403, 'email_unverified', 'Sign in with the link sent to your email address');
+    if (!verifiedEmail) throw new Refusal('email_unverified');
 
     if (access === 'customer') {
-      request.user = await callers.user(authId, verifiedEmail);
-      if (request.user.deletedAt && !allowDeleted) throw badToken();
+      request.user = await accounts.findOrCreate(authId, verifiedEmail);
+      if (request.user.deletedAt && !allowDeleted) throw new Refusal('unauthenticated');
       return;
     }
-    const [deleted, operator] = await Promise.all([callers.isDeleted(authId), callers.operator(verifiedEmail)]);
-    if (deleted) throw badToken();
-    if (!operator || !mayOperate(operator, access, request)) {
-      throw new ApiError(403, 'forbidden', 'Your account is not allowed to do this');
-    }
-    request.operator = operator;
+    const [deleted, operator] = await Promise.all([accounts.isDeleted(authId), operators.find(verifiedEmail)]);
+    if (deleted) throw new Refusal('unauthenticated');
+    request.operator = allowed(operator, request);
   };
 }
 
 /** Guards each route before its body is read, and fails start-up for one that does not say who may call it. */
-export function enforceAccess(app: FastifyInstance, identity: IdentityProvider, callers: Callers): void {
+export function enforceAccess(app: FastifyInstance, callers: Callers): void {
   const unguarded: RouteOptions[] = [];
   app.decorateRequest('user');
   app.decorateRequest('operator');
+  // A body can be held back for minutes after its headers.
+  const checkRoleAgain: Guard = async (request) => {
+    if (request.operator) request.operator = allowed(await callers.operators.find(request.operator.email), request);
+  };
 
   app.addHook('onRoute', (route) => {
     const { access, allowDeleted = false } = route.config ?? {};
@@ -72,7 +91,8 @@ export function enforceAccess(app: FastifyInstance, identity: IdentityProvider, 
       throw new Error(`${route.method} ${route.url} is for a store's staff, but has no /stores/:id in its path`);
     }
     if (!access || access === 'public') unguarded.push(route);
-    else route.onRequest = [guardFor(access, allowDeleted, identity, callers), route.onRequest ?? []].flat();
+    else route.onRequest = [guardFor(access, allowDeleted, callers), route.onRequest ?? []].flat();
+    if (route.schema?.body) route.preHandler = [checkRoleAgain, route.preHandler ?? []].flat();
   });
 
   app.addHook('onReady', async () => {

@@ -1,70 +1,63 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
-import { STATUS_CODES } from 'node:http';
 import type { Socket } from 'node:net';
-import type { ErrorReply, RowProblem } from '#domain/api/common';
+import type { z } from 'zod';
+import { reasonOf } from '#domain/api/inputProblems';
+import { Outage } from '../adapters/outage.ts';
 import { isDatabaseOutage, withoutQueryValues } from '../db/errors.ts';
-
-/** A refusal that the caller is meant to read. Throw it from anywhere under a route. */
-export class ApiError extends Error {
-  constructor(
-    readonly statusCode: number,
-    readonly code: string,
-    message: string,
-    readonly rows?: RowProblem[],
-  ) {
-    super(message);
-  }
-
-  get body(): ErrorReply {
-    return { error: { code: this.code, message: this.message, rows: this.rows } };
-  }
-}
-
-export const notFound = (what: string): ApiError => new ApiError(404, 'not_found', `${what} not found`);
-
-export const invalidField = (field: string, message: string): ApiError =>
-  new ApiError(422, 'invalid_input', `${field}: ${message}`);
-
-export const unavailable = (what: string): ApiError =>
-  new ApiError(503, 'unavailable', `${what} cannot be reached. Try again shortly.`);
-
-function refusalWithStatus(status: number, message = STATUS_CODES[status] ?? 'Refused'): ApiError {
-  return new ApiError(status, (STATUS_CODES[status] ?? 'refused').toLowerCase().replaceAll(/\W+/g, '_'), message);
-}
+import { Refusal } from '../refusals.ts';
 
 const MAX_PROBLEMS_NAMED = 5;
 const MAX_MESSAGE_LENGTH = 500;
 
-function describeProblems({ validation = [], validationContext = 'body' }: FastifyError): string {
-  return validation
-    .slice(0, MAX_PROBLEMS_NAMED)
-    .map(
-      ({ instancePath, message }) => `${instancePath.slice(1).replaceAll('/', '.') || validationContext}: ${message}`,
-    )
-    .join('; ')
-    .slice(0, MAX_MESSAGE_LENGTH);
+/** What Fastify and its plugins refuse by themselves. */
+const FRAMEWORK_CODES = {
+  403: 'forbidden',
+  408: 'request_timeout',
+  412: 'precondition_failed',
+  413: 'payload_too_large',
+  414: 'uri_too_long',
+  415: 'unsupported_media_type',
+  416: 'range_not_satisfiable',
+} as const;
+
+function invalidInput({ validation = [], validationContext = 'body' }: FastifyError): Refusal {
+  const named = validation.slice(0, MAX_PROBLEMS_NAMED).map(({ instancePath, message, keyword, params }) => {
+    const field = instancePath.slice(1, MAX_MESSAGE_LENGTH).replaceAll('/', '.');
+    const issue = { ...params, code: keyword } as z.core.$ZodIssue;
+    return { problem: { field, ...reasonOf(issue) }, words: `${field || validationContext}: ${message}` };
+  });
+  const message = named.map(({ words }) => words).join('; ');
+  const problems = named.map(({ problem }) => problem);
+  return new Refusal('invalid_input', { problems }, { message: message.slice(0, MAX_MESSAGE_LENGTH) });
 }
 
-function asRefusal(error: FastifyError): ApiError | undefined {
-  if (error instanceof ApiError) return error;
-  if (error.validation) return new ApiError(422, 'invalid_input', describeProblems(error));
+function asRefusal(error: FastifyError): Refusal | undefined {
+  if (error instanceof Refusal) return error;
+  if (error.validation) return invalidInput(error);
+  if (error instanceof Outage) return new Refusal('unavailable', { service: error.service });
+  if (['ENOSPC', 'EDQUOT'].includes(error.code)) return new Refusal('unavailable', { service: 'disk' });
+  if (isDatabaseOutage(error)) return new Refusal('unavailable', { service: 'database' });
+
   const status = error.statusCode ?? 500;
-  if (status === 400) return new ApiError(422, 'invalid_input', error.message.slice(0, MAX_MESSAGE_LENGTH));
-  if (status > 400 && status < 500) return refusalWithStatus(status, error.message.slice(0, MAX_MESSAGE_LENGTH));
-  return isDatabaseOutage(error) ? unavailable('The database') : undefined;
+  if (status < 400 || status >= 500) return undefined;
+  const details = { message: error.message.slice(0, MAX_MESSAGE_LENGTH) };
+  if (status === 404) return new Refusal('not_found', { what: 'file' }, details);
+  const code = FRAMEWORK_CODES[status as keyof typeof FRAMEWORK_CODES];
+  if (code) return new Refusal(code, {}, details);
+  return new Refusal('invalid_input', { problems: [{ field: '', reason: 'bad_format' }] }, details);
 }
 
 export type CrashReporter = (error: Error, request: FastifyRequest) => void;
 
 /** What to tell the caller. An error that is not theirs to read is logged and reported instead. */
-export function refusalFor(error: FastifyError, request: FastifyRequest, reportCrash?: CrashReporter): ApiError {
+export function refusalFor(error: FastifyError, request: FastifyRequest, reportCrash?: CrashReporter): Refusal {
   const refusal = asRefusal(error);
-  if (refusal?.statusCode === 503) request.log.warn({ err: withoutQueryValues(error) }, 'A service is unreachable');
+  if (refusal?.status === 503) request.log.warn({ err: withoutQueryValues(error) }, 'A service is unreachable');
   if (refusal) return refusal;
   const scrubbed = withoutQueryValues(error);
   request.log.error({ err: scrubbed }, 'Request failed');
   reportCrash?.(scrubbed, request);
-  return new ApiError(500, 'internal', 'Something went wrong on our side');
+  return new Refusal('internal');
 }
 
 export function errorHandler(
@@ -72,21 +65,24 @@ export function errorHandler(
 ): (error: FastifyError, request: FastifyRequest, reply: FastifyReply) => void {
   return (error, request, reply) => {
     const refusal = refusalFor(error, request, reportCrash);
-    if (refusal.statusCode === 503) reply.header('retry-after', 1);
-    if (refusal.statusCode === 401) reply.header('www-authenticate', 'Bearer');
-    reply.code(refusal.statusCode).type('application/json; charset=utf-8').send(JSON.stringify(refusal.body));
+    if (refusal.status === 503) reply.header('retry-after', 1);
+    if (refusal.status === 401) reply.header('www-authenticate', 'Bearer');
+    reply.code(refusal.status).type('application/json; charset=utf-8').send(JSON.stringify(refusal.body));
   };
 }
 
-const CLIENT_ERROR_STATUS: Record<string, number> = { HPE_HEADER_OVERFLOW: 431, ERR_HTTP_REQUEST_TIMEOUT: 408 };
+const CLIENT_ERRORS: Record<string, 'request_header_fields_too_large' | 'request_timeout'> = {
+  HPE_HEADER_OVERFLOW: 'request_header_fields_too_large',
+  ERR_HTTP_REQUEST_TIMEOUT: 'request_timeout',
+};
 
 /** Answers a request that Node could not parse, and that so never reaches Fastify. */
 export function refuseMalformedRequest(error: { code: string }, socket: Socket): void {
   if (socket.writable) {
-    const refusal = refusalWithStatus(CLIENT_ERROR_STATUS[error.code] ?? 400);
+    const refusal = new Refusal(CLIENT_ERRORS[error.code] ?? 'bad_request');
     const body = JSON.stringify(refusal.body);
     socket.write(
-      `HTTP/1.1 ${refusal.statusCode} ${refusal.message}\r\nconnection: close\r\n` +
+      `HTTP/1.1 ${refusal.status} ${refusal.message}\r\nconnection: close\r\n` +
         `content-type: application/json\r\ncontent-length: ${body.length}\r\n\r\n${body}`,
     );
   }

@@ -1,9 +1,8 @@
 import multipart, { type MultipartValue } from '@fastify/multipart';
 import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
-import { inMegabytes } from '#domain/importFields';
 import type { Api } from '../context.ts';
-import { ApiError, invalidField } from './errors.ts';
+import { invalidField, Refusal } from '../refusals.ts';
 
 const FIELD_BYTES = 256 * 1024;
 const MAX_FIELDS = 10;
@@ -17,8 +16,9 @@ export async function acceptUploads(app: Api): Promise<void> {
 
 /** A `preValidation` hook that saves a multipart body's file to disk, and presents the parts to the body schema. */
 export function receiveUpload(fileBytes: number): (request: FastifyRequest) => Promise<void> {
-  const tooLarge = (): ApiError =>
-    new ApiError(413, 'file_too_large', `The file is larger than the limit of ${inMegabytes(fileBytes)}`);
+  const megabytes = Math.round(fileBytes / 2 ** 20);
+  const tooLarge = (): Refusal =>
+    new Refusal('file_too_large', { megabytes }, { message: `The file is larger than the limit of ${megabytes} MB` });
 
   return async (request) => {
     if (!request.isMultipart()) throw invalidField('file', 'Send the file as multipart/form-data');
@@ -32,7 +32,7 @@ export function receiveUpload(fileBytes: number): (request: FastifyRequest) => P
         : invalidField('file', `The upload is not one file with its fields (${error.message})`);
     });
     const file = files.find(({ fieldname }) => fieldname === 'file');
-    if (!file) throw invalidField('file', 'Attach a file');
+    if (!file) throw invalidField('file', 'Attach a file', { reason: 'required' });
     if (file.file.truncated) throw tooLarge();
 
     const fields = Object.entries(values).map(([name, part]) => [name, (part as MultipartValue).value]);

@@ -1,7 +1,7 @@
 import type { Module } from '../context.ts';
 import { drawRoutes } from './draws/routes.ts';
 import { feedbackRoutes } from './feedback/routes.ts';
-import { healthRoutes } from './health.ts';
+import { healthRoutes } from './health/routes.ts';
 import { importRoutes } from './imports/routes.ts';
 import { satisfactionRoutes } from './satisfaction/routes.ts';
 import { storeRoutes } from './stores/routes.ts';

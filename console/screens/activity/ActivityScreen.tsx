@@ -1,6 +1,6 @@
 import { History } from 'lucide-react';
 import type { ReactElement } from 'react';
-import type { AuditEntry } from '#domain/api/operators';
+import type { AuditEntry } from '#domain/api/audit';
 import { Button } from '../../components/Button';
 import { Badge, FailureNotice } from '../../components/Notice';
 import { EmptyState, Page } from '../../components/Page';

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import type { RowProblem } from '#domain/api/common';
+import type { RowProblem } from '#domain/api/errors';
 import type { ImportFailure } from '#domain/api/imports';
 import { IMPORT_LIMITS } from '#domain/importFields';
 import { Button } from '../../components/Button';

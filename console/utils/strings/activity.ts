@@ -11,6 +11,7 @@ export const activity = {
     rules: 'Rules',
     draw: 'Draw',
     voucher: 'Voucher',
+    feed: 'Feed',
     import: 'Import',
     model: 'Model',
   },

@@ -1,5 +1,5 @@
-import { bigint, pgTable, text } from 'drizzle-orm/pg-core';
-import type { AuditEntry } from '#domain/api/operators';
+import { bigint, jsonb, pgTable, text } from 'drizzle-orm/pg-core';
+import type { AuditEntry, AuditEvent } from '#domain/api/audit';
 import { instant } from './columns.ts';
 
 export const auditLog = pgTable('audit_log', {
@@ -8,4 +8,6 @@ export const auditLog = pgTable('audit_log', {
   by: text().notNull(),
   subject: text().$type<AuditEntry['subject']>().notNull(),
   summary: text().notNull(),
+  /** Null in the entries that version 1.0.0 stored. */
+  event: jsonb().$type<AuditEvent>(),
 });

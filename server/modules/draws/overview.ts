@@ -6,6 +6,7 @@ import { queryRows, type Database } from '../../db/database.ts';
 import { draws, type DrawRow } from '../../db/schema/draws.ts';
 import { stamps } from '../../db/schema/tickets.ts';
 import { users } from '../../db/schema/users.ts';
+import { StoreDirectory } from '../stores/directory.ts';
 import { chainZone, hasEndedEverywhere, monthIn } from './months.ts';
 import { readRules } from './settings.ts';
 
@@ -33,11 +34,11 @@ async function countEntrants(db: Database, month: string): Promise<number> {
 }
 
 export async function describeDraw(
-  { db, clock, directory }: Context,
+  { db, clock, use }: Context,
   month: string,
   draw: DrawRow | undefined,
 ): Promise<OperatorDraw> {
-  const ended = hasEndedEverywhere(month, await directory.get(), clock.now());
+  const ended = hasEndedEverywhere(month, await use(StoreDirectory).get(), clock.now());
   if (!draw?.runAt) {
     return { month, ended, prizes: draw?.prizes ?? [], entrants: await countEntrants(db, month), run: null };
   }
@@ -46,8 +47,8 @@ export async function describeDraw(
 }
 
 export async function listDraws(context: Context): Promise<OperatorDrawList> {
-  const { db, clock, directory } = context;
-  const current = monthIn(chainZone(await directory.get()), clock.now());
+  const { db, clock, use } = context;
+  const current = monthIn(chainZone(await use(StoreDirectory).get()), clock.now());
   const [rows, stamped, rules] = await Promise.all([db.select().from(draws), monthsWithStamps(db), readRules(db)]);
   const byMonth = new Map(rows.map((draw) => [draw.month, draw]));
   const months = new Set([addMonths(current, -1), current, addMonths(current, 1), ...stamped, ...byMonth.keys()]);

@@ -5,6 +5,7 @@ import type { Context } from '../../context.ts';
 import { batchedRows } from '../../db/batchedRows.ts';
 import { drawResults, draws } from '../../db/schema/draws.ts';
 import { stamps, tickets } from '../../db/schema/tickets.ts';
+import { StoreDirectory } from '../stores/directory.ts';
 import { customerMonth } from './months.ts';
 
 /** A stamp, with what became of its month. */
@@ -41,7 +42,7 @@ function resultsOf(entries: Entry[], currentMonth: string): DrawResult[] {
 }
 
 /** Reads a customer's results. Revealing writes nothing, so a stamp and a draw at the same instant cannot miss it. */
-export function customerResults({ db, clock, directory }: Context): (userId: string) => Promise<DrawResultList> {
+export function customerResults({ db, clock, use }: Context): (userId: string) => Promise<DrawResultList> {
   const entriesOf = batchedRows(
     'userId',
     db
@@ -66,6 +67,6 @@ export function customerResults({ db, clock, directory }: Context): (userId: str
 
   return async (userId) => {
     const entries = await entriesOf(userId);
-    return { draws: resultsOf(entries, customerMonth(await directory.get(), entries, clock.now())) };
+    return { draws: resultsOf(entries, customerMonth(await use(StoreDirectory).get(), entries, clock.now())) };
   };
 }

@@ -19,7 +19,7 @@ import { currentDraw, savePrizes, saveRules } from './settings.ts';
 import { findVoucher, redeemVoucher } from './vouchers.ts';
 
 export const drawRoutes: Module = (app, context) => {
-  const { db, changes, actorOf } = context;
+  const { db, writes, actorOf } = context;
   const resultsOf = customerResults(context);
 
   app.get(
@@ -62,7 +62,7 @@ export const drawRoutes: Module = (app, context) => {
     },
     async (request) => {
       const { month } = request.params;
-      const draw = await changes.commit(['draws'], (tx) =>
+      const draw = await writes.commit(actorOf(request), ['draws'], (tx) =>
         savePrizes(tx, actorOf(request), month, request.body.prizes),
       );
       return describeDraw(context, month, draw);
@@ -84,7 +84,7 @@ export const drawRoutes: Module = (app, context) => {
       config: { access: 'admin' },
       schema: { summary: 'Set the rules that the app shows', body: DrawRules, response: { 200: DrawRules } },
     },
-    (request) => changes.commit(['draws'], (tx) => saveRules(tx, actorOf(request), request.body)),
+    (request) => writes.commit(actorOf(request), ['draws'], (tx) => saveRules(tx, actorOf(request), request.body)),
   );
 
   // A code goes in the body, which keeps it out of access logs.
@@ -103,6 +103,6 @@ export const drawRoutes: Module = (app, context) => {
       config: { access: 'operator' },
       schema: { summary: 'Mark a voucher as handed over, once', body: VoucherInput, response: { 200: Voucher } },
     },
-    (request) => db.transaction((tx) => redeemVoucher(tx, actorOf(request), request.body.code)),
+    (request) => writes.commit(actorOf(request), [], (tx) => redeemVoucher(tx, actorOf(request), request.body.code)),
   );
 };

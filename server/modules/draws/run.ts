@@ -3,18 +3,17 @@ import { randomInt } from 'node:crypto';
 import type { DrawRun } from '#domain/api/draws';
 import { selectWinners } from '#domain/draw';
 import { newVoucherCode } from '#domain/voucher';
-import { recordAudit, type Actor } from '../../audit.ts';
+import { recordAudit } from '../../audit.ts';
 import type { Context } from '../../context.ts';
 import { lockUntilCommit, queryRows, type Database } from '../../db/database.ts';
 import { draws, type DrawRow } from '../../db/schema/draws.ts';
-import { ApiError } from '../../http/errors.ts';
+import { Refusal } from '../../refusals.ts';
+import type { Actor } from '../../writes.ts';
+import { StoreDirectory } from '../stores/directory.ts';
 import { hasEndedEverywhere } from './months.ts';
 
 /** Held by a draw and by a deletion, so that no prize goes to an account that is being deleted. */
 export const ENTRANTS_LOCK = 'entrants';
-
-export const alreadyRun = (month: string): ApiError =>
-  new ApiError(409, 'draw_already_run', `The draw for ${month} has already been run`);
 
 /** One account for each entrant: of those that share a key, the one stamped last, which is likeliest to be in use. */
 async function entrantsOf(tx: Database, month: string): Promise<string[]> {
@@ -44,26 +43,21 @@ async function storeResults(tx: Database, { month, prizes }: DrawRow): Promise<D
 }
 
 /** One transaction, so a process that dies midway leaves the draw as if it had never been started. */
-export async function runDraw({ db, directory }: Context, actor: Actor, month: string): Promise<DrawRun> {
-  const ended = hasEndedEverywhere(month, await directory.get(), actor.at.getTime());
-  return db.transaction(async (tx) => {
+export async function runDraw({ writes, use }: Context, actor: Actor, month: string): Promise<DrawRun> {
+  const ended = hasEndedEverywhere(month, await use(StoreDirectory).get(), actor.at.getTime());
+  return writes.commit(actor, [], async (tx) => {
     await lockUntilCommit(tx, ENTRANTS_LOCK);
     const [draw] = await tx.select().from(draws).where(eq(draws.month, month)).for('update');
-    if (draw?.runAt) throw alreadyRun(month);
-    if (!ended) throw new ApiError(422, 'month_not_over', `${month} has not yet ended at every store`);
-    if (!draw?.prizes.length) throw new ApiError(422, 'no_prizes', `Set the prizes for ${month} first`);
+    if (draw?.runAt) throw new Refusal('draw_already_run', { month });
+    if (!ended) throw new Refusal('month_not_over', { month });
+    if (!draw?.prizes.length) throw new Refusal('no_prizes', { month });
 
     const totals = await storeResults(tx, draw);
     await tx
       .update(draws)
       .set({ ...totals, runAt: actor.at, runBy: actor.by })
       .where(eq(draws.month, month));
-    await recordAudit(
-      tx,
-      actor,
-      'draw',
-      `Ran the draw for ${month}: ${totals.entrants} entered, ${totals.winners} won`,
-    );
+    await recordAudit(tx, actor, 'draw_run', { month, ...totals });
     return totals;
   });
 }

@@ -1,12 +1,14 @@
 import { eq, getTableColumns, isNull } from 'drizzle-orm';
 import type { CurrentDraw, DrawRules, Prize } from '#domain/api/draws';
 import { countPrizes, DRAW_DISCLAIMER } from '#domain/draw';
-import { recordAudit, type Actor } from '../../audit.ts';
+import { recordAudit } from '../../audit.ts';
 import type { Context } from '../../context.ts';
 import type { Database } from '../../db/database.ts';
 import { drawRules, draws, type DrawRow } from '../../db/schema/draws.ts';
+import { Refusal } from '../../refusals.ts';
+import type { Actor } from '../../writes.ts';
+import { StoreDirectory } from '../stores/directory.ts';
 import { chainZone, monthIn } from './months.ts';
-import { alreadyRun } from './run.ts';
 
 export async function readRules(db: Database): Promise<DrawRules | null> {
   const { onlyRow, ...wording } = getTableColumns(drawRules);
@@ -15,7 +17,7 @@ export async function readRules(db: Database): Promise<DrawRules | null> {
 
 export async function saveRules(tx: Database, actor: Actor, rules: DrawRules): Promise<DrawRules> {
   await tx.insert(drawRules).values(rules).onConflictDoUpdate({ target: drawRules.onlyRow, set: rules });
-  await recordAudit(tx, actor, 'rules', 'Changed the draw rules');
+  await recordAudit(tx, actor, 'rules_changed', {});
   return rules;
 }
 
@@ -25,14 +27,13 @@ export async function savePrizes(tx: Database, actor: Actor, month: string, priz
     .values({ month, prizes })
     .onConflictDoUpdate({ target: draws.month, set: { prizes }, setWhere: isNull(draws.runAt) })
     .returning();
-  if (!draw) throw alreadyRun(month);
-  const listed = prizes.map(({ name, count }) => `${count} × ${name}`).join(', ') || 'none';
-  await recordAudit(tx, actor, 'prizes', `Set the prizes for ${month}: ${listed}`);
+  if (!draw) throw new Refusal('draw_already_run', { month });
+  await recordAudit(tx, actor, 'prizes_set', { month, prizes });
   return draw;
 }
 
-export async function currentDraw({ db, clock, directory }: Context): Promise<CurrentDraw> {
-  const month = monthIn(chainZone(await directory.get()), clock.now());
+export async function currentDraw({ db, clock, use }: Context): Promise<CurrentDraw> {
+  const month = monthIn(chainZone(await use(StoreDirectory).get()), clock.now());
   const [[draw], rules] = await Promise.all([db.select().from(draws).where(eq(draws.month, month)), readRules(db)]);
   const prizes = draw?.prizes ?? [];
   return { month, prizes, winners: countPrizes(prizes), rules, disclaimer: DRAW_DISCLAIMER };

@@ -1,10 +1,13 @@
 import { IdParams } from '#domain/api/common';
 import { Feedback } from '#domain/api/satisfaction';
 import type { Module } from '../../context.ts';
-import { notFound } from '../../http/errors.ts';
+import { Refusal } from '../../refusals.ts';
+import { StoreDirectory } from '../stores/directory.ts';
 import { feedbackFor } from './feedback.ts';
 
-export const feedbackRoutes: Module = (app, { db, clock, directory }) => {
+export const feedbackRoutes: Module = (app, { db, clock, use }) => {
+  const directory = use(StoreDirectory);
+
   app.get(
     '/operator/stores/:id/feedback',
     {
@@ -17,7 +20,7 @@ export const feedbackRoutes: Module = (app, { db, clock, directory }) => {
     },
     async ({ params }) => {
       const store = (await directory.get()).byId.get(params.id.toLowerCase());
-      if (!store) throw notFound('Store');
+      if (!store) throw new Refusal('not_found', { what: 'store' });
       return feedbackFor(db, store, clock.now());
     },
   );

@@ -1,11 +1,12 @@
+import type { ErrorReply } from '#domain/api/errors';
 import type { ImportFailure, ImportOptions, ImportProgress, ImportResult, ImportTable } from '#domain/api/imports';
 import { IMPORT_LIMITS, type ImportKind } from '#domain/importFields';
-import type { Actor } from '../../audit.ts';
-import { ApiError, invalidField } from '../../http/errors.ts';
+import { invalidField, Refusal } from '../../refusals.ts';
 import type { FieldHeaders } from '../../tables/columns.ts';
 import { quoted, TableError, tooManyRows } from '../../tables/errors.ts';
 import type { Row } from '../../tables/sheet.ts';
 import { withTable, type Table } from '../../tables/table.ts';
+import type { Actor } from '../../writes.ts';
 import { Problems } from './problems.ts';
 
 export const LISTED_CHANGES = 500;
@@ -28,23 +29,19 @@ export const counted = (count: number, noun: string): string =>
   `${count.toLocaleString('en')} ${noun}${count === 1 ? '' : 's'}`;
 
 /** Comes with the table as it was understood, so that the operator can match its columns and try again. */
-class RowsRefused extends ApiError {
+class RowsRefused extends Refusal<'invalid_rows'> {
   constructor(
     private readonly problems: Problems,
     private readonly table: ImportTable,
   ) {
     const rows = problems.listed.toSorted((a, b) => a.row - b.row);
     const first = `Row ${rows[0]?.row}${rows[0]?.column ? `, ${rows[0].column}` : ''}: ${rows[0]?.message}`;
-    super(
-      422,
-      'invalid_rows',
-      `Nothing was imported: the file has ${counted(problems.count, 'problem')}. ${first}`,
-      rows,
-    );
+    const message = `Nothing was imported: the file has ${counted(problems.count, 'problem')}. ${first}`;
+    super('invalid_rows', { count: problems.count }, { message, rows });
   }
 
-  override get body(): ImportFailure {
-    return { ...super.body, table: this.table, problemCount: this.problems.count };
+  override get body(): ErrorReply & ImportFailure {
+    return { ...super.body, table: this.table, problemCount: this.problems.count } as ErrorReply & ImportFailure;
   }
 }
 
@@ -136,6 +133,6 @@ export async function withSource<Field extends string>(
   } catch (error) {
     if (!(error instanceof TableError)) throw error;
     const rows = error.row === undefined ? undefined : [{ row: error.row, column: null, message: error.message }];
-    throw new ApiError(error.code === 'file_too_large' ? 413 : 422, error.code, error.message, rows);
+    throw new Refusal(error.code, { problem: { code: error.code, values: {} } }, { message: error.message, rows });
   }
 }

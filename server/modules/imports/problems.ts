@@ -1,4 +1,4 @@
-import type { RowProblem } from '#domain/api/common';
+import type { RowProblem } from '#domain/api/errors';
 import { IMPORT_LIMITS } from '#domain/importFields';
 
 /** So that one mistake repeated down a column leaves room in the list for the others. */

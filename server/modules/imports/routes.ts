@@ -13,8 +13,9 @@ import {
 import { IMPORT_KINDS, IMPORT_LIMITS } from '#domain/importFields';
 import type { Module } from '../../context.ts';
 import { stores } from '../../db/schema/stores.ts';
-import { ApiError, refusalFor } from '../../http/errors.ts';
+import { refusalFor } from '../../http/errors.ts';
 import { acceptUploads, receiveUpload, UploadedFile } from '../../http/uploads.ts';
+import { Refusal } from '../../refusals.ts';
 import { EXPORT_TYPES, exportStores } from './storeExport.ts';
 import { importStores } from './storeImport.ts';
 import { importWaits } from './waitImport.ts';
@@ -50,7 +51,7 @@ function oneAtATime(): <Result>(task: () => Promise<Result>) => Promise<Result> 
 type Run = (report: (progress: ImportProgress) => void) => Promise<ImportResult>;
 
 /** Progress travels in the reply itself, so it needs no table and works behind any number of processes. */
-function sendWithProgress(reply: FastifyReply, run: Run, explain: (error: FastifyError) => ApiError): FastifyReply {
+function sendWithProgress(reply: FastifyReply, run: Run, explain: (error: FastifyError) => Refusal): FastifyReply {
   const lines = new PassThrough();
   const send = (event: ImportEvent): unknown => lines.write(`${JSON.stringify(event)}\n`);
   let sentAt = -Infinity;
@@ -63,7 +64,7 @@ function sendWithProgress(reply: FastifyReply, run: Run, explain: (error: Fastif
   void run(report)
     .then(
       (result) => send({ result }),
-      (error) => send({ failure: explain(error).body }),
+      (error) => send({ failure: explain(error).body as ImportFailure }),
     )
     .then(() => lines.end());
   return reply.headers({ 'content-type': 'application/x-ndjson', 'x-accel-buffering': 'no' }).send(lines);
@@ -91,7 +92,7 @@ export const importRoutes: Module = async (app, context) => {
       async (request, reply) => {
         const caller = new AbortController();
         const { signal } = caller;
-        reply.raw.once('close', () => caller.abort(new ApiError(408, 'abandoned', 'The connection was closed')));
+        reply.raw.once('close', () => caller.abort(new Refusal('abandoned')));
         const { file: path, options } = request.body;
         const job = { path, options, signal, dryRun: request.query.dryRun === 'true', actor: context.actorOf(request) };
         const run: Run = (report) =>

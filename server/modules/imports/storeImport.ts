@@ -2,21 +2,26 @@ import { sql } from 'drizzle-orm';
 import chunk from 'lodash/chunk.js';
 import { randomUUID } from 'node:crypto';
 import type { ImportChange, ImportResult } from '#domain/api/imports';
-import { recordAudit, type Actor } from '../../audit.ts';
+import { recordAudit } from '../../audit.ts';
 import type { Context } from '../../context.ts';
 import { lockUntilCommit, queryRows, type Database } from '../../db/database.ts';
 import { violates } from '../../db/errors.ts';
 import { stores } from '../../db/schema/stores.ts';
-import { ApiError } from '../../http/errors.ts';
+import { Refusal } from '../../refusals.ts';
+import type { Actor } from '../../writes.ts';
 import { STORE_HEADERS } from './headers.ts';
-import { counted, LISTED_CHANGES, withSource, type ImportJob } from './job.ts';
+import { LISTED_CHANGES, withSource, type ImportJob } from './job.ts';
 import { planStores, type PlannedStore } from './storePlan.ts';
 
 const BATCH = 1000;
 const CODES_IN_AUDIT = 20;
 
-const changedMeanwhile = (): ApiError =>
-  new ApiError(409, 'store_changed', 'Nothing was imported: someone changed one of these stores just now. Try again.');
+const changedMeanwhile = (): Refusal =>
+  new Refusal(
+    'store_changed',
+    { by: null },
+    { message: 'Nothing was imported: someone changed one of these stores just now. Try again.' },
+  );
 
 /** Writes each store only if it is still the version that was planned against. */
 async function saveStores(tx: Database, batch: PlannedStore[], { by, at }: Actor): Promise<void> {
@@ -53,13 +58,11 @@ function describe({ values, existing, differences }: PlannedStore): ImportChange
     : { action: 'create', code, name, details: [address, `${lat}, ${lon}`].filter(Boolean) };
 }
 
-function summarise(stores: PlannedStore[], verb: string): string {
-  const codes = stores.slice(0, CODES_IN_AUDIT).map(({ values }) => values.code);
-  const named = codes.length === 0 ? '' : ` (${codes.join(', ')}${stores.length > codes.length ? ', …' : ''})`;
-  return `${counted(stores.length, 'store')} ${verb}${named}`;
+function summarise(stores: PlannedStore[]): { count: number; codes: string[] } {
+  return { count: stores.length, codes: stores.slice(0, CODES_IN_AUDIT).map(({ values }) => values.code) };
 }
 
-export function importStores({ db, changes }: Context, job: ImportJob): Promise<ImportResult> {
+export function importStores({ db, writes }: Context, job: ImportJob): Promise<ImportResult> {
   return withSource('stores', STORE_HEADERS, job, async (source) => {
     const planned = await planStores(source, job, await db.select().from(stores));
     const created = planned.filter(({ existing }) => !existing);
@@ -67,15 +70,14 @@ export function importStores({ db, changes }: Context, job: ImportJob): Promise<
     const changed = [...updated, ...created];
 
     if (!job.dryRun && changed.length > 0) {
-      await changes.commit(['stores'], async (tx) => {
+      await writes.commit(job.actor, ['stores'], async (tx) => {
         await lockUntilCommit(tx, 'store import');
         for (const [index, batch] of chunk(changed, BATCH).entries()) {
           job.signal.throwIfAborted();
           job.report({ phase: 'saving', fraction: (index * BATCH) / changed.length });
           await saveStores(tx, batch, job.actor);
         }
-        const summary = `Imported stores: ${summarise(created, 'added')}, ${summarise(updated, 'changed')}`;
-        await recordAudit(tx, job.actor, 'import', summary);
+        await recordAudit(tx, job.actor, 'stores_imported', { added: summarise(created), changed: summarise(updated) });
       });
     }
     return {

@@ -2,7 +2,7 @@ import { setImmediate as letOthersRun } from 'node:timers/promises';
 import { StoreInput } from '#domain/api/stores';
 import { STORE_FIELDS, type DateOrder, type StoreField } from '#domain/importFields';
 import type { StoreRow } from '../../db/schema/stores.ts';
-import { invalidField } from '../../http/errors.ts';
+import { invalidField } from '../../refusals.ts';
 import { escapeFormula, parseCode, tidyText } from '../../tables/cells.ts';
 import { findDateOrder } from '../../tables/dateOrder.ts';
 import { quoted } from '../../tables/errors.ts';

@@ -6,6 +6,7 @@ import { recordAudit } from '../../audit.ts';
 import type { Context } from '../../context.ts';
 import { lockUntilCommit, queryRows, type Database } from '../../db/database.ts';
 import { givenSamples, saveSamples, type WaitSample } from '../waits/samples.ts';
+import { StoreDirectory } from '../stores/directory.ts';
 import { WAIT_HEADERS } from './headers.ts';
 import { counted, LISTED_CHANGES, withSource, type ImportJob, type Outcome } from './job.ts';
 import { readWaits, type StoreReadings } from './waitReadings.ts';
@@ -97,23 +98,17 @@ async function save(tx: Database, readings: StoreReadings[], job: ImportJob): Pr
     updated += written.updated;
   }
   if (created + updated > 0) {
-    const counts = `${counted(created, 'sample')} added, ${updated.toLocaleString('en')} replaced`;
-    await recordAudit(
-      tx,
-      job.actor,
-      'import',
-      `Imported wait history of ${counted(readings.length, 'store')}: ${counts}`,
-    );
+    await recordAudit(tx, job.actor, 'waits_imported', { stores: readings.length, added: created, replaced: updated });
   }
   return { created, updated };
 }
 
-export function importWaits({ db, changes, directory }: Context, job: ImportJob): Promise<ImportResult> {
+export function importWaits({ db, writes, use }: Context, job: ImportJob): Promise<ImportResult> {
   return withSource('waits', WAIT_HEADERS, job, async (source) => {
-    const readings = await readWaits(source, job, (await directory.get()).byCode);
+    const readings = await readWaits(source, job, (await use(StoreDirectory).get()).byCode);
     const changed = job.dryRun
       ? await preview(db, readings, job)
-      : await changes.commit(['samples'], (tx) => save(tx, readings, job));
+      : await writes.commit(job.actor, ['samples'], (tx) => save(tx, readings, job));
     const unchanged = sumBy(readings, 'size') - changed.created - changed.updated;
     return { ...changed, unchanged, notes: source.notes };
   });

@@ -1,8 +1,8 @@
 import { and, eq, isNull } from 'drizzle-orm';
 import type { Profile, ProfileUpdate } from '#domain/api/me';
-import { badToken } from '../../adapters/identity.ts';
 import type { Database } from '../../db/database.ts';
 import { users, type UserRow } from '../../db/schema/users.ts';
+import { Refusal } from '../../refusals.ts';
 
 export function profileOf(user: UserRow): Profile {
   return {
@@ -37,6 +37,6 @@ export async function updateProfile(db: Database, user: UserRow, update: Profile
     })
     .where(and(eq(users.id, user.id), isNull(users.deletedAt)))
     .returning();
-  if (!saved) throw badToken();
+  if (!saved) throw new Refusal('unauthenticated');
   return profileOf(saved);
 }

@@ -19,6 +19,7 @@ export const modelRoutes: Module = async (app, context) => {
     },
     prebuilt(context, {
       topics: ['models'],
+      keyOf: ({ gender = '', length = '' }) => `${gender} ${length}`,
       build: async (query: ModelQuery) => ({ models: await listActiveModels(db, query) }),
     }),
   );

@@ -2,14 +2,16 @@ import { and, desc, eq } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 import type { CutModel, ModelQuery, ModelTags, ModelUpdate, OperatorModel } from '#domain/api/models';
 import type { ImageStore } from '../../adapters/imageStore.ts';
-import { recordAudit, type Actor } from '../../audit.ts';
+import { Outage } from '../../adapters/outage.ts';
+import { recordAudit } from '../../audit.ts';
 import type { Context } from '../../context.ts';
 import type { Database } from '../../db/database.ts';
 import { cutModels, type CutModelRow } from '../../db/schema/models.ts';
-import { notFound, unavailable } from '../../http/errors.ts';
+import { Refusal } from '../../refusals.ts';
+import type { Actor } from '../../writes.ts';
 import { preparePicture } from './picture.ts';
 
-type Services = Pick<Context, 'changes' | 'images'>;
+type Services = Pick<Context, 'writes' | 'images'>;
 
 function forOperator(images: ImageStore, { id, imageKey, gender, length, active }: CutModelRow): OperatorModel {
   return { id, imageKey, gender, length, active, imageUrl: images.urlOf(imageKey) };
@@ -37,7 +39,7 @@ export async function listAllModels(db: Database, images: ImageStore): Promise<O
 
 /** The picture is stored before the row, so that no model is ever listed without one. */
 export async function addModel(
-  { changes, images }: Services,
+  { writes, images }: Services,
   picture: Buffer,
   { gender, length }: ModelTags,
   actor: Actor,
@@ -46,30 +48,31 @@ export async function addModel(
   const id = randomUUID();
   const imageKey = `models/${id}.jpg`;
   await images.put(imageKey, jpeg).catch((cause) => {
-    throw Object.assign(unavailable('Picture storage'), { cause });
+    throw new Outage('pictures', cause);
   });
-  await changes.commit(['models'], async (tx) => {
+  await writes.commit(actor, ['models'], async (tx) => {
     await tx.insert(cutModels).values({ id, imageKey, gender, length, createdAt: actor.at });
-    await recordAudit(tx, actor, 'model', `Added a cut model (${gender}, ${length})`);
+    await recordAudit(tx, actor, 'model_added', { gender, length });
   });
   return { id, imageKey, gender, length, active: true, imageUrl: images.urlOf(imageKey) };
 }
 
 export function updateModel(
-  { changes, images }: Services,
+  { writes, images }: Services,
   id: string,
   update: ModelUpdate,
   actor: Actor,
 ): Promise<OperatorModel> {
-  return changes.commit(['models'], async (tx) => {
+  return writes.commit(actor, ['models'], async (tx) => {
     const [row] = await tx
       .update(cutModels)
       .set({ id, ...update })
       .where(eq(cutModels.id, id))
       .returning();
-    if (!row) throw notFound('Model');
-    const verb = update.active === undefined ? 'Retagged' : update.active ? 'Reactivated' : 'Deactivated';
-    await recordAudit(tx, actor, 'model', `${verb} a cut model (${row.gender}, ${row.length})`);
+    if (!row) throw new Refusal('not_found', { what: 'model' });
+    const event =
+      update.active === undefined ? 'model_retagged' : update.active ? 'model_reactivated' : 'model_deactivated';
+    await recordAudit(tx, actor, event, { gender: row.gender, length: row.length });
     return forOperator(images, row);
   });
 }

@@ -1,11 +1,12 @@
 import { z } from 'zod';
-import { AuditLog, AuditQuery, EmailParams, Operator, OperatorList, RoleInput } from '#domain/api/operators';
+import { AuditLog, AuditQuery } from '#domain/api/audit';
+import { EmailParams, Operator, OperatorList, RoleInput } from '#domain/api/operators';
 import type { Module } from '../../context.ts';
-import { operators } from '../../db/schema/operators.ts';
-import { readActivity } from './activity.ts';
-import { grantRole, revokeRole } from './roles.ts';
+import { OperatorService } from './service.ts';
 
-export const operatorRoutes: Module = (app, { db, actorOf }) => {
+export const operatorRoutes: Module = (app, { use, actorOf }) => {
+  const operators = use(OperatorService);
+
   app.get(
     '/operator/me',
     { config: { access: 'operator' }, schema: { summary: "The caller's role", response: { 200: Operator } } },
@@ -15,7 +16,7 @@ export const operatorRoutes: Module = (app, { db, actorOf }) => {
   app.get(
     '/operator/roles',
     { config: { access: 'admin' }, schema: { summary: 'Everyone with a role', response: { 200: OperatorList } } },
-    async () => ({ operators: await db.select().from(operators).orderBy(operators.email) }),
+    () => operators.list(),
   );
 
   app.put(
@@ -24,7 +25,7 @@ export const operatorRoutes: Module = (app, { db, actorOf }) => {
       config: { access: 'admin' },
       schema: { summary: 'Grant or change a role', params: EmailParams, body: RoleInput, response: { 200: Operator } },
     },
-    (request) => grantRole(db, actorOf(request), request.params.email, request.body),
+    (request) => operators.grant(actorOf(request), request.params.email, request.body),
   );
 
   app.delete(
@@ -34,7 +35,7 @@ export const operatorRoutes: Module = (app, { db, actorOf }) => {
       schema: { summary: 'Revoke a role', params: EmailParams, response: { 204: z.undefined() } },
     },
     async (request, reply) => {
-      await revokeRole(db, actorOf(request), request.params.email);
+      await operators.revoke(actorOf(request), request.params.email);
       return reply.code(204).send();
     },
   );
@@ -45,6 +46,6 @@ export const operatorRoutes: Module = (app, { db, actorOf }) => {
       config: { access: 'admin' },
       schema: { summary: 'Who changed what, newest first', querystring: AuditQuery, response: { 200: AuditLog } },
     },
-    ({ query }) => readActivity(db, query.before),
+    ({ query }) => operators.activity(query.before),
   );
 };

@@ -1,11 +1,11 @@
 import { Satisfaction, SatisfactionQuery } from '#domain/api/satisfaction';
 import { filterIndex, NOT_ENOUGH, verdictOf } from '#domain/satisfaction';
 import { MINUTE_MS, SECOND_MS } from '#domain/time';
-import { whenBothReady } from '../../cache/eventually.ts';
+import { repeatWhileOpen } from '../../background.ts';
 import { Fresh } from '../../cache/fresh.ts';
 import { cached } from '../../cache/replies.ts';
 import type { Module } from '../../context.ts';
-import type { KnownStores } from '../stores/directory.ts';
+import { StoreDirectory, type KnownStores } from '../stores/directory.ts';
 import { currentGrades } from './grades.ts';
 
 /** A new answer is promised to show within a minute. */
@@ -15,7 +15,7 @@ const CATCH_UP_MS = 10 * MINUTE_MS;
 
 /** The stored grades, turned to give all stores under one filter. */
 class GradeTable {
-  private readonly versions = new Map<number, { revision: number; version: string }>();
+  private readonly versions = new Map<number, { revision: string; version: string }>();
 
   constructor(private readonly gradesByStore: Map<string, string>) {}
 
@@ -33,11 +33,10 @@ class GradeTable {
   }
 }
 
-export const satisfactionRoutes: Module = (app, { db, clock, directory }) => {
+export const satisfactionRoutes: Module = (app, { db, clock, use }) => {
+  const directory = use(StoreDirectory);
   const table = new Fresh(clock, MAX_AGE_MS, async () => new GradeTable(await currentGrades(db, clock)));
-  // A failure here also meets the next request, which reports it.
-  const catchUp = setInterval(() => Promise.resolve(table.get()).catch(() => {}), CATCH_UP_MS).unref();
-  app.addHook('onClose', async () => clearInterval(catchUp));
+  repeatWhileOpen(app, CATCH_UP_MS, () => table.get());
 
   app.get(
     '/satisfaction',
@@ -54,17 +53,16 @@ export const satisfactionRoutes: Module = (app, { db, clock, directory }) => {
         done();
       },
     },
-    cached<unknown, SatisfactionQuery>(({ query }) =>
-      whenBothReady(directory.get(), table.get(), (stores, grades) => {
-        const filter = filterIndex(query);
-        return {
-          key: String(filter),
-          version: grades.versionOf(stores, filter),
-          build: (): Satisfaction => ({
-            stores: stores.active.map(({ id }) => ({ storeId: id, ...verdictOf(grades.gradeOf(id, filter)) })),
-          }),
-        };
-      }),
-    ),
+    cached<unknown, SatisfactionQuery>(async ({ query }) => {
+      const [stores, grades] = await Promise.all([directory.get(), table.get()]);
+      const filter = filterIndex(query);
+      return {
+        key: String(filter),
+        version: grades.versionOf(stores, filter),
+        build: (): Satisfaction => ({
+          stores: stores.active.map(({ id }) => ({ storeId: id, ...verdictOf(grades.gradeOf(id, filter)) })),
+        }),
+      };
+    }),
   );
 };

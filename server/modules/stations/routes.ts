@@ -4,7 +4,7 @@ import { StationList, StationQuery } from '#domain/api/stations';
 import { HOUR_MS } from '#domain/time';
 import { cached } from '../../cache/replies.ts';
 import type { Module } from '../../context.ts';
-import { invalidField } from '../../http/errors.ts';
+import { invalidField } from '../../refusals.ts';
 import { searchKey, stationSearch } from './service.ts';
 
 export const stationRoutes: Module = (app, context) => {
@@ -26,7 +26,7 @@ export const stationRoutes: Module = (app, context) => {
         response: { 200: StationList },
       },
     },
-    cached<unknown, { q: string }>(({ query: { q } }) => ({
+    cached<unknown, { q: string }>(async ({ query: { q } }) => ({
       key: searchKey(q),
       version: Math.floor(clock.now() / HOUR_MS),
       build: async (): Promise<StationList> => ({ stations: await search(q), attribution: geocoder.attribution }),

@@ -2,17 +2,16 @@ import { and, eq, gt, lte } from 'drizzle-orm';
 import { hash } from 'node:crypto';
 import type { Station } from '#domain/api/stations';
 import { DAY_MS } from '#domain/time';
+import { Outage } from '../../adapters/outage.ts';
 import type { Context } from '../../context.ts';
 import { stationSearches } from '../../db/schema/stations.ts';
-import { ApiError, unavailable } from '../../http/errors.ts';
+import { Refusal } from '../../refusals.ts';
 import { awaitTurn } from './turns.ts';
 
 const KEEP_FOUND_MS = 30 * DAY_MS;
 const KEEP_NOT_FOUND_MS = DAY_MS;
 /** More than this could not all get a turn in time. */
 const MAX_WAITING = 4;
-
-const busy = (): ApiError => new ApiError(429, 'search_busy', 'Station search is busy. Try again in a moment.');
 
 /** The same for searches that differ only in case, width or spacing. */
 export const searchKey = (query: string): string => query.normalize('NFKC').toLowerCase().replace(/\s+/g, ' ');
@@ -50,12 +49,12 @@ export function stationSearch({
     const known = await remembered(key);
     if (known) return known;
 
-    if (waiting === MAX_WAITING) throw busy();
+    if (waiting === MAX_WAITING) throw new Refusal('search_busy');
     waiting += 1;
-    if (!(await awaitTurn(db).finally(() => (waiting -= 1)))) throw busy();
+    if (!(await awaitTurn(db).finally(() => (waiting -= 1)))) throw new Refusal('search_busy');
 
     const stations = await geocoder.search(query).catch((cause) => {
-      throw Object.assign(unavailable('Station search'), { cause });
+      throw new Outage('stations', cause);
     });
     await remember(key, stations);
     return stations;

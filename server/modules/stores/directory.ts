@@ -1,12 +1,11 @@
-import type { Changes } from '../../cache/changes.ts';
-import { whenReady, type Eventually } from '../../cache/eventually.ts';
+import type { Context } from '../../context.ts';
 import type { Database } from '../../db/database.ts';
 import { stores, type StoreRow } from '../../db/schema/stores.ts';
-import { notFound } from '../../http/errors.ts';
+import { Refusal } from '../../refusals.ts';
 
 export interface KnownStores {
   /** Changes whenever a store does. */
-  revision: number;
+  revision: string;
   /** Every store, in order of code. */
   all: StoreRow[];
   active: StoreRow[];
@@ -15,7 +14,7 @@ export interface KnownStores {
   byCode: Map<string, StoreRow>;
 }
 
-async function loadStores(db: Database, revision: number): Promise<KnownStores> {
+async function loadStores(db: Database, revision: string): Promise<KnownStores> {
   const all = await db.select().from(stores).orderBy(stores.code);
   return {
     revision,
@@ -28,33 +27,24 @@ async function loadStores(db: Database, revision: number): Promise<KnownStores> 
 
 /** The stores, in memory, at most a second behind other processes. Read it before a transaction, never inside one. */
 export class StoreDirectory {
-  private kept?: { revision: number; stores: Eventually<KnownStores> };
+  private kept?: { revision: string; stores: Promise<KnownStores> };
 
-  constructor(
-    private readonly db: Database,
-    private readonly changes: Changes,
-  ) {}
+  constructor(private readonly context: Context) {}
 
   /** The same object until a store changes. */
-  get(): Eventually<KnownStores> {
-    return whenReady(this.changes.revisions(), ({ stores }) => this.at(stores));
-  }
-
-  private at(revision = 0): Eventually<KnownStores> {
-    if (this.kept?.revision === revision) return this.kept.stores;
-    const loading = loadStores(this.db, revision);
-    const kept: typeof this.kept = (this.kept = { revision, stores: loading });
-    loading.then(
-      (loaded) => (kept.stores = loaded),
-      () => this.kept === kept && (this.kept = undefined),
-    );
-    return loading;
+  async get(): Promise<KnownStores> {
+    const { stores: revision = '' } = await this.context.changes.revisions();
+    if (this.kept?.revision !== revision) {
+      const kept = (this.kept = { revision, stores: loadStores(this.context.db, revision) });
+      kept.stores.catch(() => this.kept === kept && (this.kept = undefined));
+    }
+    return await this.kept.stores;
   }
 }
 
 /** Customers cannot tell a deactivated store from one that never existed. */
 export function activeStore({ byId }: KnownStores, id: string): StoreRow {
   const store = byId.get(id.toLowerCase());
-  if (!store?.active) throw notFound('Store');
+  if (!store?.active) throw new Refusal('not_found', { what: 'store' });
   return store;
 }

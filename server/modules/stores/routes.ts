@@ -2,11 +2,13 @@ import { IdParams } from '#domain/api/common';
 import { OperatorStore, OperatorStoreList, StoreInput, StoreList, StoreUpdate } from '#domain/api/stores';
 import { prebuilt } from '../../cache/replies.ts';
 import type { Module } from '../../context.ts';
+import { StoreDirectory } from './directory.ts';
 import { createStore, findStore, updateStore } from './service.ts';
 import { operatorStore, publicStore } from './views.ts';
 
 export const storeRoutes: Module = (app, context) => {
-  const { db, clock, changes, directory, actorOf } = context;
+  const { db, clock, writes, actorOf } = context;
+  const directory = context.use(StoreDirectory);
 
   app.get(
     '/stores',
@@ -53,7 +55,8 @@ export const storeRoutes: Module = (app, context) => {
       },
     },
     async (request, reply) => {
-      const store = await changes.commit(['stores'], (tx) => createStore(tx, request.body, actorOf(request)));
+      const actor = actorOf(request);
+      const store = await writes.commit(actor, ['stores'], (tx) => createStore(tx, request.body, actor));
       reply.code(201);
       return operatorStore(store, clock.now());
     },
@@ -73,7 +76,8 @@ export const storeRoutes: Module = (app, context) => {
     },
     async (request) => {
       const { params, body } = request;
-      const store = await changes.commit(['stores'], (tx) => updateStore(tx, params.id, body, actorOf(request)));
+      const actor = actorOf(request);
+      const store = await writes.commit(actor, ['stores'], (tx) => updateStore(tx, params.id, body, actor));
       return operatorStore(store, clock.now());
     },
   );

@@ -1,18 +1,12 @@
 import type { AnswerInput, AnswerReply } from '#domain/api/tickets';
-import type { TicketState } from '#domain/vocabulary';
-import { badToken } from '../../adapters/identity.ts';
 import type { UserRow } from '../../db/schema/users.ts';
-import { ApiError, notFound } from '../../http/errors.ts';
+import { Refusal } from '../../refusals.ts';
 import { monthIn } from '../draws/months.ts';
 import { personKeyOf } from '../me/pseudonyms.ts';
 import type { TicketQueries } from './queries.ts';
 import { ticketAt } from './ticket.ts';
 
-const REFUSALS: Record<Exclude<TicketState, 'open'>, [code: string, message: string]> = {
-  waiting: ['not_open_yet', 'This survey has not opened yet'],
-  expired: ['ticket_expired', 'This survey has expired'],
-  answered: ['already_answered', 'This survey has already been answered'],
-};
+const REFUSALS = { waiting: 'not_open_yet', expired: 'ticket_expired', answered: 'already_answered' } as const;
 
 export interface Answer extends AnswerInput {
   user: UserRow;
@@ -23,10 +17,10 @@ export interface Answer extends AnswerInput {
 export async function answerSurvey(queries: TicketQueries, answer: Answer): Promise<AnswerReply> {
   const { user, scores, comment, at } = answer;
   const ticket = await queries.byId(answer.ticketId);
-  if (ticket?.userId !== user.id) throw notFound('Ticket');
+  if (ticket?.userId !== user.id) throw new Refusal('not_found', { what: 'ticket' });
   const { state } = ticketAt(ticket, at.getTime());
-  if (state !== 'open') throw new ApiError(409, ...REFUSALS[state]);
-  if (!user.personSecret) throw badToken();
+  if (state !== 'open') throw new Refusal(REFUSALS[state]);
+  if (!user.personSecret) throw new Refusal('unauthenticated');
 
   const respondent = ticket.childAgeBand
     ? ({ gender: 'unstated', ageBand: ticket.childAgeBand, style: 'other' } as const)
@@ -43,7 +37,7 @@ export async function answerSurvey(queries: TicketQueries, answer: Answer): Prom
     month,
     at,
   });
-  if (!stamp) throw badToken();
-  if (!stamp.id) throw new ApiError(409, ...REFUSALS.answered);
+  if (!stamp) throw new Refusal('unauthenticated');
+  if (!stamp.id) throw new Refusal('already_answered');
   return { stamp: { id: stamp.id, month } };
 }

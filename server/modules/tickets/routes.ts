@@ -1,6 +1,7 @@
 import { IdParams } from '#domain/api/common';
 import { AnswerInput, AnswerReply, ScanHeaders, ScanInput, StampList, Ticket, TicketList } from '#domain/api/tickets';
 import type { Module } from '../../context.ts';
+import { StoreDirectory } from '../stores/directory.ts';
 import { answerSurvey } from './answer.ts';
 import { ticketQueries } from './queries.ts';
 import { scanTicket } from './scan.ts';
@@ -8,7 +9,7 @@ import { stampSheets } from './stamps.ts';
 import { ticketAt } from './ticket.ts';
 
 export const ticketRoutes: Module = (app, context) => {
-  const { db, clock, directory } = context;
+  const { db, clock, use } = context;
   const queries = ticketQueries(db);
   const stampSheetOf = stampSheets(context);
 
@@ -21,7 +22,7 @@ export const ticketRoutes: Module = (app, context) => {
     async ({ user, body, headers }, reply) => {
       const now = clock.now();
       const scan = { ...body, user, idempotencyKey: headers['idempotency-key'] || null, at: new Date(now) };
-      const ticket = await scanTicket(queries, await directory.get(), scan);
+      const ticket = await scanTicket(queries, await use(StoreDirectory).get(), scan);
       reply.code(201);
       return ticketAt(ticket, now);
     },

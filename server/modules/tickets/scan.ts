@@ -1,24 +1,21 @@
 import type { ScanInput } from '#domain/api/tickets';
 import { parseBarcode, type Barcode } from '#domain/barcode';
 import { REFUSED_SCAN_LIMIT, TICKETS_PER_DAY } from '#domain/ticketState';
-import { badToken } from '../../adapters/identity.ts';
 import type { StoreRow } from '../../db/schema/stores.ts';
 import type { UserRow } from '../../db/schema/users.ts';
-import { ApiError } from '../../http/errors.ts';
+import { Refusal } from '../../refusals.ts';
 import { wallClockIn } from '../../zones.ts';
 import type { KnownStores } from '../stores/directory.ts';
 import type { TicketQueries, TicketRecord } from './queries.ts';
 
-const REFUSALS = {
-  bad_barcode: [422, 'This is not a visit ticket. Its number looks like AB12-20270131-045.'],
-  unknown_store: [422, 'No store has the code on this ticket'],
-  inactive_store: [422, 'The store on this ticket is not in service'],
-  not_today: [422, 'This ticket is not dated today. Scan tickets on the day of the visit.'],
-  ticket_used: [409, 'Ticket already used'],
-  daily_limit: [429, `You can scan up to ${TICKETS_PER_DAY} tickets a day`],
-  too_many_refusals: [429, 'Too many scans were refused. Try again in an hour.'],
-} as const;
-type Refusal = keyof typeof REFUSALS;
+type Reason =
+  | 'bad_barcode'
+  | 'unknown_store'
+  | 'inactive_store'
+  | 'not_today'
+  | 'ticket_used'
+  | 'daily_limit'
+  | 'too_many_refusals';
 
 export interface Scan extends ScanInput {
   user: UserRow;
@@ -37,7 +34,7 @@ async function record(
   scan: Scan,
   barcode: Barcode,
   store: StoreRow,
-): Promise<TicketRecord | Refusal> {
+): Promise<TicketRecord | Reason> {
   const { user, idempotencyKey, at } = scan;
   const childAgeBand = (scan.forChild && scan.childAgeBand) || null;
   const ticket = { storeId: store.id, barcode: barcode.canonical, childAgeBand };
@@ -45,7 +42,7 @@ async function record(
   // A try that fails for no lasting reason lost its place in the day to another scan, and places are few.
   for (let lost = 0; lost <= TICKETS_PER_DAY; lost++) {
     const [result] = await queries.insertTicket({ ...ticket, userId: user.id, day: barcode.date, idempotencyKey, at });
-    if (!result) throw badToken();
+    if (!result) throw new Refusal('unauthenticated');
     if (result.id) return { ...ticket, id: result.id, storeName: store.name, scannedAt: at, answered: false };
     if (await queries.byBarcode(barcode.canonical)) return 'ticket_used';
     if (result.held >= TICKETS_PER_DAY) break;
@@ -58,7 +55,7 @@ async function attempt(
   stores: KnownStores,
   scan: Scan,
   barcode: Barcode | null,
-): Promise<TicketRecord | Refusal> {
+): Promise<TicketRecord | Reason> {
   if (isLockedOut(scan)) return 'too_many_refusals';
   if (!barcode) return 'bad_barcode';
   const store = stores.byCode.get(barcode.storeCode);
@@ -81,8 +78,7 @@ export async function scanTicket(queries: TicketQueries, stores: KnownStores, sc
   }
 
   const [refusals] = await queries.countRefusal({ userId: user.id, at });
-  if (!refusals) throw badToken();
+  if (!refusals) throw new Refusal('unauthenticated');
   const code = refusals.counted ? outcome : 'too_many_refusals';
-  const [status, message] = REFUSALS[code];
-  throw new ApiError(status, code, message);
+  throw code === 'daily_limit' ? new Refusal(code, { limit: TICKETS_PER_DAY }) : new Refusal(code);
 }

@@ -4,9 +4,10 @@ import type { Context } from '../../context.ts';
 import { batchedRows } from '../../db/batchedRows.ts';
 import { stamps, tickets } from '../../db/schema/tickets.ts';
 import { customerMonth } from '../draws/months.ts';
+import { StoreDirectory } from '../stores/directory.ts';
 
 /** Reads a customer's stamps, oldest first. */
-export function stampSheets({ db, clock, directory }: Context): (userId: string) => Promise<StampList> {
+export function stampSheets({ db, clock, use }: Context): (userId: string) => Promise<StampList> {
   const stampsOf = batchedRows(
     'userId',
     db
@@ -28,7 +29,7 @@ export function stampSheets({ db, clock, directory }: Context): (userId: string)
     const earned = await stampsOf(userId);
     return {
       stamps: earned.map(({ id, month, createdAt }) => ({ id, month, createdAt: createdAt.toISOString() })),
-      currentMonth: customerMonth(await directory.get(), earned, clock.now()),
+      currentMonth: customerMonth(await use(StoreDirectory).get(), earned, clock.now()),
     };
   };
 }

@@ -1,6 +1,5 @@
 import { sql } from 'drizzle-orm';
 import type { LiveList } from '#domain/api/waits';
-import { SECOND_MS } from '#domain/time';
 import { FRESHNESS_MS } from '../../cache/changes.ts';
 import { Fresh } from '../../cache/fresh.ts';
 import type { Clock } from '../../clock.ts';
@@ -15,13 +14,10 @@ export interface LiveCounts {
   byStore: Map<string, Count>;
 }
 
-const BUSY_READS_PER_SECOND = 200;
-
 /** Every store's count, in memory, at most a second behind the database. */
 export class LiveBoard {
   private readonly counts: Fresh<LiveCounts>;
   private serial = 0;
-  private reads = { second: 0, during: 0, before: 0 };
 
   constructor(db: Database, clock: Clock) {
     // One JSON value is read several times faster than a row for each store.
@@ -47,25 +43,12 @@ export class LiveBoard {
     });
   }
 
-  get(): LiveCounts | Promise<LiveCounts> {
-    this.currentReads().during += 1;
+  get(): Promise<LiveCounts> {
     return this.counts.get();
   }
 
-  /**
-   * Makes a count just written here show at once. Under heavy reading it waits its turn, like one from another
-   * process, since a reload for every desk's tap would stall all readers.
-   */
+  /** Makes a count just written here show at once. */
   noteWrite(): void {
-    const { during, before } = this.currentReads();
-    if (Math.max(during, before) < BUSY_READS_PER_SECOND) this.counts.expire();
-  }
-
-  private currentReads(): typeof this.reads {
-    const second = Math.floor(performance.now() / SECOND_MS);
-    if (second !== this.reads.second) {
-      this.reads = { second, during: 0, before: second === this.reads.second + 1 ? this.reads.during : 0 };
-    }
-    return this.reads;
+    this.counts.expire();
   }
 }

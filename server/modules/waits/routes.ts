@@ -1,15 +1,15 @@
 import { IdParams } from '#domain/api/common';
 import { Forecast, ForecastQuery, LiveCount, LiveInput, LiveList } from '#domain/api/waits';
-import { whenBothReady } from '../../cache/eventually.ts';
 import { cached } from '../../cache/replies.ts';
 import type { Module } from '../../context.ts';
-import { activeStore } from '../stores/directory.ts';
+import { activeStore, StoreDirectory } from '../stores/directory.ts';
 import { findStore } from '../stores/service.ts';
 import { forecaster, todayAt } from './forecasts.ts';
 import { recordLiveCount } from './live.ts';
 import { LiveBoard } from './liveBoard.ts';
 
-export const waitRoutes: Module = (app, { db, clock, changes, directory }) => {
+export const waitRoutes: Module = (app, { db, clock, changes, use }) => {
+  const directory = use(StoreDirectory);
   const board = new LiveBoard(db, clock);
   const forecastFor = forecaster(db);
 
@@ -19,13 +19,12 @@ export const waitRoutes: Module = (app, { db, clock, changes, directory }) => {
       config: { access: 'public' },
       schema: { summary: 'The latest count of every active store that has one', response: { 200: LiveList } },
     },
-    cached(() =>
-      whenBothReady(directory.get(), board.get(), ({ revision, active }, { serial, byStore }) => ({
-        key: '',
-        version: `${revision} ${serial}`,
-        build: (): LiveList => ({ live: active.flatMap(({ id }) => byStore.get(id) ?? []) }),
-      })),
-    ),
+    cached(async () => {
+      const { revision, active } = await directory.get();
+      const { serial, byStore } = await board.get();
+      const build = (): LiveList => ({ live: active.flatMap(({ id }) => byStore.get(id) ?? []) });
+      return { key: '', version: `${revision} ${serial}`, build };
+    }),
   );
 
   app.get(
@@ -34,22 +33,20 @@ export const waitRoutes: Module = (app, { db, clock, changes, directory }) => {
       config: { access: 'public' },
       schema: { summary: "A store's latest count", params: IdParams, response: { 200: LiveCount } },
     },
-    cached<{ id: string }, unknown>(({ params }) =>
-      whenBothReady(directory.get(), board.get(), (stores, { byStore }) => {
-        const { id } = activeStore(stores, params.id);
-        const count = byStore.get(id);
-        return {
-          key: id,
-          version: count,
-          build: (): LiveCount => ({
-            waiting: count?.waiting ?? null,
-            updatedAt: count?.updatedAt ?? null,
-            cutting: null,
-            minutes: null,
-          }),
-        };
-      }),
-    ),
+    cached<{ id: string }, unknown>(async ({ params }) => {
+      const { id } = activeStore(await directory.get(), params.id);
+      const count = (await board.get()).byStore.get(id);
+      return {
+        key: id,
+        version: count,
+        build: (): LiveCount => ({
+          waiting: count?.waiting ?? null,
+          updatedAt: count?.updatedAt ?? null,
+          cutting: null,
+          minutes: null,
+        }),
+      };
+    }),
   );
 
   app.get(
@@ -63,15 +60,14 @@ export const waitRoutes: Module = (app, { db, clock, changes, directory }) => {
         response: { 200: Forecast },
       },
     },
-    cached<{ id: string }, { weekday: string }>(({ params, query: { weekday } }) =>
-      whenBothReady(directory.get(), changes.revisions(), (stores, { samples }) => {
-        const store = activeStore(stores, params.id);
-        const today = todayAt(store, clock.now());
-        // Live counts only touch today, which no forecast uses, unless the clock has been set back.
-        const version = `${today} ${store.version} ${samples} ${clock.jumps}`;
-        return { key: store.id + weekday, version, build: () => forecastFor(store, today, Number(weekday), version) };
-      }),
-    ),
+    cached<{ id: string }, { weekday: string }>(async ({ params, query: { weekday } }) => {
+      const store = activeStore(await directory.get(), params.id);
+      const { samples } = await changes.revisions();
+      const today = todayAt(store, clock.now());
+      // Live counts only touch today, which no forecast uses, unless the clock has been set back.
+      const version = `${today} ${store.version} ${store.updatedAt.getTime()} ${samples} ${clock.jumps}`;
+      return { key: store.id + weekday, version, build: () => forecastFor(store, today, Number(weekday), version) };
+    }),
   );
 
   app.put(

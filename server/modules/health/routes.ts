@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import type { Module } from '../context.ts';
+import type { Module } from '../../context.ts';
 
 export const healthRoutes: Module = (app, { changes }) => {
   app.get(

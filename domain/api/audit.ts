@@ -1,0 +1,68 @@
+import { z } from 'zod';
+import type { Gender, HairLength, Role } from '../vocabulary.ts';
+import { Instant } from './common.ts';
+import type { Prize } from './draws.ts';
+import type { StoreInput } from './stores.ts';
+
+type StoreNamed = { code: string; name: string };
+type StoreEdit = StoreNamed & { fields: (keyof StoreInput)[] };
+type ModelTagged = { gender: Gender; length: HairLength };
+/** `codes` lists only the first few. */
+type SomeStores = { count: number; codes: string[] };
+
+/** Everything that operators do, with the values that a client needs to word it. Stored entries keep these shapes. */
+export interface AuditValues {
+  // Stores
+  store_created: StoreNamed;
+  store_edited: StoreEdit;
+  store_deactivated: StoreEdit;
+  store_reactivated: StoreEdit;
+
+  // Roles
+  admin_granted: { email: string };
+  staff_granted: { email: string; storeCodes: string[] };
+  role_revoked: { email: string; role: Role };
+
+  // Draws
+  prizes_set: { month: string; prizes: Prize[] };
+  rules_changed: Record<string, never>;
+  draw_run: { month: string; entrants: number; winners: number };
+  voucher_redeemed: { code: string; month: string; prize: string };
+
+  // Imports
+  stores_imported: { added: SomeStores; changed: SomeStores };
+  waits_imported: { stores: number; added: number; replaced: number };
+
+  // The feed. A key's `store` is a code, or null for the whole chain.
+  feed_key_created: { name: string; store: string | null };
+  feed_key_revoked: { name: string; store: string | null };
+  feed_connected: { store: string };
+  feed_disconnected: { store: string };
+
+  // Models
+  model_added: ModelTagged;
+  model_retagged: ModelTagged;
+  model_deactivated: ModelTagged;
+  model_reactivated: ModelTagged;
+}
+
+export type AuditCode = keyof AuditValues;
+export type AuditEvent = { [Code in AuditCode]: { code: Code; values: AuditValues[Code] } }[AuditCode];
+
+export const AuditQuery = z.object({ before: z.coerce.number().int().min(1).optional() });
+
+export const AuditEntry = z.object({
+  id: z.int(),
+  at: Instant,
+  by: z.string(),
+  subject: z.enum(['store', 'role', 'prizes', 'rules', 'draw', 'voucher', 'import', 'model', 'feed']),
+  /** In English, for programs. */
+  summary: z.string(),
+  /** Null for an entry that version 1.0.0 stored, which has only its summary. */
+  event: (z.object({ code: z.string(), values: z.looseObject({}) }) as z.ZodType as z.ZodType<AuditEvent>).nullable(),
+});
+export type AuditEntry = z.infer<typeof AuditEntry>;
+
+/** `GET /operator/audit`, newest first. Pass `next` as `before` for the following page. */
+export const AuditLog = z.object({ entries: z.array(AuditEntry), next: z.int().nullable() });
+export type AuditLog = z.infer<typeof AuditLog>;

@@ -1,0 +1,91 @@
+import type { ImportProblem } from './importProblems.ts';
+import type { InputProblem } from './inputProblems.ts';
+
+type None = Record<string, never>;
+
+/** What the server depends on. */
+export type Service = 'database' | 'disk' | 'signIn' | 'pictures' | 'stations';
+
+export type Findable = 'route' | 'file' | 'store' | 'ticket' | 'voucher' | 'model' | 'operator';
+
+export type PictureFault =
+  | { reason: 'empty' | 'not_a_picture' | 'heic' | 'damaged' }
+  /** `megapixels` is the most that a picture of this kind may have. */
+  | { reason: 'too_many_pixels'; width: number; height: number; megapixels: number };
+
+/** Every error code of the API, with the values that a client needs to word it. */
+export interface ErrorValues {
+  // Any route
+  invalid_input: { problems: InputProblem[] };
+  unauthenticated: None;
+  email_unverified: None;
+  forbidden: None;
+  not_found: { what: Findable };
+  rate_limited: { seconds: number };
+  idempotency_key_reused: None;
+  unavailable: { service: Service };
+  internal: None;
+
+  // HTTP itself
+  bad_request: None;
+  request_timeout: None;
+  payload_too_large: None;
+  uri_too_long: None;
+  unsupported_media_type: None;
+  precondition_failed: None;
+  range_not_satisfiable: None;
+  request_header_fields_too_large: None;
+  not_built: { name: string };
+
+  // Tickets and surveys
+  bad_barcode: None;
+  unknown_store: None;
+  inactive_store: None;
+  not_today: None;
+  ticket_used: None;
+  daily_limit: { limit: number };
+  too_many_refusals: None;
+  not_open_yet: None;
+  ticket_expired: None;
+  already_answered: None;
+
+  // Draws
+  draw_already_run: { month: string };
+  month_not_over: { month: string };
+  no_prizes: { month: string };
+  voucher_redeemed: None;
+
+  // Stores
+  unknown_time_zone: None;
+  code_taken: { code: string };
+  code_fixed: { code: string };
+  /** `by` is null when it is not known who. */
+  store_changed: { by: string | null };
+
+  // Roles, stations and models
+  last_admin: None;
+  search_busy: None;
+  bad_picture: PictureFault;
+
+  // Uploads and imports
+  file_too_large: { megabytes: number } | { problem: ImportProblem };
+  unreadable_file: { problem: ImportProblem };
+  bad_options: { problem: ImportProblem };
+  /** `count` may exceed the number listed in `rows`. */
+  invalid_rows: { count: number };
+  abandoned: None;
+}
+
+export type ErrorCode = keyof ErrorValues;
+
+/** A code with its values. Checking `code` narrows `values`. */
+export type CodedError<Code extends ErrorCode = ErrorCode> = {
+  [Each in Code]: { code: Each; values: ErrorValues[Each] };
+}[Code];
+
+export type RowProblem = { row: number; column: string | null; message: string } & Partial<ImportProblem>;
+
+/** The body of every error. `message` is English, for programs and logs. Empty `values` are left out. */
+export interface ErrorReply {
+  error: CodedError & { message: string; rows?: RowProblem[] };
+}

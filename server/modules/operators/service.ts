@@ -1,0 +1,79 @@
+import type { AuditLog } from '#domain/api/audit';
+import type { Operator, OperatorList, RoleInput } from '#domain/api/operators';
+import { recordAudit } from '../../audit.ts';
+import type { Context } from '../../context.ts';
+import { lockUntilCommit, type Database } from '../../db/database.ts';
+import { invalidField, Refusal } from '../../refusals.ts';
+import { confirmRole, type Actor } from '../../writes.ts';
+import * as queries from './queries.ts';
+
+const PAGE_SIZE = 50;
+
+export class OperatorService {
+  private readonly byEmail: (email: string) => Promise<Operator[]>;
+
+  constructor(private readonly context: Context) {
+    this.byEmail = queries.operatorsByEmail(context.db);
+  }
+
+  /** Asks the database each time, so that a revocation holds at once in every process. */
+  async find(email: string): Promise<Operator | undefined> {
+    return (await this.byEmail(email))[0];
+  }
+
+  async list(): Promise<OperatorList> {
+    return { operators: await queries.allOperators(this.context.db) };
+  }
+
+  /** Makes the addresses of the settings admins while there is none. From then on admins grant and revoke roles. */
+  async appointFirstAdmins(): Promise<void> {
+    const { db, adminEmails } = this.context;
+    if (await queries.hasAdmin(db)) return;
+    for (const email of adminEmails) {
+      await queries.saveOperator(db, { email: email.toLowerCase(), role: 'admin', storeIds: [] });
+    }
+  }
+
+  grant(actor: Actor, email: string, input: RoleInput): Promise<Operator> {
+    const { role } = input;
+    const storeIds = role === 'staff' ? [...new Set(input.storeIds.map((id) => id.toLowerCase()))] : [];
+    return this.changeRoles(actor, async (tx) => {
+      const storeCodes = await queries.codesOfStores(tx, storeIds);
+      if (storeCodes.length < storeIds.length) {
+        throw invalidField('storeIds', 'One of these stores does not exist', { reason: 'unknown_id' });
+      }
+      await queries.saveOperator(tx, { email, role, storeIds });
+      if (role === 'admin') await recordAudit(tx, actor, 'admin_granted', { email });
+      else await recordAudit(tx, actor, 'staff_granted', { email, storeCodes });
+      return { email, role, storeIds };
+    });
+  }
+
+  revoke(actor: Actor, email: string): Promise<void> {
+    return this.changeRoles(actor, async (tx) => {
+      const revoked = await queries.deleteOperator(tx, email);
+      if (!revoked) throw new Refusal('not_found', { what: 'operator' });
+      await recordAudit(tx, actor, 'role_revoked', { email, role: revoked.role });
+    });
+  }
+
+  async activity(before?: number): Promise<AuditLog> {
+    const rows = await queries.auditEntries(this.context.db, PAGE_SIZE + 1, before);
+    const entries = rows.slice(0, PAGE_SIZE).map((row) => ({ ...row, at: row.at.toISOString() }));
+    return { entries, next: (rows.length > PAGE_SIZE && entries.at(-1)?.id) || null };
+  }
+
+  /**
+   * Role changes take turns, or two admins could revoke each other at the same instant. Unlike in `Writes.commit`,
+   * the actor's role is checked first, since the change may be to their own.
+   */
+  private changeRoles<Result>(actor: Actor, change: (tx: Database) => Promise<Result>): Promise<Result> {
+    return this.context.db.transaction(async (tx) => {
+      await lockUntilCommit(tx, 'roles');
+      await confirmRole(tx, actor);
+      const result = await change(tx);
+      if (!(await queries.hasAdmin(tx))) throw new Refusal('last_admin');
+      return result;
+    });
+  }
+}
