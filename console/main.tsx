@@ -1,6 +1,7 @@
 import 'virtual:palette.css';
 import './components/base.css';
 import './utils/validation';
+import type { ReactElement } from 'react';
 import { createRoot } from 'react-dom/client';
 import { Provider } from 'react-redux';
 import type { ClientConfig } from '#domain/api/clientConfig';
@@ -8,10 +9,12 @@ import { Button } from './components/Button';
 import { Doorway } from './components/Doorway';
 import { RootNavigator } from './navigators/RootNavigator';
 import { createStore } from './store/createStore';
+import { ignoreKeysWhileComposing } from './utils/composition';
+import { followLanguageChoice } from './utils/languageChoice';
 import { createAuth } from './utils/services/auth';
 import { loadClientConfig } from './utils/services/clientConfig';
 import { reportError, startCrashReporting } from './utils/services/crashReports';
-import { strings } from './utils/strings';
+import { useWords } from './utils/strings';
 
 const root = createRoot(document.getElementById('root') as HTMLElement, { onCaughtError: reportError });
 
@@ -24,15 +27,18 @@ function start(config: ClientConfig): void {
   );
 }
 
-function showUnreachable(): void {
-  root.render(
-    <Doorway title={strings.common.unreachable}>
-      <p>{strings.common.failure.offline}</p>
+function Unreachable(): ReactElement {
+  const { t } = useWords();
+  return (
+    <Doorway title={t('common.unreachable')}>
+      <p>{t('errors.offline')}</p>
       <Button variant="primary" onClick={() => location.reload()}>
-        {strings.common.retry}
+        {t('common.retry')}
       </Button>
-    </Doorway>,
+    </Doorway>
   );
 }
 
-loadClientConfig().then(start, showUnreachable);
+followLanguageChoice();
+ignoreKeysWhileComposing();
+loadClientConfig().then(start, () => root.render(<Unreachable />));

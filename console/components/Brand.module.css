@@ -24,7 +24,9 @@
 
 .doorway {
   display: grid;
-  place-items: center;
+  place-content: center stretch;
+  justify-items: center;
+  gap: 12px;
   min-height: 100dvh;
   padding: 16px;
 }

@@ -1,6 +1,6 @@
 import { useId, useLayoutEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { classes } from '../utils/classes';
-import { strings } from '../utils/strings';
+import { useWords } from '../utils/strings';
 import { Button } from './Button';
 import styles from './Dialog.module.css';
 import { FailureNotice } from './Notice';
@@ -21,13 +21,14 @@ interface Props {
 export function ConfirmDialog({
   title,
   confirmLabel,
-  cancelLabel = strings.common.cancel,
+  cancelLabel,
   busy,
   error,
   onConfirm,
   onCancel,
   children,
 }: Props): ReactElement {
+  const { t } = useWords();
   const dialog = useRef<HTMLDialogElement>(null);
   const titleId = useId();
 
@@ -64,7 +65,7 @@ export function ConfirmDialog({
         <FailureNotice error={error} />
         <div className={classes('row', styles.actions)}>
           <Button disabled={busy} onClick={onCancel}>
-            {cancelLabel}
+            {cancelLabel ?? t('common.cancel')}
           </Button>
           <Button type="submit" variant="primary" busy={busy}>
             {confirmLabel}

@@ -2,7 +2,7 @@ import { CircleAlert, CircleCheck, Info, TriangleAlert, X } from 'lucide-react';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { SECOND_MS } from '#domain/time';
 import { failureMessage } from '../utils/failure';
-import { strings } from '../utils/strings';
+import { useWords } from '../utils/strings';
 import { IconButton } from './Button';
 import styles from './Notice.module.css';
 
@@ -57,6 +57,7 @@ interface ToastsProps {
 }
 
 export function Toasts({ toasts, onDismiss }: ToastsProps): ReactElement {
+  const { t } = useWords();
   const fading = toasts.find(({ tone }) => tone !== 'bad')?.id;
   useEffect(() => {
     if (!fading) return undefined;
@@ -70,7 +71,7 @@ export function Toasts({ toasts, onDismiss }: ToastsProps): ReactElement {
         <Notice
           key={id}
           tone={tone}
-          action={<IconButton icon={X} label={strings.common.close} onClick={() => onDismiss(id)} />}
+          action={<IconButton icon={X} label={t('common.close')} onClick={() => onDismiss(id)} />}
         >
           {message}
         </Notice>

@@ -3,7 +3,7 @@ import { useId, type ReactElement, type ReactNode } from 'react';
 import { Link, type To } from 'react-router';
 import { classes } from '../utils/classes';
 import { formatNumber } from '../utils/format';
-import { strings } from '../utils/strings';
+import { useWords } from '../utils/strings';
 import styles from './Page.module.css';
 
 interface Titled {
@@ -20,9 +20,10 @@ export function Page({
   back,
   children,
 }: Titled & { back?: { to: To; label: string } }): ReactElement {
+  const { t } = useWords();
   return (
     <div className={styles.page}>
-      <title>{`${title} · ${strings.common.product}`}</title>
+      <title>{`${title} · ${t('common.product')}`}</title>
       <header className={styles.header}>
         <div>
           {back && (

@@ -2,13 +2,11 @@ import { CircleAlert, WifiOff } from 'lucide-react';
 import type { ReactElement, ReactNode } from 'react';
 import { failureMessage, isUnreachable } from '../utils/failure';
 import { formatMoment } from '../utils/format';
-import { strings } from '../utils/strings';
+import { useWords } from '../utils/strings';
 import { Button, Spinner } from './Button';
 import { Notice } from './Notice';
 import { EmptyState } from './Page';
 import styles from './Page.module.css';
-
-const words = strings.common;
 
 export interface RemoteQuery<Data> {
   currentData?: Data;
@@ -26,20 +24,22 @@ interface Props<Data> {
 }
 
 export function Loading(): ReactElement {
+  const { t } = useWords();
   return (
     <p className={styles.loading} role="status">
       <Spinner />
-      {words.loading}
+      {t('common.loading')}
     </p>
   );
 }
 
 /** Every state of a request: loading, offline, failed, empty, ready, and ready but no longer refreshing. */
 export function Remote<Data>({ query, empty, children }: Props<Data>): ReactElement {
+  const { t } = useWords();
   const { currentData, error, isFetching, fulfilledTimeStamp = 0 } = query;
   const retry = (
     <Button busy={isFetching} onClick={() => query.refetch()}>
-      {words.retry}
+      {t('common.retry')}
     </Button>
   );
 
@@ -50,7 +50,7 @@ export function Remote<Data>({ query, empty, children }: Props<Data>): ReactElem
       <div role="alert">
         <EmptyState
           icon={offline ? WifiOff : CircleAlert}
-          title={offline ? words.unreachable : words.loadFailed}
+          title={offline ? t('common.unreachable') : t('common.loadFailed')}
           description={failureMessage(error)}
           actions={retry}
         />
@@ -61,7 +61,7 @@ export function Remote<Data>({ query, empty, children }: Props<Data>): ReactElem
     <>
       {Boolean(error) && (
         <Notice tone="warn" action={retry}>
-          {words.staleSince(formatMoment(fulfilledTimeStamp))}
+          {t('common.staleSince', { moment: formatMoment(fulfilledTimeStamp) })}
         </Notice>
       )}
       {empty?.(currentData) || children(currentData)}

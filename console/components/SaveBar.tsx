@@ -1,11 +1,9 @@
 import type { ReactElement } from 'react';
 import { classes } from '../utils/classes';
-import { strings } from '../utils/strings';
+import { useWords } from '../utils/strings';
 import { Button } from './Button';
 import { FailureNotice, Notice } from './Notice';
 import styles from './Page.module.css';
-
-const words = strings.common;
 
 interface Props {
   label: string;
@@ -19,12 +17,17 @@ interface Props {
 
 /** The foot of a long form. It stays in view, and says whether everything is saved. */
 export function SaveBar({ label, dirty, busy, invalid, error, onDiscard }: Props): ReactElement {
+  const { t } = useWords();
   return (
     <div className={classes('stack', styles.saveBar)}>
-      {invalid ? <Notice tone="bad">{words.fixErrors}</Notice> : <FailureNotice title={words.notSaved} error={error} />}
+      {invalid ? (
+        <Notice tone="bad">{t('common.fixErrors')}</Notice>
+      ) : (
+        <FailureNotice title={t('common.notSaved')} error={error} />
+      )}
       <div className="row">
-        <p role="status">{dirty && words.unsaved}</p>
-        {dirty && <Button onClick={onDiscard}>{words.leave.discard}</Button>}
+        <p role="status">{dirty && t('common.unsaved')}</p>
+        {dirty && <Button onClick={onDiscard}>{t('common.leave.discard')}</Button>}
         <Button type="submit" variant="primary" busy={busy}>
           {label}
         </Button>

@@ -1,15 +1,13 @@
 import { useCombobox } from 'downshift';
 import { ChevronDown } from 'lucide-react';
 import { useMemo, useState, type ReactElement, type Ref } from 'react';
-import { formatNumber } from '../utils/format';
 import { createSearch } from '../utils/search';
-import { strings } from '../utils/strings';
+import { useWords } from '../utils/strings';
 import { IconButton } from './Button';
 import { Field, type Labelled, type Option } from './Field';
 import styles from './Field.module.css';
 
 const MOST_OPTIONS_SHOWN = 50;
-const words = strings.common.select;
 
 export interface SearchOption extends Option {
   /** Shown beside the label, and searched with it. */
@@ -26,6 +24,7 @@ interface Props extends Labelled {
 
 /** A select box for long lists, narrowed by typing. */
 export function SearchSelect({ options, value, onChange, placeholder, ref, ...field }: Props): ReactElement {
+  const { t } = useWords();
   const [query, setQuery] = useState<string | null>(null);
   const search = useMemo(() => createSearch(options, ({ label, detail }) => `${label} ${detail ?? ''}`), [options]);
   const matches = useMemo(() => search(query ?? ''), [search, query]);
@@ -62,9 +61,9 @@ export function SearchSelect({ options, value, onChange, placeholder, ref, ...fi
               onFocus: (event) => event.currentTarget.select(),
             })}
           />
-          <IconButton {...box.getToggleButtonProps()} icon={ChevronDown} label={words.showOptions} />
+          <IconButton {...box.getToggleButtonProps()} icon={ChevronDown} label={t('common.select.showOptions')} />
           <div className={styles.menu} hidden={!box.isOpen}>
-            <ul {...box.getMenuProps({ 'aria-label': words.options })}>
+            <ul {...box.getMenuProps({ 'aria-label': t('common.select.options') })}>
               {box.isOpen &&
                 shown.map((option, index) => (
                   <li
@@ -76,9 +75,9 @@ export function SearchSelect({ options, value, onChange, placeholder, ref, ...fi
                   </li>
                 ))}
             </ul>
-            {matches.length === 0 && <p className="caption">{words.noMatch}</p>}
+            {matches.length === 0 && <p className="caption">{t('common.select.noMatch')}</p>}
             {matches.length > shown.length && (
-              <p className="caption">{words.more(formatNumber(matches.length - shown.length))}</p>
+              <p className="caption">{t('common.select.more', { hidden: matches.length - shown.length })}</p>
             )}
           </div>
         </div>

@@ -2,13 +2,11 @@ import { Store as StoreIcon } from 'lucide-react';
 import { Fragment, useMemo, type ReactElement, type ReactNode } from 'react';
 import type { OperatorStore } from '#domain/api/stores';
 import { useChosenStore } from '../utils/hooks/useChosenStore';
-import { strings } from '../utils/strings';
+import { useWords } from '../utils/strings';
 import { EmptyState, Page } from './Page';
 import styles from './Page.module.css';
 import { Remote, type RemoteQuery } from './Remote';
 import { StoreSelect } from './StoreSelect';
-
-const words = strings.common.store;
 
 interface Props {
   title: string;
@@ -19,9 +17,11 @@ interface Props {
 
 /** A page about one store at a time, with a chooser for those who have several. */
 export function StorePage({ title, query, activeOnly, children }: Props): ReactElement {
+  const { t } = useWords();
   const all = query.currentData;
   const stores = useMemo(() => (all ?? []).filter(({ active }) => active || !activeOnly), [all, activeOnly]);
   const [store, choose] = useChosenStore(stores);
+  const lack = stores.length > 0 ? 'choose' : 'none';
 
   return (
     <Page
@@ -30,7 +30,7 @@ export function StorePage({ title, query, activeOnly, children }: Props): ReactE
       actions={
         stores.length > 1 && (
           <StoreSelect
-            label={words.label}
+            label={t('common.store.label')}
             hideLabel
             className={styles.storeSelect}
             stores={stores}
@@ -44,7 +44,13 @@ export function StorePage({ title, query, activeOnly, children }: Props): ReactE
         <Fragment key={store.id}>{children(store)}</Fragment>
       ) : (
         <Remote query={query}>
-          {() => <EmptyState icon={StoreIcon} {...(stores.length > 0 ? words.choose : words.none)} />}
+          {() => (
+            <EmptyState
+              icon={StoreIcon}
+              title={t(`common.store.${lack}.title`)}
+              description={t(`common.store.${lack}.description`)}
+            />
+          )}
         </Remote>
       )}
     </Page>

@@ -1,18 +1,19 @@
 import { ArrowDown, ArrowUp, ChevronLeft, ChevronRight, ChevronsUpDown } from 'lucide-react';
 import { useMemo, useRef, useState, type MouseEvent, type ReactElement, type ReactNode } from 'react';
-import { formatNumber } from '../utils/format';
-import { strings } from '../utils/strings';
+import { textOrder } from '../utils/format';
+import { useWords } from '../utils/strings';
 import { IconButton } from './Button';
 import styles from './Table.module.css';
 
-const words = strings.common.table;
-const collator = new Intl.Collator(undefined, { numeric: true });
-
 export interface Column<Row> {
+  /** Names the column in a kept view, whatever the language. Without it, its place does. */
+  id?: string;
   header: string;
   cell: (row: Row) => ReactNode;
-  /** Makes the column sortable. */
-  sortBy?: (row: Row) => string | number;
+  /** Makes the column sortable. Rows with no value come last, in either direction. */
+  sortBy?: (row: Row) => string | number | null | undefined;
+  /** The first press puts the largest on top. */
+  descendingFirst?: boolean;
   align?: 'end';
   nowrap?: boolean;
   /** Left out on a tablet. */
@@ -22,7 +23,7 @@ export interface Column<Row> {
 
 export interface TableView {
   page: number;
-  /** The header of the sorted column. */
+  /** The id of the sorted column. */
   sort?: string;
   descending?: boolean;
 }
@@ -43,16 +44,25 @@ interface Props<Row> {
 function sorted<Row>(rows: readonly Row[], sortBy: Column<Row>['sortBy'], descending = false): readonly Row[] {
   if (!sortBy) return rows;
   const direction = descending ? -1 : 1;
-  return rows.toSorted((a, b) => direction * collator.compare(String(sortBy(a)), String(sortBy(b))));
+  const compareText = textOrder();
+  return rows
+    .map((row) => ({ row, value: sortBy(row) }))
+    .sort(({ value: a }, { value: b }) => {
+      if (a == null || b == null) return Number(a == null) - Number(b == null);
+      return direction * (typeof a === 'number' && typeof b === 'number' ? a - b : compareText(String(a), String(b)));
+    })
+    .map(({ row }) => row);
 }
 
 /** Draws one page of rows at a time, so that its cost does not grow with the list. */
 export function Table<Row>({ label, columns, rows, rowKey, pageSize = 50, onOpen, ...held }: Props<Row>): ReactElement {
+  const { t } = useWords();
   const [ownView, setOwnView] = useState<TableView>({ page: 0 });
   const { view = ownView, onViewChange = setOwnView } = held;
   const frame = useRef<HTMLDivElement>(null);
 
-  const sortBy = columns.find(({ header }) => header === view.sort)?.sortBy;
+  const idOf = (column: Column<Row>): string => column.id ?? String(columns.indexOf(column));
+  const sortBy = columns.find((column) => idOf(column) === view.sort)?.sortBy;
   const ordered = useMemo(() => sorted(rows, sortBy, view.descending), [rows, sortBy, view.descending]);
   const lastPage = Math.max(0, Math.ceil(rows.length / pageSize) - 1);
   const page = Math.min(Math.max(view.page, 0), lastPage);
@@ -75,12 +85,14 @@ export function Table<Row>({ label, columns, rows, rowKey, pageSize = 50, onOpen
 
   const heading = (column: Column<Row>): ReactElement => {
     const { header } = column;
-    const current = header === view.sort;
+    const id = idOf(column);
+    const current = id === view.sort;
     const direction = view.descending ? 'descending' : 'ascending';
     const Arrow = current ? { ascending: ArrowUp, descending: ArrowDown }[direction] : ChevronsUpDown;
-    const sort = (): void => onViewChange({ page: 0, sort: header, descending: current && !view.descending });
+    const sort = (): void =>
+      onViewChange({ page: 0, sort: id, descending: current ? !view.descending : column.descendingFirst });
     return (
-      <th key={header} scope="col" aria-sort={current ? direction : undefined} {...layoutOf(column)}>
+      <th key={id} scope="col" aria-sort={current ? direction : undefined} {...layoutOf(column)}>
         {column.sortBy ? (
           <button type="button" className={styles.sort} onClick={sort}>
             {header}
@@ -108,7 +120,7 @@ export function Table<Row>({ label, columns, rows, rowKey, pageSize = 50, onOpen
                 onClick={(event) => open(event, row)}
               >
                 {columns.map((column) => (
-                  <td key={column.header} {...layoutOf(column)}>
+                  <td key={idOf(column)} {...layoutOf(column)}>
                     {column.cell(row)}
                   </td>
                 ))}
@@ -120,12 +132,17 @@ export function Table<Row>({ label, columns, rows, rowKey, pageSize = 50, onOpen
       {lastPage > 0 && (
         <div className={styles.pager}>
           <p className="caption" aria-live="polite">
-            {words.range(formatNumber(first + 1), formatNumber(first + shown.length), formatNumber(rows.length))}
+            {t('common.table.range', { first: first + 1, last: first + shown.length, total: rows.length })}
           </p>
-          <IconButton icon={ChevronLeft} label={words.previous} disabled={!page} onClick={() => turnTo(page - 1)} />
+          <IconButton
+            icon={ChevronLeft}
+            label={t('common.table.previous')}
+            disabled={!page}
+            onClick={() => turnTo(page - 1)}
+          />
           <IconButton
             icon={ChevronRight}
-            label={words.next}
+            label={t('common.table.next')}
             disabled={page === lastPage}
             onClick={() => turnTo(page + 1)}
           />

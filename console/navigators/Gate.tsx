@@ -7,10 +7,11 @@ import { SignInLinkScreen, SignInScreen } from '../screens/signIn/SignInScreen';
 import { useMeQuery } from '../store/account';
 import { useAppSelector, useAuth } from '../store/hooks';
 import { refusalOf } from '../utils/failure';
-import { strings } from '../utils/strings';
+import { useWords } from '../utils/strings';
 import { Shell } from './Shell';
 
 function RoleGate({ email }: { email: string }): ReactElement {
+  const { t } = useWords();
   const me = useMeQuery(undefined, { refetchOnFocus: true });
   if (refusalOf(me.error)?.status === 403) {
     return <NoRoleScreen email={email} checking={me.isFetching} onCheck={me.refetch} />;
@@ -18,7 +19,7 @@ function RoleGate({ email }: { email: string }): ReactElement {
   if (me.currentData) return <Shell operator={me.currentData} />;
   if (!me.error) return <Loading />;
   return (
-    <Doorway title={strings.signIn.title}>
+    <Doorway title={t('signIn.title')}>
       <Remote query={me}>{() => null}</Remote>
     </Doorway>
   );

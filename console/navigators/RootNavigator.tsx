@@ -5,17 +5,17 @@ import type { Operator } from '#domain/api/operators';
 import { LinkButton } from '../components/Button';
 import { Crashed } from '../components/Crashed';
 import { Page } from '../components/Page';
-import { strings } from '../utils/strings';
+import { useWords } from '../utils/strings';
 import { Gate } from './Gate';
 import { PAGES, type ConsolePage } from './pages';
 
 function NotFound(): ReactElement {
-  const { notFound, crash } = strings.common;
+  const { t } = useWords();
   return (
-    <Page title={notFound.title}>
-      <p>{notFound.body}</p>
+    <Page title={t('common.notFound.title')}>
+      <p>{t('common.notFound.body')}</p>
       <div>
-        <LinkButton to="/">{crash.home}</LinkButton>
+        <LinkButton to="/">{t('common.crash.home')}</LinkButton>
       </div>
     </Page>
   );
@@ -26,6 +26,8 @@ function Home(): ReactElement {
 }
 
 function Guarded({ page: { staff, Screen } }: { page: ConsolePage }): ReactElement {
+  // Draws the whole page again in a new language, with the parts that show only dates and numbers.
+  useWords();
   return useOutletContext<Operator>().role === 'admin' || staff ? <Screen /> : <NotFound />;
 }
 

@@ -96,7 +96,8 @@
     }
   }
 
-  .tab {
+  .tab,
+  .language {
     flex-direction: column;
     justify-content: center;
     gap: 2px;
@@ -133,11 +134,13 @@
     }
   }
 
-  .tab {
+  .tab,
+  .language {
     width: 4.75rem;
   }
 
   .account {
+    display: flex;
     margin: 0 0 0 auto;
     padding: 0;
     border: 0;

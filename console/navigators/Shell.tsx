@@ -4,30 +4,30 @@ import { NavLink, Outlet, useBlocker, useLocation } from 'react-router';
 import type { Operator } from '#domain/api/operators';
 import { ConfirmDialog } from '../components/Dialog';
 import { Brand } from '../components/Doorway';
+import { LanguageSelect } from '../components/LanguageSelect';
 import { Toasts } from '../components/Notice';
 import { useAppDispatch, useAppSelector, useAuth } from '../store/hooks';
 import { toastDismissed } from '../store/toasts';
 import { drafts } from '../utils/drafts';
-import { strings } from '../utils/strings';
+import { useWords } from '../utils/strings';
 import { PAGES } from './pages';
 import styles from './Shell.module.css';
 
-const { nav, roles, leave } = strings.common;
-
 function DiscardDialog({ onDiscard, onStay }: { onDiscard: () => void; onStay: () => void }): ReactElement {
+  const { t } = useWords();
   const discard = (): void => {
     drafts.clear();
     onDiscard();
   };
   return (
     <ConfirmDialog
-      title={leave.title}
-      confirmLabel={leave.discard}
-      cancelLabel={leave.stay}
+      title={t('common.leave.title')}
+      confirmLabel={t('common.leave.discard')}
+      cancelLabel={t('common.leave.stay')}
       onConfirm={discard}
       onCancel={onStay}
     >
-      <p>{leave.body}</p>
+      <p>{t('common.leave.body')}</p>
     </ConfirmDialog>
   );
 }
@@ -46,6 +46,7 @@ function LeaveGuard(): ReactElement | null {
 }
 
 export function Shell({ operator }: { operator: Operator }): ReactElement {
+  const { t } = useWords();
   const auth = useAuth();
   const dispatch = useAppDispatch();
   const toasts = useAppSelector((state) => state.toasts);
@@ -71,24 +72,25 @@ export function Shell({ operator }: { operator: Operator }): ReactElement {
     <div className={styles.shell}>
       <header className={styles.signboard} data-signboard>
         <Brand />
-        <nav aria-label={nav.label}>
+        <nav aria-label={t('common.nav.label')}>
           {PAGES.filter(({ staff }) => staff || operator.role === 'admin').map(
             ({ path, tab }) =>
               tab && (
                 <NavLink key={path} to={`/${path}`} className={styles.tab}>
                   <tab.icon />
-                  {tab.label}
+                  {t(`common.nav.${tab.name}`)}
                 </NavLink>
               ),
           )}
         </nav>
         <div className={styles.account}>
           <p className="caption">
-            <strong>{roles[operator.role]}</strong> {operator.email}
+            <strong>{t(`common.roles.${operator.role}`)}</strong> {operator.email}
           </p>
+          <LanguageSelect className={styles.language} />
           <button type="button" className={styles.tab} title={operator.email} onClick={signOut}>
             <LogOut />
-            {nav.signOut}
+            {t('common.nav.signOut')}
           </button>
         </div>
       </header>

@@ -12,7 +12,7 @@ import { PeopleScreen } from '../screens/people/PeopleScreen';
 import { NewStoreScreen, StoreEditorScreen } from '../screens/stores/StoreEditorScreen';
 import { StoresScreen } from '../screens/stores/StoresScreen';
 import { VouchersScreen } from '../screens/vouchers/VouchersScreen';
-import { strings } from '../utils/strings';
+import type { common } from '../utils/strings/en';
 
 export interface ConsolePage {
   path: string;
@@ -20,28 +20,26 @@ export interface ConsolePage {
   /** Pages are for admins unless they say so. The server checks each request too. */
   staff?: true;
   /** Present on the pages that the navigation lists, in this order. */
-  tab?: { label: string; icon: LucideIcon };
+  tab?: { name: keyof typeof common.nav; icon: LucideIcon };
 }
 
-const { nav } = strings.common;
-
 export const PAGES: ConsolePage[] = [
-  { path: 'desk', Screen: DeskScreen, staff: true, tab: { label: nav.desk, icon: icons.Armchair } },
-  { path: 'stores', Screen: StoresScreen, tab: { label: nav.stores, icon: icons.Store } },
+  { path: 'desk', Screen: DeskScreen, staff: true, tab: { name: 'desk', icon: icons.Armchair } },
+  { path: 'stores', Screen: StoresScreen, tab: { name: 'stores', icon: icons.Store } },
   { path: 'stores/new', Screen: NewStoreScreen },
   { path: 'stores/:id', Screen: StoreEditorScreen },
-  { path: 'import', Screen: ImportScreen, tab: { label: nav.import, icon: icons.FileUp } },
-  { path: 'models', Screen: ModelsScreen, tab: { label: nav.models, icon: icons.Images } },
-  { path: 'draw', Screen: DrawScreen, tab: { label: nav.draw, icon: icons.Dices } },
+  { path: 'import', Screen: ImportScreen, tab: { name: 'import', icon: icons.FileUp } },
+  { path: 'models', Screen: ModelsScreen, tab: { name: 'models', icon: icons.Images } },
+  { path: 'draw', Screen: DrawScreen, tab: { name: 'draw', icon: icons.Dices } },
   { path: 'draw/rules', Screen: RulesScreen },
   { path: 'draw/:month', Screen: DrawScreen },
-  { path: 'vouchers', Screen: VouchersScreen, staff: true, tab: { label: nav.vouchers, icon: icons.Ticket } },
+  { path: 'vouchers', Screen: VouchersScreen, staff: true, tab: { name: 'vouchers', icon: icons.Ticket } },
   {
     path: 'feedback',
     Screen: FeedbackScreen,
     staff: true,
-    tab: { label: nav.feedback, icon: icons.MessageSquareText },
+    tab: { name: 'feedback', icon: icons.MessageSquareText },
   },
-  { path: 'people', Screen: PeopleScreen, tab: { label: nav.people, icon: icons.Users } },
-  { path: 'activity', Screen: ActivityScreen, tab: { label: nav.activity, icon: icons.History } },
+  { path: 'people', Screen: PeopleScreen, tab: { name: 'people', icon: icons.Users } },
+  { path: 'activity', Screen: ActivityScreen, tab: { name: 'activity', icon: icons.History } },
 ];

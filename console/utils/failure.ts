@@ -1,6 +1,6 @@
 import { ErrorReply } from '#domain/api/common';
 import { SECOND_MS } from '#domain/time';
-import { strings } from './strings';
+import { t } from './strings';
 
 export const REQUEST_TIMEOUT_MS = 20 * SECOND_MS;
 
@@ -30,5 +30,5 @@ export function isUnreachable(error: unknown): boolean {
 
 export function failureMessage(error: unknown): string {
   const failure = asFailure(error);
-  return failure.kind === 'refused' ? failure.message : strings.common.failure[failure.kind];
+  return failure.kind === 'refused' ? failure.message : t(`errors.${failure.kind}`);
 }

@@ -1,28 +1,51 @@
+import memoize from 'lodash/memoize';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '#domain/time';
-import { strings } from './strings';
+import { currentWords, t } from './strings';
 
-const LOCALE = 'en-GB';
+const formatsOf = memoize((locale: string) => {
+  // Calendar dates and months belong to no zone, and parse as UTC.
+  const calendar = (options: Intl.DateTimeFormatOptions): Intl.DateTimeFormat =>
+    new Intl.DateTimeFormat(locale, { ...options, timeZone: 'UTC' });
+  return {
+    number: new Intl.NumberFormat(locale),
+    percent: new Intl.NumberFormat(locale, { style: 'percent' }),
+    moment: new Intl.DateTimeFormat(locale, { dateStyle: 'medium', timeStyle: 'short' }),
+    age: new Intl.RelativeTimeFormat(locale),
+    list: new Intl.ListFormat(locale),
+    collator: new Intl.Collator(locale, { numeric: true }),
+    date: calendar({ dateStyle: 'medium' }),
+    month: calendar({ month: 'long', year: 'numeric' }),
+    shortMonth: calendar({ month: 'short', year: 'numeric' }),
+  };
+});
+const formats = (): ReturnType<typeof formatsOf> => formatsOf(currentWords().locale);
 
-const numbers = new Intl.NumberFormat(LOCALE);
-const moments = new Intl.DateTimeFormat(LOCALE, { dateStyle: 'medium', timeStyle: 'short' });
-const ages = new Intl.RelativeTimeFormat(LOCALE);
-// Calendar dates and months belong to no zone, and parse as UTC.
-const dates = new Intl.DateTimeFormat(LOCALE, { dateStyle: 'medium', timeZone: 'UTC' });
-const months = new Intl.DateTimeFormat(LOCALE, { month: 'long', year: 'numeric', timeZone: 'UTC' });
-const shortMonths = new Intl.DateTimeFormat(LOCALE, { month: 'short', year: 'numeric', timeZone: 'UTC' });
-
-export const formatNumber = (value: number): string => numbers.format(value);
+export const formatNumber = (value: number): string => formats().number.format(value);
+/** With exactly so many decimals. `signed` writes a change: +0.3. */
+export const formatDecimal = (value: number, decimals = 1, signed = false): string =>
+  value.toLocaleString(currentWords().locale, {
+    minimumFractionDigits: decimals,
+    maximumFractionDigits: decimals,
+    signDisplay: signed ? 'exceptZero' : 'auto',
+  });
+/** From a share between 0 and 1. */
+export const formatPercent = (share: number): string => formats().percent.format(share);
 /** In the browser's time zone. */
-export const formatMoment = (at: string | number): string => moments.format(new Date(at));
-export const formatDate = (date: string): string => dates.format(new Date(date));
-export const formatMonth = (month: string): string => months.format(new Date(month));
-export const formatShortMonth = (month: string): string => shortMonths.format(new Date(month));
+export const formatMoment = (at: string | number): string => formats().moment.format(new Date(at));
+export const formatDate = (date: string): string => formats().date.format(new Date(date));
+export const formatMonth = (month: string): string => formats().month.format(new Date(month));
+export const formatShortMonth = (month: string): string => formats().shortMonth.format(new Date(month));
+export const formatList = (items: readonly string[]): string => formats().list.format(items);
+
+/** Orders text as people do: 1, 2, 10. */
+export const textOrder = (): ((a: string, b: string) => number) => formats().collator.compare;
 
 export function formatAge(ageMs: number): string {
-  if (ageMs < MINUTE_MS) return strings.common.justNow;
-  if (ageMs < HOUR_MS) return ages.format(-Math.floor(ageMs / MINUTE_MS), 'minute');
-  if (ageMs < DAY_MS) return ages.format(-Math.floor(ageMs / HOUR_MS), 'hour');
-  return ages.format(-Math.floor(ageMs / DAY_MS), 'day');
+  const { age } = formats();
+  if (ageMs < MINUTE_MS) return t('common.justNow');
+  if (ageMs < HOUR_MS) return age.format(-Math.floor(ageMs / MINUTE_MS), 'minute');
+  if (ageMs < DAY_MS) return age.format(-Math.floor(ageMs / HOUR_MS), 'hour');
+  return age.format(-Math.floor(ageMs / DAY_MS), 'day');
 }
 
 /** A typed number, full-width digits included. Blank or unreadable text gives NaN, never 0. */

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Button } from '../../components/Button';
 import { Doorway } from '../../components/Doorway';
 import { useAuth } from '../../store/hooks';
-import { strings } from '../../utils/strings';
+import { useWords } from '../../utils/strings';
 
 interface Props {
   email: string;
@@ -11,14 +11,15 @@ interface Props {
 }
 
 export function NoRoleScreen({ email, checking, onCheck }: Props): ReactElement {
+  const { t } = useWords();
   const auth = useAuth();
   return (
-    <Doorway title={strings.signIn.noRoleTitle}>
-      <p>{strings.signIn.noRole(email)}</p>
+    <Doorway title={t('signIn.noRoleTitle')}>
+      <p>{t('signIn.noRole', { email })}</p>
       <Button variant="primary" busy={checking} onClick={onCheck}>
-        {strings.signIn.checkAgain}
+        {t('signIn.checkAgain')}
       </Button>
-      <Button onClick={auth.signOut}>{strings.common.nav.signOut}</Button>
+      <Button onClick={auth.signOut}>{t('common.nav.signOut')}</Button>
     </Doorway>
   );
 }

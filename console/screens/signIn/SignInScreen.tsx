@@ -1,6 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useCallback, useEffect, useState, type ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
 import { useLocation, useNavigate } from 'react-router';
 import { z } from 'zod';
 import { Email } from '#domain/api/common';
@@ -10,10 +8,10 @@ import { TextField } from '../../components/Field';
 import { Notice } from '../../components/Notice';
 import { Loading } from '../../components/Remote';
 import { useAppSelector, useAuth } from '../../store/hooks';
+import { useCheckedForm } from '../../utils/hooks/useCheckedForm';
 import { signInProblemOf, withoutLinkParams, type SignInProblem } from '../../utils/services/auth';
-import { strings } from '../../utils/strings';
-
-const words = strings.signIn;
+import { useWords } from '../../utils/strings';
+import { resolverOf } from '../../utils/validation';
 
 interface AddressFormProps {
   action: string;
@@ -22,18 +20,19 @@ interface AddressFormProps {
 }
 
 function AddressForm({ action, problem, onSubmit }: AddressFormProps): ReactElement {
-  const { register, handleSubmit, formState } = useForm({ resolver: zodResolver(z.object({ email: Email })) });
+  const { t } = useWords();
+  const { register, handleSubmit, formState } = useCheckedForm({ resolver: resolverOf(z.object({ email: Email })) });
   return (
     <form className="stack" noValidate onSubmit={handleSubmit(({ email }) => onSubmit(email))}>
       <TextField
-        label={words.email}
+        label={t('signIn.email')}
         type="email"
         autoComplete="email"
         autoFocus
         error={formState.errors.email?.message}
         {...register('email')}
       />
-      {problem && <Notice tone="bad">{words.problem[problem]}</Notice>}
+      {problem && <Notice tone="bad">{t(`signIn.problem.${problem}`)}</Notice>}
       <Button type="submit" variant="primary" busy={formState.isSubmitting}>
         {action}
       </Button>
@@ -42,6 +41,7 @@ function AddressForm({ action, problem, onSubmit }: AddressFormProps): ReactElem
 }
 
 export function SignInScreen(): ReactElement {
+  const { t } = useWords();
   const auth = useAuth();
   const expired = useAppSelector((state) => state.session.expired);
   const isDemo = useAppSelector((state) => state.settings.isDemo);
@@ -60,29 +60,30 @@ export function SignInScreen(): ReactElement {
 
   if (sentTo) {
     return (
-      <Doorway title={words.sentTitle}>
-        <p role="status">{words.sent(sentTo)}</p>
+      <Doorway title={t('signIn.sentTitle')}>
+        <p role="status">{t('signIn.sent', { email: sentTo })}</p>
         {isDemo && (
           <Notice>
-            {words.demo.noEmail} <a href="/demo/">{words.demo.openPage}</a>
+            {t('signIn.demo.noEmail')} <a href="/demo/">{t('signIn.demo.openPage')}</a>
           </Notice>
         )}
-        <Button onClick={() => setSentTo(undefined)}>{words.startAgain}</Button>
+        <Button onClick={() => setSentTo(undefined)}>{t('signIn.startAgain')}</Button>
       </Doorway>
     );
   }
   return (
-    <Doorway title={words.title}>
-      {expired && <Notice tone="warn">{words.expired}</Notice>}
-      <p className="soft">{words.intro}</p>
-      {isDemo && <Notice>{words.demo.admin}</Notice>}
-      <AddressForm action={words.send} problem={problem} onSubmit={send} />
+    <Doorway title={t('signIn.title')}>
+      {expired && <Notice tone="warn">{t('signIn.expired')}</Notice>}
+      <p className="soft">{t('signIn.intro')}</p>
+      {isDemo && <Notice>{t('signIn.demo.admin')}</Notice>}
+      <AddressForm action={t('signIn.send')} problem={problem} onSubmit={send} />
     </Doorway>
   );
 }
 
 /** Where an emailed link lands. It asks for the address when another browser asked for the link. */
 export function SignInLinkScreen(): ReactElement {
+  const { t } = useWords();
   const auth = useAuth();
   const navigate = useNavigate();
   const { pathname, search } = useLocation();
@@ -106,17 +107,17 @@ export function SignInLinkScreen(): ReactElement {
 
   if (knownAddress && !problem) {
     return (
-      <Doorway title={words.title}>
+      <Doorway title={t('signIn.title')}>
         <Loading />
       </Doorway>
     );
   }
   return (
-    <Doorway title={words.confirmTitle}>
-      <p className="soft">{words.confirmIntro}</p>
-      <AddressForm action={words.confirm} problem={problem} onSubmit={complete} />
+    <Doorway title={t('signIn.confirmTitle')}>
+      <p className="soft">{t('signIn.confirmIntro')}</p>
+      <AddressForm action={t('signIn.confirm')} problem={problem} onSubmit={complete} />
       <Button variant="quiet" onClick={dropLink}>
-        {signedIn ? words.staySignedIn : words.startAgain}
+        {signedIn ? t('signIn.staySignedIn') : t('signIn.startAgain')}
       </Button>
     </Doorway>
   );

@@ -1,7 +1,8 @@
 import isEqual from 'lodash/isEqual';
 import { useEffect, useEffectEvent, useState } from 'react';
-import { useForm, type DefaultValues, type FieldValues, type Resolver, type UseFormReturn } from 'react-hook-form';
+import type { DefaultValues, FieldValues, Resolver, UseFormReturn } from 'react-hook-form';
 import { drafts } from '../drafts';
+import { useCheckedForm } from './useCheckedForm';
 
 interface Options<Saved, Values extends FieldValues, Output> {
   draftKey: string;
@@ -30,7 +31,7 @@ export function useEditor<Saved, Values extends FieldValues, Output>({
     () => drafts.read<{ base: Saved; values: Values }>(draftKey) ?? { base: saved, values: toValues(saved) },
   );
   const [base, setBase] = useState(start.base);
-  const form = useForm({ defaultValues: start.values as DefaultValues<Values>, resolver });
+  const form = useCheckedForm({ defaultValues: start.values as DefaultValues<Values>, resolver });
   const values = form.watch();
   const dirty = !isEqual(values, toValues(base));
 

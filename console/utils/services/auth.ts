@@ -10,6 +10,7 @@ import {
   signOut,
 } from 'firebase/auth';
 import type { ClientConfig } from '#domain/api/clientConfig';
+import { currentWords } from '../strings';
 
 // Firebase stores a session under its app's name, so the customer app on this origin keeps its own.
 const FIREBASE_APP_NAME = 'console';
@@ -66,6 +67,7 @@ export function createAuth({ firebase, emulators }: ClientConfig): Auth {
       }
     },
     async sendLink(email, continueUrl) {
+      auth.languageCode = currentWords().language;
       await sendSignInLinkToEmail(auth, email, { url: continueUrl, handleCodeInApp: true });
       localStorage.setItem(ADDRESS_KEY, email);
     },

@@ -6,14 +6,12 @@ import { feedback } from './feedback';
 import { imports } from './imports';
 import { models } from './models';
 import { people } from './people';
-import { signIn } from './signIn';
 import { stores } from './stores';
 import { vouchers } from './vouchers';
 
 /** All of the console's wording. */
 export const strings = {
   common,
-  signIn,
   activity,
   desk,
   draw,
@@ -24,3 +22,5 @@ export const strings = {
   stores,
   vouchers,
 };
+
+export { currentWords, t, useWords, type PlainKey, type T, type WordKey, type Words } from './words';

@@ -4,7 +4,7 @@ export const signIn = {
   email: 'Email address',
   send: 'Email me a link',
   sentTitle: 'Check your email',
-  sent: (email: string): string => `We sent a link to ${email}. Open it on the device where you want to work.`,
+  sent: 'We sent a link to {{email}}. Open it on the device where you want to work.',
   startAgain: 'Ask for a new link',
   confirmTitle: 'Confirm your address',
   confirmIntro: 'To finish signing in on this device, enter the address that the link was sent to.',
@@ -12,7 +12,7 @@ export const signIn = {
   staySignedIn: 'Stay signed in as before',
   expired: 'Your sign-in has ended. Sign in again to carry on where you were.',
   noRoleTitle: 'No access yet',
-  noRole: (email: string): string => `${email} has no role in the console. Ask an admin to add it under People.`,
+  noRole: '{{email}} has no role in the console. Ask an admin to add it under People.',
   checkAgain: 'Check again',
   demo: {
     admin: 'In this demo, admin@example.com is an admin.',
@@ -27,4 +27,4 @@ export const signIn = {
     disabled: 'This account has been disabled.',
     refused: 'The sign-in service refused the request. Try again, and tell an admin if it keeps happening.',
   },
-};
+} as const;

@@ -1,0 +1,17 @@
+export { activity } from './activity';
+export { chain } from './chain';
+export { common } from './common';
+export { desk } from './desk';
+export { draw } from './draw';
+export { errors } from './errors';
+export { feedback } from './feedback';
+export { feedKeys } from './feedKeys';
+export { holidays } from './holidays';
+export { imports } from './imports';
+export { invalid } from './invalid';
+export { models } from './models';
+export { overview } from './overview';
+export { people } from './people';
+export { signIn } from './signIn';
+export { stores } from './stores';
+export { vouchers } from './vouchers';

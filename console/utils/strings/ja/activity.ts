@@ -1,0 +1,4 @@
+import type { Translation } from '#domain/catalogue';
+import type { activity as en } from '../en/activity';
+
+export const activity: Translation<typeof en> = {};

@@ -1,0 +1,4 @@
+import type { Translation } from '#domain/catalogue';
+import type { feedKeys as en } from '../en/feedKeys';
+
+export const feedKeys: Translation<typeof en> = {};
