@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { ErrorBoundary } from '../components/startup/ErrorBoundary';
 import { useTheme } from '../components/theme';
 import { crashReporter } from '../utils/services/crashReporter';
-import { strings } from '../utils/strings';
+import { useWords } from '../utils/strings';
 import { addresses } from './addresses';
 import { chartScreens } from './chartScreens';
 import { navigationRef, Stack } from './stack';
@@ -29,6 +29,7 @@ export function Navigation(): ReactElement {
 /** Mounts again after an error, at `lastPlace`. */
 function Screens({ lastPlace }: { lastPlace: RefObject<Place | undefined> }): ReactElement {
   const { colors, dark, reducedMotion } = useTheme();
+  const { t } = useWords();
   const theme = useMemo(() => {
     const base = dark ? DarkTheme : DefaultTheme;
     const { accent, paper, card, ink, line } = colors;
@@ -46,7 +47,7 @@ function Screens({ lastPlace }: { lastPlace: RefObject<Place | undefined> }): Re
       theme={theme}
       linking={addresses}
       initialState={lastPlace.current}
-      documentTitle={{ formatter: () => strings.common.appName }}
+      documentTitle={{ formatter: () => t('common.appName') }}
       onReady={notePlace}
       onStateChange={notePlace}
     >

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { makeStyles, size, space } from '../components/theme';
 import { Icon, Text, Touchable, type IconName } from '../components/ui';
 import { useKeyboardOpen } from '../utils/hooks/useKeyboardOpen';
-import { strings } from '../utils/strings';
+import { useWords } from '../utils/strings';
 import type { TabRoutes } from './routes';
 
 const ICONS: Record<keyof TabRoutes, [idle: IconName, chosen: IconName]> = {
@@ -17,6 +17,7 @@ const ICONS: Record<keyof TabRoutes, [idle: IconName, chosen: IconName]> = {
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement | null {
   const styles = useStyles();
+  const { t } = useWords();
   if (useKeyboardOpen()) return null;
   return (
     <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
@@ -34,14 +35,14 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
               key={route.key}
               role="tab"
               aria-selected={chosen}
-              aria-label={strings.common.tabs[name]}
+              aria-label={t(`common.tabs.${name}`)}
               onPress={open}
               style={styles.tab}
             >
               <View style={[styles.mark, chosen && styles.chosenMark]} />
               <Icon name={ICONS[name][chosen ? 1 : 0]} size={24} color={color} />
               <Text color={color} maxFontSizeMultiplier={1.15} numberOfLines={1} style={styles.label}>
-                {strings.common.tabs[name]}
+                {t(`common.tabs.${name}`)}
               </Text>
             </Touchable>
           );

@@ -1,4 +1,5 @@
 import { keepAlerts } from './alerts/keepAlerts';
+import { followChain } from './chain/followChain';
 import { removeOrphanedPhotos } from './charts/photos';
 import { followDemoClock } from './clock/followDemoClock';
 import { followLanguage } from './language/followLanguage';
@@ -16,6 +17,7 @@ export const BACKGROUND_TASKS: BackgroundTask[] = [
   storeOnLeaving,
   followOtherTabs,
   keepCopies,
+  followChain,
   followAuth,
   followTickets,
   syncProfile,

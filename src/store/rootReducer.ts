@@ -1,6 +1,7 @@
 import { combineReducers } from '@reduxjs/toolkit';
 import { alertsSlice } from './alerts/slice';
 import { api } from './api/api';
+import { storedChain } from './chain/slice';
 import { storedChartDraft } from './charts/draftSlice';
 import { storedCharts } from './charts/slice';
 import { storedClock } from './clock/slice';
@@ -26,6 +27,7 @@ export function createRootReducer(vault: Vault) {
     map: mapSlice.reducer,
     clock: vault.keep('clock', storedClock),
     language: vault.keep('language', storedLanguage),
+    chain: vault.keep('chain', storedChain),
     charts: vault.keep('charts', storedCharts),
     chartDraft: vault.keep('chartDraft', storedChartDraft),
     session: vault.keep('session', storedSession),

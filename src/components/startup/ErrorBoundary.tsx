@@ -1,6 +1,6 @@
-import { Component, type ReactNode } from 'react';
+import { Component, type ReactElement, type ReactNode } from 'react';
 import { crashReporter } from '../../utils/services/crashReporter';
-import { strings } from '../../utils/strings';
+import { useWords } from '../../utils/strings';
 import { Button } from '../ui';
 import { FullScreenMessage } from './FullScreenMessage';
 
@@ -30,13 +30,16 @@ export class ErrorBoundary extends Component<ErrorBoundaryProps, { failed: boole
   };
 
   override render(): ReactNode {
-    if (!this.state.failed) return this.props.children;
-    const words = strings.common.crash;
-    return (
-      <FullScreenMessage picture="content-cut" title={words.title} message={words.message}>
-        <Button kind="primary" label={words.resume} onPress={this.resume} />
-        <Button label={words.restart} onPress={this.restart} />
-      </FullScreenMessage>
-    );
+    return this.state.failed ? <Crashed onResume={this.resume} onRestart={this.restart} /> : this.props.children;
   }
+}
+
+function Crashed({ onResume, onRestart }: { onResume(): void; onRestart(): void }): ReactElement {
+  const { t } = useWords();
+  return (
+    <FullScreenMessage picture="content-cut" title={t('common.crash.title')} message={t('common.crash.message')}>
+      <Button kind="primary" label={t('common.crash.resume')} onPress={onResume} />
+      <Button label={t('common.crash.restart')} onPress={onRestart} />
+    </FullScreenMessage>
+  );
 }

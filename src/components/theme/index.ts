@@ -1,2 +1,2 @@
 export { makeStyles, ThemeProvider, useTheme, type Theme } from './ThemeProvider';
-export { DISPLAY_FONT, radius, size, space, typeStyle, TYPE_SCALE, type TypeVariant } from './tokens';
+export { DISPLAY_FONT, hasSquareScript, radius, size, space, typeStyle, TYPE_SCALE, type TypeVariant } from './tokens';

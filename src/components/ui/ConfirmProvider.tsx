@@ -10,8 +10,9 @@ import {
   type ReactNode,
 } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { DOUBLE_TAP_MS, useHasElapsed } from '../../utils/hooks/useHasElapsed';
-import { strings } from '../../utils/strings';
+import { DOUBLE_TAP_MS } from '../../utils/doubleTap';
+import { useHasElapsed } from '../../utils/hooks/useHasElapsed';
+import { useWords, type T } from '../../utils/strings';
 import { space } from '../theme';
 import { Button, type ButtonProps } from './Button';
 import { Sheet } from './Sheet';
@@ -25,9 +26,11 @@ export interface Question {
   cancelLabel?: string | null;
 }
 
-type Confirm = (question: Question) => Promise<boolean>;
+/** Worded as it is drawn, so that it follows a change of language. */
+type Asked = Question | ((t: T) => Question);
+type Confirm = (question: Asked) => Promise<boolean>;
 type AskingScreen = ContextType<typeof NavigationContext>;
-type Ask = (question: Question, screen: AskingScreen) => Promise<boolean>;
+type Ask = (question: Asked, screen: AskingScreen) => Promise<boolean>;
 
 const ConfirmContext = createContext<Ask>(() => Promise.reject(new Error('useConfirm needs a ConfirmProvider')));
 
@@ -38,23 +41,25 @@ export function useConfirm(): Confirm {
   return useCallback((question) => ask(question, screen), [ask, screen]);
 }
 
-/** It comes up under the finger that asked, and a double tap on "Delete" must not answer the question too. */
+/** A question may come up late, under a finger that has grown impatient. */
 function YesButton(props: Pick<ButtonProps, 'label' | 'onPress'>): ReactElement {
   return <Button kind="primary" disabled={!useHasElapsed(DOUBLE_TAP_MS)} {...props} />;
 }
 
 export function ConfirmProvider({ children }: { children: ReactNode }): ReactElement {
-  const [question, setQuestion] = useState<(Question & { screen: AskingScreen }) | null>(null);
+  const { t } = useWords();
+  const [open, setOpen] = useState<{ asked: Asked; screen: AskingScreen } | null>(null);
+  const question = typeof open?.asked === 'function' ? open.asked(t) : open?.asked;
   const settle = useRef<(confirmed: boolean) => void>(undefined);
 
   const ask = useCallback<Ask>((asked, screen) => {
     settle.current?.(false);
-    setQuestion({ ...asked, screen });
+    setOpen({ asked, screen });
     return new Promise((resolve) => (settle.current = resolve));
   }, []);
 
   const answer = (confirmed: boolean): void => {
-    setQuestion(null);
+    setOpen(null);
     settle.current?.(confirmed);
   };
 
@@ -62,13 +67,13 @@ export function ConfirmProvider({ children }: { children: ReactNode }): ReactEle
     <ConfirmContext value={ask}>
       {children}
       {question && (
-        <NavigationContext value={question.screen}>
+        <NavigationContext value={open?.screen}>
           <Sheet title={question.title} onClose={() => answer(false)}>
             <ScrollView contentContainerStyle={styles.body}>
               {!!question.message && <Text style={styles.message}>{question.message}</Text>}
               <YesButton label={question.confirmLabel} onPress={() => answer(true)} />
               {question.cancelLabel !== null && (
-                <Button label={question.cancelLabel ?? strings.common.cancel} onPress={() => answer(false)} />
+                <Button label={question.cancelLabel ?? t('common.cancel')} onPress={() => answer(false)} />
               )}
             </ScrollView>
           </Sheet>

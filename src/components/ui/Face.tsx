@@ -11,7 +11,7 @@ export const FACE_LOOKS: Record<FaceName, { icon: IconName; color: keyof Palette
   notEnough: { icon: 'help-circle', color: 'inkSoft' },
 };
 
-/** A store's satisfaction. `strings.common.face` has the words to go with it. */
+/** A store's satisfaction. The catalogue's `common.face` has the words to go with it. */
 export function Face({ face, size = 28 }: { face: FaceName; size?: number }): ReactElement {
   return <Icon name={FACE_LOOKS[face].icon} color={FACE_LOOKS[face].color} size={size} />;
 }

@@ -10,6 +10,7 @@ interface IconButtonProps {
   onPress(): void;
   color?: keyof Palette;
   disabled?: boolean;
+  repeats?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 

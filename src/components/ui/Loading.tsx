@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
-import { strings } from '../../utils/strings';
+import { useWords } from '../../utils/strings';
 import { space, useTheme } from '../theme';
 
 export function Loading(): ReactElement {
   const { colors } = useTheme();
-  return (
-    <ActivityIndicator size="large" color={colors.inkSoft} aria-label={strings.common.loading} style={styles.fill} />
-  );
+  const { t } = useWords();
+  return <ActivityIndicator size="large" color={colors.inkSoft} aria-label={t('common.loading')} style={styles.fill} />;
 }
 
 const styles = StyleSheet.create({ fill: { flexGrow: 1, padding: space.xxl } });

@@ -1,9 +1,9 @@
 import { useMemo, useRef, useState, type ReactElement } from 'react';
 import { FlatList, View } from 'react-native';
-import { searchKey } from '../../utils/format/searchKey';
-import { strings } from '../../utils/strings';
+import { createSearch } from '#domain/search';
+import { useWords } from '../../utils/strings';
 import { makeStyles, size, space } from '../theme';
-import { Icon } from './Icon';
+import { Icon, type IconName } from './Icon';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
 import { TextField } from './TextField';
@@ -17,7 +17,15 @@ export interface Option<Value> {
   label: string;
   /** A second line, which is searched too. */
   detail?: string;
+  icon?: IconName;
+  /** Searched and not shown, such as a store's name in the other language. */
+  keywords?: string;
+  /** Searched too. Typed whole, it puts its option first. */
+  code?: string;
 }
+
+const searchTextOf = ({ label, detail, keywords, code }: Option<unknown>): string =>
+  [label, detail, keywords, code].join(' ');
 
 interface OptionSheetProps<Value> {
   title: string;
@@ -32,12 +40,9 @@ export function OptionSheet<Value>(props: OptionSheetProps<Value>): ReactElement
   const { title, options, value, searchable = options.length > SEARCHABLE_ABOVE, onChoose, onClose } = props;
   const styles = useStyles();
   const [query, setQuery] = useState('');
-  const matches = useMemo(() => {
-    const wanted = searchKey(query);
-    return wanted
-      ? options.filter(({ label, detail = '' }) => searchKey(`${label} ${detail}`).includes(wanted))
-      : options;
-  }, [options, query]);
+  const { t } = useWords();
+  const search = useMemo(() => createSearch(options, searchTextOf, (option) => option.code), [options]);
+  const matches = useMemo(() => search(query), [search, query]);
 
   const list = useRef<FlatList>(null);
   const revealed = useRef(false);
@@ -53,8 +58,8 @@ export function OptionSheet<Value>(props: OptionSheetProps<Value>): ReactElement
     <Sheet title={title} onClose={onClose} tall={searchable}>
       {searchable && (
         <TextField
-          label={strings.common.search}
-          placeholder={strings.common.search}
+          label={t('common.search')}
+          placeholder={t('common.search')}
           hideLabel
           inputMode="search"
           autoCorrect={false}
@@ -75,7 +80,7 @@ export function OptionSheet<Value>(props: OptionSheetProps<Value>): ReactElement
         contentContainerStyle={styles.list}
         ListEmptyComponent={
           <Text color="inkSoft" center style={styles.none}>
-            {strings.common.noMatches}
+            {t('common.noMatches')}
           </Text>
         }
         renderItem={({ item }) => (
@@ -104,6 +109,7 @@ function OptionRow({
       onPress={onPress}
       style={[styles.row, chosen && styles.chosen]}
     >
+      {option.icon && <Icon name={option.icon} size={20} color="accent" />}
       <View style={styles.words}>
         <Text variant={chosen ? 'strong' : 'body'}>{option.label}</Text>
         {!!option.detail && (

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { describeFailure, isUnreachable } from '../../utils/apiFailure';
 import type { Remote } from '../../utils/remote';
-import { strings } from '../../utils/strings';
+import { useWords } from '../../utils/strings';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
 import { Freshness } from './Freshness';
@@ -24,6 +24,7 @@ export function RemoteView<Data>({
   offlineTitle,
   hideAge,
 }: RemoteViewProps<Data>): ReactElement {
+  const { t } = useWords();
   const { data, failure, isFetching, retry } = remote;
   if (data !== undefined) {
     return (
@@ -35,15 +36,14 @@ export function RemoteView<Data>({
     );
   }
   if (!failure) return <Loading />;
-  const words = strings.common.remote;
   const offline = isUnreachable(failure);
   return (
     <EmptyState
       picture={offline ? 'wifi-off' : 'cloud-alert'}
-      title={offline ? (offlineTitle ?? words.offlineTitle) : words.failedTitle}
+      title={offline ? (offlineTitle ?? t('common.remote.offlineTitle')) : t('common.remote.failedTitle')}
       message={describeFailure(failure)}
     >
-      <Button label={strings.common.retry} onPress={retry} busy={isFetching} />
+      <Button label={t('common.retry')} onPress={retry} busy={isFetching} />
     </EmptyState>
   );
 }

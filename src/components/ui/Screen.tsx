@@ -1,7 +1,8 @@
-import type { ReactElement, ReactNode, Ref } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { use, type ReactElement, type ReactNode, type Ref } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { strings } from '../../utils/strings';
+import { useWords } from '../../utils/strings';
 import { makeStyles, size, space } from '../theme';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
@@ -22,13 +23,17 @@ interface ScreenProps {
 
 export function Screen({ title, onBack, actions, footer, fixed, scrollRef, children }: ScreenProps): ReactElement {
   const styles = useStyles();
+  const { t } = useWords();
   const insets = useSafeAreaInsets();
+  const navigation = use(NavigationContext);
+  // A screen can still be tapped while it slides away.
+  const goBack = (): void => void (navigation?.isFocused() !== false && onBack?.());
   const bottom = onBack ? insets.bottom : 0;
   return (
     <View style={[styles.screen, { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right }]}>
       <View style={[styles.column, styles.header, !!onBack && styles.pushedHeader]}>
-        {onBack && <IconButton icon="arrow-left" label={strings.common.back} onPress={onBack} />}
-        <Text variant={onBack ? 'heading' : 'title'} role="heading" numberOfLines={2} style={styles.title}>
+        {onBack && <IconButton icon="arrow-left" label={t('common.back')} onPress={goBack} />}
+        <Text variant={onBack ? 'heading' : 'title'} role="heading" style={styles.title}>
           {title}
         </Text>
         {actions}

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
-import { currentWords, strings } from '../../utils/strings';
+import { currentWords, useWords } from '../../utils/strings';
 import { space } from '../theme';
 import { Field, useFieldStyles, type FieldProps } from './Field';
 import { Icon } from './Icon';
@@ -20,7 +20,8 @@ interface SelectProps<Value> extends FieldProps {
 }
 
 export function Select<Value>(props: SelectProps<Value>): ReactElement {
-  const { options, value, onChange, placeholder = strings.common.choose, searchable, disabled, ...field } = props;
+  const { t } = useWords();
+  const { options, value, onChange, placeholder = t('common.choose'), searchable, disabled, ...field } = props;
   const fieldStyles = useFieldStyles();
   const [open, setOpen] = useState(false);
   const chosen = options.find((option) => option.value === value);
@@ -37,7 +38,7 @@ export function Select<Value>(props: SelectProps<Value>): ReactElement {
         }}
         style={[fieldStyles.box, styles.box, !!field.error && fieldStyles.invalid]}
       >
-        <Text color={chosen ? 'ink' : 'inkSoft'} numberOfLines={2} style={styles.value}>
+        <Text color={chosen ? 'ink' : 'inkSoft'} style={styles.value}>
           {shown}
         </Text>
         <Icon name="chevron-down" color="inkSoft" />

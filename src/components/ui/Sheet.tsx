@@ -1,9 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { strings } from '../../utils/strings';
+import { useWords } from '../../utils/strings';
 import { makeStyles, radius, size, space, useTheme } from '../theme';
 import { IconButton } from './IconButton';
+import { TapArea } from './TapArea';
 import { Text } from './Text';
 import { useSheetTurn } from './useSheetTurn';
 
@@ -18,6 +19,7 @@ interface SheetProps {
 /** A panel over the bottom of the screen, shown for as long as it is mounted. Its content does its own scrolling. */
 export function Sheet({ title, onClose, tall, children }: SheetProps): ReactElement | null {
   const styles = useStyles();
+  const { t } = useWords();
   const insets = useSafeAreaInsets();
   const { reducedMotion } = useTheme();
   if (!useSheetTurn(onClose)) return null;
@@ -31,7 +33,7 @@ export function Sheet({ title, onClose, tall, children }: SheetProps): ReactElem
       onRequestClose={onClose}
     >
       <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { paddingTop: insets.top + space.xl }]}>
-        <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        <TapArea onPress={onClose} style={StyleSheet.absoluteFill} />
         <View
           onAccessibilityEscape={onClose}
           style={[styles.panel, tall && styles.tall, { paddingBottom: insets.bottom }]}
@@ -40,7 +42,7 @@ export function Sheet({ title, onClose, tall, children }: SheetProps): ReactElem
             <Text variant="heading" role="heading" style={styles.title}>
               {title}
             </Text>
-            <IconButton icon="close" label={strings.common.close} onPress={onClose} />
+            <IconButton icon="close" label={t('common.close')} onPress={onClose} />
           </View>
           {children}
         </View>

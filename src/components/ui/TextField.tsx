@@ -1,6 +1,6 @@
 import type { ReactElement, Ref } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
-import { strings } from '../../utils/strings';
+import { useWords } from '../../utils/strings';
 import { space, TYPE_SCALE, typeStyle, useTheme } from '../theme';
 import { Field, useFieldStyles, type FieldProps } from './Field';
 
@@ -10,8 +10,11 @@ type TextFieldProps = FieldProps & Omit<TextInputProps, 'style'> & { value: stri
 export function TextField({ label, hideLabel, hint, error, style, ...input }: TextFieldProps): ReactElement {
   const { colors, dark, typeScale } = useTheme();
   const fieldStyles = useFieldStyles();
+  const { t } = useWords();
   const count =
-    input.multiline && input.maxLength ? strings.common.characters(input.value.length, input.maxLength) : '';
+    input.multiline && input.maxLength
+      ? t('common.characters', { used: input.value.length, limit: input.maxLength })
+      : '';
   const { fontSize } = typeStyle('body', typeScale);
   return (
     <Field

@@ -2,17 +2,22 @@ import { createContext, use, useCallback, useEffect, useState, type ReactElement
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAnnouncement } from '../../utils/hooks/useAnnouncement';
-import { makeStyles, radius, space } from '../theme';
+import { useWords, type T } from '../../utils/strings';
+import { makeStyles, size, space } from '../theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
 const SHOWN_FOR_MS = 2500;
+/** Clear of the tab bar, and of a screen's footer. */
+const ABOVE_THE_BARS = 84;
 
-type ShowToast = (message: string, icon?: IconName) => void;
+/** Worded as it is drawn, so that it follows a change of language. */
+type Message = string | ((t: T) => string);
+type ShowToast = (message: Message, icon?: IconName) => void;
 
 const ToastContext = createContext<ShowToast>(() => undefined);
 
-/** Says briefly how a tap turned out, over the title. A failure that needs action belongs in a `Notice`, which stays. */
+/** Says briefly how a tap turned out. A failure that needs action belongs in a `Notice`, which stays. */
 export function useToast(): ShowToast {
   return use(ToastContext);
 }
@@ -20,9 +25,11 @@ export function useToast(): ShowToast {
 export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const [toast, setToast] = useState<{ message: string; icon: IconName } | null>(null);
-  const show = useCallback<ShowToast>((message, icon = 'check') => setToast({ message, icon }), []);
-  useAnnouncement(toast?.message);
+  const [toast, setToast] = useState<{ message: Message; icon: IconName } | null>(null);
+  const show = useCallback<ShowToast>((message, icon = 'check-circle-outline') => setToast({ message, icon }), []);
+  const { t } = useWords();
+  const message = typeof toast?.message === 'function' ? toast.message(t) : toast?.message;
+  useAnnouncement(message);
   useEffect(() => {
     if (!toast) return;
     const timer = setTimeout(() => setToast(null), SHOWN_FOR_MS);
@@ -33,10 +40,10 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
     <ToastContext value={show}>
       {children}
       {toast && (
-        <View role="status" style={[styles.toast, { top: insets.top + space.sm }]}>
-          <Icon name={toast.icon} size={18} color="paper" />
-          <Text variant="label" color="paper" style={styles.message}>
-            {toast.message}
+        <View role="status" style={[styles.toast, { bottom: insets.bottom + ABOVE_THE_BARS }]}>
+          <Icon name={toast.icon} size={20} color="good" />
+          <Text variant="label" style={styles.message}>
+            {message}
           </Text>
         </View>
       )}
@@ -45,17 +52,21 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
 }
 
 const useStyles = makeStyles(({ colors }) => ({
+  // A band from edge to edge, a shape that no button has.
   toast: {
     position: 'absolute',
     alignSelf: 'center',
-    maxWidth: '90%',
+    width: '100%',
+    maxWidth: size.contentWidth,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm,
     paddingHorizontal: space.lg,
     paddingVertical: space.md,
-    borderRadius: radius.control,
-    backgroundColor: colors.ink,
+    borderTopWidth: 1,
+    borderBottomWidth: 1,
+    borderColor: colors.good,
+    backgroundColor: colors.goodSoft,
     pointerEvents: 'none',
   },
   message: { flexShrink: 1 },

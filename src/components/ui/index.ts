@@ -16,6 +16,7 @@ export { RemoteView } from './RemoteView';
 export { Screen } from './Screen';
 export { filterOptionsOf, optionsOf, Select } from './Select';
 export { Sheet } from './Sheet';
+export { TapArea } from './TapArea';
 export { Text } from './Text';
 export { TextField } from './TextField';
 export { ToastProvider, useToast } from './ToastProvider';

@@ -1,5 +1,4 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { strings } from '../../utils/strings';
 import { useConfirm } from './ConfirmProvider';
 
 /** Asks before a pushed screen with unsaved edits is left, by its button, a swipe or Android's back button. */
@@ -7,8 +6,13 @@ export function useDiscardGuard(hasEdits: boolean, onDiscard?: () => void): void
   const navigation = useNavigation();
   const confirm = useConfirm();
   usePreventRemove(hasEdits, async ({ data }) => {
-    const { title, message, discard, keep } = strings.common.unsaved;
-    if (!(await confirm({ title, message, confirmLabel: discard, cancelLabel: keep }))) return;
+    const discards = await confirm((t) => ({
+      title: t('common.unsaved.title'),
+      message: t('common.unsaved.message'),
+      confirmLabel: t('common.unsaved.discard'),
+      cancelLabel: t('common.unsaved.keep'),
+    }));
+    if (!discards) return;
     onDiscard?.();
     navigation.dispatch(data.action);
   });

@@ -9,7 +9,8 @@ import { selectDraftContent } from '../../store/charts/draftSlice';
 import { selectChart } from '../../store/charts/slice';
 import { useAppSelector } from '../../store/hooks';
 import { keepAwake } from '../../utils/device/keepAwake';
-import { DOUBLE_TAP_MS, useHasElapsed } from '../../utils/hooks/useHasElapsed';
+import { DOUBLE_TAP_MS } from '../../utils/doubleTap';
+import { useHasElapsed } from '../../utils/hooks/useHasElapsed';
 import { strings } from '../../utils/strings';
 import { RequestSheet } from './show/RequestSheet';
 

@@ -9,7 +9,7 @@ import { system } from '../../../test/device/system';
 import { camera } from '../../../test/device/visionCamera';
 import { cornersPicture, pictureDifference, SAME_PICTURE } from '../../../test/pictures';
 import * as headDiagram from '../../components/chart/HeadDiagram';
-import { DOUBLE_TAP_MS } from '../../utils/hooks/useHasElapsed';
+import { DOUBLE_TAP_MS } from '../../utils/doubleTap';
 
 const button = (name: string) => screen.getByRole('button', { name });
 
