@@ -12,6 +12,8 @@ interface Look {
 interface ButtonProps extends Look, ComponentProps<'button'> {
   /** Shows a spinner and ignores presses, but keeps the focus. */
   busy?: boolean;
+  /** Counts every click of a quick run. Other buttons take a double click as one. */
+  repeats?: boolean;
 }
 
 export function Spinner(): ReactElement {
@@ -22,6 +24,7 @@ export function Button({
   variant = 'secondary',
   icon: Icon,
   busy,
+  repeats,
   className,
   children,
   onClick,
@@ -32,7 +35,7 @@ export function Button({
       type="button"
       className={classes(styles.button, styles[variant], className)}
       aria-disabled={busy || undefined}
-      onClick={busy ? (event) => event.preventDefault() : onClick}
+      onClick={(event) => (busy || (event.detail > 1 && !repeats) ? event.preventDefault() : onClick?.(event))}
       {...rest}
     >
       {busy ? <Spinner /> : Icon && <Icon />}

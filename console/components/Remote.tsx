@@ -1,6 +1,7 @@
 import { CircleAlert, WifiOff } from 'lucide-react';
 import type { ReactElement, ReactNode } from 'react';
-import { failureMessage, isUnreachable } from '../utils/failure';
+import { isUnreachable } from '#domain/api/failure';
+import { failureMessage } from '../utils/failure';
 import { formatMoment } from '../utils/format';
 import { useWords } from '../utils/strings';
 import { Button, Spinner } from './Button';

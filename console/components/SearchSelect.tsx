@@ -1,7 +1,7 @@
 import { useCombobox } from 'downshift';
 import { ChevronDown } from 'lucide-react';
 import { useMemo, useState, type ReactElement, type Ref } from 'react';
-import { createSearch } from '../utils/search';
+import { createSearch } from '#domain/search';
 import { useWords } from '../utils/strings';
 import { IconButton } from './Button';
 import { Field, type Labelled, type Option } from './Field';
@@ -12,6 +12,26 @@ const MOST_OPTIONS_SHOWN = 50;
 export interface SearchOption extends Option {
   /** Shown beside the label, and searched with it. */
   detail?: string;
+  /** Searched, and not shown. */
+  keywords?: string;
+  /** Typed whole, it puts this option first. Without one, the value does. */
+  code?: string;
+}
+
+const codeOf = ({ code, value }: SearchOption): string => code ?? value;
+const textOf = (option: SearchOption): string =>
+  [option.label, option.detail, option.keywords, codeOf(option)].join(' ');
+
+/** The option that a query leaves no doubt about. */
+function namedBy(query: string, matches: SearchOption[]): SearchOption | undefined {
+  const typed = query.normalize('NFKC').trim().toLowerCase();
+  if (!typed) return undefined;
+  const isTyped = (name: string): boolean => name.toLowerCase() === typed;
+  const byLabel = matches.filter(({ label }) => isTyped(label));
+  const sure = [matches.filter((option) => isTyped(codeOf(option))), byLabel, matches].find(
+    ({ length }) => length === 1,
+  );
+  return sure?.[0];
 }
 
 interface Props extends Labelled {
@@ -26,8 +46,12 @@ interface Props extends Labelled {
 export function SearchSelect({ options, value, onChange, placeholder, ref, ...field }: Props): ReactElement {
   const { t } = useWords();
   const [query, setQuery] = useState<string | null>(null);
-  const search = useMemo(() => createSearch(options, ({ label, detail }) => `${label} ${detail ?? ''}`), [options]);
-  const matches = useMemo(() => search(query ?? ''), [search, query]);
+  const search = useMemo(() => createSearch(options, textOf, codeOf), [options]);
+  const [named, matches] = useMemo(() => {
+    const found = search(query ?? '');
+    const sure = namedBy(query ?? '', found);
+    return [sure, sure ? [sure, ...found.filter((option) => option !== sure)] : found];
+  }, [search, query]);
   const shown = matches.slice(0, MOST_OPTIONS_SHOWN);
   const chosen = options.find((option) => option.value === value) ?? null;
 
@@ -40,9 +64,10 @@ export function SearchSelect({ options, value, onChange, placeholder, ref, ...fi
     onSelectedItemChange: ({ selectedItem }) => selectedItem && onChange(selectedItem.value),
     onIsOpenChange: ({ isOpen }) => !isOpen && setQuery(null),
     stateReducer: (state, { type, changes }) => {
-      // Enter takes the best match, and leaving the box takes nothing.
+      // Enter takes the best match, and leaving the box takes only one that was typed beyond doubt.
       if (type === useCombobox.stateChangeTypes.InputChange) return { ...changes, highlightedIndex: 0 };
-      if (type === useCombobox.stateChangeTypes.InputBlur) return { ...changes, selectedItem: state.selectedItem };
+      if (type === useCombobox.stateChangeTypes.InputBlur)
+        return { ...changes, selectedItem: named ?? state.selectedItem };
       return changes;
     },
   });

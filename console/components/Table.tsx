@@ -135,12 +135,14 @@ export function Table<Row>({ label, columns, rows, rowKey, pageSize = 50, onOpen
             {t('common.table.range', { first: first + 1, last: first + shown.length, total: rows.length })}
           </p>
           <IconButton
+            repeats
             icon={ChevronLeft}
             label={t('common.table.previous')}
             disabled={!page}
             onClick={() => turnTo(page - 1)}
           />
           <IconButton
+            repeats
             icon={ChevronRight}
             label={t('common.table.next')}
             disabled={page === lastPage}

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { useLocation } from 'react-router';
+import { refusalOf } from '#domain/api/failure';
 import { Doorway } from '../components/Doorway';
 import { Loading, Remote } from '../components/Remote';
 import { NoRoleScreen } from '../screens/signIn/NoRoleScreen';
 import { SignInLinkScreen, SignInScreen } from '../screens/signIn/SignInScreen';
 import { useMeQuery } from '../store/account';
 import { useAppSelector, useAuth } from '../store/hooks';
-import { refusalOf } from '../utils/failure';
 import { useWords } from '../utils/strings';
 import { Shell } from './Shell';
 

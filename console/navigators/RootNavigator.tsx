@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { createBrowserRouter, Navigate, useOutletContext } from 'react-router';
+import { createBrowserRouter, Navigate } from 'react-router';
 import { RouterProvider } from 'react-router/dom';
-import type { Operator } from '#domain/api/operators';
 import { LinkButton } from '../components/Button';
 import { Crashed } from '../components/Crashed';
 import { Page } from '../components/Page';
+import { useOperator } from '../utils/hooks/useOperator';
 import { useWords } from '../utils/strings';
 import { Gate } from './Gate';
 import { PAGES, type ConsolePage } from './pages';
@@ -22,13 +22,13 @@ function NotFound(): ReactElement {
 }
 
 function Home(): ReactElement {
-  return <Navigate to={useOutletContext<Operator>().role === 'admin' ? '/stores' : '/desk'} replace />;
+  return <Navigate to={useOperator().role === 'admin' ? '/stores' : '/desk'} replace />;
 }
 
 function Guarded({ page: { staff, Screen } }: { page: ConsolePage }): ReactElement {
   // Draws the whole page again in a new language, with the parts that show only dates and numbers.
   useWords();
-  return useOutletContext<Operator>().role === 'admin' || staff ? <Screen /> : <NotFound />;
+  return useOperator().role === 'admin' || staff ? <Screen /> : <NotFound />;
 }
 
 const router = createBrowserRouter(

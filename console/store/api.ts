@@ -6,9 +6,11 @@ import {
   type FetchArgs,
   type FetchBaseQueryError,
 } from '@reduxjs/toolkit/query/react';
+import { failureOfReply, refusalOf, type Failure } from '#domain/api/failure';
 import { SERVER_TIME_HEADER } from '#domain/time';
-import { failureOfReply, refusalOf, REQUEST_TIMEOUT_MS, type Failure } from '../utils/failure';
+import { REQUEST_TIMEOUT_MS } from '../utils/failure';
 import type { Auth } from '../utils/services/auth';
+import { writeKeys } from '../utils/writeKeys';
 import { clockRead, sessionExpired } from './session';
 
 export interface Services {
@@ -50,7 +52,7 @@ export async function authorized<Data>(
   return second;
 }
 
-function toFailure(error: FetchBaseQueryError): Failure {
+function failureOfFetch(error: FetchBaseQueryError): Failure {
   if (typeof error.status === 'number') return failureOfReply(error.status, error.data);
   if (error.status === 'FETCH_ERROR') return { kind: 'offline' };
   return { kind: error.status === 'TIMEOUT_ERROR' ? 'timeout' : 'broken' };
@@ -58,22 +60,30 @@ function toFailure(error: FetchBaseQueryError): Failure {
 
 const request = fetchBaseQuery({ baseUrl: '/', timeout: REQUEST_TIMEOUT_MS, cache: 'no-cache' });
 
-const baseQuery: BaseQueryFn<string | Omit<FetchArgs, 'headers'>, unknown, Failure> = (args, queryApi) =>
-  authorized(queryApi, async (headers) => {
-    const { data, error, meta } = await request(
-      { ...(typeof args === 'string' ? { url: args } : args), headers },
-      queryApi,
-      {},
-    );
+interface Request extends Omit<FetchArgs, 'headers'> {
+  /**
+   * For a write that must not happen twice. Until it succeeds, every try carries the same Idempotency-Key. Tries are
+   * the same when their address and JSON body are, or else when they give the same name here.
+   */
+  once?: true | string;
+}
+
+const baseQuery: BaseQueryFn<string | Request, unknown, Failure> = (args, queryApi) =>
+  authorized(queryApi, async (credentials) => {
+    const { once, ...fetchArgs }: Request = typeof args === 'string' ? { url: args } : args;
+    const write = once === true ? JSON.stringify([fetchArgs.url, fetchArgs.body]) : once;
+    const headers = { ...credentials, 'idempotency-key': write && writeKeys.of(write) };
+    const { data, error, meta } = await request({ ...fetchArgs, headers }, queryApi, {});
+    if (write && !error) writeKeys.settle(write);
     const serverTime = meta?.response?.headers.get(SERVER_TIME_HEADER);
     if (serverTime) queryApi.dispatch(clockRead(Date.parse(serverTime) - Date.now()));
-    return error ? { error: toFailure(error) } : { data };
+    return error ? { error: failureOfFetch(error) } : { data };
   });
 
 /** The one API. Each feature adds its endpoints with `injectEndpoints`. */
 export const api = createApi({
   baseQuery,
-  tagTypes: ['Me', 'Stores', 'Models', 'Draws', 'Roles'],
+  tagTypes: ['Me', 'Stores', 'Models', 'Draws', 'Roles', 'FeedKeys'],
   refetchOnReconnect: true,
   refetchOnMountOrArgChange: 30,
   endpoints: () => ({}),

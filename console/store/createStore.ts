@@ -1,7 +1,16 @@
-import { combineSlices, configureStore, isRejectedWithValue, type Middleware } from '@reduxjs/toolkit';
+import {
+  combineSlices,
+  configureStore,
+  isRejectedWithValue,
+  type Middleware,
+  type Reducer,
+  type UnknownAction,
+} from '@reduxjs/toolkit';
 import { setupListeners } from '@reduxjs/toolkit/query';
+import pick from 'lodash/pick';
 import type { ClientConfig } from '#domain/api/clientConfig';
-import { refusalOf } from '../utils/failure';
+import { refusalOf } from '#domain/api/failure';
+import { drafts } from '../utils/drafts';
 import { api, type Services } from './api';
 import { desk } from './desk';
 import { accountChanged, session } from './session';
@@ -13,9 +22,17 @@ interface Settings {
   isDemo: boolean;
 }
 
-const reducer = combineSlices(api, session, toasts, desk, storeList, {
+const slices = combineSlices(api, session, toasts, desk, storeList, {
   settings: (state: Settings = { mapTiles: null, isDemo: false }) => state,
 });
+
+export type RootState = ReturnType<typeof slices>;
+
+/** Nothing that one operator typed or was told may show to the next. */
+const reducer: Reducer<RootState, UnknownAction, Partial<RootState>> = (state, action) => {
+  const kept = state && accountChanged.match(action) ? pick(state, api.reducerPath, 'session', 'settings') : state;
+  return slices(kept, action);
+};
 
 /** A 403 means that the operator's role has changed under them, so the pages on offer must change too. */
 const recheckRole: Middleware = (store) => (next) => (action) => {
@@ -36,12 +53,11 @@ export function createStore(services: Services, { mapTiles, emulators }: ClientC
   });
   setupListeners(store.dispatch);
   services.auth.watch((email) => {
-    // Nothing that one operator loaded may show to the next.
+    if (email) drafts.handTo(email);
     store.dispatch(api.util.resetApiState());
     store.dispatch(accountChanged(email));
   });
   return store;
 }
 
-export type RootState = ReturnType<typeof reducer>;
 export type AppDispatch = ReturnType<typeof createStore>['dispatch'];

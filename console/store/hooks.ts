@@ -1,5 +1,6 @@
 import { useCallback, useEffect, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
+import { useLocation } from 'react-router';
 import { SECOND_MS } from '#domain/time';
 import type { Auth } from '../utils/services/auth';
 import type { AppDispatch, RootState } from './createStore';
@@ -12,9 +13,15 @@ export function useAuth(): Auth {
   return useAppDispatch()((_dispatch, _getState, { auth }) => auth);
 }
 
-export function useToast(): (message: string, tone?: 'good' | 'bad') => void {
+/** The news is of the page, unless another subject is named, and replaces what was last said of it. */
+export function useToast(named?: string): (message: string, tone?: 'good' | 'bad') => void {
   const dispatch = useAppDispatch();
-  return useCallback((message, tone) => void dispatch(toastShown(message, tone)), [dispatch]);
+  const { pathname } = useLocation();
+  const subject = named ?? pathname;
+  return useCallback(
+    (message, tone = 'good') => void dispatch(toastShown({ message, tone, subject })),
+    [dispatch, subject],
+  );
 }
 
 /** The server's time, ticking. A device with a wrong clock changes nothing. */

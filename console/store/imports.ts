@@ -1,3 +1,4 @@
+import { failureOfReply, type Failure } from '#domain/api/failure';
 import {
   ImportFailure,
   type ImportEvent,
@@ -6,7 +7,6 @@ import {
   type ImportResult,
 } from '#domain/api/imports';
 import type { ImportKind } from '#domain/importFields';
-import { failureOfReply, type Failure } from '../utils/failure';
 import { api, authorized, type Outcome, type Services } from './api';
 import type { AppDispatch } from './createStore';
 

@@ -4,6 +4,8 @@ interface Toast {
   id: string;
   message: string;
   tone: 'good' | 'bad';
+  /** What it is news of. */
+  subject: string;
 }
 
 export const toasts = createSlice({
@@ -11,15 +13,16 @@ export const toasts = createSlice({
   initialState: [] as Toast[],
   reducers: {
     toastShown: {
-      prepare: (message: string, tone: Toast['tone'] = 'good') => ({ payload: { id: nanoid(), message, tone } }),
-      // Bad news stays until it is dismissed; good news gives way to the next.
+      prepare: (toast: Omit<Toast, 'id'>) => ({ payload: { id: nanoid(), ...toast } }),
+      // Bad news stays until it is dismissed, or there is later news of its subject. Good news gives way to any.
       reducer: (state, { payload }: PayloadAction<Toast>) => [
-        ...state.filter(({ tone, message }) => tone === 'bad' && message !== payload.message),
+        ...state.filter(({ tone, subject }) => tone === 'bad' && subject !== payload.subject),
         payload,
       ],
     },
     toastDismissed: (state, { payload }: PayloadAction<string>) => state.filter(({ id }) => id !== payload),
+    subjectSettled: (state, { payload }: PayloadAction<string>) => state.filter(({ subject }) => subject !== payload),
   },
 });
 
-export const { toastShown, toastDismissed } = toasts.actions;
+export const { toastShown, toastDismissed, subjectSettled } = toasts.actions;

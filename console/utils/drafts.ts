@@ -1,4 +1,5 @@
 const PREFIX = 'console.draft.';
+const OWNER_KEY = 'console.draftOwner';
 const onScreen = new Set<string>();
 
 /** Unsaved edits, kept for the life of the tab so that a crash, a reload or an ended sign-in loses none. */
@@ -21,6 +22,11 @@ export const drafts = {
   clear(): void {
     for (const key of Object.keys(sessionStorage)) if (key.startsWith(PREFIX)) sessionStorage.removeItem(key);
     onScreen.clear();
+  },
+  /** Drafts wait for the operator who wrote them, and go when another signs in. */
+  handTo(email: string): void {
+    if ((sessionStorage.getItem(OWNER_KEY) ?? email) !== email) drafts.clear();
+    sessionStorage.setItem(OWNER_KEY, email);
   },
   isEditing: (): boolean => onScreen.size > 0,
 };

@@ -1,34 +1,45 @@
-import { ErrorReply } from '#domain/api/common';
+import { toFailure, type Refusal } from '#domain/api/failure';
 import { SECOND_MS } from '#domain/time';
 import { t } from './strings';
+import { errors } from './strings/en';
+import { reasonMessage } from './validation';
 
 export const REQUEST_TIMEOUT_MS = 20 * SECOND_MS;
 
-export type Refusal = { kind: 'refused'; status: number } & ErrorReply['error'];
+type PlainCode = keyof typeof errors.codes;
 
-/** Every way in which a request ends without its data. */
-export type Failure = { kind: 'offline' | 'timeout' | 'broken' } | Refusal;
-
-/** Reads an error reply. Anything but the API's own shape, such as a proxy's error page, is `broken`. */
-export function failureOfReply(status: number, body: unknown): Failure {
-  const reply = ErrorReply.safeParse(body);
-  return reply.success ? { kind: 'refused', status, ...reply.data.error } : { kind: 'broken' };
+function refusalMessage(refusal: Refusal): string {
+  switch (refusal.code) {
+    case 'invalid_input': {
+      const [problem] = refusal.values.problems ?? [];
+      // An id comes from the page's address, never from a field.
+      if (problem?.field === 'id') return t('errors.notFound.route');
+      return t('errors.invalid', { reason: reasonMessage(problem ?? { reason: 'invalid' }) });
+    }
+    case 'not_found':
+      return t(`errors.notFound.${refusal.values.what in errors.notFound ? refusal.values.what : 'route'}`);
+    case 'rate_limited':
+      return t('errors.rateLimited', { count: refusal.values.seconds });
+    case 'code_taken':
+    case 'code_fixed':
+      return t(`errors.${refusal.code}`, refusal.values);
+    case 'bad_picture':
+      if (refusal.values.reason !== 'too_many_pixels') return t(`errors.picture.${refusal.values.reason}`);
+      return t('errors.picture.too_many_pixels', refusal.values);
+    default: {
+      if (refusal.code === 'file_too_large' && 'megabytes' in refusal.values) {
+        return t('errors.overMegabytes', refusal.values);
+      }
+      const code: PlainCode = refusal.code;
+      // A newer server may know codes that this page does not.
+      return t(code in errors.codes ? `errors.codes.${code}` : 'errors.refused');
+    }
+  }
 }
 
-function asFailure(error: unknown): Failure {
-  return typeof error === 'object' && error !== null && 'kind' in error ? (error as Failure) : { kind: 'broken' };
-}
-
-export function refusalOf(error: unknown): Refusal | undefined {
-  const failure = asFailure(error);
-  return failure.kind === 'refused' ? failure : undefined;
-}
-
-export function isUnreachable(error: unknown): boolean {
-  return ['offline', 'timeout'].includes(asFailure(error).kind);
-}
-
+/** Why a request failed, in the operator's language. */
 export function failureMessage(error: unknown): string {
-  const failure = asFailure(error);
-  return failure.kind === 'refused' ? failure.message : t(`errors.${failure.kind}`);
+  const failure = toFailure(error);
+  if (failure.kind === 'refused') return refusalMessage(failure);
+  return t(failure.kind === 'broken' && failure.service ? `errors.down.${failure.service}` : `errors.${failure.kind}`);
 }

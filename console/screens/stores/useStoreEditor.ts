@@ -1,11 +1,12 @@
 import { useState } from 'react';
 import { useNavigate } from 'react-router';
+import { refusalOf } from '#domain/api/failure';
 import type { OperatorStore, StoreInput } from '#domain/api/stores';
 import { sameHoursEveryDay } from '#domain/openHours';
 import { useAppDispatch, useToast } from '../../store/hooks';
 import { storesApi, useCreateStoreMutation, useUpdateStoreMutation } from '../../store/stores';
-import { refusalOf } from '../../utils/failure';
 import { useEditor, type Editor } from '../../utils/hooks/useEditor';
+import { failureMessage } from '../../utils/failure';
 import { strings } from '../../utils/strings';
 import {
   mergeEdits,
@@ -114,7 +115,7 @@ export function useStoreEditor(saved: OperatorStore | null, usualTimeZone: strin
       } catch (failure) {
         const refusal = refusalOf(failure);
         const field = refusal && FIELD_OF_REFUSAL[refusal.code];
-        if (field) form.setError(field, { message: refusal.message }, { shouldFocus: true });
+        if (field) form.setError(field, { message: failureMessage(refusal) }, { shouldFocus: true });
         else setError(failure);
       }
     })();

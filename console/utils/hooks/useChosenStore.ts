@@ -1,24 +1,32 @@
 import { useEffect } from 'react';
 import { useSearchParams } from 'react-router';
+import { useOperator } from './useOperator';
 
-const REMEMBERED_KEY = 'console.store';
+const LAST_USED_KEY = 'console.store';
+
+interface Choice<Store> {
+  store: Store | undefined;
+  /** The chosen store is no longer among the operator's. No other takes its place until they choose one. */
+  isGone: boolean;
+  choose: (id: string) => void;
+}
 
 /** The store in the address, or else the one last used on this device, or else the operator's only store. */
-export function useChosenStore<Store extends { id: string }>(
-  stores: readonly Store[],
-): [chosen: Store | undefined, choose: (id: string) => void] {
+export function useChosenStore<Store extends { id: string }>(stores: readonly Store[]): Choice<Store> {
   const [params, setParams] = useSearchParams();
+  const ownKey = `${LAST_USED_KEY}.${useOperator().email}`;
   const named = params.get('store');
-  const wanted = named ?? localStorage.getItem(REMEMBERED_KEY);
-  const chosen = stores.find(({ id }) => id === wanted) ?? (stores.length === 1 ? stores[0] : undefined);
-  const chosenId = chosen?.id;
+  const wanted = named ?? localStorage.getItem(ownKey);
+  const find = (wantedId: string | null): Store | undefined => stores.find(({ id }) => id === wantedId);
+  const store = wanted ? find(wanted) : stores.length === 1 ? stores[0] : find(localStorage.getItem(LAST_USED_KEY));
+  const chosenId = store?.id;
 
   useEffect(() => {
     if (!chosenId) return;
-    localStorage.setItem(REMEMBERED_KEY, chosenId);
+    for (const key of [LAST_USED_KEY, ownKey]) localStorage.setItem(key, chosenId);
     // Pinned in the address, so that a choice in another tab cannot move this desk to another store.
     if (chosenId !== named) setParams({ store: chosenId }, { replace: true });
-  }, [chosenId, named, setParams]);
+  }, [chosenId, named, ownKey, setParams]);
 
-  return [chosen, (id) => setParams({ store: id }, { replace: true })];
+  return { store, isGone: Boolean(wanted) && !store, choose: (id) => setParams({ store: id }, { replace: true }) };
 }

@@ -20,6 +20,10 @@ export const common = {
     label: 'Store',
     placeholder: 'Search by name or code',
     choose: { title: 'Choose a store', description: 'Pick one in the box above. This device will remember it.' },
+    gone: {
+      title: 'This store is no longer one of yours',
+      description: 'Nothing more is sent for it from here. Choose a store in the box above, or ask an admin.',
+    },
     none: { title: 'No store to show', description: 'An admin can add or reactivate stores under Stores.' },
   },
   staleSince: 'Could not refresh. Showing what was loaded on {{moment}}.',

@@ -22,6 +22,10 @@ export const common: Translation<typeof en> = {
     label: '店舗',
     placeholder: '店舗名・コードで検索',
     choose: { title: '店舗を選択してください', description: '上の欄で選んだ店舗は、この端末に記憶されます。' },
+    gone: {
+      title: 'この店舗は担当から外れました',
+      description: 'この店舗の操作はできません。上の欄で店舗を選び直すか、管理者にご確認ください。',
+    },
     none: { title: '表示できる店舗がありません', description: '店舗の追加や再開は、管理者が「店舗」から行えます。' },
   },
   staleSince: '最新の情報を取得できません。{{moment}}時点の内容を表示しています。',
