@@ -2,10 +2,10 @@ import { expect, type Page } from '@playwright/test';
 import axe from 'axe-core';
 
 // Text that is still fading in would be measured at the wrong contrast, so animations that end are awaited.
-const FIND_VIOLATIONS = `(async () => {
+const findViolations = (onlyRule?: string) => `(async () => {
   const ending = document.getAnimations().filter(({ effect }) => effect?.getComputedTiming().endTime !== Infinity);
   await Promise.allSettled(ending.map(({ finished }) => finished));
-  return (await axe.run({ preload: false })).violations;
+  return (await axe.run(${JSON.stringify({ preload: false, runOnly: onlyRule && [onlyRule] })})).violations;
 })()`;
 
 // React Native's animations move styles from script, frame by frame, where `getAnimations` cannot see them.
@@ -18,11 +18,11 @@ const UNTIL_STYLES_REST = `(async () => {
 })()`;
 
 /** Fails on any serious or critical fault that axe finds in the page as it now stands. */
-export async function expectAccessible(page: Page): Promise<void> {
+export async function expectAccessible(page: Page, onlyRule?: string): Promise<void> {
   // Evaluating the source, unlike adding a script tag, works under the page's Content-Security-Policy.
-  await page.evaluate(axe.source);
+  if (!(await page.evaluate('Boolean(window.axe)'))) await page.evaluate(axe.source);
   await page.evaluate(UNTIL_STYLES_REST);
-  const violations = await page.evaluate<axe.Result[]>(FIND_VIOLATIONS);
+  const violations = await page.evaluate<axe.Result[]>(findViolations(onlyRule));
   const faults = violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html.slice(0, 200)}\n${node.failureSummary}`));

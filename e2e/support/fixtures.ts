@@ -5,6 +5,7 @@ import { test as base, expect } from '@playwright/test';
 import { runCommand, skipsWithout, startDemo, type Demo } from '../../test/demo/index.ts';
 import { fakeCamera, type FakeCamera } from './camera.ts';
 import { CHROMIUM_PATH, chromiumOptions, NO_CHROMIUM } from './chromium.ts';
+import { collectGivenText } from './givenText.ts';
 
 export interface Options {
   /** The web builds that a spec opens. They are brought up to date first. */
@@ -96,7 +97,8 @@ export const test = base.extend<Options & TestFixtures, WorkerFixtures>({
   },
 
   pageFaults: ({}, use) => use([]),
-  context: async ({ context, pageFaults }, use) => {
+  context: async ({ context, pageFaults, builds }, use) => {
+    if (builds.app) await collectGivenText(context);
     context.on('weberror', (fault) => pageFaults.push(fault.error().stack || fault.error().message));
     context.on('console', (message) => {
       if (message.type() === 'error' && /Content Security Policy/.test(message.text())) pageFaults.push(message.text());

@@ -2,7 +2,6 @@ import { keepAlerts } from './alerts/keepAlerts';
 import { followChain } from './chain/followChain';
 import { removeOrphanedPhotos } from './charts/photos';
 import { followDemoClock } from './clock/followDemoClock';
-import { followLanguage } from './language/followLanguage';
 import { followDevice } from './network/followDevice';
 import { followOtherTabs, storeOnLeaving } from './persistence/keepStorageCurrent';
 import { followAuth } from './session/followAuth';
@@ -12,7 +11,6 @@ import type { BackgroundTask } from './types';
 import { followTickets } from './visits/followTickets';
 
 export const BACKGROUND_TASKS: BackgroundTask[] = [
-  followLanguage,
   followDevice,
   storeOnLeaving,
   followOtherTabs,

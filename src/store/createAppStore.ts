@@ -3,6 +3,7 @@ import { persistStore } from 'redux-persist';
 import { crashReporter } from '../utils/services/crashReporter';
 import { api } from './api/api';
 import { BACKGROUND_TASKS } from './backgroundTasks';
+import { followLanguage } from './language/followLanguage';
 import { Vault } from './persistence/Vault';
 import { createRootReducer } from './rootReducer';
 import type { AppDispatch, BackgroundTask, RootState, StoreServices, TaskContext } from './types';
@@ -43,10 +44,11 @@ export function createAppStore(): AppStore {
 
   function run(onReady: () => void): () => void {
     let stopped = false;
-    let stops: ReturnType<BackgroundTask>[] = [];
+    // The screen that says that stored state will not load needs its language too.
+    const stops = [startTask(followLanguage)];
     void loaded.then(() => {
       if (stopped) return;
-      stops = BACKGROUND_TASKS.map(startTask);
+      stops.push(...BACKGROUND_TASKS.map(startTask));
       onReady();
     });
     return () => {

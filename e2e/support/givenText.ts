@@ -1,0 +1,28 @@
+import type { BrowserContext } from '@playwright/test';
+
+const collected = new WeakMap<BrowserContext, Set<string>>();
+
+/** Such as "female" or "bigSmile", which a screen must put into words. */
+const CODE = /^[a-z][a-zA-Z_]*$/;
+
+function textsIn(value: unknown): string[] {
+  if (typeof value === 'string') return CODE.test(value) ? [] : [value];
+  if (typeof value !== 'object' || value === null) return [];
+  // A store that has a Japanese name or address has no cause to show another.
+  const japanese = (value as { translations?: { ja?: object } }).translations?.ja;
+  return Object.values({ ...value, ...(japanese && { ...japanese, translations: null }) }).flatMap(textsIn);
+}
+
+/** Notes what is typed and what the server gives as data, which is in whatever language its author chose. */
+export async function collectGivenText(context: BrowserContext): Promise<void> {
+  const texts = new Set<string>();
+  collected.set(context, texts);
+  await context.exposeFunction('noteTyped', (text: string) => void texts.add(text));
+  await context.addInitScript(`addEventListener('input', ({ target }) => noteTyped(target.value), true)`);
+  context.on('response', async (response) => {
+    if (!response.ok() || !response.headers()['content-type']?.includes('json')) return;
+    for (const text of textsIn(await response.json().catch(() => null))) texts.add(text);
+  });
+}
+
+export const givenText = (context: BrowserContext): string[] => [...(collected.get(context) ?? [])];
