@@ -1,6 +1,8 @@
 import type { Auth } from 'firebase-admin/auth';
 import { LRUCache } from 'lru-cache';
+import type { Agent } from 'node:http';
 import { SECOND_MS } from '#domain/time';
+import { oneAtATime } from '../oneAtATime.ts';
 import { Outage } from './outage.ts';
 
 export interface Identity {
@@ -26,24 +28,41 @@ function isOutage({ code = '', message }: Error & { code?: string }): boolean {
   return !code.startsWith('auth/') || code === 'auth/internal-error' || KEY_OUTAGE.test(message);
 }
 
-/** The SDK fetches keys with no time limit. */
-function withinTimeout<Result>(work: Promise<Result>): Promise<Result> {
+/** For the Firebase app's `httpAgent`. The SDK fetches keys with no time limit, and would never close a silent socket. */
+export function withSocketDeadline(agent: Agent, timeoutMs = TIMEOUT_MS): Agent {
+  const connect = agent.createConnection.bind(agent);
+  agent.createConnection = (...details) => {
+    const socket = connect(...details);
+    const timer = setTimeout(() => socket?.destroy(new Error('Timed out')), timeoutMs);
+    return socket?.once('close', () => clearTimeout(timer));
+  };
+  return agent;
+}
+
+function withinTimeout<Result>(work: (isLate: () => boolean) => Promise<Result>): Promise<Result> {
   return new Promise((resolve, reject) => {
-    const timer = setTimeout(() => reject(new Error('Timed out')), TIMEOUT_MS);
-    work.then(resolve, reject).finally(() => clearTimeout(timer));
+    let isLate = false;
+    const timer = setTimeout(() => ((isLate = true), reject(new Error('Timed out'))), TIMEOUT_MS);
+    work(() => isLate)
+      .then(resolve, reject)
+      .finally(() => clearTimeout(timer));
   });
 }
 
 /** Firebase Authentication. A token's signature is checked once; whether its account still exists is not its concern. */
 export function firebaseIdentity(auth: Auth): IdentityProvider {
   const verified = new LRUCache<string, { identity: Identity; expiresAtMs: number }>({ max: MAX_CACHED_TOKENS });
+  // While the SDK has no keys, each check fetches them. With keys, a check waits for nothing, so taking turns is free.
+  const inTurn = oneAtATime();
 
   return {
     async verify(token) {
       const known = verified.get(token);
       if (known && Date.now() < known.expiresAtMs) return known.identity;
 
-      const claims = await withinTimeout(auth.verifyIdToken(token)).catch((error) => {
+      const claims = await withinTimeout((isLate) =>
+        inTurn(async () => (isLate() ? null : auth.verifyIdToken(token))),
+      ).catch((error) => {
         if (!(error instanceof SyntaxError) && isOutage(error)) throw new Outage('signIn', error);
       });
       if (!claims) return null;
@@ -56,7 +75,7 @@ export function firebaseIdentity(auth: Auth): IdentityProvider {
     },
 
     async deleteUser(authId) {
-      await withinTimeout(auth.deleteUser(authId)).catch((error) => {
+      await withinTimeout(() => auth.deleteUser(authId)).catch((error) => {
         if (error.code !== 'auth/user-not-found') throw new Outage('signIn', error);
       });
     },

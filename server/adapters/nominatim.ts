@@ -41,7 +41,8 @@ const isStation = ({ category, type }: Place): boolean => STATION_CATEGORIES.has
 function toStations(places: Place[]): Station[] {
   const stations = new Map<string, Station>();
   for (const place of places.toSorted((a, b) => Number(isStation(b)) - Number(isStation(a)))) {
-    const name = place.display_name.slice(0, LIMITS.stationNameLength).replace(/\p{Surrogate}$/u, '');
+    // PostgreSQL can store neither NUL nor half of a surrogate pair.
+    const name = place.display_name.slice(0, LIMITS.stationNameLength).replace(/[\0\p{Surrogate}]/gu, '');
     // A station is often mapped once for each line, and a customer could not tell those entries apart.
     if (!stations.has(name)) stations.set(name, { name, lat: place.lat, lon: place.lon });
   }

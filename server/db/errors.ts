@@ -16,16 +16,17 @@ export function violates(error: unknown, constraint: string): boolean {
   return driverErrorOf(error)?.constraint === constraint;
 }
 
-// Network failures, then SQLSTATEs: connection exception, shutting down or starting, too many connections, read only.
-const OUTAGE_CODE =
-  /^(ECONN(REFUSED|RESET)|EPIPE|ETIMEDOUT|E(HOST|NET)UNREACH|ENOTFOUND|EAI_AGAIN|08\d{3}|57P0[123]|53300|25006)$/;
+const NETWORK_FAILURE = /^(ECONN(REFUSED|RESET)|EPIPE|ETIMEDOUT|E(HOST|NET)UNREACH|ENOTFOUND|EAI_AGAIN)$/;
+// The connection; disk, memory or connections used up; stopping, starting or a statement's timeout; read only;
+// an idle transaction's timeout; a lock's timeout; a table that is missing, as during a restore.
+const OUTAGE_STATE = /^(08...|53...|57...|25006|25P03|55P03|42P01)$/;
 // pg gives these no code.
 const OUTAGE_MESSAGE =
   /^(Connection terminated|Query read timeout|timeout exceeded when trying to connect|Client .* is not queryable)/;
 
 export function isDatabaseOutage(error: unknown): boolean {
-  const cause = driverErrorOf(error);
-  return cause !== undefined && (OUTAGE_CODE.test(cause.code ?? '') || OUTAGE_MESSAGE.test(cause.message));
+  const { code = '', message = '' } = driverErrorOf(error) ?? {};
+  return NETWORK_FAILURE.test(code) || OUTAGE_STATE.test(code) || OUTAGE_MESSAGE.test(message);
 }
 
 /** An error that is safe to log. Drizzle quotes a query's parameters, and PostgreSQL the offending values. */

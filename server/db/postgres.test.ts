@@ -1,7 +1,7 @@
 import { sql } from 'drizzle-orm';
-import { afterAll, beforeAll, describe, expect, inject, it } from 'vitest';
+import { afterAll, beforeAll, describe, expect, inject, it, vi } from 'vitest';
 import { createDatabase, startPostgres, type PostgresCluster } from '../testing/postgresCluster.ts';
-import { queryRows, type Database } from './database.ts';
+import { lockUntilCommit, queryRows, type Database } from './database.ts';
 import { isDatabaseOutage } from './errors.ts';
 import { openPostgres } from './postgres.ts';
 
@@ -40,8 +40,28 @@ describe.skipIf(!inject('postgresUrl'))('PostgreSQL', () => {
     await close();
   });
 
+  it("frees a frozen process's locks by itself, and meanwhile keeps nobody waiting for long", async () => {
+    const url = await createDatabase(cluster.url);
+    const frozen = await openPostgres(url, { timeoutsMs: { idleTransaction: 1500 } });
+    const other = await openPostgres(url, { timeoutsMs: { lock: 50, statement: 300 } });
+    const takeLock = () => other.db.transaction((tx) => lockUntilCommit(tx, 'held')).then(() => 'taken');
+
+    const outcome = frozen.db.transaction(async (tx) => {
+      await lockUntilCommit(tx, 'held');
+      await expect(takeLock()).rejects.toMatchObject({ cause: { code: '55P03' } });
+      await vi.waitFor(takeLock, 10_000);
+      await tx.execute(sql`select 1`);
+    });
+    expect(await outcome.catch(isDatabaseOutage)).toBe(true);
+    expect(await other.db.execute(sql`select pg_sleep(30)`).catch(isDatabaseOutage)).toBe(true);
+    await Promise.all([frozen.close(), other.close()]);
+  });
+
   it('gives up on a connection that stops answering, and never uses it again', async () => {
-    const { db, close } = await openPostgres(await createDatabase(cluster.url), { poolSize: 1, queryTimeoutMs: 2000 });
+    const { db, close } = await openPostgres(await createDatabase(cluster.url), {
+      poolSize: 1,
+      timeoutsMs: { reply: 2000 },
+    });
     const backendOf = async (on: Database) =>
       (await queryRows<{ pid: number }>(on, sql`select pg_backend_pid() as pid`))[0]!.pid;
 

@@ -5,8 +5,15 @@ import { DRIZZLE_OPTIONS, MIGRATIONS, type Connection } from './database.ts';
 import { isDatabaseOutage } from './errors.ts';
 
 const CONNECT_TIMEOUT_MS = 5000;
-/** A host that vanishes closes no connection, and TCP would take a quarter of an hour to give up on the pool. */
-const QUERY_TIMEOUT_MS = 60_000;
+
+/** The database enforces the first three, so they also hold for a process that has frozen. */
+const TIMEOUTS_MS = {
+  lock: 5000,
+  idleTransaction: 15_000,
+  statement: 60_000,
+  /** A host that vanishes closes no connection, and TCP would take a quarter of an hour to give up on the pool. */
+  reply: 65_000,
+};
 
 // A broken connection also fails its query, which is where it is handled. An unheard event would end the process.
 const ignore = (): void => {};
@@ -47,11 +54,20 @@ function drizzleOver(pool: pg.Pool): NodePgDatabase {
 /** Connects and migrates. Any number of processes may do so at once. */
 export async function openPostgres(
   url: string,
-  { poolSize = 10, queryTimeoutMs = QUERY_TIMEOUT_MS } = {},
+  { poolSize = 10, timeoutsMs }: { poolSize?: number; timeoutsMs?: Partial<typeof TIMEOUTS_MS> } = {},
 ): Promise<Connection> {
   const config = { connectionString: url, connectionTimeoutMillis: CONNECT_TIMEOUT_MS, keepAlive: true };
   await migrateAlone(config);
-  const pool = new pg.Pool({ ...config, max: poolSize, query_timeout: queryTimeoutMs });
-  pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));
+  const { lock, idleTransaction, statement, reply } = { ...TIMEOUTS_MS, ...timeoutsMs };
+  const pool = new pg.Pool({
+    ...config,
+    max: poolSize,
+    query_timeout: reply,
+    // Not start-up parameters, which a pooler would refuse.
+    onConnect: (client) =>
+      client.on('error', ignore).query(`set lock_timeout = ${lock}; set statement_timeout = ${statement};
+        set idle_in_transaction_session_timeout = ${idleTransaction}`),
+  });
+  pool.on('error', ignore);
   return { db: drizzleOver(pool), close: () => pool.end() };
 }

@@ -1,8 +1,12 @@
+import { sql } from 'drizzle-orm';
 import { execFileSync } from 'node:child_process';
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { expect, inject, it, onTestFinished } from 'vitest';
+import { SECOND_MS } from '#domain/time';
+import { queryRows } from '../db/database.ts';
+import { describeOnPostgres } from '../testing/describeApi.ts';
 import { ADMIN_EMAIL, storeInput } from '../testing/fixtures.ts';
 import { KeyServer } from '../testing/keyServer.ts';
 import { createDatabase, findPostgres } from '../testing/postgresCluster.ts';
@@ -45,4 +49,37 @@ it.skipIf(!clusterUrl)("restores a running server's backup whole, by the manual'
   expect((await after.request('GET', '/stamps', ann)).body.stamps).toEqual(stamps);
   const added = await after.request('POST', '/operator/stores', { ...admin, body: storeInput({ code: 'NEW' }) });
   expect(added.body).toMatchObject({ code: 'NEW' });
+});
+
+describeOnPostgres('a restore under running servers', (api) => {
+  it('leaves none of them with what was undone, or with what it read midway', async () => {
+    const folder = mkdtempSync(join(tmpdir(), 'salon-backup-'));
+    onTestFinished(() => rmSync(folder, { recursive: true }));
+    const [database] = await queryRows<{ name: string }>(api.db, sql`select current_database() as name`);
+    const [url, backup] = [new URL(database!.name, clusterUrl).href, join(folder, 'salon.dump')];
+    const other = await api.secondProcess();
+    const { id } = await api.addStore({ name: 'Kept' });
+    const rename = (name: string) => api.admin.put(`/operator/stores/${id}`, storeInput({ code: '001', name }));
+    async function namesOnOther() {
+      api.clock.advance(SECOND_MS);
+      return (await other.anonymous.get('/stores')).body.stores.map(({ name }: { name: string }) => name);
+    }
+
+    run('pg_dump', '--format=custom', `--file=${backup}`, url);
+    await rename('Undone');
+    expect(await namesOnOther()).toEqual(['Undone']);
+    run('pg_restore', '--clean', `--dbname=${url}`, backup);
+    await rename('Later');
+    expect(await namesOnOther()).toEqual(['Later']);
+
+    await api.db.execute(sql`drop schema public, drizzle cascade; create schema public`);
+    api.clock.advance(SECOND_MS);
+    expect((await other.anonymous.get('/stores')).status).toBe(503);
+    run('pg_restore', '--section=pre-data', `--dbname=${url}`, backup);
+    run('pg_restore', '--data-only', '--table=revisions', `--dbname=${url}`, backup);
+    expect(await namesOnOther()).toEqual([]);
+    run('pg_restore', '--data-only', '--table=stores', `--dbname=${url}`, backup);
+    run('pg_restore', '--section=post-data', `--dbname=${url}`, backup);
+    expect(await namesOnOther()).toEqual(['Kept']);
+  });
 });

@@ -1,7 +1,7 @@
 import type { FastifyRequest } from 'fastify';
 import { createRequire } from 'node:module';
 import { scrubReport } from '#domain/scrub';
-import { routeOf } from './logging.ts';
+import { routeOf } from '../http/logging.ts';
 import type { OptionalServices } from './settings.ts';
 import { PRODUCT } from './product.ts';
 

@@ -3,13 +3,14 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { gzipSync } from 'node:zlib';
 import { afterAll, expect, it, vi } from 'vitest';
+import { send } from '../../test/demo/index.ts';
 import type { Module } from '../context.ts';
+import { DEFAULT_RATES } from '../http/server.ts';
 import { describeApi } from '../testing/describeApi.ts';
 import { productionEnvironment } from '../testing/production.ts';
 import { startReportCollector } from '../testing/serverProcess.ts';
 import type { TestApi } from '../testing/testApi.ts';
 import { productionOptions } from './production.ts';
-import { STATION_SEARCHES_PER_MINUTE } from './rateLimits.ts';
 import { readSettings } from './settings.ts';
 import { PAGE_ROUTE } from './webApps.ts';
 
@@ -80,9 +81,10 @@ describeApi('production', (api) => {
     expect(await statuses(3, (n) => anonymous.get('/live', from(`203.0.113.${n}`)))).toEqual([200, 200, 429]);
   });
 
-  it('limits station searches more tightly', async () => {
-    const { anonymous } = await inProduction(api);
-    const seen = await statuses(STATION_SEARCHES_PER_MINUTE + 1, () => anonymous.get('/stations?q=Shibuya'));
+  it('limits station searches more tightly, also when one is repeated over a socket', async () => {
+    const { app } = await inProduction(api);
+    const origin = await app.listen({ host: '127.0.0.1', port: 0 });
+    const seen = await statuses(DEFAULT_RATES.stationSearches + 1, () => send(`${origin}/stations?q=Shibuya`, 'GET'));
     expect(seen.slice(-2)).toEqual([200, 429]);
   });
 
@@ -98,7 +100,7 @@ describeApi('production', (api) => {
 
   it('lets pages reach only the services that are set', async () => {
     const { anonymous } = await inProduction(api, { MAP_TILES_URL: 'https://{s}.tiles.example.com/{z}/{x}/{y}.png' });
-    const policy = String((await anonymous.get('/app/')).headers['content-security-policy']).split('; ');
+    const policy = String((await anonymous.get('/app/')).headers['content-security-policy']).split(';');
     expect(policy).toContain("script-src 'self' 'wasm-unsafe-eval'");
     expect(policy).toContain("frame-ancestors 'none'");
     expect(policy.find((line) => line.startsWith('img-src'))).toContain('https://*.tiles.example.com');

@@ -2,10 +2,8 @@ import type { ClientConfig } from '#domain/api/clientConfig';
 import { MINUTE_MS, SECOND_MS } from '#domain/time';
 import type { AppOptions } from '../app.ts';
 import type { Module } from '../context.ts';
+import { logOptions } from '../http/logging.ts';
 import { crashReporter, type ReportCrash } from './crashReports.ts';
-import { logOptions, logRequests } from './logging.ts';
-import { limitRates } from './rateLimits.ts';
-import { addSecurityHeaders } from './securityHeaders.ts';
 import type { Settings } from './settings.ts';
 import { optionalClientConfig, PAGE_ROUTE, webApps } from './webApps.ts';
 
@@ -16,7 +14,7 @@ const KEEP_ALIVE_MS = 620 * SECOND_MS;
 
 const home: Module = (app) => void app.get('/', PAGE_ROUTE, (_request, reply) => reply.redirect('/app/'));
 
-/** Everything that `serve` puts around the API: logs, headers, limits, crash reports and the web apps. */
+/** What `serve` sets: logs, proxies, rates, crash reports and the web apps. */
 export function productionOptions(settings: Settings, dist?: string): AppOptions & { reportCrash: ReportCrash } {
   const clientConfig: ClientConfig = {
     firebase: {
@@ -37,12 +35,7 @@ export function productionOptions(settings: Settings, dist?: string): AppOptions
       requestTimeout: REQUEST_TIMEOUT_MS,
       keepAliveTimeout: KEEP_ALIVE_MS,
     },
-    beforeRoutes(app) {
-      addSecurityHeaders(app);
-      logRequests(app);
-      const perMinute = { account: settings.RATE_LIMIT_PER_ACCOUNT, address: settings.RATE_LIMIT_PER_ADDRESS };
-      limitRates(app, perMinute, proxies);
-    },
+    rates: { account: settings.RATE_LIMIT_PER_ACCOUNT, address: settings.RATE_LIMIT_PER_ADDRESS },
     modules: [home, ...webApps(() => clientConfig, dist)],
     reportCrash: crashReporter(settings, 'production'),
   };

@@ -1,7 +1,8 @@
 import { applicationDefault, initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
+import { Agent } from 'node:https';
 import { firebaseImageStore } from '../adapters/firebaseImageStore.ts';
-import { firebaseIdentity, type IdentityProvider } from '../adapters/identity.ts';
+import { firebaseIdentity, withSocketDeadline, type IdentityProvider } from '../adapters/identity.ts';
 import { nominatim } from '../adapters/nominatim.ts';
 import { buildApp } from '../app.ts';
 import { UsageError } from '../cli/usageError.ts';
@@ -25,7 +26,11 @@ export async function serve(settings: Settings, identity?: IdentityProvider): Pr
   keepHeapTight();
   const { DATABASE_URL, DATABASE_POOL_SIZE, HOST, PORT } = settings;
   const database = await openPostgres(DATABASE_URL, { poolSize: DATABASE_POOL_SIZE }).catch(refuseDatabase);
-  const firebase = initializeApp({ projectId: settings.FIREBASE_PROJECT_ID, credential: applicationDefault() });
+  const firebase = initializeApp({
+    projectId: settings.FIREBASE_PROJECT_ID,
+    credential: applicationDefault(),
+    httpAgent: withSocketDeadline(new Agent()),
+  });
   const options = productionOptions(settings);
   const app = await buildApp(
     {

@@ -6,7 +6,7 @@ import { ClientConfig } from '#domain/api/clientConfig';
 import type { Module } from '../context.ts';
 import { PACKAGE_ROOT } from '../packageRoot.ts';
 import { Refusal } from '../refusals.ts';
-import { pageHeaders } from './securityHeaders.ts';
+import { securePage } from './pagePolicy.ts';
 import type { OptionalServices } from './settings.ts';
 
 export type ClientConfigFor = (request: FastifyRequest) => ClientConfig;
@@ -38,7 +38,7 @@ export function singlePageApp(name: string, configFor: ClientConfigFor, dist = j
         return reply.sendFile(path, root, path.startsWith('assets/') ? HASHED_FILES : {});
       }
       if (!existsSync(join(root, 'index.html'))) throw new Refusal('not_built', { name });
-      return reply.headers(pageHeaders(configFor(request))).sendFile('index.html', root);
+      return securePage(reply, configFor(request)).sendFile('index.html', root);
     });
   };
 }

@@ -14,8 +14,14 @@ const reported: Error[] = [];
 
 const probes: Module = (app, { db }) => {
   const config = { access: 'public' } as const;
-  app.post('/echo', { config, schema: { body: z.object({ pets: z.array(z.int()) }) } }, async ({ body }) => body);
+  app.post(
+    '/echo',
+    { config, schema: { body: z.object({ pets: z.array(z.int()).max(2) }) } },
+    async ({ body }) => body,
+  );
   app.post('/bodiless', { config }, async () => ({}));
+  app.get('/full-database', { config }, () => db.execute(sql`do $$ begin raise disk_full; end $$`));
+  app.get('/full-disk', { config }, () => Promise.reject(Object.assign(new Error('No space'), { code: 'ENOSPC' })));
   app.get('/bad-value', { config }, () => db.execute(sql`select ${SECRET}::uuid`));
   app.get('/duplicate', { config }, () =>
     db.execute(sql`insert into operators (email, role) values (${SECRET}, 'staff'), (${SECRET}, 'staff')`),
@@ -29,6 +35,17 @@ describeApi(
       const { status, body } = await api.anonymous.post('/echo', { pets: [1, 'two'] });
       expect([status, body.error.code]).toEqual([422, 'invalid_input']);
       expect(body.error.message).toMatch(/^pets\.1: /);
+      expect(body.error.values).toEqual({ problems: [{ field: 'pets.1', reason: 'required' }] });
+      expect((await api.anonymous.post('/echo', { pets: [1, 2, 3] })).body.error.values).toEqual({
+        problems: [{ field: 'pets', reason: 'too_many', limit: 2 }],
+      });
+    });
+
+    it.each(['database', 'disk'])('answers 503 when the %s is full', async (service) => {
+      expect(await api.anonymous.get(`/full-${service}`)).toMatchObject({
+        status: 503,
+        body: { error: { code: 'unavailable', values: { service } } },
+      });
     });
 
     it("gives the framework's refusals the standard shape and the server's time", async () => {

@@ -4,7 +4,7 @@ import get from 'lodash/get.js';
 import set from 'lodash/set.js';
 import { expect, it } from 'vitest';
 import { ErrorReply } from '#domain/api/common';
-import { BODY_LIMIT_BYTES } from '../app.ts';
+import { BODY_LIMIT_BYTES } from '../http/server.ts';
 import { serviceTurns } from '../db/schema/stations.ts';
 import { describeApi } from '../testing/describeApi.ts';
 import { newScene, ROUTES, send, type ExampleRequest } from '../testing/routeExamples.ts';

@@ -7,6 +7,7 @@ import { createServer } from 'node:http';
 import { Agent } from 'node:https';
 import { connect, type AddressInfo, type Socket } from 'node:net';
 import { json } from 'node:stream/consumers';
+import { withSocketDeadline } from '../adapters/identity.ts';
 
 export const PROJECT_ID = 'demo-salon-test';
 const KEY_ID = 'test-key';
@@ -23,10 +24,11 @@ class LoopbackAgent extends Agent {
 }
 
 /** The real Admin SDK, talking to the key server on this port. */
-export function authOnLoopback(port: number): { auth: Auth; close(): Promise<void> } {
+export function authOnLoopback(port: number, timeoutMs?: number): { auth: Auth; close(): Promise<void> } {
   process.env.METADATA_SERVER_DETECTION = 'none';
   const credential = { getAccessToken: async () => ({ access_token: 'test', expires_in: 3600 }) };
-  const app = initializeApp({ projectId: PROJECT_ID, credential, httpAgent: new LoopbackAgent(port) }, randomUUID());
+  const httpAgent = withSocketDeadline(new LoopbackAgent(port), timeoutMs);
+  const app = initializeApp({ projectId: PROJECT_ID, credential, httpAgent }, randomUUID());
   return { auth: getAuth(app), close: () => deleteApp(app) };
 }
 

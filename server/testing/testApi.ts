@@ -105,6 +105,7 @@ export class TestApi {
     };
     this.app = await buildApp(dependencies, {
       reportCrash: (error) => console.error(error),
+      rates: { stationSearches: 1_000_000 },
       ...this.setup,
       modules: [...(this.setup.modules ?? []), (_app, context) => void (this.context = context)],
     });

@@ -5,13 +5,13 @@ export const healthRoutes: Module = (app, { changes }) => {
   app.get(
     '/healthz',
     {
-      config: { access: 'public' },
+      // A load balancer must never take a refusal for ill health.
+      config: { access: 'public', rateLimit: false },
       schema: { summary: 'Whether the server can serve', response: { 200: z.object({ status: z.literal('ok') }) } },
     },
-    async (_request, reply) => {
+    async () => {
       // Proves that the database answered within the last second, at no cost for each phone that asks.
       await changes.revisions();
-      reply.header('cache-control', 'no-store');
       return { status: 'ok' as const };
     },
   );

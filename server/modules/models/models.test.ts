@@ -1,7 +1,7 @@
 import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import sharp from 'sharp';
+import sharp, { type Sharp } from 'sharp';
 import { afterAll, describe, expect, it } from 'vitest';
 import { MODEL_PICTURE_LIMITS } from '#domain/importFields';
 import { sharedData, skipSharedData } from '../../../test/demo/sharedData.ts';
@@ -59,6 +59,17 @@ describe('preparing a picture', () => {
     await expect(preparePicture(whole.subarray(0, whole.length / 2))).rejects.toThrow('damaged');
     await expect(preparePicture(huge)).rejects.toThrow('8000 × 7000, which is more than 50 megapixels');
   });
+
+  it('takes fewer pixels of a kind that needs much memory to decode', async () => {
+    const refusalOf = async (made: Sharp) => preparePicture(await made.toBuffer()).catch(({ values }) => values);
+    const deep = (width: number, height: number) => picture(width, height).toColourspace('rgb16');
+    const refusals = await Promise.all([
+      refusalOf(picture(4200, 4200).jpeg({ progressive: true, chromaSubsampling: '4:4:4' })),
+      refusalOf(deep(4200, 3000).png({ progressive: true, compressionLevel: 1 })),
+      refusalOf(deep(30_000, 420).png({ compressionLevel: 1 })),
+    ]);
+    expect(refusals).toMatchObject([16, 12, 12].map((megapixels) => ({ reason: 'too_many_pixels', megapixels })));
+  });
 });
 
 describeApi(
@@ -109,6 +120,24 @@ describeApi(
         expect.objectContaining({ by: 'admin@example.com', summary: 'Deactivated a cut model (female, long)' }),
       );
       expect((await api.admin.patch(`/operator/models/${crypto.randomUUID()}`, {})).status).toBe(404);
+    });
+
+    it('adds one model for an upload that is sent again, and records a repeated change once', async () => {
+      const send = async (colour: string) =>
+        api.admin.post('/operator/models', upload(await picture(60, 80, colour).png().toBuffer(), TAGS), {
+          'idempotency-key': 'upload',
+        });
+      const [first, again] = [await send('teal'), await send('teal')];
+      expect([again.status, again.body]).toEqual([201, first.body]);
+      expect((await send('red')).body.error.code).toBe('idempotency_key_reused');
+      expect(await listed()).toEqual([first.body.id]);
+
+      const deactivate = () => api.admin.patch(`/operator/models/${first.body.id}`, { active: false });
+      for (const { body } of await Promise.all([deactivate(), deactivate()])) expect(body.active).toBe(false);
+      expect((await api.admin.get('/operator/audit')).body.entries).toMatchObject([
+        { event: { code: 'model_deactivated', values: TAGS } },
+        { event: { code: 'model_added', values: TAGS } },
+      ]);
     });
 
     it('refuses an upload that lacks a tag, a file or a picture, or is too large', async () => {

@@ -1,14 +1,15 @@
 import { readFile } from 'node:fs/promises';
-import { IdParams } from '#domain/api/common';
+import { IdempotencyHeaders, IdParams } from '#domain/api/common';
 import { ModelList, ModelQuery, ModelTags, ModelUpdate, OperatorModel, OperatorModelList } from '#domain/api/models';
 import { MODEL_PICTURE_LIMITS } from '#domain/importFields';
 import { prebuilt } from '../../cache/replies.ts';
 import type { Module } from '../../context.ts';
 import { acceptUploads, receiveUpload, UploadedFile } from '../../http/uploads.ts';
-import { addModel, listActiveModels, listAllModels, updateModel } from './service.ts';
+import { ModelService } from './service.ts';
 
 export const modelRoutes: Module = async (app, context) => {
-  const { db, images, actorOf } = context;
+  const { actorOf } = context;
+  const models = context.use(ModelService);
   await acceptUploads(app);
 
   app.get(
@@ -20,14 +21,14 @@ export const modelRoutes: Module = async (app, context) => {
     prebuilt(context, {
       topics: ['models'],
       keyOf: ({ gender = '', length = '' }) => `${gender} ${length}`,
-      build: async (query: ModelQuery) => ({ models: await listActiveModels(db, query) }),
+      build: (query: ModelQuery) => models.listActive(query),
     }),
   );
 
   app.get(
     '/operator/models',
     { config: { access: 'admin' }, schema: { summary: 'All cut models', response: { 200: OperatorModelList } } },
-    async () => ({ models: await listAllModels(db, images) }),
+    () => models.listAll(),
   );
 
   app.post(
@@ -37,13 +38,15 @@ export const modelRoutes: Module = async (app, context) => {
       preValidation: receiveUpload(MODEL_PICTURE_LIMITS.fileBytes),
       schema: {
         summary: 'Upload a cut model',
+        description: 'Sent again with the same `Idempotency-Key`, it gives the first result.',
+        headers: IdempotencyHeaders,
         consumes: ['multipart/form-data'],
         body: ModelTags.extend({ file: UploadedFile }),
         response: { 201: OperatorModel },
       },
     },
     async (request, reply) => {
-      const model = await addModel(context, await readFile(request.body.file), request.body, actorOf(request));
+      const model = await models.add(actorOf(request), request.body, () => readFile(request.body.file));
       return reply.code(201).send(model);
     },
   );
@@ -59,6 +62,6 @@ export const modelRoutes: Module = async (app, context) => {
         response: { 200: OperatorModel },
       },
     },
-    (request) => updateModel(context, request.params.id, request.body, actorOf(request)),
+    (request) => models.update(actorOf(request), request.params.id, request.body),
   );
 };

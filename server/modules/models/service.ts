@@ -1,78 +1,71 @@
-import { and, desc, eq } from 'drizzle-orm';
-import { randomUUID } from 'node:crypto';
-import type { CutModel, ModelQuery, ModelTags, ModelUpdate, OperatorModel } from '#domain/api/models';
-import type { ImageStore } from '../../adapters/imageStore.ts';
+import isMatch from 'lodash/isMatch.js';
+import { hash, randomUUID } from 'node:crypto';
+import type {
+  ModelList,
+  ModelQuery,
+  ModelTags,
+  ModelUpdate,
+  OperatorModel,
+  OperatorModelList,
+} from '#domain/api/models';
 import { Outage } from '../../adapters/outage.ts';
 import { recordAudit } from '../../audit.ts';
 import type { Context } from '../../context.ts';
-import type { Database } from '../../db/database.ts';
-import { cutModels, type CutModelRow } from '../../db/schema/models.ts';
+import type { CutModelRow } from '../../db/schema/models.ts';
+import { oneAtATime } from '../../oneAtATime.ts';
 import { Refusal } from '../../refusals.ts';
-import type { Actor } from '../../writes.ts';
+import { earlierResult, type Actor } from '../../writes.ts';
 import { preparePicture } from './picture.ts';
+import { findModels, insertModel, lockModel, updateModel } from './queries.ts';
 
-type Services = Pick<Context, 'writes' | 'images'>;
+export class ModelService {
+  /** So that only one upload is in memory, however many arrive. */
+  private readonly inTurn = oneAtATime();
 
-function forOperator(images: ImageStore, { id, imageKey, gender, length, active }: CutModelRow): OperatorModel {
-  return { id, imageKey, gender, length, active, imageUrl: images.urlOf(imageKey) };
-}
+  constructor(private readonly context: Context) {}
 
-/** Newest first. */
-export function listActiveModels(db: Database, { gender, length }: ModelQuery): Promise<CutModel[]> {
-  return db
-    .select({ id: cutModels.id, imageKey: cutModels.imageKey, gender: cutModels.gender, length: cutModels.length })
-    .from(cutModels)
-    .where(
-      and(
-        eq(cutModels.active, true),
-        gender ? eq(cutModels.gender, gender) : undefined,
-        length ? eq(cutModels.length, length) : undefined,
-      ),
-    )
-    .orderBy(desc(cutModels.number));
-}
+  async listActive({ gender, length }: ModelQuery): Promise<ModelList> {
+    const rows = await findModels(this.context.db, { gender, length, active: true });
+    return { models: rows.map(({ id, imageKey, gender, length }) => ({ id, imageKey, gender, length })) };
+  }
 
-export async function listAllModels(db: Database, images: ImageStore): Promise<OperatorModel[]> {
-  const rows = await db.select().from(cutModels).orderBy(desc(cutModels.number));
-  return rows.map((row) => forOperator(images, row));
-}
+  async listAll(): Promise<OperatorModelList> {
+    return { models: (await findModels(this.context.db, {})).map((row) => this.forOperator(row)) };
+  }
 
-/** The picture is stored before the row, so that no model is ever listed without one. */
-export async function addModel(
-  { writes, images }: Services,
-  picture: Buffer,
-  { gender, length }: ModelTags,
-  actor: Actor,
-): Promise<OperatorModel> {
-  const jpeg = await preparePicture(picture);
-  const id = randomUUID();
-  const imageKey = `models/${id}.jpg`;
-  await images.put(imageKey, jpeg).catch((cause) => {
-    throw new Outage('pictures', cause);
-  });
-  await writes.commit(actor, ['models'], async (tx) => {
-    await tx.insert(cutModels).values({ id, imageKey, gender, length, createdAt: actor.at });
-    await recordAudit(tx, actor, 'model_added', { gender, length });
-  });
-  return { id, imageKey, gender, length, active: true, imageUrl: images.urlOf(imageKey) };
-}
+  /** The picture is stored before the row, so that no model is ever listed without one. */
+  async add(actor: Actor, { gender, length }: ModelTags, readUpload: () => Promise<Buffer>): Promise<OperatorModel> {
+    const { db, images, writes } = this.context;
+    const jpeg = await this.inTurn(async () => preparePicture(await readUpload()));
+    const asked = { gender, length, picture: hash('sha256', jpeg) };
+    const earlier = await earlierResult<OperatorModel>(db, actor, asked);
+    if (earlier) return earlier;
 
-export function updateModel(
-  { writes, images }: Services,
-  id: string,
-  update: ModelUpdate,
-  actor: Actor,
-): Promise<OperatorModel> {
-  return writes.commit(actor, ['models'], async (tx) => {
-    const [row] = await tx
-      .update(cutModels)
-      .set({ id, ...update })
-      .where(eq(cutModels.id, id))
-      .returning();
-    if (!row) throw new Refusal('not_found', { what: 'model' });
-    const event =
-      update.active === undefined ? 'model_retagged' : update.active ? 'model_reactivated' : 'model_deactivated';
-    await recordAudit(tx, actor, event, { gender: row.gender, length: row.length });
-    return forOperator(images, row);
-  });
+    const id = randomUUID();
+    const imageKey = `models/${id}.jpg`;
+    await images.put(imageKey, jpeg).catch((cause) => Promise.reject(new Outage('pictures', cause)));
+    return writes.once(actor, ['models'], asked, async (tx) => {
+      await recordAudit(tx, actor, 'model_added', { gender, length });
+      return this.forOperator(await insertModel(tx, { id, imageKey, gender, length, createdAt: actor.at }));
+    });
+  }
+
+  /** Asking for what already holds changes nothing, and leaves no record. */
+  update(actor: Actor, id: string, update: ModelUpdate): Promise<OperatorModel> {
+    return this.context.writes.commit(actor, ['models'], async (tx) => {
+      const current = await lockModel(tx, id);
+      if (!current) throw new Refusal('not_found', { what: 'model' });
+      const next = { ...current, ...update };
+      if (!isMatch(current, update)) {
+        await updateModel(tx, id, update);
+        const event = next.active === current.active ? 'retagged' : next.active ? 'reactivated' : 'deactivated';
+        await recordAudit(tx, actor, `model_${event}`, { gender: next.gender, length: next.length });
+      }
+      return this.forOperator(next);
+    });
+  }
+
+  private forOperator({ id, imageKey, gender, length, active }: CutModelRow): OperatorModel {
+    return { id, imageKey, gender, length, active, imageUrl: this.context.images.urlOf(imageKey) };
+  }
 }

@@ -1,23 +1,24 @@
 import attempt from 'lodash/attempt.js';
 import isError from 'lodash/isError.js';
 import { StationList, StationQuery } from '#domain/api/stations';
-import { HOUR_MS } from '#domain/time';
 import { cached } from '../../cache/replies.ts';
 import type { Module } from '../../context.ts';
 import { invalidField } from '../../refusals.ts';
-import { searchKey, stationSearch } from './service.ts';
+import { StationService } from './service.ts';
 
-export const stationRoutes: Module = (app, context) => {
-  const { clock, geocoder } = context;
-  const search = stationSearch(context);
+export const stationRoutes: Module = (app, { use }) => {
+  const stations = use(StationService);
 
   app.get(
     '/stations',
     {
-      config: { access: 'public' },
+      config: { access: 'public', rateLimit: { max: app.rates.stationSearches } },
+      // HEAD would have a count of its own.
+      exposeHeadRoute: false,
       // Fastify passes on a value that it cannot decode as literal "%8F%61" text.
       preValidation: async ({ url }) => {
-        if (isError(attempt(decodeURIComponent, url))) throw invalidField('q', 'Is not percent-encoded UTF-8');
+        if (isError(attempt(decodeURIComponent, url)))
+          throw invalidField('q', 'Is not percent-encoded UTF-8', { reason: 'not_text' });
       },
       schema: {
         summary: 'Find a station by name',
@@ -26,10 +27,6 @@ export const stationRoutes: Module = (app, context) => {
         response: { 200: StationList },
       },
     },
-    cached<unknown, { q: string }>(async ({ query: { q } }) => ({
-      key: searchKey(q),
-      version: Math.floor(clock.now() / HOUR_MS),
-      build: async (): Promise<StationList> => ({ stations: await search(q), attribution: geocoder.attribution }),
-    })),
+    cached<unknown, { q: string }>(({ query }) => stations.search(query.q)),
   );
 };

@@ -1,62 +1,64 @@
-import { and, eq, gt, lte } from 'drizzle-orm';
 import { hash } from 'node:crypto';
-import type { Station } from '#domain/api/stations';
-import { DAY_MS } from '#domain/time';
+import { setTimeout as sleep } from 'node:timers/promises';
+import type { Station, StationList } from '#domain/api/stations';
+import { DAY_MS, HOUR_MS } from '#domain/time';
 import { Outage } from '../../adapters/outage.ts';
+import type { Versioned } from '../../cache/replies.ts';
 import type { Context } from '../../context.ts';
-import { stationSearches } from '../../db/schema/stations.ts';
 import { Refusal } from '../../refusals.ts';
-import { awaitTurn } from './turns.ts';
+import { claimTurn, findSearch, saveSearch } from './queries.ts';
 
 const KEEP_FOUND_MS = 30 * DAY_MS;
 const KEEP_NOT_FOUND_MS = DAY_MS;
+/** A second, and a margin for requests that leave or arrive a little late. */
+const SPACING_MS = 1100;
+const LONGEST_WAIT_MS = 4000;
 /** More than this could not all get a turn in time. */
 const MAX_WAITING = 4;
 
-/** The same for searches that differ only in case, width or spacing. */
-export const searchKey = (query: string): string => query.normalize('NFKC').toLowerCase().replace(/\s+/g, ' ');
+export class StationService {
+  private waiting = 0;
 
-/** Looks in the database that all processes share, and only then asks the geocoder. */
-export function stationSearch({
-  db,
-  clock,
-  geocoder,
-}: Pick<Context, 'db' | 'clock' | 'geocoder'>): (query: string) => Promise<Station[]> {
-  let waiting = 0;
+  constructor(private readonly context: Context) {}
 
-  async function remembered(key: string): Promise<Station[] | undefined> {
-    const [row] = await db
-      .select()
-      .from(stationSearches)
-      .where(and(eq(stationSearches.key, key), gt(stationSearches.expiresAt, new Date(clock.now()))));
-    return row?.stations;
-  }
-
-  async function remember(key: string, stations: Station[]): Promise<void> {
-    const entry = {
-      stations,
-      expiresAt: new Date(clock.now() + (stations.length > 0 ? KEEP_FOUND_MS : KEEP_NOT_FOUND_MS)),
+  async search(query: string): Promise<Versioned<StationList>> {
+    const { clock, geocoder } = this.context;
+    const words = query.normalize('NFKC').toLowerCase().replace(/\s+/g, ' ');
+    const key = hash('sha256', `${geocoder.scope} ${words}`, 'base64url');
+    return {
+      key,
+      version: Math.floor(clock.now() / HOUR_MS),
+      build: async () => ({ stations: await this.find(key, query), attribution: geocoder.attribution }),
     };
-    await db.delete(stationSearches).where(lte(stationSearches.expiresAt, new Date(clock.now())));
-    await db
-      .insert(stationSearches)
-      .values({ key, ...entry })
-      .onConflictDoUpdate({ target: stationSearches.key, set: entry });
   }
 
-  return async (query) => {
-    const key = hash('sha256', `${geocoder.scope} ${searchKey(query)}`, 'base64url');
-    const known = await remembered(key);
+  /** Looks in the database that all processes share, and only then asks the geocoder. */
+  private async find(key: string, query: string): Promise<Station[]> {
+    const { db, clock, geocoder } = this.context;
+    const now = new Date(clock.now());
+    const known = await findSearch(db, key, now);
     if (known) return known;
 
-    if (waiting === MAX_WAITING) throw new Refusal('search_busy');
-    waiting += 1;
-    if (!(await awaitTurn(db).finally(() => (waiting -= 1)))) throw new Refusal('search_busy');
-
-    const stations = await geocoder.search(query).catch((cause) => {
-      throw new Outage('stations', cause);
-    });
-    await remember(key, stations);
+    if (this.waiting === MAX_WAITING) throw new Refusal('search_busy');
+    this.waiting += 1;
+    await this.awaitTurn().finally(() => (this.waiting -= 1));
+    const stations = await geocoder.search(query).catch((cause) => Promise.reject(new Outage('stations', cause)));
+    const expiresAt = new Date(now.getTime() + (stations.length > 0 ? KEEP_FOUND_MS : KEEP_NOT_FOUND_MS));
+    await saveSearch(db, { key, stations, expiresAt }, now);
     return stations;
-  };
+  }
+
+  /**
+   * Nominatim allows one request a second from all processes together. A turn is claimed only at the moment of use,
+   * so a timer that fires late cannot bring two requests together.
+   */
+  private async awaitTurn(): Promise<void> {
+    const deadline = performance.now() + LONGEST_WAIT_MS;
+    for (;;) {
+      const waitMs = await claimTurn(this.context.db, SPACING_MS);
+      if (waitMs === null) return;
+      if (performance.now() + waitMs > deadline) throw new Refusal('search_busy');
+      await sleep(waitMs + 1);
+    }
+  }
 }

@@ -64,6 +64,11 @@ describeApi(
       expect(await recorded('empty')).toEqual([]);
     });
 
+    it('drops characters that the database cannot store', async () => {
+      answer.body = JSON.stringify([{ ...SHIBUYA, display_name: 'Shi\0bu\ud800ya 🚉' }]);
+      expect((await search('Shibuya')).body.stations).toMatchObject([{ name: 'Shibuya 🚉' }]);
+    });
+
     it('asks once for the same words, in any process, until a month has passed', async () => {
       await Promise.all([search('Shibuya'), search(' SHIBUYA ')]);
       expect((await search('Ｓｈｉｂｕｙａ', await api.secondProcess())).body.stations).toHaveLength(1);
