@@ -4,6 +4,7 @@ import { auditLog } from './db/schema/audit.ts';
 import type { Actor } from './writes.ts';
 
 const STORE_FIELDS: Record<string, string> = {
+  translations: 'names in other languages',
   lat: 'latitude',
   lon: 'longitude',
   timeZone: 'time zone',
@@ -37,6 +38,11 @@ const EVENTS: { [Code in AuditCode]: Wording<Code> } = {
   store_edited: ['store', storeEdit('Edited')],
   store_deactivated: ['store', storeEdit('Deactivated')],
   store_reactivated: ['store', storeEdit('Reactivated')],
+
+  // The chain
+  chain_changed: ['chain', () => "Changed the chain's settings"],
+  holidays_saved: ['chain', ({ count, from, to }) => `Saved ${counted(count, 'holiday')} from ${from} to ${to}`],
+  holiday_removed: ['chain', ({ date }) => `Removed the holiday on ${date}`],
 
   // Roles
   admin_granted: ['role', ({ email }) => `Made ${email} an admin`],

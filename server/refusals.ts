@@ -70,6 +70,7 @@ const REFUSALS: { [Code in ErrorCode]: Wording<Code> } = {
   code_taken: [409, ({ code }) => `Another store already has the code ${code}`],
   code_fixed: [409, ({ code }) => `The code must stay ${code}, because tickets have been scanned with it`],
   store_changed: [409, ({ by }) => `${by ?? 'Someone'} changed this store after you opened it`],
+  chain_changed: [409, ({ by }) => `${by ?? 'Someone'} changed these settings after you opened them`],
 
   // Roles, stations and models
   last_admin: [409, 'This is the last admin. Make someone else an admin first.'],

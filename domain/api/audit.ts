@@ -18,6 +18,11 @@ export interface AuditValues {
   store_deactivated: StoreEdit;
   store_reactivated: StoreEdit;
 
+  // The chain
+  chain_changed: Record<string, never>;
+  holidays_saved: { count: number; from: string; to: string };
+  holiday_removed: { date: string };
+
   // Roles
   admin_granted: { email: string };
   staff_granted: { email: string; storeCodes: string[] };
@@ -55,7 +60,7 @@ export const AuditEntry = z.object({
   id: z.int(),
   at: Instant,
   by: z.string(),
-  subject: z.enum(['store', 'role', 'prizes', 'rules', 'draw', 'voucher', 'import', 'model', 'feed']),
+  subject: z.enum(['store', 'role', 'prizes', 'rules', 'draw', 'voucher', 'import', 'model', 'feed', 'chain']),
   /** In English, for programs. */
   summary: z.string(),
   /** Null for an entry that version 1.0.0 stored, which has only its summary. */

@@ -61,6 +61,7 @@ export interface ErrorValues {
   code_fixed: { code: string };
   /** `by` is null when it is not known who. */
   store_changed: { by: string | null };
+  chain_changed: { by: string | null };
 
   // Roles, stations and models
   last_admin: None;

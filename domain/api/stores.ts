@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { LANGUAGES } from '../languages.ts';
 import { LIMITS } from '../limits.ts';
 import { MINUTES_PER_DAY, toMinutes } from '../time.ts';
+import { Holiday } from './chain.ts';
 import { Id, Instant, Latitude, Longitude, requiredText, text } from './common.ts';
 
 const ClockTime = z.string().regex(/^([0-3]\d|4[0-7]):[0-5]\d$/, 'Write the time as HH:MM');
@@ -65,7 +66,7 @@ export const Store = StoreInput.omit({ active: true }).extend({
 export type Store = z.infer<typeof Store>;
 
 /** `GET /stores` */
-export const StoreList = z.object({ stores: z.array(Store) });
+export const StoreList = z.object({ stores: z.array(Store), holidays: z.array(Holiday) });
 export type StoreList = z.infer<typeof StoreList>;
 
 export const OperatorStore = Store.extend({
@@ -77,5 +78,5 @@ export const OperatorStore = Store.extend({
 export type OperatorStore = z.infer<typeof OperatorStore>;
 
 /** `GET /operator/stores`: every store for an admin, inactive ones too, and their own for staff. */
-export const OperatorStoreList = z.object({ stores: z.array(OperatorStore) });
+export const OperatorStoreList = z.object({ stores: z.array(OperatorStore), holidays: z.array(Holiday) });
 export type OperatorStoreList = z.infer<typeof OperatorStoreList>;

@@ -1,4 +1,5 @@
 import type { Module } from '../context.ts';
+import { chainRoutes } from './chain/routes.ts';
 import { drawRoutes } from './draws/routes.ts';
 import { feedbackRoutes } from './feedback/routes.ts';
 import { healthRoutes } from './health/routes.ts';
@@ -16,6 +17,7 @@ import { ticketRoutes } from './tickets/routes.ts';
 export const MODULES: Module[] = [
   healthRoutes,
   storeRoutes,
+  chainRoutes,
   waitRoutes,
   satisfactionRoutes,
   modelRoutes,

@@ -67,6 +67,7 @@ export const ROUTES: Record<string, [Access, Example]> = {
   'GET /healthz': ['public', bare],
   'GET /openapi.json': ['public', bare],
   'GET /stores': ['public', bare],
+  'GET /chain': ['public', bare],
   'GET /live': ['public', bare],
   'GET /stores/{id}/live': ['public', atStore],
   'GET /stores/{id}/forecast': ['public', ({ store }) => ({ params: { id: store.id }, query: { weekday: '2' } })],
@@ -108,6 +109,14 @@ export const ROUTES: Record<string, [Access, Example]> = {
   ],
   'GET /operator/stores/{id}/feedback': ['storeStaff', atStore],
 
+  'GET /operator/chain': ['admin', bare],
+  'PUT /operator/chain': [
+    'admin',
+    () => ({ body: { name: 'Cuts', supportContact: 'help@example.com', minutesPerCut: 12 } }),
+  ],
+  'GET /operator/holidays': ['admin', bare],
+  'POST /operator/holidays': ['admin', () => ({ body: { holidays: [{ date: '2027-01-11', name: '成人の日' }] } })],
+  'DELETE /operator/holidays/{date}': ['admin', () => ({ params: { date: '2027-01-11' } })],
   'GET /operator/stores/{id}': ['admin', atStore],
   'POST /operator/stores': ['admin', () => ({ body: storeInput({ code: 'NEW', openHours: HOURS, active: true }) })],
   'PUT /operator/stores/{id}': [

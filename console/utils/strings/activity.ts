@@ -12,6 +12,7 @@ export const activity = {
     draw: 'Draw',
     voucher: 'Voucher',
     feed: 'Feed',
+    chain: 'Chain',
     import: 'Import',
     model: 'Model',
   },

@@ -1,10 +1,14 @@
+import type { Chain, Holiday } from '#domain/api/chain';
+import type { Operator } from '#domain/api/operators';
+import type { Holidays } from '#domain/openHours';
 import type { Context } from '../../context.ts';
-import type { Database } from '../../db/database.ts';
-import { stores, type StoreRow } from '../../db/schema/stores.ts';
+import type { StoreRow } from '../../db/schema/stores.ts';
 import { Refusal } from '../../refusals.ts';
+import { ChainService } from '../chain/service.ts';
+import { allStores } from './queries.ts';
 
 export interface KnownStores {
-  /** Changes whenever a store does. */
+  /** Changes whenever any of this does. */
   revision: string;
   /** Every store, in order of code. */
   all: StoreRow[];
@@ -12,13 +16,21 @@ export interface KnownStores {
   byId: Map<string, StoreRow>;
   /** Keyed in upper case. */
   byCode: Map<string, StoreRow>;
+  chain: Chain;
+  calendar: Holiday[];
+  holidays: Holidays;
 }
 
-async function loadStores(db: Database, revision: string): Promise<KnownStores> {
-  const all = await db.select().from(stores).orderBy(stores.code);
+async function loadStores({ db, use }: Context, revision: string): Promise<KnownStores> {
+  const all = await allStores(db);
+  const chain = await use(ChainService).publicSettings();
+  const calendar = await use(ChainService).holidays();
   return {
     revision,
     all,
+    chain,
+    calendar,
+    holidays: new Set(calendar.map(({ date }) => date)),
     active: all.filter((store) => store.active),
     byId: new Map(all.map((store) => [store.id, store])),
     byCode: new Map(all.map((store) => [store.code.toUpperCase(), store])),
@@ -35,11 +47,17 @@ export class StoreDirectory {
   async get(): Promise<KnownStores> {
     const { stores: revision = '' } = await this.context.changes.revisions();
     if (this.kept?.revision !== revision) {
-      const kept = (this.kept = { revision, stores: loadStores(this.context.db, revision) });
+      const kept = (this.kept = { revision, stores: loadStores(this.context, revision) });
       kept.stores.catch(() => this.kept === kept && (this.kept = undefined));
     }
     return await this.kept.stores;
   }
+}
+
+/** All of them for an admin, and their own for staff. */
+export function storesOf({ role, storeIds }: Operator, stores: StoreRow[]): StoreRow[] {
+  const own = new Set(storeIds);
+  return role === 'admin' ? stores : stores.filter(({ id }) => own.has(id));
 }
 
 /** Customers cannot tell a deactivated store from one that never existed. */

@@ -1,25 +1,17 @@
-import { IdParams } from '#domain/api/common';
+import { IdempotencyHeaders, IdParams } from '#domain/api/common';
 import { OperatorStore, OperatorStoreList, StoreInput, StoreList, StoreUpdate } from '#domain/api/stores';
 import { prebuilt } from '../../cache/replies.ts';
 import type { Module } from '../../context.ts';
-import { StoreDirectory } from './directory.ts';
-import { createStore, findStore, updateStore } from './service.ts';
-import { operatorStore, publicStore } from './views.ts';
+import { StoreService } from './service.ts';
 
 export const storeRoutes: Module = (app, context) => {
-  const { db, clock, writes, actorOf } = context;
-  const directory = context.use(StoreDirectory);
+  const { actorOf } = context;
+  const stores = context.use(StoreService);
 
   app.get(
     '/stores',
     { config: { access: 'public' }, schema: { summary: 'Every active store', response: { 200: StoreList } } },
-    prebuilt(context, {
-      topics: ['stores'],
-      followsCalendar: true,
-      build: async (): Promise<StoreList> => ({
-        stores: (await directory.get()).active.map((store) => publicStore(store, clock.now())),
-      }),
-    }),
+    prebuilt(context, { topics: ['stores'], followsCalendar: true, build: () => stores.listActive() }),
   );
 
   app.get(
@@ -30,17 +22,13 @@ export const storeRoutes: Module = (app, context) => {
       // Checking thousands of stores against the schema again would hold up every other request.
       serializerCompiler: () => JSON.stringify,
     },
-    async ({ operator }) => ({
-      stores: (await directory.get()).all
-        .filter((store) => operator.role === 'admin' || operator.storeIds.includes(store.id))
-        .map((store) => operatorStore(store, clock.now())),
-    }),
+    ({ operator }) => stores.listFor(operator),
   );
 
   app.get(
     '/operator/stores/:id',
     { config: { access: 'admin' }, schema: { summary: 'A store', params: IdParams, response: { 200: OperatorStore } } },
-    async ({ params }) => operatorStore(await findStore(db, params.id), clock.now()),
+    ({ params }) => stores.get(params.id),
   );
 
   app.post(
@@ -50,16 +38,12 @@ export const storeRoutes: Module = (app, context) => {
       schema: {
         summary: 'Add a store',
         description: 'Refusals: 409 `code_taken`; 422 `unknown_time_zone`.',
+        headers: IdempotencyHeaders,
         body: StoreInput,
         response: { 201: OperatorStore },
       },
     },
-    async (request, reply) => {
-      const actor = actorOf(request);
-      const store = await writes.commit(actor, ['stores'], (tx) => createStore(tx, request.body, actor));
-      reply.code(201);
-      return operatorStore(store, clock.now());
-    },
+    async (request, reply) => reply.code(201).send(await stores.create(actorOf(request), request.body)),
   );
 
   app.put(
@@ -74,11 +58,6 @@ export const storeRoutes: Module = (app, context) => {
         response: { 200: OperatorStore },
       },
     },
-    async (request) => {
-      const { params, body } = request;
-      const actor = actorOf(request);
-      const store = await writes.commit(actor, ['stores'], (tx) => updateStore(tx, params.id, body, actor));
-      return operatorStore(store, clock.now());
-    },
+    (request) => stores.update(actorOf(request), request.params.id, request.body),
   );
 };

@@ -1,73 +1,124 @@
-import { eq } from 'drizzle-orm';
+import chunk from 'lodash/chunk.js';
 import isEqual from 'lodash/isEqual.js';
-import { StoreInput, type StoreUpdate } from '#domain/api/stores';
+import { randomUUID } from 'node:crypto';
+import type { Operator } from '#domain/api/operators';
+import {
+  StoreInput,
+  type OperatorStore,
+  type OperatorStoreList,
+  type StoreList,
+  type StoreUpdate,
+} from '#domain/api/stores';
 import { withoutBlanks } from '#domain/storeNames';
 import { recordAudit } from '../../audit.ts';
+import type { Context } from '../../context.ts';
 import type { Database } from '../../db/database.ts';
 import { violates } from '../../db/errors.ts';
-import { stores, type StoreRow } from '../../db/schema/stores.ts';
-import { tickets } from '../../db/schema/tickets.ts';
+import type { StoreRow } from '../../db/schema/stores.ts';
 import { Refusal } from '../../refusals.ts';
-import { canonicalZoneName } from '../../zones.ts';
 import type { Actor } from '../../writes.ts';
+import { canonicalZoneName } from '../../zones.ts';
+import { StoreDirectory, storesOf } from './directory.ts';
+import * as queries from './queries.ts';
+import { operatorStore, publicStore } from './views.ts';
 
-function normalised(input: StoreInput): StoreInput {
+const FIELDS = Object.keys(StoreInput.shape) as (keyof StoreInput)[];
+/** Building a statement holds the process, so it is kept small. */
+const STORES_PER_STATEMENT = 50;
+
+/** A store as it would be stored. What the input leaves out keeps its value. */
+function nextRow(input: StoreInput, existing: StoreRow | undefined, { by, at }: Actor): StoreRow {
   const timeZone = canonicalZoneName(input.timeZone);
   if (!timeZone) throw new Refusal('unknown_time_zone');
-  const openHours = { ...input.openHours, closed: [...new Set(input.openHours.closed)].sort() };
-  return { ...input, timeZone, openHours, translations: withoutBlanks(input.translations ?? {}) };
+  return {
+    ...input,
+    timeZone,
+    openHours: { ...input.openHours, closed: [...new Set(input.openHours.closed)].sort() },
+    translations: withoutBlanks(input.translations ?? existing?.translations ?? {}),
+    active: input.active ?? existing?.active ?? true,
+    id: existing?.id ?? randomUUID(),
+    version: (existing?.version ?? 0) + 1,
+    updatedAt: at,
+    updatedBy: by,
+  };
 }
 
-async function savedUnlessCodeTaken(code: string, write: Promise<StoreRow[]>): Promise<StoreRow> {
-  const [store] = await write.catch((error) => {
-    if (!violates(error, 'stores_code_unique')) throw error;
-    throw new Refusal('code_taken', { code });
-  });
-  return store!;
+/** Whether all were written. One is not if its code is taken, or if it has changed since it was read. */
+async function saveRows(tx: Database, rows: StoreRow[]): Promise<boolean> {
+  try {
+    return (await queries.saveStores(tx, rows)) === rows.length;
+  } catch (error) {
+    if (violates(error, 'stores_code_unique')) return false;
+    throw error;
+  }
 }
 
-export async function findStore(db: Database, id: string): Promise<StoreRow> {
-  const [store] = await db.select().from(stores).where(eq(stores.id, id));
+export async function findStore(db: Database, id: string, lock?: 'update' | 'no key update'): Promise<StoreRow> {
+  const store = await queries.storeById(db, id, lock);
   if (!store) throw new Refusal('not_found', { what: 'store' });
   return store;
 }
 
-export async function createStore(tx: Database, input: StoreInput, actor: Actor): Promise<StoreRow> {
-  const row = { ...normalised(input), updatedAt: actor.at, updatedBy: actor.by };
-  const store = await savedUnlessCodeTaken(row.code, tx.insert(stores).values(row).returning());
-  await recordAudit(tx, actor, 'store_created', { code: store.code, name: store.name });
-  return store;
-}
+export class StoreService {
+  constructor(private readonly context: Context) {}
 
-async function hasTickets(tx: Database, storeId: string): Promise<boolean> {
-  return (await tx.select({ id: tickets.id }).from(tickets).where(eq(tickets.storeId, storeId)).limit(1)).length > 0;
-}
-
-export async function updateStore(tx: Database, id: string, update: StoreUpdate, actor: Actor): Promise<StoreRow> {
-  const { version, ...input } = update;
-  // The lock also waits for tickets that are being stored, and holds off new ones.
-  const [current] = await tx.select().from(stores).where(eq(stores.id, id)).for('update');
-  if (!current) throw new Refusal('not_found', { what: 'store' });
-  if (version !== undefined && version !== current.version) {
-    throw new Refusal('store_changed', { by: current.updatedBy });
+  async listActive(): Promise<StoreList> {
+    const { active, calendar } = await this.context.use(StoreDirectory).get();
+    const now = this.context.clock.now();
+    return { stores: active.map((store) => publicStore(store, now)), holidays: calendar };
   }
 
-  const next = {
-    ...normalised({ translations: current.translations, ...input }),
-    active: input.active ?? current.active,
-  };
-  const changed = (Object.keys(StoreInput.shape) as (keyof StoreInput)[]).filter(
-    (key) => !isEqual(next[key], current[key]),
-  );
-  if (changed.length === 0) return current;
-  if (next.code.toUpperCase() !== current.code.toUpperCase() && (await hasTickets(tx, id))) {
-    throw new Refusal('code_fixed', { code: current.code });
+  async listFor(operator: Operator): Promise<OperatorStoreList> {
+    const { all, calendar } = await this.context.use(StoreDirectory).get();
+    const now = this.context.clock.now();
+    return { stores: storesOf(operator, all).map((store) => operatorStore(store, now)), holidays: calendar };
   }
 
-  const row = { ...next, version: current.version + 1, updatedAt: actor.at, updatedBy: actor.by };
-  const store = await savedUnlessCodeTaken(row.code, tx.update(stores).set(row).where(eq(stores.id, id)).returning());
-  const event =
-    store.active === current.active ? 'store_edited' : store.active ? 'store_reactivated' : 'store_deactivated';
-  await recordAudit(tx, actor, event, { code: store.code, name: store.name, fields: changed });
-  return store;
+  async get(id: string): Promise<OperatorStore> {
+    return operatorStore(await findStore(this.context.db, id), this.context.clock.now());
+  }
+
+  /** From the database, where the directory may be a second behind. */
+  readAll(db = this.context.db): Promise<StoreRow[]> {
+    return queries.allStores(db);
+  }
+
+  create(actor: Actor, input: StoreInput): Promise<OperatorStore> {
+    return this.context.writes.once(actor, ['stores'], input, async (tx) => {
+      const store = nextRow(input, undefined, actor);
+      if (!(await saveRows(tx, [store]))) throw new Refusal('code_taken', { code: store.code });
+      await recordAudit(tx, actor, 'store_created', { code: store.code, name: store.name });
+      return operatorStore(store, this.context.clock.now());
+    });
+  }
+
+  async update(actor: Actor, id: string, { version, ...input }: StoreUpdate): Promise<OperatorStore> {
+    const saved = await this.context.writes.commit(actor, ['stores'], async (tx) => {
+      const current = await findStore(tx, id, 'no key update');
+      if (version !== undefined && version !== current.version)
+        throw new Refusal('store_changed', { by: current.updatedBy });
+      const store = nextRow(input, current, actor);
+      const fields = FIELDS.filter((field) => !isEqual(store[field], current[field]));
+      if (fields.length === 0) return current;
+
+      const { code, name, active } = store;
+      if (code.toUpperCase() !== current.code.toUpperCase()) {
+        await findStore(tx, id, 'update');
+        if (await queries.hasTickets(tx, id)) throw new Refusal('code_fixed', { code: current.code });
+      }
+      if (!(await saveRows(tx, [store]))) throw new Refusal('code_taken', { code });
+      const event = active === current.active ? 'store_edited' : active ? 'store_reactivated' : 'store_deactivated';
+      await recordAudit(tx, actor, event, { code, name, fields });
+      return store;
+    });
+    return operatorStore(saved, this.context.clock.now());
+  }
+
+  /** Saves stores over the versions that they were planned against, inside a commit on the `stores` topic. */
+  async saveMany(tx: Database, planned: { values: StoreInput; existing?: StoreRow }[], actor: Actor): Promise<void> {
+    for (const batch of chunk(planned, STORES_PER_STATEMENT)) {
+      const rows = batch.map(({ values, existing }) => nextRow(values, existing, actor));
+      if (!(await saveRows(tx, rows))) throw new Refusal('store_changed', { by: null });
+    }
+  }
 }

@@ -18,7 +18,7 @@ describeApi('stores', (api) => {
     expect(status).toBe(201);
     expect(body).toMatchObject({ active: true, version: 1, updatedBy: ADMIN_EMAIL, updatedAt: START_TIME });
     expect(await listed()).toEqual([{ ...storeInput(), id: body.id, utcOffsetMinutes: 540, nextOffset: null }]);
-    expect(StoreList.parse({ stores: await listed() }).stores).toEqual(await listed());
+    expect(StoreList.parse((await api.anonymous.get('/stores')).body).stores).toEqual(await listed());
   });
 
   it('shows a change through another process within a second', async () => {
@@ -54,6 +54,26 @@ describeApi('stores', (api) => {
     const [mine] = [await api.addStore(), await api.addStore()];
     const { body } = await (await api.staffOf([mine.id])).get('/operator/stores');
     expect(body.stores.map(({ id }: { id: string }) => id)).toEqual([mine.id]);
+  });
+
+  it('lists codes as people count', async () => {
+    for (const code of ['10', 'tk10', '2', 'TK9', '1']) await create({ code });
+    expect((await listed()).map(({ code }) => code)).toEqual(['1', '2', '10', 'TK9', 'tk10']);
+  });
+
+  it('keeps names in other languages through a change that leaves them out', async () => {
+    const { id } = (await create({ translations: { ja: { name: '渋谷店', address: ' ' }, en: {} } })).body;
+    await update(id, { seats: 5 });
+    expect((await listed())[0].translations).toEqual({ ja: { name: '渋谷店' } });
+    await update(id, { translations: {} });
+    expect((await listed())[0]).not.toHaveProperty('translations');
+  });
+
+  it('gives the first store to a retry with the same key', async () => {
+    const add = () => api.admin.post('/operator/stores', storeInput(), { 'idempotency-key': 'one' });
+    const first = await add();
+    expect(await add()).toMatchObject({ status: 201, body: first.body });
+    expect(await listed()).toHaveLength(1);
   });
 
   it('keeps codes unique in any case, and leading zeros significant', async () => {

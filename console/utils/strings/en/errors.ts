@@ -64,6 +64,7 @@ export const errors = {
     voucher_redeemed: 'This voucher has already been redeemed.',
     unknown_time_zone: 'Choose a time zone from the list.',
     store_changed: 'Someone else changed this store meanwhile.',
+    chain_changed: 'Someone else changed these settings meanwhile.',
     last_admin: 'This is the last admin. Make someone else an admin first.',
     search_busy: 'The station search is busy. Try again in a moment.',
     file_too_large: 'The file is too large.',

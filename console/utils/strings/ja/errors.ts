@@ -65,6 +65,7 @@ export const errors: Translation<typeof en> = {
     voucher_redeemed: 'この引換券は引き換え済みです。',
     unknown_time_zone: 'タイムゾーンを一覧から選択してください。',
     store_changed: 'この店舗は、ほかのユーザーが先に変更しています。',
+    chain_changed: 'この設定は、ほかのユーザーが先に変更しています。',
     last_admin: '管理者がいなくなるため変更できません。先にほかのユーザーを管理者にしてください。',
     search_busy: '駅の検索が混み合っています。しばらくしてからお試しください。',
     file_too_large: 'ファイルが大きすぎます。',
