@@ -25,6 +25,7 @@ module.exports = {
   preset: '@react-native/jest-preset',
   roots: ['<rootDir>/src', '<rootDir>/test'],
   testMatch: ['<rootDir>/src/**/*.test.{ts,tsx}'],
+  testEnvironment: '<rootDir>/test/app/environment.ts',
   testTimeout: 90_000,
   moduleNameMapper: {
     // Metro takes these from their sources. Their compiled copies look for generated files in the wrong place.

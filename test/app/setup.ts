@@ -1,5 +1,6 @@
+import '@testing-library/react-native/dont-cleanup-after-each';
 import '@shopify/flash-list/jestSetup';
-import { configure } from '@testing-library/react-native';
+import { cleanup, configure } from '@testing-library/react-native';
 import 'react-native-gesture-handler/jestSetup';
 import './firebaseApp';
 
@@ -8,13 +9,9 @@ jest.mock('react-native-safe-area-context', () => require('react-native-safe-are
 // The app talks to a real server, so waits are for real round trips.
 configure({ asyncUtilTimeout: 30_000 });
 
-const EXPECTED_NOISE = {
-  // React Navigation's stack reads this deprecated export as it loads. This can go when it no longer does.
-  warn: /^InteractionManager has been deprecated/,
-  // A real server's replies and real timers arrive when they will, which may be between two `act` calls.
-  error: /^An update to %s inside a test was not wrapped in act/,
-};
-for (const level of ['warn', 'error'] as const) {
-  const print = console[level];
-  console[level] = (...parts) => void (EXPECTED_NOISE[level].test(String(parts[0])) || print(...parts));
-}
+// React Navigation's stack reads a deprecated export as it loads. This can go when it no longer does.
+const { warn } = console;
+console.warn = (...parts) => void (/^InteractionManager has been deprecated/.test(String(parts[0])) || warn(...parts));
+
+// The library's own clean-up first lets a turn of the event loop pass, in which the app would still be updating.
+afterEach(cleanup);

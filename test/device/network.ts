@@ -41,6 +41,3 @@ globalThis.fetch = async (input, init) => {
 beforeEach(() => {
   Object.assign(network, { online: true, requests: [], intercept: undefined });
 });
-
-// NetInfo polls for as long as there is a connection, which would keep Jest from exiting.
-afterAll(() => network.setOnline(false));

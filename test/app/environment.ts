@@ -1,0 +1,30 @@
+import type { EnvironmentContext, JestEnvironmentConfig } from '@jest/environment';
+// @ts-expect-error -- the preset ships no types
+import ReactNativeEnvironment from '@react-native/jest-preset/jest/react-native-env';
+
+/**
+ * The timers of a phone's app end with its process. Here they end with the test file, or Jest would wait out every
+ * request timeout and cache lifetime that the libraries had started.
+ */
+export default class PhoneEnvironment extends ReactNativeEnvironment {
+  private readonly timers = new Set<NodeJS.Timeout>();
+  private ended = false;
+
+  constructor(config: JestEnvironmentConfig, context: EnvironmentContext) {
+    super(config, context);
+    for (const name of ['setTimeout', 'setInterval'] as const) {
+      this.global[name] = (callback: () => void, ...rest: [number?]) => {
+        const timer = globalThis[name](callback, ...rest);
+        if (this.ended) clearTimeout(timer);
+        else this.timers.add(timer);
+        return timer;
+      };
+    }
+  }
+
+  async teardown() {
+    this.ended = true;
+    this.timers.forEach(clearTimeout);
+    await super.teardown();
+  }
+}
