@@ -7,8 +7,6 @@ import { startDemo, type Demo, type DemoOptions } from '../demo';
 import { network } from '../device/network';
 import { system } from '../device/system';
 
-const LONGEST_WAIT_MS = 180_000;
-
 let demo: Demo | undefined;
 
 /** The file's server, for fakes that stand in for a native SDK which talks to it. */
@@ -16,25 +14,32 @@ export const currentDemo = () => demo;
 
 /**
  * Waits for something outside the app, such as the server or a file, while the app's own replies and timers go on
- * arriving. React allows that only inside `waitFor` or `act`, and `act` would hold back their rendering.
+ * arriving. It tells React so in the way that `waitFor` does, since `act` would hold back their rendering.
  */
 export async function meanwhile<Result>(work: Promise<Result>): Promise<Result> {
-  await waitFor(() => Promise.allSettled([work]), { timeout: LONGEST_WAIT_MS });
-  return work;
+  if (!globalThis.IS_REACT_ACT_ENVIRONMENT) return work;
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+  try {
+    return await work;
+  } finally {
+    globalThis.IS_REACT_ACT_ENVIRONMENT = true;
+  }
 }
 
 /** Every call waits as `meanwhile` does. */
 function besideApp(server: Demo): Demo {
-  const waiting = (method: (...args: unknown[]) => unknown) => (...args: unknown[]) => {
-    const result = method(...args);
-    return result instanceof Promise ? meanwhile(result) : result;
-  };
+  const waiting =
+    (method: (...args: unknown[]) => unknown) =>
+    (...args: unknown[]) => {
+      const result = method(...args);
+      return result instanceof Promise ? meanwhile(result) : result;
+    };
   return mapValues(server, (member) => (typeof member === 'function' ? waiting(member) : member)) as Demo;
 }
 
 /** Starts one real server for the test file. Without it, the phone is offline. */
 export function withDemo(options: DemoOptions = { empty: true }): () => Demo {
-  beforeAll(async () => void (demo = besideApp(await startDemo(options))), LONGEST_WAIT_MS);
+  beforeAll(async () => void (demo = besideApp(await startDemo(options))), 180_000);
   afterAll(() => demo?.stop());
   return () => demo!;
 }

@@ -1,4 +1,4 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Profile, ProfileFields } from '#domain/api/me';
 import { DEFAULT_PROFILE } from '#domain/profile';
 import type { PlannedReminder } from '#domain/reminder';
@@ -59,6 +59,18 @@ const settingsSlice = createSlice({
       }),
   selectors: {
     selectSettings: (state) => state.profile,
+    /** What the customer has said about themselves. A field that was left as it came is empty, and filters nothing. */
+    selectChosenProfile: createSelector(
+      (state: SettingsState) => state.profile.gender,
+      (state: SettingsState) => state.profile.ageBand,
+      (state: SettingsState) => state.profile.preferredStyle,
+      (gender, ageBand, style) =>
+        ({
+          gender: gender === 'unstated' ? '' : gender,
+          ageBand: ageBand ?? '',
+          style: style === 'other' ? '' : style,
+        }) as const,
+    ),
     selectUnsentSettings: (state) => state.unsent,
     selectHasUnsentSettings: (state) => Object.keys(state.unsent).length > 0,
     selectSyncFailure: (state) => state.syncFailure,
@@ -69,6 +81,7 @@ const settingsSlice = createSlice({
 export const { settingsChanged, settingsQueued, profileReceived, syncFailed, reminderPlanned } = settingsSlice.actions;
 export const {
   selectSettings,
+  selectChosenProfile,
   selectUnsentSettings,
   selectHasUnsentSettings,
   selectSyncFailure,
