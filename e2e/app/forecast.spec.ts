@@ -41,7 +41,7 @@ test.describe('in a town of five stores', () => {
   });
 
   test('starts at the running slot, and a bar or a quiet time chooses another', async ({ page }) => {
-    await expect(button(page, 'Time, 12:00')).toBeVisible();
+    await expect(button(page, 'Time, Now')).toBeVisible();
     await expect(page.getByText('Quietest times left today')).toBeVisible();
     await review(page, 'forecast-today');
     await bar(page, '17:00', 7).click();

@@ -6,7 +6,7 @@ import { Text, Touchable } from '../components/ui';
 import { MapFrame } from '../screens/stores/MapFrame';
 import { SatisfactionMapScreen } from '../screens/stores/SatisfactionMapScreen';
 import { StoresMapScreen } from '../screens/stores/StoresMapScreen';
-import { strings } from '../utils/strings';
+import { useWords } from '../utils/strings';
 import type { MapRoutes } from './routes';
 
 const TopTab = createMaterialTopTabNavigator<MapRoutes>();
@@ -27,6 +27,7 @@ export function MapTabs(): ReactElement {
 
 function TopTabBar({ state, navigation }: MaterialTopTabBarProps): ReactElement {
   const styles = useStyles();
+  const { t } = useWords();
   return (
     <View role="tablist" style={styles.bar}>
       {state.routes.map(({ key, name }, index) => {
@@ -40,7 +41,7 @@ function TopTabBar({ state, navigation }: MaterialTopTabBarProps): ReactElement 
             style={[styles.tab, chosen && styles.chosen]}
           >
             <Text variant="heading" color={chosen ? 'accent' : 'inkSoft'} numberOfLines={1}>
-              {strings.map.tabs[name as keyof MapRoutes]}
+              {t(`map.tabs.${name as keyof MapRoutes}`)}
             </Text>
           </Touchable>
         );

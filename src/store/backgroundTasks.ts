@@ -2,6 +2,7 @@ import { keepAlerts } from './alerts/keepAlerts';
 import { followChain } from './chain/followChain';
 import { removeOrphanedPhotos } from './charts/photos';
 import { followDemoClock } from './clock/followDemoClock';
+import { followStation } from './map/followStation';
 import { followDevice } from './network/followDevice';
 import { followOtherTabs, storeOnLeaving } from './persistence/keepStorageCurrent';
 import { followAuth } from './session/followAuth';
@@ -15,6 +16,7 @@ export const BACKGROUND_TASKS: BackgroundTask[] = [
   storeOnLeaving,
   followOtherTabs,
   keepCopies,
+  followStation,
   followChain,
   followAuth,
   followTickets,

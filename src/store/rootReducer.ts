@@ -13,7 +13,9 @@ import type { Vault } from './persistence/Vault';
 import { storedSession } from './session/slice';
 import { typingSlice } from './session/typingSlice';
 import { storedSettings } from './settings/slice';
+import { lastRepliesSlice } from './stores/lastRepliesSlice';
 import { storesSlice } from './stores/slice';
+import { storedStar } from './stores/starSlice';
 import { storedVisitDrafts } from './visits/draftsSlice';
 import { storedVisits } from './visits/slice';
 
@@ -23,11 +25,13 @@ export function createRootReducer(vault: Vault) {
     api: api.reducer,
     network: networkSlice.reducer,
     stores: storesSlice.reducer,
+    lastReplies: lastRepliesSlice.reducer,
     location: locationSlice.reducer,
     map: mapSlice.reducer,
     clock: vault.keep('clock', storedClock),
     language: vault.keep('language', storedLanguage),
     chain: vault.keep('chain', storedChain),
+    star: vault.keep('star', storedStar),
     charts: vault.keep('charts', storedCharts),
     chartDraft: vault.keep('chartDraft', storedChartDraft),
     session: vault.keep('session', storedSession),

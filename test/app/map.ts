@@ -1,12 +1,15 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
-import { boundsOf, type Camera } from '#domain/mapCamera';
+import { RAIL_WIDTH } from '../../src/components/device/map/StoreMap';
+import { boundsOf, type Camera } from '../../src/utils/places/mapCamera';
 import { openTab } from '.';
 
 export const MAP_SIZE = { width: 390, height: 340 };
 
 /** Gives the map the size that a phone's layout would. Each map that is mounted needs it. */
 export async function layOutMap(size = MAP_SIZE) {
-  fireEvent(await screen.findByTestId('store-map'), 'layout', { nativeEvent: { layout: size } });
+  fireEvent(await screen.findByTestId('store-map'), 'layout', {
+    nativeEvent: { layout: { ...size, width: size.width + RAIL_WIDTH } },
+  });
   await screen.findByTestId('google-map');
 }
 

@@ -8,6 +8,7 @@ export const googleMap = {
   /** The identifier of a marker, each time that it is handed new props. */
   markerUpdates: [] as string[],
   mostMarkersAtOnce: 0,
+  openBubble: undefined as string | undefined,
 };
 
 let mountedMarkers = 0;
@@ -21,13 +22,18 @@ function MockMap({ ref, ...props }: any) {
   return createElement(View, { ...props, ref, testID: 'google-map' });
 }
 
-function MockMarker({ ref: _ref, ...props }: any) {
+/** As on a phone, a screen reader is given the title and never the `accessibilityLabel`, and a tap opens its bubble. */
+function MockMarker({ ref, title, ...props }: any) {
   useEffect(() => void googleMap.markerUpdates.push(props.identifier));
   useEffect(() => {
     googleMap.mostMarkersAtOnce = Math.max(googleMap.mostMarkersAtOnce, ++mountedMarkers);
     return () => void mountedMarkers--;
   }, []);
-  return createElement(View, { ...props, testID: 'google-marker' });
+  const onPress = (event: unknown) => {
+    googleMap.openBubble = title;
+    props.onPress(event);
+  };
+  return createElement(View, { ...props, ref, onPress, accessibilityLabel: title, testID: 'google-marker' });
 }
 
 function mockMapSpec() {
@@ -35,7 +41,11 @@ function mockMapSpec() {
   return { __esModule: true, default: MockMap, Commands: { animateCamera: move, setCamera: move } };
 }
 
-const mockMarkerSpec = () => ({ __esModule: true, default: MockMarker, Commands: {} });
+const mockMarkerSpec = () => ({
+  __esModule: true,
+  default: MockMarker,
+  Commands: { hideCallout: () => void (googleMap.openBubble = undefined) },
+});
 
 jest.mock('react-native-maps/src/specs/NativeComponentMapView', () => mockMapSpec());
 jest.mock('react-native-maps/src/specs/NativeComponentGoogleMapView', () => mockMapSpec());
@@ -48,5 +58,5 @@ const hasOtherView = jest.mocked(UIManager.hasViewManagerConfig).getMockImplemen
 UIManager.hasViewManagerConfig = (name) => name === 'AIRGoogleMap' || Boolean(hasOtherView?.(name));
 
 beforeEach(() => {
-  Object.assign(googleMap, { camera: undefined, markerUpdates: [], mostMarkersAtOnce: 0 });
+  Object.assign(googleMap, { camera: undefined, markerUpdates: [], mostMarkersAtOnce: 0, openBubble: undefined });
 });

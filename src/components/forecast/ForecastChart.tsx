@@ -1,26 +1,27 @@
+import maxBy from 'lodash/maxBy';
 import { useState, type ReactElement } from 'react';
-import { Pressable, StyleSheet, Text as NativeText, View } from 'react-native';
+import { StyleSheet, Text as NativeText, View } from 'react-native';
 import type { ForecastSlot } from '#domain/api/waits';
 import { SLOT_MINUTES } from '#domain/openHours';
 import { toMinutes } from '#domain/time';
-import { strings } from '../../utils/strings';
+import type { VisitSlot } from '../../utils/places/visitPlan';
+import { describeSlot } from '../../utils/places/waitWords';
+import { useWords } from '../../utils/strings';
 import { DISPLAY_FONT, makeStyles, space } from '../theme';
-import { Text } from '../ui';
+import { TapArea, Text } from '../ui';
 
 const PLOT_HEIGHT = 148;
 /** Above the tallest range, for a number. */
-const HEADROOM = 16;
+const HEADROOM = 18;
 const AXIS_HEIGHT = 22;
 const SCALE_WIDTH = 22;
 const HOUR_LABEL_WIDTH = 36;
-const DIGIT_WIDTH = 6.5;
+const COUNT_LABEL_WIDTH = 24;
 const SMALLEST_TOP = 4;
 
-export interface Column {
-  time: string;
+export interface Column extends VisitSlot {
   /** Undefined where there is too little history. */
-  slot: ForecastSlot | undefined;
-  hasPassed: boolean;
+  estimate: ForecastSlot | undefined;
 }
 
 interface ForecastChartProps {
@@ -48,15 +49,26 @@ function labelledTimes(columns: Column[], columnWidth: number): Set<string> {
   return times;
 }
 
+/** The bars that carry their number: the chosen one, and the peak where it is higher and has room. */
+function countedColumns(columns: Column[], chosenTime: string, columnWidth: number): Set<Column | undefined> {
+  const chosen = columns.find(({ time }) => time === chosenTime);
+  const peak = maxBy(columns, ({ estimate }) => estimate?.waiting);
+  if (!chosen?.estimate || !peak?.estimate) return new Set([peak]);
+  const hasRoom = Math.abs(columns.indexOf(peak) - columns.indexOf(chosen)) * columnWidth >= COUNT_LABEL_WIDTH / 2;
+  return new Set(hasRoom && peak.estimate.waiting > chosen.estimate.waiting ? [chosen, peak] : [chosen]);
+}
+
 // Bars are narrower than a thumb, so tapping one is a shortcut: the Time select does the same.
 export function ForecastChart({ label, columns, chosenTime, onChoose }: ForecastChartProps): ReactElement {
   const styles = useStyles();
+  const words = useWords();
+  const { t } = words;
   const [width, setWidth] = useState(300);
-  const slots = columns.flatMap(({ slot }) => slot ?? []);
+  const slots = columns.flatMap(({ estimate }) => estimate ?? []);
   const top = topOf(Math.max(...slots.map(({ high, waiting }) => Math.max(high, waiting))));
   const heightOf = (count: number): number => (count / top) * PLOT_HEIGHT;
   const columnWidth = width / columns.length;
-  const hasRoomForCounts = slots.every(({ waiting }) => String(waiting).length * DIGIT_WIDTH < columnWidth);
+  const counted = countedColumns(columns, chosenTime, columnWidth);
   const labelled = labelledTimes(columns, columnWidth);
 
   return (
@@ -70,18 +82,20 @@ export function ForecastChart({ label, columns, chosenTime, onChoose }: Forecast
           </View>
         ))}
         <View style={styles.columns} onLayout={({ nativeEvent: { layout } }) => layout.width && setWidth(layout.width)}>
-          {columns.map(({ time, slot, hasPassed }, index) => {
+          {columns.map((column, index) => {
+            const { time, from, state, estimate: slot } = column;
+            const hasPassed = state === 'passed';
             const isChosen = time === chosenTime;
             const before = columns[index - 1];
             const followsBreak = before && toMinutes(time) - toMinutes(before.time) > SLOT_MINUTES;
-            const spoken = slot ? strings.forecast.bar(slot) : strings.forecast.emptyBar(time);
+            const spoken = slot ? describeSlot({ ...slot, time: from }, words) : t('forecast.emptyBar', { time: from });
             return (
-              <Pressable
+              <TapArea
                 key={time}
                 role="img"
-                aria-label={isChosen ? strings.forecast.chosenBar(spoken) : spoken}
-                tabIndex={-1}
-                onPress={() => onChoose(time)}
+                aria-label={isChosen ? t('forecast.chosenBar', { bar: spoken }) : spoken}
+                accessible
+                onPress={() => !hasPassed && onChoose(time)}
                 style={[styles.column, followsBreak && styles.afterBreak]}
               >
                 {isChosen && <View style={styles.spotlight} />}
@@ -94,8 +108,12 @@ export function ForecastChart({ label, columns, chosenTime, onChoose }: Forecast
                         { bottom: heightOf(slot.low), height: heightOf(slot.high - slot.low) },
                       ]}
                     />
-                    {hasRoomForCounts && (
-                      <NativeText allowFontScaling={false} style={[styles.figure, isChosen && styles.chosenFigure]}>
+                    {counted.has(column) && (
+                      <NativeText
+                        testID="bar-count"
+                        allowFontScaling={false}
+                        style={[styles.figure, styles.count, isChosen && styles.chosenFigure]}
+                      >
                         {slot.waiting}
                       </NativeText>
                     )}
@@ -116,7 +134,7 @@ export function ForecastChart({ label, columns, chosenTime, onChoose }: Forecast
                     {time}
                   </NativeText>
                 )}
-              </Pressable>
+              </TapArea>
             );
           })}
         </View>
@@ -125,13 +143,13 @@ export function ForecastChart({ label, columns, chosenTime, onChoose }: Forecast
         <View style={styles.keyEntry}>
           <View style={[styles.swatch, styles.barSwatch]} />
           <Text variant="caption" color="inkSoft">
-            {strings.forecast.usual}
+            {t('forecast.usual')}
           </Text>
         </View>
         <View style={styles.keyEntry}>
           <View style={styles.swatch} />
           <Text variant="caption" color="inkSoft">
-            {strings.forecast.range}
+            {t('forecast.range')}
           </Text>
         </View>
       </View>
@@ -146,6 +164,7 @@ const useStyles = makeStyles(({ colors, dark }) => ({
   figure: { fontFamily: DISPLAY_FONT, fontSize: 13, lineHeight: 15, color: colors.inkSoft },
   scale: { position: 'absolute', top: -8, left: -SCALE_WIDTH - 10, width: SCALE_WIDTH + 4, textAlign: 'right' },
   hour: { position: 'absolute', bottom: -AXIS_HEIGHT, width: HOUR_LABEL_WIDTH, textAlign: 'center' },
+  count: { width: COUNT_LABEL_WIDTH, fontSize: 15, lineHeight: 17, textAlign: 'center' },
   columns: { flexDirection: 'row', height: PLOT_HEIGHT + HEADROOM },
   column: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
   afterBreak: { marginLeft: space.md },

@@ -1,39 +1,44 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import type { ForecastSlot } from '#domain/api/waits';
-import { strings } from '../../utils/strings';
+import type { Crowd } from '#domain/liveWait';
+import { useWords } from '../../utils/strings';
 import { makeStyles, radius, space } from '../theme';
 import { Text, Touchable } from '../ui';
 
 interface QuietTimesProps {
   title: string;
-  slots: ForecastSlot[];
+  /** Only those that are Quiet are green. */
+  times: { time: string; from: string; waiting: number; crowd: Crowd }[];
   chosenTime: string;
   onChoose(time: string): void;
 }
 
-export function QuietTimes({ title, slots, chosenTime, onChoose }: QuietTimesProps): ReactElement {
+export function QuietTimes({ title, times, chosenTime, onChoose }: QuietTimesProps): ReactElement {
   const styles = useStyles();
+  const { t } = useWords();
   return (
     <View style={styles.section}>
       <Text variant="label" color="inkSoft" role="heading">
         {title}
       </Text>
       <View style={styles.times}>
-        {slots.map((slot) => (
-          <Touchable
-            key={slot.time}
-            onPress={() => onChoose(slot.time)}
-            style={[styles.time, slot.time === chosenTime && styles.chosen]}
-          >
-            <Text variant="heading" color="good">
-              {slot.time}
-            </Text>
-            <Text variant="caption" color="good">
-              {strings.map.wait.count(slot.waiting)}
-            </Text>
-          </Touchable>
-        ))}
+        {times.map(({ time, from, waiting, crowd }) => {
+          const color = crowd === 'quiet' ? 'good' : 'ink';
+          return (
+            <Touchable
+              key={time}
+              onPress={() => onChoose(time)}
+              style={[styles.time, crowd === 'quiet' && styles.quiet, time === chosenTime && styles.chosen]}
+            >
+              <Text variant="heading" color={color}>
+                {from}
+              </Text>
+              <Text variant="caption" color={color}>
+                {t('map.wait.count', { count: waiting })}
+              </Text>
+            </Touchable>
+          );
+        })}
       </View>
     </View>
   );
@@ -50,8 +55,9 @@ const useStyles = makeStyles(({ colors, largeText }) => ({
     paddingVertical: space.xs,
     borderWidth: 2,
     borderRadius: radius.control,
-    borderColor: colors.goodSoft,
-    backgroundColor: colors.goodSoft,
+    borderColor: 'transparent',
+    backgroundColor: colors.sunken,
   },
-  chosen: { borderColor: colors.good },
+  quiet: { backgroundColor: colors.goodSoft },
+  chosen: { borderColor: colors.ink },
 }));

@@ -1,76 +1,81 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Store } from '#domain/api/stores';
-import type { ForecastSlot } from '#domain/api/waits';
+import type { Forecast } from '#domain/api/waits';
 import { crowdOf } from '#domain/liveWait';
-import { weekdayOf, type WallClock } from '#domain/time';
-import { hasPassed, quietestTimes } from '#domain/visitPlan';
+import { weekdayOf } from '#domain/time';
 import { ForecastChart, type Column } from '../../components/forecast/ForecastChart';
 import { QueueCount } from '../../components/forecast/QueueCount';
 import { QuietTimes } from '../../components/forecast/QuietTimes';
 import { space } from '../../components/theme';
 import { Card, EmptyState, RemoteView, Text } from '../../components/ui';
-import { useRemote } from '../../store/api/useRemote';
-import { useForecastQuery } from '../../store/forecast/endpoints';
-import { formatWeekday } from '../../utils/format/storeTime';
-import { strings } from '../../utils/strings';
+import { useForecast } from '../../store/forecast/useForecast';
+import { quietestTimes, type VisitSlot } from '../../utils/places/visitPlan';
+import { describeRange } from '../../utils/places/waitWords';
+import { useWords } from '../../utils/strings';
 
-const words = strings.forecast;
+const FULL_HISTORY_WEEKS = 8;
 
 interface DayForecastProps {
   store: Store;
-  now: WallClock;
+  today: string;
   date: string;
-  times: string[];
-  time: string;
-  onChooseTime(time: string): void;
+  slots: VisitSlot[];
+  chosen: VisitSlot;
+  onChoose(time: string): void;
 }
 
-export function DayForecast({ store, now, date, times, time, onChooseTime }: DayForecastProps): ReactElement {
-  const weekday = weekdayOf(date);
-  const forecast = useRemote(useForecastQuery({ storeId: store.id, weekday, today: now.date }));
+export function DayForecast({ store, today, date, slots, chosen, onChoose }: DayForecastProps): ReactElement {
+  const words = useWords();
+  const { t, format } = words;
+  const forecast = useForecast({ storeId: store.id, weekday: weekdayOf(date), today });
+  const weekday = format.weekday(weekdayOf(date));
 
-  const render = (slots: ForecastSlot[]): ReactElement => {
-    const columns = times.map((each): Column => ({
-      time: each,
-      slot: slots.find((slot) => slot.time === each),
-      hasPassed: hasPassed(date, each, now),
+  const render = ({ slots: estimates, weeks }: Forecast): ReactElement => {
+    const columns = slots.map((slot): Column => ({
+      ...slot,
+      estimate: estimates.find(({ time }) => time === slot.time),
     }));
-    const chosen = slots.find((slot) => slot.time === time);
-    const ahead = columns.flatMap((column) => (column.slot && !column.hasPassed ? [column.slot] : []));
+    const expected = estimates.find(({ time }) => time === chosen.time);
+    const ahead = columns.flatMap(({ estimate, from, state }) =>
+      estimate && state === 'ahead' ? { ...estimate, from } : [],
+    );
+    const quietest = quietestTimes(ahead, store.seats);
     return (
       <>
         <Card>
-          {chosen ? (
+          {expected ? (
             <QueueCount
-              caption={words.expected(time)}
-              waiting={chosen.waiting}
+              caption={
+                chosen.state === 'running' ? t('forecast.expectedNow') : t('forecast.expected', { time: chosen.from })
+              }
+              figure={t('map.wait.people', { count: expected.waiting })}
               color="ink"
-              crowd={crowdOf(chosen.waiting, store.seats)}
-              detail={words.likely(chosen)}
+              crowd={crowdOf(expected.waiting, store.seats)}
+              detail={t('forecast.likely', { range: describeRange(expected, words) })}
             />
           ) : (
             <View aria-live="polite" style={styles.noEstimate}>
-              <Text variant="heading">{words.noEstimate}</Text>
-              <Text color="inkSoft">{words.noEstimateWhy}</Text>
+              <Text variant="heading">{t('forecast.noEstimate')}</Text>
+              <Text color="inkSoft">{t('forecast.noEstimateWhy')}</Text>
             </View>
           )}
           <ForecastChart
-            label={words.chart(formatWeekday(weekday))}
+            label={t('forecast.chart', { weekday })}
             columns={columns}
-            chosenTime={time}
-            onChoose={onChooseTime}
+            chosenTime={chosen.time}
+            onChoose={onChoose}
           />
           <Text variant="caption" color="inkSoft" center>
-            {words.basis(formatWeekday(weekday))}
+            {t(weeks < FULL_HISTORY_WEEKS ? 'forecast.basisWithGaps' : 'forecast.basis', { weeks, weekday })}
           </Text>
         </Card>
-        {ahead.length > 0 && (
+        {quietest.length > 0 && (
           <QuietTimes
-            title={columns[0]?.hasPassed ? words.quietestLeft : words.quietest}
-            slots={quietestTimes(ahead)}
-            chosenTime={time}
-            onChoose={onChooseTime}
+            title={t(slots[0]?.state === 'ahead' ? 'forecast.quietest' : 'forecast.quietestLeft')}
+            times={quietest.map((slot) => ({ ...slot, crowd: crowdOf(slot.waiting, store.seats) }))}
+            chosenTime={chosen.time}
+            onChoose={onChoose}
           />
         )}
       </>
@@ -80,11 +85,17 @@ export function DayForecast({ store, now, date, times, time, onChooseTime }: Day
   return (
     <RemoteView
       remote={forecast}
-      offlineTitle={words.offlineTitle}
+      offlineTitle={t('forecast.offlineTitle')}
       hideAge={!forecast.failure}
       empty={{
-        when: (slots) => !slots.some((slot) => times.includes(slot.time)),
-        show: <EmptyState picture="chart-box-outline" title={words.notEnoughTitle} message={words.notEnough} />,
+        when: (data) => !data.slots.some((estimate) => slots.some(({ time }) => time === estimate.time)),
+        show: (
+          <EmptyState
+            picture="chart-box-outline"
+            title={t('forecast.notEnoughTitle')}
+            message={t('forecast.notEnough')}
+          />
+        ),
       }}
     >
       {render}
@@ -93,4 +104,4 @@ export function DayForecast({ store, now, date, times, time, onChooseTime }: Day
 }
 
 // As tall as the count that it stands in for, so that the bars do not move under a finger.
-const styles = StyleSheet.create({ noEstimate: { minHeight: 84, justifyContent: 'center', gap: space.xs } });
+const styles = StyleSheet.create({ noEstimate: { minHeight: 106, justifyContent: 'center', gap: space.xs } });

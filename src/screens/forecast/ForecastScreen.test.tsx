@@ -46,7 +46,7 @@ test('acceptance 5: next Tuesday shows the slot medians, with the chosen slot hi
   expect(bars()).toEqual(places.USUAL_DAY.map((median, slot) => [places.slotTime(slot), median]));
   expect(screen.getByTestId('bar-17:30')).toHaveStyle({ backgroundColor: PALETTES.light.accent });
   expect(screen.getByTestId('bar-17:00')).toHaveStyle({ backgroundColor: PALETTES.light.ink });
-  expect(screen.getByTestId('queue-count')).toHaveTextContent(/^Expected at 17:30.*9people waitingLikely \d+ to \d+/);
+  expect(screen.getByTestId('queue-count')).toHaveTextContent(/^Expected at 17:30.*9 people waitingLikely \d+ to \d+/);
 });
 
 test('offers the stores nearest first, and 14 days by the store’s calendar and the server’s clock', async () => {

@@ -1,69 +1,73 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useMemo, useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { useMemo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import type { Store } from '#domain/api/stores';
-import type { Ranked } from '#domain/geo';
-import { openSlotsOnDate } from '#domain/openHours';
-import { MINUTE_MS, storeWallClock } from '#domain/time';
-import { nextOpenDate, plannableDates, planVisit } from '#domain/visitPlan';
-import { makeStyles, space } from '../../components/theme';
-import { Button, EmptyState, RemoteView, Screen, Select, type Option } from '../../components/ui';
+import { storeAddress, storeName, storeSearchText } from '#domain/storeNames';
+import { space, useTheme } from '../../components/theme';
+import { Button, EmptyState, IconButton, RemoteView, Screen, Select, type Option } from '../../components/ui';
 import type { TabScreenProps } from '../../navigators/routes';
-import { useServerNow } from '../../store/clock/serverNow';
-import { useAppDispatch } from '../../store/hooks';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { useNearbyStores } from '../../store/location/useNearbyStores';
-import { storeShownOnMap } from '../../store/map/slice';
-import { formatDistance } from '../../utils/format/distance';
-import { formatStoreDate } from '../../utils/format/storeTime';
-import { strings } from '../../utils/strings';
-import { DayForecast } from './DayForecast';
+import { selectMap, storeShownOnMap } from '../../store/map/slice';
+import { selectStarredId } from '../../store/stores/starSlice';
+import { starredFirst, type ListedStore } from '../../utils/places/storeOrder';
+import { useWords, type Words } from '../../utils/strings';
+import { Planner } from './Planner';
+import { useForecastStore } from './useForecastStore';
 
-const words = strings.forecast;
-
-function storeOption({ place, metres }: Ranked<Store>): Option<string> {
-  const detail = [metres !== null && formatDistance(metres), place.address].filter(Boolean).join(' · ');
-  return { value: place.id, label: place.name, detail };
-}
-
-function dateOptions(store: Store, today: string): Option<string>[] {
-  return plannableDates(today).map((date, days) => {
-    const isClosed = openSlotsOnDate(store.openHours, date).length === 0;
-    const notes = [[words.today, words.tomorrow][days], isClosed && strings.map.wait.closed];
-    return { value: date, label: formatStoreDate(date), detail: notes.filter(Boolean).join(' · ') };
+function storeOptions(listed: ListedStore[], starredId: string | null, words: Words): Option<string>[] {
+  const { t, format, language } = words;
+  return listed.map(({ store, metres }) => {
+    const isStarred = store.id === starredId;
+    const facts = [
+      isStarred && t('map.star.starred'),
+      metres !== null && format.distance(metres),
+      storeAddress(store, language),
+    ];
+    return {
+      value: store.id,
+      label: storeName(store, language),
+      detail: facts.filter(Boolean).join(' · '),
+      icon: isStarred ? 'star' : undefined,
+      keywords: storeSearchText(store),
+      code: store.code,
+    };
   });
 }
 
-export function ForecastScreen({ route, navigation }: TabScreenProps<'Forecast'>): ReactElement {
+export function ForecastScreen(props: TabScreenProps<'Forecast'>): ReactElement {
   const dispatch = useAppDispatch();
+  const words = useWords();
+  const { t } = words;
   const stores = useNearbyStores(useIsFocused());
-  const options = useMemo(() => stores.data?.map(storeOption) ?? [], [stores.data]);
-  const store = (stores.data?.find(({ place }) => place.id === route.params?.storeId) ?? stores.data?.[0])?.place;
+  const starredId = useAppSelector(selectStarredId);
+  const starts = useAppSelector((state) => selectMap(state).starts);
+  const listed = useMemo(() => stores.data && starredFirst(stores.data, starredId), [stores.data, starredId]);
+  const options = useMemo(() => storeOptions(listed ?? [], starredId, words), [listed, starredId, words]);
+  const { store, choose, keep } = useForecastStore(props, listed, `${starts} ${starredId}`);
+
+  const showOnMap = (shown: Store): void => {
+    keep();
+    dispatch(storeShownOnMap(shown));
+    props.navigation.navigate('Map', { screen: 'Stores' });
+  };
+  // Any touch counts as acting on the store, so that it cannot change under an open date list either.
+  const noteTouch = (): boolean => {
+    keep();
+    return false;
+  };
 
   return (
-    <Screen title={strings.common.tabs.Forecast}>
-      <RemoteView remote={stores} offlineTitle={words.offlineTitle} hideAge>
+    <Screen title={t('common.tabs.Forecast')} actions={store && <LiveLink onPress={() => showOnMap(store)} />}>
+      <RemoteView remote={stores} offlineTitle={t('forecast.offlineTitle')} hideAge>
         {() =>
           store ? (
-            <>
-              <Select
-                label={words.store}
-                searchable
-                options={options}
-                value={store.id}
-                onChange={(storeId) => navigation.setParams({ storeId })}
-              />
-              <Planner store={store} />
-              <Button
-                icon="map-marker-radius-outline"
-                label={words.liveLink}
-                onPress={() => {
-                  dispatch(storeShownOnMap(store));
-                  navigation.navigate('Map', { screen: 'Stores' });
-                }}
-              />
-            </>
+            <View key={starts} onStartShouldSetResponderCapture={noteTouch} style={styles.plan}>
+              <Select label={t('forecast.store')} searchable options={options} value={store.id} onChange={choose} />
+              <Planner store={store} onAct={keep} />
+            </View>
           ) : (
-            <EmptyState picture="store-outline" title={strings.map.noStoresTitle} message={strings.map.noStores} />
+            <EmptyState picture="store-outline" title={t('map.noStoresTitle')} message={t('map.noStores')} />
           )
         }
       </RemoteView>
@@ -71,47 +75,16 @@ export function ForecastScreen({ route, navigation }: TabScreenProps<'Forecast'>
   );
 }
 
-/** The wished date and time outlive a change of store, so that stores can be compared. */
-function Planner({ store }: { store: Store }): ReactElement {
-  const styles = useStyles();
-  const [wish, setWish] = useState<{ date?: string; time?: string }>({});
-  const now = storeWallClock(store, useServerNow(MINUTE_MS));
-  const { date, times, time } = planVisit(store.openHours, now, wish);
-  const dates = useMemo(() => dateOptions(store, now.date), [store, now.date]);
-  const chooseDate = (chosen: string): void => setWish({ ...wish, date: chosen });
-  const chooseTime = (chosen: string): void => setWish({ date, time: chosen });
-  const nextOpen = time === null && nextOpenDate(store.openHours, now, date);
-
-  return (
-    <>
-      <View style={styles.when}>
-        <Select label={words.date} options={dates} value={date} onChange={chooseDate} style={styles.date} />
-        <Select
-          label={words.time}
-          searchable={false}
-          disabled={time === null}
-          placeholder={strings.map.wait.closed}
-          options={times.map((value) => ({ value, label: value }))}
-          value={time}
-          onChange={chooseTime}
-          style={styles.time}
-        />
-      </View>
-      {time === null ? (
-        <EmptyState picture="door-closed" title={words.closedTitle(formatStoreDate(date))} message={words.closed}>
-          {nextOpen && (
-            <Button label={words.nextOpen(formatStoreDate(nextOpen))} onPress={() => chooseDate(nextOpen)} />
-          )}
-        </EmptyState>
-      ) : (
-        <DayForecast store={store} now={now} date={date} times={times} time={time} onChooseTime={chooseTime} />
-      )}
-    </>
+/** In the title row, where it is in reach however long the forecast is. */
+function LiveLink({ onPress }: { onPress(): void }): ReactElement {
+  const { t } = useWords();
+  const icon = 'map-marker-radius-outline';
+  const spoken = t('forecast.liveLinkSpoken');
+  return useTheme().largeText ? (
+    <IconButton icon={icon} color="pole" label={spoken} onPress={onPress} />
+  ) : (
+    <Button kind="quiet" icon={icon} label={t('forecast.liveLink')} spokenLabel={spoken} onPress={onPress} />
   );
 }
 
-const useStyles = makeStyles(({ largeText }) => ({
-  when: { flexDirection: largeText ? 'column' : 'row', gap: space.sm, marginTop: -space.sm },
-  date: largeText ? {} : { flex: 3 },
-  time: largeText ? {} : { flex: 2 },
-}));
+const styles = StyleSheet.create({ plan: { flexGrow: 1, gap: space.lg } });

@@ -1,41 +1,60 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import type { OpenHours } from '#domain/openHours';
+import { rangesOnDate, type Holidays, type HoursRange, type OpenHours } from '#domain/openHours';
 import { addDays, weekdayOf } from '#domain/time';
 import { WEEKDAYS } from '#domain/vocabulary';
 import { makeStyles, space } from '../../components/theme';
 import { Card, Text } from '../../components/ui';
-import { formatHoursRange, formatStoreDate, formatWeekday } from '../../utils/format/storeTime';
-import { strings } from '../../utils/strings';
+import { useWords } from '../../utils/strings';
 
 const CLOSED_DATES_AHEAD_DAYS = 60;
 
-/** The coming seven days as they will really be, closed dates included. */
-export function HoursCard({ hours, today }: { hours: OpenHours; today: string }): ReactElement {
+interface HoursCardProps {
+  hours: OpenHours;
+  holidays: Holidays;
+  today: string;
+}
+
+/** The coming seven days as they will really be, closed dates and holidays included. */
+export function HoursCard({ hours, holidays, today }: HoursCardProps): ReactElement {
   const styles = useStyles();
-  const words = strings.map.detail;
+  const { t, format } = useWords();
   const week = WEEKDAYS.map((_, days) => addDays(today, days));
   const closedLater = hours.closed
     .filter((date) => date >= addDays(today, week.length) && date <= addDays(today, CLOSED_DATES_AHEAD_DAYS))
     .sort();
 
-  const hoursOn = (date: string): string => {
-    if (hours.closed.includes(date)) return strings.forecast.closedTitle(formatStoreDate(date));
-    return hours.weekly[WEEKDAYS[weekdayOf(date)]!].map(formatHoursRange).join('\n') || strings.map.wait.closed;
-  };
+  const periodsOf = (ranges: HoursRange[]): string[] =>
+    ranges.length > 0 ? ranges.map(format.hoursRange) : [t('map.detail.dayOff')];
+  const hoursOn = (date: string): string =>
+    hours.closed.includes(date)
+      ? t('map.detail.closedOn', { date: format.day(date) })
+      : periodsOf(rangesOnDate(hours, date, holidays)).join('\n');
+  const notes = [
+    hours.lastEntryMinutes && t('map.detail.lastEntry', { count: hours.lastEntryMinutes }),
+    hours.holiday && t('map.detail.holidayHours', { hours: format.list(periodsOf(hours.holiday)) }),
+    closedLater.length > 0 && t('map.detail.closedDates', { dates: format.list(closedLater.map(format.day)) }),
+  ].filter(Boolean);
 
   return (
     <Card>
       <Text variant="heading" role="heading">
-        {words.hours}
+        {t('map.detail.hours')}
       </Text>
       <View role="list">
         {week.map((date) => {
-          const weekday = formatWeekday(weekdayOf(date));
+          const weekday = format.weekday(weekdayOf(date));
           const variant = date === today ? 'strong' : 'body';
           return (
             <View key={date} role="listitem" accessible style={styles.day}>
-              <Text variant={variant}>{date === today ? words.today(weekday) : weekday}</Text>
+              <View>
+                <Text variant={variant}>{date === today ? t('map.detail.today', { weekday }) : weekday}</Text>
+                {holidays.has(date) && (
+                  <Text variant="caption" color="accent">
+                    {t('map.detail.holiday')}
+                  </Text>
+                )}
+              </View>
               <Text variant={variant} style={styles.hours}>
                 {hoursOn(date)}
               </Text>
@@ -43,9 +62,9 @@ export function HoursCard({ hours, today }: { hours: OpenHours; today: string })
           );
         })}
       </View>
-      {closedLater.length > 0 && (
+      {notes.length > 0 && (
         <Text variant="caption" color="inkSoft">
-          {words.closedDates(closedLater.map(formatStoreDate).join(', '))}
+          {notes.join('\n')}
         </Text>
       )}
     </Card>

@@ -1,28 +1,21 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { Store } from '#domain/api/stores';
-import { crowdOf, isStale } from '#domain/liveWait';
+import { isStale } from '#domain/liveWait';
 import { storeWallClock } from '#domain/time';
 import { QueueCount } from '../../components/forecast/QueueCount';
 import { makeStyles, space } from '../../components/theme';
 import { Badge, Card, Text } from '../../components/ui';
-import type { StoreCount } from '../../store/stores/endpoints';
-import { formatAge } from '../../utils/format/age';
-import { formatStoreTime } from '../../utils/format/storeTime';
-import { strings } from '../../utils/strings';
-import { openingOf } from './waitStatus';
+import type { LiveWait, Queues, StoreCount, Wait } from '../../utils/places/wait';
+import { describeMinutes } from '../../utils/places/waitWords';
+import { useWords } from '../../utils/strings';
+import { openingOf } from './opening';
 
-interface LiveCountCardProps {
-  store: Store;
-  count: StoreCount | undefined;
-  /** False until counts have loaded, when a missing one does not mean that there is none. */
-  isKnown: boolean;
-  now: number;
-}
-
-export function LiveCountCard({ store, count, isKnown, now }: LiveCountCardProps): ReactElement {
+export function LiveCountCard({ store, wait, queues }: { store: Store; wait: Wait; queues: Queues }): ReactElement {
   const styles = useStyles();
-  const { isOpen, state, next } = openingOf(store, now);
+  const words = useWords();
+  const { t } = words;
+  const { isOpen, state, next } = openingOf(store, queues, words);
   return (
     <Card>
       <View style={styles.opening}>
@@ -33,40 +26,57 @@ export function LiveCountCard({ store, count, isKnown, now }: LiveCountCardProps
           </Text>
         )}
       </View>
-      {count ? (
-        <Count store={store} count={count} isOpen={isOpen} now={now} />
+      {wait.standing === 'live' ? (
+        <WaitNow wait={wait} />
+      ) : wait.count ? (
+        <QueueCount
+          caption={t('map.detail.lastCount')}
+          figure={t('map.wait.people', { count: wait.count.waiting })}
+          color="inkSoft"
+          crowd={null}
+          detail={wait.standing === 'beforeOpening' ? t('map.wait.noneSinceOpening') : undefined}
+        />
       ) : (
         <Text variant="heading" color="inkSoft">
-          {isKnown ? strings.map.wait.none : strings.map.wait.unknown}
+          {/* Until counts have loaded, a missing one does not mean that there is none. */}
+          {t(queues.counts ? 'map.wait.none' : 'map.wait.unknown')}
         </Text>
       )}
+      {wait.count && <CountAge store={store} count={wait.count} now={queues.now} />}
     </Card>
   );
 }
 
-function Count(props: { store: Store; count: StoreCount; isOpen: boolean; now: number }): ReactElement {
-  const { store, count, isOpen, now } = props;
-  const styles = useStyles();
-  const words = strings.map.detail;
-  const countedAt = Date.parse(count.updatedAt);
-  const time = formatStoreTime(storeWallClock(store, countedAt), storeWallClock(store, now).date);
-  const mayBeWrong = isStale(count.updatedAt, now);
-  const isLive = isOpen && !mayBeWrong;
+function WaitNow({ wait: { count, crowd, minutes } }: { wait: LiveWait }): ReactElement {
+  const words = useWords();
+  const { t } = words;
+  const people = t('map.wait.people', { count: count.waiting });
+  const { cutting = null } = count;
+  const stylists = cutting ? t('map.wait.cutting', { count: cutting }) : t('map.wait.nobodyCutting');
   return (
-    <>
-      <QueueCount
-        caption={isLive ? words.live : words.lastCount}
-        waiting={count.waiting}
-        color={isLive ? 'ink' : 'inkSoft'}
-        crowd={isLive ? crowdOf(count.waiting, store.seats) : null}
-      />
-      <View style={styles.age}>
-        <Text variant="caption" color="inkSoft" style={styles.wraps}>
-          {words.updated(time, formatAge(now - countedAt))}
-        </Text>
-        {mayBeWrong && <Badge tone="warn" icon="clock-alert-outline" label={strings.map.wait.stale} />}
-      </View>
-    </>
+    <QueueCount
+      caption={t(minutes ? 'map.detail.waitNow' : 'map.detail.live')}
+      figure={minutes ? describeMinutes(minutes, words) : people}
+      beside={minutes ? people : undefined}
+      color="ink"
+      crowd={crowd}
+      detail={cutting === null ? undefined : stylists}
+    />
+  );
+}
+
+function CountAge({ store, count, now }: { store: Store; count: StoreCount; now: number }): ReactElement {
+  const styles = useStyles();
+  const { t, format } = useWords();
+  const countedAt = Date.parse(count.updatedAt);
+  const time = format.storeTime(storeWallClock(store, countedAt), storeWallClock(store, now).date);
+  return (
+    <View style={styles.age}>
+      <Text variant="caption" color="inkSoft" style={styles.wraps}>
+        {t('map.detail.updated', { time, age: format.age(now - countedAt) })}
+      </Text>
+      {isStale(count.updatedAt, now) && <Badge tone="warn" icon="clock-alert-outline" label={t('map.wait.stale')} />}
+    </View>
   );
 }
 

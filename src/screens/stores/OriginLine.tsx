@@ -3,25 +3,27 @@ import { StyleSheet, View } from 'react-native';
 import { space } from '../../components/theme';
 import { Icon, Text, type IconName } from '../../components/ui';
 import { useAppSelector } from '../../store/hooks';
+import { selectOrigin } from '../../store/location/origin';
 import { selectLocationFailure } from '../../store/location/slice';
-import { selectOrigin, type Origin } from '../../store/location/useNearbyStores';
-import { strings } from '../../utils/strings';
+import { useWords } from '../../utils/strings';
 
-function orderOf(origin: Origin | null): [IconName, string] {
-  const { order } = strings.map;
-  if (!origin) return ['sort-alphabetical-ascending', order.byName];
-  return origin.station === null ? ['near-me', order.nearYou] : ['train', order.nearStation(origin.station)];
-}
+const ICONS = { nowhere: 'sort-variant', you: 'near-me', station: 'train' } as const satisfies Record<string, IconName>;
 
 /** How the list is ordered, and why when it is not by the phone's position. */
-export function OriginLine(): ReactElement {
-  const [icon, order] = orderOf(useAppSelector(selectOrigin));
+export function OriginLine({ order }: { order: 'nearest' | 'soonest' }): ReactElement {
+  const { t } = useWords();
+  const origin = useAppSelector(selectOrigin);
   const failure = useAppSelector(selectLocationFailure);
+  const from = !origin ? 'nowhere' : origin.station === null ? 'you' : 'station';
+  const line =
+    from === 'station'
+      ? t(`map.order.${order}.station`, { station: origin?.station ?? '' })
+      : t(`map.order.${order}.${from}`);
   return (
     <View style={styles.line}>
-      <Icon name={icon} size={16} color="inkSoft" />
+      <Icon name={ICONS[from]} size={16} color="inkSoft" />
       <Text variant="caption" color="inkSoft" style={styles.words}>
-        {failure ? `${order} · ${strings.map.locationFailure[failure]}` : order}
+        {failure ? `${line} · ${t(`map.locationFailure.${failure}`)}` : line}
       </Text>
     </View>
   );

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Freshness, Notice } from '../../components/ui';
 import type { Remote } from '../../utils/remote';
-import { strings } from '../../utils/strings';
+import { useWords } from '../../utils/strings';
 
 interface RefreshTroubleProps {
   remote: Remote<unknown>;
@@ -11,10 +11,11 @@ interface RefreshTroubleProps {
 }
 
 export function RefreshTrouble({ remote, missing, fallback }: RefreshTroubleProps): ReactElement | null {
+  const { t } = useWords();
   const failed = [remote, fallback].filter(({ failure }) => failure);
   const [first] = failed;
   if (!first) return null;
   const retry = (): void => failed.forEach((each) => each.retry());
   if (first.data !== undefined) return <Freshness remote={{ ...first, retry }} />;
-  return <Notice tone="warn" message={missing} action={{ label: strings.common.retry, onPress: retry }} />;
+  return <Notice tone="warn" message={missing} action={{ label: t('common.retry'), onPress: retry }} />;
 }

@@ -1,42 +1,46 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { MIN_PEOPLE } from '#domain/satisfaction';
 import { space } from '../../components/theme';
 import { Badge, Card, Face, Notice, Text } from '../../components/ui';
 import { EVERYONE } from '../../store/satisfaction/endpoints';
 import { useGoodForYou, useSatisfaction } from '../../store/satisfaction/hooks';
-import { strings } from '../../utils/strings';
+import { useWords } from '../../utils/strings';
 import { missingFacesOf } from './missingFaces';
 
 export function SatisfactionCard({ storeId, inFront }: { storeId: string; inFront: boolean }): ReactElement {
+  const words = useWords();
+  const { t } = words;
   const { data, failure, retry } = useSatisfaction(EVERYONE, inFront);
   const isGoodForYou = useGoodForYou(inFront)(storeId);
   const face = data && (data[storeId]?.face ?? 'notEnough');
-  const words = strings.map.detail;
   return (
     <Card>
       <Text variant="heading" role="heading">
-        {words.satisfaction}
+        {t('map.detail.satisfaction')}
       </Text>
       {face ? (
         <View style={styles.verdict}>
           <Face face={face} size={52} />
           <View style={styles.fill}>
-            <Text variant="strong">{strings.common.face[face]}</Text>
+            <Text variant="strong">{t(`common.face.${face}`)}</Text>
             <Text variant="caption" color="inkSoft">
-              {face === 'notEnough' ? words.tooFewAnswers : words.satisfactionBasis}
+              {face === 'notEnough'
+                ? t('map.detail.tooFewAnswers', { people: MIN_PEOPLE })
+                : t('map.detail.satisfactionBasis')}
             </Text>
           </View>
         </View>
       ) : failure ? (
-        <Notice message={missingFacesOf(failure)} action={{ label: strings.common.retry, onPress: retry }} />
+        <Notice message={missingFacesOf({ failure }, words)} action={{ label: t('common.retry'), onPress: retry }} />
       ) : (
-        <Text color="inkSoft">{strings.common.loading}</Text>
+        <Text color="inkSoft">{t('common.loading')}</Text>
       )}
       {isGoodForYou && (
         <View style={styles.match}>
-          <Badge tone="good" icon="thumb-up" label={strings.map.goodForYou} />
+          <Badge tone="good" icon="thumb-up" label={t('map.goodForYou')} />
           <Text variant="caption" color="inkSoft">
-            {strings.map.goodForYouMeaning}
+            {t('map.goodForYouMeaning')}
           </Text>
         </View>
       )}

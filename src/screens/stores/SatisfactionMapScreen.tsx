@@ -3,39 +3,44 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { SatisfactionQuery } from '#domain/api/satisfaction';
 import type { Store } from '#domain/api/stores';
+import { MIN_PEOPLE } from '#domain/satisfaction';
 import { MINUTE_MS } from '#domain/time';
 import { AGE_BANDS, FACES, GENDERS, STYLES, type Face as FaceName } from '#domain/vocabulary';
 import { makeStyles, space } from '../../components/theme';
-import { Face, filterOptionsOf, Select, Text } from '../../components/ui';
+import { Face, filterOptionsOf, Select, Text, type Option } from '../../components/ui';
 import { useServerNow } from '../../store/clock/serverNow';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { filtersChanged, selectFilters } from '../../store/map/slice';
 import { useSatisfaction } from '../../store/satisfaction/hooks';
-import { strings } from '../../utils/strings';
+import { useWords, type Words } from '../../utils/strings';
 import { missingFacesOf } from './missingFaces';
 import { StoreFinder } from './StoreFinder';
 
-const FILTERS = [
-  { field: 'gender', options: filterOptionsOf(GENDERS, strings.common.gender) },
-  { field: 'ageBand', options: filterOptionsOf(AGE_BANDS, strings.common.ageBand) },
-  { field: 'style', options: filterOptionsOf(STYLES, strings.common.style) },
-] as const;
+function filtersIn({ t }: Words): { field: keyof SatisfactionQuery; options: Option<string>[] }[] {
+  return [
+    { field: 'gender', options: filterOptionsOf(GENDERS, (gender) => t(`common.gender.${gender}`)) },
+    { field: 'ageBand', options: filterOptionsOf(AGE_BANDS, (band) => t(`common.ageBand.${band}`)) },
+    { field: 'style', options: filterOptionsOf(STYLES, (style) => t(`common.style.${style}`)) },
+  ];
+}
 
 export function SatisfactionMapScreen(): ReactElement {
   const styles = useStyles();
+  const words = useWords();
+  const { t } = words;
   const dispatch = useAppDispatch();
   const filters = useAppSelector(selectFilters);
   const verdicts = useSatisfaction(filters, useIsFocused());
 
   const pinOf = (store: Store): { face: FaceName | undefined; says: string } => {
     const face = verdicts.data?.[store.id]?.face;
-    return { face, says: face ? strings.common.face[face] : strings.map.faceUnknown };
+    return { face, says: face ? t(`common.face.${face}`) : t('map.faceUnknown') };
   };
 
   return (
     <StoreFinder
       remote={verdicts}
-      missing={missingFacesOf(verdicts.failure)}
+      missing={missingFacesOf(verdicts, words)}
       now={useServerNow(MINUTE_MS)}
       pinOf={pinOf}
       readingOf={(store) => {
@@ -53,14 +58,14 @@ export function SatisfactionMapScreen(): ReactElement {
       }}
       controls={
         <View style={styles.filters}>
-          {FILTERS.map(({ field, options }) => (
+          {filtersIn(words).map(({ field, options }) => (
             <Select<string>
               key={field}
-              label={strings.map.filters[field]}
+              label={t(`map.filters.${field}`)}
               options={options}
               value={filters[field]}
               onChange={(value) => dispatch(filtersChanged({ [field]: value } as SatisfactionQuery))}
-              style={field === 'ageBand' ? styles.narrowFilter : styles.filter}
+              style={styles.filter}
             />
           ))}
         </View>
@@ -71,14 +76,15 @@ export function SatisfactionMapScreen(): ReactElement {
 }
 
 function Legend(): ReactElement {
+  const { t } = useWords();
   const styles = useStyles();
   return (
-    <View role="list" aria-label={strings.map.legend.title} style={styles.legend}>
+    <View role="list" aria-label={t('map.legend.title')} style={styles.legend}>
       {FACES.map((face) => (
         <View key={face} role="listitem" style={styles.entry}>
           <Face face={face} size={18} />
           <Text variant="caption" color="inkSoft" style={styles.words}>
-            {face === 'notEnough' ? strings.map.legend.grey : strings.common.face[face]}
+            {face === 'notEnough' ? t('map.legend.grey', { people: MIN_PEOPLE }) : t(`common.face.${face}`)}
           </Text>
         </View>
       ))}
@@ -87,13 +93,13 @@ function Legend(): ReactElement {
 }
 
 const useStyles = makeStyles(({ largeText }) => ({
-  filters: { flexDirection: largeText ? 'column' : 'row', gap: space.xs },
-  filter: largeText ? {} : { flex: 1.25 },
-  narrowFilter: largeText ? {} : { flex: 1 },
+  filters: { flexDirection: largeText ? 'column' : 'row', flexWrap: largeText ? 'nowrap' : 'wrap', gap: space.xs },
+  // Each box is as wide as its choice needs, and the row wraps before a choice does.
+  filter: largeText ? {} : { flexGrow: 1 },
   legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.md, rowGap: 2 },
   entry: { flexDirection: 'row', alignItems: 'center', gap: space.xs, maxWidth: '100%' },
   reading: largeText
     ? { flexDirection: 'row', alignItems: 'center', gap: space.sm, maxWidth: '100%' }
-    : { width: 76, alignItems: 'center' },
+    : { width: 84, alignItems: 'center' },
   words: { flexShrink: 1 },
 }));

@@ -2,29 +2,25 @@ import { useIsFocused, useNavigation, useNavigationState, useRoute } from '@reac
 import { useCallback, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { FlatList, ScrollView, View } from 'react-native';
 import type { Store } from '#domain/api/stores';
-import type { Ranked } from '#domain/geo';
-import { withZoom, ZOOM, type Camera } from '#domain/mapCamera';
 import type { Pin } from '../../components/device/map/pins';
-import { canShowMap, StoreMap } from '../../components/device/map/StoreMap';
-import { makeStyles, radius, space } from '../../components/theme';
-import { EmptyState, Freshness, IconButton, RemoteView, Sheet, Text } from '../../components/ui';
+import { canShowMap } from '../../components/device/map/StoreMap';
+import { makeStyles, radius, space, useTheme } from '../../components/theme';
+import { Button, EmptyState, Freshness, IconButton, RemoteView, Sheet, Text } from '../../components/ui';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { selectOrigin, useNearbyStores } from '../../store/location/useNearbyStores';
-import { cameraMoved, chosenStoreCleared, queryChanged, selectMap } from '../../store/map/slice';
+import { useNearbyStores } from '../../store/location/useNearbyStores';
+import { queryChanged, selectIsMapHidden, selectMap, soonestToggled, storeChosen } from '../../store/map/slice';
 import { selectOwnFilters, useGoodForYou } from '../../store/satisfaction/hooks';
-import { selectStoreCopy } from '../../store/stores/slice';
 import { useKeyboardOpen } from '../../utils/hooks/useKeyboardOpen';
+import { LONGEST_WALK_HOURS, type ListedStore } from '../../utils/places/storeOrder';
 import type { Remote } from '../../utils/remote';
-import { strings } from '../../utils/strings';
+import { useWords } from '../../utils/strings';
+import { FinderMap } from './FinderMap';
 import { OriginLine } from './OriginLine';
 import { RefreshTrouble } from './RefreshTrouble';
+import { SoonestChip } from './SoonestChip';
 import { StoreList } from './StoreList';
 import { StoreRow } from './StoreRow';
-import { useLocateOnTap } from './useLocateOnTap';
-
-const STORES_IN_FIRST_VIEW = 3;
-/** Centred on someone this far from every store, the map would open on nothing. */
-const OUT_OF_REACH_METRES = 300_000;
+import { useListedStores, type SortBySoonest } from './useListedStores';
 
 /** What one of the map's tabs lays over the stores. */
 interface Overlay {
@@ -32,8 +28,10 @@ interface Overlay {
   /** For when `remote` has failed with nothing to show. */
   missing: string;
   now: number;
-  pinOf(store: Store): Pin;
+  pinOf(store: Store, isChosen: boolean): Pin;
   readingOf(store: Store): ReactNode;
+  /** Given by a tab that knows the waits. It must keep its identity for as long as they stand. */
+  sortBySoonest?: SortBySoonest;
   controls?: ReactNode;
   legend?: ReactNode;
 }
@@ -42,15 +40,16 @@ interface Overlay {
 export function StoreFinder(overlay: Overlay): ReactElement | null {
   const stores = useNearbyStores(useIsFocused());
   const styles = useStyles();
+  const { t } = useWords();
   // One map is mounted at a time. Unlike focus, this stays true while Store detail covers it.
   const { key } = useRoute();
   const isChosenTab = useNavigationState(({ routes, index }) => routes[index]?.key === key);
   if (!isChosenTab) return null;
-  if (stores.data?.length) return <MapAndList overlay={overlay} stores={stores} ranked={stores.data} />;
+  if (stores.data?.length) return <MapAndList overlay={overlay} stores={stores} nearest={stores.data} />;
   return (
     <ScrollView tabIndex={0} contentContainerStyle={styles.nothing}>
       <RemoteView remote={stores}>
-        {() => <EmptyState picture="store-outline" title={strings.map.noStoresTitle} message={strings.map.noStores} />}
+        {() => <EmptyState picture="store-outline" title={t('map.noStoresTitle')} message={t('map.noStores')} />}
       </RemoteView>
     </ScrollView>
   );
@@ -59,32 +58,25 @@ export function StoreFinder(overlay: Overlay): ReactElement | null {
 interface MapAndListProps {
   overlay: Overlay;
   stores: Remote<unknown>;
-  ranked: Ranked<Store>[];
+  nearest: ListedStore[];
 }
 
-function MapAndList({ overlay, stores, ranked }: MapAndListProps): ReactElement {
+function MapAndList({ overlay, stores, nearest }: MapAndListProps): ReactElement {
   const styles = useStyles();
+  const { t } = useWords();
+  const { largeText } = useTheme();
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const inFront = useIsFocused();
-  const { camera, chosenStoreId, isListExpanded, query } = useAppSelector(selectMap);
-  const unranked = useAppSelector(selectStoreCopy)!.data;
-  const origin = useAppSelector(selectOrigin);
+  const { chosenStoreId, query, starts } = useAppSelector(selectMap);
+  const { listed, order } = useListedStores(nearest, overlay.sortBySoonest);
   const hasProfile = useAppSelector(selectOwnFilters) !== null;
   const isGoodForYou = useGoodForYou(inFront);
-  const isOutOfReach = origin?.station === null && (ranked[0]?.metres ?? 0) > OUT_OF_REACH_METRES;
-  const locateOnTap = useLocateOnTap(isOutOfReach ? withZoom(origin, ZOOM.neighbourhood) : null);
   const [group, setGroup] = useState<Store[] | null>(null);
 
   const isTyping = useKeyboardOpen() && inFront;
-  const hasMap = canShowMap() && !isListExpanded && !isTyping;
-
-  const nearest = useMemo(
-    () => (isOutOfReach ? [] : ranked.slice(0, STORES_IN_FIRST_VIEW).map(({ place }) => place)),
-    [ranked, isOutOfReach],
-  );
-  const chosen = useMemo(() => ranked.find(({ place }) => place.id === chosenStoreId), [ranked, chosenStoreId]);
-  const moveCamera = useCallback((to: Camera) => void dispatch(cameraMoved(to)), [dispatch]);
+  const hasMap = !useAppSelector(selectIsMapHidden) && !isTyping && canShowMap();
+  const chosen = useMemo(() => nearest.find(({ store }) => store.id === chosenStoreId), [nearest, chosenStoreId]);
   const openStore = useCallback(
     (store: Store) => {
       setGroup(null);
@@ -93,75 +85,96 @@ function MapAndList({ overlay, stores, ranked }: MapAndListProps): ReactElement 
     [navigation],
   );
 
-  const renderRow = ({ place, metres }: Ranked<Store>): ReactElement => (
+  const renderRow = (row: ListedStore): ReactElement => (
     <StoreRow
-      store={place}
-      metres={metres}
+      {...row}
       now={overlay.now}
-      reading={overlay.readingOf(place)}
-      isGoodForYou={isGoodForYou(place.id)}
-      onPress={() => openStore(place)}
+      reading={overlay.readingOf(row.store)}
+      isGoodForYou={isGoodForYou(row.store.id)}
+      onPress={() => openStore(row.store)}
     />
   );
 
-  const header = (isSearching: boolean): ReactElement => (
+  const soonestChip = overlay.sortBySoonest && order !== 'found' && (
+    <SoonestChip isOn={order === 'soonest'} onChange={(isOn) => dispatch(soonestToggled(isOn))} />
+  );
+
+  const header = (
     <>
-      {chosen && !isSearching && (
+      {chosen && order === 'nearest' && (
         <View testID="chosen-store" style={styles.chosen}>
           <View style={styles.chosenRow}>{renderRow(chosen)}</View>
-          <IconButton icon="close" label={strings.map.clearChosen} onPress={() => dispatch(chosenStoreCleared())} />
+          <IconButton icon="close" label={t('map.clearChosen')} onPress={() => dispatch(storeChosen(null))} />
         </View>
       )}
       <View style={styles.header}>
         <RefreshTrouble remote={overlay.remote} missing={overlay.missing} fallback={stores} />
         {overlay.controls}
-        {!isSearching && overlay.legend}
-        <OriginLine />
+        {order !== 'found' && overlay.legend}
+        {largeText && soonestChip}
+        <OriginLine order={order === 'soonest' ? order : 'nearest'} />
       </View>
     </>
+  );
+
+  const empty = (
+    <View style={styles.none}>
+      <Text role="status" color="inkSoft" center>
+        {t(order === 'soonest' ? 'map.soonest.none' : 'map.noMatches')}
+      </Text>
+      {order === 'soonest' && (
+        <Button label={t('map.soonest.showAll')} onPress={() => dispatch(soonestToggled(false))} />
+      )}
+    </View>
+  );
+
+  const notes = [
+    order === 'soonest' && listed.length < nearest.length && t('map.soonest.leftOut', { hours: LONGEST_WALK_HOURS }),
+    !hasProfile && t('map.goodForYouHint'),
+  ];
+  const footer = (
+    <View style={styles.footer}>
+      {notes.map(
+        (note) =>
+          note && (
+            <Text key={note} variant="caption" color="inkSoft" center>
+              {note}
+            </Text>
+          ),
+      )}
+      {!overlay.remote.failure && <Freshness remote={overlay.remote} />}
+    </View>
   );
 
   return (
     <View style={styles.fill}>
       {hasMap && (
         <View style={styles.map}>
-          <StoreMap
-            stores={unranked}
-            origin={origin}
+          <FinderMap
             nearest={nearest}
-            camera={camera}
-            chosen={chosen?.place}
+            chosen={chosen?.store}
             pinOf={overlay.pinOf}
-            onCameraChange={moveCamera}
             onOpenStore={openStore}
             onOpenGroup={setGroup}
-            onLocate={locateOnTap}
           />
         </View>
       )}
       <StoreList
-        stores={ranked}
-        topKey={chosen?.place.id}
+        stores={listed}
+        topKey={`${chosenStoreId} ${order} ${starts}`}
+        tool={!largeText && soonestChip}
         header={header}
+        footer={footer}
+        empty={empty}
         renderRow={renderRow}
         query={query}
         onQueryChange={(text) => dispatch(queryChanged(text))}
-        footer={
-          <View style={styles.footer}>
-            {!hasProfile && (
-              <Text variant="caption" color="inkSoft" center>
-                {strings.map.goodForYouHint}
-              </Text>
-            )}
-            {!overlay.remote.failure && <Freshness remote={overlay.remote} />}
-          </View>
-        }
       />
       {group && (
-        <Sheet title={strings.map.sameBuilding(group.length)} onClose={() => setGroup(null)}>
+        <Sheet title={t('map.sameBuilding', { count: group.length })} onClose={() => setGroup(null)}>
           <FlatList
-            data={ranked.filter(({ place }) => group.includes(place))}
-            keyExtractor={({ place }) => place.id}
+            data={nearest.filter(({ store }) => group.includes(store))}
+            keyExtractor={({ store }) => store.id}
             renderItem={({ item }) => renderRow(item)}
           />
         </Sheet>
@@ -187,5 +200,6 @@ const useStyles = makeStyles(({ colors, largeText }) => ({
   // Hides the rule that parts a row from the one above.
   chosenRow: { flex: 1, marginTop: -1, marginRight: -space.lg },
   header: { gap: space.sm, paddingHorizontal: space.lg, paddingBottom: space.sm },
+  none: { gap: space.md, padding: space.xl },
   footer: { gap: space.sm, padding: space.lg, borderTopWidth: 1, borderTopColor: colors.line },
 }));

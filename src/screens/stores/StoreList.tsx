@@ -1,53 +1,48 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useDeferredValue, useEffect, useMemo, useRef, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
-import type { Store } from '#domain/api/stores';
-import type { Ranked } from '#domain/geo';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { Keyboard, View } from 'react-native';
+import { ListCell } from '../../components/list/ListCell';
 import { makeStyles, space } from '../../components/theme';
-import { IconButton, Text, TextField } from '../../components/ui';
-import { searchKey } from '../../utils/format/searchKey';
-import { strings } from '../../utils/strings';
-
-const searchKeys = new WeakMap<Store, string>();
-
-function matches(store: Store, terms: string[]): boolean {
-  const key = searchKeys.get(store) ?? searchKey(`${store.name} ${store.address}`);
-  searchKeys.set(store, key);
-  return terms.every((term) => key.includes(term));
-}
+import { IconButton, TextField } from '../../components/ui';
+import type { ListedStore } from '../../utils/places/storeOrder';
+import { useWords } from '../../utils/strings';
 
 interface StoreListProps {
-  stores: Ranked<Store>[];
-  /** The list goes back to its top when this changes. */
-  topKey: string | undefined;
+  stores: ListedStore[];
+  /** The list goes back to its top when this or the query changes. */
+  topKey: string;
+  /** Beside the search box, while that is empty. */
+  tool: ReactNode;
   /** Scrolls away with the rows, so that it cannot crowd them out at large text sizes. */
-  header(isSearching: boolean): ReactNode;
+  header: ReactElement;
   footer: ReactElement;
-  renderRow(store: Ranked<Store>): ReactElement;
+  empty: ReactElement;
+  renderRow(store: ListedStore): ReactElement;
   query: string;
   onQueryChange(query: string): void;
 }
 
 export function StoreList(props: StoreListProps): ReactElement {
-  const { stores, topKey, header, footer, renderRow, query, onQueryChange } = props;
+  const { stores, topKey, tool, header, footer, empty, renderRow, query, onQueryChange } = props;
   const styles = useStyles();
-  const list = useRef<FlashListRef<Ranked<Store>>>(null);
-  const wanted = searchKey(useDeferredValue(query));
-  const found = useMemo(() => {
-    const terms = wanted.split(/\s+/);
-    return wanted ? stores.filter(({ place }) => matches(place, terms)) : stores;
-  }, [stores, wanted]);
+  const { t } = useWords();
+  const list = useRef<FlashListRef<ListedStore>>(null);
 
   useEffect(() => {
     list.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [wanted, topKey]);
+  }, [query, topKey]);
+
+  const clear = (): void => {
+    onQueryChange('');
+    Keyboard.dismiss();
+  };
 
   return (
     <View style={styles.panel}>
       <View style={styles.search}>
         <TextField
-          label={strings.map.search}
-          placeholder={strings.map.search}
+          label={t('map.search')}
+          placeholder={t('map.search')}
           hideLabel
           inputMode="search"
           autoCorrect={false}
@@ -55,24 +50,21 @@ export function StoreList(props: StoreListProps): ReactElement {
           onChangeText={onQueryChange}
           style={styles.fill}
         />
-        {!!query && <IconButton icon="close" label={strings.map.clearSearch} onPress={() => onQueryChange('')} />}
+        {query ? <IconButton icon="close" label={t('map.clearSearch')} onPress={clear} /> : tool}
       </View>
       <FlashList
         ref={list}
-        data={found}
-        keyExtractor={({ place }) => place.id}
+        data={stores}
+        keyExtractor={({ store }) => store.id}
         renderItem={({ item }) => renderRow(item)}
+        CellRendererComponent={ListCell}
         // Otherwise the list follows its top row down when a fix arrives and changes the order.
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
-        ListHeaderComponent={<>{header(wanted !== '')}</>}
+        ListHeaderComponent={header}
         ListFooterComponent={footer}
-        ListEmptyComponent={
-          <Text role="status" color="inkSoft" center style={styles.none}>
-            {strings.map.noMatches}
-          </Text>
-        }
+        ListEmptyComponent={empty}
       />
     </View>
   );
@@ -83,11 +75,10 @@ const useStyles = makeStyles(({ colors }) => ({
   search: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: space.xs,
+    gap: space.sm,
     paddingHorizontal: space.lg,
     paddingTop: space.md,
     paddingBottom: space.sm,
   },
   fill: { flex: 1 },
-  none: { padding: space.xl },
 }));

@@ -1,6 +1,7 @@
-import { isUnreachable, type ApiFailure } from '../../utils/apiFailure';
-import { strings } from '../../utils/strings';
+import { isUnreachable } from '#domain/api/failure';
+import type { Remote } from '../../utils/remote';
+import type { Words } from '../../utils/strings';
 
-export function missingFacesOf(failure: ApiFailure | undefined): string {
-  return failure && isUnreachable(failure) ? strings.map.facesOffline : strings.map.facesFailed;
+export function missingFacesOf({ failure }: Pick<Remote<unknown>, 'failure'>, { t }: Words): string {
+  return t(failure && isUnreachable(failure) ? 'map.facesOffline' : 'map.facesFailed');
 }

@@ -1,9 +1,9 @@
-import type { Camera } from '#domain/mapCamera';
 import { useConfirm, useOpenSettings, useToast } from '../../components/ui';
-import { useAppDispatch } from '../../store/hooks';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectStation } from '../../store/location/origin';
 import { locate } from '../../store/location/slice';
-import { cameraMoved } from '../../store/map/slice';
-import { strings } from '../../utils/strings';
+import { cameraMoved, selectMap } from '../../store/map/slice';
+import type { Camera } from '../../utils/places/mapCamera';
 
 /** Takes the map to `camera`, or back to its first view, and says what to do when the customer cannot be found. */
 export function useLocateOnTap(camera: Camera | null): () => Promise<void> {
@@ -11,19 +11,22 @@ export function useLocateOnTap(camera: Camera | null): () => Promise<void> {
   const confirm = useConfirm();
   const toast = useToast();
   const openSettings = useOpenSettings();
+  const station = useAppSelector(selectStation)?.station;
+  const hasMoved = useAppSelector((state) => selectMap(state).camera !== null);
 
   return async () => {
     dispatch(cameraMoved(camera));
     const outcome = await dispatch(locate({ onTap: true }));
     if (!locate.fulfilled.match(outcome) || !('failure' in outcome.payload)) return;
     const { failure } = outcome.payload;
-    const title = strings.map.locationFailure[failure];
-    if (failure !== 'denied') return toast(title, 'alert-outline');
-    const wantsSettings = await confirm({
-      title,
-      message: strings.map.locationDenied,
-      confirmLabel: strings.common.settings.link,
-    });
+    if (failure !== 'denied') return toast((t) => t(`map.locationFailure.${failure}`), 'alert-outline');
+    // Someone who goes by their station only wanted to get back to it.
+    if (station && hasMoved) return;
+    const wantsSettings = await confirm((t) => ({
+      title: t('map.locationFailure.denied'),
+      message: station ? t('map.locationDeniedAtStation', { station }) : t('map.locationDenied'),
+      confirmLabel: t('common.settings.link'),
+    }));
     if (wantsSettings) await openSettings();
   };
 }

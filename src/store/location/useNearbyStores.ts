@@ -1,48 +1,33 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { useEffect } from 'react';
-import type { Store } from '#domain/api/stores';
-import { rankByDistance, type Point, type Ranked } from '#domain/geo';
+import type { Language } from '#domain/languages';
 import { useOnForeground } from '../../utils/hooks/useOnForeground';
+import { nearestFirst, type ListedStore } from '../../utils/places/storeOrder';
 import type { Remote } from '../../utils/remote';
+import { useWords } from '../../utils/strings';
 import { useAppDispatch, useAppSelector } from '../hooks';
-import { selectSettings } from '../settings/slice';
 import { useStores } from '../stores/hooks';
 import { selectStoreCopy } from '../stores/slice';
 import type { RootState } from '../types';
-import { locate, selectPosition } from './slice';
+import { selectOrigin } from './origin';
+import { locate } from './slice';
 
-/** Where distances are measured from. `station` is null for the phone's own position. */
-export interface Origin extends Point {
-  station: string | null;
-}
-
-const selectStation = createSelector(
-  (state: RootState) => selectSettings(state).stationName,
-  (state: RootState) => selectSettings(state).stationLat,
-  (state: RootState) => selectSettings(state).stationLon,
-  // A station's name is saved with its whole address after it.
-  (name, lat, lon): Origin | null =>
-    lat === null || lon === null ? null : { lat, lon, station: name?.split(',')[0] ?? '' },
-);
-
-export const selectOrigin = createSelector(selectPosition, selectStation, (position, station): Origin | null =>
-  position ? { ...position, station: null } : station,
-);
-
-const selectRankedStores = createSelector(
+const selectNearestStores = createSelector(
   (state: RootState) => selectStoreCopy(state)?.data,
   selectOrigin,
-  (stores, origin) => stores && rankByDistance(stores, origin),
+  (_state: RootState, language: Language) => language,
+  (stores, origin, language) => stores && nearestFirst(stores, origin, language),
 );
 
 /** Every store, nearest first. It never waits for a fix: the saved station, or the alphabet, serves until one comes. */
-export function useNearbyStores(inFront: boolean): Remote<Ranked<Store>[]> {
+export function useNearbyStores(inFront: boolean): Remote<ListedStore[]> {
   const dispatch = useAppDispatch();
+  const { language } = useWords();
   useEffect(() => {
     if (inFront) void dispatch(locate({ onTap: false }));
   }, [inFront, dispatch]);
   useOnForeground(() => {
     if (inFront) void dispatch(locate({ onTap: false }));
   });
-  return { ...useStores(inFront), data: useAppSelector(selectRankedStores) };
+  return { ...useStores(inFront), data: useAppSelector((state) => selectNearestStores(state, language)) };
 }

@@ -1,16 +1,16 @@
+import type { Holiday } from '#domain/api/chain';
 import type { Store, StoreList } from '#domain/api/stores';
-import type { LiveList } from '#domain/api/waits';
+import type { ForecastSlot, LiveList, Outlook } from '#domain/api/waits';
+import type { StoreCount } from '../../utils/places/wait';
 import { api } from '../api/api';
-
-export type StoreCount = LiveList['live'][number];
 
 // Freezing the list itself stops Immer from freezing thousands of stores one object at a time, and the slice does the
 // comparing that structural sharing would.
 export const storesApi = api.injectEndpoints({
   endpoints: (build) => ({
-    stores: build.query<readonly Store[], void>({
+    stores: build.query<{ stores: readonly Store[]; holidays: readonly Holiday[] }, void>({
       query: () => ({ url: '/stores' }),
-      transformResponse: ({ stores }: StoreList) => Object.freeze(stores),
+      transformResponse: ({ stores, holidays }: StoreList) => ({ stores: Object.freeze(stores), holidays }),
       structuralSharing: false,
       keepUnusedDataFor: 600,
     }),
@@ -18,6 +18,10 @@ export const storesApi = api.injectEndpoints({
       query: () => ({ url: '/live' }),
       transformResponse: ({ live }: LiveList) => Object.freeze(live),
       structuralSharing: false,
+    }),
+    outlook: build.query<ForecastSlot[], string>({
+      query: (storeId) => ({ url: `/stores/${storeId}/outlook` }),
+      transformResponse: ({ slots }: Outlook) => slots,
     }),
   }),
 });

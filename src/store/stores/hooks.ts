@@ -1,37 +1,46 @@
 import type { Store } from '#domain/api/stores';
-import { SECOND_MS } from '#domain/time';
+import type { ForecastSlot } from '#domain/api/waits';
+import { MINUTE_MS, SECOND_MS } from '#domain/time';
+import type { CountsByStore, Queues } from '../../utils/places/wait';
 import type { Remote } from '../../utils/remote';
 import { useRemote } from '../api/useRemote';
+import { useServerNow } from '../clock/serverNow';
 import { useAppSelector } from '../hooks';
-import { storesApi, type StoreCount } from './endpoints';
-import { selectCountsByStore, selectLiveCopy, selectStoreCopy } from './slice';
+import { storesApi } from './endpoints';
+import { selectCountsByStore, selectHolidays, selectLiveCopy, selectStoreCopy } from './slice';
+import { usePolling } from './usePolling';
 
-export const LIVE_POLL_MS = 30 * SECOND_MS;
-const STORES_FRESH_SECONDS = 120;
-const LIVE_FRESH_SECONDS = 5;
+const STORES_POLL_MS = 2 * MINUTE_MS;
+const LIVE_POLL_MS = 30 * SECOND_MS;
+const LIVE_FRESH_MS = 5 * SECOND_MS;
+/** Time for a poll and a slow reply. What is older was kept from an earlier look. */
+const CURRENT_MS = 2 * LIVE_POLL_MS;
 
-export type CountsByStore = Partial<Record<string, StoreCount>>;
+const isCurrent = ({ failure, loadedAt }: Remote<unknown>): boolean =>
+  !failure && loadedAt !== undefined && Math.abs(Date.now() - loadedAt) <= CURRENT_MS;
 
-/** Every active store. Nothing is fetched for a screen that is not in front. */
+/** Every active store. */
 export function useStores(inFront: boolean): Remote<readonly Store[]> {
   const copy = useAppSelector(selectStoreCopy);
-  const query = storesApi.useStoresQuery(undefined, {
-    skip: !inFront,
-    refetchOnMountOrArgChange: STORES_FRESH_SECONDS,
-  });
+  const query = storesApi.useStoresQuery(undefined, usePolling(inFront, STORES_POLL_MS));
   return { ...useRemote(query), data: copy?.data, loadedAt: copy?.loadedAt };
 }
 
-/** All live counts, polled in one request while both the screen and the app are in front. */
-export function useLiveCounts(inFront: boolean): Remote<CountsByStore> {
-  const data = useAppSelector(selectCountsByStore);
+/** All live counts, polled in one request. */
+export function useQueues(inFront: boolean): { remote: Remote<CountsByStore>; queues: Queues } {
+  const counts = useAppSelector(selectCountsByStore);
   const loadedAt = useAppSelector(selectLiveCopy)?.loadedAt;
-  // `skipPollingIfUnfocused` would still fetch in the background each time the signal came back.
-  const isAppInFront = useAppSelector((state) => state.api.config.focused);
-  const query = storesApi.useLiveQuery(undefined, {
-    skip: !inFront || !isAppInFront,
-    pollingInterval: LIVE_POLL_MS,
-    refetchOnMountOrArgChange: LIVE_FRESH_SECONDS,
-  });
-  return { ...useRemote(query), data, loadedAt };
+  const holidays = useAppSelector(selectHolidays);
+  const now = useServerNow(LIVE_POLL_MS);
+  const query = storesApi.useLiveQuery(undefined, usePolling(inFront, LIVE_POLL_MS, LIVE_FRESH_MS));
+  const remote = { ...useRemote(query), data: counts, loadedAt };
+  return { remote, queues: { counts, areCurrent: isCurrent(remote), holidays, now } };
+}
+
+/** A store's next two hours. They start from the count now, so there is no last known. */
+export function useOutlook(storeId: string, inFront: boolean): Remote<ForecastSlot[]> {
+  const { outlook } = storesApi.endpoints;
+  const { refetch } = outlook.useQuerySubscription(storeId, usePolling(inFront, LIVE_POLL_MS, LIVE_FRESH_MS));
+  const remote = useRemote({ ...outlook.useQueryState(storeId), refetch });
+  return isCurrent(remote) ? remote : { ...remote, data: undefined };
 }

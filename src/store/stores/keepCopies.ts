@@ -1,31 +1,44 @@
+import type { Holiday } from '#domain/api/chain';
 import type { Store } from '#domain/api/stores';
 import { WEEKDAYS } from '#domain/vocabulary';
+import type { StoreCount } from '../../utils/places/wait';
 import type { BackgroundTask } from '../types';
-import { storesApi, type StoreCount } from './endpoints';
+import { storesApi } from './endpoints';
 import { PagedCopy } from './PagedCopy';
-import { copiesRestored, selectLiveCopy, selectStoreCopy } from './slice';
+import { copiesRestored, selectHolidayCopy, selectLiveCopy, selectStoreCopy } from './slice';
 
-// The largest store that the API accepts is under 8 kB, and a count is about 100 bytes.
-const STORES_PER_PAGE = 200;
-const COUNTS_PER_PAGE = 10_000;
+// The largest store that the API accepts is under 18 kB, a holiday is under 500 bytes, and a count under 200.
+const STORES_PER_PAGE = 100;
+const HOLIDAYS_PER_PAGE = 2000;
+const COUNTS_PER_PAGE = 5000;
 
 const isStore = ({ id, name, address, lat, lon, utcOffsetMinutes, openHours }: Partial<Store>): boolean =>
   [id, name, address].every((text) => typeof text === 'string') &&
   [lat, lon, utcOffsetMinutes].every(Number.isFinite) &&
   [openHours?.closed, ...WEEKDAYS.map((day) => openHours?.weekly[day])].every(Array.isArray);
 
+const isHoliday = ({ date, name }: Partial<Holiday>): boolean => [date, name].every((text) => typeof text === 'string');
+
 const isCount = ({ waiting, updatedAt }: Partial<StoreCount>): boolean =>
   Number.isFinite(waiting) && Number.isFinite(Date.parse(updatedAt ?? ''));
 
-/** Keeps stores and counts on the device for use offline. They load beside the first screen instead of holding it up. */
+/** Keeps stores, holidays and counts on the device for use offline. They do not hold up the first screen. */
 export const keepCopies: BackgroundTask = ({ dispatch, getState, listen }) => {
   const listCopy = new PagedCopy('stores', STORES_PER_PAGE, isStore);
+  const holidayCopy = new PagedCopy('holidays', HOLIDAYS_PER_PAGE, isHoliday);
   const liveCopy = new PagedCopy('live', COUNTS_PER_PAGE, isCount);
-  void Promise.all([listCopy.read(), liveCopy.read()]).then(([list, live]) => dispatch(copiesRestored({ list, live })));
+  void Promise.all([listCopy.read(), holidayCopy.read(), liveCopy.read()]).then(([list, holidays, live]) =>
+    dispatch(copiesRestored({ list, holidays, live })),
+  );
 
   listen({
     matcher: storesApi.endpoints.stores.matchFulfilled,
-    effect: () => listCopy.write(selectStoreCopy(getState())!),
+    effect: async () => {
+      await Promise.all([
+        listCopy.write(selectStoreCopy(getState())!),
+        holidayCopy.write(selectHolidayCopy(getState())!),
+      ]);
+    },
   });
   listen({
     matcher: storesApi.endpoints.live.matchFulfilled,

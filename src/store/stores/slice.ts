@@ -1,8 +1,11 @@
 import { createSelector, createSlice, current, type PayloadAction } from '@reduxjs/toolkit';
 import isEqual from 'lodash/isEqual';
 import keyBy from 'lodash/keyBy';
+import type { Holiday } from '#domain/api/chain';
 import type { Store } from '#domain/api/stores';
-import { storesApi, type StoreCount } from './endpoints';
+import type { Holidays } from '#domain/openHours';
+import type { CountsByStore, StoreCount } from '../../utils/places/wait';
+import { storesApi } from './endpoints';
 
 /** A list as the server last sent it, and when, by the phone's clock. */
 export interface Copy<Item> {
@@ -12,6 +15,7 @@ export interface Copy<Item> {
 
 interface StoresState {
   list: Copy<Store> | null;
+  holidays: Copy<Holiday> | null;
   live: Copy<StoreCount> | null;
 }
 
@@ -22,33 +26,40 @@ function refreshed<Item>(known: Copy<Item> | null, data: readonly Item[], loaded
 
 export const storesSlice = createSlice({
   name: 'stores',
-  initialState: { list: null, live: null } as StoresState,
+  initialState: { list: null, holidays: null, live: null } as StoresState,
   reducers: {
     // A reply that has already arrived is newer than anything on the device.
     copiesRestored: (state, { payload }: PayloadAction<StoresState>) => {
-      const { list, live } = current(state);
-      return { list: list ?? payload.list, live: live ?? payload.live };
+      const { list, holidays, live } = current(state);
+      return { list: list ?? payload.list, holidays: holidays ?? payload.holidays, live: live ?? payload.live };
     },
   },
   extraReducers: (builder) =>
     builder
       .addMatcher(storesApi.endpoints.stores.matchFulfilled, (state, { payload, meta }) => {
-        const { list, live } = current(state);
-        return { list: refreshed(list, payload, meta.fulfilledTimeStamp), live };
+        const { list, holidays, live } = current(state);
+        const at = meta.fulfilledTimeStamp;
+        return { list: refreshed(list, payload.stores, at), holidays: refreshed(holidays, payload.holidays, at), live };
       })
       .addMatcher(storesApi.endpoints.live.matchFulfilled, (state, { payload, meta }) => {
-        const { list, live } = current(state);
-        return { list, live: refreshed(live, payload, meta.fulfilledTimeStamp) };
+        const { live, ...others } = current(state);
+        return { ...others, live: refreshed(live, payload, meta.fulfilledTimeStamp) };
       }),
   selectors: {
     selectStoreCopy: (state) => state.list,
+    selectHolidayCopy: (state) => state.holidays,
+    selectHolidays: createSelector(
+      (state: StoresState) => state.holidays?.data,
+      (holidays): Holidays => new Set(holidays?.map(({ date }) => date)),
+    ),
     selectLiveCopy: (state) => state.live,
     selectCountsByStore: createSelector(
       (state: StoresState) => state.live?.data,
-      (counts): Partial<Record<string, StoreCount>> | undefined => counts && keyBy(counts, 'storeId'),
+      (counts): CountsByStore | undefined => counts && keyBy(counts, 'storeId'),
     ),
   },
 });
 
 export const { copiesRestored } = storesSlice.actions;
-export const { selectStoreCopy, selectLiveCopy, selectCountsByStore } = storesSlice.selectors;
+export const { selectStoreCopy, selectHolidayCopy, selectHolidays, selectLiveCopy, selectCountsByStore } =
+  storesSlice.selectors;

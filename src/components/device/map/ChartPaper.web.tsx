@@ -2,8 +2,8 @@ import { divIcon, GridLayer, latLng } from 'leaflet';
 import { useEffect, type ReactElement } from 'react';
 import { Circle, Marker, useMap } from 'react-leaflet';
 import type { Point } from '#domain/geo';
-import { TILE_SIZE } from '#domain/mapCamera';
-import { formatDistance } from '../../../utils/format/distance';
+import { TILE_SIZE } from '../../../utils/places/mapCamera';
+import { useWords } from '../../../utils/strings';
 
 const EQUATOR_METRES = 40_075_017;
 const RING_STEPS_METRES = [50, 100, 200, 500, 1e3, 2e3, 5e3, 1e4, 2e4, 5e4, 1e5, 2e5];
@@ -12,7 +12,7 @@ const RINGS = [1, 2, 3, 4];
 
 function DistanceRing({ origin, metres }: { origin: Point; metres: number }): ReactElement {
   const centre = latLng(origin.lat, origin.lon);
-  const html = `<span aria-hidden="true">${formatDistance(metres)}</span>`;
+  const html = `<span aria-hidden="true">${useWords().format.distance(metres)}</span>`;
   return (
     <>
       <Circle center={centre} radius={metres} interactive={false} className="store-map-ring" />

@@ -2,14 +2,19 @@ import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { View, type LayoutChangeEvent } from 'react-native';
 import type { Store } from '#domain/api/stores';
 import type { Point } from '#domain/geo';
-import { cameraAround, cameraFitting, withZoom, ZOOM, type Camera, type Size } from '#domain/mapCamera';
-import { strings } from '../../../utils/strings';
-import { makeStyles, radius, space } from '../../theme';
+import { storeName } from '#domain/storeNames';
+import { cameraAround, cameraFitting, withZoom, ZOOM, type Camera, type Size } from '../../../utils/places/mapCamera';
+import { useWords } from '../../../utils/strings';
+import { makeStyles, size as sizes } from '../../theme';
 import { IconButton } from '../../ui';
 import { clustersOf, type Cluster } from './clusters';
 import { mapKit } from './mapKit';
 import { ClusterMarker, OriginMarker, StoreMarker } from './markers';
+import { pinsWithRoomForName } from './namePlacement';
 import type { Pin } from './pins';
+
+/** The buttons' column beside the map. */
+export const RAIL_WIDTH = sizes.target + 1;
 
 export const canShowMap = (): boolean => mapKit.isAvailable();
 
@@ -22,7 +27,7 @@ interface StoreMapProps {
   /** Null for the first view. */
   camera: Camera | null;
   chosen: Store | undefined;
-  pinOf(store: Store): Pin;
+  pinOf(store: Store, isChosen: boolean): Pin;
   onCameraChange(camera: Camera): void;
   onOpenStore(store: Store): void;
   /** For stores so close together that no zoom parts them. */
@@ -34,7 +39,7 @@ export function StoreMap(props: StoreMapProps): ReactElement {
   const [size, setSize] = useState<Size>();
   const measure = ({ nativeEvent: { layout } }: LayoutChangeEvent): void => {
     // A browser reports a screen that has been covered as having no size.
-    if (layout.width > 0 && layout.height > 0) setSize({ width: layout.width, height: layout.height });
+    if (layout.width > 0 && layout.height > 0) setSize({ width: layout.width - RAIL_WIDTH, height: layout.height });
   };
   return (
     <View testID="store-map" onLayout={measure} style={useStyles().frame}>
@@ -46,6 +51,7 @@ export function StoreMap(props: StoreMapProps): ReactElement {
 function MeasuredMap(props: StoreMapProps & { size: Size }): ReactElement {
   const { stores, origin, nearest, chosen, size, pinOf, onCameraChange, onOpenStore, onOpenGroup, onLocate } = props;
   const styles = useStyles();
+  const { t, language } = useWords();
   const camera = useMemo(
     () =>
       props.camera ??
@@ -54,7 +60,11 @@ function MeasuredMap(props: StoreMapProps & { size: Size }): ReactElement {
   );
   const index = clustersOf(stores);
   const { places, clusters } = useMemo(() => index.inView(camera, size), [index, camera, size]);
-  const shown = chosen && !places.includes(chosen) ? [...places, chosen] : places;
+  const shown = useMemo(() => (chosen && !places.includes(chosen) ? [...places, chosen] : places), [places, chosen]);
+  const named = useMemo(() => {
+    const pins = shown.map((store) => ({ ...store, name: storeName(store, language), isChosen: store === chosen }));
+    return pinsWithRoomForName(pins, clusters, camera.zoom);
+  }, [shown, chosen, clusters, camera.zoom, language]);
 
   const openCluster = useCallback(
     (cluster: Cluster) => {
@@ -68,33 +78,39 @@ function MeasuredMap(props: StoreMapProps & { size: Size }): ReactElement {
 
   return (
     <>
-      <mapKit.Canvas camera={camera} size={size} origin={origin} label={strings.map.canvas} onGesture={onCameraChange}>
-        {origin && <OriginMarker {...origin} />}
-        {clusters.map((cluster) => (
-          <ClusterMarker key={cluster.id} cluster={cluster} onPress={openCluster} />
-        ))}
-        {shown.map((store) => (
-          <StoreMarker
-            key={store.id}
-            store={store}
-            pin={pinOf(store)}
-            isChosen={store === chosen}
-            onPress={onOpenStore}
-          />
-        ))}
-      </mapKit.Canvas>
-      <View style={styles.controls}>
-        <IconButton icon="crosshairs-gps" color="pole" label={strings.map.locate} onPress={onLocate} />
-        <View style={styles.rule} />
+      <View style={styles.canvas}>
+        <mapKit.Canvas camera={camera} size={size} origin={origin} label={t('map.canvas')} onGesture={onCameraChange}>
+          {origin && <OriginMarker {...origin} />}
+          {clusters.map((cluster) => (
+            <ClusterMarker key={cluster.id} cluster={cluster} onPress={openCluster} />
+          ))}
+          {shown.map((store) => (
+            <StoreMarker
+              key={store.id}
+              store={store}
+              name={storeName(store, language)}
+              showsName={named.has(store.id)}
+              pin={pinOf(store, store === chosen)}
+              isChosen={store === chosen}
+              onPress={onOpenStore}
+            />
+          ))}
+        </mapKit.Canvas>
+      </View>
+      <View style={styles.rail}>
+        <IconButton icon="crosshairs-gps" color="pole" label={t('map.locate')} onPress={onLocate} />
         <IconButton
           icon="plus"
-          label={strings.map.zoomIn}
+          repeats
+          style={styles.zoomIn}
+          label={t('map.zoomIn')}
           disabled={camera.zoom >= ZOOM.max}
           onPress={() => zoomBy(1)}
         />
         <IconButton
           icon="minus"
-          label={strings.map.zoomOut}
+          repeats
+          label={t('map.zoomOut')}
           disabled={camera.zoom <= ZOOM.min}
           onPress={() => zoomBy(-1)}
         />
@@ -104,16 +120,9 @@ function MeasuredMap(props: StoreMapProps & { size: Size }): ReactElement {
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  frame: { flex: 1, overflow: 'hidden', backgroundColor: colors.sunken },
-  // At the top, since Google's logo and the tiles' credit at the bottom must stay in sight.
-  controls: {
-    position: 'absolute',
-    top: space.sm,
-    right: space.sm,
-    borderWidth: 1,
-    borderRadius: radius.control,
-    borderColor: colors.outline,
-    backgroundColor: colors.card,
-  },
-  rule: { height: 1, backgroundColor: colors.line },
+  frame: { flex: 1, flexDirection: 'row', backgroundColor: colors.sunken },
+  canvas: { flex: 1, overflow: 'hidden' },
+  // Beside the map and not over it, so that no pin can come to lie under a button.
+  rail: { width: RAIL_WIDTH, borderLeftWidth: 1, borderLeftColor: colors.line, backgroundColor: colors.card },
+  zoomIn: { marginTop: 'auto' },
 }));

@@ -1,7 +1,7 @@
 import Supercluster from 'supercluster';
 import type { Store } from '#domain/api/stores';
 import type { Point } from '#domain/geo';
-import { boundsOf, TILE_SIZE, ZOOM, type Camera, type Size } from '#domain/mapCamera';
+import { boundsOf, TILE_SIZE, ZOOM, type Camera, type Size } from '../../../utils/places/mapCamera';
 
 /** A map holds 150 markers at most, and two are kept for the customer's position and the chosen store. */
 const MAX_MARKERS = 148;

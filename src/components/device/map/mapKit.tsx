@@ -1,7 +1,13 @@
 import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import MapView, { Marker, PROVIDER_GOOGLE, type Camera as GoogleCamera, type Region } from 'react-native-maps';
-import { cameraOf, ZOOM, type Bounds, type Camera } from '#domain/mapCamera';
+import MapView, {
+  Marker,
+  PROVIDER_GOOGLE,
+  type Camera as GoogleCamera,
+  type MapMarker,
+  type Region,
+} from 'react-native-maps';
+import { cameraOf, ZOOM, type Bounds, type Camera } from '../../../utils/places/mapCamera';
 import { appConfig } from '../../../utils/services/config';
 import { useTheme } from '../../theme';
 import { googleMapStyle } from './googleMapStyle';
@@ -73,6 +79,7 @@ function GoogleCanvas({ camera, size, label, onGesture, children }: MapCanvasPro
 }
 
 function GoogleMarker({ id, lat, lon, label, box, look, layer, onPress, children }: MapMarkerProps): ReactElement {
+  const marker = useRef<MapMarker>(null);
   const [drawnLook, setDrawnLook] = useState<string>();
 
   useEffect(() => {
@@ -80,16 +87,25 @@ function GoogleMarker({ id, lat, lon, label, box, look, layer, onPress, children
     return () => clearTimeout(timer);
   }, [look]);
 
+  const press = (): void => {
+    if (!onPress) return;
+    // Google opens a bubble with the title of any marker that is tapped.
+    marker.current?.hideCallout();
+    onPress();
+  };
+
   return (
     <Marker
+      ref={marker}
       identifier={id}
       coordinate={{ latitude: lat, longitude: lon }}
       anchor={{ x: 0.5, y: box.anchorY / box.height }}
       zIndex={layer}
-      accessibilityLabel={label}
+      // Google's marker is not a view, and gets no `accessibilityLabel`. Screen readers are given its title.
+      title={label}
       // While this is on, the marker is drawn again on every frame.
       tracksViewChanges={drawnLook !== look}
-      onPress={onPress}
+      onPress={press}
     >
       <View collapsable={false} style={{ width: box.width, height: box.height }}>
         {children}

@@ -1,6 +1,6 @@
 import type { ComponentType, ReactNode } from 'react';
 import type { Point } from '#domain/geo';
-import type { Camera, Size } from '#domain/mapCamera';
+import type { Camera, Size } from '../../../utils/places/mapCamera';
 
 export interface MapCanvasProps {
   /** The map moves whenever this is another object than the one that it last reported. */

@@ -3,7 +3,8 @@ import 'leaflet/dist/leaflet.css';
 import { useEffect, useMemo, useRef, useState, type CSSProperties, type ReactElement } from 'react';
 import { createPortal } from 'react-dom';
 import { AttributionControl, MapContainer, Marker, ScaleControl, TileLayer, useMap, useMapEvent } from 'react-leaflet';
-import { ZOOM } from '#domain/mapCamera';
+import { noteAction } from '../../../utils/doubleTap';
+import { ZOOM } from '../../../utils/places/mapCamera';
 import { appConfig } from '../../../utils/services/config';
 import { useTheme } from '../../theme';
 import { ChartPaper } from './ChartPaper.web';
@@ -112,7 +113,11 @@ function PortalMarker({ id, lat, lon, label, box, layer, onPress, children }: Ma
       interactive={Boolean(onPress)}
       keyboard={Boolean(onPress)}
       eventHandlers={{
-        click: () => onPress?.(),
+        click: ({ originalEvent: { pageX, pageY, timeStamp } }) => {
+          // Or the second half of a double tap would land on the screen that the first has opened.
+          noteAction({ pageX, pageY, timestamp: timeStamp });
+          onPress?.();
+        },
         keydown: ({ originalEvent }) => ['Enter', ' '].includes(originalEvent.key) && onPress?.(),
       }}
     >

@@ -3,7 +3,7 @@ import { StyleSheet, Text as NativeText, View } from 'react-native';
 import type { Crowd } from '#domain/liveWait';
 import type { Palette } from '#domain/palette';
 import type { Face as FaceName } from '#domain/vocabulary';
-import { strings } from '../../../utils/strings';
+import { useWords } from '../../../utils/strings';
 import { DISPLAY_FONT, makeStyles, radius, useTheme } from '../../theme';
 import { Face, FACE_LOOKS, Icon, type IconName } from '../../ui';
 import type { MarkerBox } from './mapKit.types';
@@ -13,10 +13,14 @@ import type { MarkerBox } from './mapKit.types';
 export type WaitLook = Crowd | 'stale' | 'closed' | 'unknown';
 
 /** What a store's marker shows, and `says` aloud. A face that has not loaded is undefined. */
-export type Pin = { says: string } & ({ look: WaitLook; text: string } | { face: FaceName | undefined });
+export type Pin = { says: string } & (
+  { look: WaitLook; text: string; minutes?: string } | { face: FaceName | undefined }
+);
 
 export const STORE_BOX: MarkerBox = { width: 100, height: 60, anchorY: 44 };
+export const CHOSEN_BOX: MarkerBox = { ...STORE_BOX, width: 156 };
 export const ROUND_BOX: MarkerBox = { width: 46, height: 46, anchorY: 23 };
+export const NAME_SIZE = 13;
 
 type Color = keyof Palette;
 
@@ -38,10 +42,17 @@ function Lettering({ size, color, children }: { size: number; color: Color; chil
   );
 }
 
-export function StorePin({ pin, name, isChosen }: { pin: Pin; name: string; isChosen: boolean }): ReactElement {
+interface StorePinProps {
+  pin: Pin;
+  /** Null where it would cover something. */
+  name: string | null;
+  isChosen: boolean;
+}
+
+export function StorePin({ pin, name, isChosen }: StorePinProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
-  const wait = 'look' in pin ? { ...WAIT_LOOKS[pin.look], text: pin.text } : null;
+  const wait = 'look' in pin ? { ...WAIT_LOOKS[pin.look], text: pin.text, minutes: pin.minutes } : null;
   const face = 'face' in pin ? pin.face : undefined;
   const edge = colors[wait?.edge ?? (face ? FACE_LOOKS[face].color : 'outline')];
   return (
@@ -49,18 +60,28 @@ export function StorePin({ pin, name, isChosen }: { pin: Pin; name: string; isCh
       {wait ? (
         <View style={[styles.tag, { backgroundColor: colors[wait.ground], borderColor: edge }]}>
           {wait.icon && <Icon name={wait.icon} size={15} color={wait.ink} />}
-          <Lettering size={wait.icon ? 20 : 16} color={wait.ink}>
+          <Lettering size={wait.icon ? 20 : 15} color={wait.ink}>
             {wait.text}
           </Lettering>
+          {wait.minutes && (
+            <>
+              <View style={[styles.divider, { backgroundColor: colors[wait.ink] }]} />
+              <Lettering size={15} color={wait.ink}>
+                {wait.minutes}
+              </Lettering>
+            </>
+          )}
         </View>
       ) : (
         <View style={[styles.faceDisc, { borderColor: edge }]}>{face && <Face face={face} size={32} />}</View>
       )}
       <View style={[styles.point, { borderTopColor: edge }]} />
-      <View style={[styles.name, isChosen && styles.chosenName]}>
-        <Lettering size={13} color={isChosen ? 'onAccent' : 'ink'}>
-          {name}
-        </Lettering>
+      <View testID="pin-name" style={[styles.nameSlot, name !== null && styles.name, isChosen && styles.chosenName]}>
+        {name !== null && (
+          <Lettering size={NAME_SIZE} color={isChosen ? 'onAccent' : 'ink'}>
+            {name}
+          </Lettering>
+        )}
       </View>
     </View>
   );
@@ -68,13 +89,14 @@ export function StorePin({ pin, name, isChosen }: { pin: Pin; name: string; isCh
 
 /** Round and lettered "stores", so that its number is not taken for a queue. */
 export function ClusterPin({ count }: { count: number }): ReactElement {
+  const { t } = useWords();
   return (
     <View style={useStyles().cluster}>
       <Lettering size={count < 1000 ? 18 : 15} color="pole">
         {count}
       </Lettering>
       <Lettering size={10} color="pole">
-        {strings.map.clusterUnit}
+        {t('map.clusterUnit')}
       </Lettering>
     </View>
   );
@@ -114,7 +136,9 @@ const useStyles = makeStyles(({ colors }) => ({
     backgroundColor: colors.card,
   },
   point: { marginTop: -1, borderTopWidth: 7, borderLeftWidth: 6, borderRightWidth: 6, borderColor: 'transparent' },
-  name: { height: 16, maxWidth: '100%', paddingHorizontal: 3, borderRadius: 3, backgroundColor: colors.paper },
+  divider: { width: 1, height: 16, marginHorizontal: 2, opacity: 0.5 },
+  nameSlot: { height: STORE_BOX.height - STORE_BOX.anchorY },
+  name: { maxWidth: '100%', paddingHorizontal: 3, borderRadius: 3, backgroundColor: colors.paper },
   chosenName: { backgroundColor: colors.accent },
   cluster: {
     ...centred,

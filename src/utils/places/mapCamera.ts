@@ -1,4 +1,4 @@
-import type { Point } from './geo.ts';
+import type { Point } from '#domain/geo';
 
 /** What a Web Mercator map looks at. At zoom 0 the world is one tile wide, and each step doubles it. */
 export interface Camera extends Point {
@@ -30,6 +30,12 @@ const latOf = (y: number): number => (Math.atan(Math.sinh((0.5 - y) * 2 * Math.P
 
 export function withZoom({ lat, lon }: Point, zoom: number): Camera {
   return { lat, lon, zoom: clamp(zoom, ZOOM.min, ZOOM.max) };
+}
+
+/** From the world's north-west corner. */
+export function pixelOf({ lat, lon }: Point, zoom: number): { x: number; y: number } {
+  const world = TILE_SIZE * 2 ** zoom;
+  return { x: xOf(lon) * world, y: yOf(lat) * world };
 }
 
 export function boundsOf(camera: Camera, { width, height }: Size): Bounds {

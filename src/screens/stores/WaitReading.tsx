@@ -1,0 +1,62 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { CROWD_LOOKS } from '../../components/forecast/crowdLooks';
+import { Figure } from '../../components/forecast/Figure';
+import { useTheme } from '../../components/theme';
+import { Text } from '../../components/ui';
+import type { Wait } from '../../utils/places/wait';
+import { describeMinutes } from '../../utils/places/waitWords';
+import { useWords } from '../../utils/strings';
+
+/** A row's answer to "how long?": the minutes over the count, or the count alone where there are none. */
+export function WaitReading({ wait, now }: { wait: Wait; now: number }): ReactElement | null {
+  const words = useWords();
+  const { t, format } = words;
+  const side = useTheme().largeText ? styles.wraps : styles.right;
+  // The row's opening hours already say so.
+  if (wait.standing === 'closed') return null;
+  if (wait.standing !== 'live' && wait.standing !== 'stale') {
+    return (
+      <Text variant="caption" color="inkSoft">
+        {t('map.wait.unknown')}
+      </Text>
+    );
+  }
+
+  const count = t('map.wait.count', { count: wait.count.waiting });
+  const age = format.age(now - Date.parse(wait.count.updatedAt));
+  if (wait.standing !== 'live') {
+    return (
+      <>
+        <Figure size="heading" color="warn">
+          {count}
+        </Figure>
+        <Text variant="caption" color="warn" style={side}>
+          {age}
+        </Text>
+        <Text variant="caption" color="warn" style={side}>
+          {t('map.wait.stale')}
+        </Text>
+      </>
+    );
+  }
+  const { color } = CROWD_LOOKS[wait.crowd];
+  const crowd = t(`map.wait.crowd.${wait.crowd}`);
+  return (
+    <>
+      <Figure size="heading" color={color}>
+        {wait.minutes ? describeMinutes(wait.minutes, words) : count}
+      </Figure>
+      {wait.minutes && (
+        <Text variant="label" style={side}>
+          {count}
+        </Text>
+      )}
+      <Text variant="caption" color="inkSoft" style={side}>
+        {wait.minutes ? crowd : `${crowd} · ${age}`}
+      </Text>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ wraps: { flexShrink: 1 }, right: { textAlign: 'right' } });

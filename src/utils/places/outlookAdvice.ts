@@ -1,0 +1,20 @@
+import minBy from 'lodash/minBy';
+import type { ForecastSlot } from '#domain/api/waits';
+import type { Crowd } from '#domain/liveWait';
+
+/** One person more or less is not worth changing a plan for. */
+const PEOPLE_THAT_MATTER = 2;
+
+export type Advice = { kind: 'betterLater' | 'busierLater'; slot: ForecastSlot } | { kind: 'noBetter' };
+
+/** A later time is clearly better, or worse, only when its whole likely range is on that side of the count now. */
+export function adviceOn(outlook: readonly ForecastSlot[], now: { waiting: number; crowd: Crowd }): Advice {
+  const different = outlook.filter(({ waiting }) => Math.abs(waiting - now.waiting) >= PEOPLE_THAT_MATTER);
+  const better = minBy(
+    different.filter(({ high }) => high < now.waiting),
+    'waiting',
+  );
+  if (better && now.crowd !== 'quiet') return { kind: 'betterLater', slot: better };
+  const busier = different.find(({ low }) => low > now.waiting);
+  return busier ? { kind: 'busierLater', slot: busier } : { kind: 'noBetter' };
+}
