@@ -57,7 +57,7 @@ export function ConfirmDialog({
         onSubmit={(event) => {
           event.preventDefault();
           event.stopPropagation();
-          onConfirm();
+          if (!busy) onConfirm();
         }}
       >
         <h2 id={titleId}>{title}</h2>

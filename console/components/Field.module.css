@@ -170,3 +170,13 @@ dialog .menu {
     min-height: 44px;
   }
 }
+
+.choices {
+  display: grid;
+  gap: 4px;
+
+  & legend {
+    margin-bottom: 4px;
+    font: var(--label);
+  }
+}

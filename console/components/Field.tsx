@@ -104,6 +104,15 @@ export const SelectField = labelled<ComponentProps<'select'> & { options: readon
   ),
 );
 
+export function Choices({ legend, children }: { legend: string; children: ReactNode }): ReactElement {
+  return (
+    <fieldset className={styles.choices}>
+      <legend>{legend}</legend>
+      {children}
+    </fieldset>
+  );
+}
+
 /** A checkbox, or a radio button with `type="radio"`. */
 export function Choice({
   label,

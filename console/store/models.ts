@@ -16,11 +16,11 @@ const listApi = api.injectEndpoints({
 
 const modelsApi = listApi.injectEndpoints({
   endpoints: (build) => ({
-    uploadModel: build.mutation<OperatorModel, ModelTags & { file: File }>({
-      query: (fields) => {
+    uploadModel: build.mutation<OperatorModel, ModelTags & { key: string; file: File }>({
+      query: ({ key, ...fields }) => {
         const body = new FormData();
         for (const [name, value] of Object.entries(fields)) body.set(name, value);
-        return { url: 'operator/models', method: 'POST', body, timeout: UPLOAD_TIMEOUT_MS };
+        return { url: 'operator/models', method: 'POST', body, once: key, timeout: UPLOAD_TIMEOUT_MS };
       },
       invalidatesTags: ['Models'],
     }),

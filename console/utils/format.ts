@@ -11,7 +11,7 @@ const formatsOf = memoize((locale: string) => {
     percent: new Intl.NumberFormat(locale, { style: 'percent' }),
     moment: new Intl.DateTimeFormat(locale, { dateStyle: 'medium', timeStyle: 'short' }),
     age: new Intl.RelativeTimeFormat(locale),
-    list: new Intl.ListFormat(locale),
+    list: new Intl.ListFormat(locale, { type: 'conjunction', style: 'narrow' }),
     collator: new Intl.Collator(locale, { numeric: true }),
     date: calendar({ dateStyle: 'medium' }),
     month: calendar({ month: 'long', year: 'numeric' }),

@@ -43,3 +43,17 @@ export async function voucherOf(demo: Demo, email: string): Promise<string> {
   const { draws } = await demo.call('GET', '/draws', { token: await demo.signIn(email) });
   return draws[0].voucherCode;
 }
+
+/** The next write to a path reaches the server, and its reply is lost. Done in the page, which has any file's bytes. */
+export async function loseNextReply(page: Page, path: string): Promise<void> {
+  await page.evaluate((wanted) => {
+    const send = globalThis.fetch;
+    globalThis.fetch = async (...args: Parameters<typeof send>) => {
+      const [request] = args;
+      const reply = await send(...args);
+      if (!(request instanceof Request) || request.method === 'GET' || !request.url.endsWith(wanted)) return reply;
+      globalThis.fetch = send;
+      throw new TypeError('Failed to fetch');
+    };
+  }, path);
+}

@@ -1,7 +1,7 @@
-import type { Page } from '@playwright/test';
+import type { Page, Route } from '@playwright/test';
 import sharp from 'sharp';
 import { expect, test, uploadModel } from '../support/index.ts';
-import { button, field, heading, signIn, SIZES, tab } from './console.ts';
+import { button, field, heading, loseNextReply, signIn, SIZES, tab } from './console.ts';
 import { chooseFiles } from './files.ts';
 import { review } from './review.ts';
 
@@ -85,4 +85,54 @@ test('an uploaded model reaches the app’s picker, upright', async ({ page, dem
   const picture = button(page, 'Model 1: Long, Female').locator('img');
   await expect(picture).toHaveJSProperty('naturalWidth', 300);
   await expect(picture).toHaveJSProperty('naturalHeight', 400);
+});
+
+test('a double click retires one model, which keeps its place with an undo', async ({ page, demo, context }) => {
+  for (const colour of ['tan', 'teal']) {
+    await uploadModel(demo, (await photo('a.jpg', colour)).buffer, { gender: 'male', length: 'short' });
+  }
+  const inApp = async () => (await demo.call('GET', '/models')).models.length;
+  await signIn(page, demo, 'models');
+  await field(page, 'Filter by status').selectOption('In the app');
+  await button(gallery(page).first(), 'Deactivate').dblclick();
+  await expect(gallery(page).getByRole('button')).toHaveText(['Undo', 'Deactivate']);
+  await expect.poll(inApp).toBe(1);
+  await button(page, 'Undo').click();
+  await expect.poll(inApp).toBe(2);
+
+  await context.setOffline(true);
+  await button(gallery(page).last(), 'Deactivate').click();
+  await expect(gallery(page).last().getByRole('alert')).toContainText('Not saved');
+  await expect(gallery(page).getByRole('button')).toHaveText(['Deactivate', 'Deactivate']);
+});
+
+test('a lost reply adds no second model, and discarding an upload stops the rest', async ({ page, demo }) => {
+  const queue = async (...colours: string[]) => {
+    const photos = await Promise.all(colours.map((colour) => photo(`${colour}.jpg`, colour)));
+    await chooseFiles(page, 'Choose pictures', photos);
+    await field(page, 'Gender for all').selectOption('Female');
+    await field(page, 'Length for all').selectOption('Long');
+  };
+  const inApp = async () => (await demo.call('GET', '/models')).models.length;
+  await signIn(page, demo, 'models');
+  await queue('tan', 'teal');
+  await loseNextReply(page, '/operator/models');
+  await button(page, 'Upload 2 pictures').click();
+  await expect(queued(page, 'tan.jpg')).toContainText('cannot be reached');
+  await button(page, 'Upload 1 picture').click();
+  await expect(queued(page, 'tan.jpg')).toBeHidden();
+  expect(await inApp()).toBe(2);
+
+  await queue('red', 'blue', 'gold');
+  const uploads: Route[] = [];
+  await page.route('**/operator/models', (route) =>
+    route.request().method() === 'POST' ? void uploads.push(route) : route.continue(),
+  );
+  await button(page, 'Upload 3 pictures').click();
+  await tab(page, 'People').click();
+  await button(page, 'Discard changes').click();
+  await expect(heading(page, 'People')).toBeVisible();
+  await uploads[0]!.continue();
+  await expect(page.getByText('1 model added to the app')).toBeVisible();
+  expect([uploads.length, await inApp()]).toEqual([1, 3]);
 });

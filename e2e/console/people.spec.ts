@@ -3,8 +3,8 @@ import { button, choose, field, heading, signIn, tab } from './console.ts';
 
 test('an admin grants, changes and revokes a role, and Activity records each step', async ({ page, demo }) => {
   const email = 'mei+desk@example.com';
-  const ueno = await createStore(demo, { name: 'Ueno' });
-  await createStore(demo, { name: 'Kanda' });
+  const ueno = await createStore(demo, { code: 'K9', name: 'Ueno' });
+  const kanda = await createStore(demo, { code: 'K10', name: 'Kanda' });
   const dialog = page.getByRole('dialog');
   const row = page.getByRole('row', { name: email });
   await signIn(page, demo, 'people');
@@ -26,7 +26,7 @@ test('an admin grants, changes and revokes a role, and Activity records each ste
   await button(dialog, 'Cancel').click();
 
   await button(page, `Edit ${email}`).click();
-  await button(dialog, 'Remove Kanda').click();
+  await button(dialog, `Remove Kanda · ${kanda.code}`).click();
   await button(dialog, 'Save').click();
   await expect(row).not.toContainText('Kanda');
   expect(await demo.call('GET', '/operator/me', { token: await demo.signIn(email) })).toMatchObject({

@@ -8,33 +8,55 @@ import { Remote } from '../../components/Remote';
 import { Table, type Column } from '../../components/Table';
 import { useActivityInfiniteQuery } from '../../store/activity';
 import { formatMoment } from '../../utils/format';
-import { strings } from '../../utils/strings';
+import { useWords, type T } from '../../utils/strings';
+import { describeEvent } from './describeEvent';
 
-const words = strings.activity;
+/** An entry that was stored without an event has only its English summary. */
+function Change({ event, summary }: AuditEntry): ReactElement {
+  const sentence = event && describeEvent(event);
+  return (
+    <p className="cellText" lang={sentence ? undefined : 'en'}>
+      {sentence ?? summary}
+    </p>
+  );
+}
 
-const COLUMNS: Column<AuditEntry>[] = [
-  { header: words.when, cell: ({ at }) => <time dateTime={at}>{formatMoment(at)}</time>, nowrap: true },
-  { header: words.area, cell: ({ subject }) => <Badge>{words.subjects[subject]}</Badge>, wideOnly: true },
-  { header: words.what, cell: ({ summary }) => <p className="cellText">{summary}</p> },
-  { header: words.who, cell: ({ by }) => <p className="cellText soft">{by}</p> },
+const columnsOf = (t: T): Column<AuditEntry>[] => [
+  { header: t('activity.when'), cell: ({ at }) => <time dateTime={at}>{formatMoment(at)}</time>, nowrap: true },
+  {
+    header: t('activity.area'),
+    cell: ({ subject }) => <Badge>{t(`activity.subjects.${subject}`)}</Badge>,
+    wideOnly: true,
+  },
+  { header: t('activity.what'), cell: (entry) => <Change {...entry} /> },
+  { header: t('activity.who'), cell: ({ by }) => <p className="cellText soft">{by}</p> },
 ];
 
 export function ActivityScreen(): ReactElement {
+  const { t } = useWords();
   const query = useActivityInfiniteQuery();
   const olderFailed = query.isFetchNextPageError;
   return (
-    <Page title={strings.common.nav.activity} description={words.description}>
+    <Page title={t('common.nav.activity')} description={t('activity.description')}>
       <Remote
         query={olderFailed ? { ...query, error: undefined } : query}
-        empty={({ pages }) => pages[0]?.entries.length === 0 && <EmptyState icon={History} {...words.empty} />}
+        empty={({ pages }) =>
+          pages[0]?.entries.length === 0 && (
+            <EmptyState
+              icon={History}
+              title={t('activity.empty.title')}
+              description={t('activity.empty.description')}
+            />
+          )
+        }
       >
         {({ pages }) => {
           const entries = pages.flatMap((page) => page.entries);
           return (
             <div className="stack">
               <Table
-                label={strings.common.nav.activity}
-                columns={COLUMNS}
+                label={t('common.nav.activity')}
+                columns={columnsOf(t)}
                 rows={entries}
                 rowKey={({ id }) => id}
                 pageSize={entries.length}
@@ -42,7 +64,7 @@ export function ActivityScreen(): ReactElement {
               <FailureNotice error={olderFailed && query.error} />
               {query.hasNextPage && (
                 <Button busy={query.isFetchingNextPage} onClick={() => query.fetchNextPage()}>
-                  {words.older}
+                  {t('activity.older')}
                 </Button>
               )}
             </div>

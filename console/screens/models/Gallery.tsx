@@ -1,73 +1,95 @@
-import { SearchX } from 'lucide-react';
+import { SearchX, Undo2 } from 'lucide-react';
 import { useState, type ReactElement } from 'react';
-import type { ModelTags, OperatorModel } from '#domain/api/models';
+import type { ModelTags, ModelUpdate, OperatorModel } from '#domain/api/models';
 import { Button } from '../../components/Button';
-import { FieldError, optionsOf, SelectField } from '../../components/Field';
+import { FieldError, SelectField } from '../../components/Field';
 import { Badge } from '../../components/Notice';
 import { EmptyState } from '../../components/Page';
 import { useUpdateModelMutation } from '../../store/models';
 import { failureMessage } from '../../utils/failure';
-import { strings } from '../../utils/strings';
+import { useWords } from '../../utils/strings';
 import styles from './Models.module.css';
 import { Picture } from './Picture';
 import { TagSelects } from './TagSelects';
 
-const { gallery: words, genders, lengths, gender, length } = strings.models;
-const STATUS_OPTIONS = optionsOf({ '': words.any, ...words.statuses });
+const STATUSES = ['active', 'inactive'] as const;
 const PAGE = 60;
 
-function ModelTile({ model }: { model: OperatorModel }): ReactElement {
+function ModelTile({ model, onChange }: { model: OperatorModel; onChange: () => void }): ReactElement {
+  const { t } = useWords();
   const [update, { error }] = useUpdateModelMutation();
   const { id, active } = model;
+  const [wasActive] = useState(active);
+  const change = (changes: ModelUpdate): void => {
+    onChange();
+    void update({ id, ...changes });
+  };
+  const tags = { gender: t(`models.genders.${model.gender}`), length: t(`models.lengths.${model.length}`) };
+  const undoes = wasActive && !active;
+
   return (
     <li className={styles.tile} data-active={active}>
-      <Picture src={model.imageUrl} alt={words.picture(genders[model.gender], lengths[model.length])}>
-        {!active && <Badge tone="warn">{words.statuses.inactive}</Badge>}
+      <Picture src={model.imageUrl} alt={t('models.gallery.picture', tags)}>
+        {!active && <Badge tone="warn">{t('models.gallery.statuses.inactive')}</Badge>}
       </Picture>
-      <TagSelects tags={model} onChange={(tags) => update({ id, ...tags })} />
-      <Button onClick={() => update({ id, active: !active })}>{active ? words.deactivate : words.reactivate}</Button>
-      <FieldError>{error && `${strings.common.notSaved}. ${failureMessage(error)}`}</FieldError>
+      <TagSelects tags={model} onChange={change} />
+      <Button icon={undoes ? Undo2 : undefined} onClick={() => change({ active: !active })}>
+        {t(undoes ? 'common.undo' : `models.gallery.${active ? 'deactivate' : 'reactivate'}`)}
+      </Button>
+      <FieldError>{error && t('models.gallery.notSaved', { reason: failureMessage(error) })}</FieldError>
     </li>
   );
 }
 
+type Filters = Partial<ModelTags> & { status?: string };
+
 export function Gallery({ models }: { models: OperatorModel[] }): ReactElement {
-  const [tags, setTags] = useState<Partial<ModelTags>>({});
-  const [status, setStatus] = useState('');
+  const { t } = useWords();
+  const [filters, setFilters] = useState<Filters>({});
+  // A changed model keeps its place until the filters change, so that its undo or its failure can be seen.
+  const [changedIds, setChangedIds] = useState<string[]>([]);
   const [shown, setShown] = useState(PAGE);
-  const matching = models.filter(
-    (model) =>
-      (tags.gender ?? model.gender) === model.gender &&
-      (tags.length ?? model.length) === model.length &&
-      (!status || model.active === (status === 'active')),
-  );
+  const filter = (change: Filters): void => {
+    setFilters({ ...filters, ...change });
+    setChangedIds([]);
+  };
+  const matches = ({ gender, length, active }: OperatorModel): boolean =>
+    (filters.gender ?? gender) === gender &&
+    (filters.length ?? length) === length &&
+    (!filters.status || active === (filters.status === 'active'));
+  const listed = models.filter((model) => matches(model) || changedIds.includes(model.id));
+  const any = t('models.gallery.any');
 
   return (
-    <section className="stack" aria-label={words.label}>
+    <section className="stack" aria-label={t('models.title')}>
       <div className={styles.filters}>
-        <TagSelects
-          tags={tags}
-          labels={{ gender: words.filter(gender), length: words.filter(length) }}
-          blank={words.any}
-          onChange={(change) => setTags({ ...tags, ...change })}
-        />
+        <TagSelects tags={filters} labels="gallery.filter" blank={any} onChange={filter} />
         <SelectField
-          label={words.filter(words.status)}
-          options={STATUS_OPTIONS}
-          value={status}
-          onChange={({ target }) => setStatus(target.value)}
+          label={t('models.gallery.filter.status')}
+          options={[
+            { value: '', label: any },
+            ...STATUSES.map((value) => ({ value, label: t(`models.gallery.statuses.${value}`) })),
+          ]}
+          value={filters.status ?? ''}
+          onChange={({ target }) => filter({ status: target.value })}
         />
       </div>
       <p className="caption" role="status">
-        {words.count(matching.length)}
+        {t('models.gallery.count', { count: listed.filter(matches).length })}
       </p>
-      {matching.length === 0 && <EmptyState icon={SearchX} {...words.noMatch} />}
+      {listed.length === 0 && (
+        <EmptyState
+          icon={SearchX}
+          title={t('models.gallery.noMatch.title')}
+          description={t('models.gallery.noMatch.description')}
+        />
+      )}
       <ul className={styles.tiles}>
-        {matching.slice(0, shown).map((model) => (
-          <ModelTile key={model.id} model={model} />
+        {listed.slice(0, shown).map((model) => (
+          <ModelTile key={model.id} model={model} onChange={() => setChangedIds([...changedIds, model.id])} />
         ))}
       </ul>
-      {matching.length > shown && <Button onClick={() => setShown(shown + PAGE)}>{words.more}</Button>}
+      {listed.length > shown && <Button onClick={() => setShown(shown + PAGE)}>{t('models.gallery.more')}</Button>}
     </section>
   );
 }

@@ -5,25 +5,25 @@ import { FileDrop } from '../../components/FileDrop';
 import { EmptyState, Page } from '../../components/Page';
 import { Remote } from '../../components/Remote';
 import { useModelsQuery } from '../../store/models';
-import { strings } from '../../utils/strings';
+import { useWords } from '../../utils/strings';
 import { Gallery } from './Gallery';
 import { QueueCard } from './QueueCard';
 import { useUploadQueue } from './useUploadQueue';
 
-const words = strings.models;
 const { fileBytes, pixels } = MODEL_PICTURE_LIMITS;
 
 export function ModelsScreen(): ReactElement {
+  const { t } = useWords();
   const query = useModelsQuery();
   const queue = useUploadQueue();
   const hasQueue = queue.pictures.length > 0;
 
   return (
-    <Page title={words.title} description={words.description}>
+    <Page title={t('models.title')} description={t('models.description')}>
       <FileDrop
-        title={words.drop.title}
-        hint={words.drop.hint(inMegabytes(fileBytes), pixels / 1e6)}
-        label={words.drop.choose}
+        title={t('models.drop.title')}
+        hint={t('models.drop.hint', { size: inMegabytes(fileBytes), megapixels: pixels / 1e6 })}
+        label={t('models.drop.choose')}
         variant={hasQueue ? 'secondary' : 'primary'}
         accept="image/jpeg,image/png,image/webp,image/avif"
         multiple
@@ -32,7 +32,16 @@ export function ModelsScreen(): ReactElement {
       {hasQueue && <QueueCard queue={queue} />}
       <Remote
         query={query}
-        empty={(models) => models.length === 0 && !hasQueue && <EmptyState icon={Images} {...words.gallery.empty} />}
+        empty={(models) =>
+          models.length === 0 &&
+          !hasQueue && (
+            <EmptyState
+              icon={Images}
+              title={t('models.gallery.empty.title')}
+              description={t('models.gallery.empty.description')}
+            />
+          )
+        }
       >
         {(models) => models.length > 0 && <Gallery models={models} />}
       </Remote>

@@ -1,28 +1,32 @@
 import type { ReactElement } from 'react';
 import type { ModelTags } from '#domain/api/models';
-import { optionsOf, SelectField } from '../../components/Field';
-import { strings } from '../../utils/strings';
-
-const words = strings.models;
-const OPTIONS = { gender: optionsOf(words.genders), length: optionsOf(words.lengths) };
+import { GENDERS, HAIR_LENGTHS } from '#domain/vocabulary';
+import { SelectField } from '../../components/Field';
+import { useWords } from '../../utils/strings';
 
 interface Props {
   tags: Partial<ModelTags>;
-  labels?: Record<keyof ModelTags, string>;
+  /** Where in the catalogue the two labels are. */
+  labels?: 'tags' | 'queue.tagAll' | 'gallery.filter';
   /** The name of the option that sets no tag. Without it, there is none. */
   blank?: string;
   disabled?: boolean;
   onChange: (change: Partial<ModelTags>) => void;
 }
 
-export function TagSelects({ tags, labels = words, blank, disabled, onChange }: Props): ReactElement {
+export function TagSelects({ tags, labels = 'tags', blank, disabled, onChange }: Props): ReactElement {
+  const { t } = useWords();
+  const options = {
+    gender: GENDERS.map((value) => ({ value, label: t(`models.genders.${value}`) })),
+    length: HAIR_LENGTHS.map((value) => ({ value, label: t(`models.lengths.${value}`) })),
+  };
   return (
     <>
       {(['gender', 'length'] as const).map((tag) => (
         <SelectField
           key={tag}
-          label={labels[tag]}
-          options={blank ? [{ value: '', label: blank }, ...OPTIONS[tag]] : OPTIONS[tag]}
+          label={t(`models.${labels}.${tag}`)}
+          options={blank ? [{ value: '', label: blank }, ...options[tag]] : options[tag]}
           value={tags[tag] ?? ''}
           disabled={disabled}
           onChange={({ target }) => onChange({ [tag]: target.value || undefined })}

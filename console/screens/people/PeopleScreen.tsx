@@ -2,33 +2,32 @@ import { Pencil, SearchX, UserMinus, UserPlus } from 'lucide-react';
 import { useMemo, useState, type ReactElement } from 'react';
 import type { Operator } from '#domain/api/operators';
 import type { Store } from '#domain/api/stores';
+import { createSearch } from '#domain/search';
+import { storeName, storeSearchText } from '#domain/storeNames';
 import { Button, IconButton } from '../../components/Button';
 import { SearchField } from '../../components/Field';
 import { Badge } from '../../components/Notice';
 import { EmptyState, Page } from '../../components/Page';
 import { Remote } from '../../components/Remote';
 import { Table, type Column } from '../../components/Table';
-import { useMeQuery } from '../../store/account';
 import { useOperatorsQuery } from '../../store/people';
 import { useStoresQuery } from '../../store/stores';
-import { createSearch } from '../../utils/search';
-import { strings } from '../../utils/strings';
+import { formatList, textOrder } from '../../utils/format';
+import { useOperator } from '../../utils/hooks/useOperator';
+import { useWords, type Words } from '../../utils/strings';
 import styles from './People.module.css';
 import { RevokeDialog, RoleDialog } from './RoleDialogs';
 
-const words = strings.people;
 const STORES_NAMED = 3;
 
 type Person = Operator & { stores: Store[] };
 type Task = { kind: 'add' } | { kind: 'edit' | 'revoke'; operator: Operator };
 
-function storesOf({ role, stores }: Person): string {
-  if (role === 'admin') return words.allStores;
-  const named = stores
-    .slice(0, STORES_NAMED)
-    .map(({ name }) => name)
-    .join(', ');
-  return stores.length > STORES_NAMED ? `${named} ${words.andMore(stores.length - STORES_NAMED)}` : named;
+function storesOf({ role, stores }: Person, { t, language }: Words): string {
+  if (role === 'admin') return t('people.allStores');
+  const named = formatList(stores.slice(0, STORES_NAMED).map((store) => storeName(store, language)));
+  const more = stores.length - STORES_NAMED;
+  return more > 0 ? t('people.someStores', { named, more }) : named;
 }
 
 interface TableProps {
@@ -38,34 +37,37 @@ interface TableProps {
 }
 
 function PeopleTable({ operators, stores, onStart }: TableProps): ReactElement {
-  const ownEmail = useMeQuery().data?.email;
+  const words = useWords();
+  const { t } = words;
+  const ownEmail = useOperator().email;
   const [query, setQuery] = useState('');
   const search = useMemo(() => {
     const byId = new Map(stores.map((store) => [store.id, store]));
+    const compare = textOrder();
     return createSearch(
       operators.map((operator): Person => ({
         ...operator,
-        stores: operator.storeIds.flatMap((id) => byId.get(id) ?? []),
+        stores: operator.storeIds.flatMap((id) => byId.get(id) ?? []).sort((a, b) => compare(a.code, b.code)),
       })),
-      (person) => [person.email, person.role, ...person.stores.flatMap(({ name, code }) => [name, code])].join(' '),
+      (person) => [person.email, t(`common.roles.${person.role}`), ...person.stores.map(storeSearchText)].join(' '),
     );
-  }, [operators, stores]);
+  }, [operators, stores, t]);
   const people = search(query);
 
   const columns: Column<Person>[] = [
     {
-      header: words.email,
+      header: t('people.email'),
       sortBy: ({ email }) => email,
       cell: ({ email }) => (
         <p className="cellText">
-          <strong>{email}</strong> {email === ownEmail && <Badge>{words.you}</Badge>}
+          <strong>{email}</strong> {email === ownEmail && <Badge>{t('people.you')}</Badge>}
         </p>
       ),
     },
-    { header: words.role, cell: ({ role }) => strings.common.roles[role], sortBy: ({ role }) => role },
-    { header: words.stores, cell: (person) => <p className="cellText">{storesOf(person)}</p> },
+    { header: t('people.role'), cell: ({ role }) => t(`common.roles.${role}`), sortBy: ({ role }) => role },
+    { header: t('people.stores'), cell: (person) => <p className="cellText">{storesOf(person, words)}</p> },
     {
-      header: words.actions,
+      header: t('people.actions'),
       hideHeader: true,
       align: 'end',
       nowrap: true,
@@ -73,12 +75,12 @@ function PeopleTable({ operators, stores, onStart }: TableProps): ReactElement {
         <>
           <IconButton
             icon={Pencil}
-            label={words.edit(operator.email)}
+            label={t('people.edit', operator)}
             onClick={() => onStart({ kind: 'edit', operator })}
           />
           <IconButton
             icon={UserMinus}
-            label={words.revoke(operator.email)}
+            label={t('people.revoke', operator)}
             onClick={() => onStart({ kind: 'revoke', operator })}
           />
         </>
@@ -89,29 +91,30 @@ function PeopleTable({ operators, stores, onStart }: TableProps): ReactElement {
   return (
     <div className="stack">
       <SearchField
-        label={words.search}
+        label={t('people.search')}
         hideLabel
         className={styles.search}
-        placeholder={words.searchHint}
+        placeholder={t('people.searchHint')}
         value={query}
         onChange={(event) => setQuery(event.target.value)}
       />
       {people.length > 0 ? (
         <Table
           key={query}
-          label={strings.common.nav.people}
+          label={t('common.nav.people')}
           columns={columns}
           rows={people}
           rowKey={({ email }) => email}
         />
       ) : (
-        <EmptyState icon={SearchX} {...words.noMatch} />
+        <EmptyState icon={SearchX} title={t('people.noMatch.title')} description={t('people.noMatch.description')} />
       )}
     </div>
   );
 }
 
 export function PeopleScreen(): ReactElement {
+  const { t } = useWords();
   const operators = useOperatorsQuery();
   const stores = useStoresQuery();
   const [task, setTask] = useState<Task | null>(null);
@@ -119,11 +122,11 @@ export function PeopleScreen(): ReactElement {
 
   return (
     <Page
-      title={strings.common.nav.people}
-      description={words.description}
+      title={t('common.nav.people')}
+      description={t('people.description')}
       actions={
         <Button variant="primary" icon={UserPlus} onClick={() => setTask({ kind: 'add' })}>
-          {words.add}
+          {t('people.add')}
         </Button>
       }
     >

@@ -1,22 +1,21 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useMemo, type ReactElement } from 'react';
-import { useController, useForm } from 'react-hook-form';
+import { useController } from 'react-hook-form';
 import { Email } from '#domain/api/common';
 import { RoleInput, type Operator } from '#domain/api/operators';
 import type { Store } from '#domain/api/stores';
+import { storeName } from '#domain/storeNames';
 import { ROLES } from '#domain/vocabulary';
 import { Chips } from '../../components/Chips';
 import { ConfirmDialog } from '../../components/Dialog';
-import { Choice, TextField } from '../../components/Field';
+import { Choice, Choices, TextField } from '../../components/Field';
 import { Notice } from '../../components/Notice';
 import { StoreSelect } from '../../components/StoreSelect';
-import { useMeQuery } from '../../store/account';
 import { useToast } from '../../store/hooks';
 import { useGrantRoleMutation, useRevokeRoleMutation } from '../../store/people';
-import { strings } from '../../utils/strings';
-import styles from './People.module.css';
-
-const words = strings.people;
+import { useCheckedForm } from '../../utils/hooks/useCheckedForm';
+import { useOperator } from '../../utils/hooks/useOperator';
+import { useWords } from '../../utils/strings';
+import { resolverOf, saying } from '../../utils/validation';
 
 interface RoleDialogProps {
   /** Absent when adding someone. */
@@ -27,13 +26,14 @@ interface RoleDialogProps {
 }
 
 export function RoleDialog({ operator, operators, stores, onClose }: RoleDialogProps): ReactElement {
+  const { t, language } = useWords();
   const toast = useToast();
-  const isOwn = useMeQuery().data?.email === operator?.email;
+  const isOwn = useOperator().email === operator?.email;
   const [grant, { isLoading, error }] = useGrantRoleMutation();
   // Adding someone a second time would replace their stores unseen.
   const isFree = (email: string): boolean => Boolean(operator) || operators.every((other) => other.email !== email);
-  const form = useForm({
-    resolver: zodResolver(RoleInput.safeExtend({ email: Email.refine(isFree, words.exists) })),
+  const form = useCheckedForm({
+    resolver: resolverOf(RoleInput.safeExtend({ email: Email.refine(isFree, saying('people.exists')) })),
     defaultValues: {
       email: operator?.email ?? '',
       role: operator?.role ?? 'staff',
@@ -51,14 +51,14 @@ export function RoleDialog({ operator, operators, stores, onClose }: RoleDialogP
   const submit = form.handleSubmit(async (role) => {
     const { data } = await grant(role);
     if (!data) return;
-    toast(words.saved(data.email));
+    toast(t('people.saved', data));
     onClose();
   });
 
   return (
     <ConfirmDialog
-      title={operator ? words.edit(operator.email) : words.add}
-      confirmLabel={strings.common.save}
+      title={operator ? t('people.edit', operator) : t('people.add')}
+      confirmLabel={t('common.save')}
       busy={isLoading}
       error={error}
       onConfirm={submit}
@@ -66,42 +66,41 @@ export function RoleDialog({ operator, operators, stores, onClose }: RoleDialogP
     >
       {!operator && (
         <TextField
-          label={words.email}
+          label={t('people.email')}
           type="email"
-          hint={words.emailHint}
+          hint={t('people.emailHint')}
           error={form.formState.errors.email?.message}
           {...form.register('email')}
         />
       )}
-      <fieldset className={styles.roles}>
-        <legend>{words.role}</legend>
+      <Choices legend={t('people.role')}>
         {ROLES.toReversed().map((role) => (
           <Choice
             key={role}
             type="radio"
             value={role}
-            label={strings.common.roles[role]}
-            hint={words.roleHints[role]}
+            label={t(`common.roles.${role}`)}
+            hint={t(`people.roleHints.${role}`)}
             {...form.register('role')}
           />
         ))}
-      </fieldset>
+      </Choices>
       {isStaff && (
         <>
           <StoreSelect
             ref={field.ref}
-            label={words.addStore}
+            label={t('people.addStore')}
             stores={unchosen}
             value={null}
-            error={fieldState.error?.message}
+            error={chosen.length === 0 && fieldState.error ? t('people.noStore') : fieldState.error?.message}
             onChange={(id) => field.onChange([...chosenIds, id])}
           />
           <Chips
-            label={words.stores}
-            items={chosen.map(({ id, name }) => ({ value: id, label: name }))}
+            label={t('people.stores')}
+            items={chosen.map((store) => ({ value: store.id, label: `${storeName(store, language)} · ${store.code}` }))}
             onRemove={(removed) => field.onChange(chosenIds.filter((id) => id !== removed))}
           />
-          {isOwn && <Notice tone="warn">{words.ownRole}</Notice>}
+          {isOwn && <Notice tone="warn">{t('people.ownRole')}</Notice>}
         </>
       )}
     </ConfirmDialog>
@@ -109,27 +108,28 @@ export function RoleDialog({ operator, operators, stores, onClose }: RoleDialogP
 }
 
 export function RevokeDialog({ email, onClose }: { email: string; onClose: () => void }): ReactElement {
+  const { t } = useWords();
   const toast = useToast();
-  const isOwn = useMeQuery().data?.email === email;
+  const isOwn = useOperator().email === email;
   const [revoke, { isLoading, error }] = useRevokeRoleMutation();
 
   const confirm = async (): Promise<void> => {
     if ((await revoke(email)).error) return;
-    toast(words.revoked(email));
+    toast(t('people.revoked', { email }));
     onClose();
   };
 
   return (
     <ConfirmDialog
-      title={words.revokeTitle}
-      confirmLabel={words.revokeConfirm}
+      title={t('people.revokeTitle')}
+      confirmLabel={t('people.revokeConfirm')}
       busy={isLoading}
       error={error}
       onConfirm={confirm}
       onCancel={onClose}
     >
-      <p>{words.revokeBody(email)}</p>
-      {isOwn && <Notice tone="warn">{words.ownRole}</Notice>}
+      <p>{t('people.revokeBody', { email })}</p>
+      {isOwn && <Notice tone="warn">{t('people.ownRole')}</Notice>}
     </ConfirmDialog>
   );
 }

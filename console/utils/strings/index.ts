@@ -1,24 +1,18 @@
-import { activity } from './activity';
 import { common } from './common';
 import { desk } from './desk';
 import { draw } from './draw';
 import { feedback } from './feedback';
 import { imports } from './imports';
-import { models } from './models';
-import { people } from './people';
 import { stores } from './stores';
 import { vouchers } from './vouchers';
 
 /** All of the console's wording. */
 export const strings = {
   common,
-  activity,
   desk,
   draw,
   feedback,
   imports,
-  models,
-  people,
   stores,
   vouchers,
 };

@@ -1,1 +1,39 @@
-export const feedKeys = {} as const;
+export const feedKeys = {
+  description: 'A key lets ticket machines report their tickets. A store is connected from its first one.',
+  add: 'New key',
+  name: 'Name',
+  nameHint: 'Who or what will use it, such as the machine’s vendor.',
+  scope: 'Reports for',
+  oneStore: 'One store',
+  oneStoreHint: 'For a machine in that store.',
+  wholeChain: 'All stores',
+  wholeChainHint: 'For a central system that reports for the whole chain.',
+  noStore: 'Choose a store',
+  create: 'Create key',
+  mayExist:
+    'The key may have been made without reaching you. If it is in the list, revoke it, since it cannot be shown.',
+  created: 'Created',
+  lastUsed: 'Last used',
+  neverUsed: 'Not used yet',
+  actions: 'Actions',
+  empty: { title: 'No keys yet', description: 'Create one and give it to the vendor of your ticket machines.' },
+  shown: {
+    title: 'Key for {{name}}',
+    once: 'Copy it now. It is not stored, and cannot be shown again.',
+    key: 'Key',
+    usage: 'Machines send their events to {{address}} with this key as the bearer token.',
+    copy: 'Copy key',
+    copied: 'Key copied',
+    notCopied: 'The browser refused to copy. Select the key and copy it by hand.',
+    done: 'I have saved it',
+  },
+  revoke: {
+    action: 'Revoke {{name}}',
+    title: 'Revoke this key?',
+    body: 'Machines that use “{{name}}” are refused at once. This cannot be undone.',
+    stayConnected:
+      'Their stores stay connected, so new tickets earn no survey there until the machines have another key, or you disconnect the store on its Desk.',
+    confirm: 'Revoke',
+    done: '{{name}} revoked',
+  },
+} as const;

@@ -1,0 +1,67 @@
+import type { AuditEvent, AuditValues } from '#domain/api/audit';
+import { formatDate, formatList, formatMonth } from '../../utils/format';
+import { t } from '../../utils/strings';
+
+function someStores({ count, codes }: AuditValues['stores_imported']['added']): string {
+  const stores = t('activity.stores', { count });
+  if (count === 0) return stores;
+  return t('activity.namedStores', { stores, codes: formatList(count > codes.length ? [...codes, '…'] : codes) });
+}
+
+/** What an operator did, as a sentence. Undefined for an event that only a newer server knows. */
+export function describeEvent({ code, values }: AuditEvent): string | undefined {
+  switch (code) {
+    case 'store_created':
+      return t(`activity.events.${code}`, values);
+    case 'store_edited':
+    case 'store_deactivated':
+    case 'store_reactivated': {
+      const fields = formatList(values.fields.map((field) => t(`activity.storeFields.${field}`)));
+      return t(`activity.events.${code}`, { ...values, fields });
+    }
+    case 'holidays_saved': {
+      const [from, to] = [formatDate(values.from), formatDate(values.to)];
+      if (values.count === 1) return t('activity.events.holiday_saved', { date: from });
+      return t(`activity.events.${code}`, { count: values.count, from, to });
+    }
+    case 'holiday_removed':
+      return t(`activity.events.${code}`, { date: formatDate(values.date) });
+    case 'admin_granted':
+      return t(`activity.events.${code}`, values);
+    case 'staff_granted':
+      return t(`activity.events.${code}`, { ...values, stores: formatList(values.storeCodes) });
+    case 'role_revoked':
+      return t(`activity.events.${values.role}_revoked`, values);
+    case 'prizes_set': {
+      const prizes = formatList(values.prizes.map(({ name, count }) => t('activity.prize', { name, number: count })));
+      return t(`activity.events.${prizes ? code : 'prizes_cleared'}`, { month: formatMonth(values.month), prizes });
+    }
+    case 'rules_changed':
+    case 'chain_changed':
+      return t(`activity.events.${code}`);
+    case 'draw_run':
+      return t(`activity.events.${code}`, { ...values, month: formatMonth(values.month) });
+    case 'voucher_redeemed':
+      return t(`activity.events.${code}`, { ...values, month: formatMonth(values.month) });
+    case 'stores_imported':
+      return t(`activity.events.${code}`, { added: someStores(values.added), changed: someStores(values.changed) });
+    case 'waits_imported':
+      return t(`activity.events.${code}`, { ...values, stores: t('activity.stores', { count: values.stores }) });
+    case 'feed_key_created':
+    case 'feed_key_revoked':
+      return t(`activity.events.${code}`, { ...values, store: values.store ?? t('feedKeys.wholeChain') });
+    case 'feed_connected':
+    case 'feed_disconnected':
+      return t(`activity.events.${code}`, values);
+    case 'model_added':
+    case 'model_retagged':
+    case 'model_deactivated':
+    case 'model_reactivated':
+      return t(`activity.events.${code}`, {
+        gender: t(`models.genders.${values.gender}`),
+        length: t(`models.lengths.${values.length}`),
+      });
+    default:
+      return undefined;
+  }
+}
