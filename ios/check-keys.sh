@@ -17,6 +17,11 @@ if [ -z "$API_HOST" ] && { [ "$CONFIGURATION" != Debug ] || [ -z "$DEMO_HOST" ];
   stop "Set API_HOST in ios/Keys.xcconfig."
 fi
 
+# A simulator's pods leave the scanner out, and on a phone the Scan screen would crash.
+if [ "$PLATFORM_NAME" = iphoneos ] && ! grep -qs VisionCameraBarcodeScanner "$SRCROOT/Podfile.lock"; then
+  stop "Run pod install again without IOS_SIMULATOR."
+fi
+
 [ -n "$FIREBASE_PROJECT_ID" ] || stop "Set FIREBASE_PROJECT_ID in ios/Keys.xcconfig."
 grep -qF "<string>$FIREBASE_PROJECT_ID</string>" "$SRCROOT/GoogleService-Info.plist" ||
   stop "FIREBASE_PROJECT_ID in ios/Keys.xcconfig is not the project of GoogleService-Info.plist."

@@ -1,4 +1,5 @@
 import { existsSync, promises as files } from 'node:fs';
+import { fileURLToPath } from 'node:url';
 import { NativeModules } from 'react-native';
 import { appFolder } from './appFolder';
 
@@ -10,6 +11,9 @@ function report(work: Promise<unknown>, callback: Callback): void {
     (error: Error) => callback(error.message, false),
   );
 }
+
+/** Paths that iOS was told to leave out of backups. */
+export const notBackedUp = new Set<string>();
 
 NativeModules.ReactNativeBlobUtil = {
   getConstants: () => ({
@@ -28,6 +32,12 @@ NativeModules.ReactNativeBlobUtil = {
   cp: (from: string, to: string, callback: Callback) => report(files.copyFile(from, to), callback),
   // As on Android, a missing file is an error.
   unlink: (path: string, callback: Callback) => report(files.unlink(path), callback),
+  async excludeFromBackupKey(url: string) {
+    // iOS 16 and earlier make no URL of a text with a space in it.
+    if (url.includes(' ')) return;
+    await files.access(fileURLToPath(url));
+    notBackedUp.add(fileURLToPath(url));
+  },
   fetchBlobForm() {},
   cancelRequest() {},
   // Any status counts as success, and its body goes to the file.

@@ -1,6 +1,7 @@
 import { existsSync } from 'node:fs';
 import { XMLParser } from 'fast-xml-parser';
 import { expect, test } from 'vitest';
+import { LANGUAGES } from '#domain/languages';
 import { PALETTES } from '#domain/palette';
 import {
   APP_ID,
@@ -28,6 +29,25 @@ test('each native library that the app imports has its needs stated', () => {
 test('the manifest asks for the permissions that the code uses, and no others', () => {
   const asked = manifest['uses-permission'].filter(({ node }) => node !== 'remove');
   expect(asked.map(({ name }) => name.replace('android.permission.', '')).sort()).toEqual(neededOn('android'));
+});
+
+test('nothing leaves the phone in a backup or a transfer to another', () => {
+  expect(manifest.application).toMatchObject({
+    allowBackup: 'false',
+    dataExtractionRules: '@xml/data_extraction_rules',
+  });
+  const everything = {
+    exclude: ['root', 'file', 'database', 'sharedpref', 'external'].map((domain) => ({ domain, path: '.' })),
+  };
+  expect(parse('res/xml/data_extraction_rules.xml')['data-extraction-rules']).toEqual({
+    'cloud-backup': everything,
+    'device-transfer': everything,
+  });
+});
+
+test('the system offers each of the app’s languages', () => {
+  expect(manifest.application.localeConfig).toBe('@xml/locales_config');
+  expect(parse('res/xml/locales_config.xml')['locale-config'].locale.map(({ name }) => name)).toEqual(LANGUAGES);
 });
 
 test('a sign-in link opens the running app', () => {

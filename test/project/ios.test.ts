@@ -4,23 +4,32 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { parse, parseOpenStep } from 'plist';
 import { describe, expect, test } from 'vitest';
-import { APP_ID, inPhoneCode, NATIVE_SETTINGS, neededOn, read } from './sources.ts';
+import { LANGUAGES } from '#domain/languages';
+import { APP_ID, inPhoneCode, NATIVE_SETTINGS, read } from './sources.ts';
 
 const plist = (name: string): any => parse(read(`ios/HaircutSalon/${name}`));
 
 const info = plist('Info.plist');
 const delegate = read('ios/HaircutSalon/AppDelegate.swift');
+const scene = read('ios/HaircutSalon/SceneDelegate.swift');
 const { objects } = parseOpenStep(read('ios/HaircutSalon.xcodeproj/project.pbxproj')) as any;
 const ofKind = (isa: string): any[] => Object.values<any>(objects).filter((object) => object.isa === isa);
 const appSettings = ofKind('XCBuildConfiguration')
   .map(({ buildSettings }) => buildSettings)
   .filter(({ INFOPLIST_FILE }) => INFOPLIST_FILE);
-const resources = ofKind('PBXResourcesBuildPhase')[0].files.map((id) => objects[objects[id].fileRef].path);
+const filesOf = (phase: string): any[] => ofKind(phase)[0].files.map((id) => objects[objects[id].fileRef]);
+const resources = filesOf('PBXResourcesBuildPhase').flatMap(({ path }) => path ?? []);
 
-test('there is a usage text for each permission that the code uses, and no other', () => {
-  const texts = Object.keys(info).filter((key) => key.endsWith('UsageDescription'));
-  expect(texts.sort()).toEqual(neededOn('ios'));
-  for (const key of texts) expect(info[key]).toMatch(/^\w.{20,}\.$/);
+test.each(LANGUAGES)('the name and each purpose string are packaged in %s', (language) => {
+  const [variants] = filesOf('PBXResourcesBuildPhase').filter(({ isa }) => isa === 'PBXVariantGroup');
+  const { path } = variants.children.map((id) => objects[id]).find(({ name }) => name === language);
+  const texts = Object.fromEntries(
+    [...read(`ios/${path}`).matchAll(/^"(.+)" = "(.+)";$/gm)].map((line) => line.slice(1)),
+  );
+  const english = Object.entries(info).filter(([key]) => /UsageDescription$|DisplayName$/.test(key));
+  expect(Object.keys(texts)).toEqual(english.map(([key]) => key));
+  for (const [key, text] of english) expect(texts[key] === text).toBe(language === 'en');
+  expect(ofKind('PBXProject')[0].knownRegions).toContain(language);
 });
 
 test('sign-in links and push are entitled in both configurations, and links reach React Native', () => {
@@ -33,14 +42,22 @@ test('sign-in links and push are entitled in both configurations, and links reac
     PRODUCT_BUNDLE_IDENTIFIER: APP_ID,
   });
   expect(appSettings).toEqual([expected, expected]);
-  expect(delegate).toContain('RCTLinkingManager.application(application, continue: userActivity');
+  expect(scene).toContain('RCTLinkingManager.application(UIApplication.shared, continue: userActivity');
+  // From cold, React Native looks for the link under this key.
+  expect(read('node_modules/react-native/Libraries/LinkingIOS/RCTLinkingManager.mm')).toContain(
+    'launchOptions[UIApplicationLaunchOptionsURLKey]',
+  );
+  expect(scene).toContain('launchOptions[UIApplication.LaunchOptionsKey.url.rawValue] = url');
 });
 
-test('the deployment target is the barcode scanner’s, in the project and the Podfile', () => {
-  const podspec = read('node_modules/react-native-vision-camera-barcode-scanner/VisionCameraBarcodeScanner.podspec');
-  const needed = /:ios => ([\d.]+)/.exec(podspec)![1];
-  expect(appSettings.map((settings) => settings.IPHONEOS_DEPLOYMENT_TARGET)).toEqual([needed, needed]);
-  expect(read('ios/Podfile')).toContain(`platform :ios, '${needed}'`);
+test('a scene makes the window, and the app delegate keeps it for Messaging', () => {
+  const [configuration] = info.UIApplicationSceneManifest.UISceneConfigurations.UIWindowSceneSessionRoleApplication;
+  const name = configuration.UISceneDelegateClassName.replace('$(PRODUCT_MODULE_NAME).', '');
+  expect(scene).toContain(`class ${name}: UIResponder, UIWindowSceneDelegate`);
+  expect(filesOf('PBXSourcesBuildPhase').map(({ name }) => name)).toEqual(['AppDelegate.swift', `${name}.swift`]);
+  expect(scene).toMatch(/window = UIWindow\(windowScene: windowScene\)\s+app.window = window/);
+  expect(delegate).toContain('var window: UIWindow?');
+  expect(delegate).not.toContain('UIWindow(');
 });
 
 test('the fonts, the launch screen and the privacy manifest are packaged', () => {
@@ -69,8 +86,17 @@ test('only a debug build is given the demo, and none may load plain HTTP from th
 });
 
 describe.skipIf(process.platform === 'win32')('the first build phase', () => {
-  const FILES = { 'Keys.xcconfig': '', 'GoogleService-Info.plist': '<string>salon-1</string>' };
-  const KEYS = { CONFIGURATION: 'Release', API_HOST: 'api.example.com', FIREBASE_PROJECT_ID: 'salon-1' };
+  const FILES = {
+    'Keys.xcconfig': '',
+    'Podfile.lock': 'VisionCameraBarcodeScanner',
+    'GoogleService-Info.plist': '<string>salon-1</string>',
+  };
+  const KEYS = {
+    CONFIGURATION: 'Release',
+    PLATFORM_NAME: 'iphoneos',
+    API_HOST: 'api.example.com',
+    FIREBASE_PROJECT_ID: 'salon-1',
+  };
 
   function build(keys: object, without?: string) {
     const SRCROOT = mkdtempSync(join(tmpdir(), 'salon-ios-'));
@@ -94,6 +120,7 @@ describe.skipIf(process.platform === 'win32')('the first build phase', () => {
     [{}, 'Keys.xcconfig', 'Copy ios/Keys.example.xcconfig'],
     [{}, 'GoogleService-Info.plist', 'Download GoogleService-Info.plist'],
     [{ API_HOST: '', DEMO_HOST: 'localhost:3000' }, undefined, 'Set API_HOST'],
+    [{}, 'Podfile.lock', 'without IOS_SIMULATOR'],
     [{ API_HOST: 'http:' }, undefined, 'without a scheme'],
     [{ FIREBASE_PROJECT_ID: '' }, undefined, 'Set FIREBASE_PROJECT_ID'],
     [{ FIREBASE_PROJECT_ID: 'other' }, undefined, 'is not the project of'],

@@ -38,6 +38,7 @@ export const LIBRARY_NEEDS: Record<string, Needs> = {
   'react-native-blob-util': {},
   'react-native-gesture-handler': {},
   'react-native-image-picker': { ios: ['NSPhotoLibraryUsageDescription'] },
+  'react-native-localize': {},
   'react-native-maps': { android: ['INTERNET'] },
   'react-native-nitro-image': {},
   'react-native-safe-area-context': {},

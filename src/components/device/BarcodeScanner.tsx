@@ -1,15 +1,19 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Camera, useCameraDevice } from 'react-native-vision-camera';
+import { Camera, useCameraDevice, type CameraDevice } from 'react-native-vision-camera';
 import { useBarcodeScannerOutput, type TargetBarcodeFormat } from 'react-native-vision-camera-barcode-scanner';
 import type { BarcodeScannerProps } from './BarcodeScanner.types';
 
 // The library rebuilds its output whenever this array's identity changes.
 const FORMATS: TargetBarcodeFormat[] = ['code-128', 'qr-code'];
 
-/** Not the library's `CodeScanner`, which throws on a device without a back camera. */
-export function BarcodeScanner({ active, onCodes, fallback, children }: BarcodeScannerProps): ReactElement {
-  const device = useCameraDevice('back');
+function Scanner({
+  device,
+  active,
+  onCodes,
+  fallback,
+  children,
+}: BarcodeScannerProps & { device: CameraDevice }): ReactElement {
   const [failed, setFailed] = useState(false);
   const output = useBarcodeScannerOutput({
     barcodeFormats: FORMATS,
@@ -21,7 +25,7 @@ export function BarcodeScanner({ active, onCodes, fallback, children }: BarcodeS
     onError: () => undefined,
   });
 
-  if (!device || failed) return fallback;
+  if (failed) return fallback;
   return children(
     <Camera
       style={StyleSheet.absoluteFill}
@@ -31,4 +35,13 @@ export function BarcodeScanner({ active, onCodes, fallback, children }: BarcodeS
       onError={() => setFailed(true)}
     />,
   );
+}
+
+/**
+ * Not the library's `CodeScanner`, which throws on a device without a back camera. Metro loads the library at its first
+ * use, so a simulator build, which leaves its native side out, never does.
+ */
+export function BarcodeScanner(props: BarcodeScannerProps): ReactElement {
+  const device = useCameraDevice('back');
+  return device ? <Scanner {...props} device={device} /> : props.fallback;
 }

@@ -32,10 +32,10 @@ export function releasePhoto(name: string | null): AppThunk<Promise<void>> {
 
 /** Clears away what an app that was ended halfway through a change left behind. */
 export const removeOrphanedPhotos: BackgroundTask = ({ dispatch, getState }) => {
-  if (dispatch(hasSetAsideData('charts'))) return;
   const storedAtStart = photosInUse(getState());
   const sweep = async (): Promise<void> => {
     const orphans = (await photoFiles.list()).filter((name) => !storedAtStart.has(name));
+    if (dispatch(hasSetAsideData('charts'))) return;
     for (const name of orphans) await dispatch(releasePhoto(name));
   };
   sweep().catch(crashReporter.report);

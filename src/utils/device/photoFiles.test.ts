@@ -1,5 +1,8 @@
+import { mkdirSync, writeFileSync } from 'node:fs';
 import { appFolder } from '../../../test/device/appFolder';
+import { notBackedUp } from '../../../test/device/blobUtil';
 import { network } from '../../../test/device/network';
+import { cornersPicture } from '../../../test/pictures';
 import { photoFiles } from './photoFiles';
 import { DOWNLOAD_TIMEOUT_MS } from './photoFiles.types';
 
@@ -18,4 +21,17 @@ test('a phone that has never stored a photo has none to list, show or remove', a
   expect(await photoFiles.list()).toEqual([]);
   expect(await photoFiles.uriOf('a.jpg')).toBeNull();
   await expect(photoFiles.remove('a.jpg')).resolves.toBeUndefined();
+});
+
+test('a first photo is kept out of iCloud', async () => {
+  await photoFiles.keep({ uri: appFolder.writeTemporary(await cornersPicture()), isMirrored: false }, 'a.jpg');
+  expect(notBackedUp).toContain(`${appFolder.documents}/chart-photos`);
+});
+
+test('photos of an earlier release are kept out of iCloud once they have been listed', async () => {
+  const folder = `${appFolder.documents}/chart-photos`;
+  mkdirSync(folder);
+  writeFileSync(`${folder}/a.jpg`, '');
+  expect(await photoFiles.list()).toEqual(['a.jpg']);
+  expect(notBackedUp).toContain(folder);
 });

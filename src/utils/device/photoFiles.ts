@@ -13,6 +13,11 @@ const HEAD_LENGTH = 128 * 1024;
 const folder = (): string => `${fs.dirs.DocumentDir}/chart-photos`;
 const pathOf = (name: string): string => `${folder()}/${name}`;
 
+/** iCloud backs up Documents unless told not to. The folder's mark covers whatever is in it. */
+async function keepOutOfBackups(): Promise<void> {
+  if (Platform.OS === 'ios') await BlobUtil.ios.excludeFromBackupKey(encodeURI(folder()));
+}
+
 /** iOS applies the Exif orientation as it draws. Android's decoder ignores it. */
 async function correctionFor(path: string): Promise<Correction> {
   if (Platform.OS === 'ios') return NO_CORRECTION;
@@ -32,6 +37,7 @@ async function storeUpright(path: string, isMirrored: boolean, name: string): Pr
     image = await image.resizeAsync(image.width, image.height);
   }
   await image.saveToFileAsync(pathOf(name), 'jpg', PHOTO_QUALITY * 100);
+  await keepOutOfBackups();
 }
 
 /** The system empties its temporary folder in time, so a file that stays is no failure. */
@@ -76,7 +82,10 @@ export const photoFiles: PhotoFiles = {
   },
 
   async list() {
-    return (await fs.exists(folder())) ? fs.ls(folder()) : [];
+    if (!(await fs.exists(folder()))) return [];
+    // The app lists the folder at each start, which covers photos that an earlier release stored.
+    await keepOutOfBackups();
+    return fs.ls(folder());
   },
 
   async remove(name) {
