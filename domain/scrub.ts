@@ -16,13 +16,14 @@ const PRIVATE_TEXT: [pattern: RegExp, replacement: string][] = [
   [new RegExp(`((?:${PRIVATE_FIELD})\\\\?"\\s*:\\s*)(?:"(?:[^"\\\\]|\\\\.)*"|[^,}]+)`, 'gi'), `$1${REDACTED}`],
   [/\bBearer(?:\s|%20|\+)+[^\s"']+/gi, `Bearer ${REDACTED}`],
   [/eyJ[\w-]+\.[\w-]+\.[\w-]*/g, REDACTED],
+  [/feed_[\w-]{43}/g, REDACTED],
   [/[\w-]{0,64}:APA91[\w-]+/g, REDACTED],
   [new RegExp(`[^\\s@"'<>(),;:/]{1,128}${encoded('@', '40')}[^\\s@"'<>(),;:/]{1,250}\\.[a-z][\\w-]*`, 'gi'), REDACTED],
   [/[a-z\d]{1,20}-\d{8}-\d+/gi, REDACTED],
   [/-?\b\d{1,3}\.\d{3,}(?:\s*,\s*|%2C)-?\d{1,3}\.\d{3,}/gi, REDACTED],
 ];
 
-/** Takes addresses, tokens, sign-in codes, barcodes, comments, positions and URL queries out of free text. */
+/** Takes addresses, tokens, feed keys, sign-in codes, barcodes, comments, positions and URL queries out of free text. */
 export function scrubText(text: string): string {
   return PRIVATE_TEXT.reduce((clean, [pattern, replacement]) => clean.replace(pattern, replacement), text);
 }

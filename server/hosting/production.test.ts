@@ -22,12 +22,22 @@ writeFileSync(join(dist, 'app/assets/main-1a2b.js.gz'), gzipSync('start()'));
 writeFileSync(join(dist, 'outside.txt'), 'not for the public');
 afterAll(() => rmSync(dist, { recursive: true }));
 
-const SECRETS = ['kim@example.com', 'kim%40example.com', 'SECRET-OOB', 'eyJhbGciOi', 'TK01-20270115-7', '203.0.113.9'];
+const FEED_KEY = `feed_${'Ab3-_'.repeat(8)}xyz`;
+const SECRETS = [
+  FEED_KEY,
+  'kim@example.com',
+  'kim%40example.com',
+  'SECRET-OOB',
+  'eyJhbGciOi',
+  'TK01-20270115-7',
+  '203.0.113.9',
+];
 
 const failingRoute: Module = (app) =>
   void app.get('/fail/:email', PAGE_ROUTE, () => {
     throw new Error(
-      'Broke on kim@example.com with eyJhbGciOi.eyJzdWIiOi.c2ln and TK01-20270115-7 ' +
+      `Broke on key ${FEED_KEY} for ` +
+        'kim@example.com with eyJhbGciOi.eyJzdWIiOi.c2ln and TK01-20270115-7 ' +
         'at link=https%3A%2F%2Fsalon.example%2F%3FoobCode%3DSECRET-OOB%26email%3Dkim%40example.com',
     );
   });
