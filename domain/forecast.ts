@@ -2,13 +2,13 @@ import { SLOT_MINUTES } from './openHours.ts';
 import { DAY_MS, MINUTES_PER_DAY } from './time.ts';
 
 export const SLOTS_PER_DAY = MINUTES_PER_DAY / SLOT_MINUTES;
-const WINDOW_DAYS = 56;
-const MIN_SAMPLES = 3;
+export const WINDOW_DAYS = 56;
+export const MIN_SAMPLES = 3;
 /** The bars use the last 56 days. The range also needs the 56 before, from which those days were forecast. */
 export const HISTORY_DAYS = 2 * WINDOW_DAYS;
 
 const COVERAGE = 0.8;
-const MIN_ERRORS = 40;
+export const MIN_ERRORS = 40;
 
 /** One store's counts: by day number, then by half hour. A gap is undefined. */
 export type WaitHistory = Map<number, (number | undefined)[]>;
@@ -33,7 +33,7 @@ export const dayNumberOf = (date: string): number => Date.parse(date) / DAY_MS;
 export const weekdayOfDay = (day: number): number => (((day + 4) % 7) + 7) % 7;
 
 /** In ascending order. */
-function samplesBefore(history: WaitHistory, day: number, slot: number): number[] {
+export function samplesBefore(history: WaitHistory, day: number, slot: number): number[] {
   const samples: number[] = [];
   for (let earlier = day - 7; earlier >= day - WINDOW_DAYS; earlier -= 7) {
     const count = history.get(earlier)?.[slot];
@@ -42,13 +42,13 @@ function samplesBefore(history: WaitHistory, day: number, slot: number): number[
   return samples.sort((a, b) => a - b);
 }
 
-function roundedMedian(sorted: number[]): number {
+export function roundedMedian(sorted: number[]): number {
   const middle = (sorted.length - 1) / 2;
   return Math.round((sorted[Math.floor(middle)]! + sorted[Math.ceil(middle)]!) / 2);
 }
 
 /** Queues vary about as much as the square root of their length. */
-const spreadAt = (waiting: number): number => Math.sqrt(waiting + 1);
+export const spreadAt = (waiting: number): number => Math.sqrt(waiting + 1);
 
 /** How far off the bar was, in spreads, for each count of the last 56 days. In ascending order. */
 function pastErrors(history: WaitHistory, today: number, openSlots: number[][]): Float64Array {

@@ -3,6 +3,7 @@ import { createContext, type Api, type Dependencies, type Module } from './conte
 import { enforceAccess } from './http/access.ts';
 import { describeRoutes } from './http/openApi.ts';
 import { createServer, type ServerOptions } from './http/server.ts';
+import { FeedKeyService } from './modules/feed/keys.service.ts';
 import { MODULES } from './modules/index.ts';
 import { AccountService } from './modules/me/accounts.service.ts';
 import { OperatorService } from './modules/operators/service.ts';
@@ -17,7 +18,12 @@ export async function buildApp(dependencies: Dependencies, options: AppOptions =
   const context = createContext(dependencies, options.reportCrash);
   const app = await createServer(context.clock, options);
   const operators = context.use(OperatorService);
-  enforceAccess(app, { identity: context.identity, accounts: context.use(AccountService), operators });
+  enforceAccess(app, {
+    identity: context.identity,
+    accounts: context.use(AccountService),
+    operators,
+    feedKeys: context.use(FeedKeyService),
+  });
   await describeRoutes(app);
   for (const module of [...MODULES, ...(options.modules ?? [])]) {
     await app.register(async (scope) => module(scope.withTypeProvider<ZodTypeProvider>(), context));

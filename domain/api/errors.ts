@@ -6,7 +6,7 @@ type None = Record<string, never>;
 /** What the server depends on. */
 export type Service = 'database' | 'disk' | 'signIn' | 'pictures' | 'stations';
 
-export type Findable = 'route' | 'file' | 'store' | 'ticket' | 'voucher' | 'model' | 'operator';
+export type Findable = 'route' | 'file' | 'store' | 'ticket' | 'voucher' | 'model' | 'operator' | 'key';
 
 export type PictureFault =
   | { reason: 'empty' | 'not_a_picture' | 'heic' | 'damaged' }

@@ -16,7 +16,7 @@ export const FeedKey = z.object({
   storeId: Id.nullable(),
   createdAt: Instant,
   createdBy: z.string(),
-  /** To within a minute. */
+  /** To within an hour. */
   lastUsedAt: Instant.nullable(),
 });
 export type FeedKey = z.infer<typeof FeedKey>;
@@ -24,3 +24,46 @@ export type FeedKey = z.infer<typeof FeedKey>;
 /** `GET /operator/feed-keys`: those in force, newest first. */
 export const FeedKeyList = z.object({ keys: z.array(FeedKey) });
 export type FeedKeyList = z.infer<typeof FeedKeyList>;
+
+export const EVENT_TYPES = ['issued', 'started', 'finished', 'cancelled'] as const;
+export type EventType = (typeof EVENT_TYPES)[number];
+
+export const MAX_EVENTS = 500;
+const MAX_ALIVE = 20_000;
+
+export const FeedEvent = z.object({ barcode: z.string(), type: z.enum(EVENT_TYPES), at: Instant });
+export type FeedEvent = z.infer<typeof FeedEvent>;
+
+/** Body of `POST /feed/events`. Events are checked one by one, so that a bad one does not spoil the rest. */
+export const FeedBatch = z.object({
+  events: z
+    .array(z.unknown().describe('{barcode, type: issued | started | finished | cancelled, at: an ISO 8601 time}'))
+    .max(MAX_EVENTS)
+    .default([]),
+  /** Codes of stores whose machines are working. */
+  alive: z.array(z.string()).max(MAX_ALIVE).optional(),
+});
+export type FeedBatch = z.infer<typeof FeedBatch>;
+
+export const RejectionCode = z.enum([
+  'invalid_event',
+  'bad_barcode',
+  'unknown_store',
+  'wrong_store',
+  'too_old',
+  'too_early',
+  'wrong_day',
+  'day_full',
+]);
+export type RejectionCode = z.infer<typeof RejectionCode>;
+
+const Rejections = z.array(z.object({ index: z.int(), code: RejectionCode }));
+
+export const FeedReceipt = z.object({
+  accepted: z.int(),
+  repeated: z.int(),
+  rejected: Rejections,
+  /** Present when an entry of `alive` was not taken. */
+  rejectedAlive: Rejections.optional(),
+});
+export type FeedReceipt = z.infer<typeof FeedReceipt>;

@@ -10,6 +10,7 @@ export const ACCESS_DESCRIPTIONS = {
   operator: 'An admin, or staff of any store.',
   storeStaff: 'An admin, or staff of the store in the path.',
   admin: 'An admin.',
+  feed: 'A ticket machine, with a feed key in place of the ID token.',
 } as const;
 export type Access = keyof typeof ACCESS_DESCRIPTIONS;
 
@@ -24,6 +25,8 @@ declare module 'fastify' {
     user: UserRow;
     /** On `operator`, `storeStaff` and `admin` routes. */
     operator: Operator;
+    /** On `feed` routes: the store that the key speaks for, or null for the whole chain. */
+    feedKey: { storeId: string | null };
   }
 }
 
@@ -35,6 +38,7 @@ interface Callers {
     isDeleted(authId: string): Promise<boolean>;
   };
   operators: { find(email: string): Promise<Operator | undefined> };
+  feedKeys: { authenticate(key: string): Promise<FastifyRequest['feedKey']> };
 }
 
 type Guard = (request: FastifyRequest) => Promise<void>;
@@ -56,7 +60,9 @@ function allowed(operator: Operator | undefined, request: FastifyRequest): Opera
   return operator;
 }
 
-function guardFor(access: Access, allowDeleted: boolean, { identity, accounts, operators }: Callers): Guard {
+function guardFor(access: Access, allowDeleted: boolean, { identity, accounts, operators, feedKeys }: Callers): Guard {
+  if (access === 'feed')
+    return async (request) => void (request.feedKey = await feedKeys.authenticate(bearerOf(request)));
   return async (request) => {
     const caller = await identity.verify(bearerOf(request));
     if (!caller) throw new Refusal('unauthenticated');
@@ -80,6 +86,7 @@ export function enforceAccess(app: FastifyInstance, callers: Callers): void {
   const unguarded: RouteOptions[] = [];
   app.decorateRequest('user');
   app.decorateRequest('operator');
+  app.decorateRequest('feedKey');
   // A body can be held back for minutes after its headers.
   const checkRoleAgain: Guard = async (request) => {
     if (request.operator) request.operator = allowed(await callers.operators.find(request.operator.email), request);

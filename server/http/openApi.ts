@@ -12,7 +12,10 @@ export async function describeRoutes(app: FastifyInstance): Promise<void> {
       openapi: '3.1.0',
       info: { title: 'Haircut salon companion API', version: '1' },
       components: {
-        securitySchemes: { idToken: { type: 'http', scheme: 'bearer', bearerFormat: 'Firebase ID token' } },
+        securitySchemes: {
+          idToken: { type: 'http', scheme: 'bearer', bearerFormat: 'Firebase ID token' },
+          feedKey: { type: 'http', scheme: 'bearer' },
+        },
       },
     },
     transform: (document) => {
@@ -22,7 +25,7 @@ export async function describeRoutes(app: FastifyInstance): Promise<void> {
         ...schema,
         description: [schema.description, `Access: ${ACCESS_DESCRIPTIONS[access]}`].filter(Boolean).join('\n\n'),
         response: { ...(schema.response as object), default: ErrorReply },
-        security: access === 'public' ? [] : [{ idToken: [] }],
+        security: access === 'public' ? [] : [{ [access === 'feed' ? 'feedKey' : 'idToken']: [] }],
         'x-access': access,
       };
       return jsonSchemaTransform({ ...document, schema: described });

@@ -2,16 +2,18 @@ import mapValues from 'lodash/mapValues.js';
 import { expect, it } from 'vitest';
 import type { Access } from '../http/access.ts';
 import { describeApi } from '../testing/describeApi.ts';
+import { machineFor } from '../testing/feed.ts';
 import { newScene, ROUTES, send } from '../testing/routeExamples.ts';
 
 const IN = 'let in';
 
 const EXPECTED: Record<Access, Record<string, number | typeof IN>> = {
-  public: { nobody: IN, customer: IN, otherStaff: IN, ownStaff: IN, admin: IN },
-  customer: { nobody: 401, customer: IN, otherStaff: IN, ownStaff: IN, admin: IN },
-  operator: { nobody: 401, customer: 403, otherStaff: IN, ownStaff: IN, admin: IN },
-  storeStaff: { nobody: 401, customer: 403, otherStaff: 403, ownStaff: IN, admin: IN },
-  admin: { nobody: 401, customer: 403, otherStaff: 403, ownStaff: 403, admin: IN },
+  public: { nobody: IN, customer: IN, otherStaff: IN, ownStaff: IN, admin: IN, machine: IN },
+  customer: { nobody: 401, customer: IN, otherStaff: IN, ownStaff: IN, admin: IN, machine: 401 },
+  operator: { nobody: 401, customer: 403, otherStaff: IN, ownStaff: IN, admin: IN, machine: 401 },
+  storeStaff: { nobody: 401, customer: 403, otherStaff: 403, ownStaff: IN, admin: IN, machine: 401 },
+  admin: { nobody: 401, customer: 403, otherStaff: 403, ownStaff: 403, admin: IN, machine: 401 },
+  feed: { nobody: 401, customer: 401, otherStaff: 401, ownStaff: 401, admin: 401, machine: IN },
 };
 
 describeApi('who may call what', (api) => {
@@ -32,6 +34,7 @@ describeApi('who may call what', (api) => {
       otherStaff: await api.staffOf([(await api.addStore()).id], 'other-staff@example.com'),
       ownStaff: await api.staffOf([scene.store.id]),
       admin: api.admin,
+      machine: await machineFor(api),
     };
 
     const statuses: Record<string, number> = {};

@@ -7,6 +7,7 @@ import { ErrorReply } from '#domain/api/common';
 import { BODY_LIMIT_BYTES } from '../http/server.ts';
 import { serviceTurns } from '../db/schema/stations.ts';
 import { describeApi } from '../testing/describeApi.ts';
+import { machineFor } from '../testing/feed.ts';
 import { newScene, ROUTES, send, type ExampleRequest } from '../testing/routeExamples.ts';
 
 const SEED = 7;
@@ -105,7 +106,7 @@ describeApi('bad input', (api) => {
     'to %s gets a 4xx in the standard shape, and breaks nothing',
     async (route, [access, example]) => {
       const scene = await newScene(api);
-      const caller = access === 'customer' ? scene.customer : api.admin;
+      const caller = access === 'customer' ? scene.customer : access === 'feed' ? await machineFor(api) : api.admin;
 
       const faults = [];
       for (const { label, request, mustBeRefused } of trialsFor(route, await example(scene))) {

@@ -1,6 +1,7 @@
 import type { Module } from '../context.ts';
 import { chainRoutes } from './chain/routes.ts';
 import { drawRoutes } from './draws/routes.ts';
+import { feedRoutes } from './feed/routes.ts';
 import { feedbackRoutes } from './feedback/routes.ts';
 import { healthRoutes } from './health/routes.ts';
 import { importRoutes } from './imports/routes.ts';
@@ -19,6 +20,7 @@ export const MODULES: Module[] = [
   storeRoutes,
   chainRoutes,
   waitRoutes,
+  feedRoutes,
   satisfactionRoutes,
   modelRoutes,
   stationRoutes,

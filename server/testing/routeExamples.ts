@@ -4,6 +4,7 @@ import { HOUR_MS } from '#domain/time';
 import type { StoreRow } from '../db/schema/stores.ts';
 import type { Access } from '../http/access.ts';
 import type { TestClient, TestReply } from './client.ts';
+import { newFeedKey } from './feed.ts';
 import { storeInput } from './fixtures.ts';
 import type { TestApi } from './testApi.ts';
 import { upload } from './uploads.ts';
@@ -71,6 +72,7 @@ export const ROUTES: Record<string, [Access, Example]> = {
   'GET /live': ['public', bare],
   'GET /stores/{id}/live': ['public', atStore],
   'GET /stores/{id}/forecast': ['public', ({ store }) => ({ params: { id: store.id }, query: { weekday: '2' } })],
+  'GET /stores/{id}/outlook': ['public', atStore],
   'GET /satisfaction': ['public', () => ({ query: { gender: 'male', ageBand: '70+', style: 'buzz' } })],
   'GET /models': ['public', () => ({ query: MODEL_TAGS })],
   'GET /stations': ['public', () => ({ query: { q: 'Shibuya' } })],
@@ -103,9 +105,20 @@ export const ROUTES: Record<string, [Access, Example]> = {
   'POST /operator/vouchers/check': ['operator', voucher],
   'POST /operator/vouchers/redeem': ['operator', voucher],
 
+  // A bad event is listed in a 200, so the feed's own tests try those.
+  'POST /feed/events': ['feed', () => ({ body: { events: [] } })],
+  'GET /operator/feed-keys': ['admin', bare],
+  'POST /operator/feed-keys': ['admin', ({ store }) => ({ body: { name: 'Machine', storeId: store.id } })],
+  'DELETE /operator/feed-keys/{id}': ['admin', async ({ api }) => ({ params: { id: (await newFeedKey(api)).id } })],
+  'DELETE /operator/stores/{id}/feed': ['admin', atStore],
+
+  'GET /operator/stores/{id}/live': ['storeStaff', atStore],
   'PUT /operator/stores/{id}/live': [
     'storeStaff',
-    ({ store }) => ({ params: { id: store.id }, body: { waiting: 3, entry: { desk: randomUUID(), sequence: 1 } } }),
+    ({ store }) => ({
+      params: { id: store.id },
+      body: { waiting: 3, cutting: 2, entry: { desk: randomUUID(), sequence: 1 } },
+    }),
   ],
   'GET /operator/stores/{id}/feedback': ['storeStaff', atStore],
 

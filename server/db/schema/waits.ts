@@ -1,4 +1,4 @@
-import { date, integer, pgTable, primaryKey, smallint, uuid } from 'drizzle-orm/pg-core';
+import { boolean, date, integer, pgTable, primaryKey, smallint, uuid } from 'drizzle-orm/pg-core';
 import { instant } from './columns.ts';
 import { stores } from './stores.ts';
 
@@ -8,6 +8,9 @@ export const liveWaits = pgTable('live_waits', {
     .references(() => stores.id),
   waiting: smallint().notNull(),
   updatedAt: instant().notNull(),
+  cutting: smallint(),
+  /** Expected, low and high, as the feed worked them out. Null for a typed count. */
+  minutes: integer().array(),
 });
 
 /** The latest entry accepted from each open desk page, so that one that was overtaken can be ignored. */
@@ -36,6 +39,10 @@ export const waitSamples = pgTable(
     slot: smallint().notNull(),
     waiting: smallint().notNull(),
     at: instant().notNull(),
+    /** A fed sample is worked out again when a late event arrives. */
+    isFed: boolean().notNull().default(false),
+    /** Bit n is set if the live count was renewed in minute n of the half hour. */
+    renewals: integer().notNull().default(0),
   },
   (table) => [primaryKey({ columns: [table.storeId, table.day, table.slot] })],
 );

@@ -1,54 +1,69 @@
-import { sql } from 'drizzle-orm';
-import type { LiveList } from '#domain/api/waits';
+import { SECOND_MS } from '#domain/time';
 import { FRESHNESS_MS } from '../../cache/changes.ts';
 import { Fresh } from '../../cache/fresh.ts';
 import type { Clock } from '../../clock.ts';
-import { prepareRows, type Database } from '../../db/database.ts';
+import type { Count } from './live.queries.ts';
 
-type Count = LiveList['live'][number];
+/** How many stores a process may list and compress for its own writes: what a chain of 600 needs at its peak. */
+const LISTED_PER_SECOND = 15_000;
+const LISTED_IN_A_BURST = 60_000;
 
-export interface LiveCounts {
-  /** Changes whenever a count does. */
-  serial: number;
-  /** An unchanged count stays the same object. */
+interface Loaded {
+  /** Cleared by a write, after which the counts are no longer what it says. */
+  json?: string;
   byStore: Map<string, Count>;
+  serial: number;
 }
 
-/** Every store's count, in memory, at most a second behind the database. */
+/** Every store's count, in memory: this process's writes at once, and those of others within a second. */
 export class LiveBoard {
-  private readonly counts: Fresh<LiveCounts>;
+  private readonly stored: Fresh<Loaded>;
+  /** For each load under way, the writes that it began too early to be sure of seeing. */
+  private readonly writesSince = new Set<Count[]>();
+  private current: Loaded = { byStore: new Map(), serial: 0 };
   private serial = 0;
+  private lastWrite = 0;
+  private listed = { serial: 0, allowance: LISTED_IN_A_BURST, atMs: 0 };
 
-  constructor(db: Database, clock: Clock) {
-    // One JSON value is read several times faster than a row for each store.
-    const load = prepareRows<{ counts: [storeId: string, waiting: number, updatedAt: string][] | null }>(
-      db,
-      'live_counts',
-      sql`select json_agg(json_build_array(
-        store_id, waiting, to_char(updated_at at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')
-      )) as counts from live_waits`,
-    );
-    this.counts = new Fresh(clock, FRESHNESS_MS, async (previous) => {
-      const [loaded] = await load();
-      const byStore = new Map<string, Count>();
-      let unchanged = 0;
-      for (const [storeId, waiting, updatedAt] of loaded?.counts ?? []) {
-        const known = previous?.byStore.get(storeId);
-        const isSame = known?.waiting === waiting && known.updatedAt === updatedAt;
-        byStore.set(storeId, isSame ? known : { storeId, waiting, updatedAt, cutting: null, minutes: null });
-        if (isSame) unchanged += 1;
+  constructor(clock: Clock, load: () => Promise<string>) {
+    this.stored = new Fresh(clock, FRESHNESS_MS, async () => {
+      const [writes, serial]: [Count[], number] = [[], ++this.serial];
+      this.writesSince.add(writes);
+      const json = await load().finally(() => this.writesSince.delete(writes));
+      if (json !== this.current.json && serial > this.current.serial) {
+        const counts = [...(JSON.parse(json) as Count[]), ...writes];
+        const byStore = new Map(counts.map((count) => [count.storeId, count]));
+        this.current = { json: writes.length === 0 ? json : undefined, byStore, serial };
       }
-      const isSame = previous?.byStore.size === unchanged && byStore.size === unchanged;
-      return isSame ? previous : { serial: ++this.serial, byStore };
+      return this.current;
     });
   }
 
-  get(): Promise<LiveCounts> {
-    return this.counts.get();
+  async counts(): Promise<ReadonlyMap<string, Count>> {
+    await this.stored.get();
+    return this.current.byStore;
   }
 
-  /** Makes a count just written here show at once. */
-  noteWrite(): void {
-    this.counts.expire();
+  /** Call it once the counts are committed. */
+  show(counts: Count[]): void {
+    for (const count of counts) this.current.byStore.set(count.storeId, count);
+    for (const writes of this.writesSince) counts.forEach((count) => writes.push(count));
+    this.current.json = undefined;
+    this.lastWrite = ++this.serial;
+  }
+
+  /**
+   * Changes when the whole list must be rebuilt. Doing that for each of thousands of writes a second would take all of
+   * a process, so past the allowance a write waits for the next load, like one from another process.
+   */
+  listVersion(): string {
+    const { listed, current } = this;
+    if (listed.serial !== this.lastWrite) {
+      const atMs = performance.now();
+      const earned = ((atMs - listed.atMs) / SECOND_MS) * LISTED_PER_SECOND;
+      const allowance = Math.min(LISTED_IN_A_BURST, listed.allowance + earned) - current.byStore.size;
+      if (allowance >= 0) this.listed = { serial: this.lastWrite, allowance, atMs };
+    }
+    return `${current.serial} ${this.listed.serial}`;
   }
 }

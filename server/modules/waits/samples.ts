@@ -4,7 +4,7 @@ import { queryRows, type Database } from '../../db/database.ts';
 import { waitSamples } from '../../db/schema/waits.ts';
 import { wallClockIn } from '../../zones.ts';
 
-export type WaitSample = typeof waitSamples.$inferSelect;
+export type WaitSample = Omit<typeof waitSamples.$inferSelect, 'isFed' | 'renewals'>;
 
 /** Files a count under the store's own day and half hour. */
 export function sampleOf(store: { id: string; timeZone: string }, atMs: number, waiting: number): WaitSample {

@@ -17,6 +17,7 @@ export const errors = {
     ticket: 'There is no such ticket.',
     voucher: 'No voucher has this code.',
     model: 'This model no longer exists.',
+    key: 'There is no such feed key.',
     operator: 'This person no longer has a role.',
   },
   invalid: 'A value was refused. {{reason}}.',

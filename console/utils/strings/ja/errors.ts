@@ -20,6 +20,7 @@ export const errors: Translation<typeof en> = {
     ticket: 'チケットが見つかりません。',
     voucher: 'この引換コードの引換券はありません。',
     model: 'モデル写真が見つかりません。',
+    key: '連携キーが見つかりません。',
     operator: 'このユーザーはすでに削除されています。',
   },
   invalid: '入力内容に誤りがあります。{{reason}}。',

@@ -1,0 +1,243 @@
+import fc from 'fast-check';
+import { expect, it } from 'vitest';
+import type { EventType, FeedEvent } from '#domain/api/feed';
+import { parseBarcode } from '#domain/barcode';
+import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '#domain/time';
+import { feedDays, feedKeys, feedStores } from '../../db/schema/feed.ts';
+import type { StoreRow } from '../../db/schema/stores.ts';
+import { waitSamples } from '../../db/schema/waits.ts';
+import { describeApi } from '../../testing/describeApi.ts';
+import { feedEvent, machineFor, newFeedKey } from '../../testing/feed.ts';
+import { START_TIME } from '../../testing/fixtures.ts';
+import { MAX_TICKETS_A_DAY } from './intake.service.ts';
+import { FeedService } from './service.ts';
+import { FeedUpkeep } from './upkeep.service.ts';
+
+const START_MS = Date.parse(START_TIME);
+
+describeApi('the feed', (api) => {
+  const liveAt = async (store: StoreRow, from = api) => (await from.anonymous.get(`/stores/${store.id}/live`)).body;
+  const deskAt = async (store: StoreRow) => (await api.admin.get(`/operator/stores/${store.id}/live`)).body;
+  const samplesAt = async (store: StoreRow) =>
+    (await api.db.select().from(waitSamples).orderBy(waitSamples.day, waitSamples.slot))
+      .filter(({ storeId }) => storeId === store.id)
+      .map(({ day, slot, waiting }) => `${day} ${slot}: ${waiting}`);
+  const audited = async () => (await api.admin.get('/operator/audit')).body.entries.map(({ event }: any) => event.code);
+
+  async function connectable() {
+    const store = await api.addStore({ seats: 3 });
+    const machine = await machineFor(api, store);
+    const send = async (events: unknown[], alive?: string[]) =>
+      (await machine.post('/feed/events', { events, alive })).body;
+    const events = (type: EventType, numbers: number[], minutesAgo = 0) =>
+      numbers.map((number) => feedEvent(store, number, type, api.clock.now() - minutesAgo * MINUTE_MS));
+    return { store, machine, send, events };
+  }
+
+  it('counts tickets issued less those started or cancelled, at once, and takes a batch again', async () => {
+    const { store, send, events } = await connectable();
+    const batch = [
+      ...events('issued', [1, 2, 3, 4, 5, 6], 9),
+      ...events('started', [1, 2], 4),
+      ...events('cancelled', [4]),
+    ];
+    expect(await send(batch)).toEqual({ accepted: 9, repeated: 0, rejected: [] });
+    const live = await liveAt(store);
+    expect(live).toMatchObject({ waiting: 3, cutting: 2, updatedAt: START_TIME });
+    expect(live.minutes.low).toBeLessThan(live.minutes.expected);
+    expect(live.minutes.expected).toBeLessThan(live.minutes.high);
+    expect((await api.anonymous.get('/live')).body.live).toEqual([{ storeId: store.id, ...live }]);
+    expect(await send(batch)).toEqual({ accepted: 0, repeated: 9, rejected: [] });
+    expect(await liveAt(store)).toEqual(live);
+  });
+
+  it('stops counting someone who left, but not a line that one ticket jumped, and starts each day empty', async () => {
+    const { store, send, events } = await connectable();
+    await send([...events('issued', [1, 2, 3, 4, 10], 9), ...events('started', [3], 5)]);
+    expect((await liveAt(store)).waiting).toBe(4);
+    await send(events('started', [2]));
+    expect((await liveAt(store)).waiting).toBe(2);
+    api.clock.advance(DAY_MS);
+    await send([], [store.code]);
+    expect(await liveAt(store)).toMatchObject({ waiting: 0, cutting: null, minutes: { expected: 0 } });
+  });
+
+  it('lists each bad event, and takes the rest', async () => {
+    const { store, send, events } = await connectable();
+    const other = await api.addStore();
+    const [good] = events('issued', [1]) as [FeedEvent];
+    const bad: [unknown, string][] = [
+      [null, 'invalid_event'],
+      [{ ...good, type: 'paid' }, 'invalid_event'],
+      [{ ...good, at: '2027-01-15T12:00:00' }, 'invalid_event'],
+      [{ ...good, barcode: 'a\0b' }, 'bad_barcode'],
+      [feedEvent(other, 1, 'issued', START_MS), 'wrong_store'],
+      [feedEvent(store, 2, 'issued', START_MS - 56 * DAY_MS - 1), 'too_old'],
+      [feedEvent(store, 2, 'issued', START_MS + 2 * MINUTE_MS + 1), 'too_early'],
+      [{ ...feedEvent(store, 2, 'issued', START_MS + DAY_MS), at: START_TIME }, 'wrong_day'],
+    ];
+    const edges = [START_MS - 56 * DAY_MS, START_MS + 2 * MINUTE_MS].map((atMs) => feedEvent(store, 3, 'issued', atMs));
+    expect(await send([...bad.map(([event]) => event), good, ...edges], [other.code])).toEqual({
+      accepted: 3,
+      repeated: 0,
+      rejected: bad.map(([, code], index) => ({ index, code })),
+      rejectedAlive: [{ index: 0, code: 'wrong_store' }],
+    });
+    expect(await liveAt(store)).toMatchObject({ waiting: 2, updatedAt: START_TIME });
+    expect((await liveAt(other)).waiting).toBeNull();
+    const chain = await machineFor(api);
+    const unknown = await chain.post('/feed/events', { events: [{ ...good, barcode: 'NOPE-20270115-1' }] });
+    expect(unknown.body.rejected).toEqual([{ index: 0, code: 'unknown_store' }]);
+    expect((await chain.post('/feed/events', { events: Array(501).fill(good) })).status).toBe(422);
+  });
+
+  it('bounds the tickets of a day', async () => {
+    const { send, events } = await connectable();
+    const from = (first: number) => Array.from({ length: 500 }, (_, index) => first + index);
+    for (let first = 0; first < MAX_TICKETS_A_DAY; first += 500) await send(events('issued', from(first)));
+    expect(await send([...events('issued', [1e6]), ...events('started', [0])])).toMatchObject({
+      accepted: 1,
+      rejected: [{ index: 0, code: 'day_full' }],
+    });
+  });
+
+  it('is as new as the latest event or sign of life, and has no minutes when stale or closed', async () => {
+    const { store, send, events } = await connectable();
+    await send([], [store.code]);
+    expect([(await liveAt(store)).waiting, (await deskAt(store)).feed]).toEqual([null, null]);
+    await send(events('issued', [1], 1));
+    api.clock.advance(15 * MINUTE_MS);
+    expect((await api.anonymous.get('/live')).body.live[0].minutes).not.toBeNull();
+    api.clock.advance(1);
+    expect((await api.anonymous.get('/live')).body.live).toMatchObject([{ updatedAt: START_TIME, minutes: null }]);
+    await send([], [store.code.toLowerCase()]);
+    const updatedAt = new Date(api.clock.now()).toISOString();
+    expect(await deskAt(store)).toMatchObject({ updatedAt, minutes: {}, feed: { lastHeardAt: updatedAt } });
+    api.clock.set('2027-01-15T20:00:00+09:00');
+    await send([], [store.code]);
+    expect(await liveAt(store)).toMatchObject({ waiting: 1, minutes: null });
+  });
+
+  it('lets a typed count stand until the next event', async () => {
+    const { store, send, events } = await connectable();
+    const first = events('issued', [1, 2]);
+    await send(first);
+    api.clock.advance(10 * MINUTE_MS);
+    await api.admin.put(`/operator/stores/${store.id}/live`, { waiting: 7 });
+    await send([...first, ...events('issued', [1], 3 * 24 * 60)], [store.code]);
+    expect(await deskAt(store)).toMatchObject({ waiting: 7, feed: { isOverridden: true } });
+    expect((await samplesAt(store)).at(-1)).toBe('2027-01-15 24: 7');
+    await send(events('issued', [3]));
+    expect(await deskAt(store)).toMatchObject({ waiting: 3, feed: { isOverridden: false } });
+  });
+
+  it('makes samples, leaves gaps, and corrects them by late events', async () => {
+    const { store, send, events } = await connectable();
+    await send([...events('issued', [2], 110), ...events('issued', [3], 100)]);
+    await send([], [store.code]);
+    expect(await samplesAt(store)).toEqual(['2027-01-15 20: 2', '2027-01-15 24: 2']);
+    await send(events('issued', [1], 115));
+    api.clock.advance(HOUR_MS);
+    await send(events('started', [1], 130));
+    expect(await samplesAt(store)).toEqual(['2027-01-15 20: 3', '2027-01-15 21: 2', '2027-01-15 24: 2']);
+
+    const forecast = async () => (await api.anonymous.get(`/stores/${store.id}/forecast?weekday=5`)).body;
+    expect(await forecast()).toEqual({ slots: [], weeks: 0 });
+    await send([1, 2, 3].flatMap((weeks) => events('issued', [1, 2], weeks * 7 * 24 * 60)));
+    expect(await forecast()).toMatchObject({ slots: [{ time: '13:00', waiting: 2 }], weeks: 3 });
+  });
+
+  it('connects a store by its first ticket, and knows its genuine ones until it is disconnected', async () => {
+    const { store, send, events } = await connectable();
+    const check = (number: number) =>
+      api.context.use(FeedService).checkTicket(store.id, parseBarcode(`${store.code}-20270115-00${number}`)!);
+    expect(await check(1)).toBe('unconnected');
+    await send([...events('issued', [1, 2]), ...events('cancelled', [2]), ...events('started', [3])]);
+    expect(await Promise.all([1, 2, 3, 4].map(check))).toEqual(['genuine', 'unknown', 'unknown', 'unknown']);
+    for (let twice = 0; twice < 2; twice++) {
+      expect((await api.admin.delete(`/operator/stores/${store.id}/feed`)).status).toBe(204);
+    }
+    await send([], [store.code]);
+    expect([await check(4), (await deskAt(store)).feed]).toEqual(['unconnected', null]);
+    await send(events('issued', [5]));
+    expect([await check(1), await check(4)]).toEqual(['genuine', 'unknown']);
+    expect(await audited()).toEqual(['feed_connected', 'feed_disconnected', 'feed_connected', 'feed_key_created']);
+  });
+
+  it('stores only the hash of a key, and refuses it in every process once it is revoked', async () => {
+    const { id, key } = await newFeedKey(api);
+    const other = await api.secondProcess();
+    const report = async () => (await other.withToken(key).post('/feed/events', { events: [] })).status;
+    expect(await report()).toBe(200);
+    const { keys } = (await api.admin.get('/operator/feed-keys')).body;
+    expect(keys).toMatchObject([{ id, name: 'Machine', storeId: null, lastUsedAt: START_TIME }]);
+    expect(JSON.stringify([keys, await api.db.select().from(feedKeys)])).not.toContain(key.slice(5));
+    for (let twice = 0; twice < 2; twice++)
+      expect((await api.admin.delete(`/operator/feed-keys/${id}`)).status).toBe(204);
+    expect([await report(), (await api.admin.get('/operator/feed-keys')).body.keys]).toEqual([401, []]);
+    expect(await audited()).toEqual(['feed_key_revoked', 'feed_key_created']);
+    expect((await api.admin.post('/operator/feed-keys', { name: 'Machine', storeId: id })).status).toBe(422);
+  });
+
+  it("learns a store's pace from late events, and drops events after eight weeks but keeps their samples", async () => {
+    const { store, send, events } = await connectable();
+    // One stylist, who takes half an hour over a cut.
+    const dayAgo = (days: number) =>
+      Array.from({ length: 12 }, (_, place) =>
+        (['issued', 'started', 'finished'] as const).flatMap((type, step) =>
+          events(type, [place], days * 24 * 60 - [place * 20, place * 31, place * 31 + 30][step]!),
+        ),
+      ).flat();
+    await send([1, 2, 3, 56].flatMap(dayAgo));
+    await send([...events('issued', [1, 2, 3], 5), ...events('started', [1], 4)]);
+    expect((await liveAt(store)).minutes.expected).toBeLessThan(45);
+    await api.context.use(FeedUpkeep).run();
+    await send([], [store.code]);
+    expect((await liveAt(store)).minutes.expected).toBeGreaterThan(70);
+
+    const samples = await samplesAt(store);
+    expect(await api.db.$count(feedDays)).toBe(5);
+    api.clock.advance(DAY_MS);
+    await api.context.use(FeedUpkeep).run();
+    expect([await api.db.$count(feedDays), await samplesAt(store)]).toEqual([4, samples]);
+    expect(await api.db.select().from(feedStores)).toMatchObject([{ upkeepAt: new Date('2027-01-17T00:00+09:00') }]);
+  });
+
+  it('reaches the same state whatever the order, repeats and batches, through either of two processes', async () => {
+    const { key } = await newFeedKey(api);
+    const other = await api.secondProcess();
+    const machines = [api.withToken(key), other.withToken(key)];
+    const happening = fc.record({
+      number: fc.nat(11),
+      type: fc.constantFrom<EventType>('issued', 'issued', 'issued', 'started', 'started', 'finished', 'cancelled'),
+      agoMs: fc.tuple(fc.constantFrom(0, 0, 0, DAY_MS), fc.nat(100)).map(([day, minutes]) => day + minutes * MINUTE_MS),
+    });
+    const runs = fc
+      .uniqueArray(happening, { minLength: 5, maxLength: 40, size: 'max', selector: (it) => `${it.number} ${it.type}` })
+      .chain((all) => {
+        const twice = fc.subarray(all).map((again) => [...all, ...again]);
+        const mixed = twice.chain((sent) => fc.shuffledSubarray(sent, { minLength: sent.length }));
+        return fc.tuple(fc.constant(all), mixed, fc.integer({ min: 1, max: 9 }), fc.boolean());
+      });
+    const property = fc.asyncProperty(runs, async ([all, mixed, size, atOnce]) => {
+      const [plain, shuffled] = [await api.addStore(), await api.addStore()];
+      api.clock.set(START_TIME);
+      const post = async (store: StoreRow, batch: typeof all, nth: number): Promise<number> => {
+        const events = batch.map(({ number, type, agoMs }) => feedEvent(store, number, type, START_MS - agoMs));
+        return (await machines[nth % 2]!.post('/feed/events', { events })).body.accepted;
+      };
+      await post(plain, all, 0);
+      const sent: Promise<number>[] = [];
+      for (let from = 0; from < mixed.length; from += size) {
+        sent.push(post(shuffled, mixed.slice(from, from + size), sent.length));
+        if (!atOnce) await sent.at(-1);
+      }
+      expect((await Promise.all(sent)).reduce((sum, accepted) => sum + accepted)).toBe(all.length);
+      api.clock.advance(SECOND_MS);
+      const live = await liveAt(plain);
+      expect([await liveAt(shuffled), await liveAt(shuffled, other)]).toEqual([live, live]);
+      expect(await samplesAt(shuffled)).toEqual(await samplesAt(plain));
+    });
+    await fc.assert(property, { seed: 12, numRuns: 20, endOnFailure: true });
+  });
+});

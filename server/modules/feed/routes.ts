@@ -1,0 +1,81 @@
+import { z } from 'zod';
+import { IdParams } from '#domain/api/common';
+import { FeedBatch, FeedKeyInput, FeedKeyList, FeedReceipt, NewFeedKey } from '#domain/api/feed';
+import { repeatWhileOpen } from '../../background.ts';
+import type { Module } from '../../context.ts';
+import { FeedKeyService } from './keys.service.ts';
+import { FeedService } from './service.ts';
+import { FeedUpkeep, UPKEEP_EVERY_MS } from './upkeep.service.ts';
+
+/** Room for the most events, and the codes of a whole chain. */
+const BATCH_LIMIT_BYTES = 512 * 1024;
+
+export const feedRoutes: Module = (app, { use, actorOf }) => {
+  const [feed, keys] = [use(FeedService), use(FeedKeyService)];
+  repeatWhileOpen(app, UPKEEP_EVERY_MS, () => use(FeedUpkeep).run());
+
+  app.post(
+    '/feed/events',
+    {
+      // One key may speak for every store of the chain, from one address.
+      config: { access: 'feed', rateLimit: false },
+      bodyLimit: BATCH_LIMIT_BYTES,
+      schema: {
+        summary: "Report tickets, and that a store's machine is working",
+        body: FeedBatch,
+        response: { 200: FeedReceipt },
+      },
+    },
+    ({ feedKey, body }) => feed.receive(feedKey, body),
+  );
+
+  app.get(
+    '/operator/feed-keys',
+    { config: { access: 'admin' }, schema: { summary: 'The feed keys in force', response: { 200: FeedKeyList } } },
+    () => keys.list(),
+  );
+
+  app.post(
+    '/operator/feed-keys',
+    {
+      config: { access: 'admin' },
+      schema: {
+        summary: 'Make a feed key, which is shown only here',
+        body: FeedKeyInput,
+        response: { 201: NewFeedKey },
+      },
+    },
+    async (request, reply) => {
+      const made = await keys.create(actorOf(request), request.body);
+      return reply.code(201).header('cache-control', 'no-store').send(made);
+    },
+  );
+
+  app.delete(
+    '/operator/feed-keys/:id',
+    {
+      config: { access: 'admin' },
+      schema: { summary: 'Revoke a feed key', params: IdParams, response: { 204: z.undefined() } },
+    },
+    async (request, reply) => {
+      await keys.revoke(actorOf(request), request.params.id);
+      return reply.code(204).send();
+    },
+  );
+
+  app.delete(
+    '/operator/stores/:id/feed',
+    {
+      config: { access: 'admin' },
+      schema: {
+        summary: 'Disconnect a store until it next reports a ticket',
+        params: IdParams,
+        response: { 204: z.undefined() },
+      },
+    },
+    async (request, reply) => {
+      await feed.disconnect(actorOf(request), request.params.id);
+      return reply.code(204).send();
+    },
+  );
+};

@@ -1,0 +1,95 @@
+import { SLOTS_PER_DAY } from '#domain/forecast';
+import { LIVE_WAIT_FRESH_MS } from '#domain/liveWait';
+import { SLOT_MINUTES } from '#domain/openHours';
+import { MINUTE_MS } from '#domain/time';
+import type { StoreRow } from '../../../db/schema/stores.ts';
+import type { Correction, Count, Sample } from '../../waits/live.service.ts';
+import { midnightOf, storeTimeAt } from '../../waits/rules/slots.ts';
+import { CLOCK_SLACK_MS } from './events.ts';
+import { readQueue, type Pace } from './minutes.ts';
+import type { QueueDay } from './pace.ts';
+import { eventTimes, timelineOf, waitingAt, type Tickets } from './queue.ts';
+
+export const queueDayOf = (store: { timeZone: string }, day: number, tickets: Tickets): QueueDay => ({
+  ...timelineOf(tickets),
+  midnightMs: midnightOf(store, day),
+});
+
+/** One store's day, and what a batch did to it. */
+export interface FedDay {
+  day: number;
+  tickets: Tickets;
+  /** The earliest and latest times that the batch added. */
+  changed?: [fromMs: number, toMs: number];
+}
+
+/** What a store's feed, and its desk, have said. */
+export interface Heard {
+  store: StoreRow;
+  atMs: number;
+  pace: Pace;
+  /** It includes the day of `atMs`. */
+  days: FedDay[];
+  standing?: Count;
+}
+
+/** A typed count stands until the next event, but for no other day than its own. */
+function stillStands({ store, standing }: Heard, { day, changed }: FedDay): boolean {
+  if (!standing || standing.minutes) return false;
+  const typedOn = storeTimeAt(store, standing.atMs).day;
+  return typedOn > day || (typedOn === day && !(changed && changed[1] >= standing.atMs - CLOCK_SLACK_MS));
+}
+
+export function countOf(heard: Heard, nowMs: number): Count {
+  const { store, atMs, standing } = heard;
+  const { day } = storeTimeAt(store, atMs);
+  const today = heard.days.find((each) => each.day === day)!;
+  if (standing && stillStands(heard, today)) return { ...standing, atMs: Math.max(standing.atMs, atMs) };
+
+  // An event from a clock that runs ahead counts at once.
+  const asOfMs = Math.max(atMs, ...eventTimes(today.tickets, atMs).filter((time) => time <= nowMs + CLOCK_SLACK_MS));
+  const { waiting, cutting, minutes } = readQueue(
+    queueDayOf(store, day, today.tickets),
+    asOfMs,
+    heard.pace,
+    store.seats,
+  );
+  return { storeId: store.id, waiting, atMs, cutting, minutes: [minutes.expected, minutes.low, minutes.high] };
+}
+
+/**
+ * The samples that a batch changes. A half hour with events has the count after its last. One without has a sample
+ * only if a sign of life made it, so it is merely corrected.
+ */
+export function samplesOf(
+  { store, days }: Heard,
+  current: Count | undefined,
+  nowMs: number,
+): { samples: Sample[]; corrections: Correction[] } {
+  const [samples, corrections]: [Sample[], Correction[]] = [[], []];
+  const now = storeTimeAt(store, nowMs);
+  for (const { day, tickets, changed } of days) {
+    if (!changed) continue;
+    const lastIn: number[] = [];
+    for (const time of eventTimes(tickets, changed[0] - SLOT_MINUTES * MINUTE_MS)) {
+      const at = storeTimeAt(store, time);
+      if (at.day === day) lastIn[at.slot] = Math.max(time, lastIn[at.slot] ?? 0);
+    }
+    const first = storeTimeAt(store, changed[0]);
+    if (first.day > day) continue;
+    const timeline = timelineOf(tickets);
+    const lastSlot = Math.max(lastIn.length - 1, day < now.day ? SLOTS_PER_DAY - 1 : now.slot);
+    for (let slot = first.day < day ? 0 : first.slot, asOfMs = changed[0]; slot <= lastSlot; slot++) {
+      asOfMs = lastIn[slot] ?? asOfMs;
+      const sample = { storeId: store.id, day, slot, waiting: waitingAt(timeline, asOfMs).length };
+      if (slot in lastIn) samples.push({ ...sample, atMs: Math.min(asOfMs, nowMs), isFed: true, renewals: 0 });
+      else corrections.push(sample);
+    }
+  }
+  if (!current || nowMs - current.atMs > LIVE_WAIT_FRESH_MS) return { samples, corrections };
+
+  const { storeId, waiting, atMs, minutes } = current;
+  const { day, slot, minute } = storeTimeAt(store, atMs);
+  const renewed = { storeId, day, slot, waiting, atMs, isFed: minutes !== null, renewals: 1 << minute };
+  return { samples: [...samples.filter((other) => other.day !== day || other.slot !== slot), renewed], corrections };
+}

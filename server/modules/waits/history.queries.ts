@@ -1,0 +1,52 @@
+import { sql } from 'drizzle-orm';
+import type { WaitHistory } from '#domain/forecast';
+import { prepareRows, queryRows, type Database } from '../../db/database.ts';
+
+const dateOf = (day: unknown) => sql`date '1970-01-01' + ${day}::int`;
+
+/** A store's samples from one day up to, and without, another. */
+export function historyReader(db: Database): (storeId: string, from: number, until: number) => Promise<WaitHistory> {
+  const { placeholder } = sql;
+  const loadDays = prepareRows<{ day: number; slots: number[]; counts: number[] }>(
+    db,
+    'wait_history',
+    sql`select day - date '1970-01-01' as day, json_agg(slot) as slots, json_agg(waiting) as counts
+      from standing_samples
+      where store_id = ${placeholder('storeId')}
+        and day >= ${dateOf(placeholder('from'))} and day < ${dateOf(placeholder('until'))}
+      group by standing_samples.day`,
+  );
+  return async (storeId, from, until) => {
+    const history: WaitHistory = new Map();
+    for (const { day, slots, counts } of await loadDays({ storeId, from, until })) {
+      const bySlot: number[] = [];
+      slots.forEach((slot, index) => (bySlot[slot] = counts[index]!));
+      history.set(day, bySlot);
+    }
+    return history;
+  };
+}
+
+export interface WeekOfSamples {
+  storeId: string;
+  peak: number | null;
+  /** Half hours since the week began, and the minutes of each in which the count was renewed. */
+  slots: number[] | null;
+  renewals: number[] | null;
+}
+
+/** The seven days from `from`. A sample from before renewals were kept shows just its own. */
+export function weeksOfSamples(db: Database, weeks: { storeId: string; from: number }[]): Promise<WeekOfSamples[]> {
+  const inWeek = sql`store_id = "storeId" and day >= ${dateOf(sql`"from"`)} and day < ${dateOf(sql`"from"`)} + 7`;
+  return queryRows(
+    db,
+    sql`select "storeId", (select max(waiting) from standing_samples where ${inWeek}) as peak, counted.*
+      from json_to_recordset(${JSON.stringify(weeks)}::text::json) as given ("storeId" uuid, "from" int),
+      lateral (
+        select json_agg((day - (${dateOf(sql`"from"`)})) * 48 + slot) as slots,
+          json_agg(case when renewals = 0 and not is_fed then 1 << extract(minute from at)::int % 30 else renewals end)
+            as renewals
+        from wait_samples where ${inWeek}
+      ) counted`,
+  );
+}

@@ -1,0 +1,128 @@
+import { eq, sql } from 'drizzle-orm';
+import { prepareRows, queryRows, type Database } from '../../db/database.ts';
+import { feedStores } from '../../db/schema/feed.ts';
+
+/** A store's latest count. `minutes` is expected, low and high from the feed, and null for a typed count. */
+export interface Count {
+  storeId: string;
+  waiting: number;
+  atMs: number;
+  cutting: number | null;
+  minutes: number[] | null;
+}
+
+export interface Sample {
+  storeId: string;
+  day: number;
+  slot: number;
+  waiting: number;
+  atMs: number;
+  isFed: boolean;
+  renewals: number;
+}
+
+const COUNT = sql`json_build_object('storeId', store_id, 'waiting', waiting, 'cutting', cutting, 'minutes', minutes,
+  'atMs', (extract(epoch from updated_at) * 1000)::int8)`;
+const AT = sql`to_timestamp("atMs" / 1000.0)`;
+const json = (rows: object[]) => sql`${JSON.stringify(rows)}::text::json`;
+
+/** As JSON text, which is read several times faster than a row for each store, and need not be parsed if unchanged. */
+export function everyCount(db: Database): () => Promise<string> {
+  const query = sql`select coalesce(json_agg(${COUNT}), '[]')::text as counts from live_waits`;
+  const load = prepareRows<{ counts: string }>(db, 'live_counts', query);
+  return async () => (await load())[0]!.counts;
+}
+
+export async function countsOf(db: Database, storeIds: string[], { lock = false } = {}): Promise<Count[]> {
+  const query = sql`select ${COUNT} as count from live_waits where store_id = any(${sql.param(storeIds)}::uuid[])`;
+  return (await queryRows<{ count: Count }>(db, lock ? query.append(sql` for update`) : query)).map((row) => row.count);
+}
+
+/** When each connected store, or the one given, was last heard. */
+export async function lastHeard(db: Database, storeId?: string): Promise<Map<string, Date | null>> {
+  const rows = await db
+    .select({ storeId: feedStores.storeId, heardAt: feedStores.heardAt })
+    .from(feedStores)
+    .where(sql`${feedStores.isConnected} and ${storeId ? eq(feedStores.storeId, storeId) : sql`true`}`);
+  return new Map(rows.map((row) => [row.storeId, row.heardAt]));
+}
+
+export interface DeskEntry extends Omit<Sample, 'isFed'> {
+  cutting: number | null;
+  /** The stylists at work are kept from a count no older than this. Null replaces them. */
+  keepCuttingFrom: Date | null;
+  desk: string | null;
+  sequence: number | null;
+}
+
+/** One statement, since every desk in the chain calls it all day. An overtaken or repeated entry gives no row. */
+export function deskWriter(db: Database): (entry: DeskEntry) => Promise<Count | undefined> {
+  const value = (name: keyof DeskEntry, type: string) => sql`${sql.placeholder(name)}::${sql.raw(type)}`;
+  const [storeId, desk] = [value('storeId', 'uuid'), value('desk', 'uuid')];
+  const at = sql`to_timestamp(${value('atMs', 'int8')} / 1000.0)`;
+  const write = prepareRows<{ count: Count }>(
+    db,
+    'record_count',
+    sql`
+      with entry as (
+        insert into desk_entries as kept (store_id, desk, sequence, at)
+        select ${storeId}, ${desk}, ${value('sequence', 'int')}, ${at} where ${desk} is not null
+        on conflict (store_id, desk) do update set sequence = excluded.sequence, at = excluded.at
+        where kept.sequence < excluded.sequence
+        returning 1
+      ), forgotten as (
+        delete from desk_entries where (store_id, desk) in (
+          select store_id, desk from desk_entries
+          where store_id = ${storeId} and desk <> ${desk} and at < ${at} - interval '24 hours' for update skip locked)
+      ), live as (
+        insert into live_waits as kept (store_id, waiting, updated_at, cutting)
+        select ${storeId}, ${value('waiting', 'int')}, ${at}, ${value('cutting', 'int')}
+        where ${desk} is null or exists (select from entry)
+        on conflict (store_id) do update set waiting = excluded.waiting, updated_at = excluded.updated_at, minutes = null,
+          cutting = case when kept.updated_at >= ${value('keepCuttingFrom', 'timestamptz')}
+            then kept.cutting else excluded.cutting end
+        returning *
+      ), sample as (
+        insert into wait_samples as kept (store_id, day, slot, waiting, at, renewals)
+        select store_id, date '1970-01-01' + ${value('day', 'int')}, ${value('slot', 'int')}, waiting, updated_at,
+          ${value('renewals', 'int')}
+        from live
+        on conflict (store_id, day, slot) do update
+        set waiting = excluded.waiting, at = excluded.at, is_fed = false, renewals = kept.renewals | excluded.renewals
+      )
+      select ${COUNT} as count from live`,
+  );
+  return async (entry) => (await write({ ...entry }))[0]?.count;
+}
+
+export async function saveCounts(tx: Database, counts: Count[]): Promise<void> {
+  await tx.execute(sql`
+    insert into live_waits (store_id, waiting, updated_at, cutting, minutes)
+    select "storeId", waiting, ${AT}, cutting, minutes
+    from json_to_recordset(${json(counts)}) as given ("storeId" uuid, waiting int, "atMs" int8, cutting int, minutes int[])
+    on conflict (store_id) do update
+    set waiting = excluded.waiting, updated_at = excluded.updated_at, cutting = excluded.cutting, minutes = excluded.minutes`);
+}
+
+const givenSamples = (samples: object[]) => sql`json_to_recordset(${json(samples)})
+  as given ("storeId" uuid, day int, slot int, waiting int, "atMs" int8, "isFed" boolean, renewals int)`;
+
+/** A later typed count stands. At most one sample may be given for a half hour. */
+export async function saveSamples(tx: Database, samples: Sample[]): Promise<void> {
+  await tx.execute(sql`
+    insert into wait_samples as kept (store_id, day, slot, waiting, at, is_fed, renewals)
+    select "storeId", date '1970-01-01' + day, slot, waiting, ${AT}, "isFed", renewals from ${givenSamples(samples)}
+    on conflict (store_id, day, slot) do update
+    set waiting = excluded.waiting, at = greatest(kept.at, excluded.at), is_fed = excluded.is_fed,
+      renewals = kept.renewals | excluded.renewals
+    where kept.is_fed or excluded.at >= kept.at`);
+}
+
+export type Correction = Pick<Sample, 'storeId' | 'day' | 'slot' | 'waiting'>;
+
+/** Changes fed samples that exist, and adds none. */
+export async function correctSamples(tx: Database, corrections: Correction[]): Promise<void> {
+  await tx.execute(sql`
+    update wait_samples kept set waiting = given.waiting from ${givenSamples(corrections)}
+    where (kept.store_id, kept.day, kept.slot) = ("storeId", date '1970-01-01' + given.day, given.slot) and kept.is_fed`);
+}
