@@ -1,12 +1,16 @@
 const TEST = '\\.test\\.tsx?$|^server/testing/';
 
-const forbid = (name, from, to, options = {}) => ({
+const forbid = (name, from, to, { except, ...options } = {}) => ({
   name,
   severity: 'error',
-  from: { path: from, pathNot: TEST },
+  from: { path: from, pathNot: except ? `${TEST}|${except}` : TEST },
   to: { path: to, ...options },
 });
 const valuesOnly = { dependencyTypesNot: ['type-only'] };
+
+// A module's file is named for its layer, alone or after its use case: routes.ts, keys.queries.ts.
+const layer = (names) => `[./](${names})\\.ts$`;
+const MODULE = '^server/modules/';
 
 module.exports = {
   forbidden: [
@@ -18,6 +22,23 @@ module.exports = {
     forbid('components-are-props-in-pixels-out', '^(src|console)/components/', '^$1/(navigators|screens|store)/'),
     forbid('store-knows-no-views', '^(src|console)/store/', '^$1/(navigators|screens|components)/'),
     forbid('utils-are-the-bottom-layer', '^(src|console)/utils/', '^$1/(navigators|screens|components|store)/'),
+
+    // The server: routes → service → queries. Only the app, and the programs that start it, know the modules.
+    forbid('nothing-below-modules-imports-them', '^server/', MODULE, { except: '^server/(modules/|demo/|app\\.ts)' }),
+    forbid('only-queries-hold-sql', MODULE, '^server/db/schema/|node_modules/drizzle-orm/', {
+      ...valuesOnly,
+      except: layer('queries'),
+    }),
+    forbid('only-routes-speak-http', MODULE, '^server/http/|node_modules/(fastify|@fastify)/', {
+      except: layer('routes'),
+    }),
+    forbid('routes-call-services', `${MODULE}.*${layer('routes')}`, `^server/db/|${layer('queries')}`, valuesOnly),
+    forbid('layers-point-down', `${MODULE}.*${layer('queries')}`, layer('routes|service'), valuesOnly),
+    forbid('modules-meet-through-services', `${MODULE}([^/]+)/`, layer('routes|queries'), {
+      ...valuesOnly,
+      pathNot: `${MODULE}$1/`,
+    }),
+    forbid('adapters-know-no-http', '^server/(adapters|db)/', '^server/(http/|refusals)|node_modules/fastify/'),
 
     forbid('domain-is-pure', '^domain/', '.', {
       pathNot: '^domain/|node_modules/(zod|lodash|moment|moment-timezone)/',

@@ -1,4 +1,4 @@
-import type { FastifyInstance, FastifyRequest, RouteOptions } from 'fastify';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
 import type { Operator } from '#domain/api/operators';
 import type { IdentityProvider } from '../adapters/identity.ts';
 import type { UserRow } from '../db/schema/users.ts';
@@ -83,7 +83,7 @@ function guardFor(access: Access, allowDeleted: boolean, { identity, accounts, o
 
 /** Guards each route before its body is read, and fails start-up for one that does not say who may call it. */
 export function enforceAccess(app: FastifyInstance, callers: Callers): void {
-  const unguarded: RouteOptions[] = [];
+  const silent: string[] = [];
   app.decorateRequest('user');
   app.decorateRequest('operator');
   app.decorateRequest('feedKey');
@@ -97,22 +97,13 @@ export function enforceAccess(app: FastifyInstance, callers: Callers): void {
     if (access === 'storeStaff' && !/\/stores\/:id(\/|$)/.test(route.url)) {
       throw new Error(`${route.method} ${route.url} is for a store's staff, but has no /stores/:id in its path`);
     }
-    if (!access || access === 'public') unguarded.push(route);
-    else route.onRequest = [guardFor(access, allowDeleted, callers), route.onRequest ?? []].flat();
+    if (!access) silent.push(`${route.method} ${route.url}`);
+    else if (access !== 'public')
+      route.onRequest = [guardFor(access, allowDeleted, callers), route.onRequest ?? []].flat();
     if (route.schema?.body) route.preHandler = [checkRoleAgain, route.preHandler ?? []].flat();
   });
 
   app.addHook('onReady', async () => {
-    const silent = unguarded.filter((route) => route.config?.access !== 'public');
-    if (silent.length > 0) {
-      throw new Error(`No access is declared for ${silent.map(({ method, url }) => `${method} ${url}`).join(', ')}`);
-    }
-  });
-}
-
-/** Declares the routes of this scope public, for plugins that add routes of their own, such as static files. */
-export function declareScopePublic(scope: FastifyInstance): void {
-  scope.addHook('onRoute', (route) => {
-    route.config = { access: 'public', ...route.config };
+    if (silent.length > 0) throw new Error(`No access is declared for ${silent.join(', ')}`);
   });
 }
