@@ -1,6 +1,6 @@
 import '@testing-library/react-native/dont-cleanup-after-each';
 import '@shopify/flash-list/jestSetup';
-import { cleanup, configure } from '@testing-library/react-native';
+import { cleanupAsync, configure } from '@testing-library/react-native';
 import 'react-native-gesture-handler/jestSetup';
 import './firebaseApp';
 
@@ -14,4 +14,4 @@ const { warn } = console;
 console.warn = (...parts) => void (/^InteractionManager has been deprecated/.test(String(parts[0])) || warn(...parts));
 
 // The library's own clean-up first lets a turn of the event loop pass, in which the app would still be updating.
-afterEach(cleanup);
+afterEach(cleanupAsync);
