@@ -5,7 +5,7 @@ import { describeRoutes } from './http/openApi.ts';
 import { createServer, type ServerOptions } from './http/server.ts';
 import { FeedKeyService } from './modules/feed/keys.service.ts';
 import { MODULES } from './modules/index.ts';
-import { AccountService } from './modules/me/accounts.service.ts';
+import { AccountService } from './modules/me/service.ts';
 import { OperatorService } from './modules/operators/service.ts';
 
 export interface AppOptions extends ServerOptions {

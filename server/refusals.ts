@@ -52,7 +52,9 @@ const REFUSALS: { [Code in ErrorCode]: Wording<Code> } = {
   unknown_store: [422, 'No store has the code on this ticket'],
   inactive_store: [422, 'The store on this ticket is not in service'],
   not_today: [422, 'This ticket is not dated today. Scan tickets on the day of the visit.'],
+  unknown_ticket: [422, 'The store has not reported this ticket. Check its number, or try again in a few minutes.'],
   ticket_used: [409, 'Ticket already used'],
+  key_reused: [409, ({ barcode }) => `This Idempotency-Key came with another body before, and added ${barcode}`],
   daily_limit: [429, ({ limit }) => `You can scan up to ${limit} tickets a day`],
   too_many_refusals: [429, 'Too many scans were refused. Try again in an hour.'],
   not_open_yet: [409, 'This survey has not opened yet'],
@@ -64,6 +66,8 @@ const REFUSALS: { [Code in ErrorCode]: Wording<Code> } = {
   month_not_over: [422, ({ month }) => `${month} has not yet ended at every store`],
   no_prizes: [422, ({ month }) => `Set the prizes for ${month} first`],
   voucher_redeemed: [409, 'This voucher has already been redeemed'],
+  prizes_changed: [409, ({ by }) => `${by ?? 'Someone'} changed the prizes after you opened them`],
+  rules_changed: [409, ({ by }) => `${by ?? 'Someone'} changed the rules after you opened them`],
 
   // Stores
   unknown_time_zone: [422, 'timeZone: Use an IANA name, such as Asia/Tokyo'],

@@ -33,6 +33,11 @@ export function wallClockIn(timeZone: string, atMs: number): WallClock {
   return wallClockAt(atMs, utcOffsetIn(timeZone, atMs));
 }
 
+/** "YYYY-MM". */
+export function monthIn(timeZone: string, atMs: number): string {
+  return wallClockIn(timeZone, atMs).date.slice(0, 7);
+}
+
 export function zoneOffsetsAt(timeZone: string, atMs: number): ZoneOffsets {
   const change = zoneNamed(timeZone).untils.find((until) => until > atMs && Number.isFinite(until));
   return {

@@ -11,11 +11,13 @@ export const Prize = z.object({
 });
 export type Prize = z.infer<typeof Prize>;
 
-/** Body of `PUT /operator/draws/{month}`. */
-export const PrizesInput = z.object({ prizes: z.array(Prize).max(LIMITS.prizeKinds) });
+/** The version that an edit started from, 0 when nothing was saved yet. Without it, the edit always stands. */
+const EditedVersion = z.int().min(0).optional();
+
+/** Body of `PUT /operator/draws/{month}`: 409 `prizes_changed` when someone else saved first. */
+export const PrizesInput = z.object({ prizes: z.array(Prize).max(LIMITS.prizeKinds), version: EditedVersion });
 export type PrizesInput = z.infer<typeof PrizesInput>;
 
-/** Body and reply of `PUT /operator/draw-rules`. */
 export const DrawRules = z.object({
   sponsor: requiredText(LIMITS.ruleLength),
   selectionMethod: requiredText(LIMITS.ruleLength),
@@ -23,6 +25,13 @@ export const DrawRules = z.object({
   awardDate: requiredText(LIMITS.ruleLength),
 });
 export type DrawRules = z.infer<typeof DrawRules>;
+
+/** Body of `PUT /operator/draw-rules`: 409 `rules_changed` when someone else saved first. */
+export const RulesInput = DrawRules.extend({ version: EditedVersion });
+export type RulesInput = z.infer<typeof RulesInput>;
+
+export const OperatorRules = DrawRules.extend({ version: z.int() });
+export type OperatorRules = z.infer<typeof OperatorRules>;
 
 /** `GET /draws/current`. `rules` is null until an admin sets them. */
 export const CurrentDraw = z.object({
@@ -52,7 +61,11 @@ export type DrawResultList = z.infer<typeof DrawResultList>;
 export const OperatorDraw = z.object({
   month: Month,
   prizes: z.array(Prize),
+  /** Of the prizes. */
+  version: z.int(),
   entrants: z.int(),
+  /** Entrants none of whose stamps of the month is for a ticket that a store's machine reported. */
+  unverifiedEntrants: z.int(),
   /** Whether the month is over in every store's zone. */
   ended: z.boolean(),
   run: z.object({ at: Instant, by: z.string(), winners: z.int(), redeemed: z.int() }).nullable(),
@@ -60,7 +73,7 @@ export const OperatorDraw = z.object({
 export type OperatorDraw = z.infer<typeof OperatorDraw>;
 
 /** `GET /operator/draws`: next month, this month, last month and any other with stamps or prizes, newest first. */
-export const OperatorDrawList = z.object({ draws: z.array(OperatorDraw), rules: DrawRules.nullable() });
+export const OperatorDrawList = z.object({ draws: z.array(OperatorDraw), rules: OperatorRules.nullable() });
 export type OperatorDrawList = z.infer<typeof OperatorDrawList>;
 
 /** `POST /operator/draws/{month}/run` */

@@ -1,3 +1,4 @@
+import type { ChildAgeBand } from '../vocabulary.ts';
 import type { ImportProblem } from './importProblems.ts';
 import type { InputProblem } from './inputProblems.ts';
 
@@ -42,18 +43,24 @@ export interface ErrorValues {
   unknown_store: None;
   inactive_store: None;
   not_today: None;
+  unknown_ticket: None;
   ticket_used: None;
+  /** The Idempotency-Key came with another body before, and added this ticket. */
+  key_reused: { ticketId: string; barcode: string; forChild: boolean; childAgeBand: ChildAgeBand | null };
   daily_limit: { limit: number };
   too_many_refusals: None;
   not_open_yet: None;
   ticket_expired: None;
-  already_answered: None;
+  /** `sameAnswers` is false when the scores or comment sent now are not those that were stored. */
+  already_answered: { stampId: string; month: string; sameAnswers: boolean };
 
   // Draws
   draw_already_run: { month: string };
   month_not_over: { month: string };
   no_prizes: { month: string };
   voucher_redeemed: None;
+  prizes_changed: { by: string | null };
+  rules_changed: { by: string | null };
 
   // Stores
   unknown_time_zone: None;

@@ -1,7 +1,13 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits.ts';
+import { DAY_MS } from '../time.ts';
 import { AGE_BANDS, GENDERS, STYLES } from '../vocabulary.ts';
 import { Id, Instant, Latitude, Longitude, requiredText, text } from './common.ts';
+
+/** A day is added at each end, so that the years may be those of any zone. */
+function isFrom1970To2999(time: string): boolean {
+  return Date.parse(time) > -DAY_MS && Date.parse(time) < Date.UTC(3000, 0, 2);
+}
 
 export const ProfileFields = z.object({
   nickname: text(LIMITS.nicknameLength),
@@ -14,12 +20,12 @@ export const ProfileFields = z.object({
   stationLon: Longitude.nullable(),
   cutIntervalDays: z.int().min(LIMITS.cutIntervalDays.min).max(LIMITS.cutIntervalDays.max),
   reminderOn: z.boolean(),
-  lastCutAt: Instant.regex(/^(19[7-9]|2\d\d)/, 'Give a time in the years 1970 to 2999').nullable(),
+  lastCutAt: Instant.refine(isFrom1970To2999, 'Give a time in the years 1970 to 2999').nullable(),
   pushToken: requiredText(4096).nullable(),
 });
 export type ProfileFields = z.infer<typeof ProfileFields>;
 
-/** Body of `PUT /me`. Sending only `pushToken` does not count as saving a profile. */
+/** Body of `PUT /me`. A push token and untouched defaults do not count as saving a profile. */
 export const ProfileUpdate = ProfileFields.partial();
 export type ProfileUpdate = z.infer<typeof ProfileUpdate>;
 

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { AGE_BANDS, FACES, GENDERS, STYLES } from '../vocabulary.ts';
+import { AGE_BANDS, FACES, GENDERS, QUESTIONS, STYLES } from '../vocabulary.ts';
 import { filterOf, Id, Month } from './common.ts';
 
 export const SatisfactionQuery = z.object({
@@ -15,8 +15,28 @@ export const Satisfaction = z.object({
 });
 export type Satisfaction = z.infer<typeof Satisfaction>;
 
-/** `GET /operator/stores/{id}/feedback`: finished months with five people or more, newest first. */
+const FeedbackMonth = z.object({
+  month: Month,
+  /** To one decimal, in the order of the questions. */
+  means: z.array(z.number()).length(QUESTIONS.length),
+  /** Since the month before: 0 when under a tenth of a point, and null when that month is hidden. */
+  changes: z.array(z.number()).length(QUESTIONS.length).nullable(),
+  commentCount: z.int(),
+  /** The first page. */
+  comments: z.array(z.string()),
+});
+
+/** `GET /operator/stores/{id}/feedback`: finished months, newest first. */
 export const Feedback = z.object({
-  months: z.array(z.object({ month: Month, means: z.array(z.number()).length(5), comments: z.array(z.string()) })),
+  months: z.array(FeedbackMonth),
+  /** Those with fewer than five people: last month, and any other since the first that is shown. */
+  hiddenMonths: z.array(Month),
 });
 export type Feedback = z.infer<typeof Feedback>;
+
+export const CommentsParams = z.object({ id: Id, month: Month });
+export const CommentsQuery = z.object({ page: z.coerce.number().int().min(1).max(1_000_000).default(1) });
+
+/** `GET /operator/stores/{id}/feedback/{month}/comments`. A month that is hidden or not over has none. */
+export const CommentPage = z.object({ comments: z.array(z.string()), nextPage: z.int().nullable() });
+export type CommentPage = z.infer<typeof CommentPage>;

@@ -33,7 +33,7 @@ export const OpenHoursSchema = z.object({
   lastEntryMinutes: z.int().min(1).max(LIMITS.lastEntryMinutes).optional(),
 });
 
-const Translations = z.partialRecord(
+export const Translations = z.partialRecord(
   z.enum(LANGUAGES),
   z.object({ name: text(LIMITS.storeNameLength).optional(), address: text(LIMITS.addressLength).optional() }),
 );

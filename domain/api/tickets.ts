@@ -2,10 +2,12 @@ import { z } from 'zod';
 import { LIMITS } from '../limits.ts';
 import { CHILD_AGE_BANDS, QUESTIONS, TICKET_STATES } from '../vocabulary.ts';
 import { Id, Instant, Month, text } from './common.ts';
+import { Translations } from './stores.ts';
 
 /**
- * Body of `POST /tickets`. Refusals: 422 `bad_barcode`, `unknown_store`, `inactive_store`, `not_today`;
- * 409 `ticket_used`; 429 `daily_limit`, `too_many_refusals`.
+ * Body of `POST /tickets`. Refusals: 422 `bad_barcode`, `unknown_store`, `inactive_store`, `not_today`,
+ * `unknown_ticket`; 409 `ticket_used`, `key_reused`; 429 `daily_limit`, `too_many_refusals`.
+ * An accepted scan sent again with the same Idempotency-Key returns its ticket.
  */
 export const ScanInput = z
   .object({
@@ -19,14 +21,18 @@ export const ScanInput = z
   });
 export type ScanInput = z.infer<typeof ScanInput>;
 
-/** Sending an accepted barcode again with the same key returns its ticket instead of 409. */
-export const ScanHeaders = z.looseObject({ 'idempotency-key': text(255).optional() });
-
 export const Ticket = z.object({
   id: Id,
   storeId: Id,
   storeName: z.string(),
+  storeTranslations: Translations,
   barcode: z.string(),
+  /** The day of the visit at the store, "YYYY-MM-DD". */
+  date: z.iso.date(),
+  /** Digits, without leading zeros. */
+  number: z.string(),
+  /** Whether the store's ticket machine had reported it when it was scanned. */
+  verified: z.boolean(),
   forChild: z.boolean(),
   childAgeBand: z.enum(CHILD_AGE_BANDS).nullable(),
   state: z.enum(TICKET_STATES),

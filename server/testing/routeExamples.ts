@@ -121,6 +121,10 @@ export const ROUTES: Record<string, [Access, Example]> = {
     }),
   ],
   'GET /operator/stores/{id}/feedback': ['storeStaff', atStore],
+  'GET /operator/stores/{id}/feedback/{month}/comments': [
+    'storeStaff',
+    ({ store }) => ({ params: { id: store.id, month: '2026-12' }, query: { page: '2' } }),
+  ],
 
   'GET /operator/chain': ['admin', bare],
   'PUT /operator/chain': [

@@ -1,8 +1,12 @@
-import { sql } from 'drizzle-orm';
+import { sql, type SQL } from 'drizzle-orm';
 import { boolean, index, pgTable, smallint, text, uuid } from 'drizzle-orm/pg-core';
+import { ANSWERS_PER_PERSON } from '#domain/satisfaction';
 import type { AgeBand, Gender, Style } from '#domain/vocabulary';
 import { instant } from './columns.ts';
 import { stores } from './stores.ts';
+
+/** The person key of answers that must not add a person. Together they weigh as much as one. */
+export const NO_PERSON = '00000000-0000-0000-0000-000000000000';
 
 export const answers = pgTable(
   'answers',
@@ -13,7 +17,7 @@ export const answers = pgTable(
     storeId: uuid()
       .notNull()
       .references(() => stores.id),
-    /** Random, and the same on all of one account's answers for one store. It is what counts people. */
+    /** The same on all of one mailbox's answers for one store, and random once deleted. It is what counts people. */
     personKey: uuid().notNull(),
     scores: smallint().array().notNull(),
     comment: text(),
@@ -31,3 +35,20 @@ export const answers = pgTable(
       .where(sql`not ${table.counted}`),
   ],
 );
+
+/** A store's time from `since` up to, but not including, `until`. */
+export type Span = { storeId: string; since: Date; until: Date };
+
+/** The table `span`, whose rows are numbered by `place`. */
+export const spanOf = (spans: Span[]): SQL => sql`
+  rows from (json_to_recordset(${JSON.stringify(spans)}::text::json) as ("storeId" uuid, since timestamptz, until timestamptz))
+  with ordinality as span ("storeId", since, until, place)`;
+
+/** Each person's latest answers in a row of `span`. Comments stay out, so that sorting need not carry them. */
+export const answersThatCount: SQL = sql`(
+  select * from (
+    select id, person_key, gender, age_band, style, scores, comment is not null as commented,
+      scores[1] + scores[2] + scores[3] + scores[4] + scores[5] as total,
+      row_number() over (partition by person_key order by created_at desc, id) as nth
+    from answers where store_id = span."storeId" and created_at >= span.since and created_at < span.until
+  ) as ranked where nth <= ${ANSWERS_PER_PERSON}) as counting`;

@@ -7,11 +7,15 @@ import { users } from './users.ts';
 export const draws = pgTable('draws', {
   month: text().primaryKey(),
   prizes: jsonb().$type<Prize[]>().notNull(),
+  /** Goes up with each change of the prizes. */
+  version: integer().notNull().default(1),
+  updatedBy: text(),
   /** Null until the draw has run. */
   runAt: instant(),
   runBy: text(),
   /** The totals are kept here because deleting an account removes its result. */
   entrants: integer().notNull().default(0),
+  unverifiedEntrants: integer().notNull().default(0),
   winners: integer().notNull().default(0),
   redeemed: integer().notNull().default(0),
 });
@@ -48,6 +52,8 @@ export const drawRules = pgTable(
     selectionMethod: text().notNull(),
     entryDeadline: text().notNull(),
     awardDate: text().notNull(),
+    version: integer().notNull().default(1),
+    updatedBy: text(),
   },
   (table) => [check('draw_rules_only_row', sql`${table.onlyRow}`)],
 );

@@ -1,4 +1,4 @@
-import { date, index, pgTable, smallint, text, unique, uuid } from 'drizzle-orm/pg-core';
+import { boolean, date, index, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
 import type { ChildAgeBand } from '#domain/vocabulary';
 import { instant } from './columns.ts';
 import { stores } from './stores.ts';
@@ -18,15 +18,15 @@ export const tickets = pgTable(
     barcode: text().notNull().unique(),
     /** The date in the barcode. */
     day: date().notNull(),
-    /** 1 for the account's first ticket of the day. Being unique, it keeps racing scans within the daily limit. */
-    nthOfDay: smallint().notNull().default(1),
+    /** Whether the store's machine had reported it. */
+    verified: boolean().notNull().default(false),
     scannedAt: instant().notNull(),
     /** Null for the customer's own cut. */
     childAgeBand: text().$type<ChildAgeBand>(),
     idempotencyKey: text(),
   },
   (table) => [
-    unique('tickets_daily_limit').on(table.userId, table.day, table.nthOfDay),
+    unique('tickets_one_per_key').on(table.userId, table.idempotencyKey),
     index('tickets_by_store').on(table.storeId),
   ],
 );

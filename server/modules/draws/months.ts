@@ -1,14 +1,9 @@
 import countBy from 'lodash/countBy.js';
 import maxBy from 'lodash/maxBy.js';
-import { wallClockIn } from '../../zones.ts';
+import { monthIn } from '../../zones.ts';
 import type { KnownStores } from '../stores/directory.ts';
 
 const ZONE_WITHOUT_STORES = 'UTC';
-
-/** "YYYY-MM". */
-export function monthIn(timeZone: string, atMs: number): string {
-  return wallClockIn(timeZone, atMs).date.slice(0, 7);
-}
 
 const chainZones = new WeakMap<KnownStores, string>();
 

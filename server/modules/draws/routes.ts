@@ -1,26 +1,36 @@
+import { IdempotencyHeaders } from '#domain/api/common';
 import {
   CurrentDraw,
   DrawResultList,
-  DrawRules,
   DrawRun,
   MonthParams,
   OperatorDraw,
   OperatorDrawList,
+  OperatorRules,
   PrizesInput,
+  RulesInput,
   Voucher,
   VoucherInput,
 } from '#domain/api/draws';
+import { StampList } from '#domain/api/tickets';
 import { prebuilt } from '../../cache/replies.ts';
 import type { Module } from '../../context.ts';
-import { describeDraw, listDraws } from './overview.ts';
-import { customerResults } from './results.ts';
-import { runDraw } from './run.ts';
-import { currentDraw, savePrizes, saveRules } from './settings.ts';
-import { findVoucher, redeemVoucher } from './vouchers.ts';
+import { ResultService } from './results.service.ts';
+import { DrawService } from './service.ts';
 
 export const drawRoutes: Module = (app, context) => {
-  const { db, writes, actorOf } = context;
-  const resultsOf = customerResults(context);
+  const { use, actorOf } = context;
+  const draws = use(DrawService);
+  const results = use(ResultService);
+
+  app.get(
+    '/stamps',
+    {
+      config: { access: 'customer' },
+      schema: { summary: "The customer's stamps, oldest first", response: { 200: StampList } },
+    },
+    ({ user }) => results.stampsOf(user.id),
+  );
 
   app.get(
     '/draws/current',
@@ -28,7 +38,7 @@ export const drawRoutes: Module = (app, context) => {
       config: { access: 'public' },
       schema: { summary: "This month's prizes and rules", response: { 200: CurrentDraw } },
     },
-    prebuilt(context, { topics: ['draws', 'stores'], followsCalendar: true, build: () => currentDraw(context) }),
+    prebuilt(context, { topics: ['draws', 'stores'], followsCalendar: true, build: () => draws.current() }),
   );
 
   app.get(
@@ -37,7 +47,7 @@ export const drawRoutes: Module = (app, context) => {
       config: { access: 'customer' },
       schema: { summary: "The customer's draw results, newest first", response: { 200: DrawResultList } },
     },
-    ({ user }) => resultsOf(user.id),
+    ({ user }) => results.resultsOf(user.id),
   );
 
   app.get(
@@ -46,7 +56,7 @@ export const drawRoutes: Module = (app, context) => {
       config: { access: 'admin' },
       schema: { summary: "Each month's prizes, entrants and record", response: { 200: OperatorDrawList } },
     },
-    () => listDraws(context),
+    () => draws.list(),
   );
 
   app.put(
@@ -60,13 +70,7 @@ export const drawRoutes: Module = (app, context) => {
         response: { 200: OperatorDraw },
       },
     },
-    async (request) => {
-      const { month } = request.params;
-      const draw = await writes.commit(actorOf(request), ['draws'], (tx) =>
-        savePrizes(tx, actorOf(request), month, request.body.prizes),
-      );
-      return describeDraw(context, month, draw);
-    },
+    (request) => draws.savePrizes(actorOf(request), request.params.month, request.body),
   );
 
   app.post(
@@ -75,16 +79,16 @@ export const drawRoutes: Module = (app, context) => {
       config: { access: 'admin' },
       schema: { summary: "Run a past month's draw, once", params: MonthParams, response: { 200: DrawRun } },
     },
-    (request) => runDraw(context, actorOf(request), request.params.month),
+    (request) => draws.run(actorOf(request), request.params.month),
   );
 
   app.put(
     '/operator/draw-rules',
     {
       config: { access: 'admin' },
-      schema: { summary: 'Set the rules that the app shows', body: DrawRules, response: { 200: DrawRules } },
+      schema: { summary: 'Set the rules that the app shows', body: RulesInput, response: { 200: OperatorRules } },
     },
-    (request) => writes.commit(actorOf(request), ['draws'], (tx) => saveRules(tx, actorOf(request), request.body)),
+    (request) => draws.saveRules(actorOf(request), request.body),
   );
 
   // A code goes in the body, which keeps it out of access logs.
@@ -94,15 +98,20 @@ export const drawRoutes: Module = (app, context) => {
       config: { access: 'operator' },
       schema: { summary: 'Look up a voucher', body: VoucherInput, response: { 200: Voucher } },
     },
-    ({ body }) => findVoucher(db, body.code),
+    ({ body }) => results.findVoucher(body.code),
   );
 
   app.post(
     '/operator/vouchers/redeem',
     {
       config: { access: 'operator' },
-      schema: { summary: 'Mark a voucher as handed over, once', body: VoucherInput, response: { 200: Voucher } },
+      schema: {
+        summary: 'Mark a voucher as handed over, once',
+        headers: IdempotencyHeaders,
+        body: VoucherInput,
+        response: { 200: Voucher },
+      },
     },
-    (request) => writes.commit(actorOf(request), [], (tx) => redeemVoucher(tx, actorOf(request), request.body.code)),
+    (request) => results.redeem(actorOf(request), request.body.code),
   );
 };

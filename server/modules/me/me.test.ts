@@ -19,11 +19,15 @@ describeApi('the account', (api) => {
   beforeEach(() => void (kim = api.as(KIM)));
 
   describe('profile', () => {
-    it('is new until something other than the push token is saved', async () => {
+    it('is new until something other than a push token, the defaults or a scan’s date is saved', async () => {
       expect((await kim.get('/me')).body).toEqual({ ...DEFAULT_PROFILE, id: expect.any(String), isNew: true });
       expect((await kim.put('/me', {})).body.isNew).toBe(true);
       expect((await kim.put('/me', { pushToken: 'a' })).body).toMatchObject({ pushToken: 'a', isNew: true });
-      expect((await kim.put('/me', { reminderOn: false })).body.isNew).toBe(false);
+      expect((await kim.put('/me', DEFAULT_PROFILE)).body.isNew).toBe(true);
+      const { scannedAt } = (await scan(kim, newBarcode(api, await api.addStore()))).body;
+      expect((await kim.put('/me', { ...DEFAULT_PROFILE, lastCutAt: scannedAt })).body.isNew).toBe(true);
+      expect((await kim.put('/me', { reminderOn: true })).body.isNew).toBe(false);
+      expect((await kim.put('/me', DEFAULT_PROFILE)).body.isNew).toBe(false);
       expect((await kim.put('/me', { pushToken: null })).body).toMatchObject({ pushToken: null, isNew: false });
     });
 
@@ -40,9 +44,19 @@ describeApi('the account', (api) => {
       expect((await kim.put('/me', { lastCutAt: '2026-12-01T10:00:00+09:00' })).body.lastCutAt).toBe(PROFILE.lastCutAt);
     });
 
+    it.each([
+      ['1970-01-01T00:00:00+09:00', '1969-12-31T15:00:00.000Z'],
+      ['2999-12-31T23:00:00-09:00', '3000-01-01T08:00:00.000Z'],
+    ])('reads and takes back %s, whose year in UTC is another', async (lastCutAt, inUtc) => {
+      expect((await kim.put('/me', { lastCutAt })).status).toBe(200);
+      const { body } = await kim.get('/me');
+      expect(body.lastCutAt).toBe(inUtc);
+      expect((await kim.put('/me', body)).body).toEqual(body);
+    });
+
     it("ignores fields that are not the customer's to set", async () => {
       const { body: before } = await kim.get('/me');
-      const sent = { id: crypto.randomUUID(), authId: 'x', isNew: false, entrantKey: 'x', deletedAt: '2027-01-01' };
+      const sent = { id: crypto.randomUUID(), authId: 'x', isNew: false, mailbox: 'x', deletedAt: '2027-01-01' };
       expect((await kim.put('/me', sent)).body).toEqual(before);
     });
 
@@ -53,6 +67,8 @@ describeApi('the account', (api) => {
         { gender: 'robot' },
         { stationLat: 91 },
         { lastCutAt: '0000-01-01T00:00:00Z' },
+        { lastCutAt: '1969-06-01T00:00:00Z' },
+        { lastCutAt: '9999-12-31T23:00:00-09:00' },
         { lastCutAt: '2027-02-30T00:00:00Z' },
       ];
       for (const field of invalid) {
@@ -87,8 +103,7 @@ describeApi('the account', (api) => {
           authId: KIM_UID,
           deletedAt: new Date(api.clock.now()),
           isNew: true,
-          entrantKey: null,
-          personSecret: null,
+          mailbox: null,
           refusedScans: [],
         },
       ]);
@@ -98,9 +113,12 @@ describeApi('the account', (api) => {
       const midnightInTokyo = (time: Date) =>
         new Date(time.getUTCMonth() === 0 ? '2027-01-14T15:00:00Z' : '2027-02-09T15:00:00Z');
       expect(before).toHaveLength(3);
-      expect(await api.db.select().from(answers).orderBy(answers.id)).toEqual(
+      const after = await api.db.select().from(answers).orderBy(answers.id);
+      expect(after[0]!.personKey).not.toBe(before[0]!.personKey);
+      expect(after).toEqual(
         before.map((row) => ({
           ...row,
+          personKey: after[0]!.personKey,
           ticketId: null,
           comment: null,
           createdAt: midnightInTokyo(row.createdAt),

@@ -1,10 +1,13 @@
 import { z } from 'zod';
 import { Profile, ProfileUpdate } from '#domain/api/me';
+import { repeatWhileOpen } from '../../background.ts';
 import type { Module } from '../../context.ts';
-import { deleteAccount } from './deletion.ts';
-import { profileOf, updateProfile } from './profile.ts';
+import { AccountService, FORGET_EVERY_MS, profileOf } from './service.ts';
 
-export const meRoutes: Module = (app, context) => {
+export const meRoutes: Module = (app, { use }) => {
+  const accounts = use(AccountService);
+  repeatWhileOpen(app, FORGET_EVERY_MS, () => accounts.forgetMarks());
+
   app.get(
     '/me',
     { config: { access: 'customer' }, schema: { summary: "The customer's profile", response: { 200: Profile } } },
@@ -17,7 +20,7 @@ export const meRoutes: Module = (app, context) => {
       config: { access: 'customer' },
       schema: { summary: 'Change some fields of the profile', body: ProfileUpdate, response: { 200: Profile } },
     },
-    ({ user, body }) => updateProfile(context.db, user, body),
+    ({ user, body }) => accounts.update(user, body),
   );
 
   app.delete(
@@ -27,7 +30,7 @@ export const meRoutes: Module = (app, context) => {
       schema: { summary: 'Delete the account; safe to repeat', response: { 204: z.undefined() } },
     },
     async ({ user }, reply) => {
-      await deleteAccount(context, user);
+      await accounts.delete(user);
       return reply.code(204).send();
     },
   );

@@ -1,94 +1,95 @@
-import { sql } from 'drizzle-orm';
-import { gradeEveryFilter, MIN_PEOPLE, SATISFACTION_WINDOW_MS, type AnswerGroup } from '#domain/satisfaction';
-import type { Clock } from '../../clock.ts';
-import { lockUntilCommit, queryRows, type Database } from '../../db/database.ts';
-import { satisfactionGrades } from '../../db/schema/satisfaction.ts';
+import { hash } from 'node:crypto';
+import { ANSWERS_PER_PERSON, MIN_PEOPLE, SATISFACTION_WINDOW_MS } from '#domain/satisfaction';
+import { AGE_BANDS, GENDERS, QUESTIONS, STYLES } from '#domain/vocabulary';
+import type { AgeBand, Face, Gender, Style } from '#domain/vocabulary';
 
-const STORES_PER_TRANSACTION = 100;
+type Verdict = { face: Face; goodForYou: boolean };
 
-/** Stores with no grades yet, with an answer not yet counted, or whose window has moved past an answer. */
-async function storesDue(tx: Database, now: Date, after: string | undefined): Promise<string[]> {
-  const due = await queryRows<{ id: string }>(
-    tx,
-    sql`select id from stores left join satisfaction_grades on store_id = id
-      where ${after ? sql`id > ${after}` : sql`true`}
-        and (grades is null or valid_from > ${now} or valid_until <= ${now}
-          or exists (select from answers where answers.store_id = stores.id and not counted))
-      order by id limit ${STORES_PER_TRANSACTION}`,
-  );
-  return due.map(({ id }) => id);
+/** All that is ever published about a group of answers. Means are in tenths, so that comparing them is exact. */
+const GRADES: (Verdict & { fromTenths: number })[] = [
+  { fromTenths: Infinity, face: 'notEnough', goodForYou: false },
+  { fromTenths: 42, face: 'bigSmile', goodForYou: true },
+  { fromTenths: 40, face: 'smile', goodForYou: true },
+  { fromTenths: 34, face: 'smile', goodForYou: false },
+  { fromTenths: 26, face: 'neutral', goodForYou: false },
+  { fromTenths: 0, face: 'frown', goodForYou: false },
+];
+export const NOT_ENOUGH = '0';
+
+/** Grades are stored by position, so any that were worked out under other lists or limits mean nothing. */
+export const LAYOUT = hash(
+  'sha1',
+  JSON.stringify([
+    GENDERS,
+    AGE_BANDS,
+    STYLES,
+    QUESTIONS,
+    GRADES,
+    MIN_PEOPLE,
+    ANSWERS_PER_PERSON,
+    SATISFACTION_WINDOW_MS,
+  ]),
+);
+
+export function verdictOf(grade: string): Verdict {
+  const { face, goodForYou } = GRADES[Number(grade)]!;
+  return { face, goodForYou };
 }
 
-/** A row that another transaction holds is left for the next round, so that the two cannot deadlock. */
-async function markCounted(tx: Database, storeIds: string[]): Promise<void> {
-  await tx.execute(sql`update answers set counted = true where id in (
-    select id from answers where store_id = any(${sql.param(storeIds)}::uuid[]) and not counted
-    for no key update skip locked)`);
+/** An absent or empty value means all. */
+interface SatisfactionFilter {
+  gender?: Gender | '';
+  ageBand?: AgeBand | '' | null;
+  style?: Style | '';
 }
 
-interface StoreAnswers {
-  storeId: string;
-  groups: AnswerGroup[] | null;
-  oldestMs: number | null;
-  /** The first answer dated after now, as there can be once the clock is set back. */
-  nextMs: number | null;
+const FILTER_COUNT = (GENDERS.length + 1) * (AGE_BANDS.length + 1) * (STYLES.length + 1);
+
+/** The place of a filter's grade in what `gradeEveryFilter` returns. */
+export function filterIndex({ gender, ageBand, style }: SatisfactionFilter): number {
+  const place = (values: readonly unknown[], value: unknown): number => values.indexOf(value) + 1;
+  const genderAndAge = place(GENDERS, gender) * (AGE_BANDS.length + 1) + place(AGE_BANDS, ageBand);
+  return genderAndAge * (STYLES.length + 1) + place(STYLES, style);
 }
 
-function answersInWindow(tx: Database, storeIds: string[], now: Date): Promise<StoreAnswers[]> {
-  const windowStart = new Date(now.getTime() - SATISFACTION_WINDOW_MS);
-  const firstAfter = (time: Date): unknown => sql`(
-    select (extract(epoch from min(created_at)) * 1000)::float8
-    from answers where store_id = due.id and created_at > ${time})`;
-  return queryRows<StoreAnswers>(
-    tx,
-    sql`select due.id as "storeId", ${firstAfter(windowStart)} as "oldestMs", ${firstAfter(now)} as "nextMs", (
-        select json_agg(grouped) from (
-          select gender, age_band as "ageBand", style, count(*) as answers,
-            sum(scores[1] + scores[2] + scores[3] + scores[4] + scores[5]) as "scoreSum",
-            (array_agg(distinct person_key))[1:${sql.raw(String(MIN_PEOPLE))}] as people
-          from answers where store_id = due.id and created_at > ${windowStart} and created_at <= ${now}
-          group by gender, age_band, style
-        ) as grouped
-      ) as groups
-      from unnest(${sql.param(storeIds)}::uuid[]) as due (id)`,
-  );
+/** A store's answers that share a gender, age band and style. */
+export interface AnswerGroup {
+  gender: Gender;
+  ageBand: AgeBand | null;
+  style: Style;
+  answers: number;
+  scoreSum: number;
+  /** Who answered. Any five of them are enough. */
+  people: string[];
 }
 
-async function regrade(tx: Database, storeIds: string[], now: Date): Promise<void> {
-  await markCounted(tx, storeIds);
-  const rows = (await answersInWindow(tx, storeIds, now)).map(({ storeId, groups, oldestMs, nextMs }) => ({
-    storeId,
-    grades: gradeEveryFilter(groups ?? []),
-    validFrom: now,
-    validUntil: oldestMs === null ? null : new Date(Math.min(oldestMs + SATISFACTION_WINDOW_MS, nextMs ?? Infinity)),
-  }));
-  await tx
-    .insert(satisfactionGrades)
-    .values(rows)
-    .onConflictDoUpdate({
-      target: satisfactionGrades.storeId,
-      set: { grades: sql`excluded.grades`, validFrom: sql`excluded.valid_from`, validUntil: sql`excluded.valid_until` },
-    });
+function filtersMatching(group: AnswerGroup): number[] {
+  const orAll = <Value>(value: Value | null): (Value | undefined)[] => (value ? [value, undefined] : [undefined]);
+  const indexes: number[] = [];
+  for (const gender of orAll(group.gender)) {
+    for (const ageBand of orAll(group.ageBand)) {
+      for (const style of orAll(group.style)) indexes.push(filterIndex({ gender, ageBand, style }));
+    }
+  }
+  return indexes;
 }
 
-/**
- * Brings the stored grades up to date and gives them by store. Only stores whose answers changed are worked out
- * again, and by one process for all.
- */
-export async function currentGrades(db: Database, clock: Clock): Promise<Map<string, string>> {
-  let done: string[] = [];
-  do {
-    const after = done.at(-1);
-    done = await db.transaction(async (tx) => {
-      await lockUntilCommit(tx, 'satisfaction');
-      const now = new Date(clock.now());
-      const due = await storesDue(tx, now, after);
-      if (due.length > 0) await regrade(tx, due, now);
-      return due;
-    });
-  } while (done.length === STORES_PER_TRANSACTION);
-
-  const { storeId, grades } = satisfactionGrades;
-  const rows = await db.select({ storeId, grades }).from(satisfactionGrades);
-  return new Map(rows.map((row) => [row.storeId, row.grades]));
+/** One store's grade under each combination of filters, as a digit each. */
+export function gradeEveryFilter(groups: AnswerGroup[]): string {
+  const totals = Array.from({ length: FILTER_COUNT }, () => ({ scores: 0, sum: 0, people: [] as string[] }));
+  for (const group of groups) {
+    for (const index of filtersMatching(group)) {
+      const total = totals[index]!;
+      total.scores += group.answers * QUESTIONS.length;
+      total.sum += group.scoreSum;
+      for (const person of group.people) {
+        if (total.people.length < MIN_PEOPLE && !total.people.includes(person)) total.people.push(person);
+      }
+    }
+  }
+  return totals
+    .map(({ scores, sum, people }) =>
+      people.length < MIN_PEOPLE ? NOT_ENOUGH : GRADES.findIndex(({ fromTenths }) => 10 * sum >= fromTenths * scores),
+    )
+    .join('');
 }

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { expect, it } from 'vitest';
+import { expect, it, vi } from 'vitest';
 import { DAY_MS, MINUTE_MS } from '#domain/time';
 import { answers } from '../../db/schema/answers.ts';
 import { satisfactionGrades } from '../../db/schema/satisfaction.ts';
@@ -61,6 +61,37 @@ describeApi('satisfaction', (api) => {
     await answer(store, [25], { personKey, ageBand: 'child' });
     await answer(store, [25, 25, 25]);
     expect(await faceOf()).toBe('notEnough');
+  });
+
+  it("weighs a person's latest twelve answers, whichever filter they match", async () => {
+    const store = await api.addStore();
+    const personKey = randomUUID();
+    await answer(store, Array(40).fill(5), { personKey, style: 'buzz' });
+    await answer(store, [25, 25, 25, 25], { style: 'buzz' });
+    api.clock.advance(1);
+    await answer(store, Array(11).fill(25), { personKey });
+    // Eleven of 25 points and one of 5, beside the other four.
+    expect([await faceOf(), await faceOf('?style=buzz')]).toEqual(['bigSmile', 'bigSmile']);
+    await answer(store, [25], { personKey });
+    api.clock.advance(MINUTE_MS);
+    expect(await faceOf('?style=buzz')).toBe('notEnough');
+  });
+
+  it('rebuilds grades that were stored under another vocabulary, and only those', async () => {
+    await answer(await api.addStore(), FIVE_HAPPY);
+    await faceOf();
+    await api.db.update(satisfactionGrades).set({ grades: '5'.repeat(270) });
+    expect(await faceOf('', await api.secondProcess())).toBe('frown');
+
+    vi.resetModules();
+    vi.doMock(import('#domain/vocabulary'), async (original) => {
+      const vocabulary = await original();
+      return { ...vocabulary, STYLES: ['perm', ...vocabulary.STYLES] as never };
+    });
+    const { LAYOUT: otherLayout } = await import('./grades.ts');
+    vi.doUnmock('#domain/vocabulary');
+    await api.db.update(satisfactionGrades).set({ basis: `${otherLayout}Asia/Tokyo` });
+    expect(await faceOf('', await api.secondProcess())).toBe('bigSmile');
   });
 
   it('shows a new answer within a minute in every process', async () => {

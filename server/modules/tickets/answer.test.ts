@@ -36,6 +36,19 @@ describeApi('answering a survey', (api) => {
     expect(await stored()).toMatchObject([{ scores: SCORES, comment: '<b>良い</b> 💈', storeId: store.id }]);
   });
 
+  it('tells a repeat whether it is what was stored', async () => {
+    const [ticket] = await visit(api, store, [kim], { comment: 'Good' });
+    const [{ id: stampId }] = (await kim.get('/stamps')).body.stamps;
+    for (const [input, sameAnswers] of [
+      [{ comment: ' Good ' }, true],
+      [{ comment: null }, false],
+      [{ comment: 'Good', scores: SCORES.toReversed() }, false],
+    ] satisfies [object, boolean][]) {
+      const { error } = (await answer(kim, ticket!.id, input)).body;
+      expect([error.code, error.values]).toEqual(['already_answered', { stampId, month: '2027-01', sameAnswers }]);
+    }
+  });
+
   it('is possible from exactly 60 minutes until just before 7 days', async () => {
     const [first, second, third] = [await newTicket(), await newTicket(), await newTicket()];
     api.clock.advance(HOUR_MS - 1);
@@ -103,9 +116,9 @@ describeApi('answering a survey', (api) => {
     ]);
   });
 
-  it('gives one person key to each account and store', async () => {
+  it('gives one person key to each mailbox and store', async () => {
     await visit(api, store, [kim]);
-    await visit(api, store, [kim], { forChild: true, childAgeBand: '10s' });
+    await visit(api, store, [api.as('kim+2@example.com')], { forChild: true, childAgeBand: '10s' });
     await visit(api, await api.addStore(), [kim]);
     await visit(api, store, [api.as('lee@example.com')]);
     const keys = (await stored()).map(({ personKey }) => personKey);

@@ -1,147 +1,117 @@
-import { desc, eq, sql } from 'drizzle-orm';
-import type { AgeBand, ChildAgeBand, Gender, Style } from '#domain/vocabulary';
+import { desc, eq, getTableColumns, sql } from 'drizzle-orm';
+import type { Translations } from '#domain/storeNames';
 import { REFUSED_SCAN_LIMIT, TICKETS_PER_DAY } from '#domain/ticketState';
 import { batchedRows } from '../../db/batchedRows.ts';
-import { prepareRows, type Database } from '../../db/database.ts';
+import { queryRows, type Database } from '../../db/database.ts';
+import { violates } from '../../db/errors.ts';
+import { answers } from '../../db/schema/answers.ts';
+import { markOf, personKeyOf } from '../../db/schema/mailboxes.ts';
 import { stores } from '../../db/schema/stores.ts';
 import { stamps, tickets } from '../../db/schema/tickets.ts';
 
-const { placeholder } = sql;
-
-export interface TicketRecord {
-  id: string;
-  storeId: string;
+export type NewTicket = Omit<typeof tickets.$inferSelect, 'id'>;
+export type TicketRecord = typeof tickets.$inferSelect & {
   storeName: string;
-  barcode: string;
-  childAgeBand: ChildAgeBand | null;
-  scannedAt: Date;
-  answered: boolean;
-}
-
-export interface StoredTicket extends TicketRecord {
-  userId: string | null;
+  storeTranslations: Translations;
   timeZone: string;
-  idempotencyKey: string | null;
-}
-
-type NewTicket = Pick<StoredTicket, 'storeId' | 'barcode' | 'childAgeBand' | 'idempotencyKey'> & {
-  day: string;
-  userId: string;
-  at: Date;
+  answered: boolean;
 };
 
-type NewAnswer = {
-  userId: string;
-  ticketId: string;
-  storeId: string;
-  personKey: string;
-  scores: number[];
-  comment: string | null;
-  gender: Gender;
-  ageBand: AgeBand | null;
-  style: Style;
-  month: string;
-  at: Date;
-};
-
-export interface TicketQueries {
-  /** Newest first. */
-  ofUser(userId: string): Promise<StoredTicket[]>;
-  byId(id: string): Promise<StoredTicket | undefined>;
-  byBarcode(barcode: string): Promise<StoredTicket | undefined>;
-  /**
-   * No row when the account is deleted. Otherwise `held` counts its earlier tickets of the day, and `id` is null
-   * when these are too many, the barcode is used, or a simultaneous scan took the same place in the day.
-   */
-  insertTicket(ticket: NewTicket): Promise<{ id: string | null; held: number }[]>;
-  /** No row when the account is deleted. The stamp's `id` is null when the ticket already has one. */
-  insertAnswer(answer: NewAnswer): Promise<{ id: string | null }[]>;
-  /** No row when the account is deleted. `counted` is false when it had already reached its limit. */
-  countRefusal(refusal: { userId: string; at: Date }): Promise<{ counted: boolean }[]>;
+/** Reads an account's tickets, newest first. */
+export function ticketReader(db: Database): (userId: string) => Promise<TicketRecord[]> {
+  const store = { storeName: stores.name, storeTranslations: stores.translations, timeZone: stores.timeZone };
+  return batchedRows(
+    'userId',
+    db
+      .select({ ...getTableColumns(tickets), ...store, answered: sql<boolean>`${stamps.id} is not null` })
+      .from(tickets)
+      .innerJoin(stores, eq(stores.id, tickets.storeId))
+      .leftJoin(stamps, eq(stamps.ticketId, tickets.id))
+      .where(sql`${tickets.userId} = any(${sql.placeholder('keys')})`)
+      .orderBy(desc(tickets.scannedAt), desc(tickets.barcode))
+      .prepare('tickets_by_user'),
+  );
 }
 
-// Each write is one statement, so one round trip and all or nothing. Locking the account orders it against deletion.
+export const isUsed = async (db: Database, barcode: string): Promise<boolean> =>
+  (await db.$count(tickets, eq(tickets.barcode, barcode))) > 0;
 
-const INSERT_TICKET = sql`
-  with account as (
-    select id, (select count(*)::int from tickets where user_id = users.id and day = ${placeholder('day')}) as held
-    from users where id = ${placeholder('userId')} and deleted_at is null for no key update
-  ), ticket as (
-    insert into tickets (user_id, store_id, barcode, day, nth_of_day, scanned_at, child_age_band, idempotency_key)
-    select id, ${placeholder('storeId')}, ${placeholder('barcode')}, ${placeholder('day')}, held + 1,
-      ${placeholder('at')}, ${placeholder('childAgeBand')}, ${placeholder('idempotencyKey')}
-    from account where held < ${TICKETS_PER_DAY}
-    on conflict do nothing
-    returning id, user_id, scanned_at, child_age_band
-  ), own_cut as (
-    update users set last_cut_at = ticket.scanned_at
-    from ticket where users.id = ticket.user_id and ticket.child_age_band is null
-  )
-  select (select id from ticket), held from account`;
+/**
+ * The ticket's id, unless its barcode or key is used, its mailbox has had the day's tickets or its account is deleted.
+ * One statement, so all or nothing. Locking the account orders it against deletion.
+ */
+export async function insertTicket(db: Database, ticket: NewTicket): Promise<string | undefined> {
+  const { userId, storeId, barcode, day, verified, scannedAt, childAgeBand, idempotencyKey } = ticket;
+  const rows = await queryRows<{ id: string }>(
+    db,
+    sql`with account as (
+        select id, ${markOf(sql`entrant_key`)} as mark from users where id = ${userId} and deleted_at is null for no key update
+      ), ticket as (
+        insert into tickets (user_id, store_id, barcode, day, verified, scanned_at, child_age_band, idempotency_key)
+        select id, ${storeId}, ${barcode}, ${day}, ${verified}, ${scannedAt}, ${childAgeBand}, ${idempotencyKey} from account
+        where not exists (select from daily_scans where day = ${day} and mark = account.mark and scans = ${TICKETS_PER_DAY})
+        on conflict do nothing returning *
+      ), counted as (
+        insert into daily_scans (day, mark, scans) select day, mark, 1 from ticket, account
+        on conflict (day, mark) do update set scans = daily_scans.scans + 1
+      ), own_cut as (
+        update users set last_cut_at = scanned_at from ticket where users.id = user_id and child_age_band is null
+      )
+      select id from ticket`,
+  ).catch((error) => (violates(error, 'daily_limit') ? [] : Promise.reject(error)));
+  return rows[0]?.id;
+}
 
-const INSERT_ANSWER = sql`
-  with account as (
-    select id from users where id = ${placeholder('userId')} and deleted_at is null for share
-  ), stamp as (
-    insert into stamps (user_id, ticket_id, month, created_at)
-    select id, ${placeholder('ticketId')}, ${placeholder('month')}, ${placeholder('at')} from account
-    on conflict (ticket_id) do nothing
-    returning id, ticket_id, created_at
-  ), answer as (
-    insert into answers (ticket_id, created_at, store_id, person_key, scores, comment, gender, age_band, style)
-    select ticket_id, created_at, ${placeholder('storeId')}, ${placeholder('personKey')}, ${placeholder('scores')},
-      ${placeholder('comment')}, ${placeholder('gender')}, ${placeholder('ageBand')}, ${placeholder('style')}
-    from stamp
-  )
-  select (select id from stamp) from account`;
+/** Undefined when the account is deleted, and false when it had already reached its limit. */
+export async function countRefusal(db: Database, userId: string, at: Date): Promise<boolean | undefined> {
+  const rows = await queryRows<{ counted: boolean }>(
+    db,
+    sql`with account as (
+        select id, array(
+          select refused from unnest(refused_scans) as refused
+          where abs(extract(epoch from refused - ${at})) * 1000 < ${REFUSED_SCAN_LIMIT.windowMs}
+        ) as recent
+        from users where id = ${userId} and deleted_at is null for no key update
+      ), counted as (
+        update users set refused_scans = array_append(recent, ${at})
+        from account where users.id = account.id and cardinality(recent) < ${REFUSED_SCAN_LIMIT.count}
+        returning 1
+      )
+      select exists (select from counted) as counted from account`,
+  );
+  return rows[0]?.counted;
+}
 
-const COUNT_REFUSAL = sql`
-  with account as (
-    select id, array(
-      select refused from unnest(refused_scans) as refused
-      where abs(extract(epoch from refused - ${placeholder('at')})) * 1000 < ${REFUSED_SCAN_LIMIT.windowMs}
-    ) as recent
-    from users where id = ${placeholder('userId')} and deleted_at is null for no key update
-  ), counted as (
-    update users set refused_scans = array_append(recent, ${placeholder('at')})
-    from account where users.id = account.id and cardinality(recent) < ${REFUSED_SCAN_LIMIT.count}
-    returning 1
-  )
-  select exists (select from counted) as counted from account`;
+type NewAnswer = Omit<typeof answers.$inferSelect, 'id' | 'personKey' | 'counted'> & { userId: string; month: string };
 
-export function ticketQueries(db: Database): TicketQueries {
-  const lookUpBy = (column: 'id' | 'userId' | 'barcode'): ((key: string) => Promise<StoredTicket[]>) =>
-    batchedRows(
-      column,
-      db
-        .select({
-          id: tickets.id,
-          userId: tickets.userId,
-          storeId: tickets.storeId,
-          storeName: stores.name,
-          timeZone: stores.timeZone,
-          barcode: tickets.barcode,
-          childAgeBand: tickets.childAgeBand,
-          scannedAt: tickets.scannedAt,
-          idempotencyKey: tickets.idempotencyKey,
-          answered: sql<boolean>`${stamps.id} is not null`,
-        })
-        .from(tickets)
-        .innerJoin(stores, eq(stores.id, tickets.storeId))
-        .leftJoin(stamps, eq(stamps.ticketId, tickets.id))
-        .where(sql`${tickets[column]} = any(${placeholder('keys')})`)
-        .orderBy(desc(tickets.scannedAt), desc(tickets.nthOfDay))
-        .prepare(`tickets_by_${column}`),
-    );
-  const byId = lookUpBy('id');
-  const byBarcode = lookUpBy('barcode');
+/** The stamp's id, unless the ticket already has one or the account is deleted. */
+export async function insertAnswer(tx: Database, answer: NewAnswer): Promise<string | undefined> {
+  const { userId, ticketId, storeId, month, createdAt, scores, comment, gender, ageBand, style } = answer;
+  const rows = await queryRows<{ id: string }>(
+    tx,
+    sql`with account as (
+        select id, entrant_key, ${storeId}::uuid as store_id from users where id = ${userId} and deleted_at is null for share
+      ), stamp as (
+        insert into stamps (user_id, ticket_id, month, created_at) select id, ${ticketId}, ${month}, ${createdAt} from account
+        on conflict (ticket_id) do nothing returning *
+      ), answer as (
+        insert into answers (ticket_id, created_at, store_id, person_key, scores, comment, gender, age_band, style)
+        select ticket_id, created_at, store_id, ${personKeyOf(sql`entrant_key`, sql`store_id`, createdAt)},
+          ${sql.param(scores)}, ${comment}, ${gender}, ${ageBand}, ${style}
+        from stamp, account
+      )
+      select id from stamp`,
+  );
+  return rows[0]?.id;
+}
 
-  return {
-    ofUser: lookUpBy('userId'),
-    byId: async (id) => (await byId(id.toLowerCase()))[0],
-    byBarcode: async (barcode) => (await byBarcode(barcode))[0],
-    insertTicket: prepareRows(db, 'insert_ticket', INSERT_TICKET),
-    insertAnswer: prepareRows(db, 'insert_answer', INSERT_ANSWER),
-    countRefusal: prepareRows(db, 'count_refusal', COUNT_REFUSAL),
-  };
+type GivenAnswer = { stampId: string; month: string; scores: number[]; comment: string | null };
+
+export async function answerTo(db: Database, ticketId: string): Promise<GivenAnswer | undefined> {
+  const [given] = await db
+    .select({ stampId: stamps.id, month: stamps.month, scores: answers.scores, comment: answers.comment })
+    .from(stamps)
+    .innerJoin(answers, eq(answers.ticketId, stamps.ticketId))
+    .where(eq(stamps.ticketId, ticketId));
+  return given;
 }

@@ -23,7 +23,11 @@ describeApi('scanning a ticket', (api) => {
       id: expect.any(String),
       storeId: store.id,
       storeName: 'Shibuya',
+      storeTranslations: {},
       barcode: 'SB01-20270115-42',
+      date: '2027-01-15',
+      number: '42',
+      verified: false,
       forChild: false,
       childAgeBand: null,
       state: 'waiting',
@@ -113,9 +117,25 @@ describeApi('scanning a ticket', (api) => {
     expect((await kim.get('/me')).body.lastCutAt).toBe(START_TIME);
   });
 
-  it('never answers a key with the ticket of another barcode', async () => {
-    await scan(kim, 'SB01-20270115-1', 'key');
-    expect((await scan(kim, 'SB01-20270115-2', 'key')).body.barcode).toBe('SB01-20270115-2');
+  it('refuses a key with another body, and says what the key added', async () => {
+    const barcode = 'SB01-20270115-1';
+    await scan(kim, 'nonsense', 'key');
+    const { body: added } = await scan(kim, barcode, 'key');
+    const values = { ticketId: added.id, barcode, forChild: false, childAgeBand: null };
+    for (const body of [
+      { barcode, forChild: true, childAgeBand: 'child' },
+      { barcode: 'SB01-20270115-2', forChild: false },
+      { barcode: 'nonsense', forChild: false },
+    ]) {
+      const reply = await kim.post('/tickets', body, { 'idempotency-key': 'key' });
+      expect(reply).toMatchObject({ status: 409, body: { error: { code: 'key_reused', values } } });
+    }
+    expect((await scan(kim, ']C1sb01-20270115-001', 'key')).body).toEqual(added);
+    expect((await kim.get('/tickets')).body.tickets).toEqual([added]);
+    expect([outcomeOf(await scan(kim, 'SB01-20270115-2')), outcomeOf(await scan(kim, 'SB01-20270115-3'))]).toEqual([
+      '201',
+      '201',
+    ]);
   });
 
   it('stops an account after 30 refusals, until the oldest is an hour old', async () => {

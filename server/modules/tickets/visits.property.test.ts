@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
+import { addMonths } from '#domain/draw';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '#domain/time';
 import { answers } from '../../db/schema/answers.ts';
 import { stamps } from '../../db/schema/tickets.ts';
@@ -37,6 +38,8 @@ const monthsOf = ({ tickets }: Account): string[] => [
 class World {
   readonly accounts: Account[];
   private readonly usedBarcodes = new Set<string>();
+  /** By mailbox and day. A deletion takes none away. */
+  private readonly scans: string[] = [];
   private readonly drawnMonths = new Set<string>();
   private readonly winners = new Map<string, string[]>();
   private answered = 0;
@@ -68,7 +71,7 @@ class World {
     const date = dateAt(store, this.now + daysOff * DAY_MS);
     const barcode = `${STORES[store]!.code}-${date.replaceAll('-', '')}-${number}`;
     let expected = '201';
-    if (account.tickets.filter((ticket) => ticket.date === date).length === 3) expected = '429 daily_limit';
+    if (this.scans.filter((scan) => scan === `${account.entrant} ${date}`).length === 3) expected = '429 daily_limit';
     if (this.usedBarcodes.has(barcode)) expected = '409 ticket_used';
     if (date !== dateAt(store, this.now)) expected = '422 not_today';
 
@@ -76,6 +79,7 @@ class World {
     this.agree('scan', outcomeOf(reply), expected);
     if (reply.status !== 201) return;
     this.usedBarcodes.add(barcode);
+    this.scans.push(`${account.entrant} ${date}`);
     account.tickets.push({ id: reply.body.id, store, date, scannedAt: this.now });
   }
 
@@ -92,6 +96,7 @@ class World {
     this.agree('answer', outcomeOf(reply), who === owner ? refusals[this.stateOf(ticket)] : '404 not_found');
     if (reply.status !== 201) return;
     ticket.stampMonth = monthAt(ticket.store, this.now);
+    while (this.drawnMonths.has(ticket.stampMonth)) ticket.stampMonth = addMonths(ticket.stampMonth, 1);
     this.answered += 1;
   }
 

@@ -1,5 +1,4 @@
-import { toPlainCharacters } from './barcode.ts';
-import type { RandomInt } from './draw.ts';
+import { toPlainCharacters } from '#domain/barcode';
 
 // Crockford's base 32, which leaves out the letters that are read as digits. Twelve of them hold 60 bits.
 const ALPHABET = '0123456789ABCDEFGHJKMNPQRSTVWXYZ';
@@ -9,7 +8,7 @@ function inGroups(characters: string): string {
   return characters.replace(/.{4}(?=.)/g, '$&-');
 }
 
-export function newVoucherCode(randomInt: RandomInt): string {
+export function newVoucherCode(randomInt: (bound: number) => number): string {
   return inGroups(Array.from({ length: LENGTH }, () => ALPHABET[randomInt(ALPHABET.length)]).join(''));
 }
 

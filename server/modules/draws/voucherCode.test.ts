@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { newVoucherCode, normalizeVoucherCode } from './voucher.ts';
+import { newVoucherCode, normalizeVoucherCode } from './voucherCode.ts';
 
 it('finds an issued code however it is typed', () => {
   fc.assert(

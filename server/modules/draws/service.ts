@@ -1,0 +1,132 @@
+import chunk from 'lodash/chunk.js';
+import isEqual from 'lodash/isEqual.js';
+import isMatch from 'lodash/isMatch.js';
+import { randomInt } from 'node:crypto';
+import { DrawRules, type CurrentDraw, type DrawRun, type Prize, type PrizesInput } from '#domain/api/draws';
+import type { OperatorDraw, OperatorDrawList, OperatorRules, RulesInput } from '#domain/api/draws';
+import { addMonths, countPrizes } from '#domain/draw';
+import { recordAudit } from '../../audit.ts';
+import type { Context } from '../../context.ts';
+import { lockUntilCommit, type Database } from '../../db/database.ts';
+import type { DrawRow } from '../../db/schema/draws.ts';
+import { Refusal } from '../../refusals.ts';
+import type { Actor } from '../../writes.ts';
+import { monthIn } from '../../zones.ts';
+import { StoreDirectory } from '../stores/directory.ts';
+import { chainZone, hasEndedEverywhere } from './months.ts';
+import * as queries from './queries.ts';
+import { newVoucherCode } from './voucherCode.ts';
+
+const DISCLAIMER = 'Apple and Google are not sponsors of this draw and are not involved in it.';
+/** Few enough that making their codes keeps no request waiting. */
+const WINNERS_AT_A_TIME = 500;
+
+async function lockDraw(tx: Database, month: string, { shared = false } = {}): Promise<DrawRow | undefined> {
+  await lockUntilCommit(tx, `draw ${month}`, { shared });
+  return queries.findDraw(tx, month);
+}
+
+/** The month for a new stamp: the first from this one whose draw has not run. That draw waits for the transaction. */
+export async function enterDraw(tx: Database, month: string): Promise<string> {
+  return (await lockDraw(tx, month, { shared: true }))?.runAt ? enterDraw(tx, addMonths(month, 1)) : month;
+}
+
+/** When entrants run out, the prizes listed last are left over. */
+async function awardPrizes(tx: Database, month: string, prizes: Prize[]): Promise<number> {
+  const picked = await queries.pickEntrants(tx, month, countPrizes(prizes));
+  const winners = picked.length;
+  for (const { name, count } of prizes) {
+    for (const ids of chunk(picked.splice(0, count), WINNERS_AT_A_TIME)) {
+      const codes = ids.map(() => newVoucherCode(randomInt));
+      await queries.award(tx, month, name, ids, codes);
+    }
+  }
+  return winners;
+}
+
+export class DrawService {
+  constructor(private readonly context: Context) {}
+
+  async current(): Promise<CurrentDraw> {
+    const { db } = this.context;
+    const month = await this.thisMonth();
+    const [draw, saved] = await Promise.all([queries.findDraw(db, month), queries.findRules(db)]);
+    const prizes = draw?.prizes ?? [];
+    const rules = saved ? DrawRules.parse(saved) : null;
+    return { month, prizes, winners: countPrizes(prizes), rules, disclaimer: DISCLAIMER };
+  }
+
+  async list(): Promise<OperatorDrawList> {
+    const { db } = this.context;
+    const current = await this.thisMonth();
+    const byMonth = new Map((await queries.allDraws(db)).map((draw) => [draw.month, draw]));
+    const nearby = [-1, 0, 1].map((months) => addMonths(current, months));
+    const months = new Set([...nearby, ...(await queries.monthsWithStamps(db)), ...byMonth.keys()]);
+    const draws = [];
+    for (const month of [...months].sort().reverse()) draws.push(await this.describe(month, byMonth.get(month)));
+    return { draws, rules: (await queries.findRules(db)) ?? null };
+  }
+
+  // In both saves, what is already stored is no conflict: it may be a retry after a lost reply.
+
+  async savePrizes(actor: Actor, month: string, { prizes, version }: PrizesInput): Promise<OperatorDraw> {
+    const saved = await this.context.writes.commit(actor, ['draws'], async (tx) => {
+      await lockUntilCommit(tx, `prizes ${month}`);
+      const draw = await lockDraw(tx, month, { shared: true });
+      if (draw?.runAt) throw new Refusal('draw_already_run', { month });
+      if (isEqual(draw?.prizes, prizes)) return draw;
+      const { version: latest = 0, updatedBy: by = null } = draw ?? {};
+      if ((version ?? latest) !== latest) throw new Refusal('prizes_changed', { by });
+      await recordAudit(tx, actor, 'prizes_set', { month, prizes });
+      return queries.saveDraw(tx, { month, prizes, version: latest + 1, updatedBy: actor.by });
+    });
+    return this.describe(month, saved);
+  }
+
+  saveRules(actor: Actor, { version, ...wording }: RulesInput): Promise<OperatorRules> {
+    return this.context.writes.commit(actor, ['draws'], async (tx) => {
+      await lockUntilCommit(tx, 'draw rules');
+      const saved = await queries.findRules(tx);
+      if (saved && isMatch(saved, wording)) return saved;
+      const { version: latest = 0, updatedBy: by = null } = saved ?? {};
+      if ((version ?? latest) !== latest) throw new Refusal('rules_changed', { by });
+      const rules = { ...wording, version: latest + 1, updatedBy: actor.by };
+      await queries.saveRules(tx, rules);
+      await recordAudit(tx, actor, 'rules_changed', {});
+      return rules;
+    });
+  }
+
+  /** One transaction, so a process that dies midway leaves the draw as if it had never been started. */
+  async run(actor: Actor, month: string): Promise<DrawRun> {
+    const ended = await this.hasEnded(month);
+    return this.context.writes.commit(actor, [], async (tx) => {
+      // A month that is still taking stamps is not locked against them.
+      const draw = await lockDraw(tx, month, { shared: !ended });
+      if (draw?.runAt) throw new Refusal('draw_already_run', { month });
+      if (!ended) throw new Refusal('month_not_over', { month });
+      if (!draw?.prizes.length) throw new Refusal('no_prizes', { month });
+
+      await queries.enterAccounts(tx, month);
+      const counts = await queries.countEntrants(tx, month);
+      const totals = { entrants: counts.entrants, winners: await awardPrizes(tx, month, draw.prizes) };
+      await queries.saveDraw(tx, { ...draw, ...counts, ...totals, runAt: actor.at, runBy: actor.by });
+      await recordAudit(tx, actor, 'draw_run', { month, ...totals });
+      return totals;
+    });
+  }
+
+  private async thisMonth(): Promise<string> {
+    return monthIn(chainZone(await this.context.use(StoreDirectory).get()), this.context.clock.now());
+  }
+
+  private async hasEnded(month: string): Promise<boolean> {
+    return hasEndedEverywhere(month, await this.context.use(StoreDirectory).get(), this.context.clock.now());
+  }
+
+  private async describe(month: string, draw?: DrawRow): Promise<OperatorDraw> {
+    const planned = { month, prizes: [], version: 0, ...draw, ended: await this.hasEnded(month) };
+    if (!draw?.runAt) return { ...planned, ...(await queries.countEntrants(this.context.db, month)), run: null };
+    return { ...planned, ...draw, run: { ...draw, at: draw.runAt.toISOString(), by: draw.runBy ?? '' } };
+  }
+}

@@ -1,0 +1,86 @@
+import chunk from 'lodash/chunk.js';
+import round from 'lodash/round.js';
+import moment from 'moment-timezone';
+import type { CommentPage, Feedback } from '#domain/api/satisfaction';
+import { addMonths } from '#domain/draw';
+import { MIN_PEOPLE } from '#domain/satisfaction';
+import type { Context } from '../../context.ts';
+import type { Span } from '../../db/schema/answers.ts';
+import type { MonthScore } from '../../db/schema/satisfaction.ts';
+import type { StoreRow } from '../../db/schema/stores.ts';
+import { Refusal } from '../../refusals.ts';
+import { monthIn } from '../../zones.ts';
+import { StoreDirectory } from '../stores/directory.ts';
+import * as queries from './queries.ts';
+
+const MONTHS_SHOWN = 24;
+const PAGE_SIZE = 50;
+
+export function monthAt({ id, timeZone }: StoreRow, month: string): Span {
+  const startOf = (month: string): Date => moment.tz(`${month}-01`, timeZone).toDate();
+  return { storeId: id, since: startOf(month), until: startOf(addMonths(month, 1)) };
+}
+
+/** Newest first. */
+const finishedMonths = ({ timeZone }: StoreRow, nowMs: number, length: number): string[] =>
+  Array.from({ length }, (_, index) => addMonths(monthIn(timeZone, nowMs), -1 - index));
+
+/** Rounding alone can turn a hundredth into a tenth, which is no news. */
+const changeOf = (mean: number, before: number): number =>
+  round(Math.abs(mean - before), 9) < 0.1 ? 0 : round(round(mean, 1) - round(before, 1), 1);
+
+export class FeedbackService {
+  constructor(private readonly context: Context) {}
+
+  async ofStore(id: string): Promise<Feedback> {
+    const { db, clock } = this.context;
+    const store = await this.store(id);
+    const finished = finishedMonths(store, clock.now(), MONTHS_SHOWN);
+    const totals = await this.shownTotals(finished.map((month) => monthAt(store, month)));
+    const months = [];
+    for (const [index, month] of finished.entries()) {
+      const [shown, before] = totals.slice(index);
+      if (!shown) continue;
+      months.push({
+        month,
+        means: shown.means.map((mean) => round(mean, 1)),
+        changes: before?.means.map((mean, question) => changeOf(shown.means[question]!, mean)) ?? null,
+        commentCount: shown.commentCount,
+        comments: await queries.commentsOf(db, monthAt(store, month), 0, PAGE_SIZE),
+      });
+    }
+    const earliest = months.at(-1)?.month ?? finished[0]!;
+    return { months, hiddenMonths: finished.filter((month, index) => !totals[index] && month >= earliest) };
+  }
+
+  async comments(id: string, month: string, page: number): Promise<CommentPage> {
+    const { db, clock } = this.context;
+    const store = await this.store(id);
+    const spans = finishedMonths(store, clock.now(), MONTHS_SHOWN).includes(month) ? [monthAt(store, month)] : [];
+    const [shown] = await this.shownTotals(spans);
+    if (!shown) return { comments: [], nextPage: null };
+    const comments = await queries.commentsOf(db, spans[0]!, (page - 1) * PAGE_SIZE, PAGE_SIZE);
+    return { comments, nextPage: page * PAGE_SIZE < shown.commentCount ? page + 1 : null };
+  }
+
+  /** In the order of the stores. */
+  async lastMonthOf(stores: StoreRow[], nowMs: number): Promise<MonthScore[]> {
+    const spans = stores.flatMap((store) => finishedMonths(store, nowMs, 2).map((month) => monthAt(store, month)));
+    return chunk(await this.shownTotals(spans), 2).map(([shown, before], index) => ({
+      month: finishedMonths(stores[index]!, nowMs, 1)[0]!,
+      score: shown ? round(shown.overall, 1) : null,
+      change: shown && before ? changeOf(shown.overall, before.overall) : null,
+    }));
+  }
+
+  private async shownTotals(spans: Span[]): Promise<(queries.Totals | null)[]> {
+    const totals = await queries.totalsOf(this.context.db, spans);
+    return totals.map((month) => (month.people >= MIN_PEOPLE ? month : null));
+  }
+
+  private async store(id: string): Promise<StoreRow> {
+    const store = (await this.context.use(StoreDirectory).get()).byId.get(id.toLowerCase());
+    if (!store) throw new Refusal('not_found', { what: 'store' });
+    return store;
+  }
+}

@@ -1,0 +1,61 @@
+import { hash } from 'node:crypto';
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import pg from 'pg';
+import { expect, inject, it, onTestFinished } from 'vitest';
+import { MINUTE_MS } from '#domain/time';
+import { AdjustableClock } from '../../clock.ts';
+import { openPostgres } from '../../db/postgres.ts';
+import { KeyServer } from '../../testing/keyServer.ts';
+import { createDatabase } from '../../testing/postgresCluster.ts';
+import { RELEASES_FOLDER } from '../../testing/releaseFixture.ts';
+import { TestApi } from '../../testing/testApi.ts';
+import { outcomeOf, scan } from '../../testing/visits.ts';
+
+const postgresUrl = inject('postgresUrl');
+const account = (name: string) => `auth_id = 'uid-${name}@example.com'`;
+const keyOf = (address: string) => hash('sha256', address, 'base64url');
+
+/** Beside a deleted account, the dump has five that answered in January. This leaves them as 1.0.0 could. */
+const MISHAPS = `
+  set search_path = public;
+  update users set entrant_key = '${keyOf('ann@example.com')}' where ${account('bob')};
+  update users set entrant_key = '${keyOf('cy@gmail.com')}' where ${account('cy')};
+  update users set entrant_key = '${keyOf('c.y@gmail.com')}' where ${account('dee')};
+  update users set is_new = false, push_token = 'token' where deleted_at is null;
+  update users set last_cut_at = '1970-01-01T00:00:00+09:00' where ${account('eve')};
+  update tickets set idempotency_key = 'key' where user_id = (select id from users where ${account('ann')});
+  delete from draw_results where user_id = (select id from users where ${account('eve')});`;
+
+it.skipIf(!postgresUrl)('mends the accounts, answers and stamps that 1.0.0 left', async () => {
+  const url = await createDatabase(postgresUrl!);
+  const client = new pg.Client(url);
+  await client.connect();
+  await client.query(readFileSync(join(RELEASES_FOLDER, '1.0.0.sql'), 'utf8') + MISHAPS).finally(() => client.end());
+  const [{ db, close }, keys] = await Promise.all([openPostgres(url), KeyServer.start()]);
+  const clock = new AdjustableClock(() => Date.parse('2027-02-01T05:00:00Z'));
+  const host = Object.assign(new TestApi(), { db, keys, clock });
+  onTestFinished(() =>
+    host
+      .close()
+      .then(close)
+      .then(() => keys.close()),
+  );
+  const api = await host.secondProcess();
+  const as = (name: string, email = `${name}@example.com`) => api.as(email, { sub: `uid-${name}@example.com` });
+  const [ann, bob, dee, eve] = [as('ann'), as('bob', 'ann+bob@example.com'), as('dee', 'c.y@gmail.com'), as('eve')];
+  const face = async () => (await api.anonymous.get('/satisfaction')).body.stores[0].face;
+
+  // Six accounts are five people at once, and four when the dotted address is next seen.
+  expect(await face()).toBe('smile');
+  expect((await dee.get('/me')).body.isNew).toBe(true);
+  clock.advance(MINUTE_MS);
+  expect(await face()).toBe('notEnough');
+
+  expect((await ann.get('/me')).body.isNew).toBe(false);
+  expect((await eve.get('/me')).body).toMatchObject({ isNew: false, lastCutAt: '1969-12-31T15:00:00.000Z' });
+  expect(outcomeOf(await scan(bob, '001-20270201-900'))).toBe('429 daily_limit');
+  expect((await scan(ann, '001-20270201-900', 'key')).body.error.values.barcode).toBe('001-20270201-13');
+  expect((await eve.get('/stamps')).body.stamps).toMatchObject([{ month: '2027-02' }, { month: '2027-02' }]);
+  expect((await api.admin.get('/operator/draws')).body.draws.at(-1)).toMatchObject({ unverifiedEntrants: 6 });
+});

@@ -1,0 +1,106 @@
+import chunk from 'lodash/chunk.js';
+import mean from 'lodash/mean.js';
+import round from 'lodash/round.js';
+import { randomUUID } from 'node:crypto';
+import type { Satisfaction, SatisfactionQuery } from '#domain/api/satisfaction';
+import { SATISFACTION_WINDOW_MS } from '#domain/satisfaction';
+import { SECOND_MS } from '#domain/time';
+import { Fresh } from '../../cache/fresh.ts';
+import type { Versioned } from '../../cache/replies.ts';
+import type { Context } from '../../context.ts';
+import { isDatabaseOutage } from '../../db/errors.ts';
+import type { MonthScore } from '../../db/schema/satisfaction.ts';
+import type { StoreRow } from '../../db/schema/stores.ts';
+import { shareTime } from '../../pacing.ts';
+import { monthIn } from '../../zones.ts';
+import { FeedbackService, monthAt } from '../feedback/service.ts';
+import { StoreDirectory } from '../stores/directory.ts';
+import { filterIndex, gradeEveryFilter, LAYOUT, NOT_ENOUGH, verdictOf } from './grades.ts';
+import * as queries from './queries.ts';
+
+/** A new answer is promised to show within a minute. */
+const MAX_AGE_MS = 50 * SECOND_MS;
+const STORES_AT_A_TIME = 10;
+
+interface GradeTable {
+  byStore: Map<string, queries.Graded>;
+  /** For a filter, every active store's grade, so that a reply is rebuilt only when one of its faces has changed. */
+  versions: Map<string, string>;
+}
+
+/** Storing grades only saves work, so a database that takes no writes still gives faces. */
+const ifWritable = (write: Promise<void>): Promise<void> =>
+  write.catch((error) => (isDatabaseOutage(error) ? undefined : Promise.reject(error)));
+
+export class SatisfactionService {
+  private readonly table: Fresh<GradeTable>;
+
+  constructor(private readonly context: Context) {
+    this.table = new Fresh(context.clock, MAX_AGE_MS, () => this.load());
+  }
+
+  async faces(query: SatisfactionQuery): Promise<Versioned<Satisfaction>> {
+    const { revision, active } = await this.context.use(StoreDirectory).get();
+    const { byStore, versions } = await this.table.get();
+    const filter = filterIndex(query);
+    const gradeOf = ({ id }: StoreRow): string => byStore.get(id)?.grades[filter] ?? NOT_ENOUGH;
+    const seen = `${revision} ${filter}`;
+    if (!versions.has(seen)) versions.set(seen, [revision, ...active.map(gradeOf)].join(''));
+    return {
+      key: String(filter),
+      version: versions.get(seen),
+      build: () => ({ stores: active.map((store) => ({ storeId: store.id, ...verdictOf(gradeOf(store)) })) }),
+    };
+  }
+
+  /** A store added in the last minute may be missing. The mean is of shown scores only, so it gives none away. */
+  async lastMonthScores(): Promise<{ byStore: Map<string, MonthScore>; chainMean: number | null }> {
+    const { active } = await this.context.use(StoreDirectory).get();
+    const graded = (await this.table.get()).byStore;
+    const byStore = new Map([...graded].map(([id, { lastMonth }]) => [id, lastMonth]));
+    const shown = active.flatMap(({ id }) => byStore.get(id)?.score ?? []);
+    return { byStore, chainMean: shown.length > 0 ? round(mean(shown), 1) : null };
+  }
+
+  /** Works out again only the stores whose stored grades no longer stand. */
+  private async load(): Promise<GradeTable> {
+    const { db, clock, use } = this.context;
+    const { all } = await use(StoreDirectory).get();
+    const standing = await queries.standingGrades(db, LAYOUT, new Date(clock.now()));
+    const byStore = new Map(standing.map((row) => [row.storeId, row]));
+    const due = all.filter(({ id }) => !byStore.has(id));
+    for (const stores of chunk(due, STORES_AT_A_TIME)) {
+      for (const row of await this.grade(stores)) byStore.set(row.storeId, row);
+    }
+    return { byStore, versions: new Map() };
+  }
+
+  private async grade(stores: StoreRow[]): Promise<queries.Graded[]> {
+    const { db, clock, use } = this.context;
+    const claim = randomUUID();
+    const ids = stores.map(({ id }) => id);
+    await ifWritable(queries.claimStores(db, ids, claim, new Date(clock.now())));
+
+    const now = clock.now();
+    const window = { since: new Date(now - SATISFACTION_WINDOW_MS + 1), until: new Date(now + 1) };
+    const spans = ids.map((storeId) => ({ storeId, ...window }));
+    const answers = await queries.groupAnswers(db, spans);
+    const lastMonths = await use(FeedbackService).lastMonthOf(stores, now);
+    const rows = [];
+    for (const [index, store] of stores.entries()) {
+      const { groups, oldestMs, nextMs } = answers[index]!;
+      const monthEnd = monthAt(store, monthIn(store.timeZone, now)).until.getTime();
+      const nextChange = Math.min((oldestMs ?? Infinity) + SATISFACTION_WINDOW_MS, nextMs ?? Infinity, monthEnd);
+      const validity = { basis: LAYOUT + store.timeZone, validFrom: new Date(now), validUntil: new Date(nextChange) };
+      rows.push({
+        ...validity,
+        storeId: store.id,
+        grades: gradeEveryFilter(groups ?? []),
+        lastMonth: lastMonths[index]!,
+      });
+      await shareTime();
+    }
+    await ifWritable(queries.saveGrades(db, rows, claim));
+    return rows;
+  }
+}

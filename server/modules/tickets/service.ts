@@ -1,0 +1,120 @@
+import isEqual from 'lodash/isEqual.js';
+import pick from 'lodash/pick.js';
+import type { AnswerInput, AnswerReply, ScanInput, Ticket, TicketList } from '#domain/api/tickets';
+import { parseBarcode, type Barcode } from '#domain/barcode';
+import { REFUSED_SCAN_LIMIT, surveyWindow, TICKETS_PER_DAY, ticketStateAt } from '#domain/ticketState';
+import type { Context } from '../../context.ts';
+import type { UserRow } from '../../db/schema/users.ts';
+import { Refusal } from '../../refusals.ts';
+import { monthIn, wallClockIn } from '../../zones.ts';
+import { enterDraw } from '../draws/service.ts';
+import { FeedService } from '../feed/service.ts';
+import { lockMailbox } from '../me/service.ts';
+import { StoreDirectory } from '../stores/directory.ts';
+import * as queries from './queries.ts';
+import type { TicketRecord } from './queries.ts';
+
+type Scan = Pick<TicketRecord, 'childAgeBand' | 'idempotencyKey' | 'scannedAt'>;
+
+/** The route's schema leaves out the columns that are not the customer's to see. */
+function ticketAt(record: TicketRecord, nowMs: number): Ticket {
+  const window = surveyWindow(record.scannedAt.getTime());
+  return {
+    ...record,
+    ...window,
+    date: record.day,
+    number: record.barcode.split('-').at(-1)!,
+    forChild: record.childAgeBand !== null,
+    state: record.answered ? 'answered' : ticketStateAt(window, nowMs),
+    scannedAt: record.scannedAt.toISOString(),
+  };
+}
+
+/** Another process's clock may run ahead and the demo's may be set back, so the hour reaches both ways. */
+function isLockedOut({ refusedScans }: UserRow, nowMs: number): boolean {
+  const { count, windowMs } = REFUSED_SCAN_LIMIT;
+  return refusedScans.filter((refused) => Math.abs(refused.getTime() - nowMs) < windowMs).length >= count;
+}
+
+export class TicketService {
+  private readonly ticketsOf: (userId: string) => Promise<TicketRecord[]>;
+
+  constructor(private readonly context: Context) {
+    this.ticketsOf = queries.ticketReader(context.db);
+  }
+
+  async list(user: UserRow): Promise<TicketList> {
+    const records = await this.ticketsOf(user.id);
+    return { tickets: records.map((record) => ticketAt(record, this.context.clock.now())) };
+  }
+
+  async scan(user: UserRow, input: ScanInput, idempotencyKey: string | null): Promise<Ticket> {
+    const { db, clock } = this.context;
+    const now = clock.now();
+    const barcode = parseBarcode(input.barcode);
+    const childAgeBand = (input.forChild && input.childAgeBand) || null;
+    const outcome = await this.record(user, barcode, { childAgeBand, idempotencyKey, scannedAt: new Date(now) });
+    if (!(outcome instanceof Refusal)) return ticketAt(outcome, now);
+
+    // A retry gets its ticket whatever would refuse a new scan, such as midnight having passed.
+    const earlier = idempotencyKey ? await this.ticketsOf(user.id) : [];
+    const first = earlier.find((ticket) => ticket.idempotencyKey === idempotencyKey);
+    if (first) {
+      const added = ticketAt(first, now);
+      if (added.barcode === barcode?.canonical && added.childAgeBand === childAgeBand) return added;
+      throw new Refusal('key_reused', { ticketId: added.id, ...pick(added, 'barcode', 'forChild', 'childAgeBand') });
+    }
+
+    const counted = await queries.countRefusal(db, user.id, new Date(now));
+    if (counted === undefined) throw new Refusal('unauthenticated');
+    throw counted ? outcome : new Refusal('too_many_refusals');
+  }
+
+  async answer(user: UserRow, ticketId: string, input: AnswerInput): Promise<AnswerReply> {
+    const { db, clock } = this.context;
+    const ticket = (await this.ticketsOf(user.id)).find(({ id }) => id === ticketId.toLowerCase());
+    if (!ticket) throw new Refusal('not_found', { what: 'ticket' });
+    const now = clock.now();
+    const { state } = ticketAt(ticket, now);
+    if (state === 'waiting') throw new Refusal('not_open_yet');
+    if (state === 'expired') throw new Refusal('ticket_expired');
+
+    const given = { scores: input.scores, comment: input.comment || null };
+    const respondent = ticket.childAgeBand
+      ? ({ gender: 'unstated', ageBand: ticket.childAgeBand, style: 'other' } as const)
+      : { gender: user.gender, ageBand: user.ageBand, style: user.preferredStyle };
+    const answer = { ...given, ...respondent, userId: user.id, ticketId, storeId: ticket.storeId };
+    const { id, month } = await db.transaction(async (tx) => {
+      await lockMailbox(tx, user.mailbox);
+      const month = await enterDraw(tx, monthIn(ticket.timeZone, now));
+      return { month, id: await queries.insertAnswer(tx, { ...answer, month, createdAt: new Date(now) }) };
+    });
+    if (id) return { stamp: { id, month } };
+
+    const first = await queries.answerTo(db, ticketId);
+    if (!first) throw new Refusal('unauthenticated');
+    const { scores, comment, ...stamp } = first;
+    throw new Refusal('already_answered', { ...stamp, sameAnswers: isEqual({ scores, comment }, given) });
+  }
+
+  private async record(user: UserRow, barcode: Barcode | null, scan: Scan): Promise<TicketRecord | Refusal> {
+    const { db, use } = this.context;
+    const now = scan.scannedAt.getTime();
+    if (isLockedOut(user, now)) return new Refusal('too_many_refusals');
+    if (!barcode) return new Refusal('bad_barcode');
+    const store = (await use(StoreDirectory).get()).byCode.get(barcode.storeCode);
+    if (!store) return new Refusal('unknown_store');
+    if (!store.active) return new Refusal('inactive_store');
+    if (barcode.date !== wallClockIn(store.timeZone, now).date) return new Refusal('not_today');
+    const standing = await use(FeedService).checkTicket(store.id, barcode);
+    if (standing === 'unknown') return new Refusal('unknown_ticket');
+
+    const { id: storeId, name: storeName, translations: storeTranslations, timeZone } = store;
+    const verified = standing === 'genuine';
+    const ticket = { ...scan, userId: user.id, storeId, barcode: barcode.canonical, day: barcode.date, verified };
+    const id = await queries.insertTicket(db, ticket);
+    if (id) return { ...ticket, id, storeName, storeTranslations, timeZone, answered: false };
+    if (await queries.isUsed(db, barcode.canonical)) return new Refusal('ticket_used');
+    return new Refusal('daily_limit', { limit: TICKETS_PER_DAY });
+  }
+}
