@@ -1,4 +1,12 @@
-import type { DrawRules, DrawRun, OperatorDraw, OperatorDrawList, PrizesInput, Voucher } from '#domain/api/draws';
+import type {
+  DrawRun,
+  OperatorDraw,
+  OperatorDrawList,
+  OperatorRules,
+  PrizesInput,
+  RulesInput,
+  Voucher,
+} from '#domain/api/draws';
 import { api } from './api';
 
 export const {
@@ -19,7 +27,7 @@ export const {
       query: ({ month, ...body }) => ({ url: `operator/draws/${month}`, method: 'PUT', body }),
       invalidatesTags: ['Draws'],
     }),
-    saveRules: build.mutation<DrawRules, DrawRules>({
+    saveRules: build.mutation<OperatorRules, RulesInput>({
       query: (body) => ({ url: 'operator/draw-rules', method: 'PUT', body }),
       invalidatesTags: ['Draws'],
     }),
@@ -31,7 +39,7 @@ export const {
       query: (code) => ({ url: 'operator/vouchers/check', method: 'POST', body: { code } }),
     }),
     redeemVoucher: build.mutation<Voucher, string>({
-      query: (code) => ({ url: 'operator/vouchers/redeem', method: 'POST', body: { code } }),
+      query: (code) => ({ url: 'operator/vouchers/redeem', method: 'POST', body: { code }, once: true }),
     }),
   }),
 });

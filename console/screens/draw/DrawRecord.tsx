@@ -3,37 +3,40 @@ import type { OperatorDraw, Prize } from '#domain/api/draws';
 import { Notice } from '../../components/Notice';
 import { Card, Figures } from '../../components/Page';
 import { formatMoment, formatMonth } from '../../utils/format';
-import { strings } from '../../utils/strings';
+import { useWords } from '../../utils/strings';
 import styles from './Draw.module.css';
-
-const words = strings.draw;
+import { Unverified } from './Unverified';
 
 export function PrizeList({ prizes }: { prizes: Prize[] }): ReactElement {
+  const { t } = useWords();
+  if (prizes.length === 0) return <p className="soft">{t('draw.prizes.none')}</p>;
   return (
     <ul className={styles.prizeList}>
       {prizes.map(({ name, count }, index) => (
-        <li key={index}>{words.prizes.line(name, count)}</li>
+        <li key={index}>{t('draw.prizes.line', { name, winners: count })}</li>
       ))}
     </ul>
   );
 }
 
 export function DrawRecord({ draw, run }: { draw: OperatorDraw; run: NonNullable<OperatorDraw['run']> }): ReactElement {
+  const { t } = useWords();
   return (
     <div className="stack">
       <Card title={formatMonth(draw.month)}>
         <Figures
           figures={[
-            [words.figures.entrants, draw.entrants],
-            [words.figures.winners, run.winners],
-            [words.figures.redeemed, run.redeemed],
+            [t('draw.figures.entrants'), draw.entrants],
+            [t('draw.figures.winners'), run.winners],
+            [t('draw.figures.redeemed'), run.redeemed],
           ]}
         />
-        <Notice tone="good" title={words.record(run.by, formatMoment(run.at))}>
-          {words.revealHint}
+        <Unverified draw={draw} />
+        <Notice tone="good" title={t('draw.record', { by: run.by, moment: formatMoment(run.at) })}>
+          {t('draw.revealHint')}
         </Notice>
       </Card>
-      <Card title={words.prizes.title}>
+      <Card title={t('draw.prizes.title')}>
         <PrizeList prizes={draw.prizes} />
       </Card>
     </div>

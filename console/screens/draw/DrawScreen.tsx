@@ -8,24 +8,23 @@ import { EmptyState, Page } from '../../components/Page';
 import { Remote } from '../../components/Remote';
 import { useDrawsQuery } from '../../store/draws';
 import { formatMonth } from '../../utils/format';
-import { strings } from '../../utils/strings';
+import { useWords } from '../../utils/strings';
 import styles from './Draw.module.css';
 import { DrawRecord } from './DrawRecord';
 import { PendingDraw } from './PendingDraw';
 import { monthNeedingAttention, STAGE_TONES, stageOf } from './stage';
 
-const words = strings.draw;
-
 function Months({ draws, shown }: { draws: OperatorDraw[]; shown: OperatorDraw }): ReactElement {
+  const { t } = useWords();
   return (
-    <nav className={styles.months} aria-label={words.months}>
+    <nav className={styles.months} aria-label={t('draw.months')}>
       {draws.map((draw) => {
         const stage = stageOf(draw, draws);
         return (
           <Link key={draw.month} to={`/draw/${draw.month}`} aria-current={draw === shown || undefined}>
             <strong>{formatMonth(draw.month)}</strong>
-            <span className="caption">{words.entrantCount(draw.entrants)}</span>
-            <Badge tone={STAGE_TONES[stage]}>{words.stages[stage]}</Badge>
+            <span className="caption">{t('draw.entrantCount', { count: draw.entrants })}</span>
+            <Badge tone={STAGE_TONES[stage]}>{t(`draw.stages.${stage}`)}</Badge>
           </Link>
         );
       })}
@@ -34,6 +33,7 @@ function Months({ draws, shown }: { draws: OperatorDraw[]; shown: OperatorDraw }
 }
 
 function Draws({ draws, rules }: OperatorDrawList): ReactElement {
+  const { t } = useWords();
   const { month } = useParams();
   // Chosen once, so that the page stays on a month after its draw is run.
   const [firstShown] = useState(() => monthNeedingAttention(draws));
@@ -42,8 +42,8 @@ function Draws({ draws, rules }: OperatorDrawList): ReactElement {
     return (
       <EmptyState
         icon={CalendarX}
-        title={words.noSuchMonth}
-        actions={<LinkButton to="/draw">{words.showMonths}</LinkButton>}
+        title={t('draw.noSuchMonth')}
+        actions={<LinkButton to="/draw">{t('draw.showMonths')}</LinkButton>}
       />
     );
 
@@ -51,8 +51,8 @@ function Draws({ draws, rules }: OperatorDrawList): ReactElement {
   return (
     <>
       {!rules && (
-        <Notice tone="warn" action={<LinkButton to="/draw/rules">{words.rules.write}</LinkButton>}>
-          {words.rules.missing}
+        <Notice tone="warn" action={<LinkButton to="/draw/rules">{t('draw.rules.write')}</LinkButton>}>
+          {t('draw.rules.missing')}
         </Notice>
       )}
       <div className={styles.layout}>
@@ -60,7 +60,7 @@ function Draws({ draws, rules }: OperatorDrawList): ReactElement {
         {draw.run ? (
           <DrawRecord draw={draw} run={draw.run} />
         ) : (
-          <PendingDraw key={month} draw={draw} earlier={earlier} />
+          <PendingDraw key={draw.month} draw={draw} earlier={earlier} />
         )}
       </div>
     </>
@@ -68,14 +68,15 @@ function Draws({ draws, rules }: OperatorDrawList): ReactElement {
 }
 
 export function DrawScreen(): ReactElement {
+  const { t } = useWords();
   const query = useDrawsQuery(undefined, { refetchOnFocus: true });
   return (
     <Page
-      title={strings.common.nav.draw}
-      description={words.description}
+      title={t('common.nav.draw')}
+      description={t('draw.description')}
       actions={
         <LinkButton to="/draw/rules" icon={ScrollText}>
-          {words.rules.title}
+          {t('draw.rules.title')}
         </LinkButton>
       }
     >

@@ -9,47 +9,51 @@ import { Card, Figures } from '../../components/Page';
 import { useDrawsQuery, useRunDrawMutation } from '../../store/draws';
 import { useToast } from '../../store/hooks';
 import { formatMonth } from '../../utils/format';
-import { strings } from '../../utils/strings';
+import { useWords } from '../../utils/strings';
 import { PrizeList } from './DrawRecord';
 import { PrizeForm, usePrizeEditor } from './PrizeForm';
-
-const words = strings.draw.run;
+import { Unverified } from './Unverified';
 
 function RunDialog({ draw, onClose }: { draw: OperatorDraw; onClose: () => void }): ReactElement {
+  const { t } = useWords();
   const toast = useToast();
   // What is confirmed must be what is run, though another admin may have changed the prizes.
   const latest = useDrawsQuery(undefined, { refetchOnMountOrArgChange: true });
   const [run, { isLoading, error }] = useRunDrawMutation();
   const prizes = countPrizes(draw.prizes);
+  const entrants = t('draw.entrantCount', { count: draw.entrants });
 
   // The dialog goes when the list shows the draw as run, whoever ran it.
   const confirm = async (): Promise<void> => {
     const { data } = await run(draw.month);
-    if (data) toast(words.done(data.winners));
+    if (data) toast(t('draw.run.done', { count: data.winners }));
   };
 
   return (
     <ConfirmDialog
-      title={words.title(formatMonth(draw.month))}
-      confirmLabel={words.action}
+      title={t('draw.run.title', { month: formatMonth(draw.month) })}
+      confirmLabel={t('draw.run.action')}
       busy={isLoading || latest.isFetching}
       error={error}
       onConfirm={confirm}
       onCancel={onClose}
     >
-      <p>{words.body(Math.min(prizes, draw.entrants), draw.entrants)}</p>
+      <p>{t('draw.run.body', { count: Math.min(prizes, draw.entrants), entrants })}</p>
       <PrizeList prizes={draw.prizes} />
-      {prizes > draw.entrants && <Notice>{words.leftOver(prizes - draw.entrants)}</Notice>}
-      <Notice tone="warn">{words.final}</Notice>
+      {prizes > draw.entrants && <Notice>{t('draw.run.leftOver', { count: prizes - draw.entrants })}</Notice>}
+      <Notice tone="warn">{t('draw.run.final')}</Notice>
     </ConfirmDialog>
   );
 }
 
 export function PendingDraw({ draw, earlier }: { draw: OperatorDraw; earlier?: OperatorDraw }): ReactElement {
+  const { t } = useWords();
   const editor = usePrizeEditor(draw);
   const [confirming, setConfirming] = useState(false);
   const obstacle =
-    (!draw.ended && words.notEnded) || (editor.dirty && words.unsaved) || (draw.prizes.length === 0 && words.noPrizes);
+    (!draw.ended && t('draw.run.notEnded')) ||
+    (editor.dirty && t('draw.run.unsaved')) ||
+    (draw.prizes.length === 0 && t('draw.run.noPrizes'));
 
   return (
     <div className="stack">
@@ -58,18 +62,19 @@ export function PendingDraw({ draw, earlier }: { draw: OperatorDraw; earlier?: O
         description={obstacle}
         actions={
           <Button variant="primary" icon={Dices} disabled={Boolean(obstacle)} onClick={() => setConfirming(true)}>
-            {words.action}
+            {t('draw.run.action')}
           </Button>
         }
       >
         <Figures
           figures={[
-            [strings.draw.figures.entrants, draw.entrants],
-            [strings.draw.figures.prizes, countPrizes(draw.prizes)],
+            [t('draw.figures.entrants'), draw.entrants],
+            [t('draw.figures.prizes'), countPrizes(draw.prizes)],
           ]}
         />
+        <Unverified draw={draw} />
       </Card>
-      <PrizeForm month={draw.month} editor={editor} earlier={earlier} />
+      <PrizeForm draw={draw} editor={editor} earlier={earlier} />
       {confirming && <RunDialog draw={draw} onClose={() => setConfirming(false)} />}
     </div>
   );

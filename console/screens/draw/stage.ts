@@ -1,8 +1,7 @@
 import type { OperatorDraw } from '#domain/api/draws';
 import type { Tone } from '../../components/Notice';
-import type { strings } from '../../utils/strings';
 
-export type Stage = keyof typeof strings.draw.stages;
+export type Stage = 'upcoming' | 'open' | 'needsPrizes' | 'ready' | 'nobody' | 'drawn';
 
 export const STAGE_TONES: Record<Stage, Tone> = {
   upcoming: 'plain',

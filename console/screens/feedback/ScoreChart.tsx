@@ -1,24 +1,19 @@
+import sortBy from 'lodash/sortBy';
 import { useEffect, useRef, type ReactElement } from 'react';
 import type { Feedback } from '#domain/api/satisfaction';
-import { addMonths } from '#domain/draw';
 import { QUESTIONS } from '#domain/vocabulary';
 import { Card } from '../../components/Page';
-import { formatShortMonth } from '../../utils/format';
-import { strings } from '../../utils/strings';
+import { formatDecimal, formatShortMonth } from '../../utils/format';
+import { useWords, type T } from '../../utils/strings';
 import styles from './Feedback.module.css';
 
-const words = strings.feedback;
 const BEST_SCORE = 5;
 /** In pixels. The room above the best score holds its label. */
 const PLOT = { top: 24, bottom: 68, height: 76 };
 
-/** Oldest first, with no month left out, so that a month with too few people shows as a gap. */
-function calendarOf(months: Feedback['months']): { month: string; means?: number[] }[] {
-  const calendar = [];
-  for (let month = months.at(-1)!.month; month <= months[0]!.month; month = addMonths(month, 1)) {
-    calendar.push(months.find((listed) => listed.month === month) ?? { month });
-  }
-  return calendar;
+function describeChange(t: T, change: number): string {
+  if (change === 0) return t('feedback.same');
+  return t(change > 0 ? 'feedback.up' : 'feedback.down', { points: formatDecimal(Math.abs(change)) });
 }
 
 interface PointProps {
@@ -34,13 +29,13 @@ function Point({ score, before, after, lowest }: PointProps): ReactElement {
     PLOT.top + ((BEST_SCORE - value) / (BEST_SCORE - lowest)) * (PLOT.bottom - PLOT.top);
   return (
     <>
-      <span className="visuallyHidden">{score.toFixed(2)}</span>
+      <span className="visuallyHidden">{formatDecimal(score)}</span>
       <svg width="100%" height={PLOT.height} aria-hidden>
         {before !== undefined && <line x1="-50%" y1={y(before)} x2="50%" y2={y(score)} />}
         {after !== undefined && <line x1="50%" y1={y(score)} x2="150%" y2={y(after)} />}
         <circle cx="50%" cy={y(score)} r={4} />
         <text x="50%" y={y(score) - 10}>
-          {score.toFixed(2)}
+          {formatDecimal(score)}
         </text>
       </svg>
     </>
@@ -48,20 +43,24 @@ function Point({ score, before, after, lowest }: PointProps): ReactElement {
 }
 
 /** A line for each question on one scale. It is a real table, so a screen reader gets every figure. */
-export function ScoreChart({ months }: Feedback): ReactElement {
-  const calendar = calendarOf(months);
+export function ScoreChart({ months, hiddenMonths, note }: Feedback & { note?: string }): ReactElement {
+  const { t } = useWords();
+  const calendar = sortBy(
+    [...months, ...hiddenMonths.map((month) => ({ month, means: null, changes: null }))],
+    'month',
+  );
   const lowest = Math.min(Math.floor(Math.min(...months.flatMap(({ means }) => means))), BEST_SCORE - 1);
   const scroller = useRef<HTMLDivElement>(null);
   // The latest months are the ones in view when there are too many to fit.
   useEffect(() => void scroller.current?.scrollTo({ left: scroller.current.scrollWidth }), []);
 
   return (
-    <Card title={words.scores} description={words.scoresHint(lowest)}>
+    <Card title={t('feedback.scores')} description={t('feedback.scoresHint', { lowest })}>
       <div ref={scroller} className={styles.scroller} tabIndex={0}>
-        <table className={styles.chart} aria-label={words.scores}>
+        <table className={styles.chart} aria-label={t('feedback.scores')}>
           <thead>
             <tr>
-              <th scope="col">{words.question}</th>
+              <th scope="col">{t('feedback.question')}</th>
               {calendar.map(({ month }) => (
                 <th key={month} scope="col">
                   {formatShortMonth(month)}
@@ -72,19 +71,19 @@ export function ScoreChart({ months }: Feedback): ReactElement {
           <tbody>
             {QUESTIONS.map((question, position) => {
               const scores = calendar.map(({ means }) => means?.[position]);
-              const [latest, previous] = [scores.at(-1), scores.at(-2)];
+              const change = calendar.at(-1)?.changes?.[position];
               return (
                 <tr key={question}>
                   <th scope="row">
-                    {words.questions[question]}{' '}
-                    {latest && previous && <span className="caption">{words.change(latest - previous)}</span>}
+                    {t(`feedback.questions.${question}`)}{' '}
+                    {change !== undefined && <span className="caption">{describeChange(t, change)}</span>}
                   </th>
                   {scores.map((score, index) => (
                     <td key={index}>
                       {score ? (
                         <Point score={score} before={scores[index - 1]} after={scores[index + 1]} lowest={lowest} />
                       ) : (
-                        <span className="caption">{words.tooFew}</span>
+                        <span className="caption">{t('feedback.hiddenCell')}</span>
                       )}
                     </td>
                   ))}
@@ -94,6 +93,7 @@ export function ScoreChart({ months }: Feedback): ReactElement {
           </tbody>
         </table>
       </div>
+      {note && <p className="caption">{note}</p>}
     </Card>
   );
 }

@@ -1,6 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
 import { VoucherInput, type Voucher } from '#domain/api/draws';
 import { refusalOf } from '#domain/api/failure';
 import { Button } from '../../components/Button';
@@ -10,10 +8,10 @@ import { FailureNotice, Notice } from '../../components/Notice';
 import { Page } from '../../components/Page';
 import { useCheckVoucherMutation, useRedeemVoucherMutation } from '../../store/draws';
 import { formatMoment, formatMonth } from '../../utils/format';
-import { strings } from '../../utils/strings';
+import { useCheckedForm } from '../../utils/hooks/useCheckedForm';
+import { useWords } from '../../utils/strings';
+import { resolverOf } from '../../utils/validation';
 import styles from './Vouchers.module.css';
-
-const words = strings.vouchers;
 
 interface TicketProps {
   voucher: Voucher;
@@ -23,6 +21,7 @@ interface TicketProps {
 }
 
 function VoucherTicket({ voucher, onOvertaken, onDone }: TicketProps): ReactElement {
+  const { t } = useWords();
   const [confirming, setConfirming] = useState(false);
   const [redeem, { isLoading, isSuccess, error, reset }] = useRedeemVoucherMutation();
   const { code, month, prize, redeemed } = voucher;
@@ -30,7 +29,7 @@ function VoucherTicket({ voucher, onOvertaken, onDone }: TicketProps): ReactElem
   const confirm = async (): Promise<void> => {
     const outcome = await redeem(code);
     if (outcome.data) setConfirming(false);
-    else if (refusalOf(outcome.error)?.code === 'voucher_redeemed') onOvertaken();
+    else if (refusalOf(outcome.error, 'voucher_redeemed')) onOvertaken();
   };
   const cancel = (): void => {
     reset();
@@ -38,38 +37,44 @@ function VoucherTicket({ voucher, onOvertaken, onDone }: TicketProps): ReactElem
   };
 
   return (
-    <section className={styles.voucher} aria-label={words.voucher}>
+    <section className={styles.voucher} aria-label={t('vouchers.voucher')}>
       <div>
-        <p className="soft">{words.wonIn(formatMonth(month))}</p>
+        <p className="soft">{t('vouchers.wonIn', { month: formatMonth(month) })}</p>
         <h2>{prize}</h2>
         <p className={styles.code}>{code}</p>
       </div>
       <div className="stack">
         {redeemed ? (
-          <Notice tone="bad" title={words.used}>
-            {words.usedBy(redeemed.by, formatMoment(redeemed.at))}
+          <Notice tone="bad" title={t('vouchers.used')}>
+            {t('vouchers.usedBy', { by: redeemed.by, moment: formatMoment(redeemed.at) })}
           </Notice>
         ) : (
-          <Notice tone={isSuccess ? 'good' : 'plain'} title={isSuccess ? words.redeemed : words.valid} />
+          <Notice
+            tone={isSuccess ? 'good' : 'plain'}
+            title={isSuccess ? t('vouchers.redeemed') : t('vouchers.valid')}
+          />
         )}
         {redeemed || isSuccess ? (
-          <Button onClick={onDone}>{words.next}</Button>
+          <Button key="next" autoFocus={isSuccess} onClick={onDone}>
+            {t('vouchers.next')}
+          </Button>
         ) : (
           <Button variant="primary" onClick={() => setConfirming(true)}>
-            {words.redeem}
+            {t('vouchers.redeem')}
           </Button>
         )}
       </div>
       {confirming && (
         <ConfirmDialog
-          title={words.confirmTitle}
-          confirmLabel={words.redeem}
+          title={t('vouchers.confirmTitle')}
+          confirmLabel={t('vouchers.redeem')}
           busy={isLoading}
           error={error}
           onConfirm={confirm}
           onCancel={cancel}
         >
-          <p>{words.confirmBody(prize)}</p>
+          <p>{t('vouchers.confirmBody', { prize })}</p>
+          {Boolean(error) && !refusalOf(error) && <Notice tone="warn">{t('vouchers.unsure')}</Notice>}
         </ConfirmDialog>
       )}
     </section>
@@ -77,9 +82,10 @@ function VoucherTicket({ voucher, onOvertaken, onDone }: TicketProps): ReactElem
 }
 
 export function VouchersScreen(): ReactElement {
+  const { t } = useWords();
   const [check, { data: voucher, error, isLoading, requestId, reset: forget }] = useCheckVoucherMutation();
-  const form = useForm({ resolver: zodResolver(VoucherInput), defaultValues: { code: '' } });
-  const unknown = refusalOf(error)?.status === 404;
+  const form = useCheckedForm({ resolver: resolverOf(VoucherInput), defaultValues: { code: '' } });
+  const unknown = refusalOf(error, 'not_found');
 
   const startOver = (): void => {
     forget();
@@ -88,23 +94,23 @@ export function VouchersScreen(): ReactElement {
   };
 
   return (
-    <Page title={strings.common.nav.vouchers} description={words.description}>
+    <Page title={t('common.nav.vouchers')} description={t('vouchers.description')}>
       <div className={styles.column}>
         <form className={styles.form} noValidate onSubmit={form.handleSubmit(({ code }) => check(code))}>
           <TextField
-            label={words.code}
-            hint={words.codeHint}
-            placeholder={words.placeholder}
+            label={t('vouchers.code')}
+            hint={t('vouchers.codeHint')}
+            placeholder="XXXX-XXXX-XXXX"
             autoFocus
             autoCapitalize="characters"
             autoCorrect="off"
             spellCheck={false}
-            error={form.formState.errors.code?.message ?? (unknown ? words.unknown : undefined)}
+            error={form.formState.errors.code?.message ?? (unknown ? t('vouchers.unknown') : undefined)}
             // A result never stays beside a code that it does not belong to.
             {...form.register('code', { onChange: forget })}
           />
           <Button type="submit" variant={voucher ? 'secondary' : 'primary'} busy={isLoading}>
-            {words.check}
+            {t('vouchers.check')}
           </Button>
         </form>
         {!unknown && <FailureNotice error={error} />}

@@ -1,1 +1,28 @@
-export const feedback = {} as const;
+export const feedback = {
+  scores: 'Scores by month',
+  scoresHint: 'The mean answer, from 1 (worst) to 5 (best). Lines are drawn from {{lowest}} to 5.',
+  question: 'Question',
+  questions: {
+    result: 'Cut result',
+    speed: 'Speed',
+    manner: 'Staff manner',
+    cleanliness: 'Cleanliness',
+    return: 'Would return',
+  },
+  up: '▲ Up {{points}}',
+  down: '▼ Down {{points}}',
+  same: 'About the same',
+  hiddenCell: 'Hidden',
+  hidden: '{{month}} is hidden.',
+  whyHidden:
+    'A month shows once it has ended and {{people}} or more people have answered, so that nobody can be recognised.',
+  comments: 'Comments',
+  commentsHint: 'Anonymous, and in no particular order.',
+  month: 'Month',
+  monthOption_one: '{{month}} ({{count}} comment)',
+  monthOption_other: '{{month}} ({{count}} comments)',
+  noComments: 'Nobody left a comment in this month.',
+  showMore: 'Show more',
+  empty: 'No feedback to show yet',
+  emptyBecause: '{{month}} is hidden, and so are the months before it.',
+} as const;

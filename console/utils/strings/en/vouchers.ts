@@ -1,1 +1,18 @@
-export const vouchers = {} as const;
+export const vouchers = {
+  description: 'Check a winner’s code, then redeem it as you hand over the prize.',
+  code: 'Voucher code',
+  codeHint: 'On the customer’s stamp sheet. Dashes and capitals do not matter.',
+  check: 'Check',
+  unknown: 'No voucher has this code. Compare it with the customer’s screen.',
+  voucher: 'Voucher',
+  wonIn: 'Won in the draw for {{month}}',
+  valid: 'Valid, and not used yet',
+  redeem: 'Redeem',
+  confirmTitle: 'Redeem this voucher?',
+  confirmBody: 'The prize is “{{prize}}”. A voucher can be redeemed only once.',
+  unsure: 'It may have gone through. Press Redeem again to find out: it cannot be used twice.',
+  redeemed: 'Redeemed. Hand over the prize.',
+  used: 'Already redeemed',
+  usedBy: 'By {{by}} on {{moment}}.',
+  next: 'Check another',
+} as const;
