@@ -2,12 +2,12 @@ import { applicationDefault, initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { Agent } from 'node:https';
 import { firebaseImageStore } from '../adapters/firebaseImageStore.ts';
-import { firebaseIdentity, withSocketDeadline, type IdentityProvider } from '../adapters/identity.ts';
+import { firebaseIdentity, withSocketDeadline } from '../adapters/identity.ts';
 import { nominatim } from '../adapters/nominatim.ts';
 import { buildApp } from '../app.ts';
 import { UsageError } from '../cli/usageError.ts';
 import { systemClock } from '../clock.ts';
-import type { Api } from '../context.ts';
+import type { Api, Dependencies } from '../context.ts';
 import { withoutQueryValues } from '../db/errors.ts';
 import { openPostgres } from '../db/postgres.ts';
 import { closeOnExit, refuseAddress } from './lifecycle.ts';
@@ -21,8 +21,8 @@ function refuseDatabase(error: NodeJS.ErrnoException): never {
   throw new UsageError(`Cannot use the database that DATABASE_URL names: ${reason}`);
 }
 
-/** Runs the product on PostgreSQL and Firebase. Only code, never a setting, can supply another `identity`. */
-export async function serve(settings: Settings, identity?: IdentityProvider): Promise<Api> {
+/** Runs the product on PostgreSQL and Firebase. Only code, never a setting, can put stand-ins in Firebase's place. */
+export async function serve(settings: Settings, standIns?: Pick<Dependencies, 'identity' | 'images'>): Promise<Api> {
   keepHeapTight();
   const { DATABASE_URL, DATABASE_POOL_SIZE, HOST, PORT } = settings;
   const database = await openPostgres(DATABASE_URL, { poolSize: DATABASE_POOL_SIZE }).catch(refuseDatabase);
@@ -36,7 +36,7 @@ export async function serve(settings: Settings, identity?: IdentityProvider): Pr
     {
       db: database.db,
       clock: systemClock,
-      identity: identity ?? firebaseIdentity(getAuth(firebase)),
+      identity: firebaseIdentity(getAuth(firebase)),
       adminEmails: settings.ADMIN_EMAILS,
       images: firebaseImageStore(firebase, settings.FIREBASE_STORAGE_BUCKET),
       geocoder: nominatim({
@@ -44,6 +44,7 @@ export async function serve(settings: Settings, identity?: IdentityProvider): Pr
         userAgent: `${PRODUCT.name}/${PRODUCT.version} (${settings.NOMINATIM_CONTACT})`,
         countryCodes: settings.NOMINATIM_COUNTRY_CODES ?? [],
       }),
+      ...standIns,
     },
     options,
   );
