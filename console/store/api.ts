@@ -83,7 +83,7 @@ const baseQuery: BaseQueryFn<string | Request, unknown, Failure> = (args, queryA
 /** The one API. Each feature adds its endpoints with `injectEndpoints`. */
 export const api = createApi({
   baseQuery,
-  tagTypes: ['Me', 'Stores', 'Models', 'Draws', 'Roles', 'FeedKeys'],
+  tagTypes: ['Me', 'Stores', 'Models', 'Draws', 'Roles', 'FeedKeys', 'Desk'],
   refetchOnReconnect: true,
   refetchOnMountOrArgChange: 30,
   endpoints: () => ({}),

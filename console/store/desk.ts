@@ -1,24 +1,36 @@
 import { createSlice, type PayloadAction, type ThunkAction, type UnknownAction } from '@reduxjs/toolkit';
-import type { LiveCount, LiveInput, LiveList } from '#domain/api/waits';
+import { toFailure, type Failure } from '#domain/api/failure';
+import type { DeskView, LiveInput, LiveList } from '#domain/api/waits';
 import { SECOND_MS } from '#domain/time';
-import { failureMessage } from '../utils/failure';
 import { api, type Services } from './api';
 import type { RootState } from './createStore';
-import { accountChanged } from './session';
+import { subjectSettled } from './toasts';
 
 /** Short, so that staff learn of a lost entry while they are still at the desk. */
 const ENTRY_TIMEOUT_MS = 6 * SECOND_MS;
 
+/** `asOf` is by this page's own clock. */
+type DatedView = DeskView & { asOf: number };
+
 export const deskApi = api.injectEndpoints({
   endpoints: (build) => ({
     allCounts: build.query<LiveList, void>({ query: () => 'live' }),
-    count: build.query<LiveCount, string>({
-      query: (storeId) => `stores/${storeId}/live`,
+    deskView: build.query<DatedView, string>({
+      async queryFn(storeId, _api, _options, send) {
+        const asOf = performance.now();
+        const { data, error } = await send(`operator/stores/${storeId}/live`);
+        return error ? { error } : { data: { ...(data as DeskView), asOf } };
+      },
       // A slow poll must not undo the entry that was accepted while it travelled.
-      merge: (known, polled) => ((polled.updatedAt ?? '') < (known.updatedAt ?? '') ? known : polled),
+      merge: (known, polled) => (polled.asOf < known.asOf ? known : polled),
+      providesTags: ['Desk'],
       keepUnusedDataFor: 0,
     }),
-    sendCount: build.mutation<LiveCount, LiveInput & { storeId: string }>({
+    disconnectStore: build.mutation<void, string>({
+      query: (storeId) => ({ url: `operator/stores/${storeId}/feed`, method: 'DELETE' }),
+      invalidatesTags: ['Desk'],
+    }),
+    sendCount: build.mutation<DeskView, LiveInput & { storeId: string }>({
       query: ({ storeId, ...body }) => ({
         url: `operator/stores/${storeId}/live`,
         method: 'PUT',
@@ -29,14 +41,15 @@ export const deskApi = api.injectEndpoints({
   }),
 });
 
-export const { useAllCountsQuery, useCountQuery } = deskApi;
+export const { useAllCountsQuery, useDeskViewQuery, useDisconnectStoreMutation } = deskApi;
+
+export type Count = Pick<LiveInput, 'waiting' | 'cutting'>;
 
 /** A count that the server has not accepted yet. */
-export interface Entry {
-  waiting: number;
+export interface Entry extends Count {
   sequence: number;
   /** Why it did not arrive. Absent while it is on its way. */
-  problem?: string;
+  problem?: Failure;
 }
 
 interface Desk {
@@ -49,19 +62,24 @@ export const desk = createSlice({
   name: 'desk',
   initialState: (): Desk => ({ id: crypto.randomUUID(), lastSequence: 0, entries: {} }),
   reducers: {
-    entered(state, { payload }: PayloadAction<{ storeId: string; waiting: number }>) {
-      state.entries[payload.storeId] = { waiting: payload.waiting, sequence: ++state.lastSequence };
+    entered(state, { payload: { storeId, waiting, cutting } }: PayloadAction<Count & { storeId: string }>) {
+      state.entries[storeId] = {
+        waiting,
+        cutting: cutting ?? state.entries[storeId]?.cutting,
+        sequence: ++state.lastSequence,
+      };
     },
     arrived(state, { payload: storeId }: PayloadAction<string>) {
       delete state.entries[storeId];
     },
-    lost(state, { payload }: PayloadAction<{ storeId: string; problem: string }>) {
+    lost(state, { payload }: PayloadAction<{ storeId: string; problem: Failure }>) {
       const entry = state.entries[payload.storeId];
       if (entry) entry.problem = payload.problem;
     },
   },
-  extraReducers: (builder) => builder.addCase(accountChanged, (state) => ({ ...state, entries: {} })),
 });
+
+export const deskSubject = (storeId: string): string => `desk ${storeId}`;
 
 /**
  * Sends one request at a time, and then only the latest of the taps made meanwhile. A request that timed out may
@@ -70,24 +88,31 @@ export const desk = createSlice({
  */
 export function enterCount(
   storeId: string,
-  waiting: number,
+  count: Count,
 ): ThunkAction<Promise<Entry | undefined>, RootState, Services, UnknownAction> {
   return async (dispatch, getState) => {
     const latest = (): Entry | undefined => getState().desk.entries[storeId];
     const before = latest();
-    dispatch(desk.actions.entered({ storeId, waiting }));
+    dispatch(desk.actions.entered({ storeId, ...count }));
     if (before && !before.problem) return undefined;
 
     for (let entry = latest(); entry && !entry.problem; entry = latest()) {
       const { data, error } = await dispatch(
         deskApi.endpoints.sendCount.initiate(
-          { storeId, waiting: entry.waiting, entry: { desk: getState().desk.id, sequence: entry.sequence } },
+          {
+            storeId,
+            waiting: entry.waiting,
+            cutting: entry.cutting,
+            entry: { desk: getState().desk.id, sequence: entry.sequence },
+          },
           { track: false },
         ),
       );
-      if (data) dispatch(deskApi.util.updateQueryData('count', storeId, () => data));
+      if (data)
+        dispatch(deskApi.util.updateQueryData('deskView', storeId, () => ({ ...data, asOf: performance.now() })));
       if (latest()?.sequence !== entry.sequence) continue;
-      dispatch(data ? desk.actions.arrived(storeId) : desk.actions.lost({ storeId, problem: failureMessage(error) }));
+      dispatch(data ? desk.actions.arrived(storeId) : desk.actions.lost({ storeId, problem: toFailure(error) }));
+      if (data) dispatch(subjectSettled(deskSubject(storeId)));
     }
     return latest();
   };

@@ -57,3 +57,13 @@ export async function loseNextReply(page: Page, path: string): Promise<void> {
     };
   }, path);
 }
+
+/** Types by a Japanese input method, and confirms the conversion with Enter, as both Chrome and Safari report it. */
+export async function typeAndConvert(page: Page, text: string): Promise<void> {
+  const input = await page.context().newCDPSession(page);
+  const enter = { type: 'keyDown', key: 'Enter', code: 'Enter', text: '\r', windowsVirtualKeyCode: 229 } as const;
+  await input.send('Input.imeSetComposition', { text, selectionStart: text.length, selectionEnd: text.length });
+  await input.send('Input.dispatchKeyEvent', enter);
+  await input.send('Input.insertText', { text });
+  await input.send('Input.dispatchKeyEvent', enter);
+}

@@ -1,9 +1,20 @@
 import type { Page, Route } from '@playwright/test';
+import { sameHoursEveryDay } from '#domain/openHours';
 import { MINUTE_MS } from '#domain/time';
 import { createStore, expect, expectAccessible, setLiveCount, test, type Demo } from '../support/index.ts';
-import { button, choose, field, makeStaff, signIn, SIZES, tab } from './console.ts';
+import { review } from './review.ts';
+import { button, choose, field, makeStaff, signIn, SIZES, tab, typeAndConvert } from './console.ts';
 
-const ENTRIES = '**/operator/stores/*/live';
+const LIVE = '**/operator/stores/*/live';
+
+/** Takes the desk's entries, and lets its polls through. */
+async function holdEntries(page: Page, most = Infinity): Promise<Route[]> {
+  const held: Route[] = [];
+  await page.route(LIVE, (route) =>
+    route.request().method() === 'PUT' && held.length < most ? void held.push(route) : route.fallback(),
+  );
+  return held;
+}
 
 test.use({ viewport: SIZES.tablet, hasTouch: true });
 
@@ -51,17 +62,26 @@ test("the count ages by the server's clock, and Still correct renews it", async 
   await demo.advanceClock(20 * MINUTE_MS);
   await page.clock.fastForward(11_000);
   await expect(page.getByText(/Updated 20 minutes ago.*may be out of date/)).toBeVisible();
-  await expectAccessible(page);
+  const panelColour = () => page.locator('form').evaluate((panel) => getComputedStyle(panel).backgroundColor);
+  expect(await panelColour()).toBe(
+    await page
+      .getByRole('status')
+      .first()
+      .evaluate((amber) => getComputedStyle(amber).backgroundColor),
+  );
+  const amber = await panelColour();
+  await expect(button(page, 'Remove a stylist')).toBeDisabled();
+  await review(page, 'desk-stale');
 
   await button(page, 'Still correct').tap();
   await expect(page.getByText('Updated just now.')).toBeVisible();
+  expect(await panelColour()).not.toBe(amber);
   await expect(field(page, 'People waiting')).toHaveValue('3');
 });
 
 test('quick taps on a slow line go out in order, and the last one stands', async ({ page, demo }) => {
   const { served } = await openDesk(page, demo, 0);
-  const held: Route[] = [];
-  await page.route(ENTRIES, (route) => void held.push(route));
+  const held = await holdEntries(page);
   await button(page, 'One more').click({ clickCount: 9 });
   await button(page, 'One fewer').tap();
   await expect(field(page, 'People waiting')).toHaveValue('8');
@@ -77,14 +97,13 @@ test('quick taps on a slow line go out in order, and the last one stands', async
 
 test('an entry that was given up on, and arrives after a later one, changes nothing', async ({ page, demo }) => {
   const { served } = await openDesk(page, demo, 0);
-  await page.route(ENTRIES, () => {}, { times: 1 });
-  const stuck = page.waitForRequest(ENTRIES);
+  const stuck = await holdEntries(page, 1);
   await button(page, 'Set to 2').tap();
   await expect(page.getByRole('alert')).toContainText('Your count of 2 did not arrive');
   await button(page, 'Set to 9').tap();
   await expect(page.getByText('Customers see 9 waiting')).toBeVisible();
 
-  const late = await page.request.fetch(await stuck);
+  const late = await page.request.fetch(stuck[0]!.request());
   expect(await late.json()).toMatchObject({ waiting: 9 });
   expect(await served()).toBe(9);
 });
@@ -98,7 +117,7 @@ test('a slow poll does not undo a newer entry', async ({ page, demo }) => {
       const response = await route.fetch();
       resolve(() => route.fulfill({ response }));
     };
-    void page.route(/\d\/stores\/[^/]+\/live$/, hold, { times: 1 }).then(() => page.clock.fastForward(11_000));
+    void page.route(LIVE, hold, { times: 1 }).then(() => page.clock.fastForward(11_000));
   });
   const deliver = await polled;
   await button(page, 'One more').tap();
@@ -132,28 +151,122 @@ test('an entry that did not arrive is said plainly, moves no button, and can be 
   await expect(page.getByRole('alert')).toBeHidden();
 });
 
-test('an entry lost after leaving the desk is reported on the other page', async ({ page, demo }) => {
+test('an entry lost after leaving the desk is reported on the other page, until it is sent again', async ({
+  page,
+  demo,
+}) => {
   const { store } = await openDesk(page, demo, 3);
-  const held: Route[] = [];
-  await page.route(ENTRIES, (route) => void held.push(route));
+  const held = await holdEntries(page);
   await button(page, 'One more').tap();
   await tab(page, 'Vouchers').tap();
   await expect(field(page, 'Voucher code')).toBeVisible();
   await held[0]!.abort();
   await expect(page.getByRole('alert')).toContainText(`Your count of 4 for ${store.name} did not arrive`);
+
+  await page.unroute(LIVE);
+  await tab(page, 'Desk').tap();
+  await button(page, 'Send again').tap();
+  await expect(page.getByText('Customers see 4 waiting')).toBeVisible();
+  await expect(page.getByRole('alert')).toBeHidden();
 });
 
 test('staff of several stores choose among their own, and the tablet remembers', async ({ page, demo }) => {
   const own = [await createStore(demo, { name: 'Ebisu' }), await createStore(demo, { name: 'Meguro' })];
   await createStore(demo, { name: 'Not theirs' });
   await setLiveCount(demo, own[1]!, 11);
-  await signIn(page, demo, '', await makeStaff(demo, 'both@example.com', own));
+  await signIn(page, demo, 'desk', await makeStaff(demo, 'both@example.com', own));
   await expect(page.getByText('Choose a store')).toBeVisible();
   await page.getByRole('combobox', { name: 'Store' }).tap();
-  await expect(page.getByRole('option')).toHaveText([/Ebisu/, /Meguro/]);
+  await expect(page.getByRole('listbox').getByRole('option')).toHaveText([/Ebisu/, /Meguro/]);
   await expectAccessible(page);
   await choose(page, 'Store', 'meg');
 
-  await page.goto('/console/');
+  await page.goto('/console/desk');
   await expect(field(page, 'People waiting')).toHaveValue('11');
+});
+
+test('a desk whose store is taken away says so and stops, and an added store appears', async ({ page, demo }) => {
+  const [taken, kept, added] = [await createStore(demo), await createStore(demo), await createStore(demo)];
+  await page.clock.install();
+  await signIn(page, demo, `desk?store=${taken.id}`, await makeStaff(demo, 'moved@example.com', [taken, kept]));
+  await expect(page.getByText('No count yet')).toBeVisible();
+
+  await makeStaff(demo, 'moved@example.com', [kept]);
+  await button(page, 'Set to 5').tap();
+  await expect(page.getByRole('alert')).toContainText('This store is no longer one of yours');
+  await tab(page, 'Desk').tap();
+  await expect(page.getByRole('alert')).toContainText('This store is no longer one of yours');
+  await expect(field(page, 'People waiting')).toBeHidden();
+  await review(page, 'desk-taken-away');
+
+  await makeStaff(demo, 'moved@example.com', [kept, added]);
+  await page.clock.fastForward(11_000);
+  await choose(page, 'Store', added.name);
+  await expect(page.getByText('No count yet')).toBeVisible();
+  expect((await demo.call('GET', `/stores/${kept.id}/live`)).waiting).toBeNull();
+});
+
+test('the desk says what customers see: minutes by the stylists at work, Closed, or nothing', async ({
+  page,
+  demo,
+}) => {
+  await page.clock.install();
+  const { store } = await openDesk(page, demo, 9);
+  const status = page.getByRole('status').first();
+  const showsWhatIsServed = async (cutting: number | null) => {
+    const served = () => demo.call('GET', `/stores/${store.id}/live`);
+    await expect.poll(served).toMatchObject({ waiting: 9, cutting });
+    const { minutes } = await served();
+    await expect(status).toContainText(`Customers see 9 waiting About ${minutes.low}–${minutes.high} min`);
+  };
+  await showsWhatIsServed(null);
+  await button(page, 'Remove a stylist').click({ clickCount: 2 });
+  await showsWhatIsServed(2);
+  await review(page, 'desk-minutes');
+
+  for (const [change, seen] of [
+    [{ openHours: { weekly: sameHoursEveryDay([]) } }, 'Customers see “Closed”'],
+    [{ active: false }, 'Customers do not see this store'],
+  ] as const) {
+    await demo.asAdmin('PUT', `/operator/stores/${store.id}`, { body: { ...store, version: undefined, ...change } });
+    await page.clock.fastForward(11_000);
+    await expect(status).toContainText(seen);
+    await expect(status).not.toContainText(/waiting|About/);
+  }
+});
+
+test('the screen stays awake at the desk, and only there', async ({ page, demo }) => {
+  await page.addInitScript(`window.locks = 0;
+    navigator.wakeLock.request = async () => (locks++, { release: async () => void locks-- });`);
+  await openDesk(page, demo, 1);
+  await expect.poll(() => page.evaluate('locks')).toBe(1);
+  await tab(page, 'Vouchers').tap();
+  await expect.poll(() => page.evaluate('locks')).toBe(0);
+});
+
+test('a store box lists codes in order, takes an exact one first, and waits for Japanese input', async ({
+  page,
+  demo,
+}) => {
+  const codes = ['114', '10', '14', '9', '2'];
+  const own = [];
+  for (const code of codes)
+    own.push(await createStore(demo, { code, name: code === '2' ? '市ヶ谷' : 'Branch', address: '' }));
+  await signIn(page, demo, 'desk', await makeStaff(demo, 'codes@example.com', own));
+  const box = page.getByRole('combobox', { name: 'Store' });
+  await box.tap();
+  await expect(page.getByRole('listbox').getByRole('option')).toHaveText([/ 2$/, / 9$/, / 10$/, / 14$/, / 114$/]);
+  await box.fill('14');
+  await box.press('Enter');
+  await expect(page.getByText('Branch · 14')).toBeVisible();
+  await box.fill('114');
+  await box.press('Tab');
+  await expect(page.getByText('Branch · 114')).toBeVisible();
+
+  await box.fill('');
+  await typeAndConvert(page, '市ケ谷');
+  await expect(page.getByRole('listbox').getByRole('option')).toHaveText([/市ヶ谷/]);
+  await expect(page.getByText('Branch · 114')).toBeVisible();
+  await box.press('Enter');
+  await expect(page.getByText('市ヶ谷 · 2')).toBeVisible();
 });

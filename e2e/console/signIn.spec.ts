@@ -101,3 +101,46 @@ test('a refresh that cannot reach Firebase signs nobody out', async ({ page, dem
   await button(page, 'Try again').click();
   await expect(page.getByRole('table', { name: 'Activity' }).or(heading(page, 'No activity yet'))).toBeVisible();
 });
+
+test('an edit left in one tab is not handed to the next operator who signs in from another', async ({
+  page,
+  context,
+  demo,
+}) => {
+  const store = await createStore(demo);
+  await demo.asAdmin('PUT', '/operator/roles/second@example.com', { body: { role: 'admin' } });
+  await signIn(page, demo, `stores/${store.id}`);
+  await field(page, 'Name').fill('Typed by the first admin');
+
+  const otherTab = await context.newPage();
+  await otherTab.goto('/console/vouchers');
+  await button(otherTab, 'Sign out').click();
+  await expect(heading(page, 'Sign in')).toBeVisible();
+  await otherTab.goto(await askForLink(otherTab, demo, 'second@example.com'));
+  await expect(field(page, 'Name')).toHaveValue(store.name);
+  await expect(page.getByText('second@example.com')).toBeVisible();
+});
+
+test.describe('in a Japanese browser', () => {
+  test.use({ locale: 'ja-JP' });
+
+  test('the email is asked for in Japanese, and a choice of language applies at once and is kept', async ({ page }) => {
+    await page.goto('/console/');
+    await expect(page.locator('html')).toHaveAttribute('lang', 'ja');
+    await field(page, 'メールアドレス').fill(ADMIN_EMAIL);
+    const asked = page.waitForRequest((request) => request.method() === 'POST' && /sendOobCode/.test(request.url()));
+    await button(page, 'ログイン用リンクを送信').click();
+    expect(await (await asked).headerValue('x-firebase-locale')).toBe('ja');
+
+    await button(page, 'リンクを再発行する').click();
+    await field(page, 'メールアドレス').fill('half typed');
+    await page.keyboard.press('Enter');
+    await expect(page.getByRole('alert')).toContainText('メールアドレスを正しく入力してください');
+    await field(page, '表示言語').selectOption('English');
+    await expect(page.getByRole('alert')).toContainText('Enter an email address');
+    await expect(field(page, 'Email address')).toHaveValue('half typed');
+    await page.reload();
+    await expect(heading(page, 'Sign in')).toBeVisible();
+    await expect(page.locator('html')).toHaveAttribute('lang', 'en');
+  });
+});

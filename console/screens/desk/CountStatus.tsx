@@ -1,55 +1,58 @@
 import type { ReactElement } from 'react';
-import type { Store } from '#domain/api/stores';
-import type { LiveCount } from '#domain/api/waits';
-import { isStale } from '#domain/liveWait';
-import { isOpenAt } from '#domain/openHours';
-import { storeWallClock } from '#domain/time';
-import { Notice } from '../../components/Notice';
+import type { DeskView } from '#domain/api/waits';
+import { Notice, type Tone } from '../../components/Notice';
 import type { Entry } from '../../store/desk';
-import { useServerNow } from '../../store/hooks';
+import { failureMessage } from '../../utils/failure';
 import { formatAge } from '../../utils/format';
-import { strings } from '../../utils/strings';
+import { useWords } from '../../utils/strings';
+import { minutesText, type Seen } from './customerView';
+import styles from './Desk.module.css';
 
-const words = strings.desk;
+const TONES: Record<Seen, Tone> = {
+  live: 'good',
+  stale: 'warn',
+  beforeOpening: 'warn',
+  inactive: 'warn',
+  uncounted: 'plain',
+  closed: 'plain',
+  entryClosed: 'plain',
+};
 
 interface Props {
-  store: Store;
-  live: LiveCount;
+  view: DeskView;
+  seen: Seen;
   entry: Entry | undefined;
   refreshing: boolean;
-}
-
-function Delivery({ live: { waiting, updatedAt }, entry, refreshing, now }: Props & { now: number }): ReactElement {
-  if (entry?.problem) {
-    return (
-      <Notice key="lost" tone="bad" title={words.lost(entry.waiting)}>
-        {waiting !== null && `${words.shown(waiting)}.`} {entry.problem}
-      </Notice>
-    );
-  }
-  if (waiting === null || updatedAt === null) {
-    return <Notice title={words.noCount}>{entry ? words.sending : words.noCountHint}</Notice>;
-  }
-  if (entry) return <Notice title={words.shown(waiting)}>{words.sending}</Notice>;
-
-  const warning = refreshing ? isStale(updatedAt, now) && words.stale : words.notRefreshing;
-  return (
-    <Notice tone={warning ? 'warn' : 'good'} title={words.shown(waiting)}>
-      {words.updated(formatAge(now - Date.parse(updatedAt)))} {warning}
-    </Notice>
-  );
+  now: number;
 }
 
 /** What customers see, how old it is, and whether the last entry got there. */
-export function CountStatus(props: Props): ReactElement {
-  const { store } = props;
-  const now = useServerNow();
+export function CountStatus({ view, seen, entry, refreshing, now }: Props): ReactElement {
+  const { t } = useWords();
+  const { waiting, updatedAt, minutes } = view;
+  const title =
+    seen === 'live' || seen === 'stale' ? t('desk.seen.count', { count: waiting ?? 0 }) : t(`desk.seen.${seen}`);
+
+  if (entry?.problem) {
+    const onlyStylists = entry.cutting !== undefined && entry.waiting === waiting;
+    return (
+      <Notice
+        key="lost"
+        tone="bad"
+        title={onlyStylists ? t('desk.lostCutting') : t('desk.lost', { count: entry.waiting })}
+      >
+        {t('desk.lostWhy', { seen: title, reason: failureMessage(entry.problem) })}
+      </Notice>
+    );
+  }
+  if (entry) return <Notice title={title}>{t('desk.sending')}</Notice>;
+
+  const why = refreshing ? seen : 'notRefreshing';
   return (
-    <>
-      <Delivery {...props} now={now} />
-      <p className="caption">
-        {isOpenAt(store.openHours, storeWallClock(store, now)) ? words.open(store.seats) : words.closed}
-      </p>
-    </>
+    <Notice tone={refreshing ? TONES[seen] : 'warn'} title={title}>
+      {seen === 'live' && minutes && <p className={styles.minutes}>{minutesText(minutes, t)}</p>}
+      {updatedAt && <p>{t('desk.updated', { age: formatAge(now - Date.parse(updatedAt)) })} </p>}
+      {why !== 'live' && <p>{t(`desk.why.${why}`)}</p>}
+    </Notice>
   );
 }

@@ -5,10 +5,10 @@ import { LIMITS } from '#domain/limits';
 import { Button } from '../../components/Button';
 import { FieldError } from '../../components/Field';
 import { parseNumber } from '../../utils/format';
-import { strings } from '../../utils/strings';
+import { useWords } from '../../utils/strings';
+import { issueMessage } from '../../utils/validation';
 import styles from './Desk.module.css';
 
-const words = strings.desk;
 const SHORTCUTS = Array.from({ length: 12 }, (_, count) => count);
 
 interface Props {
@@ -21,10 +21,12 @@ interface Props {
 }
 
 export function Counter({ value, lost, onEnter, children }: Props): ReactElement {
+  const { t } = useWords();
   const id = useId();
   const [typed, setTyped] = useState<string | null>(null);
   const parsed = Waiting.safeParse(typed === null ? value : parseNumber(typed));
-  const error = typed?.trim() ? parsed.error?.issues[0]?.message : undefined;
+  const issue = typed?.trim() ? parsed.error?.issues[0] : undefined;
+  const error = issue && issueMessage(issue);
   const shown = parsed.data ?? value;
 
   const enter = (waiting: number): void => {
@@ -36,7 +38,7 @@ export function Counter({ value, lost, onEnter, children }: Props): ReactElement
     if (parsed.success) enter(parsed.data);
     else setTyped(null);
   };
-  const action = typed === null ? words.stillCorrect : words.send;
+  const action = typed === null ? t('desk.stillCorrect') : t('desk.send');
 
   return (
     <>
@@ -47,11 +49,12 @@ export function Counter({ value, lost, onEnter, children }: Props): ReactElement
           if (parsed.success) enter(parsed.data);
         }}
       >
-        <label htmlFor={id}>{words.waiting}</label>
+        <label htmlFor={id}>{t('desk.waiting')}</label>
         <div className={styles.stepper}>
           <Button
+            repeats
             icon={Minus}
-            aria-label={words.fewer}
+            aria-label={t('desk.fewer')}
             disabled={shown === 0}
             onClick={() => enter(Math.max((shown ?? 0) - 1, 0))}
           />
@@ -70,28 +73,29 @@ export function Counter({ value, lost, onEnter, children }: Props): ReactElement
             onBlur={leaveField}
           />
           <Button
+            repeats
             icon={Plus}
-            aria-label={words.more}
+            aria-label={t('desk.more')}
             disabled={shown === LIMITS.waiting}
             onClick={() => enter((shown ?? 0) + 1)}
           />
         </div>
         <div id={`${id}-note`} className="caption">
-          {error ? <FieldError>{error}</FieldError> : words.typeHint}
+          {error ? <FieldError>{error}</FieldError> : t('desk.typeHint')}
         </div>
         <div className={styles.stub}>
           <Button type="submit" variant="primary" icon={lost || typed ? Send : Check} disabled={!parsed.success}>
-            {lost && typed === null ? words.sendAgain : action}
+            {lost && typed === null ? t('desk.sendAgain') : action}
           </Button>
         </div>
       </form>
       <div className={styles.status}>{children}</div>
       <div className={styles.shortcuts} role="group" aria-labelledby={`${id}-shortcuts`}>
-        <p id={`${id}-shortcuts`}>{words.shortcuts}</p>
+        <p id={`${id}-shortcuts`}>{t('desk.shortcuts')}</p>
         {SHORTCUTS.map((count) => (
           <Button
             key={count}
-            aria-label={words.setTo(count)}
+            aria-label={t('desk.setTo', { count })}
             aria-pressed={count === value}
             onClick={() => enter(count)}
           >

@@ -1,10 +1,13 @@
 .desk {
   display: grid;
-  grid-template: 'ticket status' 10rem 'ticket shortcuts' 1fr / minmax(0, 3fr) minmax(0, 2fr);
+  grid-template: 'ticket status' minmax(10rem, auto) 'ticket shortcuts' 1fr 'stylists feed' auto / minmax(
+      0,
+      3fr
+    ) minmax(0, 2fr);
   gap: 16px 24px;
 
   @media (width < 60em) {
-    grid-template: 'ticket' 'status' minmax(7.5rem, auto) 'shortcuts' / minmax(0, 1fr);
+    grid-template: 'ticket' 'status' minmax(7.5rem, auto) 'shortcuts' 'stylists' 'feed' / minmax(0, 1fr);
   }
 }
 
@@ -19,6 +22,13 @@
   border-radius: var(--cardRadius);
   background: var(--card);
   container-type: inline-size;
+
+  [data-stale='true'] > & {
+    border-color: var(--warn);
+    outline: 3px solid var(--warn);
+    outline-offset: -3px;
+    background: var(--warnSoft);
+  }
 
   & label {
     font: var(--heading);
@@ -84,11 +94,40 @@
 .status {
   display: grid;
   grid-area: status;
-  grid-template-rows: 1fr auto;
-  gap: 8px;
 
   & strong {
     font: var(--heading);
+  }
+}
+
+.minutes {
+  font: var(--heading);
+}
+
+.stylists {
+  grid-area: stylists;
+}
+
+.feed {
+  grid-area: feed;
+}
+
+.smallStepper {
+  display: flex;
+  align-items: center;
+  gap: 16px;
+
+  & button {
+    width: 4.5rem;
+    max-width: 30%;
+    min-height: 3.5rem;
+    font-size: 1.25rem;
+  }
+
+  & output {
+    min-width: 2ch;
+    font: var(--hero);
+    text-align: center;
   }
 }
 

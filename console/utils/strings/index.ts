@@ -1,12 +1,10 @@
 import { common } from './common';
-import { desk } from './desk';
 import { imports } from './imports';
 import { stores } from './stores';
 
 /** All of the console's wording. */
 export const strings = {
   common,
-  desk,
   imports,
   stores,
 };
