@@ -2,7 +2,7 @@ import { join } from 'node:path';
 import type { Page } from '@playwright/test';
 import sharp from 'sharp';
 import { expect, expectAccessible, PROJECT_ROOT } from '../support/index.ts';
-import { setDeviceLanguage, wordingFaults } from './wording.ts';
+import { setDeviceLanguage, wordingFaults } from '../support/wording.ts';
 
 const GALLERY = join(PROJECT_ROOT, 'build/screenshots');
 const GAP = 16;

@@ -1,9 +1,8 @@
 .desk {
   display: grid;
-  grid-template: 'ticket status' minmax(10rem, auto) 'ticket shortcuts' 1fr 'stylists feed' auto / minmax(
-      0,
-      3fr
-    ) minmax(0, 2fr);
+  grid-template:
+    'ticket status' minmax(10rem, auto) 'ticket shortcuts' 1fr 'stylists feed' auto / minmax(0, 3fr)
+    minmax(0, 2fr);
   gap: 16px 24px;
 
   @media (width < 60em) {

@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { givenText } from '../support/givenText.ts';
+import { givenText } from './givenText.ts';
 
 /** Latin letters that a Japanese screen has too: units, names, and the examples of an address and a ticket's code. */
 const ALSO_IN_JAPANESE =
@@ -59,7 +59,7 @@ function readWording(): Wording {
 }
 
 /** What is wrong with the words of a page that should be wholly in Japanese. A raw key counts as English. */
-export async function wordingFaults(page: Page): Promise<string[]> {
+export async function wordingFaults(page: Page, alsoAllowed = /(?!)/g): Promise<string[]> {
   const { texts, clipped } = await page.evaluate(readWording);
   // A screen may show one line of a text, or the first part of an address.
   const given = givenText(page.context())
@@ -68,7 +68,8 @@ export async function wordingFaults(page: Page): Promise<string[]> {
     .filter((text) => text.length > 1)
     .sort((a, b) => b.length - a.length);
   const ownPart = (text: string) => given.reduce((rest, part) => rest.replaceAll(part, ''), text);
-  const isEnglish = (text: string) => ENGLISH.test(text) && ENGLISH.test(ownPart(text).replace(ALSO_IN_JAPANESE, ''));
+  const isEnglish = (text: string) =>
+    ENGLISH.test(text) && ENGLISH.test(ownPart(text).replace(alsoAllowed, '').replace(ALSO_IN_JAPANESE, ''));
   return [
     ...new Set([
       ...texts.filter(isEnglish).map((text) => `English: ${text}`),
@@ -80,7 +81,7 @@ export async function wordingFaults(page: Page): Promise<string[]> {
   ];
 }
 
-/** As a change in the browser's settings does. The app follows, unless a language has been chosen under Me. */
+/** As a change in the browser's settings does. The page follows, unless a language has been chosen in it. */
 export async function setDeviceLanguage(page: Page, tag: string) {
   await page.evaluate((language) => {
     Object.defineProperty(navigator, 'languages', { value: [language], configurable: true });
