@@ -1,5 +1,5 @@
 import { CircleAlert, CircleCheck, Info, TriangleAlert, X } from 'lucide-react';
-import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, type ReactElement, type ReactNode } from 'react';
 import { SECOND_MS } from '#domain/time';
 import { failureMessage } from '../utils/failure';
 import { useWords } from '../utils/strings';
@@ -57,13 +57,16 @@ interface ToastsProps {
 }
 
 export function Toasts({ toasts, onDismiss }: ToastsProps): ReactElement {
-  const { t } = useWords();
+  const { t, language } = useWords();
   const fading = toasts.find(({ tone }) => tone !== 'bad')?.id;
   useEffect(() => {
     if (!fading) return undefined;
     const timer = setTimeout(() => onDismiss(fading), TOAST_MS);
     return () => clearTimeout(timer);
   }, [fading, onDismiss]);
+  // A toast is worded once. Bad news is worth keeping even in the other language.
+  const dropFading = useEffectEvent(() => fading && onDismiss(fading));
+  useEffect(() => void dropFading(), [language]);
 
   return (
     <div className={styles.toasts} aria-live="polite">

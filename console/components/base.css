@@ -22,6 +22,20 @@
   scroll-padding-block: 24px 112px;
 }
 
+/* Japanese needs more room between lines, and the signboard face has no kana. */
+:root:lang(ja) {
+  --system: system-ui, -apple-system, 'Hiragino Sans', 'Yu Gothic UI', 'Noto Sans CJK JP', Meiryo, sans-serif;
+  --title: 600 1.75rem / 2.25rem var(--sign);
+  --heading: 600 1.1875rem / 1.625rem var(--sign);
+  --body: 400 1rem / 1.5rem var(--system);
+  --caption: 400 0.8125rem / 1.25rem var(--system);
+  line-break: strict;
+
+  & :is(h1, h2, button, label) {
+    word-break: auto-phrase;
+  }
+}
+
 *,
 ::before,
 ::after {

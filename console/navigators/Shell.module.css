@@ -9,9 +9,9 @@
   top: 0;
   display: flex;
   flex-direction: column;
-  gap: 24px;
+  gap: 16px;
   height: 100dvh;
-  padding: 24px 12px 12px;
+  padding: 20px 12px 12px;
   overflow-y: auto;
   background: var(--signboard);
   color: var(--ink);
@@ -48,6 +48,11 @@
 
   &:is(:hover, :active) {
     background: color-mix(in srgb, var(--ink) 10%, transparent);
+  }
+
+  /* So that an admin's pages all fit a laptop's screen. */
+  @media (pointer: fine) {
+    min-height: 36px;
   }
 
   &[aria-current] {
@@ -102,7 +107,8 @@
     justify-content: center;
     gap: 2px;
     min-height: 3.5rem;
-    padding: 4px;
+    padding: 4px 2px;
+    text-align: center;
     font: var(--caption);
   }
 
@@ -136,7 +142,11 @@
 
   .tab,
   .language {
-    width: 4.75rem;
+    flex: none;
+    width: auto;
+    min-width: 4.25rem;
+    padding-inline: 8px;
+    white-space: nowrap;
   }
 
   .account {

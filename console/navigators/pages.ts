@@ -6,6 +6,7 @@ import { DeskScreen } from '../screens/desk/DeskScreen';
 import { DrawScreen } from '../screens/draw/DrawScreen';
 import { RulesScreen } from '../screens/draw/RulesScreen';
 import { FeedbackScreen } from '../screens/feedback/FeedbackScreen';
+import { FeedKeysScreen } from '../screens/feedKeys/FeedKeysScreen';
 import { ImportScreen } from '../screens/import/ImportScreen';
 import { ModelsScreen } from '../screens/models/ModelsScreen';
 import { PeopleScreen } from '../screens/people/PeopleScreen';
@@ -29,6 +30,7 @@ export const PAGES: ConsolePage[] = [
   { path: 'stores/new', Screen: NewStoreScreen },
   { path: 'stores/:id', Screen: StoreEditorScreen },
   { path: 'import', Screen: ImportScreen, tab: { name: 'import', icon: icons.FileUp } },
+  { path: 'feed-keys', Screen: FeedKeysScreen, tab: { name: 'feedKeys', icon: icons.KeyRound } },
   { path: 'models', Screen: ModelsScreen, tab: { name: 'models', icon: icons.Images } },
   { path: 'draw', Screen: DrawScreen, tab: { name: 'draw', icon: icons.Dices } },
   { path: 'draw/rules', Screen: RulesScreen },

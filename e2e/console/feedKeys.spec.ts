@@ -36,7 +36,7 @@ test('a key is shown once and connects its store, which is then disconnected, an
 
   const issueTicket = async () => {
     const events = [{ barcode: await newBarcode(demo, store), type: 'issued', at: new Date(await demo.now()) }];
-    return (await send(demo.url, 'POST', '/feed/events', { token: key, body: { events } })).status;
+    return (await send(`${demo.url}/feed/events`, 'POST', { token: key, body: { events } })).status;
   };
   expect([await issueTicket(), await issueTicket()]).toEqual([200, 200]);
   await tab(page, 'Desk').click();

@@ -122,6 +122,7 @@ test('a lost reply adds no second model, and discarding an upload stops the rest
   await button(page, 'Upload 1 picture').click();
   await expect(queued(page, 'tan.jpg')).toBeHidden();
   expect(await inApp()).toBe(2);
+  await button(page, 'Close').click();
 
   await queue('red', 'blue', 'gold');
   const uploads: Route[] = [];

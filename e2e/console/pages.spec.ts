@@ -5,7 +5,18 @@ import { heading, makeStaff, signIn, SIZES, tab } from './console.ts';
 import { review } from './review.ts';
 
 const STAFF_PAGES = ['Desk', 'Vouchers', 'Feedback'];
-const ADMIN_PAGES = ['Desk', 'Stores', 'Import', 'Models', 'Draw', 'Vouchers', 'Feedback', 'People', 'Activity'];
+const ADMIN_PAGES = [
+  'Desk',
+  'Stores',
+  'Import',
+  'Feed keys',
+  'Models',
+  'Draw',
+  'Vouchers',
+  'Feedback',
+  'People',
+  'Activity',
+];
 
 test.use({ sampleChain: true });
 
@@ -59,7 +70,11 @@ for (const [size, viewport] of Object.entries(SIZES)) {
       }
 
       const closedToStaff = ADMIN_PAGES.filter((name) => !STAFF_PAGES.includes(name));
-      for (const path of [...closedToStaff.map((name) => name.toLowerCase()), `stores/${store.id}`, 'draw/rules']) {
+      for (const path of [
+        ...closedToStaff.map((name) => name.toLowerCase().replace(' ', '-')),
+        `stores/${store.id}`,
+        'draw/rules',
+      ]) {
         await page.goto(`/console/${path}`);
         await expect(heading(page, 'Page not found')).toBeVisible();
       }

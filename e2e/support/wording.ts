@@ -19,8 +19,8 @@ function readWording(): Wording {
     element.checkVisibility({ visibilityProperty: true }) && !element.closest('[inert]');
 
   function isClipped(node: Node, holder: Element): boolean {
-    // A map's labels run off its edge by nature.
-    if (holder.closest('.leaflet-pane')) return false;
+    // A map's labels run off its edge by nature, and a label for screen readers has no size.
+    if (holder.closest('.leaflet-pane, .visuallyHidden')) return false;
     const range = document.createRange();
     range.selectNodeContents(node);
     range.setEnd(node, node.textContent!.trimEnd().length);

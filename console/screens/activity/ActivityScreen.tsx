@@ -29,7 +29,10 @@ const columnsOf = (t: T): Column<AuditEntry>[] => [
     wideOnly: true,
   },
   { header: t('activity.what'), cell: (entry) => <Change {...entry} /> },
-  { header: t('activity.who'), cell: ({ by }) => <p className="cellText soft">{by}</p> },
+  {
+    header: t('activity.who'),
+    cell: ({ by }) => <p className="cellText soft">{by === 'feed' ? t('desk.feed.title') : by}</p>,
+  },
 ];
 
 export function ActivityScreen(): ReactElement {
