@@ -25,8 +25,8 @@
 /* Japanese needs more room between lines, and the signboard face has no kana. */
 :root:lang(ja) {
   --system: system-ui, -apple-system, 'Hiragino Sans', 'Yu Gothic UI', 'Noto Sans CJK JP', Meiryo, sans-serif;
-  --title: 600 1.75rem / 2.25rem var(--sign);
-  --heading: 600 1.1875rem / 1.625rem var(--sign);
+  --title: 600 1.625rem / 2.25rem var(--system);
+  --heading: 600 1.1875rem / 1.625rem var(--system);
   --body: 400 1rem / 1.5rem var(--system);
   --caption: 400 0.8125rem / 1.25rem var(--system);
   line-break: strict;

@@ -10,9 +10,9 @@ const ALSO_IN_JAPANESE =
 
 const USUAL_FONT_SIZE = 16;
 
-async function photograph(page: Page, name: string) {
+async function photograph(page: Page, name: string, fullPage = true) {
   const path = join(PROJECT_ROOT, 'build/screenshots/console', `${name}.png`);
-  if (process.env.SCREENSHOTS) await page.screenshot({ path, fullPage: true });
+  if (process.env.SCREENSHOTS) await page.screenshot({ path, fullPage });
 }
 
 const overflow = (page: Page) => page.evaluate(() => document.documentElement.scrollWidth - innerWidth);
@@ -27,13 +27,15 @@ async function reviewInJapanese(page: Page, name: string) {
     const soft = expect.configure({ soft: true, timeout: 2000 });
     await soft.poll(() => wordingFaults(page, ALSO_IN_JAPANESE), `${name}-${look}`).toEqual([]);
     await soft.poll(() => overflow(page), `${name}-${look}: sideways overflow`).toBe(0);
-    await photograph(page, `${name}-${look}`);
+    // A picture of the full page would put the text back to its usual size.
+    await photograph(page, `${name}-${look}`, look === 'ja');
   };
 
   await setDeviceLanguage(page, 'ja-JP');
   await check('ja');
-  await page.setViewportSize(SIZES.tablet);
+  await page.setViewportSize({ ...SIZES.tablet, height: 2 * SIZES.tablet.height });
   await scaleText(2);
+  await expect(page.locator('html')).toHaveCSS('font-size', `${2 * USUAL_FONT_SIZE}px`);
   await check('ja-200');
   await scaleText(1);
   await page.setViewportSize(viewport);

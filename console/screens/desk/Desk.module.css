@@ -103,8 +103,10 @@
   font: var(--heading);
 }
 
-.stylists {
+.desk .stylists {
   grid-area: stylists;
+  gap: 8px;
+  padding-block: 16px;
 }
 
 .feed {
@@ -136,6 +138,11 @@
   grid-template: auto repeat(3, 1fr) / repeat(4, 1fr);
   gap: 8px;
 
+  /* Two rows, so that an upright tablet shows the stylists too. */
+  @media (40em <= width < 60em) {
+    grid-template: auto repeat(2, 1fr) / repeat(6, 1fr);
+  }
+
   & p {
     grid-column: 1 / -1;
     font: var(--label);
@@ -144,7 +151,7 @@
   & button {
     min-height: 4.5rem;
     padding: 0;
-    font: var(--title);
+    font: 600 2rem var(--sign);
   }
 
   & button[aria-pressed='true'] {

@@ -6,7 +6,7 @@
 
 .tiles {
   display: grid;
-  grid-template-columns: repeat(auto-fill, minmax(min(18rem, 100%), 1fr));
+  grid-template-columns: repeat(auto-fill, minmax(min(19rem, 100%), 1fr));
   align-items: start;
   gap: 16px;
   margin: 0;
@@ -16,7 +16,7 @@
 
 .tile {
   display: grid;
-  grid-template-columns: minmax(0, 1fr) minmax(0, 1fr);
+  grid-template-columns: minmax(0, 2fr) minmax(0, 3fr);
   gap: 8px 12px;
   padding: 12px;
   border: 1px solid var(--line);
