@@ -54,7 +54,7 @@ type Values<Names> = [Names] extends [never]
 
 export type KeyOf<Source> = keyof ValueNames<Source> & string;
 
-export type Translate<Source> = <Key extends KeyOf<Source>>(
-  key: Key,
-  ...values: Values<ValueNames<Source>[Key]>
-) => string;
+/** The values that a key takes, as a list of arguments. */
+export type ValuesOf<Source, Key extends KeyOf<Source>> = Values<ValueNames<Source>[Key]>;
+
+export type Translate<Source> = <Key extends KeyOf<Source>>(key: Key, ...values: ValuesOf<Source, Key>) => string;

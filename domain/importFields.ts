@@ -1,12 +1,19 @@
-const MB = 1024 * 1024;
+import { LANGUAGES } from './languages.ts';
+import { LIMITS } from './limits.ts';
 
-export const IMPORT_KINDS = ['stores', 'waits'] as const;
+export const MB = 1024 * 1024;
+
+export const IMPORT_KINDS = ['stores', 'waits', 'holidays'] as const;
 export type ImportKind = (typeof IMPORT_KINDS)[number];
+
+export const TRANSLATED_FIELDS = LANGUAGES.flatMap((language) => [`name_${language}`, `address_${language}`] as const);
+export type TranslatedField = (typeof TRANSLATED_FIELDS)[number];
 
 export const STORE_FIELDS = [
   'code',
   'name',
   'address',
+  ...TRANSLATED_FIELDS,
   'lat',
   'lon',
   'coordinates',
@@ -24,6 +31,8 @@ export const STORE_FIELDS = [
   'fri',
   'sat',
   'sun',
+  'holiday',
+  'lastEntry',
   'closed',
   'active',
 ] as const;
@@ -32,20 +41,28 @@ export type StoreField = (typeof STORE_FIELDS)[number];
 export const WAIT_FIELDS = ['code', 'time', 'date', 'waiting'] as const;
 export type WaitField = (typeof WAIT_FIELDS)[number];
 
+export const HOLIDAY_FIELDS = ['date', 'name'] as const;
+export type HolidayField = (typeof HOLIDAY_FIELDS)[number];
+
+export type ImportField = StoreField | WaitField | HolidayField;
+
 export const DATE_ORDERS = ['dayFirst', 'monthFirst'] as const;
 export type DateOrder = (typeof DATE_ORDERS)[number];
 
-export const TEXT_ENCODINGS = ['utf-8', 'shift_jis', 'utf-16le'] as const;
-export type TextEncoding = (typeof TEXT_ENCODINGS)[number];
+export const TEXT_ENCODING_NAMES = { 'utf-8': 'UTF-8', shift_jis: 'Shift_JIS', 'utf-16le': 'UTF-16' } as const;
+export type TextEncoding = keyof typeof TEXT_ENCODING_NAMES;
+export const TEXT_ENCODINGS = Object.keys(TEXT_ENCODING_NAMES) as TextEncoding[];
 
 export const IMPORT_LIMITS = {
   stores: { fileBytes: 20 * MB, rows: 20_000 },
   waits: { fileBytes: 100 * MB, rows: 1_500_000 },
+  holidays: { fileBytes: MB, rows: LIMITS.holidays },
   /** Of a workbook, which is a zip archive. */
   unpackedBytes: 400 * MB,
   columns: 500,
   skippedRows: 10_000,
   listedProblems: 1000,
+  listedChanges: 1000,
 } as const;
 
 export const MODEL_PICTURE_LIMITS = { fileBytes: 20 * MB, pixels: 50_000_000, storedSide: 1200 } as const;

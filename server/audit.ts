@@ -70,6 +70,11 @@ const EVENTS: { [Code in AuditCode]: Wording<Code> } = {
       `Imported wait history of ${counted(stores, 'store')}: ` +
       `${counted(added, 'sample')} added, ${replaced.toLocaleString('en')} replaced`,
   ],
+  waits_import_undone: ['import', ({ fileName }) => `Undid the import of wait history from ${fileName}`],
+  samples_removed: [
+    'import',
+    ({ store, from, to, count }) => `Removed ${counted(count, 'sample')} of store ${store}, from ${from} to ${to}`,
+  ],
 
   // The feed
   feed_key_created: ['feed', ({ name, store }) => `Created the feed key ${name} for ${store ?? 'the whole chain'}`],

@@ -86,6 +86,7 @@ const REFUSALS: { [Code in ErrorCode]: Wording<Code> } = {
   unreadable_file: [422, 'The file cannot be read'],
   bad_options: [422, 'The options do not fit the file'],
   invalid_rows: [422, 'Nothing was imported'],
+  preview_outdated: [409, 'Nothing was changed: what is stored has changed since the preview. Preview it again.'],
   abandoned: [408, 'The connection was closed'],
 };
 

@@ -37,6 +37,8 @@ export interface AuditValues {
   // Imports
   stores_imported: { added: SomeStores; changed: SomeStores };
   waits_imported: { stores: number; added: number; replaced: number };
+  waits_import_undone: { fileName: string };
+  samples_removed: { store: string; from: string; to: string; count: number };
 
   // The feed. A key's `store` is a code, or null for the whole chain.
   feed_key_created: { name: string; store: string | null };

@@ -81,6 +81,7 @@ export interface ErrorValues {
   bad_options: { problem: ImportProblem };
   /** `count` may exceed the number listed in `rows`. */
   invalid_rows: { count: number };
+  preview_outdated: None;
   abandoned: None;
 }
 
@@ -91,7 +92,7 @@ export type CodedError<Code extends ErrorCode = ErrorCode> = {
   [Each in Code]: { code: Each; values: ErrorValues[Each] };
 }[Code];
 
-export type RowProblem = { row: number; column: string | null; message: string } & Partial<ImportProblem>;
+export type RowProblem = { row: number; column: string | null; message: string } & ImportProblem;
 
 /** The body of every error. `message` is English, for programs and logs. Empty `values` are left out. */
 export interface ErrorReply {

@@ -1,7 +1,7 @@
 import { resolve } from 'node:path';
 import { TableError } from '../../server/tables/errors.ts';
 import { addScores, coverage, errorReduction, scoreByRollingOrigin, type Score } from './score.ts';
-import { readSeries } from './series.ts';
+import { readSeries, SeriesError } from './series.ts';
 
 const USAGE = `Usage: npm run backtest -- FILE
 FILE is CSV or XLSX, with the columns site, local time and count.`;
@@ -50,7 +50,7 @@ if (!file || extra.length > 0 || file === '--help') fail(USAGE);
 
 // npm runs scripts in the project's folder, wherever the command was typed.
 const sites = await readSeries(resolve(process.env.INIT_CWD ?? '', file)).catch((error) => {
-  if (error instanceof TableError) fail(`${file}${error.row ? `, row ${error.row}` : ''}: ${error.message}`);
+  if (error instanceof TableError || error instanceof SeriesError) fail(`${file}: ${error.message}`);
   if (error.syscall) fail(`Cannot read ${file}: ${error.message}`);
   throw error;
 });

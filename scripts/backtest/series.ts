@@ -1,3 +1,4 @@
+import { open } from 'node:fs/promises';
 import { SLOTS_PER_DAY, type WaitHistory } from '#domain/forecast';
 import type { WaitField } from '#domain/importFields';
 import { SLOT_MINUTES } from '#domain/openHours';
@@ -5,11 +6,13 @@ import { MINUTE_MS } from '#domain/time';
 import { WAIT_HEADERS } from '../../server/modules/imports/headers.ts';
 import { timeOf } from '../../server/modules/imports/waitReadings.ts';
 import { isMissing, parseCode, parseWholeNumber } from '../../server/tables/cells.ts';
-import { findDateOrder } from '../../server/tables/dateOrder.ts';
 import { parseDateTime } from '../../server/tables/dates.ts';
-import { CellError, TableError } from '../../server/tables/errors.ts';
+import { CellError } from '../../server/tables/errors.ts';
 import type { Row } from '../../server/tables/sheet.ts';
-import { withTable, type Table } from '../../server/tables/table.ts';
+import { findDateOrder, readTable, type Table } from '../../server/tables/table.ts';
+
+/** The file is not a history. The message says why. */
+export class SeriesError extends Error {}
 
 const COUNTS = { min: 0, max: 10_000_000 };
 
@@ -24,7 +27,7 @@ function cellsOf({ columns, description }: Table<WaitField>): Pick<Table<WaitFie
   );
   if (unnamed.length > spare.length || (unnamed.length > 0 && spare.length > unnamed.length)) {
     const found = description.headers.join(', ');
-    throw new TableError('unreadable_file', `Expected the columns site, time and count, but found: ${found}`);
+    throw new SeriesError(`Expected the columns site, time and count, but found: ${found}`);
   }
   const indexes = { ...columns, ...Object.fromEntries(unnamed.map((field, nth) => [field, spare[nth]])) };
   return { cell: (row, field) => row.cells[indexes[field] ?? -1]?.trim() ?? '' };
@@ -36,11 +39,11 @@ async function readSites(table: Table<WaitField>): Promise<Map<string, WaitHisto
   const latest = new Map<string, Map<number, { atMs: number; count: number }>>();
 
   function read(row: Row): void {
-    if (table.overflows(row)) throw new CellError('The row has more cells than the header');
+    if (table.overflows(row)) throw new SeriesError(`Row ${row.number}: The row has more cells than the header`);
     const countText = cells.cell(row, 'waiting');
     if (isMissing(countText)) return;
     const site = parseCode(cells.cell(row, 'code')).toUpperCase();
-    if (site === '') throw new CellError('The site is blank');
+    if (site === '') throw new SeriesError(`Row ${row.number}: The site is blank`);
     const atMs = parseDateTime(timeOf(cells, row), order).wallMs;
     const count = parseWholeNumber(countText, COUNTS);
     const slots = latest.get(site) ?? new Map();
@@ -52,7 +55,7 @@ async function readSites(table: Table<WaitField>): Promise<Map<string, WaitHisto
     try {
       read(row);
     } catch (error) {
-      throw error instanceof CellError ? new TableError('unreadable_file', error.message, row.number) : error;
+      throw error instanceof CellError ? new SeriesError(`Row ${row.number}: ${error.message}`) : error;
     }
   }
 
@@ -76,6 +79,11 @@ async function readSites(table: Table<WaitField>): Promise<Map<string, WaitHisto
 }
 
 /** Each site's history from a CSV or XLSX file. Times are taken as written, and the last in a half hour stands. */
-export function readSeries(path: string): Promise<Map<string, WaitHistory>> {
-  return withTable(path, WAIT_HEADERS, {}, readSites);
+export async function readSeries(path: string): Promise<Map<string, WaitHistory>> {
+  const file = await open(path);
+  try {
+    return await readSites(await readTable(file, WAIT_HEADERS));
+  } finally {
+    await file.close();
+  }
 }

@@ -18,9 +18,9 @@ const fold = (header: string): string =>
 
 const foldAll = memoize((headers: readonly string[]) => headers.map(fold));
 
-/** "Latitude (deg)" gives "latitude". "Waiting (min)" stays whole, since minutes are not what "waiting" counts. */
-const foldWithoutRemarks = (header: string): string =>
-  fold(header.normalize('NFKC').replace(/[([【](?!min|分)[^()[\]【】]*[)\]】]|※.*/gs, ''));
+/** "Latitude (deg)" gives "latitude". "Waiting (min)" and "Hours (weekends)" stay whole: they hold something else. */
+const REMARK = /[([【](?!min|分|平日|[土日](?!付|本)|祝|休日|week|holiday|mon\b|sat|sun)[^()[\]【】]*[)\]】]|※.*/gis;
+const foldWithoutRemarks = (header: string): string => fold(header.normalize('NFKC').replace(REMARK, ''));
 
 /** Gives every column a name of its own, so that a blank or repeated header can still be chosen. */
 export function nameColumns(cells: string[], width: number): string[] {
@@ -48,7 +48,12 @@ export function matchColumns<Field extends string>(
 ): ColumnMatch<Field> {
   const match: ColumnMatch<Field> = { columns: {}, contested: new Map() };
   const folded = headers.map(fold);
-  const plain = headers.map(foldWithoutRemarks);
+  const columnsHeaded = new Map<string, number[]>();
+  headers.forEach((header, index) => {
+    for (const form of new Set([fold(header), foldWithoutRemarks(header)])) {
+      columnsHeaded.set(form, [...(columnsHeaded.get(form) ?? []), index]);
+    }
+  });
   const names = Object.keys(fields) as Field[];
 
   for (const field of names) {
@@ -61,7 +66,7 @@ export function matchColumns<Field extends string>(
   for (const field of names.filter((name) => chosen[name] === undefined)) {
     const taken = new Set(Object.values(match.columns));
     for (const wanted of foldAll(fields[field])) {
-      const fitting = headers.map((_, index) => index).filter((index) => plain[index] === wanted && !taken.has(index));
+      const fitting = (columnsHeaded.get(wanted) ?? []).filter((index) => !taken.has(index));
       if (fitting.length === 0) continue;
       const exact = fitting.find((index) => folded[index] === wanted);
       const repeated = fitting.some((index) => / \(column [A-Z]+\)$/.test(headers[index] ?? ''));

@@ -1,98 +1,107 @@
-import { createReadStream } from 'node:fs';
-import { stat } from 'node:fs/promises';
+import { CsvError, parse } from 'csv-parse';
+import maxBy from 'lodash/maxBy.js';
+import type { FileHandle } from 'node:fs/promises';
 import { pipeline } from 'node:stream';
-import { CsvError, parse, type Parser } from 'csv-parse';
-import { IMPORT_LIMITS, type TextEncoding } from '#domain/importFields';
+import { finished } from 'node:stream/promises';
+import { problem } from '#domain/api/importProblems';
+import { IMPORT_LIMITS, TEXT_ENCODING_NAMES, type TextEncoding } from '#domain/importFields';
 import { TableError, tooManyRows } from './errors.ts';
-import type { Row, Sheet } from './sheet.ts';
+import { chunksOf, HEAD_ROWS, type Row, type Sheet } from './sheet.ts';
 
-const SEPARATORS = [',', ';', '\t', '|'];
-const LINE_FEED = 10;
 const MAX_ROWS = IMPORT_LIMITS.waits.rows;
-const LINES_ABOVE_ROWS = 100;
+const MAX_LINES = MAX_ROWS + 2 * HEAD_ROWS;
 const MAX_ROW_CHARACTERS = 100_000;
-const ENCODING_NAMES: Record<TextEncoding, string> = {
-  'utf-8': 'UTF-8',
-  shift_jis: 'Shift_JIS',
-  'utf-16le': 'UTF-16',
-};
+/** What `relax_quotes` makes of a quotation mark that only another row's closes. */
+const SWALLOWED_ROWS = /^"[^"]*[\r\n]/;
 
 async function* decode(
-  path: string,
+  file: FileHandle,
   encoding: TextEncoding,
   onProgress?: (fraction: number) => void,
 ): AsyncGenerator<string> {
-  const { size } = await stat(path);
+  const wrongEncoding = (): TableError =>
+    new TableError(problem('wrong_encoding', { encoding: TEXT_ENCODING_NAMES[encoding] }));
+  const { size } = await file.stat();
   const decoder = new TextDecoder(encoding, { fatal: true });
-  const file = createReadStream(path);
-  for await (const chunk of file) {
-    yield decoder.decode(chunk, { stream: true });
-    onProgress?.(file.bytesRead / size);
+  let done = 0;
+  try {
+    for await (const chunk of chunksOf(file)) {
+      done += chunk.length;
+      const text = decoder.decode(chunk, { stream: done < size });
+      if (text.includes('\0')) throw wrongEncoding();
+      yield text;
+      onProgress?.(done / size);
+    }
+  } catch (error) {
+    throw (error as NodeJS.ErrnoException).code === 'ERR_ENCODING_INVALID_ENCODED_DATA' ? wrongEncoding() : error;
   }
-  yield decoder.decode();
-}
-
-function explain(error: unknown, encoding: TextEncoding): unknown {
-  if (error instanceof CsvError) {
-    const row = Number(error.records) + 1;
-    return new TableError(
-      'unreadable_file',
-      `Row ${row} opens a quotation mark that is never closed, or is far too long for a row`,
-      row,
-    );
-  }
-  if ((error as NodeJS.ErrnoException).code !== 'ERR_ENCODING_INVALID_ENCODED_DATA') return error;
-  return new TableError(
-    'unreadable_file',
-    `The file is not ${ENCODING_NAMES[encoding]} text. Save it as "CSV UTF-8" or as an .xlsx workbook, ` +
-      'or choose its encoding (Shift_JIS for Japanese Excel\'s plain "CSV").',
-  );
-}
-
-/**
- * csv-parse 7 builds an Error, and drops it, for each row whose width is not that of the first. Under a title that is
- * every row, and takes longer than the parsing. This can go once it stops doing so.
- */
-function expectRowsLike(parser: Parser, cells: string[]): void {
-  (parser as unknown as { state: { expectedRecordLength: number } }).state.expectedRecordLength = cells.length;
 }
 
 /** Counting line ends takes a moment, where parsing up to the row limit would take many seconds. */
-async function refuseTooManyLines(path: string): Promise<void> {
-  let lines = 0;
-  for await (const chunk of createReadStream(path) as AsyncIterable<Buffer>) {
-    for (let at = chunk.indexOf(LINE_FEED); at >= 0; at = chunk.indexOf(LINE_FEED, at + 1)) lines += 1;
-    if (lines > MAX_ROWS + LINES_ABOVE_ROWS) throw tooManyRows(MAX_ROWS);
+async function readStart(file: FileHandle, encoding: TextEncoding): Promise<string> {
+  let [start, lines] = ['', 0];
+  for await (const text of decode(file, encoding)) {
+    if (start.length < MAX_ROW_CHARACTERS) start += text;
+    lines += text.split('\n').length - 1;
+    if (lines > MAX_LINES) throw tooManyRows(MAX_ROWS);
   }
+  return start;
 }
 
-/** The file split at each usual separator. The header decides which reading is right. */
-export async function csvSheets(path: string, encoding: TextEncoding): Promise<Sheet[]> {
-  await refuseTooManyLines(path);
-  return SEPARATORS.map((delimiter) => ({
-    name: null,
-    hidden: false,
-    async *rows(onProgress): AsyncGenerator<Row> {
-      const records = parse({
-        delimiter,
-        record_delimiter: ['\r\n', '\n', '\r'],
-        ltrim: true,
-        relax_quotes: true,
-        relax_column_count: true,
-        max_record_size: MAX_ROW_CHARACTERS,
-      });
-      // A failure destroys the parser, and so surfaces in the loop below.
-      pipeline(decode(path, encoding, onProgress), records, () => {});
-      let number = 0;
-      try {
-        for await (const cells of records as AsyncIterable<string[]>) {
-          if (++number > MAX_ROWS + LINES_ABOVE_ROWS) throw tooManyRows(MAX_ROWS);
-          expectRowsLike(records, cells);
-          yield { number, cells: cells.length > IMPORT_LIMITS.columns ? cells.slice(0, IMPORT_LIMITS.columns) : cells };
-        }
-      } catch (error) {
-        throw explain(error, encoding);
+/**
+ * csv-parse 7 finds the separator, but throws on a quotation mark or on anything outside ASCII, and is outvoted by
+ * titles and decimal commas. So it is shown the header's separators alone, or the first lines' if none is a header.
+ */
+async function findSeparator(start: string, fieldsNamed: (cells: string[]) => number): Promise<string> {
+  const lines = start
+    .replace(/"[^"]*"/g, (quoted) => quoted.replace(/[,;|\s]/g, ' '))
+    .split(/[\r\n]+/)
+    .filter((line) => /[^,;|\s]/.test(line))
+    .slice(0, HEAD_ROWS);
+  const score = (line = ''): number => fieldsNamed(line.split(/[,;\t|]/, IMPORT_LIMITS.columns));
+  const header = maxBy(lines, score);
+  const separators = (score(header) > 0 ? [header] : lines).join('\n').replace(/[^,;\t|\n]/g, '');
+  if (!/[^\n]/.test(separators)) return ',';
+  const parser = parse({ delimiter_auto: true, relax_column_count: true });
+  await finished(parser.end(separators).resume());
+  return String(parser.options.delimiter[0]);
+}
+
+/** `fieldsNamed` tells how well a line would do as the header. */
+export async function csvSheet(
+  file: FileHandle,
+  encoding: TextEncoding,
+  fieldsNamed: (cells: string[]) => number,
+): Promise<Sheet> {
+  const delimiter = await findSeparator(await readStart(file, encoding), fieldsNamed);
+  let usualWidth = 1;
+
+  async function* rows(onProgress?: (fraction: number) => void): AsyncGenerator<Row> {
+    const records = parse({
+      delimiter,
+      record_delimiter: ['\r\n', '\n', '\r'],
+      ltrim: true,
+      relax_quotes: true,
+      relax_column_count: true,
+      max_record_size: MAX_ROW_CHARACTERS,
+    });
+    // csv-parse builds an Error for each row that is not as wide as the first, which under a title is every row and
+    // takes longer than the parsing. A blank row 0, as wide as the last one seen, spares that.
+    records.write(`${delimiter.repeat(usualWidth - 1)}\n`);
+    // A failure destroys the parser, and so surfaces in the loop below.
+    pipeline(decode(file, encoding, onProgress), records, () => {});
+    const openQuote = (row: unknown): TableError => new TableError(problem('open_quote', { row: String(row) }));
+    let number = -1;
+    try {
+      for await (const cells of records as AsyncIterable<string[]>) {
+        if (++number > MAX_LINES) throw tooManyRows(MAX_ROWS);
+        if (cells.some((cell) => SWALLOWED_ROWS.test(cell))) throw openQuote(number);
+        if (cells.length > 1) usualWidth = cells.length;
+        if (number > 0) yield { number, cells: cells.slice(0, IMPORT_LIMITS.columns) };
       }
-    },
-  }));
+    } catch (error) {
+      throw error instanceof CsvError ? openQuote(error.records) : error;
+    }
+  }
+  return { name: null, hidden: false, rows };
 }

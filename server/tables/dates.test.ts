@@ -44,12 +44,30 @@ it.each([
 it.each([
   '2026-12-01 10:00 EST',
   '2026-12-01 10:00-10:30',
+  '2026-12-01 10:00-12:00',
+  '2026-12-01 23:30-00:00',
+  '2026-12-01 0.5208',
+  '2026-12-01 10:00 tomorrow',
+  '2026年12月1日(水) 10:00',
+  'Mon, 1 Dec 2026 10:00',
+  '8年12月15日 10:00',
   '2026-12-01 10:60',
   '2026-12-01 13:00 PM',
   '26/12/01 10:00',
   '1 Foo 2026 10:00',
   '1926-12-01 10:00',
 ])('refuses %s', (cell) => expect(() => parseDateTime(cell)).toThrow(CellError));
+
+it.each(['2026-12-01 10:00-13:00', '2026-12-01 10:00～10:30', '2026-12-01T10:00-14:00'])(
+  'counts the span %s from its start',
+  (cell) => {
+    expect(parseDateTime(cell)).toEqual({ wallMs: Date.UTC(2026, 11, 1, 10), utcOffsetMinutes: null });
+  },
+);
+
+it('takes what could end a span for an offset when it is the zone’s own', () => {
+  expect(parseDateTime('2026-12-01 03:00-05:00', undefined, 'America/New_York').utcOffsetMinutes).toBe(-300);
+});
 
 it('needs no order for a date that reads one way only', () => {
   expect(['31/01/2027', '1/31/2027', '03/03/2027'].map((cell) => parseDate(cell))).toEqual([

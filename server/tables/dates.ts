@@ -1,24 +1,30 @@
+import { LRUCache } from 'lru-cache';
+import moment from 'moment';
+import { problem } from '#domain/api/importProblems';
 import type { DateOrder } from '#domain/importFields';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '#domain/time';
+import { WEEKDAYS } from '#domain/vocabulary';
+import { utcOffsetIn } from '../zones.ts';
 import { plain } from './cells.ts';
-import { CellError, quoted } from './errors.ts';
+import { CellError } from './errors.ts';
 
-const YEARS = { min: 2000, max: 2099 };
-const MONTHS = 'january february march april may june july august september october november december'.split(' ');
+/** moment's strict formats, for a date whose three parts have a space between them. */
+const FORMATS = {
+  unambiguous: ['YYYY M D', 'D MMM YYYY', 'D MMMM YYYY', 'D MMM YY', 'MMM D YYYY', 'MMMM D YYYY'],
+  dayFirst: ['D M YYYY', 'D M YY'],
+  monthFirst: ['M D YYYY', 'M D YY'],
+};
+const TIME_YEARS = { min: '2000', max: '2099' };
 
-// Each leaves the time of day, if there is one, in `rest`.
-const YEAR_FIRST = /^(?<y>\d{4}) ?[-/.年] ?(?<m>\d\d?) ?[-/.月] ?(?<d>\d\d?)(?!\d)日?(?<rest>.*)$/;
-const COMPACT = /^(?<y>20\d\d)(?<m>\d\d)(?<d>\d\d)(?<rest>.*)$/;
-const DAY_THEN_NAME = /^(?<d>\d\d?)(?:st|nd|rd|th)?[-. ]*(?<m>[a-z]{3,9})[-., ]*(?<y>\d{4}|(?<=-)\d\d)(?<rest>.*)$/i;
-const NAME_THEN_DAY = /^(?<m>[a-z]{3,9})[. ]+(?<d>\d\d?)(?:st|nd|rd|th)?[, ]+(?<y>\d{4})(?<rest>.*)$/i;
-const YEAR_LAST = /^(?<a>\d\d?)[-/.](?<b>\d\d?)[-/.](?<y>\d{4}|\d\d)(?!\d)(?<rest>.*)$/;
-
-const WEEKDAY = /^(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*[., ]+|\((?:[月火水木金土日]|[a-z]{3})\)/i;
-const UNIX_TIME = /^1\d{9}(\d{3})?$/;
-const SPREADSHEET_SERIAL = /^\d{5}([.,]\d+)?$/;
+const PART = String.raw`(\d{1,4}(?!\d)|[a-z]{3,9}(?![a-z]))(?:st|nd|rd|th)?`;
+const THREE_PARTS = new RegExp(String.raw`^${PART}[-/., ]*${PART}[-/., ]*(\d{1,4})(?!\d)(.*)$`, 'i');
+const YEAR_FIRST = /^(\d{4})(?: ?年 ?|(?=\d{4}))(\d\d?)(?: ?月 ?)?(\d\d?)日?(.*)$/;
+const YEAR_LAST = /^(\d\d?)[-/. ]+(\d\d?)[-/. ]+(\d{4}|\d\d)(?!\d)/;
+const WEEKDAY = /^(sun|mon|tue|wed|thu|fri|sat)[a-z]*[., ]+| ?\(([日月火水木金土]|[a-z]{3})\)/i;
 const CLOCK =
-  /^(?<before>午前|午後)? ?(?<h>\d\d?)(?:[:.時h]?(?<m>\d\d)分?|時(?<m1>\d)分|時(?<half>半)?)?(?:[:.]?(?<s>\d\d)(?:[.,]\d+)?秒?)? ?(?:(?<after>[ap])\.?m\.?)?$/i;
-const OFFSET = / ?(?:(?:Z|UTC|GMT)|(?<jst>JST)|(?:UTC|GMT)?(?<sign>[+-])(?<h>\d\d?)(?::?(?<m>\d\d))?)$/i;
+  /^(?:(?<before>午前|午後|[ap]\.?m\.?) ?)?(?<h>\d\d?)(?:(?<mark>[:.]?)(?<m>\d\d)(?:\k<mark>(?<s>\d\d)(?:[.,]\d+)?)?|h(?<hm>\d\d)?|時(?:(?<half>半)|(?<jm>\d\d?)分?(?:(?<js>\d\d?)秒)?)?)?(?: ?(?<after>[ap])\.?m\.?)?$/i;
+const OFFSET = / ?(?:Z|UTC|GMT|(?<jst>JST)|(?:UTC|GMT)?(?<sign>[+-])(?<h>\d\d?)(?::?(?<m>[0-5]\d))?)$/i;
+const SPAN = /^(?<start>\d\d?:\d\d) ?(?<mark>[-~〜]) ?(?<end>\d\d?:\d\d)?$/;
 
 export interface DateTime {
   /** The date and time as written, counted as if they were UTC. */
@@ -27,107 +33,100 @@ export interface DateTime {
   utcOffsetMinutes: number | null;
 }
 
-/** Milliseconds since midnight, or NaN. Hours may pass 24, as Japanese timetables write the small hours. */
+/** 0 for "Sunday", "su" or 日. */
+export function weekdayNamed(name: string): number {
+  const japanese = '日月火水木金土'.indexOf(name.charAt(0));
+  return japanese >= 0 ? japanese : WEEKDAYS.findIndex((day) => day.startsWith(name.slice(0, 2).toLowerCase()));
+}
+
+/** Milliseconds since midnight, or NaN. moment cannot do this, since timetables write the small hours as 25:00. */
 export function toClockMs(text: string): number {
   const parts = CLOCK.exec(text)?.groups;
-  if (!parts) return NaN;
-  const minutes = parts.half ? 30 : Number(parts.m ?? parts.m1 ?? 0);
-  const seconds = Number(parts.s ?? 0);
-  const halfOfDay = parts.before ?? parts.after?.toLowerCase();
+  if (!parts || (parts.before && parts.after)) return NaN;
+  const minutes = parts.half ? 30 : Number(parts.m ?? parts.hm ?? parts.jm ?? 0);
+  const seconds = Number(parts.s ?? parts.js ?? 0);
+  const halfOfDay = parts.before ?? parts.after;
   let hours = Number(parts.h);
   if (minutes > 59 || seconds > 59 || hours > (halfOfDay ? 12 : 47)) return NaN;
-  if (halfOfDay) hours = (hours % 12) + (halfOfDay === 'p' || halfOfDay === '午後' ? 12 : 0);
+  if (halfOfDay) hours = (hours % 12) + (/^(p|午後)/i.test(halfOfDay) ? 12 : 0);
   return hours * HOUR_MS + minutes * MINUTE_MS + seconds * SECOND_MS;
 }
 
-/** True for a date whose day and month are both numbers before its year, so that their order matters. */
-export function needsDateOrder(cell: string): boolean {
-  return YEAR_LAST.test(plain(cell).replace(WEEKDAY, ''));
-}
-
-/** What a date such as 31/01/2026 proves about its file: an order, 'either', or null when it proves nothing. */
-export function orderShownBy(cell: string): DateOrder | 'either' | null {
-  const parts = YEAR_LAST.exec(plain(cell).replace(WEEKDAY, ''))?.groups;
-  if (!parts) return null;
+/** The order that a date such as 31/01/2026 proves, 'either' if it proves none, and undefined if it needs none. */
+export function orderShownBy(cell: string): DateOrder | 'either' | undefined {
+  const [, first, second, year] = YEAR_LAST.exec(plain(cell).replace(WEEKDAY, '')) ?? [];
+  if (!year) return undefined;
   // 31/12/26 may start with its year, but 12/31/26 has no other reading.
-  if (parts.y?.length === 2) return Number(parts.a) <= 12 && Number(parts.b) > 12 ? 'monthFirst' : null;
-  if (Number(parts.a) > 12) return 'dayFirst';
-  return Number(parts.b) > 12 ? 'monthFirst' : 'either';
+  if (Number(first) > 12) return year.length === 4 ? 'dayFirst' : 'either';
+  return Number(second) > 12 ? 'monthFirst' : 'either';
 }
 
-type DateParts = Partial<Record<'y' | 'm' | 'd' | 'rest', string>>;
-
-function yearLastParts(cell: string, text: string, order: DateOrder | undefined): DateParts | undefined {
-  const parts = YEAR_LAST.exec(text)?.groups;
-  if (!parts) return undefined;
-  const { a, b, y, rest } = parts;
-  const shown = orderShownBy(text);
-  if (!order && shown === null) {
-    throw new CellError(`${quoted(cell)} is ambiguous with a two-digit year. Write YYYY-MM-DD, or set the date order.`);
+function formatsFor(cell: string, [first, second, year]: string[], order?: DateOrder): keyof typeof FORMATS {
+  const shown = orderShownBy(cell);
+  if (!shown) return 'unambiguous';
+  if (shown === 'either') {
+    if (!order && year?.length === 2) throw new CellError(problem('ambiguous_year', { cell }));
+    if (!order && first !== second) throw new CellError(problem('ambiguous_date', { cell }));
+    return order ?? 'dayFirst';
   }
-  if (!order && shown === 'either' && Number(a) !== Number(b)) {
-    throw new CellError(
-      `${quoted(cell)} is ambiguous: the day or the month could come first. Write YYYY-MM-DD, or set the date order.`,
-    );
-  }
-  if (order && shown !== null && shown !== 'either' && shown !== order) {
-    const first = order === 'dayFirst' ? 'day' : 'month';
-    throw new CellError(
-      `${quoted(cell)} does not put the ${first} first, as this file's dates should. Write YYYY-MM-DD.`,
-    );
-  }
-  const [d, m] = (order ?? shown) === 'dayFirst' ? [a, b] : [b, a];
-  return { y, m, d, rest };
+  if (!order || order === shown) return shown;
+  throw new CellError(problem(order === 'dayFirst' ? 'day_not_first' : 'month_not_first', { cell }));
 }
 
-function splitDate(cell: string, order: DateOrder | undefined): { dayMs: number; rest: string } {
-  const text = plain(cell).replace(WEEKDAY, ' ').trim();
-  const parts: DateParts | undefined =
-    (YEAR_FIRST.exec(text) ?? COMPACT.exec(text) ?? DAY_THEN_NAME.exec(text) ?? NAME_THEN_DAY.exec(text))?.groups ??
-    yearLastParts(cell, text, order);
-  if (!parts) {
-    throw new CellError(
-      SPREADSHEET_SERIAL.test(text)
-        ? `${quoted(cell)} is a spreadsheet's number for a date. Give the column a date format and save again.`
-        : `${quoted(cell)} is not a date. Write it as YYYY-MM-DD.`,
-    );
+/** moment takes tens of microseconds, and a history names each day thousands of times. */
+const days = new LRUCache<string, moment.Moment>({ max: 2000 });
+
+function splitDate(cell: string, order?: DateOrder): { day: moment.Moment; rest: string } {
+  const written = plain(cell);
+  const weekday = WEEKDAY.exec(written);
+  const text = written.replace(WEEKDAY, ' ').trim();
+  const [, first = '', second = '', third = '', rest = ''] = YEAR_FIRST.exec(text) ?? THREE_PARTS.exec(text) ?? [];
+  const date = `${first} ${second} ${third}`.replace(/\b0(?=\d )|(?<=^\d{4} \d+ )0|(?<=sep)t\b/gi, '');
+  const formats = formatsFor(cell, date.split(' '), order);
+  const day = days.get(formats + date) ?? moment.utc(date, FORMATS[formats], 'en', true);
+  days.set(formats + date, day);
+  if (!day.isValid()) {
+    if (/^\d{5}([.,]\d+)?$/.test(text)) throw new CellError(problem('date_as_number', { cell }));
+    throw new CellError(problem(day.invalidAt() >= 0 ? 'not_in_calendar' : 'not_a_date', { cell }));
   }
-  const { m = '', d, rest = '' } = parts;
-  const y = parts.y?.padStart(4, '20');
-  const month = Number.isNaN(Number(m)) ? MONTHS.findIndex((name) => name.startsWith(m.toLowerCase())) : Number(m) - 1;
-  const day = new Date(Date.UTC(Number(y), month, Number(d)));
-  if (day.getUTCMonth() !== month) throw new CellError(`${quoted(cell)} is not a day of the calendar`);
-  if (Number(y) < YEARS.min || Number(y) > YEARS.max) {
-    throw new CellError(`${quoted(cell)} is not between the years ${YEARS.min} and ${YEARS.max}`);
+  if (weekday && weekdayNamed(weekday[1] ?? weekday[2] ?? '') !== day.day()) {
+    throw new CellError(problem('wrong_weekday', { cell }));
   }
-  return { dayMs: day.getTime(), rest: rest.replace(/^[T,_ ]+(at )?/i, '') };
+  return { day, rest: rest.replace(/^[T,_ ]+(at )?/i, '') };
 }
 
 /** Gives "YYYY-MM-DD". */
 export function parseDate(cell: string, order?: DateOrder): string {
-  const { dayMs, rest } = splitDate(cell, order);
-  if (rest !== '' && toClockMs(rest) !== 0)
-    throw new CellError(`${quoted(cell)} is not a date. Write it as YYYY-MM-DD.`);
-  return new Date(dayMs).toISOString().slice(0, 10);
+  const { day, rest } = splitDate(cell, order);
+  if (rest !== '' && toClockMs(rest) !== 0) throw new CellError(problem('not_a_date', { cell }));
+  return day.format('YYYY-MM-DD');
 }
 
-export function parseDateTime(cell: string, order?: DateOrder): DateTime {
-  if (UNIX_TIME.test(cell)) return { wallMs: Number(cell.padEnd(13, '0')), utcOffsetMinutes: 0 };
-  const { dayMs, rest } = splitDate(cell, order);
-  if (rest === '') throw new CellError(`${quoted(cell)} has no time of day`);
+/**
+ * A span counts from its start. "10:00-12:00" is also how ISO 8601 writes UTC−12, so it is refused unless ISO's "T"
+ * comes before it, or `timeZone` has that offset and makes both readings the same.
+ */
+export function parseDateTime(cell: string, order?: DateOrder, timeZone?: string): DateTime {
+  if (/^1\d{9}(\d{3})?$/.test(cell)) return { wallMs: Number(cell.padEnd(13, '0')), utcOffsetMinutes: 0 };
+  const { day, rest } = splitDate(cell, order);
+  if (day.year() < Number(TIME_YEARS.min) || day.year() > Number(TIME_YEARS.max)) {
+    throw new CellError(problem('year_out_of_range', { cell, ...TIME_YEARS }));
+  }
+  if (rest === '') throw new CellError(problem('no_time_of_day', { cell }));
 
-  const offset = OFFSET.exec(rest);
-  const clockMs = toClockMs(offset ? rest.slice(0, offset.index) : rest);
+  const { start = '', mark, end = '' } = SPAN.exec(rest)?.groups ?? {};
+  const endMs = toClockMs(end);
+  const isSpan = mark !== undefined && (mark !== '-' || !(endMs <= 12 * HOUR_MS));
+  const offset = isSpan ? null : OFFSET.exec(rest);
+  const wallMs = day.valueOf() + toClockMs(isSpan ? start : rest.slice(0, offset?.index));
   const { jst, sign, h = 0, m = 0 } = offset?.groups ?? {};
-  const minutes = jst ? 9 * 60 : Number(h) * 60 + Number(m);
-  if (Number.isNaN(clockMs) || minutes > 14 * 60) {
-    throw new CellError(`${quoted(cell)} is not a time. Write it as YYYY-MM-DD HH:MM.`);
+  const minutes = jst ? 9 * 60 : (sign === '-' ? -1 : 1) * (Number(h) * 60 + Number(m));
+  const mayBeSpan = !isSpan && (endMs === 0 || endMs > toClockMs(start)) && !/\dT\d/.test(cell);
+  if (mayBeSpan && !(timeZone && offset && utcOffsetIn(timeZone, wallMs - minutes * MINUTE_MS) === minutes)) {
+    throw new CellError(problem('span_or_offset', { cell }));
   }
-  const span = minutes * MINUTE_MS - clockMs;
-  if (span > 0 && span <= HOUR_MS && /^\d\d?:\d\d ?- ?\d\d?:\d\d$/.test(rest) && !/\dT\d/.test(cell)) {
-    throw new CellError(
-      `${quoted(cell)} could be a span of time or have an offset. Give only the time that it starts.`,
-    );
+  if (Number.isNaN(wallMs) || minutes > 14 * 60 || minutes < -12 * 60) {
+    throw new CellError(problem('not_a_time', { cell, part: rest }));
   }
-  return { wallMs: dayMs + clockMs, utcOffsetMinutes: offset ? (sign === '-' ? -minutes : minutes) : null };
+  return { wallMs, utcOffsetMinutes: offset ? minutes : null };
 }

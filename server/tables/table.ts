@@ -1,18 +1,21 @@
-import { open } from 'node:fs/promises';
+import type { FileHandle } from 'node:fs/promises';
+import { problem } from '#domain/api/importProblems';
 import type { ImportOptions, ImportTable } from '#domain/api/imports';
+import type { DateOrder } from '#domain/importFields';
+import { shareTime } from '../pacing.ts';
 import { matchColumns, nameColumns, type ColumnMatch, type FieldHeaders } from './columns.ts';
-import { csvSheets } from './csv.ts';
-import { quoted, TableError } from './errors.ts';
-import type { Row, Sheet } from './sheet.ts';
+import { csvSheet } from './csv.ts';
+import { orderShownBy } from './dates.ts';
+import { TableError } from './errors.ts';
+import { HEAD_ROWS, type Row, type Sheet } from './sheet.ts';
 import { xlsxSheets } from './xlsx.ts';
 import { openArchive } from './xlsxArchive.ts';
 
-const HEAD_ROWS = 50;
 const SAMPLE_ROWS = 5;
 const ZIP_SIGNATURE = '504b0304';
 const OLD_OFFICE_SIGNATURE = 'd0cf11e0';
 /** Open-data files annotate their columns in rows such as "#object_type,string,string". */
-const ANNOTATION = /^#[a-z]/;
+const ANNOTATION = /^#[a-z][a-z_+ ]+$/;
 
 export type TableOptions = Pick<ImportOptions, 'columns' | 'headerRow' | 'sheet' | 'encoding'>;
 
@@ -20,6 +23,7 @@ export interface Table<Field extends string> extends ColumnMatch<Field> {
   description: ImportTable;
   /** Other sheets whose header fits as well as the one that was picked. */
   rivalSheets: string[];
+  hiddenColumns: ReadonlySet<number>;
   /** The rows under the header, without blank ones and repeats of the header. Can be read more than once. */
   rows(onProgress?: (fraction: number) => void): AsyncIterable<Row>;
   /** The trimmed cell, or '' when the field has no column. */
@@ -34,12 +38,18 @@ interface Reading<Field extends string> {
   header: Row;
   headers: string[];
   match: ColumnMatch<Field>;
-  /** How many columns were recognised. One alone may be chance, and counts as none. */
   score: number;
 }
 
 const isFilled = (cell: string): boolean => cell.trim() !== '';
-const filledCells = (row: Row): number => row.cells.filter(isFilled).length;
+const ownCells = ({ cells, repeats }: Row): string[] => cells.map((cell, at) => (repeats?.includes(at) ? '' : cell));
+const filledCells = (row: Row): number => ownCells(row).filter(isFilled).length;
+
+/** How many columns were recognised. One alone may be chance, and counts as none. */
+function scoreOf({ columns }: ColumnMatch<string>): number {
+  const named = new Set(Object.values(columns)).size;
+  return named < 2 ? 0 : named;
+}
 
 async function readHead(sheet: Sheet, from: number): Promise<Row[]> {
   const head: Row[] = [];
@@ -59,40 +69,13 @@ function findHeader<Field extends string>(
   const width = Math.max(...head.map(({ cells }) => cells.findLastIndex(isFilled) + 1));
   const fullest = Math.max(...head.map(filledCells));
   const readings = (headerRow ? head.slice(0, 1) : head).map((header) => {
-    const headers = nameColumns(header.cells, width);
+    const headers = nameColumns(ownCells(header), width);
     const match = matchColumns(headers, fields, columns);
-    const named = new Set(Object.values(match.columns)).size;
-    return { sheet, head, header, headers, match, score: named < 2 ? 0 : named };
+    return { sheet, head, header, headers, match, score: scoreOf(match) };
   });
   const best = Math.max(...readings.map(({ score }) => score));
   if (best > 0 || headerRow) return readings.find(({ score }) => score === best);
   return readings.find(({ header }) => filledCells(header) > fullest * 0.6);
-}
-
-/** Best first. */
-async function tryEach<Field extends string>(
-  sheets: Sheet[],
-  fields: FieldHeaders<Field>,
-  options: TableOptions,
-): Promise<Reading<Field>[]> {
-  const readings: Reading<Field>[] = [];
-  let failure: unknown;
-  for (const sheet of sheets) {
-    try {
-      const reading = findHeader(sheet, await readHead(sheet, options.headerRow ?? 1), fields, options);
-      if (reading) readings.push(reading);
-    } catch (error) {
-      // Text split at the wrong separator may not parse, which only matters if no separator does better.
-      if (sheet.name !== null) throw error;
-      failure ??= error;
-    }
-  }
-  if (failure && readings.every(({ header }) => filledCells(header) < 2)) throw failure;
-  // Split at the wrong separator, the header is one cell, and a row of data with commas in it is taken instead.
-  const lineOf = ({ sheet, header }: Reading<Field>): number => (sheet.name === null ? header.number : 0);
-  return readings.sort(
-    (a, b) => b.score - a.score || filledCells(b.header) - filledCells(a.header) || lineOf(a) - lineOf(b),
-  );
 }
 
 function toTable<Field extends string>(best: Reading<Field>, others: Reading<Field>[], names: string[]): Table<Field> {
@@ -121,8 +104,12 @@ function toTable<Field extends string>(best: Reading<Field>, others: Reading<Fie
     rivalSheets: others
       .filter((other) => other.score > 0 && other.score === best.score && other.head.at(-1) !== other.header)
       .flatMap((other) => other.sheet.name ?? []),
+    hiddenColumns: sheet.hiddenColumns ?? new Set(),
     async *rows(onProgress) {
-      for await (const row of sheet.rows(onProgress)) if (isData(row)) yield row;
+      for await (const row of sheet.rows(onProgress)) {
+        if (isData(row)) yield row;
+        await shareTime();
+      }
     },
     cell(row, field) {
       const index = match.columns[field];
@@ -132,44 +119,44 @@ function toTable<Field extends string>(best: Reading<Field>, others: Reading<Fie
   };
 }
 
-async function signatureOf(path: string): Promise<string> {
-  const file = await open(path);
-  try {
-    return (await file.read(Buffer.alloc(4), 0, 4, 0)).buffer.toString('hex');
-  } finally {
-    await file.close();
+/** Finds the header of a CSV file or an .xlsx workbook, and matches its columns to `fields`. Throws `TableError`. */
+export async function readTable<Field extends string>(
+  file: FileHandle,
+  fields: FieldHeaders<Field>,
+  options: TableOptions = {},
+): Promise<Table<Field>> {
+  const { columns = {}, encoding = 'utf-8', headerRow, sheet: chosen } = options;
+  const signature = (await file.read(Buffer.alloc(4), { position: 0 })).buffer.toString('hex');
+  if (signature === OLD_OFFICE_SIGNATURE) throw new TableError(problem('old_workbook'));
+  const sheets =
+    signature === ZIP_SIGNATURE
+      ? await xlsxSheets(await openArchive(file))
+      : [await csvSheet(file, encoding, (cells) => scoreOf(matchColumns(cells, fields, columns)))];
+  const wanted = sheets.filter(({ name, hidden }) => (name !== null && chosen ? name === chosen : !hidden));
+  if (chosen && wanted.length === 0) throw new TableError(problem('no_such_sheet', { sheet: chosen }), 'bad_options');
+
+  const readings: Reading<Field>[] = [];
+  for (const sheet of wanted) {
+    const reading = findHeader(sheet, await readHead(sheet, headerRow ?? 1), fields, options);
+    if (reading) readings.push(reading);
   }
+  const [best, ...others] = readings.sort((a, b) => b.score - a.score || filledCells(b.header) - filledCells(a.header));
+  if (!best && headerRow) throw new TableError(problem('empty_below', { row: `${headerRow}` }));
+  if (!best) throw new TableError(problem(chosen ? 'empty_sheet' : 'empty_file'));
+  return toTable(
+    best,
+    others,
+    sheets.flatMap(({ name }) => name ?? []),
+  );
 }
 
-/**
- * Opens a CSV file or an .xlsx workbook, finds its header and matches its columns to `fields`. Rows are streamed, and
- * can be read until `use` settles. Throws `TableError`.
- */
-export async function withTable<Field extends string, Result>(
-  path: string,
-  fields: FieldHeaders<Field>,
-  options: TableOptions,
-  use: (table: Table<Field>) => Promise<Result>,
-): Promise<Result> {
-  const signature = await signatureOf(path);
-  if (signature === OLD_OFFICE_SIGNATURE) {
-    throw new TableError('unreadable_file', 'This is an old .xls workbook, or has a password. Save it as plain .xlsx.');
+/** The order shown by the first date that can only be read one way. Without one, ambiguous dates are refused. */
+export async function findDateOrder(
+  rows: AsyncIterable<Row>,
+  datesIn: (row: Row) => string[],
+): Promise<DateOrder | undefined> {
+  for await (const row of rows) {
+    for (const shown of datesIn(row).map(orderShownBy)) if (shown && shown !== 'either') return shown;
   }
-  const archive = signature === ZIP_SIGNATURE ? await openArchive(path) : undefined;
-  try {
-    const sheets = await (archive ? xlsxSheets(archive) : csvSheets(path, options.encoding ?? 'utf-8'));
-    const wanted = sheets.filter(({ name, hidden }) => (archive && options.sheet ? name === options.sheet : !hidden));
-    if (wanted.length === 0) {
-      throw new TableError('bad_options', `The workbook has no sheet named ${quoted(options.sheet ?? '')}`);
-    }
-    const [best, ...others] = await tryEach(wanted, fields, options);
-    if (!best) {
-      const where = options.headerRow ? ` from row ${options.headerRow} on` : '';
-      throw new TableError('unreadable_file', `The ${options.sheet ? 'sheet' : 'file'} is empty${where}`);
-    }
-    const names = sheets.flatMap(({ name }) => name ?? []);
-    return await use(toTable(best, others, names));
-  } finally {
-    archive?.close();
-  }
+  return undefined;
 }

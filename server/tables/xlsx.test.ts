@@ -1,9 +1,11 @@
 import { strToU8, zipSync } from 'fflate';
 import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { open } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { afterAll, expect, it } from 'vitest';
-import { withTable } from './table.ts';
+import { UNSAVED_FORMULA } from './sheet.ts';
+import { readTable } from './table.ts';
 
 const folder = mkdtempSync(join(tmpdir(), 'tables-'));
 afterAll(() => rmSync(folder, { recursive: true }));
@@ -13,9 +15,9 @@ const links = (...targets: [type: string, target: string][]) =>
 const inline = (text: string) => `<c t="inlineStr"><is><t>${text}</t></is></c>`;
 
 /** The parts of a workbook, written out so that each test can use forms that only some programs save. */
-function zipped(rows: string, { workbookProperties = '', strings = '' } = {}): Buffer {
+function zipped(rows: string, { workbookProperties = '', strings = '', after = '', calculation = '' } = {}): Buffer {
   const sheet = (body: string) =>
-    `<x:worksheet><x:sheetData><x:row>${inline('a')}${inline('b')}</x:row>${body}</x:sheetData></x:worksheet>`;
+    `<x:worksheet><x:sheetData><x:row>${inline('a')}${inline('b')}</x:row>${body}</x:sheetData>${after}</x:worksheet>`;
   const parts = {
     '_rels/.rels': links(['officeDocument', '/xl/workbook.xml']),
     'xl/_rels/workbook.xml.rels': links(
@@ -25,7 +27,7 @@ function zipped(rows: string, { workbookProperties = '', strings = '' } = {}): B
       ['styles', 'styles.xml'],
     ),
     'xl/workbook.xml': `<workbook><workbookPr ${workbookProperties}/><sheets>
-      <sheet name="Old" state="hidden" r:id="r0"/><sheet name="Now" r:id="r1"/></sheets></workbook>`,
+      <sheet name="Old" state="hidden" r:id="r0"/><sheet name="Now" r:id="r1"/></sheets><calcPr ${calculation}/></workbook>`,
     'xl/hidden.xml': sheet(`<row>${inline('old')}</row>`),
     'xl/shown.xml': sheet(rows),
     'xl/strings.xml': `<sst>${strings}</sst>`,
@@ -36,14 +38,18 @@ function zipped(rows: string, { workbookProperties = '', strings = '' } = {}): B
   return Buffer.from(zipSync(Object.fromEntries(Object.entries(parts).map(([name, xml]) => [name, strToU8(xml)]))));
 }
 
-function read(file: Buffer) {
+async function read(file: Buffer) {
   const path = join(folder, 'file.xlsx');
   writeFileSync(path, file);
-  return withTable(path, { a: ['a'], b: ['b'] }, {}, async (table) => {
+  const handle = await open(path);
+  try {
+    const table = await readTable(handle, { a: ['a'], b: ['b'] });
     const rows = [];
     for await (const { number, cells } of table.rows()) rows.push([number, ...cells]);
     return rows;
-  });
+  } finally {
+    await handle.close();
+  }
 }
 
 it('joins runs of text and leaves out the readings that Japanese Excel keeps', async () => {
@@ -70,4 +76,33 @@ it('refuses a sheet that unpacks to more than its index says', async () => {
   const indexEntry = file.lastIndexOf('xl/shown.xml') - 46;
   file.writeUInt32LE(1000, indexEntry + 24);
   await expect(read(file)).rejects.toThrow('damaged');
+});
+
+it('tells a formula with no result from one whose result is empty or zero', async () => {
+  const row = `<row>${['<c><f>X</f></c>', '<c t="str"><f>X</f><v/></c>', '<c><f>X</f><v>0</v></c>'].join('')}</row>`;
+  expect(await read(zipped(row))).toEqual([[2, UNSAVED_FORMULA, '', '0']]);
+  expect(await read(zipped(row, { calculation: 'fullCalcOnLoad="1"' }))).toEqual([
+    [2, UNSAVED_FORMULA, '', UNSAVED_FORMULA],
+  ]);
+});
+
+it('fills merged cells across and down, wherever the list of them is split into chunks', async () => {
+  const pairs = Array.from({ length: 1500 }, (_, at) => 2 + 2 * at);
+  const rows = pairs.map((top) => `<row>${inline(`r${top}`)}</row><row><c/><c/>${inline('own')}</row>`);
+  const after = `<x:mergeCells>${pairs.map((top) => `<x:mergeCell ref="A${top}:B${top + 1}"/>`).join('')}</x:mergeCells>`;
+  expect(await read(zipped(rows.join(''), { after }))).toEqual(
+    pairs.flatMap((top) => [
+      [top, `r${top}`, `r${top}`],
+      [top + 1, `r${top}`, `r${top}`, 'own'],
+    ]),
+  );
+});
+
+it('reads a row that is merged over two as one', async () => {
+  const after = '<mergeCells><mergeCell ref="A2:A3"/></mergeCells>';
+  expect(await read(zipped(`<row>${inline('tall')}</row><row/>`, { after }))).toEqual([[2, 'tall']]);
+});
+
+it('refuses a cell that points at text which is not there', async () => {
+  await expect(read(zipped('<row><c t="s"><v>7</v></c></row>'))).rejects.toThrow('damaged');
 });

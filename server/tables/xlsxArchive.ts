@@ -1,7 +1,12 @@
 import { Parser } from 'htmlparser2';
-import { openPromise, type Entry } from 'yauzl';
-import { IMPORT_LIMITS, inMegabytes } from '#domain/importFields';
+import type { FileHandle } from 'node:fs/promises';
+import { Readable } from 'node:stream';
+import { fromRandomAccessReaderPromise, RandomAccessReader, type Entry } from 'yauzl';
+import { problem } from '#domain/api/importProblems';
+import { IMPORT_LIMITS, MB } from '#domain/importFields';
+import { shareTime } from '../pacing.ts';
 import { TableError } from './errors.ts';
+import { chunksOf } from './sheet.ts';
 
 const MAX_PARTS = 5000;
 const MAX_DEPTH = 100;
@@ -17,17 +22,20 @@ export interface XmlHandlers {
 export interface Archive {
   /** Unpacked bytes, or undefined when there is no such part. */
   sizeOf(part: string): number | undefined;
-  /** Feeds a part to the handlers, and yields the fraction done after each chunk. */
-  stream(part: string, handlers: XmlHandlers): AsyncGenerator<number>;
-  close(): void;
+  /** A part's text, a chunk at a time, with the fraction done. */
+  text(part: string): AsyncGenerator<[text: string, fraction: number]>;
 }
 
-export const damagedWorkbook = (): TableError =>
-  new TableError('unreadable_file', 'The file is damaged or is not an .xlsx workbook. Save it again as .xlsx or CSV.');
+export const damagedWorkbook = (): TableError => new TableError(problem('damaged_workbook'));
 
 const withoutPrefix = (name: string): string => name.slice(name.indexOf(':') + 1);
 
-function xmlWriter({ open, text, close }: XmlHandlers): { write(chunk: string): void; isComplete(): boolean } {
+/** Feeds a part to the handlers, and yields the fraction done after each chunk. */
+export async function* parseXml(
+  archive: Archive,
+  part: string,
+  { open, text, close }: XmlHandlers,
+): AsyncGenerator<number> {
   let depth = 0;
   let sinceTag = 0;
   const parser = new Parser(
@@ -45,58 +53,56 @@ function xmlWriter({ open, text, close }: XmlHandlers): { write(chunk: string): 
     },
     { xmlMode: true },
   );
-  return {
-    write(chunk) {
-      sinceTag += chunk.length;
-      if (sinceTag > MAX_CHARACTERS_BETWEEN_TAGS) throw damagedWorkbook();
-      parser.write(chunk);
-    },
-    isComplete: () => depth === 0,
-  };
+  for await (const [chunk, fraction] of archive.text(part)) {
+    sinceTag += chunk.length;
+    if (sinceTag > MAX_CHARACTERS_BETWEEN_TAGS) throw damagedWorkbook();
+    parser.write(chunk);
+    yield fraction;
+  }
+  if (depth !== 0) throw damagedWorkbook();
 }
 
 /** The unpacked size is checked from the zip's index, and yauzl stops any part that outgrows what the index says. */
-export async function openArchive(path: string): Promise<Archive> {
-  const zip = await openPromise(path, { autoClose: false }).catch(() => Promise.reject(damagedWorkbook()));
+export async function openArchive(file: FileHandle): Promise<Archive> {
+  const reader = new (class extends RandomAccessReader {
+    override _readStreamForRange(start: number, end: number): Readable {
+      return Readable.from(chunksOf(file, start, end), { objectMode: false });
+    }
+  })();
+  const { size } = await file.stat();
+  const zip = await fromRandomAccessReaderPromise(reader, size, { autoClose: false }).catch(() => undefined);
+  if (!zip || zip.entryCount > MAX_PARTS) throw damagedWorkbook();
   const parts = new Map<string, Entry>();
+  let unpacked = 0;
   try {
-    if (zip.entryCount > MAX_PARTS) throw damagedWorkbook();
-    let unpacked = 0;
     for await (const entry of zip.eachEntry()) {
       parts.set(entry.fileName.toLowerCase(), entry);
       unpacked += entry.uncompressedSize;
     }
-    if (unpacked > IMPORT_LIMITS.unpackedBytes) {
-      const limit = inMegabytes(IMPORT_LIMITS.unpackedBytes);
-      throw new TableError(
-        'file_too_large',
-        `The workbook unpacks to more than ${limit}. Split it, or save it as CSV.`,
-      );
-    }
-  } catch (error) {
-    zip.close();
-    throw error instanceof TableError ? error : damagedWorkbook();
+  } catch {
+    throw damagedWorkbook();
+  }
+  if (unpacked > IMPORT_LIMITS.unpackedBytes) {
+    const megabytes = IMPORT_LIMITS.unpackedBytes / MB;
+    throw new TableError(problem('unpacks_too_large', { megabytes }), 'file_too_large');
   }
 
   return {
     sizeOf: (part) => parts.get(part.toLowerCase())?.uncompressedSize,
-    async *stream(part, handlers) {
+    async *text(part) {
       const entry = parts.get(part.toLowerCase());
       if (!entry) throw damagedWorkbook();
-      const xml = xmlWriter(handlers);
       const decoder = new TextDecoder('utf-8', { fatal: true });
       let done = 0;
       try {
         for await (const chunk of await zip.openReadStreamPromise(entry)) {
-          xml.write(decoder.decode(chunk, { stream: true }));
           done += chunk.length;
-          yield done / entry.uncompressedSize;
+          yield [decoder.decode(chunk, { stream: true }), done / entry.uncompressedSize];
+          await shareTime();
         }
-      } catch (error) {
-        throw error instanceof TableError ? error : damagedWorkbook();
+      } catch {
+        throw damagedWorkbook();
       }
-      if (!xml.isComplete()) throw damagedWorkbook();
     },
-    close: () => zip.close(),
   };
 }

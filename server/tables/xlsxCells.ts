@@ -9,6 +9,8 @@ const LAST_SERIAL = 2_958_465;
 export const EPOCH_1900 = Date.UTC(1899, 11, 30);
 export const EPOCH_1904 = Date.UTC(1904, 0, 1);
 
+export const isTrue = (attribute?: string): boolean => attribute === '1' || attribute === 'true';
+
 /** Workbooks name these formats by number alone. Those from 27 on are the East Asian ones. */
 function builtInFormat(id: number): string {
   if ((id >= 18 && id <= 21) || (id >= 45 && id <= 47) || id === 32 || id === 33) return 'h:mm';

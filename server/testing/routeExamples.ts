@@ -29,6 +29,10 @@ type Example = (scene: Scene) => ExampleRequest | Promise<ExampleRequest>;
 
 const bare: Example = () => ({});
 const atStore: Example = ({ store }) => ({ params: { id: store.id } });
+const samplesOfStore: Example = ({ store }) => ({
+  params: { id: store.id },
+  query: { from: '2026-12-01', to: '2026-12-31' },
+});
 const voucher: Example = async ({ api, store, customer }) => ({
   body: { code: await winVoucher(api, store, customer) },
 });
@@ -153,6 +157,20 @@ export const ROUTES: Record<string, [Access, Example]> = {
     'admin',
     importOf('code,time,queue\n001,2027-01-05 10:30,4', { columns: { waiting: 'queue' } }),
   ],
+  'GET /operator/imports/waits': ['admin', bare],
+  'DELETE /operator/imports/waits/{id}': [
+    'admin',
+    async ({ api }) => {
+      const history = upload('code,time,waiting\n001,2027-01-05 10:30,4');
+      return { params: { id: (await api.admin.post('/operator/imports/waits', history)).body.importId } };
+    },
+  ],
+  'POST /operator/imports/holidays': [
+    'admin',
+    importOf('day,name\n2027-02-11,Foundation Day', { columns: { date: 'day' } }),
+  ],
+  'GET /operator/stores/{id}/samples': ['admin', samplesOfStore],
+  'DELETE /operator/stores/{id}/samples': ['admin', samplesOfStore],
   'GET /operator/exports/stores': ['admin', () => ({ query: { format: 'xlsx' } })],
   'GET /operator/models': ['admin', bare],
   'POST /operator/models': ['admin', modelUpload],

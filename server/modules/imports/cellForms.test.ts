@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { WEEKDAYS } from '#domain/vocabulary';
-import { parsePair, placeProblem } from './coordinates.ts';
-import { formatDayHours, parseDayHours, parseDaysOpen, parseWeekdays, parseWeekHours } from './hours.ts';
+import { checkPlace, parseDegrees, parsePair } from './coordinates.ts';
+import { formatDayHours, parseDayHours, parseDays, parseLastEntry, parseWeekHours } from './hours.ts';
 import { splitDates } from './storeRow.ts';
 
 describe('opening hours', () => {
@@ -42,8 +42,16 @@ describe('opening hours', () => {
     ['Closed Mon, Tue-Sat 10:00-18:00', /days after their hours/],
     ['10:00', /not opening hours/],
     ['10:00-20:75', /not opening hours/],
-    ['10:00-20:00 (last entry 19:30)', /not opening hours/],
-    ['平日 10:00-20:00 土日祝 9:00-18:00', /names public holidays/],
+    ['10:00-20:00 (Mon-Fri), 9:00-18:00 (Sat), Sun closed', /days after their hours/],
+    ['10:00-20:00 (by appointment)', /"by appointment" is not understood/],
+    ['10:00-20:00 第2火曜定休', /"第2火曜定休" is not understood/],
+    ['平日10:00-20:00 休日9:00-19:00', /"休日9:00-19:00" is not understood/],
+    ['Mon-Wed-Fri 10:00-20:00', /"-fri 10:00-20:00" is not understood/],
+    ['AM9:00～AM12:00', /noon or at midnight/],
+    ['Sun closed; daily 10:00-20:00', /same days different hours/],
+    ['Mon 9:00-18:00; Mon 10:00-19:00', /same days different hours/],
+    ['平日10:00-20:00 土日9:00-19:00 (最終受付18:30)', /equally long before/],
+    ['10:00-20:00 (last entry 21:00)', /not a last entry/],
   ])('refuses %j', (cell, cause) => expect(() => parseWeekHours(cell)).toThrow(cause));
 
   it.each([
@@ -72,15 +80,37 @@ describe('opening hours', () => {
     ['Fri-Mon', ['fri', 'sat', 'sun', 'mon']],
     ['Tuesday and Thurs.', ['tue', 'thu']],
     ['年中無休', []],
-  ])('reads the weekdays %j', (cell, days) => expect(parseWeekdays(cell)).toEqual(days));
+    ['土・祝日', ['sat', 'holiday']],
+    ['Closed on Mondays', ['mon']],
+  ])('reads the weekdays %j', (cell, days) => expect(parseDays(cell, 'off')).toEqual(days));
 
-  it('accepts public holidays among the days open, but not among the days off', () => {
-    expect(parseDaysOpen('土・祝日')).toEqual(['sat']);
-    expect(() => parseWeekdays('土・祝日')).toThrow('names public holidays');
+  it('takes 年中無休 among the days open for every day, and 定休 for none of them', () => {
+    expect(parseDays('年中無休', 'open')).toEqual(WEEKDAYS);
+    expect(() => parseDays('火曜定休', 'open')).toThrow('"定休" is not understood');
   });
 
+  it.each<[string, object]>([
+    ['10:00-20:00 (last entry 19:30)', { lastEntry: 30 }],
+    ['10:00～20:00 ※受付は閉店15分前まで', { lastEntry: 15 }],
+    ['18:00-翌2:00（最終受付1:00）', { lastEntry: 60 }],
+    ['平日10:00-20:00(最終受付19:30) 土日9:00-19:00(最終受付18:30)', { lastEntry: 30 }],
+    ['10:00～20:00（土日祝 9:00～19:00）', { fri: [['10:00', '20:00']], holiday: [['09:00', '19:00']] }],
+    ['10:00～20:00（火曜定休）', { mon: [['10:00', '20:00']], tue: [] }],
+    ['Mo-Su 10:00-20:00; PH off', { sun: [['10:00', '20:00']], holiday: [] }],
+  ])('reads all of %j', (cell, week) => expect(parseWeekHours(cell)).toMatchObject(week));
+
+  it.each([
+    ['30', 30],
+    ['30分前', 30],
+    ['45 min before closing', 45],
+    ['19:40', 20],
+    ['20:00', null],
+  ])('reads the last entry %j', (cell, minutes) =>
+    expect(parseLastEntry(cell, [[['10:00', '20:00']], []])).toBe(minutes),
+  );
+
   it.each(['第2火曜日', '1月1日'])('does not take %j for a weekly day', (cell) =>
-    expect(() => parseWeekdays(cell)).toThrow('not a list of weekdays'),
+    expect(() => parseDays(cell, 'off')).toThrow('not a list of weekdays'),
   );
 });
 
@@ -112,13 +142,18 @@ describe('coordinates', () => {
     ['Europe/London', 55.95, -3.19],
     ['America/New_York', 42.36, -71.06],
   ])('tells a place in %s from its swap', (zone, lat, lon) => {
-    expect(placeProblem({ lat, lon }, zone)).toBeUndefined();
-    expect(placeProblem({ lat: lon, lon: lat }, zone)?.message).toContain('look swapped');
+    expect(checkPlace({ lat, lon }, zone)).toBeUndefined();
+    expect(checkPlace({ lat: lon, lon: lat }, zone)?.[1].code).toBe('swapped_for_zone');
   });
 
+  it.each(['35°60′', '35°10′60″', '35.5°30′', '35.5E', '-35.5N', '--35', '35.5 approx'])(
+    'refuses the latitude %j',
+    (cell) => expect(() => parseDegrees(cell, 'lat')).toThrow(cell),
+  );
+
   it('accepts a place that is far from the city of its zone', () => {
-    expect(placeProblem({ lat: 39.47, lon: 75.99 }, 'Asia/Shanghai')).toBeUndefined();
-    expect(placeProblem({ lat: -50.34, lon: -72.27 }, 'America/Argentina/Buenos_Aires')).toBeUndefined();
+    expect(checkPlace({ lat: 39.47, lon: 75.99 }, 'Asia/Shanghai')).toBeUndefined();
+    expect(checkPlace({ lat: -50.34, lon: -72.27 }, 'America/Argentina/Buenos_Aires')).toBeUndefined();
   });
 });
 

@@ -1,4 +1,5 @@
-import type { StoreField, WaitField } from '#domain/importFields';
+import type { HolidayField, StoreField, TranslatedField, WaitField } from '#domain/importFields';
+import { LANGUAGE_NAMES, LANGUAGES, type Language } from '#domain/languages';
 import type { FieldHeaders } from '../../tables/columns.ts';
 
 const oneOf = (headers: string): string[] => headers.split(/,\s*/);
@@ -9,12 +10,30 @@ const CODE = `code, store code, shop code, salon code, branch code, site code, s
 const weekday = (name: string, japanese: string): string[] =>
   [name.slice(0, 3), name].flatMap((day) => [day, `${day} hours`]).concat(japanese, `${japanese}曜`, `${japanese}曜日`);
 
+const NAME = oneOf(`name, store name, shop name, salon name, branch name, business name, store, shop,
+  店舗名, 店舗名称, 店名, 名称, 施設名, 施設名称, 名前`);
+const ADDRESS = oneOf(`address, store address, full address, street address, addr, address line 1, address 1,
+  住所, 所在地, 所在地_連結表記, 店舗住所`);
+
+/** "name_en", "Name (English)", "English name", 店舗名（英語）and the like. */
+function inLanguage(headers: string[], language: Language): string[] {
+  const names = ['en', 'ja'].flatMap((of) => new Intl.DisplayNames(of, { type: 'language' }).of(language) ?? []);
+  const marks = [language, LANGUAGE_NAMES[language], ...names];
+  return headers.flatMap((header) => marks.flatMap((mark) => [`${header} ${mark}`, `${mark} ${header}`]));
+}
+
+const TRANSLATED = {} as FieldHeaders<TranslatedField>;
+for (const language of LANGUAGES) {
+  TRANSLATED[`name_${language}`] = inLanguage(NAME, language);
+  TRANSLATED[`address_${language}`] = inLanguage(ADDRESS, language);
+}
+
 export const STORE_HEADERS: FieldHeaders<StoreField> = {
+  // First, or "Name (English)" would be taken for the name with a remark.
+  ...TRANSLATED,
   code: oneOf(`${CODE}, 施設番号, 施設コード, id`),
-  name: oneOf(
-    'name, store name, shop name, salon name, branch name, store, shop, 店舗名, 店舗名称, 店名, 名称, 施設名, 施設名称, 名前',
-  ),
-  address: oneOf('address, store address, full address, street address, addr, 住所, 所在地, 所在地_連結表記, 店舗住所'),
+  name: NAME,
+  address: ADDRESS,
   lat: oneOf('lat, latitude, 緯度'),
   lon: oneOf('lon, lng, long, longitude, 経度'),
   coordinates: oneOf('coordinates, coords, lat lon, lat lng, lat long, latitude longitude, location, 緯度経度, 座標'),
@@ -22,10 +41,10 @@ export const STORE_HEADERS: FieldHeaders<StoreField> = {
   seats: oneOf('seats, seat count, number of seats, chairs, 席数, 座席数, セット面'),
   hours: oneOf('hours, open hours, opening hours, business hours, opening times, 営業時間'),
   opens: oneOf(
-    'opens, open time, opening time, opens at, start time, open, 開店時間, 開店時刻, 開店, 開始時間, 開始時刻',
+    'opens, open time, opening time, opens at, start time, open, 開店時間, 開店時刻, 開店, 開始時間, 開始時刻, 営業開始時間, 営業開始, 利用開始時間',
   ),
   closes: oneOf(
-    'closes, close time, closing time, closes at, end time, close, 閉店時間, 閉店時刻, 閉店, 終了時間, 終了時刻',
+    'closes, close time, closing time, closes at, end time, close, 閉店時間, 閉店時刻, 閉店, 終了時間, 終了時刻, 営業終了時間, 営業終了, 利用終了時間',
   ),
   daysOpen: oneOf('days open, open days, opening days, available days, available date, 営業日, 営業曜日, 利用可能曜日'),
   daysOff: oneOf('days off, day off, regular holiday, 定休日'),
@@ -36,6 +55,10 @@ export const STORE_HEADERS: FieldHeaders<StoreField> = {
   fri: weekday('friday', '金'),
   sat: weekday('saturday', '土'),
   sun: weekday('sunday', '日'),
+  holiday: oneOf('holiday, holiday hours, public holiday hours, hours holidays, 祝, 祝日, 祝日営業時間, 営業時間 祝日'),
+  lastEntry: oneOf(
+    'last entry, last entry minutes, last entry min, last admission, 最終受付, 最終受付 分, 最終受付時間, 受付終了',
+  ),
   closed: oneOf('closed, closed dates, closed days, closed on, 休業日, 臨時休業日'),
   active: oneOf('active, is active, enabled, 有効'),
 };
@@ -49,4 +72,9 @@ export const WAIT_HEADERS: FieldHeaders<WaitField> = {
   // "Wait" and "wait time" are left out: they hold minutes, not people.
   waiting: oneOf(`waiting, waiting count, people waiting, waiting people, number waiting, wait count, queue,
     queue length, people, count, 待ち人数, 待人数, 待機人数, 人数`),
+};
+
+export const HOLIDAY_HEADERS: FieldHeaders<HolidayField> = {
+  date: oneOf('date, holiday date, start date, 国民の祝日・休日月日, 日付, 年月日, 月日'),
+  name: oneOf('name, holiday name, holiday, subject, title, 国民の祝日・休日名称, 祝日名, 名称, 祝日'),
 };

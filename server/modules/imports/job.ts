@@ -1,138 +1,83 @@
-import type { ErrorReply } from '#domain/api/errors';
-import type { ImportFailure, ImportOptions, ImportProgress, ImportResult, ImportTable } from '#domain/api/imports';
+import { createHash } from 'node:crypto';
+import { inEnglish } from '#domain/api/importProblems';
+import type { ImportChange, ImportResult, ImportValue } from '#domain/api/imports';
 import { IMPORT_LIMITS, type ImportKind } from '#domain/importFields';
-import { invalidField, Refusal } from '../../refusals.ts';
+import { shareTime } from '../../pacing.ts';
+import { Refusal } from '../../refusals.ts';
 import type { FieldHeaders } from '../../tables/columns.ts';
-import { quoted, TableError, tooManyRows } from '../../tables/errors.ts';
-import type { Row } from '../../tables/sheet.ts';
-import { withTable, type Table } from '../../tables/table.ts';
-import type { Actor } from '../../writes.ts';
-import { Problems } from './problems.ts';
+import { TableError } from '../../tables/errors.ts';
+import { readTable } from '../../tables/table.ts';
+import { ImportSource, refuseUnknownFields, type ImportJob } from './source.ts';
 
-export const LISTED_CHANGES = 500;
-
-const DATE_OR_DECIMAL = /^-?\d+[-/.,]\d+[-/.,:T\d ]*$/;
-
-export interface ImportJob {
-  path: string;
-  options: ImportOptions;
-  dryRun: boolean;
-  actor: Actor;
-  /** Aborted when the caller has gone. */
-  signal: AbortSignal;
-  report(progress: ImportProgress): void;
+/** What a file would change. A preview shows it and an import saves it, so the two cannot differ. */
+export interface Plan extends Pick<ImportResult, 'created' | 'updated' | 'unchanged'> {
+  changes: Omit<ImportChange, 'details'>[];
+  /** What must be as it was in the preview, where that is not `changes`. */
+  basis?: unknown[];
+  /** Gives the id by which it can be undone, if it can. */
+  save(): Promise<number | void>;
 }
 
-export type Outcome = Omit<ImportResult, 'table'>;
-
-export const counted = (count: number, noun: string): string =>
-  `${count.toLocaleString('en')} ${noun}${count === 1 ? '' : 's'}`;
-
-/** Comes with the table as it was understood, so that the operator can match its columns and try again. */
-class RowsRefused extends Refusal<'invalid_rows'> {
-  constructor(
-    private readonly problems: Problems,
-    private readonly table: ImportTable,
-  ) {
-    const rows = problems.listed.toSorted((a, b) => a.row - b.row);
-    const first = `Row ${rows[0]?.row}${rows[0]?.column ? `, ${rows[0].column}` : ''}: ${rows[0]?.message}`;
-    const message = `Nothing was imported: the file has ${counted(problems.count, 'problem')}. ${first}`;
-    super('invalid_rows', { count: problems.count }, { message, rows });
-  }
-
-  override get body(): ErrorReply & ImportFailure {
-    return { ...super.body, table: this.table, problemCount: this.problems.count } as ErrorReply & ImportFailure;
-  }
+function valueInEnglish({ field, before, after, isDefault }: ImportValue): string {
+  const change = before === undefined ? after : `${before || 'none'} → ${after || 'none'}`;
+  return `${field}: ${change}${isDefault ? ' (default)' : ''}`;
 }
 
-/** A file that is being imported, and what has been found wrong with it so far. */
-export class ImportSource<Field extends string> {
-  readonly problems: Problems;
-  readonly notes: string[] = [];
-
-  constructor(
-    readonly table: Table<Field>,
-    private readonly job: ImportJob,
-    private readonly rowLimit: number,
-  ) {
-    this.problems = new Problems(table.description.columns);
-  }
-
-  has(field: Field): boolean {
-    return this.table.columns[field] !== undefined;
-  }
-
-  /** Notes a problem with the columns as a whole, against the header's row. */
-  complain(field: string | null, message: string): void {
-    this.problems.add(this.table.description.headerRow, field, message);
-  }
-
-  stopIfProblems(): void {
-    if (this.problems.count > 0) throw new RowsRefused(this.problems, this.table.description);
-  }
-
-  /** The rows to import: those that the operator did not skip, and whose cells line up with the header. */
-  async *rows(): AsyncGenerator<Row> {
-    const { signal, report, options } = this.job;
-    const toSkip = new Set(options.skipRows);
-    let [count, skipped] = [0, 0];
-    const onProgress = (fraction: number): void => report({ phase: 'reading', fraction });
-
-    for await (const row of this.table.rows(onProgress)) {
-      signal.throwIfAborted();
-      if (++count > this.rowLimit) throw tooManyRows(this.rowLimit);
-      if (toSkip.has(row.number)) skipped += 1;
-      else if (!this.table.overflows(row)) yield row;
-      else {
-        this.problems.add(row.number, null, 'Has more cells than the header. Put quotes around text with a separator.');
-      }
-    }
-    if (count === 0) this.notes.push('The file has no rows under its header.');
-    if (skipped > 0) this.notes.push(`${counted(skipped, 'row')} skipped, as you chose.`);
-  }
+function detailsOf({ values = [], samples }: Plan['changes'][number]): string[] {
+  if (!samples) return values.map(valueInEnglish);
+  const counted = (count: number, noun: string, verb = ''): string[] =>
+    count === 0 ? [] : [`${count.toLocaleString('en')} ${noun}${count === 1 ? '' : 's'}${verb}`];
+  const { added, replaced, firstDay, lastDay } = samples;
+  return [...counted(added, 'new sample'), ...counted(replaced, 'sample', ' replaced'), `${firstDay} to ${lastDay}`];
 }
 
-function checkColumns<Field extends string>(source: ImportSource<Field>, { columns = {}, sheet }: ImportOptions): void {
-  const { description, contested, rivalSheets } = source.table;
-  for (const [field, header] of Object.entries(columns)) {
-    if (header && !source.has(field as Field)) source.complain(field, `No column is headed ${quoted(header)}`);
+async function tokenOf({ changes, basis = changes }: Plan): Promise<string> {
+  const hash = createHash('sha256');
+  for (const part of basis) {
+    hash.update(JSON.stringify(part));
+    await shareTime();
   }
-  for (const [field, indexes] of contested) {
-    const headers = indexes.map((index) => quoted(description.headers[index] ?? '')).join(' and ');
-    source.complain(field, `Columns ${headers} could each be the ${field}. Choose one.`);
-  }
-  const value = Object.values(description.columns).find((header) => DATE_OR_DECIMAL.test(header));
-  if (value) source.complain(null, `${quoted(value)} is a value, not a header. Add a row of headers above the data.`);
-  if (!sheet && rivalSheets.length > 0) {
-    const sheets = [description.sheet ?? '', ...rivalSheets].map(quoted).join(', ');
-    source.complain(null, `The sheets ${sheets} all have such a table. Choose one, and import the others after it.`);
-  }
+  return hash.digest('base64url');
 }
 
-export function refuseUnknownFields(option: string, given: object | undefined, known: readonly string[]): void {
-  const unknown = Object.keys(given ?? {}).find((field) => !known.includes(field));
-  if (unknown !== undefined) {
-    throw invalidField(`options.${option}`, `${quoted(unknown)} is not one of ${known.join(', ')}`);
-  }
-}
-
-/** Opens the job's file for `use`, and turns whatever makes it unreadable into a refusal. */
-export async function withSource<Field extends string>(
+/** Reads the job's file into a plan, and previews or saves it. */
+export async function runImport<Field extends string>(
   kind: ImportKind,
   headers: FieldHeaders<Field>,
   job: ImportJob,
-  use: (source: ImportSource<Field>) => Promise<Outcome>,
+  planFor: (source: ImportSource<Field>) => Promise<Plan>,
 ): Promise<ImportResult> {
-  refuseUnknownFields('columns', job.options.columns, Object.keys(headers));
+  const { columns, previewed, previewFrom = 0 } = job.options;
+  refuseUnknownFields('columns', columns, Object.keys(headers));
   try {
-    return await withTable(job.path, headers, job.options, async (table) => {
-      const source = new ImportSource(table, job, IMPORT_LIMITS[kind].rows);
-      checkColumns(source, job.options);
-      return { ...(await use(source)), table: table.description };
-    });
+    const table = await readTable(job.file.handle, headers, job.options);
+    const source = new ImportSource(table, job, IMPORT_LIMITS[kind].rows);
+    const plan = await planFor(source);
+    const { created, updated, unchanged, changes } = plan;
+    const { notes } = source;
+    const result = {
+      created,
+      updated,
+      unchanged,
+      notes: notes.map(inEnglish),
+      codedNotes: notes,
+      table: table.description,
+    };
+    if (job.dryRun) {
+      const listed = changes
+        .slice(previewFrom, previewFrom + IMPORT_LIMITS.listedChanges)
+        .map((change) => ({ ...change, details: detailsOf(change) }));
+      return { ...result, preview: { changedStores: changes.length, changes: listed, token: await tokenOf(plan) } };
+    }
+    if (previewed !== undefined && previewed !== (await tokenOf(plan))) throw new Refusal('preview_outdated');
+    return { ...result, importId: (changes.length > 0 && (await plan.save())) || undefined };
   } catch (error) {
     if (!(error instanceof TableError)) throw error;
-    const rows = error.row === undefined ? undefined : [{ row: error.row, column: null, message: error.message }];
-    throw new Refusal(error.code, { problem: { code: error.code, values: {} } }, { message: error.message, rows });
+    const { problem, code, message } = error;
+    const rows =
+      problem.code === 'open_quote'
+        ? [{ row: Number(problem.values.row), column: null, message, ...problem }]
+        : undefined;
+    throw new Refusal(code, { problem }, { message, rows });
   }
 }

@@ -1,28 +1,36 @@
 import type { FastifyError, FastifyReply } from 'fastify';
 import { PassThrough } from 'node:stream';
 import { z } from 'zod';
+import { IdParams } from '#domain/api/common';
 import {
   ExportQuery,
   ImportFailure,
   ImportOptions,
   ImportQuery,
   ImportResult,
+  SampleRange,
+  SampleRemoval,
+  SampleSummary,
+  WaitImport,
+  WaitImportList,
+  WaitImportParams,
   type ImportEvent,
   type ImportProgress,
 } from '#domain/api/imports';
 import { IMPORT_KINDS, IMPORT_LIMITS } from '#domain/importFields';
 import type { Module } from '../../context.ts';
-import { stores } from '../../db/schema/stores.ts';
 import { refusalFor } from '../../http/errors.ts';
 import { acceptUploads, receiveUpload, UploadedFile } from '../../http/uploads.ts';
 import { Refusal } from '../../refusals.ts';
-import { EXPORT_TYPES, exportStores } from './storeExport.ts';
-import { importStores } from './storeImport.ts';
-import { importWaits } from './waitImport.ts';
+import { sendTable } from '../../tables/write.ts';
+import { HolidayImportService } from './holidays.service.ts';
+import { StoreImportService } from './stores.service.ts';
+import { WaitImportService } from './waits.service.ts';
 
-const IMPORTS = {
-  stores: { run: importStores, summary: 'Add and update stores from a CSV file or a workbook' },
-  waits: { run: importWaits, summary: 'Add wait history from a CSV file or a workbook' },
+const SUMMARIES = {
+  stores: 'Add and update stores from a CSV file or a workbook',
+  waits: 'Add wait history from a CSV file or a workbook',
+  holidays: "Add to the chain's holiday calendar from a CSV file or a workbook",
 };
 const PROGRESS_INTERVAL_MS = 200;
 
@@ -72,16 +80,22 @@ function sendWithProgress(reply: FastifyReply, run: Run, explain: (error: Fastif
 
 export const importRoutes: Module = async (app, context) => {
   await acceptUploads(app);
+  const services = {
+    stores: context.use(StoreImportService),
+    waits: context.use(WaitImportService),
+    holidays: context.use(HolidayImportService),
+  };
+  const config = { access: 'admin' } as const;
 
   for (const kind of IMPORT_KINDS) {
     const inTurn = oneAtATime();
     app.post(
       `/operator/imports/${kind}`,
       {
-        config: { access: 'admin' },
+        config,
         preValidation: receiveUpload(IMPORT_LIMITS[kind].fileBytes),
         schema: {
-          summary: IMPORTS[kind].summary,
+          summary: SUMMARIES[kind],
           description: 'All or nothing. `options` is a field that holds JSON.',
           consumes: ['multipart/form-data'],
           querystring: ImportQuery,
@@ -93,11 +107,11 @@ export const importRoutes: Module = async (app, context) => {
         const caller = new AbortController();
         const { signal } = caller;
         reply.raw.once('close', () => caller.abort(new Refusal('abandoned')));
-        const { file: path, options } = request.body;
-        const job = { path, options, signal, dryRun: request.query.dryRun === 'true', actor: context.actorOf(request) };
+        const { file, options } = request.body;
+        const job = { file, options, signal, dryRun: request.query.dryRun === 'true', actor: context.actorOf(request) };
         const run: Run = (report) =>
           // The file goes when the caller does, so what fails after that is no fault of ours.
-          inTurn(() => IMPORTS[kind].run(context, { ...job, report })).catch((error) =>
+          inTurn(() => services[kind].import({ ...job, report })).catch((error) =>
             Promise.reject(signal.aborted ? signal.reason : error),
           );
 
@@ -110,15 +124,41 @@ export const importRoutes: Module = async (app, context) => {
   app.get(
     '/operator/exports/stores',
     {
-      config: { access: 'admin' },
+      config,
       schema: { summary: 'Every store, as a file that imports back unchanged', querystring: ExportQuery },
     },
-    async ({ query: { format } }, reply) => {
-      const file = await exportStores(await context.db.select().from(stores).orderBy(stores.code), format);
-      return reply
-        .type(EXPORT_TYPES[format])
-        .header('content-disposition', `attachment; filename="stores.${format}"`)
-        .send(file);
+    async ({ query }, reply) => sendTable(reply, 'stores', query.format, await services.stores.export()),
+  );
+
+  app.get(
+    '/operator/imports/waits',
+    { config, schema: { summary: 'The latest imports of wait history', response: { 200: WaitImportList } } },
+    () => services.waits.list(),
+  );
+
+  app.delete(
+    '/operator/imports/waits/:id',
+    {
+      config,
+      schema: {
+        summary: 'Undo an import, restoring what it replaced',
+        params: WaitImportParams,
+        response: { 200: WaitImport },
+      },
     },
+    (request) => services.waits.undo(context.actorOf(request), request.params.id),
+  );
+
+  const samples = { params: IdParams, response: { 200: SampleSummary } };
+  app.get(
+    '/operator/stores/:id/samples',
+    { config, schema: { ...samples, summary: "Count a store's samples between two days", querystring: SampleRange } },
+    ({ params, query }) => services.waits.summarise(params.id, query),
+  );
+
+  app.delete(
+    '/operator/stores/:id/samples',
+    { config, schema: { ...samples, summary: 'Remove those samples for good', querystring: SampleRemoval } },
+    (request) => services.waits.remove(context.actorOf(request), request.params.id, request.query),
   );
 };

@@ -1,39 +1,55 @@
 import type { StoreInput } from '#domain/api/stores';
-import { escapeFormula } from '../../tables/cells.ts';
-import { formatDayHours } from './hours.ts';
+import { TRANSLATED_FIELDS, type TranslatedField } from '#domain/importFields';
+import { LANGUAGES } from '#domain/languages';
+import type { HoursRange } from '#domain/openHours';
+import { withoutBlanks } from '#domain/storeNames';
+import { formatDayHours, type WeekHours } from './hours.ts';
 
-export type StoreValues = Required<Omit<StoreInput, 'translations'>>;
+export type StoreValues = Required<StoreInput>;
 
-const hoursOn =
-  (day: keyof StoreValues['openHours']['weekly']) =>
-  (store: StoreValues): string =>
-    formatDayHours(store.openHours.weekly[day]);
+/** A store with one value to a column. Null is a value that it does not have. */
+export interface FlatStore
+  extends Omit<StoreValues, 'openHours' | 'translations'>, Omit<WeekHours, 'holiday'>, Record<TranslatedField, string> {
+  holiday: HoursRange[] | null;
+  lastEntry: number | null;
+  closed: string[];
+}
 
-/** A store as the cells that import back to it, in the export's order. */
-export const STORE_COLUMNS = {
-  code: (store) => store.code,
-  name: (store) => escapeFormula(store.name),
-  address: (store) => escapeFormula(store.address),
-  lat: (store) => store.lat,
-  lon: (store) => store.lon,
-  timeZone: (store) => store.timeZone,
-  seats: (store) => store.seats,
-  mon: hoursOn('mon'),
-  tue: hoursOn('tue'),
-  wed: hoursOn('wed'),
-  thu: hoursOn('thu'),
-  fri: hoursOn('fri'),
-  sat: hoursOn('sat'),
-  sun: hoursOn('sun'),
-  closed: (store) => [...new Set(store.openHours.closed)].sort().join('; '),
-  active: (store) => String(store.active),
-} satisfies Record<string, (store: StoreValues) => string | number>;
+// prettier-ignore
+export const STORE_COLUMNS = [
+  'code', 'name', 'address', 'lat', 'lon', 'timeZone', 'seats', 'mon', 'tue', 'wed', 'thu', 'fri', 'sat', 'sun',
+  'closed', 'active', 'holiday', 'lastEntry', ...TRANSLATED_FIELDS,
+] as const;
+export type StoreColumn = (typeof STORE_COLUMNS)[number];
 
-/** One line for each column that differs, such as "seats: 4 → 6". */
-export function differences(before: StoreValues, after: StoreValues): string[] {
-  const shown = (cell: string | number): string | number => (cell === '' ? 'none' : cell);
-  return Object.entries(STORE_COLUMNS).flatMap(([column, cellOf]) => {
-    const [was, now] = [cellOf(before), cellOf(after)];
-    return was === now ? [] : `${column}: ${shown(was)} → ${shown(now)}`;
-  });
+/** Typed so that it and `nest` stop compiling when a store has a value that the list above lacks. */
+export function flatten({ openHours, translations, ...rest }: StoreValues): Pick<FlatStore, StoreColumn> {
+  const { weekly, closed, holiday = null, lastEntryMinutes = null } = openHours;
+  const translated = LANGUAGES.flatMap((language) => [
+    [`name_${language}`, translations[language]?.name ?? ''],
+    [`address_${language}`, translations[language]?.address ?? ''],
+  ]);
+  const texts: Record<TranslatedField, string> = Object.fromEntries(translated);
+  return { ...rest, ...weekly, ...texts, closed, holiday, lastEntry: lastEntryMinutes };
+}
+
+export function nest(flat: Pick<FlatStore, StoreColumn>): StoreValues {
+  const { mon, tue, wed, thu, fri, sat, sun, closed, holiday, lastEntry, ...rest } = flat;
+  const weekly = { mon, tue, wed, thu, fri, sat, sun };
+  const translated = LANGUAGES.map((language) => [
+    language,
+    { name: flat[`name_${language}`], address: flat[`address_${language}`] },
+  ]);
+  return {
+    ...rest,
+    translations: withoutBlanks(Object.fromEntries(translated)),
+    openHours: { weekly, closed, ...(holiday && { holiday }), ...(lastEntry && { lastEntryMinutes: lastEntry }) },
+  };
+}
+
+/** The cell that imports back to this value. */
+export function cellOf(store: FlatStore, column: StoreColumn): string | number {
+  if (column === 'closed') return [...new Set(store.closed)].sort().join('; ');
+  const value = store[column] ?? '';
+  return Array.isArray(value) ? formatDayHours(value) : typeof value === 'boolean' ? String(value) : value;
 }

@@ -1,83 +1,65 @@
-import { setImmediate as letOthersRun } from 'node:timers/promises';
+import { note, problem, type ImportProblem } from '#domain/api/importProblems';
+import type { ImportValue } from '#domain/api/imports';
+import { reasonOf } from '#domain/api/inputProblems';
 import { StoreInput } from '#domain/api/stores';
-import { STORE_FIELDS, type DateOrder, type StoreField } from '#domain/importFields';
+import { STORE_FIELDS, TRANSLATED_FIELDS, type StoreField } from '#domain/importFields';
+import { LANGUAGES } from '#domain/languages';
+import { LIMITS } from '#domain/limits';
+import { overlappingDays } from '#domain/openHours';
+import { WEEKDAYS } from '#domain/vocabulary';
 import type { StoreRow } from '../../db/schema/stores.ts';
-import { invalidField } from '../../refusals.ts';
-import { escapeFormula, parseCode, tidyText } from '../../tables/cells.ts';
-import { findDateOrder } from '../../tables/dateOrder.ts';
-import { quoted } from '../../tables/errors.ts';
+import { isMissing, parseCode, plain } from '../../tables/cells.ts';
 import type { Row } from '../../tables/sheet.ts';
 import { notAStoreRow, withoutLeadingZeros } from './codes.ts';
-import { placeProblem } from './coordinates.ts';
-import { refuseUnknownFields, type ImportJob, type ImportSource } from './job.ts';
-import { differences, type StoreValues } from './storeCells.ts';
-import {
-  readStoreFacts,
-  withUnknownsBlank,
-  splitDates,
-  type Complain,
-  type StoreCells,
-  type StoreFacts,
-} from './storeRow.ts';
-
-const ROWS_BETWEEN_PAUSES = 200;
+import { checkPlace } from './coordinates.ts';
+import { refuseUnknownFields, type ImportSource } from './source.ts';
+import { cellOf, flatten, nest, STORE_COLUMNS, type FlatStore, type StoreValues } from './storeCells.ts';
+import { splitDates, StoreRowReader, type Complain, type StoreCells, type StoreFacts } from './storeRow.ts';
 
 export interface PlannedStore {
   values: StoreValues;
   /** Absent for a new store. */
   existing?: StoreRow;
-  differences: string[];
+  /** All of a new store's values, and those that change of another. */
+  shown: ImportValue[];
 }
 
-/** What a new store cannot do without: the field to blame, its name, and the columns that can supply it. */
-const NEEDS: [fact: keyof StoreFacts, name: string, columns: [StoreField, ...StoreField[]]][] = [
-  ['name', 'a name', ['name']],
-  ['place', 'a latitude and a longitude', ['lat', 'lon', 'coordinates']],
-  ['timeZone', 'a time zone', ['timeZone']],
-  ['seats', 'a number of seats', ['seats']],
-  ['weekly', 'opening hours', ['hours', 'opens', 'closes', 'mon', 'tue', 'wed', 'thu', 'fri', 'sat', 'sun']],
-];
+/** What a new store cannot do without, and the columns that can supply it. */
+const NEEDS = [
+  ['name', 'needs_name', ['name']],
+  ['lat', 'needs_place', ['lat', 'lon', 'coordinates']],
+  ['timeZone', 'needs_timeZone', ['timeZone']],
+  ['seats', 'needs_seats', ['seats']],
+  ['mon', 'needs_hours', ['hours', 'opens', 'closes', ...WEEKDAYS]],
+] as const;
 
-function readDefaults({ defaults = {}, dateOrder }: ImportJob['options']): StoreFacts {
-  refuseUnknownFields('defaults', defaults, STORE_FIELDS.slice(1));
-  const cells = Object.fromEntries(Object.entries(defaults).map(([field, value]) => [field, String(value)]));
-  return readStoreFacts(cells, { dateOrder }, (field, message) => {
-    throw invalidField(`options.defaults.${field}`, message);
-  });
-}
+const OPTIONAL_VALUES: StoreFacts = {
+  ...Object.fromEntries(TRANSLATED_FIELDS.map((field) => [field, ''])),
+  ...{ address: '', closed: [], holiday: null, lastEntry: null, active: true },
+};
 
-function cellsOf(source: ImportSource<StoreField>, row: Row): StoreCells {
-  const { columns, cell } = source.table;
-  const cells: StoreCells = {};
-  for (const field of Object.keys(columns) as StoreField[]) cells[field] = cell(row, field);
-  // Matching both latitude and longitude to one column says that it holds the pair.
-  const isPair = source.has('lat') && columns.lat === columns.lon;
-  return isPair ? { ...cells, lat: undefined, lon: undefined, coordinates: cells.lat } : cells;
-}
-
-function factsOf({ name, address, lat, lon, timeZone, seats, openHours, active }: StoreRow): StoreFacts {
-  return { name, address, place: { lat, lon }, timeZone, seats, active, ...openHours };
-}
-
-/** Text that only the export's tidying would alter is left as it is stored. */
-function withoutRestatedText(cells: StoreCells, existing: StoreRow): StoreCells {
-  const fresh = (field: 'name' | 'address'): string | undefined =>
-    tidyText(cells[field] ?? '') === tidyText(escapeFormula(existing[field])) ? undefined : cells[field];
-  return { ...cells, name: fresh('name'), address: fresh('address') };
-}
+/** "-" or "NULL" in these says that the value is unknown. Under a weekday, "-" says closed. */
+const MAY_BE_UNKNOWN = ['lat', 'lon', 'coordinates', 'timeZone', 'seats', 'hours', 'opens', 'closes', 'daysOpen'];
+/** A time of day, with no date before it. */
+const LIKE_HOURS = /^\D*\d\d?(:\d\d|時| ?[ap]m\b| ?[-~〜] ?\d\d?$)/i;
 
 class StorePlanner {
+  keptHolidayHours = 0;
+  private readonly defaults: StoreFacts;
   private readonly byCode: Map<string, StoreRow>;
   private readonly byBareCode: Map<string, StoreRow>;
   private readonly rowOfCode = new Map<string, number>();
-  private readonly reportedAbsent = new Set<string>();
+  private readonly reported = new Set<string>();
 
   constructor(
     private readonly source: ImportSource<StoreField>,
     stores: StoreRow[],
-    private readonly defaults: StoreFacts,
-    private readonly dateOrder: DateOrder | undefined,
   ) {
+    const { defaults = {}, dateOrder } = source.job.options;
+    refuseUnknownFields('defaults', defaults, STORE_FIELDS.slice(1));
+    const cells = Object.fromEntries(Object.entries(defaults).map(([field, value]) => [field, String(value)]));
+    const reader = new StoreRowReader(cells, {}, (field, found) => source.refuseDefault(field, found));
+    this.defaults = { ...OPTIONAL_VALUES, ...reader.facts(dateOrder) };
     this.byCode = new Map(stores.map((store) => [store.code.toUpperCase(), store]));
     this.byBareCode = new Map(stores.map((store) => [withoutLeadingZeros(store.code), store]));
   }
@@ -85,109 +67,148 @@ class StorePlanner {
   /** Undefined when the row has a problem. */
   plan(row: Row): PlannedStore | undefined {
     const faulty = new Set<StoreField>();
-    const complain: Complain = (field, message) => {
+    const complain: Complain = (field, found) => {
       faulty.add(field);
-      this.source.problems.add(row.number, this.columnFor(field), message);
+      this.source.complain(found.code === 'day_needs_hours' ? field : this.columnFor(field), found, row.number);
     };
-    const cells = withUnknownsBlank(cellsOf(this.source, row));
+    const cells = this.cellsOf(row);
     const code = parseCode(cells.code ?? '');
     const existing = this.byCode.get(code.toUpperCase());
-    const stray = !existing && notAStoreRow(code);
+    const stray = !existing && !(code && cells.name) && notAStoreRow(code);
     if (stray) return void complain('code', stray);
     this.checkCode(code, row, complain);
 
-    const before = existing ? factsOf(existing) : this.defaults;
-    const given = readStoreFacts(
-      existing ? withoutRestatedText(cells, existing) : cells,
-      { fallbackWeekly: before.weekly, dateOrder: this.dateOrder },
-      complain,
-    );
-    if (existing && cells.closed === '') given.closed = [];
-    const facts: StoreFacts = { ...before, ...Object.fromEntries(Object.entries(given).filter(([, v]) => v != null)) };
-
-    if (!existing && !faulty.has('code')) this.checkNewStore(code, facts, faulty, complain);
-    const { name, address = '', place, timeZone, seats, weekly, closed = [], active = true } = facts;
-    if (place && (place.lat !== existing?.lat || place.lon !== existing.lon)) {
-      const problem = placeProblem(place, timeZone);
-      if (problem) complain(problem.field, problem.message);
+    const stored = existing && flatten(existing);
+    const given = new StoreRowReader(cells, stored ?? this.defaults, complain).facts(this.source.dateOrder);
+    if (!existing) {
+      // A list may give these only by language.
+      for (const field of ['name', 'address'] as const) {
+        const text = LANGUAGES.map((language) => given[`${field}_${language}`]).find(Boolean);
+        if (text && !(field in cells)) given[field] = text;
+      }
     }
-    if (faulty.size > 0 || NEEDS.some(([fact]) => facts[fact] === undefined)) return undefined;
+    const facts: StoreFacts = { code, ...(stored ?? this.defaults), ...given };
+    if (!existing && !faulty.has('code')) this.checkNewStore(code, facts, faulty, complain);
+    if (!existing && this.defaults.mon && !cells.hours && !cells.opens) this.checkUnreadHours(row, given);
+    const { lat, lon, timeZone } = facts;
+    const hasMoved = lat !== existing?.lat || lon !== existing?.lon || timeZone !== existing?.timeZone;
+    const misplaced = hasMoved && lat !== undefined && lon !== undefined && checkPlace({ lat, lon }, timeZone);
+    if (misplaced) complain(...misplaced);
+    if (faulty.size > 0 || STORE_COLUMNS.some((column) => facts[column] === undefined)) return undefined;
 
-    const input = { code: existing?.code ?? code, name, address, ...place, timeZone, seats, active };
-    const { data, error } = StoreInput.safeParse({ ...input, openHours: { weekly, closed } });
-    for (const { path, message } of error?.issues ?? []) {
+    const values = this.validate(facts as FlatStore, complain);
+    if (!values) return undefined;
+    const shown = this.show(flatten(values), stored, given);
+    const changesHours = shown.some(({ field }) => (WEEKDAYS as readonly string[]).includes(field));
+    if (changesHours || shown.some(({ field }) => field === 'holiday')) {
+      const [day] = overlappingDays(values.openHours);
+      if (day) complain(day, problem('overlapping_hours'));
+    }
+    if (changesHours && stored?.holiday?.length && given.holiday === undefined) this.keptHolidayHours += 1;
+    return { values, existing, shown };
+  }
+
+  private cellsOf(row: Row): StoreCells {
+    const { columns, cell } = this.source.table;
+    const cells: StoreCells = {};
+    for (const field of Object.keys(columns) as StoreField[]) {
+      cells[field] = MAY_BE_UNKNOWN.includes(field) && isMissing(cell(row, field)) ? '' : cell(row, field);
+    }
+    // Matching both latitude and longitude to one column says that it holds the pair.
+    const isPair = this.source.has('lat') && columns.lat === columns.lon;
+    return isPair ? { ...cells, lat: undefined, lon: undefined, coordinates: cells.lat } : cells;
+  }
+
+  private validate(store: FlatStore, complain: Complain): StoreValues | undefined {
+    const values = nest(store);
+    const { data, error } = StoreInput.safeParse(values);
+    for (const issue of error?.issues ?? []) {
+      const [top, part, inner] = issue.path;
+      const field =
+        top === 'translations' ? `${String(inner)}_${String(part)}` : part === 'weekly' ? inner : (part ?? top);
+      const why = reasonOf(issue);
+      const isOverLimit = why.reason === 'too_long' || why.reason === 'too_many';
       complain(
-        (path[0] === 'openHours' ? (path[2] === undefined ? 'closed' : 'hours') : path[0]) as StoreField,
-        message,
+        field as StoreField,
+        isOverLimit
+          ? problem(why.reason === 'too_long' ? 'too_long' : 'too_many_items', { limit: why.limit })
+          : problem('not_accepted'),
       );
     }
-    const values = data && { ...data, active };
-    return values && { values, existing, differences: existing ? differences(existing, values) : [] };
+    return data && { translations: values.translations, active: values.active, ...data };
+  }
+
+  private show(store: FlatStore, stored: FlatStore | undefined, given: StoreFacts): ImportValue[] {
+    // A day that the row only says is open has the very hours that the defaults hold.
+    const defaultHours: unknown[] = WEEKDAYS.map((day) => this.defaults[day]);
+    return STORE_COLUMNS.slice(1).flatMap((field): ImportValue | [] => {
+      const [before, after] = [stored && String(cellOf(stored, field)), String(cellOf(store, field))];
+      if (after === (before ?? '')) return [];
+      if (stored) return { field, before, after };
+      return { field, after, isDefault: given[field] === undefined || defaultHours.includes(given[field]) };
+    });
   }
 
   /** Blames the column that holds the value, such as `coordinates` for a latitude. */
   private columnFor(field: StoreField): StoreField {
-    const group = NEEDS.find(([, , columns]) => columns.includes(field))?.[2] ?? [];
+    const group = NEEDS.find(([, , columns]) => columns.some((column) => column === field))?.[2] ?? [];
     return [field, ...group].find((column) => this.source.has(column)) ?? field;
   }
 
+  /** For what is wrong with the columns, which only shows in the rows. */
+  private complainOnce(column: string, found: ImportProblem): void {
+    if (!this.reported.has(column)) this.source.complain(column, found);
+    this.reported.add(column);
+  }
+
   private checkCode(code: string, row: Row, complain: Complain): void {
-    const issue = StoreInput.shape.code.safeParse(code).error?.issues[0];
     const earlierRow = this.rowOfCode.get(code.toUpperCase());
-    if (issue) complain('code', `${quoted(code)} is not a store code. ${issue.message}.`);
-    else if (earlierRow) complain('code', `Duplicate code: ${code} is also on row ${earlierRow}`);
+    if (!StoreInput.shape.code.safeParse(code).success) {
+      complain('code', problem('not_a_code', { cell: code, limit: LIMITS.storeCodeLength }));
+    } else if (earlierRow) complain('code', problem('duplicate_code', { code, row: `${earlierRow}` }));
     else this.rowOfCode.set(code.toUpperCase(), row.number);
   }
 
   private checkNewStore(code: string, facts: StoreFacts, faulty: Set<StoreField>, complain: Complain): void {
     const lookalike = this.byBareCode.get(withoutLeadingZeros(code));
     if (lookalike && (facts.name === undefined || lookalike.name === facts.name)) {
-      complain(
-        'code',
-        `${code} looks like store ${lookalike.code} with other leading zeros. Format the codes as text.`,
-      );
-      return;
+      return complain('code', problem('lookalike_code', { code, known: lookalike.code }));
     }
-    for (const [fact, name, columns] of NEEDS) {
+    for (const [fact, lack, columns] of NEEDS) {
       if (facts[fact] !== undefined || columns.some((column) => faulty.has(column))) continue;
-      if (columns.some((column) => this.source.has(column))) complain(columns[0], `A new store needs ${name}`);
-      else if (!this.reportedAbsent.has(fact)) {
-        this.reportedAbsent.add(fact);
-        const remedy = fact === 'place' || fact === 'name' ? 'Match a column' : 'Match a column or give a default';
-        this.source.complain(columns[0], `New stores, such as ${quoted(code)}, need ${name}. ${remedy}.`);
-      }
+      const hasDefault = fact !== 'name' && fact !== 'lat';
+      if (columns.some((column) => this.source.has(column))) complain(columns[0], problem(lack));
+      else this.complainOnce(columns[0], problem(hasDefault ? 'column_or_default_needed' : 'column_needed', { code }));
+    }
+  }
+
+  /** The default hours must not stand in for hours under a header that is not known. */
+  private checkUnreadHours({ cells }: Row, given: StoreFacts): void {
+    const { table, job, unread } = this.source;
+    if (WEEKDAYS.every((day) => given[day]) || job.options.columns?.hours === null) return;
+    for (const column of unread) {
+      const [header = '', cell = ''] = [table.description.headers[column], cells[column]];
+      if (!LIKE_HOURS.test(plain(cell)) || job.options.ignoreColumns?.includes(header)) continue;
+      this.complainOnce(header, problem('unread_hours', { cell }));
     }
   }
 }
 
 /** Works out every store that the file describes, or refuses the file with all of its problems. */
-export async function planStores(
-  source: ImportSource<StoreField>,
-  job: ImportJob,
-  stores: StoreRow[],
-): Promise<PlannedStore[]> {
-  const defaults = readDefaults(job.options);
-  if (!source.has('code')) source.complain('code', 'No column holds the store code. Match one.');
+export async function planStores(source: ImportSource<StoreField>, stores: StoreRow[]): Promise<PlannedStore[]> {
+  const planner = new StorePlanner(source, stores);
+  if (!source.has('code')) source.complain('code', problem('no_code_column'));
   if (source.has('lat') !== source.has('lon') && !source.has('coordinates')) {
-    source.complain(
-      source.has('lat') ? 'lon' : 'lat',
-      'Match both latitude and longitude, or one column with the pair.',
-    );
+    source.complain(source.has('lat') ? 'lon' : 'lat', problem('half_of_place'));
   }
   source.stopIfProblems();
 
-  const rows: Row[] = [];
-  for await (const row of source.rows()) rows.push(row);
-  const dateOrder =
-    job.options.dateOrder ?? (await findDateOrder(rows, (row) => splitDates(source.table.cell(row, 'closed'))));
-
-  const planner = new StorePlanner(source, stores, defaults, dateOrder);
   const planned: PlannedStore[] = [];
-  for (const [index, row] of rows.entries()) {
-    if (index % ROWS_BETWEEN_PAUSES === 0) await letOthersRun();
+  for await (const row of source.rows((each) => splitDates(source.table.cell(each, 'closed')))) {
     const store = planner.plan(row);
     if (store) planned.push(store);
   }
   source.stopIfProblems();
+  if (planner.keptHolidayHours > 0) source.notes.push(note('holiday_hours_kept', { count: planner.keptHolidayHours }));
   return planned;
 }

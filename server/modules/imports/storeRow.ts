@@ -1,32 +1,23 @@
-import type { DateOrder, StoreField } from '#domain/importFields';
+import uniqBy from 'lodash/uniqBy.js';
+import { problem, type ImportProblem } from '#domain/api/importProblems';
 import type { Point } from '#domain/geo';
+import { TRANSLATED_FIELDS, type DateOrder, type StoreField } from '#domain/importFields';
 import { LIMITS } from '#domain/limits';
-import { sameHoursEveryDay, type OpenHours } from '#domain/openHours';
+import { sameHoursEveryDay, type HoursRange } from '#domain/openHours';
 import { WEEKDAYS } from '#domain/vocabulary';
-import { isMissing, parseText, parseWholeNumber, parseYesNo, plain } from '../../tables/cells.ts';
+import { parseText, parseWholeNumber, parseYesNo, plain } from '../../tables/cells.ts';
 import { parseDate } from '../../tables/dates.ts';
-import { attempt, CellError, quoted } from '../../tables/errors.ts';
+import { attempt, CellError } from '../../tables/errors.ts';
 import { canonicalZoneName } from '../../zones.ts';
 import { parseDegrees, parsePair } from './coordinates.ts';
-import { parseDayHours, parseDaysOpen, parseWeekdays, parseWeekHours } from './hours.ts';
+import { parseDayHours, parseDays, parseLastEntry, parseWeekHours, type WeekHours } from './hours.ts';
+import type { FlatStore } from './storeCells.ts';
 
 /** A row's cells. A field with no column is absent, which differs from a blank cell. */
 export type StoreCells = Partial<Record<StoreField, string>>;
-
-/** What a row says about a store. Whatever it does not say is undefined. */
-export interface StoreFacts {
-  name?: string;
-  address?: string;
-  place?: Point;
-  timeZone?: string;
-  seats?: number;
-  weekly?: OpenHours['weekly'];
-  closed?: string[];
-  active?: boolean;
-}
-
-export type Complain = (field: StoreField, message: string) => void;
-type Read = <Value>(field: StoreField, parse: (cell: string) => Value) => Value | undefined;
+/** What is known about a store, or what a row says about it. */
+export type StoreFacts = Partial<FlatStore>;
+export type Complain = (field: StoreField, problem: ImportProblem) => void;
 
 // A comma separates dates, except before the year of "Jan 31, 2027".
 const DATE_SEPARATOR = /[;、|\n]|,(?! ?\d{4}(?![-/.年\d]))|(?= )(?<=[-/.]\d+|日) +(?=\d+[-/.年])/;
@@ -41,99 +32,112 @@ export function splitDates(cell: string): string[] {
 
 function parseZone(cell: string): string {
   const zone = canonicalZoneName(plain(cell).replaceAll(' ', '_'));
-  if (!zone) throw new CellError(`${quoted(cell)} is not a time zone. Write its IANA name, such as Asia/Tokyo.`);
+  if (!zone) throw new CellError(problem('not_a_zone', { cell }));
   return zone;
 }
 
-/** Both of two fields, or neither. */
-function isWhole(cells: StoreCells, [a, b]: [StoreField, StoreField], complain: Complain): boolean {
-  if (cells[a] && cells[b]) return true;
-  const [given, lacking] = cells[a] ? [a, b] : [b, a];
-  if (!cells[given]) return false;
-  if (lacking in cells) complain(lacking, `Is blank, but ${given} is given. Give both.`);
-  else complain(given, `Is read as ${given}, but nothing gives ${lacking}. Match both, or neither.`);
-  return false;
+/** The hours that all of a week's open days share, if they do. */
+function sharedHours(week: StoreFacts): HoursRange[] | undefined {
+  const open = uniqBy(
+    WEEKDAYS.map((day) => week[day] ?? []),
+    String,
+  ).filter((ranges) => ranges.length > 0);
+  return open.length === 1 ? open[0] : undefined;
 }
 
-function readPlace(cells: StoreCells, read: Read, complain: Complain): Point | undefined {
-  if (!cells.lat && !cells.lon) return read('coordinates', parsePair);
-  if (!isWhole(cells, ['lat', 'lon'], complain)) return undefined;
-  const [lat, lon] = [read('lat', parseDegrees), read('lon', parseDegrees)];
-  return lat === undefined || lon === undefined ? undefined : { lat, lon };
-}
+/** Reads one row. `before` is the store as it is, or the defaults, which the row's days amend. */
+export class StoreRowReader {
+  constructor(
+    private readonly cells: StoreCells,
+    private readonly before: StoreFacts,
+    private readonly complain: Complain,
+  ) {}
 
-function readUsualHours(cells: StoreCells, read: Read, complain: Complain): OpenHours['weekly'] | undefined {
-  if (cells.hours) return read('hours', parseWeekHours);
-  if (!isWhole(cells, ['opens', 'closes'], complain)) return undefined;
-  const range = [cells.opens, cells.closes].map((time) => time?.replace(DATE_OF_TIME_CELL, '')).join('-');
-  return read('opens', () => sameHoursEveryDay(parseDayHours(range)));
-}
-
-/** The usual hours, less the days off, with each weekday's own column having the last word. */
-function readWeekly(
-  cells: StoreCells,
-  fallback: OpenHours['weekly'] | undefined,
-  read: Read,
-  complain: Complain,
-): OpenHours['weekly'] | undefined {
-  const usual = readUsualHours(cells, read, complain);
-  const daysOpen = read('daysOpen', parseDaysOpen);
-  const daysOff = read('daysOff', parseWeekdays);
-  const listsDays = WEEKDAYS.some((day) => cells[day]);
-  const base = usual ?? fallback ?? (listsDays ? sameHoursEveryDay([]) : undefined);
-  if (!base) return undefined;
-
-  const weekly = { ...base };
-  for (const day of WEEKDAYS) {
-    const leftBlank = listsDays && !usual && cells[day] === '';
-    if (leftBlank || daysOff?.includes(day) || daysOpen?.includes(day) === false) weekly[day] = [];
-    weekly[day] = read(day, parseDayHours) ?? weekly[day];
+  /** Whatever the row does not say is left out. */
+  facts(dateOrder?: DateOrder): StoreFacts {
+    const { cells } = this;
+    // Headers such as "Closed" and 休業日 stand over weekdays as often as over dates.
+    const listsDaysOff =
+      !cells.daysOff && splitDates(cells.closed ?? '').length > 0 && !/\p{Nd}/u.test(cells.closed ?? '');
+    const parseDates = (cell: string): string[] => splitDates(cell).map((date) => parseDate(date, dateOrder));
+    const closed = listsDaysOff ? undefined : cells.closed === '' ? [] : this.read('closed', parseDates);
+    const facts: StoreFacts = {
+      ...this.place(),
+      timeZone: this.read('timeZone', parseZone),
+      seats: this.read('seats', (cell) => parseWholeNumber(cell, LIMITS.seats)),
+      ...this.week(listsDaysOff ? 'closed' : 'daysOff'),
+      closed: closed && [...new Set(closed)].sort(),
+      active: this.read('active', parseYesNo),
+    };
+    for (const field of ['name', 'address', ...TRANSLATED_FIELDS] as const) facts[field] = this.read(field, parseText);
+    return Object.fromEntries(Object.entries(facts).filter(([, value]) => value !== undefined));
   }
-  return weekly;
-}
 
-/** "-" or "NULL" in these says that the value is unknown. Under a weekday, "-" says closed. */
-const MAY_BE_UNKNOWN = ['lat', 'lon', 'coordinates', 'timeZone', 'seats', 'hours', 'opens', 'closes'] as const;
-
-/** For a file's cells only. A default that an operator typed is never dropped without a word. */
-export function withUnknownsBlank(written: StoreCells): StoreCells {
-  const cells = { ...written };
-  for (const field of MAY_BE_UNKNOWN) if (cells[field] && isMissing(cells[field])) cells[field] = '';
-  return cells;
-}
-
-function asMeant(cells: StoreCells): StoreCells {
-  // Headers such as "Closed" and 休業日 stand over weekdays as often as over dates.
-  const { closed = '', daysOff } = cells;
-  const namesWeekdays = splitDates(closed).length > 0 && !/\d/.test(plain(closed));
-  return namesWeekdays && !daysOff ? { ...cells, closed: undefined, daysOff: closed } : cells;
-}
-
-/** `fallbackWeekly` is the week that the row's weekday columns amend when it gives no usual hours. */
-export function readStoreFacts(
-  written: StoreCells,
-  { fallbackWeekly, dateOrder }: { fallbackWeekly?: OpenHours['weekly']; dateOrder?: DateOrder },
-  complain: Complain,
-): StoreFacts {
-  const cells = asMeant(written);
-  const read: Read = (field, parse) => {
-    const cell = cells[field];
+  private read<Value>(field: StoreField, parse: (cell: string) => Value): Value | undefined {
+    const cell = this.cells[field];
     return cell
       ? attempt(
           () => parse(cell),
-          (message) => complain(field === 'daysOff' && !written.daysOff ? 'closed' : field, message),
+          (found) => this.complain(field, found),
         )
       : undefined;
-  };
-  const closed = read('closed', (cell) => [...new Set(splitDates(cell).map((date) => parseDate(date, dateOrder)))]);
-  return {
-    name: read('name', parseText),
-    address: read('address', parseText),
-    place: readPlace(cells, read, complain),
-    timeZone: read('timeZone', parseZone),
-    seats: read('seats', (cell) => parseWholeNumber(cell, LIMITS.seats)),
-    weekly: readWeekly(cells, fallbackWeekly, read, complain),
-    closed: closed?.sort(),
-    active: read('active', parseYesNo),
-  };
+  }
+
+  /** Both of two fields, or neither. */
+  private hasBoth(first: StoreField, second: StoreField): boolean {
+    const [given, lacking] = this.cells[first] ? [first, second] : [second, first];
+    if (this.cells[lacking] || !this.cells[given]) return Boolean(this.cells[given]);
+    if (lacking in this.cells) this.complain(lacking, problem('blank_half'));
+    else this.complain(given, problem(first === 'lat' ? 'half_of_place' : 'half_of_hours'));
+    return false;
+  }
+
+  private place(): Point | undefined {
+    if (!this.cells.lat && !this.cells.lon) return this.read('coordinates', parsePair);
+    if (!this.hasBoth('lat', 'lon')) return undefined;
+    const [lat, lon] = (['lat', 'lon'] as const).map((axis) => this.read(axis, (cell) => parseDegrees(cell, axis)));
+    return lat === undefined || lon === undefined ? undefined : { lat, lon };
+  }
+
+  private usualHours(): WeekHours | undefined {
+    if (this.cells.hours) return this.read('hours', parseWeekHours);
+    if (!this.hasBoth('opens', 'closes')) return undefined;
+    const range = [this.cells.opens, this.cells.closes].map((time) => time?.replace(DATE_OF_TIME_CELL, '')).join('-');
+    return this.read('opens', () => sameHoursEveryDay(parseDayHours(range)));
+  }
+
+  /** The usual hours, less the days off, with each day's own column having the last word. */
+  private week(daysOffField: StoreField): StoreFacts {
+    const { cells, before } = this;
+    const usual = this.usualHours();
+    const daysOpen = this.read('daysOpen', (cell) => parseDays(cell, 'open'));
+    const daysOff = this.read(daysOffField, (cell) => parseDays(cell, 'off'));
+    const givesOnlyDays = !cells.hours && !cells.opens && WEEKDAYS.some((day) => cells[day]);
+    const week: StoreFacts = { ...usual };
+
+    for (const day of WEEKDAYS) {
+      const isLeftBlank = givesOnlyDays && (cells[day] === '' || !before[day]);
+      if (cells[day]) week[day] = this.read(day, parseDayHours);
+      else if (isLeftBlank || daysOff?.includes(day) || daysOpen?.includes(day) === false) week[day] = [];
+      else if (!cells.hours && !cells.opens && (daysOff || daysOpen) && before[day]?.length === 0) {
+        // A list of days is complete, so a day off that it no longer names opens like the others.
+        week[day] = sharedHours(before);
+        if (!week[day]) this.complain(day, problem('day_needs_hours'));
+      }
+    }
+
+    const now = { ...before, ...week };
+    if (cells.holiday) week.holiday = this.read('holiday', parseDayHours);
+    else if (daysOff?.includes('holiday')) week.holiday = [];
+    else if (!usual?.holiday && daysOpen?.includes('holiday') && !before.holiday?.length) {
+      week.holiday = (WEEKDAYS.some((day) => now[day]?.length === 0) && sharedHours(now)) || null;
+    } else if (!usual?.holiday && (cells.holiday === '' || (daysOff && before.holiday?.length === 0))) {
+      week.holiday = null;
+    }
+
+    const days = [...WEEKDAYS.map((day) => now[day]), { ...before, ...week }.holiday].map((ranges) => ranges ?? []);
+    if (cells.lastEntry) week.lastEntry = this.read('lastEntry', (cell) => parseLastEntry(cell, days));
+    else if (cells.lastEntry === '') week.lastEntry ??= null;
+    return week;
+  }
 }

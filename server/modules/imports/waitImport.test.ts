@@ -1,14 +1,20 @@
 import { sql } from 'drizzle-orm';
 import { once } from 'node:events';
 import { readFileSync } from 'node:fs';
-import { beforeEach, expect, it } from 'vitest';
+import { mkdtemp, readdir, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { beforeEach, expect, it, vi } from 'vitest';
 import type { ImportOptions } from '#domain/api/imports';
 import { IMPORT_LIMITS } from '#domain/importFields';
 import { toClockTime } from '#domain/time';
 import { sharedData, skipSharedData } from '../../../test/demo/sharedData.ts';
-import { lockUntilCommit, queryRows } from '../../db/database.ts';
+import { markChanged } from '../../cache/changes.ts';
+import { queryRows } from '../../db/database.ts';
+import { standingSamples } from '../../db/schema/imports.ts';
 import { waitSamples } from '../../db/schema/waits.ts';
 import { describeApi, describeOnPostgres } from '../../testing/describeApi.ts';
+import { storeInput } from '../../testing/fixtures.ts';
 import { upload } from '../../testing/uploads.ts';
 import { formatted, workbook } from '../../testing/workbooks.ts';
 
@@ -20,7 +26,7 @@ describeApi('importing wait history', (api) => {
   const send = (file: string | Buffer, options?: ImportOptions, query = '') =>
     api.admin.post(`/operator/imports/waits${query}`, upload(file, { options }));
   const stored = async () =>
-    (await api.db.select().from(waitSamples).orderBy(waitSamples.day, waitSamples.slot)).map(
+    (await api.db.select().from(standingSamples).orderBy(standingSamples.day, standingSamples.slot)).map(
       ({ day, slot, waiting }) => `${day} ${toClockTime(slot * 30)} ${waiting}`,
     );
   let tokyoId: string;
@@ -138,7 +144,10 @@ describeApi('importing wait history', (api) => {
     ['Total,2026-12-01 10:00,1', 'code', /row of totals/],
   ])('writes nothing for the row %s', async (row, column, cause) => {
     const { status, body } = await send(`${CLEAN}\n${row}`);
-    expect([status, body.error.rows]).toEqual([422, [{ row: 4, column, message: expect.stringMatching(cause) }]]);
+    expect([status, body.error.rows]).toEqual([
+      422,
+      [{ row: 4, column, message: expect.stringMatching(cause), code: expect.any(String), values: expect.any(Object) }],
+    ]);
     expect(await stored()).toEqual([]);
   });
 
@@ -176,14 +185,84 @@ describeApi('importing wait history', (api) => {
 
   it('keeps nothing when saving fails part of the way through', async () => {
     const halfHours = Array.from({ length: 6000 }, (_, at) => new Date(Date.UTC(2026, 0, 1, 0, at * 30)).toISOString());
-    await api.db.execute(sql`alter table wait_samples add constraint unlucky check (waiting <> 13)`);
+    await api.db.execute(sql`alter table imported_samples add constraint unlucky check (waiting <> 13)`);
     const quiet = await api.secondProcess({ reportCrash: () => {} });
     const file = csv(...halfHours.map((time, at) => `001,${time},${at === 5999 ? 13 : 1}`));
     const { status } = await quiet.admin.post('/operator/imports/waits', upload(file));
-    await api.db.execute(sql`alter table wait_samples drop constraint unlucky`);
+    await api.db.execute(sql`alter table imported_samples drop constraint unlucky`);
 
     expect(status).toBe(500);
     expect(await stored()).toEqual([]);
+  });
+
+  it('skips any number of unknown stores at once, but not a code that lost its zeros', async () => {
+    const file = `${CLEAN}\n${'X,2026-12-01 10:00,1\n'.repeat(300)}Y,2026-12-01 10:00,1`;
+    expect((await send(`${file}\n1,2026-12-01 10:00,1`, { skipUnknownStores: true })).body.problemCount).toBe(1);
+    const { body } = await send(file, { skipUnknownStores: true });
+    expect(body.codedNotes).toEqual([{ code: 'skipped_stores', values: { count: 301, codes: 'X, Y' } }]);
+    expect(await stored()).toEqual(EXPECTED);
+  });
+
+  it('says when history is too old for the forecast', async () => {
+    const { body } = await send(`${CLEAN}\n001,2025-12-01 10:00,1`);
+    expect(body.codedNotes).toEqual([{ code: 'too_old', values: { count: 1 } }]);
+  });
+
+  const counted = (day: string, waiting: number) =>
+    api.db.insert(waitSamples).values({ storeId: tokyoId, day, slot: 21, waiting, at: new Date(`${day}T01:30Z`) });
+  const undo = (id: number) => api.admin.delete(`/operator/imports/waits/${id}`);
+
+  it('undoes imports in any order, restoring what each replaced', async () => {
+    await counted('2026-12-01', 9);
+    const first = (await send(CLEAN)).body.importId;
+    const second = (await send(CLEAN.replace(',3', ',4'))).body.importId;
+
+    expect((await undo(first)).body).toMatchObject({
+      fileName: 'upload',
+      added: 1,
+      replaced: 1,
+      undoneAt: expect.any(String),
+    });
+    expect(await stored()).toEqual(['2026-12-01 10:30 4', EXPECTED[1]]);
+    await undo(second);
+    expect((await undo(second)).status).toBe(200);
+    expect(await stored()).toEqual(['2026-12-01 10:30 9']);
+    expect((await api.admin.get('/operator/imports/waits')).body.imports).toMatchObject([
+      { id: second },
+      { id: first },
+    ]);
+    const { entries } = (await api.admin.get('/operator/audit')).body;
+    expect(entries.filter(({ summary }: { summary: string }) => summary.startsWith('Undid'))).toHaveLength(2);
+  });
+
+  it('takes an undone import out of the forecast at once', async () => {
+    const forecast = async () => (await api.anonymous.get(`/stores/${tokyoId}/forecast?weekday=2`)).body.slots;
+    const { body } = await send(csv('001,2026-12-22 10:31,1', '001,2026-12-29 10:45,9', '001,2026-12-15 10:30,4'));
+    expect(await forecast()).toHaveLength(1);
+    await undo(body.importId);
+    expect(await forecast()).toEqual([]);
+  });
+
+  it('refuses a preview that another import has overtaken, but not one that a desk has', async () => {
+    const preview = async () => (await send(CLEAN, {}, '?dryRun=true')).body.preview.token;
+    const previewed = await preview();
+    await send(csv('001,2026-12-01 10:30,8'));
+    expect((await send(CLEAN, { previewed })).body.error.code).toBe('preview_outdated');
+
+    const again = await preview();
+    await api.admin.put(`/operator/stores/${tokyoId}/live`, { waiting: 2 });
+    expect((await send(CLEAN, { previewed: again })).status).toBe(200);
+  });
+
+  it('removes one store’s samples between two days, if they are as previewed', async () => {
+    for (const day of ['2026-11-30', '2026-12-01', '2026-12-02']) await counted(day, 9);
+    await send(`${CLEAN}\nZH,2026-12-01 12:00,5`);
+    const url = `/operator/stores/${tokyoId}/samples?from=2026-12-01&to=2026-12-14`;
+    expect((await api.admin.get(url)).body).toEqual({ samples: 2, firstDay: '2026-12-01', lastDay: '2026-12-02' });
+
+    expect((await api.admin.delete(`${url}&previewed=1`)).status).toBe(409);
+    expect((await api.admin.delete(`${url}&previewed=2`)).body.samples).toBe(2);
+    expect(await stored()).toEqual(['2026-11-30 10:30 9', '2026-12-01 12:00 5', EXPECTED[1]]);
   });
 
   it('refuses too many rows', async () => {
@@ -196,32 +275,61 @@ describeApi('importing wait history', (api) => {
       await api.addStore({ code: `G${String(site).padStart(2, '0')}`, timeZone: 'Europe/Zurich' });
     }
     expect((await send(readFileSync(sharedData('waits/fitnesspark_people.csv')))).body.created).toBe(108_399);
-    expect(await api.db.$count(waitSamples)).toBe(108_399);
+    expect(await api.db.$count(standingSamples)).toBe(108_399);
   });
 });
 
-describeOnPostgres('an import whose caller hangs up', (api) => {
-  it('saves nothing, and holds up no later import', async () => {
+describeOnPostgres('an import that is under way', (api) => {
+  const untilBlocked = () => {
+    const blocked = sql`select 1 from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`;
+    return expect.poll(() => queryRows(api.db, blocked), { timeout: 20_000 }).toHaveLength(1);
+  };
+
+  it('holds up no count and no store edit on another process, and leaves no file to be found', async () => {
+    const store = await api.addStore({ code: '001' });
+    const other = await api.secondProcess();
+    const folder = await mkdtemp(join(tmpdir(), 'uploads-'));
+    vi.stubEnv('TMPDIR', folder);
+    const thisHalfHour = new Date(api.clock.now() - 1000).toISOString();
+    let imported!: Promise<{ status: number }>;
+
+    await api.db.transaction(async (tx) => {
+      // The import's last step, after all of its rows are written, waits for this.
+      await markChanged(tx, ['samples']);
+      imported = api.admin.post('/operator/imports/waits', upload(`${CLEAN}\n001,${thisHalfHour},8`));
+      await untilBlocked();
+      expect((await other.admin.put(`/operator/stores/${store.id}/live`, { waiting: 2 })).status).toBe(200);
+      expect((await other.admin.put(`/operator/stores/${store.id}`, storeInput({ code: 'NEW' }))).status).toBe(200);
+      expect(await readdir(folder)).toEqual([]);
+    });
+    vi.unstubAllEnvs();
+    await rm(folder, { recursive: true });
+
+    expect((await imported).status).toBe(200);
+    const latest = await api.db.select().from(standingSamples).orderBy(standingSamples.at);
+    expect(latest.at(-1)).toMatchObject({ waiting: 2 });
+  });
+
+  it('saves nothing when its caller hangs up, and holds up no later import', async () => {
     await api.addStore({ code: '001' });
     const origin = await api.app.listen({ host: '127.0.0.1', port: 0 });
     const headers = { authorization: `Bearer ${await api.keys.tokenFor('admin@example.com')}` };
 
     await api.db.transaction(async (tx) => {
-      await lockUntilCommit(tx, 'wait import');
+      await tx.execute(sql`lock table wait_imports in share mode`);
       const connected = once(api.app.server, 'connection');
       const reply = await fetch(`${origin}/operator/imports/waits?progress=true`, {
         method: 'POST',
         body: upload(CLEAN),
         headers,
       });
-      const blocked = sql`select 1 from pg_stat_activity where datname = current_database() and wait_event = 'advisory'`;
-      await expect.poll(() => queryRows(api.db, blocked), { timeout: 20_000 }).toHaveLength(1);
+      await untilBlocked();
       const [socket] = await connected;
       await Promise.all([new Promise((closed) => socket.once('close', closed)), reply.body!.cancel()]);
     });
 
     await api.admin.post('/operator/imports/waits', upload(csv('001,2026-11-01 10:00,7')));
-    expect(await api.db.select().from(waitSamples)).toMatchObject([{ waiting: 7 }]);
+    expect(await api.db.select().from(standingSamples)).toMatchObject([{ waiting: 7 }]);
     api.app.server.closeAllConnections();
   });
 });

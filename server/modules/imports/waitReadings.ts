@@ -1,19 +1,19 @@
-import { setImmediate as letOthersRun } from 'node:timers/promises';
-import type { DateOrder, WaitField } from '#domain/importFields';
+import { WINDOW_DAYS } from '#domain/forecast';
+import { note, problem, type ImportProblem } from '#domain/api/importProblems';
+import type { WaitField } from '#domain/importFields';
 import { LIMITS } from '#domain/limits';
 import { SLOT_MINUTES } from '#domain/openHours';
 import { DAY_MS, MINUTE_MS, SECOND_MS } from '#domain/time';
 import type { StoreRow } from '../../db/schema/stores.ts';
+import { shareTime } from '../../pacing.ts';
 import { isMissing, parseCode, parseWholeNumber, plain } from '../../tables/cells.ts';
-import { findDateOrder } from '../../tables/dateOrder.ts';
-import { needsDateOrder, parseDateTime, toClockMs, type DateTime } from '../../tables/dates.ts';
-import { attempt, CellError, quoted } from '../../tables/errors.ts';
+import { parseDateTime, toClockMs, type DateTime } from '../../tables/dates.ts';
+import { attempt, CellError } from '../../tables/errors.ts';
 import type { Row } from '../../tables/sheet.ts';
 import type { Table } from '../../tables/table.ts';
 import { utcOffsetIn } from '../../zones.ts';
-import { sampleOf, type WaitSample } from '../waits/samples.ts';
 import { notAStoreRow, withoutLeadingZeros } from './codes.ts';
-import { counted, refuseUnknownFields, type ImportJob, type ImportSource } from './job.ts';
+import { refuseUnknownFields, someOf, type ImportSource } from './source.ts';
 
 const SLOT_MS = SLOT_MINUTES * MINUTE_MS;
 const COUNTS = LIMITS.waiting + 1;
@@ -27,30 +27,39 @@ const HEADER_OFFSET = /(?:(?<![a-z])(?:utc|gmt)|(?:utc|gmt)(?![a-z]))(?: ?([+-])
 const pack = (atMs: number, waiting: number): number => Math.floor(atMs / SECOND_MS) * COUNTS + waiting;
 const timeIn = (packed: number): number => Math.floor(packed / COUNTS) * SECOND_MS;
 
-/** One store's latest reading in each of its half hours. Of two at the same time, the later row stands. */
-export class StoreReadings {
-  private readonly packed: Float64Array;
+/** The store's own half hours since 1970. */
+const halfHourOf = ({ timeZone }: StoreRow, atMs: number): number =>
+  Math.floor((atMs + utcOffsetIn(timeZone, atMs) * MINUTE_MS) / SLOT_MS);
 
-  constructor(
-    readonly store: StoreRow,
-    inFileOrder: number[],
-  ) {
-    const latest = new Map<number, number>();
-    for (const reading of inFileOrder) {
-      const atMs = timeIn(reading);
-      const slot = Math.floor((atMs + utcOffsetIn(store.timeZone, atMs) * MINUTE_MS) / SLOT_MS);
-      if (atMs >= timeIn(latest.get(slot) ?? 0)) latest.set(slot, reading);
-    }
-    this.packed = Float64Array.from(latest.values()).sort();
-  }
+export interface Reading {
+  halfHour: number;
+  atMs: number;
+  waiting: number;
+}
 
-  get size(): number {
-    return this.packed.length;
-  }
+export interface StoreReadings {
+  store: StoreRow;
+  /** The latest reading of each half hour, in order of time. */
+  packed: Float64Array;
+}
 
-  *samples(): Generator<WaitSample> {
-    for (const reading of this.packed) yield sampleOf(this.store, timeIn(reading), reading % COUNTS);
+export function unpack(store: StoreRow, packed: Float64Array): Reading[] {
+  return Array.from(packed, (one) => ({
+    halfHour: halfHourOf(store, timeIn(one)),
+    atMs: timeIn(one),
+    waiting: one % COUNTS,
+  }));
+}
+
+/** Of two readings at the same time, the later row stands. */
+async function latestOf(store: StoreRow, inFileOrder: number[]): Promise<StoreReadings> {
+  const latest = new Map<number, number>();
+  for (const reading of inFileOrder) {
+    const halfHour = halfHourOf(store, timeIn(reading));
+    if (timeIn(reading) >= timeIn(latest.get(halfHour) ?? 0)) latest.set(halfHour, reading);
+    await shareTime();
   }
+  return { store, packed: Float64Array.from(latest.values()).sort() };
 }
 
 /** The instants that a time can mean: none when the clocks skipped it, and two when they repeated it. */
@@ -88,109 +97,88 @@ function withHeaderOffset(time: DateTime, offset: number | undefined, timeZone: 
   return isOwnZone ? time : { ...time, utcOffsetMinutes: offset };
 }
 
-function storeFinder(byCode: Map<string, StoreRow>): (code: string) => StoreRow | string {
+function storeFinder(byCode: Map<string, StoreRow>): (code: string) => StoreRow | ImportProblem {
   const byBareCode = new Map([...byCode.keys()].map((code) => [withoutLeadingZeros(code), code]));
   return (code) => {
-    const store = byCode.get(code.toUpperCase());
-    if (store) return store;
-    const stray = notAStoreRow(code);
-    if (stray) return stray;
-    const lookalike = byBareCode.get(withoutLeadingZeros(code));
-    return `No store has the code ${quoted(code)}. ${
-      lookalike ? `If it is ${lookalike}, format the codes as text to keep leading zeros.` : 'Add the store first.'
-    }`;
+    const found = byCode.get(code.toUpperCase()) ?? notAStoreRow(code);
+    if (found) return found;
+    const known = byBareCode.get(withoutLeadingZeros(code));
+    return known ? problem('unknown_lookalike', { code, known }) : problem('unknown_store', { code });
   };
-}
-
-function checkColumns(source: ImportSource<WaitField>, { defaults }: ImportJob['options']): void {
-  refuseUnknownFields('defaults', defaults, ['code']);
-  if (!source.has('code') && !defaults?.code) {
-    source.complain('code', 'No column holds the store code. Match one, or choose the store for the whole file.');
-  }
-  if (!source.has('time') && !source.has('date')) source.complain('time', 'No column holds the time. Match one.');
-  if (!source.has('waiting')) source.complain('waiting', 'No column holds the number waiting. Match one.');
-  source.stopIfProblems();
 }
 
 /** Reads every row, or refuses the file with all of its problems. */
 export async function readWaits(
   source: ImportSource<WaitField>,
-  { options, actor }: ImportJob,
   byCode: Map<string, StoreRow>,
 ): Promise<StoreReadings[]> {
-  checkColumns(source, options);
-  const { table, problems, notes } = source;
+  const { table, notes, job } = source;
+  const { defaults, skipUnknownStores } = job.options;
+  refuseUnknownFields('defaults', defaults, ['code']);
+  if (!source.has('code') && !defaults?.code) source.complain('code', problem('no_store_column'));
+  if (!source.has('time') && !source.has('date')) source.complain('time', problem('no_time_column'));
+  if (!source.has('waiting')) source.complain('waiting', problem('no_count_column'));
+  source.stopIfProblems();
+
   const findStore = storeFinder(byCode);
   const timeField = source.has('time') ? 'time' : 'date';
   const headerOffset = offsetNamedBy(table.description.columns[timeField] ?? '');
-  if (headerOffset !== undefined) notes.push('Times with no offset are read in the zone that their header names.');
+  if (headerOffset !== undefined) notes.push(note('header_zone'));
   const readings = new Map<StoreRow, number[]>();
-  const tally = { read: 0, blank: 0, repeated: 0, future: 0, midnight: 0 };
-  let dateOrder: DateOrder | undefined = options.dateOrder;
-  let orderSettled = dateOrder !== undefined;
+  const unknownCodes = new Set<string>();
+  const tally = { blank_counts: 0, superseded: 0, repeated_hour: 0, future: 0, too_old: 0 };
+  let [read, midnights, unknown] = [0, 0, 0];
+  const nowMs = job.actor.at.getTime();
 
-  for await (const row of source.rows()) {
-    const timeText = timeOf(table, row);
-    if (!orderSettled && needsDateOrder(timeText)) {
-      const skipped = new Set(options.skipRows);
-      dateOrder = await findDateOrder(table.rows(), (other) =>
-        skipped.has(other.number) ? [] : [timeOf(table, other)],
-      );
-      orderSettled = true;
-      if (dateOrder) notes.push(`Dates are read with the ${dateOrder.replace('First', '')} first, as some must be.`);
-    }
-    const complainOf = (field: WaitField) => (message: string) => problems.add(row.number, field, message);
-
-    const store = findStore(parseCode(source.has('code') ? table.cell(row, 'code') : String(options.defaults?.code)));
-    if (typeof store === 'string') complainOf('code')(store);
-    const time = attempt(() => {
-      if (timeText === '') throw new CellError('The time is blank');
-      return parseDateTime(timeText, dateOrder);
-    }, complainOf(timeField));
-    const waitingText = table.cell(row, 'waiting');
-    if (isMissing(waitingText)) {
-      tally.blank += 1;
+  for await (const row of source.rows((each) => [timeOf(table, each)])) {
+    const complainOf = (field: WaitField) => (found: ImportProblem) => source.complain(field, found, row.number);
+    const code = parseCode(source.has('code') ? table.cell(row, 'code') : String(defaults?.code));
+    const store = findStore(code);
+    if (!('id' in store)) {
+      if (skipUnknownStores && store.code === 'unknown_store') {
+        unknown += 1;
+        if (unknownCodes.size < 100) unknownCodes.add(code);
+      } else complainOf('code')(store);
       continue;
     }
-    const waiting = attempt(
-      () => parseWholeNumber(waitingText, { min: 0, max: LIMITS.waiting }),
-      complainOf('waiting'),
-    );
-    if (typeof store === 'string' || !time || waiting === undefined) continue;
-
-    const [atMs, again] = instantsOf(withHeaderOffset(time, headerOffset, store.timeZone), store.timeZone);
-    if (atMs === undefined) {
-      complainOf(timeField)(
-        `${quoted(timeText)} never happened in ${store.timeZone}: the clocks went forward for daylight saving. ` +
-          'If these times are in another zone, add its offset.',
-      );
+    const { timeZone } = store;
+    const cell = timeOf(table, row);
+    const [atMs, again] =
+      attempt(() => {
+        if (cell === '') throw new CellError(problem('blank_time'));
+        const time = parseDateTime(cell, source.dateOrder, timeZone);
+        if (time.wallMs % DAY_MS === 0) midnights += 1;
+        const instants = instantsOf(withHeaderOffset(time, headerOffset, timeZone), timeZone);
+        if (instants.length === 0) throw new CellError(problem('skipped_time', { cell, timeZone }));
+        return instants;
+      }, complainOf(timeField)) ?? [];
+    const count = table.cell(row, 'waiting');
+    if (isMissing(count)) {
+      tally.blank_counts += 1;
       continue;
     }
-    tally.read += 1;
-    if (time.wallMs % DAY_MS === 0) tally.midnight += 1;
-    if (again !== undefined) tally.repeated += 1;
-    if (atMs > actor.at.getTime()) tally.future += 1;
+    const waiting = attempt(() => parseWholeNumber(count, { min: 0, max: LIMITS.waiting }), complainOf('waiting'));
+    if (atMs === undefined || waiting === undefined) continue;
+
+    read += 1;
+    if (again !== undefined) tally.repeated_hour += 1;
+    if (atMs > nowMs) tally.future += 1;
+    if (atMs < nowMs - (WINDOW_DAYS + 1) * DAY_MS) tally.too_old += 1;
     if (!readings.has(store)) readings.set(store, []);
     readings.get(store)?.push(pack(atMs, waiting));
   }
   source.stopIfProblems();
 
   const stores: StoreReadings[] = [];
-  for (const [store, inFileOrder] of readings) {
-    stores.push(new StoreReadings(store, inFileOrder));
-    await letOthersRun();
-  }
-  const superseded = stores.reduce((left, { size }) => left - size, tally.read);
-  if (superseded > 0 && tally.midnight === tally.read && !source.has('time')) {
-    source.complain('time', 'Every date is at midnight, and some repeat. Match the column with the time of day.');
+  for (const [store, inFileOrder] of readings) stores.push(await latestOf(store, inFileOrder));
+  tally.superseded = stores.reduce((left, { packed }) => left - packed.length, read);
+  if (tally.superseded > 0 && midnights === read + tally.blank_counts && !source.has('time')) {
+    source.complain('time', problem('only_midnights'));
     source.stopIfProblems();
   }
-  const remarks: [number, string][] = [
-    [tally.blank, 'with a blank count left out, since a blank is a gap and not a zero'],
-    [superseded, 'replaced by a later reading in the same half hour'],
-    [tally.repeated, 'in the hour that daylight saving repeats, read as the first of the two'],
-    [tally.future, 'dated in the future. Check the dates: forecasts will use them once their day has passed'],
-  ];
-  notes.push(...remarks.flatMap(([count, remark]) => (count > 0 ? `${counted(count, 'row')} ${remark}.` : [])));
+  if (unknown > 0) notes.push(note('skipped_stores', { count: unknown, codes: someOf([...unknownCodes]) }));
+  for (const [code, count] of Object.entries(tally) as [keyof typeof tally, number][]) {
+    if (count > 0) notes.push(note(code, { count }));
+  }
   return stores;
 }

@@ -1,4 +1,3 @@
-import { readFile } from 'node:fs/promises';
 import { IdempotencyHeaders, IdParams } from '#domain/api/common';
 import { ModelList, ModelQuery, ModelTags, ModelUpdate, OperatorModel, OperatorModelList } from '#domain/api/models';
 import { MODEL_PICTURE_LIMITS } from '#domain/importFields';
@@ -46,7 +45,7 @@ export const modelRoutes: Module = async (app, context) => {
       },
     },
     async (request, reply) => {
-      const model = await models.add(actorOf(request), request.body, () => readFile(request.body.file));
+      const model = await models.add(actorOf(request), request.body, () => request.body.file.handle.readFile());
       return reply.code(201).send(model);
     },
   );

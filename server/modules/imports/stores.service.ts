@@ -1,0 +1,72 @@
+import chunk from 'lodash/chunk.js';
+import type { ImportResult } from '#domain/api/imports';
+import { recordAudit } from '../../audit.ts';
+import type { Context } from '../../context.ts';
+import { lockUntilCommit } from '../../db/database.ts';
+import { shareTime } from '../../pacing.ts';
+import type { OutputTable } from '../../tables/write.ts';
+import { StoreDirectory } from '../stores/directory.ts';
+import { StoreService } from '../stores/service.ts';
+import { STORE_HEADERS } from './headers.ts';
+import { runImport, type Plan } from './job.ts';
+import type { ImportJob } from './source.ts';
+import { cellOf, flatten, STORE_COLUMNS } from './storeCells.ts';
+import { planStores, type PlannedStore } from './storePlan.ts';
+
+const BATCH = 20;
+const CODES_IN_AUDIT = 20;
+
+export class StoreImportService {
+  constructor(private readonly context: Context) {}
+
+  import(job: ImportJob): Promise<ImportResult> {
+    return runImport('stores', STORE_HEADERS, job, async (source): Promise<Plan> => {
+      const planned = await planStores(source, await this.context.use(StoreService).readAll());
+      const added = planned.filter(({ existing }) => !existing);
+      const changed = planned.filter(({ existing, shown }) => existing && shown.length > 0);
+      return {
+        created: added.length,
+        updated: changed.length,
+        unchanged: planned.length - added.length - changed.length,
+        changes: [...changed, ...added].map(({ values: { code, name }, existing, shown }) => ({
+          action: existing ? 'update' : 'create',
+          code,
+          name,
+          values: shown,
+        })),
+        save: () => this.save(job, added, changed),
+      };
+    });
+  }
+
+  private save({ actor, signal, report }: ImportJob, added: PlannedStore[], changed: PlannedStore[]): Promise<void> {
+    const some = (stores: PlannedStore[]): { count: number; codes: string[] } => ({
+      count: stores.length,
+      codes: stores.slice(0, CODES_IN_AUDIT).map(({ values }) => values.code),
+    });
+    return this.context.writes.commit(actor, ['stores'], async (tx) => {
+      // Two imports that met the same stores in different orders would deadlock.
+      await lockUntilCommit(tx, 'store import');
+      // New stores first, so that the others are locked against edits for as short a time as can be.
+      const batches = chunk([...added, ...changed], BATCH);
+      for (const [index, batch] of batches.entries()) {
+        await shareTime();
+        signal.throwIfAborted();
+        report({ phase: 'saving', fraction: index / batches.length });
+        await this.context.use(StoreService).saveMany(tx, batch, actor);
+      }
+      await recordAudit(tx, actor, 'stores_imported', { added: some(added), changed: some(changed) });
+    });
+  }
+
+  async export(): Promise<OutputTable> {
+    const { all } = await this.context.use(StoreDirectory).get();
+    function* rows(): Generator<(string | number)[]> {
+      for (const store of all) {
+        const flat = flatten(store);
+        yield STORE_COLUMNS.map((column) => cellOf(flat, column));
+      }
+    }
+    return { sheet: 'Stores', header: [...STORE_COLUMNS], rows: rows() };
+  }
+}
