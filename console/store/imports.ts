@@ -1,14 +1,46 @@
-import { failureOfReply, type Failure } from '#domain/api/failure';
-import {
+import type { RowProblem } from '#domain/api/errors';
+import { failureOfReply, refusalOf, type Failure } from '#domain/api/failure';
+import type { ImportProblem } from '#domain/api/importProblems';
+import type {
+  ImportEvent,
   ImportFailure,
-  type ImportEvent,
-  type ImportOptions,
-  type ImportProgress,
-  type ImportResult,
+  ImportOptions,
+  ImportProgress,
+  ImportResult,
+  SampleRange,
+  SampleSummary,
+  WaitImport,
+  WaitImportList,
 } from '#domain/api/imports';
 import type { ImportKind } from '#domain/importFields';
 import { api, authorized, type Outcome, type Services } from './api';
 import type { AppDispatch } from './createStore';
+
+export type StoreDays = SampleRange & { storeId: string };
+
+const importsApi = api.enhanceEndpoints({ addTagTypes: ['Samples'] }).injectEndpoints({
+  endpoints: (build) => ({
+    waitImports: build.query<WaitImport[], void>({
+      query: () => 'operator/imports/waits',
+      transformResponse: ({ imports }: WaitImportList) => imports,
+      providesTags: ['Samples'],
+    }),
+    undoImport: build.mutation<WaitImport, number>({
+      query: (id) => ({ url: `operator/imports/waits/${id}`, method: 'DELETE' }),
+      invalidatesTags: ['Samples'],
+    }),
+    samples: build.query<SampleSummary, StoreDays>({
+      query: ({ storeId, ...params }) => ({ url: `operator/stores/${storeId}/samples`, params }),
+      providesTags: ['Samples'],
+    }),
+    removeSamples: build.mutation<SampleSummary, StoreDays & { previewed: number }>({
+      query: ({ storeId, ...params }) => ({ url: `operator/stores/${storeId}/samples`, method: 'DELETE', params }),
+      invalidatesTags: ['Samples'],
+    }),
+  }),
+});
+
+export const { useWaitImportsQuery, useUndoImportMutation, useSamplesQuery, useRemoveSamplesMutation } = importsApi;
 
 export interface Progress {
   phase: ImportProgress['phase'] | 'uploading';
@@ -24,11 +56,25 @@ export interface ImportRequest {
   onProgress(progress: Progress): void;
 }
 
-/** The server's verdict on the file, or why there was none. */
+/** Why an import did not go through, with what the server found in the file. */
+export interface Rejection extends Omit<ImportFailure, 'error'> {
+  failure: Failure;
+  rows?: RowProblem[];
+  /** With the file as a whole. */
+  problem?: ImportProblem;
+}
+
 export type ImportVerdict =
-  | { result: ImportResult; failure?: undefined; error?: undefined }
-  | { failure: ImportFailure; result?: undefined; error?: undefined }
-  | { error: Failure; result?: undefined; failure?: undefined };
+  { result: ImportResult; rejection?: undefined } | { rejection: Rejection; result?: undefined };
+
+function rejectionOf(status: number, body: ImportFailure): Rejection {
+  const failure = failureOfReply(status, body);
+  const refusal = refusalOf(failure);
+  if (!refusal) return { failure };
+  const { table, problemCount, badDefault } = body;
+  const { problem } = refusal.values as { problem?: ImportProblem };
+  return { failure, table, problemCount, badDefault, problem, rows: refusal.rows };
+}
 
 function parseJson(text: string | undefined): unknown {
   try {
@@ -43,15 +89,10 @@ const lastEvent = (text: string): ImportEvent | undefined => parseJson(text.spli
 
 function readReply({ status, responseText }: XMLHttpRequest): Outcome<ImportVerdict> {
   if (status === 0) return { error: { kind: 'offline' } };
-  if (status === 200) {
-    const event = lastEvent(responseText);
-    return event && !('progress' in event) ? { data: event } : { error: { kind: 'offline' } };
-  }
-  const body = parseJson(responseText);
-  const failure = ImportFailure.safeParse(body).data;
-  return failure && (status === 413 || status === 422)
-    ? { data: { failure } }
-    : { error: failureOfReply(status, body) };
+  if (status !== 200) return { error: failureOfReply(status, parseJson(responseText)) };
+  const event = lastEvent(responseText);
+  if (!event || 'progress' in event) return { error: { kind: 'offline' } };
+  return { data: 'result' in event ? event : { rejection: rejectionOf(status, event.failure) } };
 }
 
 /** XMLHttpRequest, because `fetch` cannot report how much of an upload has gone. */
@@ -82,6 +123,6 @@ export const sendImport =
   (request: ImportRequest) =>
   async (dispatch: AppDispatch, _getState: unknown, extra: Services): Promise<ImportVerdict> => {
     const { data, error } = await authorized({ dispatch, extra }, (headers) => post(request, headers));
-    if (!request.dryRun) dispatch(api.util.invalidateTags(['Stores']));
-    return error ? { error } : data;
+    if (!request.dryRun) dispatch(importsApi.util.invalidateTags([request.kind === 'waits' ? 'Samples' : 'Stores']));
+    return error ? { rejection: { failure: error } } : data;
   };

@@ -47,6 +47,10 @@ export function describeEvent({ code, values }: AuditEvent): string | undefined 
       return t(`activity.events.${code}`, { added: someStores(values.added), changed: someStores(values.changed) });
     case 'waits_imported':
       return t(`activity.events.${code}`, { ...values, stores: t('activity.stores', { count: values.stores }) });
+    case 'waits_import_undone':
+      return t(`activity.events.${code}`, values);
+    case 'samples_removed':
+      return t(`activity.events.${code}`, { ...values, from: formatDate(values.from), to: formatDate(values.to) });
     case 'feed_key_created':
     case 'feed_key_revoked':
       return t(`activity.events.${code}`, { ...values, store: values.store ?? t('feedKeys.wholeChain') });

@@ -1,17 +1,17 @@
 import type { ReactElement } from 'react';
 import type { ImportOptions, ImportTable } from '#domain/api/imports';
-import type { DateOrder, TextEncoding } from '#domain/importFields';
-import { optionsOf, SelectField } from '../../components/Field';
+import { DATE_ORDERS, TEXT_ENCODINGS, type DateOrder, type TextEncoding } from '#domain/importFields';
+import { SelectField } from '../../components/Field';
 import { FileButton } from '../../components/FileDrop';
 import { Card } from '../../components/Page';
 import { Table, type Column } from '../../components/Table';
-import { strings } from '../../utils/strings';
+import { useWords, type T } from '../../utils/strings';
 import styles from './Import.module.css';
 import type { ImportDraft } from './useImport';
+import { headerName } from './wording';
 
 export const ACCEPTED_FILES = '.csv,.tsv,.txt,.xlsx';
 
-const words = strings.imports.file;
 const HEADER_ROWS_OFFERED = 30;
 const SAMPLE_ROWS_SHOWN = 3;
 
@@ -24,12 +24,11 @@ interface Props {
   onFiles: (files: File[]) => void;
 }
 
-function sampleColumns({ headers }: ImportTable): Column<SampleRow>[] {
+function sampleColumns(t: T, { headers }: ImportTable): Column<SampleRow>[] {
   return [
-    // The space keeps it apart from a column of the file's that has the same header.
-    { header: `${words.row} `, cell: ({ row }) => <span className="caption">{row}</span> },
+    { header: t('imports.file.row'), cell: ({ row }) => <span className="caption">{row}</span> },
     ...headers.map((header, at) => ({
-      header,
+      header: headerName(header),
       cell: ({ cells }: SampleRow) => <div className={styles.sampleCell}>{cells[at]}</div>,
     })),
   ];
@@ -37,6 +36,7 @@ function sampleColumns({ headers }: ImportTable): Column<SampleRow>[] {
 
 /** The file as it was read, and the ways to read it otherwise. */
 export function FileCard({ draft: { kind, file, options }, table, onChange, onFiles }: Props): ReactElement {
+  const { t } = useWords();
   const isWorkbook = table ? table.sheet !== null : /\.xlsx$/i.test(file.name);
   const headerRows = Array.from(
     { length: Math.max(HEADER_ROWS_OFFERED, table?.headerRow ?? 0) },
@@ -48,28 +48,32 @@ export function FileCard({ draft: { kind, file, options }, table, onChange, onFi
   return (
     <Card
       title={file.name}
-      description={strings.imports.kinds[kind].label}
-      actions={<FileButton label={words.replace} accept={ACCEPTED_FILES} onFiles={onFiles} />}
+      description={t(`imports.kinds.${kind}.label`)}
+      actions={<FileButton label={t('imports.file.replace')} accept={ACCEPTED_FILES} onFiles={onFiles} />}
     >
       <div className={styles.fields}>
         {!isWorkbook && (
           <SelectField
-            label={words.encoding}
-            options={optionsOf(words.encodings)}
+            label={t('imports.file.encoding')}
+            options={TEXT_ENCODINGS.map((value) => ({ value, label: t(`imports.file.encodings.${value}`) }))}
             value={options.encoding ?? 'utf-8'}
             onChange={({ target }) => onChange({ encoding: target.value as TextEncoding })}
           />
         )}
         {table && table.sheets.length > 0 && (
           <SelectField
-            label={words.sheet}
+            label={t('imports.file.sheet')}
             // The server wants a choice when several sheets fit, and the one it read must be choosable too.
             options={[
-              ...(table.sheets.length > 1 ? [{ value: '', label: words.anySheet }] : []),
+              ...(table.sheets.length > 1 ? [{ value: '', label: t('imports.file.anySheet') }] : []),
               ...asOptions(table.sheets),
             ]}
             value={options.sheet ?? (table.sheets.length > 1 ? '' : table.sheets[0])}
-            hint={!options.sheet && table.sheets.length > 1 ? words.reading(table.sheet ?? '') : undefined}
+            hint={
+              !options.sheet && table.sheets.length > 1
+                ? t('imports.file.reading', { sheet: table.sheet ?? '' })
+                : undefined
+            }
             onChange={({ target }) =>
               onChange({ sheet: target.value || undefined, headerRow: undefined, skipRows: [] })
             }
@@ -78,15 +82,18 @@ export function FileCard({ draft: { kind, file, options }, table, onChange, onFi
         {table && (
           <>
             <SelectField
-              label={words.headerRow}
+              label={t('imports.file.headerRow')}
               options={asOptions(headerRows)}
               value={options.headerRow ?? table.headerRow}
               onChange={({ target }) => onChange({ headerRow: Number(target.value), columns: {} })}
             />
-            {(kind === 'waits' || table.columns.closed) && (
+            {(kind !== 'stores' || table.columns.closed) && (
               <SelectField
-                label={words.dateOrder}
-                options={optionsOf(words.dateOrders)}
+                label={t('imports.file.dateOrder')}
+                options={(['', ...DATE_ORDERS] as const).map((value) => ({
+                  value,
+                  label: t(`imports.file.dateOrders.${value || 'shown'}`),
+                }))}
                 value={options.dateOrder ?? ''}
                 onChange={({ target }) => onChange({ dateOrder: (target.value as DateOrder) || undefined })}
               />
@@ -96,8 +103,8 @@ export function FileCard({ draft: { kind, file, options }, table, onChange, onFi
       </div>
       {table && (
         <Table
-          label={words.sample}
-          columns={sampleColumns(table)}
+          label={t('imports.file.sample')}
+          columns={sampleColumns(t, table)}
           rows={table.sample.slice(0, SAMPLE_ROWS_SHOWN)}
           rowKey={({ row }) => row}
         />

@@ -46,10 +46,25 @@
   white-space: nowrap;
 }
 
-.details {
-  color: var(--inkSoft);
+.values {
+  display: grid;
+  grid-template-columns: fit-content(40%) minmax(8rem, 1fr);
+  align-items: baseline;
+  gap: 2px 16px;
+  margin: 0;
   font: var(--caption);
-  white-space: pre-line;
+
+  & dt {
+    color: var(--inkSoft);
+  }
+
+  & dd {
+    margin: 0;
+    overflow-wrap: anywhere;
+  }
+}
+
+.fileName {
   overflow-wrap: anywhere;
 }
 

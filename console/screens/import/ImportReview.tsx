@@ -2,21 +2,19 @@ import { ArrowDown } from 'lucide-react';
 import { useRef, type ReactElement } from 'react';
 import type { ImportOptions, ImportResult } from '#domain/api/imports';
 import { Button } from '../../components/Button';
-import { Notice } from '../../components/Notice';
 import { Card } from '../../components/Page';
 import pageStyles from '../../components/Page.module.css';
 import { classes } from '../../utils/classes';
 import { failureMessage } from '../../utils/failure';
-import { strings } from '../../utils/strings';
+import { useWords, type T } from '../../utils/strings';
 import { ColumnsCard } from './ColumnsCard';
 import { DefaultsCard, WholeFileStore } from './Defaults';
 import { FileCard } from './FileCard';
 import styles from './Import.module.css';
 import { Outcome } from './Outcome';
-import { ProblemsCard } from './ProblemsCard';
+import { ProblemsCard, Skipped } from './ProblemsCard';
 import { useImport, type ImportDraft, type ImportState } from './useImport';
-
-const words = strings.imports;
+import { problemText } from './wording';
 
 interface Props {
   draft: ImportDraft;
@@ -26,22 +24,34 @@ interface Props {
   onImported: (result: ImportResult) => void;
 }
 
-function statusOf({ progress, applying, verdict }: ImportState): string {
-  if (progress) return words.status[progress.phase === 'saving' && !applying ? 'comparing' : progress.phase];
-  const { result, failure, error } = verdict ?? {};
-  if (result) return words.status.summary(result.created, result.updated);
-  if (failure?.problemCount)
-    return `${words.problems.title(failure.problemCount)}. ${failure.error.rows?.[0]?.message}`;
-  return failure?.error.message ?? failureMessage(error);
+function statusOf(t: T, { progress, verdict }: ImportState): string {
+  if (progress) return t(`imports.status.${progress.phase}`);
+  const { result, rejection } = verdict ?? {};
+  if (result) {
+    const { created, updated, unchanged } = result;
+    if (created + updated > 0) return t('imports.status.summary', { created, updated });
+    return t(unchanged > 0 ? 'imports.status.allStored' : 'imports.status.nothing');
+  }
+  const { problemCount: count, rows: [first] = [], problem, badDefault, failure } = rejection ?? {};
+  if (badDefault) return t('imports.status.badDefault');
+  if (count && first) {
+    return t('imports.problems.status', {
+      problems: t('imports.problems.title', { count }),
+      first: problemText(first),
+    });
+  }
+  return problem ? problemText(problem) : failureMessage(failure);
 }
 
 export function ImportReview({ draft, onChange, onFiles, onCancel, onImported }: Props): ReactElement {
-  const state = useImport(draft, onImported);
+  const { t } = useWords();
+  const state = useImport(draft, onChange, onImported);
   const { verdict, table, progress, applying } = state;
   const details = useRef<HTMLDivElement>(null);
   const { kind, options } = draft;
-  const { result, failure } = verdict ?? {};
-  const change = (changes: ImportOptions): void => onChange({ ...draft, options: { ...options, ...changes } });
+  const { result, rejection } = verdict ?? {};
+  const change = (changes: ImportOptions): void =>
+    onChange({ ...draft, options: { ...options, previewFrom: undefined, ...changes } });
   const settings = { options, onChange: change };
   const toImport = result ? result.created + result.updated : 0;
   const blocked = !progress && !result;
@@ -55,45 +65,43 @@ export function ImportReview({ draft, onChange, onFiles, onCancel, onImported }:
             {kind === 'waits' && !table.columns.code && <WholeFileStore {...settings} />}
           </ColumnsCard>
         )}
-        {table && kind === 'stores' && <DefaultsCard message={failure?.error.message} {...settings} />}
+        {table && kind === 'stores' && <DefaultsCard badDefault={rejection?.badDefault} {...settings} />}
         <div ref={details} className="stack">
-          {Boolean(options.skipRows?.length) && (
-            <Notice
-              tone="warn"
-              action={<Button onClick={() => change({ skipRows: [] })}>{words.problems.unskip}</Button>}
-            >
-              {words.problems.skipped(options.skipRows ?? [])}
-            </Notice>
-          )}
-          {failure?.problemCount && <ProblemsCard failure={failure} {...settings} />}
+          <Skipped {...settings} />
+          {rejection?.problemCount && <ProblemsCard kind={kind} rejection={rejection} {...settings} />}
           {result && (
-            <Card title={words.preview.title}>
-              <Outcome kind={kind} result={result} />
+            <Card title={t('imports.preview.title')}>
+              <Outcome
+                kind={kind}
+                result={result}
+                from={options.previewFrom}
+                onFrom={(previewFrom) => change({ previewFrom })}
+              />
             </Card>
           )}
         </div>
       </fieldset>
       <div className={classes('row', pageStyles.saveBar)}>
         <div className={styles.status} data-blocked={blocked}>
-          <span role="status">{statusOf(state)}</span>
-          {progress && <progress aria-label={statusOf(state)} value={progress.fraction} />}
+          <span role="status">{statusOf(t, state)}</span>
+          {progress && <progress aria-label={statusOf(t, state)} value={progress.fraction} />}
         </div>
-        {!progress && (result || failure?.problemCount) && (
+        {!progress && (result || rejection?.problemCount) && (
           <Button variant="quiet" icon={ArrowDown} onClick={() => details.current?.scrollIntoView()}>
-            {words.status.show}
+            {t('imports.status.show')}
           </Button>
         )}
         <Button disabled={applying} onClick={onCancel}>
-          {strings.common.cancel}
+          {t('common.cancel')}
         </Button>
-        {blocked && !failure?.problemCount && <Button onClick={() => change({})}>{strings.common.retry}</Button>}
+        {blocked && !rejection?.table && <Button onClick={() => change({})}>{t('common.retry')}</Button>}
         <Button
           variant="primary"
           busy={applying}
           disabled={!applying && (!!progress || !toImport)}
           onClick={state.apply}
         >
-          {words.apply(kind, toImport)}
+          {toImport > 0 ? t(`imports.apply.${kind}`, { count: toImport }) : t('imports.apply.none')}
         </Button>
       </div>
     </>

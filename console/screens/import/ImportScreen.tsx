@@ -1,20 +1,22 @@
+import { Undo2 } from 'lucide-react';
 import { useState, type ReactElement } from 'react';
+import { useSearchParams } from 'react-router';
 import type { ImportResult } from '#domain/api/imports';
-import { IMPORT_KINDS, IMPORT_LIMITS, inMegabytes, type ImportKind } from '#domain/importFields';
+import { IMPORT_KINDS, IMPORT_LIMITS, MB, type ImportKind } from '#domain/importFields';
 import { Button, LinkButton } from '../../components/Button';
 import { Choice } from '../../components/Field';
 import { FileDrop } from '../../components/FileDrop';
 import { Notice } from '../../components/Notice';
 import { Card, Page } from '../../components/Page';
 import { Table } from '../../components/Table';
-import { strings } from '../../utils/strings';
+import { useWords } from '../../utils/strings';
+import { EarlierImports, UndoDialog } from './EarlierImports';
 import { ACCEPTED_FILES } from './FileCard';
 import styles from './Import.module.css';
 import { ImportReview } from './ImportReview';
 import { Outcome } from './Outcome';
+import { RemoveSamples } from './RemoveSamples';
 import type { ImportDraft } from './useImport';
-
-const words = strings.imports;
 
 interface StartProps {
   kind: ImportKind;
@@ -23,19 +25,23 @@ interface StartProps {
 }
 
 function Start({ kind, onKind, onFiles }: StartProps): ReactElement {
+  const { t } = useWords();
   const { fileBytes, rows } = IMPORT_LIMITS[kind];
-  const [headers = [], ...example] = words.example[kind].rows;
+  const [headers = [], ...example] = t(`imports.example.${kind}.rows`)
+    .split('\n')
+    .map((line) => line.split(','));
   return (
     <>
       <fieldset>
-        <legend className={styles.legend}>{words.kind}</legend>
+        <legend className={styles.legend}>{t('imports.kind')}</legend>
         <div className={styles.kinds}>
           {IMPORT_KINDS.map((option) => (
             <Choice
               key={option}
               type="radio"
               name="kind"
-              {...words.kinds[option]}
+              label={t(`imports.kinds.${option}.label`)}
+              hint={t(`imports.kinds.${option}.hint`)}
               checked={option === kind}
               onChange={() => onKind(option)}
             />
@@ -43,53 +49,70 @@ function Start({ kind, onKind, onFiles }: StartProps): ReactElement {
         </div>
       </fieldset>
       <FileDrop
-        title={words.drop.title}
-        hint={words.drop.hint(inMegabytes(fileBytes), rows)}
-        label={words.drop.choose}
+        title={t('imports.drop.title')}
+        hint={t('imports.drop.hint', { megabytes: fileBytes / MB, rows })}
+        label={t('imports.drop.choose')}
         variant="primary"
         accept={ACCEPTED_FILES}
         onFiles={onFiles}
       />
-      <Card title={words.example.title} description={words.example[kind].note}>
+      <Card title={t('imports.example.title')} description={t(`imports.example.${kind}.note`)}>
         <Table
-          label={words.example.title}
+          label={t('imports.example.title')}
           columns={headers.map((header, at) => ({ header, cell: (row: string[]) => row[at], nowrap: true }))}
           rows={example}
           rowKey={(_, at) => at}
         />
       </Card>
+      {kind === 'waits' && <EarlierImports />}
+      {kind === 'waits' && <RemoveSamples />}
     </>
   );
 }
 
 export function ImportScreen(): ReactElement {
-  const [kind, setKind] = useState<ImportKind>('stores');
+  const { t } = useWords();
+  const [search, setSearch] = useSearchParams();
   const [draft, setDraft] = useState<ImportDraft>();
   const [imported, setImported] = useState<ImportResult>();
-  const [refusal, setRefusal] = useState<string>();
+  const [isUndoing, setUndoing] = useState(false);
+  const [refusal, setRefusal] = useState<{ why: 'tooLarge' | 'unreadable'; name: string }>();
+  const kind = draft?.kind ?? IMPORT_KINDS.find((known) => known === search.get('kind')) ?? 'stores';
+  const { fileBytes } = IMPORT_LIMITS[kind];
 
   const choose = async ([chosen]: File[]): Promise<void> => {
     if (!chosen) return;
-    const { fileBytes } = IMPORT_LIMITS[kind];
-    if (chosen.size > fileBytes) return setRefusal(words.drop.tooLarge(chosen.name, inMegabytes(fileBytes)));
+    if (chosen.size > fileBytes) return setRefusal({ why: 'tooLarge', name: chosen.name });
     // A copy, so that what is imported is what was previewed, even if the file is saved again meanwhile.
     const bytes = await chosen.arrayBuffer().catch(() => null);
-    if (!bytes) return setRefusal(words.drop.unreadable(chosen.name));
+    if (!bytes) return setRefusal({ why: 'unreadable', name: chosen.name });
     // The next file is usually the last one mended: its columns are the same, but its rows may have moved.
+    // The store for a whole history is not kept, since the next file is as likely to be another store's.
     const { columns, defaults } = draft?.options ?? {};
-    setDraft({ kind, file: new File([bytes], chosen.name), options: { columns, defaults } });
+    setDraft({
+      kind,
+      file: new File([bytes], chosen.name),
+      options: { columns, ...(kind === 'stores' && { defaults }) },
+    });
     setRefusal(undefined);
   };
   const startAgain = (): void => {
     setDraft(undefined);
     setImported(undefined);
+    setUndoing(false);
     setRefusal(undefined);
   };
 
   return (
-    <Page title={words.title} description={words.description}>
-      {refusal && <Notice tone="bad">{refusal}</Notice>}
-      {!draft && <Start kind={kind} onKind={setKind} onFiles={choose} />}
+    <Page title={t('imports.title')} description={t('imports.description')}>
+      {refusal && (
+        <Notice tone="bad">
+          {t(`imports.drop.${refusal.why}`, { name: refusal.name, megabytes: fileBytes / MB })}
+        </Notice>
+      )}
+      {!draft && (
+        <Start kind={kind} onKind={(chosen) => setSearch({ kind: chosen }, { replace: true })} onFiles={choose} />
+      )}
       {draft && !imported && (
         <ImportReview
           draft={draft}
@@ -100,14 +123,30 @@ export function ImportScreen(): ReactElement {
         />
       )}
       {draft && imported && (
-        <Card title={words.done.title(draft.file.name)}>
+        <Card title={t('imports.done.title', { name: draft.file.name })}>
           <Outcome kind={kind} result={imported} />
           <div className="row">
             <Button variant="primary" autoFocus onClick={startAgain}>
-              {words.done.again}
+              {t('imports.done.again')}
             </Button>
-            {kind === 'stores' && <LinkButton to="/stores">{words.done.stores}</LinkButton>}
+            {kind !== 'waits' && <LinkButton to={`/${kind}`}>{t(`imports.done.${kind}`)}</LinkButton>}
+            {imported.importId && (
+              <Button icon={Undo2} onClick={() => setUndoing(true)}>
+                {t('common.undo')}
+              </Button>
+            )}
           </div>
+          {isUndoing && imported.importId && (
+            <UndoDialog
+              target={{
+                id: imported.importId,
+                fileName: draft.file.name,
+                added: imported.created,
+                replaced: imported.updated,
+              }}
+              onClose={(isUndone) => (isUndone ? startAgain() : setUndoing(false))}
+            />
+          )}
         </Card>
       )}
     </Page>

@@ -1,47 +1,101 @@
 import type { ReactElement } from 'react';
-import type { ImportChange, ImportResult } from '#domain/api/imports';
-import type { ImportKind } from '#domain/importFields';
+import type { NoteCode } from '#domain/api/importProblems';
+import type { ImportChange, ImportResult, SampleCounts } from '#domain/api/imports';
+import { IMPORT_LIMITS, type ImportKind } from '#domain/importFields';
+import { Button } from '../../components/Button';
 import { Badge, Notice } from '../../components/Notice';
 import { Figures } from '../../components/Page';
 import { Table, type Column } from '../../components/Table';
-import { strings } from '../../utils/strings';
-import styles from './Import.module.css';
+import { formatDate } from '../../utils/format';
+import { useWords, type T } from '../../utils/strings';
+import { Values } from './Values';
+import { noteText } from './wording';
 
-const words = strings.imports.preview;
+/** The notes that may mean that the file is not what the operator thinks it is. */
+const WARNINGS: NoteCode[] = ['hidden_rows', 'hidden_columns', 'future', 'too_old', 'holiday_hours_kept'];
 
-const COLUMNS: Column<ImportChange>[] = [
-  { header: strings.imports.fields.code, cell: ({ code }) => code, nowrap: true },
-  { header: words.store, cell: ({ name }) => <strong>{name}</strong> },
-  {
-    header: words.change,
-    cell: ({ action }) => <Badge tone={action === 'create' ? 'good' : 'warn'}>{words.actions[action]}</Badge>,
-  },
-  {
-    header: words.details,
-    cell: ({ details }) => <div className={styles.details}>{details.join('\n')}</div>,
-  },
-];
-
-/** What an import would do, or did. */
-export function Outcome({ kind, result }: { kind: ImportKind; result: ImportResult }): ReactElement {
-  const [created, updated, unchanged] = words.figures[kind];
-  const { changes = [], changedStores = 0 } = result.preview ?? {};
+export function Samples({ added, replaced, firstDay, lastDay }: SampleCounts): ReactElement {
+  const { t } = useWords();
   return (
     <>
-      <Figures
-        figures={[
-          [created, result.created],
-          [updated, result.updated],
-          [unchanged, result.unchanged],
-        ]}
-      />
-      {result.notes.map((note) => (
-        <Notice key={note}>{note}</Notice>
+      {t('imports.preview.samples', { added, replaced })}
+      <p className="caption">{t('imports.preview.days', { first: formatDate(firstDay), last: formatDate(lastDay) })}</p>
+    </>
+  );
+}
+
+function columnsOf(t: T, kind: ImportKind): Column<ImportChange>[] {
+  return [
+    {
+      header: t(kind === 'holidays' ? 'imports.holidayFields.date' : 'imports.preview.store'),
+      cell: ({ code, name }) =>
+        kind === 'holidays' ? (
+          <strong>{formatDate(code)}</strong>
+        ) : (
+          <>
+            <strong>{name}</strong>
+            <p className="caption">{code}</p>
+          </>
+        ),
+    },
+    {
+      header: t('imports.preview.change'),
+      cell: ({ action }) => (
+        <Badge tone={action === 'create' ? 'good' : 'warn'}>{t(`imports.preview.actions.${action}`)}</Badge>
+      ),
+      nowrap: true,
+    },
+    {
+      header: t('imports.preview.details'),
+      cell: ({ samples, values = [] }) => (samples ? <Samples {...samples} /> : <Values kind={kind} values={values} />),
+    },
+  ];
+}
+
+interface Props {
+  kind: ImportKind;
+  result: ImportResult;
+  /** How many changes the preview passed over, and the way to ask for others. */
+  from?: number;
+  onFrom?: (from: number) => void;
+}
+
+/** What an import would do, or did. */
+export function Outcome({ kind, result, from = 0, onFrom }: Props): ReactElement {
+  const { t } = useWords();
+  const { changes = [], changedStores: total = 0 } = result.preview ?? {};
+  const last = from + changes.length;
+  const figures = (['created', 'updated', 'unchanged'] as const).map((figure): [string, number] => [
+    t(`imports.preview.figures.${kind}.${figure}`),
+    result[figure],
+  ]);
+  return (
+    <>
+      <Figures figures={figures} />
+      {result.codedNotes.map((note) => (
+        <Notice key={note.code} tone={WARNINGS.includes(note.code) ? 'warn' : 'plain'}>
+          {noteText(note)}
+        </Notice>
       ))}
       {changes.length > 0 && (
-        <Table label={words.label} columns={COLUMNS} rows={changes} rowKey={({ code }) => code} pageSize={10} />
+        <Table
+          key={from}
+          label={t('imports.preview.label')}
+          columns={columnsOf(t, kind)}
+          rows={changes}
+          rowKey={({ code }) => code}
+          pageSize={10}
+        />
       )}
-      {changedStores > changes.length && <p className="caption">{words.more(changedStores - changes.length)}</p>}
+      {onFrom && total > changes.length && (
+        <div className="row">
+          <p className="caption">{t('imports.preview.listed', { first: from + 1, last, total })}</p>
+          {from > 0 && (
+            <Button onClick={() => onFrom(from - IMPORT_LIMITS.listedChanges)}>{t('imports.preview.earlier')}</Button>
+          )}
+          {last < total && <Button onClick={() => onFrom(last)}>{t('imports.preview.later')}</Button>}
+        </div>
+      )}
     </>
   );
 }

@@ -1,42 +1,98 @@
 import type { ReactElement } from 'react';
 import type { RowProblem } from '#domain/api/errors';
-import type { ImportFailure } from '#domain/api/imports';
-import { IMPORT_LIMITS } from '#domain/importFields';
+import { IMPORT_LIMITS, type ImportKind } from '#domain/importFields';
 import { Button } from '../../components/Button';
+import { Notice } from '../../components/Notice';
 import { Card } from '../../components/Page';
 import { Table, type Column } from '../../components/Table';
-import { strings } from '../../utils/strings';
+import type { Rejection } from '../../store/imports';
+import { useWords } from '../../utils/strings';
 import type { SettingsProps } from './settings';
+import { fieldName, headerName, problemText } from './wording';
 
-const words = strings.imports.problems;
-const FIELD_NAMES: Record<string, string> = strings.imports.fields;
+const ROWS_NAMED = 20;
 
-export function ProblemsCard({ failure, options, onChange }: SettingsProps & { failure: ImportFailure }): ReactElement {
-  const { error, table, problemCount = 0 } = failure;
-  const problems = error.rows ?? [];
+interface Props extends SettingsProps {
+  kind: ImportKind;
+  rejection: Rejection;
+}
+
+export function ProblemsCard({ kind, rejection, options, onChange }: Props): ReactElement {
+  const { t } = useWords();
+  const { rows: problems = [], table, problemCount = 0 } = rejection;
   const rows = new Set(problems.map(({ row }) => row));
   const skipRows = [...new Set([...(options.skipRows ?? []), ...rows])].sort((a, b) => a - b);
   // A problem on the header's row is one with the columns, which no skipping mends.
   const canSkip = !rows.has(table?.headerRow ?? 0) && skipRows.length <= IMPORT_LIMITS.skippedRows;
+  const remedy = problems.some(({ code }) => code === 'unknown_store') ? (
+    <Button onClick={() => onChange({ skipUnknownStores: true })}>{t('imports.problems.skipStores')}</Button>
+  ) : (
+    canSkip && (
+      <Button onClick={() => onChange({ skipRows })}>{t('imports.problems.skip', { count: rows.size })}</Button>
+    )
+  );
 
   const columns: Column<RowProblem>[] = [
-    { header: strings.imports.file.row, cell: ({ row }) => <strong>{row}</strong> },
+    { header: t('imports.file.row'), cell: ({ row }) => <strong>{row}</strong> },
     {
-      header: words.column,
-      cell: ({ column }) => column && (table?.headers.includes(column) ? column : FIELD_NAMES[column]),
+      header: t('imports.problems.column'),
+      cell: ({ column }) => column && (table?.headers.includes(column) ? headerName(column) : fieldName(kind, column)),
       nowrap: true,
     },
-    { header: words.problem, cell: ({ message }) => message },
+    {
+      header: t('imports.problems.problem'),
+      cell: ({ column, ...problem }) => (
+        <>
+          <p>{problemText(problem)}</p>
+          {problem.code === 'unread_hours' && column && (
+            <Button onClick={() => onChange({ ignoreColumns: [...(options.ignoreColumns ?? []), column] })}>
+              {t('imports.problems.ignore')}
+            </Button>
+          )}
+        </>
+      ),
+    },
   ];
 
   return (
     <Card
-      title={words.title(problemCount)}
-      description={words.description}
-      actions={canSkip && <Button onClick={() => onChange({ skipRows })}>{words.skip(rows.size)}</Button>}
+      title={t('imports.problems.title', { count: problemCount })}
+      description={t('imports.problems.description')}
+      actions={remedy}
     >
-      <Table label={words.label} columns={columns} rows={problems} rowKey={(_, at) => at} pageSize={10} />
-      {problemCount > problems.length && <p className="caption">{words.partial(problems.length)}</p>}
+      <Table
+        label={t('imports.problems.label')}
+        columns={columns}
+        rows={problems}
+        rowKey={(_, at) => at}
+        pageSize={10}
+      />
+      {problemCount > problems.length && (
+        <p className="caption">{t('imports.problems.partial', { listed: problems.length })}</p>
+      )}
     </Card>
+  );
+}
+
+/** What the operator chose to leave out, and the way back. */
+export function Skipped({ options: { skipRows = [], skipUnknownStores }, onChange }: SettingsProps): ReactElement {
+  const { t } = useWords();
+  const rows = [...skipRows.slice(0, ROWS_NAMED), ...(skipRows.length > ROWS_NAMED ? ['…'] : [])].join(', ');
+  const stop = (changes: SettingsProps['options']): ReactElement => (
+    <Button onClick={() => onChange(changes)}>{t('imports.problems.unskip')}</Button>
+  );
+  return (
+    <>
+      {skipRows.length > 0 && (
+        <Notice tone="warn" action={stop({ skipRows: [] })}>
+          {t('imports.problems.skipped', { count: skipRows.length, rows })}
+        </Notice>
+      )}
+      {skipUnknownStores && (
+        <Notice tone="warn" action={stop({ skipUnknownStores: false })}>
+          {t('imports.problems.skippedStores')}
+        </Notice>
+      )}
+    </>
   );
 }

@@ -1,11 +1,11 @@
 import { useEffect, useState } from 'react';
+import { refusalOf } from '#domain/api/failure';
 import type { ImportOptions, ImportResult, ImportTable } from '#domain/api/imports';
 import type { ImportKind } from '#domain/importFields';
 import { useAppDispatch, useToast } from '../../store/hooks';
 import { sendImport, type ImportVerdict, type Progress } from '../../store/imports';
-import { strings } from '../../utils/strings';
+import { t } from '../../utils/strings';
 
-const words = strings.imports;
 /** Long enough to finish typing a default before the file is checked again. */
 const PAUSE_MS = 400;
 const STARTING: Progress = { phase: 'uploading', fraction: 0 };
@@ -27,7 +27,11 @@ export interface ImportState {
 }
 
 /** Checks the draft again whenever it changes. Only the draft that was checked last can be applied. */
-export function useImport(draft: ImportDraft, onImported: (result: ImportResult) => void): ImportState {
+export function useImport(
+  draft: ImportDraft,
+  onChange: (draft: ImportDraft) => void,
+  onImported: (result: ImportResult) => void,
+): ImportState {
   const dispatch = useAppDispatch();
   const toast = useToast();
   const [checked, setChecked] = useState<{ draft: ImportDraft; verdict: ImportVerdict }>();
@@ -42,7 +46,7 @@ export function useImport(draft: ImportDraft, onImported: (result: ImportResult)
         sendImport({ ...draft, dryRun: true, signal: stale.signal, onProgress: setProgress }),
       );
       if (stale.signal.aborted) return;
-      const table = (verdict.result ?? verdict.failure)?.table;
+      const table = (verdict.result ?? verdict.rejection)?.table;
       if (table) setUnderstood({ file: draft.file, table });
       setChecked({ draft, verdict });
       setProgress(STARTING);
@@ -55,15 +59,19 @@ export function useImport(draft: ImportDraft, onImported: (result: ImportResult)
 
   // An import goes on when the operator moves to another page, so its end is told in a toast too.
   async function apply(): Promise<void> {
+    const options = { ...draft.options, previewed: checked?.verdict.result?.preview?.token };
     setApplying(true);
-    const verdict = await dispatch(sendImport({ ...draft, dryRun: false, onProgress: setProgress }));
+    const verdict = await dispatch(sendImport({ ...draft, options, dryRun: false, onProgress: setProgress }));
     setApplying(false);
     setProgress(STARTING);
     if (verdict.result) {
-      toast(words.done.title(draft.file.name));
+      toast(t('imports.done.title', { name: draft.file.name }));
       onImported(verdict.result);
+    } else if (refusalOf(verdict.rejection.failure, 'preview_outdated', 'store_changed')) {
+      toast(t('imports.preview.outdated'), 'bad');
+      onChange({ ...draft });
     } else {
-      toast(verdict.failure ? words.status.failed : words.status.unsure, 'bad');
+      toast(t(refusalOf(verdict.rejection.failure) ? 'imports.status.failed' : 'imports.status.unsure'), 'bad');
       setChecked({ draft, verdict });
     }
   }

@@ -6,12 +6,12 @@ import { ConfirmDialog } from '../../components/Dialog';
 import { Choice } from '../../components/Field';
 import { useExportStoresMutation } from '../../store/stores';
 import { download } from '../../utils/download';
-import { strings } from '../../utils/strings';
+import { useWords } from '../../utils/strings';
 
-const words = strings.stores.export;
 const FORMATS: ExportFormat[] = ['xlsx', 'csv'];
 
 function ExportDialog({ onClose }: { onClose: () => void }): ReactElement {
+  const { t } = useWords();
   const [format, setFormat] = useState<ExportFormat>('xlsx');
   const [exportStores, { isLoading, error }] = useExportStoresMutation();
 
@@ -24,23 +24,23 @@ function ExportDialog({ onClose }: { onClose: () => void }): ReactElement {
 
   return (
     <ConfirmDialog
-      title={words.title}
-      confirmLabel={words.confirm}
+      title={t('imports.export.title')}
+      confirmLabel={t('imports.export.confirm')}
       busy={isLoading}
       error={error}
       onConfirm={confirm}
       onCancel={onClose}
     >
-      <p>{words.body}</p>
+      <p>{t('imports.export.body')}</p>
       <fieldset>
-        <legend className="visuallyHidden">{words.format}</legend>
+        <legend className="visuallyHidden">{t('imports.export.format')}</legend>
         {FORMATS.map((option) => (
           <Choice
             key={option}
             type="radio"
             name="format"
-            label={words.formats[option]}
-            hint={words.hints[option]}
+            label={t(`imports.export.formats.${option}`)}
+            hint={t(`imports.export.hints.${option}`)}
             checked={option === format}
             onChange={() => setFormat(option)}
           />
@@ -51,11 +51,12 @@ function ExportDialog({ onClose }: { onClose: () => void }): ReactElement {
 }
 
 export function ExportButton(): ReactElement {
+  const { t } = useWords();
   const [open, setOpen] = useState(false);
   return (
     <>
       <Button icon={Download} onClick={() => setOpen(true)}>
-        {words.action}
+        {t('imports.export.action')}
       </Button>
       {open && <ExportDialog onClose={() => setOpen(false)} />}
     </>

@@ -1,11 +1,9 @@
 import { common } from './common';
-import { imports } from './imports';
 import { stores } from './stores';
 
 /** All of the console's wording. */
 export const strings = {
   common,
-  imports,
   stores,
 };
 

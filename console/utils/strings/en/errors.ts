@@ -74,6 +74,7 @@ export const errors = {
     search_busy: 'The station search is busy. Try again in a moment.',
     file_too_large: 'The file is too large.',
     unreadable_file: 'The file cannot be read.',
+    preview_outdated: 'Nothing was changed, because what is stored has changed since the preview. Check it again.',
     bad_options: 'These import settings cannot be used.',
     invalid_rows: 'Some rows have problems, so nothing was saved.',
     abandoned: 'The upload was stopped before its end.',

@@ -59,6 +59,8 @@ export const activity: Translation<typeof en> = {
     voucher_redeemed: '{{month}}の引換券 {{code}}（{{prize}}）を引き換えました',
     stores_imported: '店舗を取り込みました。追加：{{added}}、変更：{{changed}}',
     waits_imported: '{{stores}}の待ち人数の履歴を取り込みました（追加{{added}}件、上書き{{replaced}}件）',
+    waits_import_undone: '{{fileName}}の取り込みを元に戻しました',
+    samples_removed_other: '店舗{{store}}の記録{{count}}件を削除しました（{{from}}〜{{to}}）',
     feed_key_created: '連携キー「{{name}}」（{{store}}）を発行しました',
     feed_key_revoked: '連携キー「{{name}}」（{{store}}）を無効にしました',
     feed_connected: '店舗 {{store}} の券売機連携が始まりました',

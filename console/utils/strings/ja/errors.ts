@@ -75,6 +75,7 @@ export const errors: Translation<typeof en> = {
     search_busy: '駅の検索が混み合っています。しばらくしてからお試しください。',
     file_too_large: 'ファイルが大きすぎます。',
     unreadable_file: 'ファイルを読み込めません。',
+    preview_outdated: 'プレビューの後にデータが変わったため、何も変更していません。もう一度確認してください。',
     bad_options: 'この取り込み設定は使用できません。',
     invalid_rows: '問題のある行があるため、保存していません。',
     abandoned: 'アップロードが途中で中断されました。',
