@@ -8,7 +8,7 @@ import { hermesGaps } from './hermesGaps.ts';
 const PLATFORMS = ['android', 'ios'] as const;
 const MAX_BYTES = 4_500_000;
 const NOT_FOR_PHONES =
-  /^(server|console|web|e2e|test|bench|domain\/api)\/|\.web\.|node_modules\/(zod|react-native-web|react-dom|leaflet|zxing-wasm|moment-timezone)\//;
+  /^(server|console|web|e2e|test|bench)\/|^domain\/api\/(?!failure\.ts)|\.web\.|node_modules\/(zod|react-native-web|react-dom|leaflet|zxing-wasm|moment-timezone)\//;
 const HERMESC: Partial<Record<NodeJS.Platform, string>> = {
   linux: 'linux64-bin/hermesc',
   darwin: 'osx-bin/hermesc',

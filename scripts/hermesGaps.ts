@@ -2,14 +2,15 @@
 import support from 'core-js-compat/data.json' with { type: 'json' };
 import camelCase from 'lodash/camelCase.js';
 
-/** Anything older is in Hermes, though core-js may list it for a small departure from the standard. */
-const RECENT_CHROME = 110;
+/** Of Chrome and Firefox. What either had earlier is in Hermes, though core-js may list it for a small departure. */
+const RECENT_VERSION = 110;
 /** Their members share names with older ones, such as `join` and `parse`. */
 const AMBIGUOUS = ['iterator', 'async-iterator', 'json', 'symbol', 'regexp'];
 
 const LACKING_METHODS = Object.entries<Record<string, string>>(support).flatMap(([feature, engines]) => {
   const [standard, owner = '', member] = feature.split('.');
-  const isLacking = !engines.hermes && !engines['react-native'] && parseInt(engines.chrome ?? '999') >= RECENT_CHROME;
+  const isRecent = [engines.chrome, engines.firefox].every((since = '999') => parseInt(since) >= RECENT_VERSION);
+  const isLacking = isRecent && !engines.hermes && !engines['react-native'];
   return standard === 'es' && isLacking && member && member !== 'constructor' && !AMBIGUOUS.includes(owner)
     ? [camelCase(member)]
     : [];
@@ -36,7 +37,7 @@ export function hermesGaps(bundle: string, warnings: string): Gap[] {
     .split('\n')
     .flatMap((text, line) => [...text.matchAll(LACKING)].map(({ 0: api, index: column }) => ({ api, line, column })));
   const isInstalled = (name: string): boolean =>
-    new RegExp(`\\('${name}'|\\bglobal(This)?\\.${name} = |typeof ${name}\\b`).test(bundle);
+    new RegExp(`\\('${name}'|\\bglobal(This)?\\.${name}\\b|typeof ${name}\\b`).test(bundle);
   const globals = [...warnings.matchAll(/:(\d+):(\d+): warning: the variable "(\w+)" was not declared/g)]
     .map(([, line, column, api = '']) => ({ api, line: Number(line) - 1, column: Number(column) - 1 }))
     .filter(({ api }) => !isInstalled(api));

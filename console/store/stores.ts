@@ -16,7 +16,7 @@ export const storesApi = api.injectEndpoints({
       keepUnusedDataFor: 0,
     }),
     createStore: build.mutation<OperatorStore, StoreInput>({
-      query: (body) => ({ url: 'operator/stores', method: 'POST', body }),
+      query: (body) => ({ url: 'operator/stores', method: 'POST', body, once: true }),
       invalidatesTags: ['Stores'],
     }),
     updateStore: build.mutation<OperatorStore, StoreUpdate & { id: string }>({
@@ -24,9 +24,9 @@ export const storesApi = api.injectEndpoints({
       invalidatesTags: ['Stores'],
     }),
     /** Gives an object URL, since a file cannot be kept in the store. */
-    exportStores: build.mutation<string, ExportFormat>({
-      query: (format) => ({
-        url: 'operator/exports/stores',
+    exportTable: build.mutation<string, { name: string; format: ExportFormat }>({
+      query: ({ name, format }) => ({
+        url: `operator/exports/${name}`,
         params: { format },
         responseHandler: async (reply) => (reply.ok ? URL.createObjectURL(await reply.blob()) : reply.json()),
       }),
@@ -34,13 +34,8 @@ export const storesApi = api.injectEndpoints({
   }),
 });
 
-export const {
-  useStoresQuery,
-  useStoreQuery,
-  useCreateStoreMutation,
-  useUpdateStoreMutation,
-  useExportStoresMutation,
-} = storesApi;
+export const { useStoresQuery, useStoreQuery, useCreateStoreMutation, useUpdateStoreMutation, useExportTableMutation } =
+  storesApi;
 
 export interface StoreListView {
   query: string;

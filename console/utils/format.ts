@@ -12,6 +12,7 @@ const formatsOf = memoize((locale: string) => {
     moment: new Intl.DateTimeFormat(locale, { dateStyle: 'medium', timeStyle: 'short' }),
     age: new Intl.RelativeTimeFormat(locale),
     list: new Intl.ListFormat(locale, { type: 'conjunction', style: 'narrow' }),
+    language: new Intl.DisplayNames(locale, { type: 'language' }),
     collator: new Intl.Collator(locale, { numeric: true }),
     date: calendar({ dateStyle: 'medium' }),
     month: calendar({ month: 'long', year: 'numeric' }),
@@ -35,6 +36,7 @@ export const formatMoment = (at: string | number): string => formats().moment.fo
 export const formatDate = (date: string): string => formats().date.format(new Date(date));
 export const formatMonth = (month: string): string => formats().month.format(new Date(month));
 export const formatShortMonth = (month: string): string => formats().shortMonth.format(new Date(month));
+export const formatLanguage = (code: string): string => formats().language.of(code) ?? code;
 export const formatList = (items: readonly string[]): string => formats().list.format(items);
 
 /** Orders text as people do: 1, 2, 10. */

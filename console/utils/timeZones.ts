@@ -1,3 +1,5 @@
+import { CITY_ZONES } from '#domain/storePlace';
+
 export const DEVICE_TIME_ZONE = Intl.DateTimeFormat().resolvedOptions().timeZone;
 
 export const timeZoneOption = (zone: string): { value: string; label: string } => ({
@@ -5,4 +7,4 @@ export const timeZoneOption = (zone: string): { value: string; label: string } =
   label: zone.replaceAll('_', ' '),
 });
 
-export const TIME_ZONE_OPTIONS = [...new Set([...Intl.supportedValuesOf('timeZone'), 'UTC'])].map(timeZoneOption);
+export const TIME_ZONE_OPTIONS = [...CITY_ZONES.toSorted(), 'UTC'].map(timeZoneOption);

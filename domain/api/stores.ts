@@ -11,8 +11,14 @@ const DayRanges = z
   .array(
     z
       .tuple([ClockTime, ClockTime])
-      .refine(([opens]) => toMinutes(opens) < MINUTES_PER_DAY, 'Opening time must be before 24:00')
-      .refine(([opens, closes]) => opens < closes, 'Closing must be after opening; write 01:00 the next day as 25:00'),
+      .refine(([opens]) => toMinutes(opens) < MINUTES_PER_DAY, {
+        error: 'Opening time must be before 24:00',
+        params: { reason: 'opens_too_late' },
+      })
+      .refine(([opens, closes]) => opens < closes, {
+        error: 'Closing must be after opening; write 01:00 the next day as 25:00',
+        params: { reason: 'closes_too_early' },
+      }),
   )
   .max(LIMITS.rangesPerDay);
 const WeekdayRanges = DayRanges.default([]);
@@ -78,5 +84,5 @@ export const OperatorStore = Store.extend({
 export type OperatorStore = z.infer<typeof OperatorStore>;
 
 /** `GET /operator/stores`: every store for an admin, inactive ones too, and their own for staff. */
-export const OperatorStoreList = z.object({ stores: z.array(OperatorStore), holidays: z.array(Holiday) });
+export const OperatorStoreList = z.object({ stores: z.array(OperatorStore) });
 export type OperatorStoreList = z.infer<typeof OperatorStoreList>;

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import type { OperatorStore } from '#domain/api/stores';
 import { createStore, expect, expectAccessible, test, type Demo } from '../support/index.ts';
-import { button, choose, field, heading, signIn, tab } from './console.ts';
+import { button, choose, field, heading, loseNextReply, signIn, tab } from './console.ts';
 
 const load = (demo: Demo, id: string) => demo.asAdmin<OperatorStore>('GET', `/operator/stores/${id}`);
 const change = async (demo: Demo, id: string, fields: Partial<OperatorStore>) =>
@@ -44,6 +44,19 @@ test('a new store is checked field by field, and saved as it was meant', async (
   await expect(page.getByText('Press Add to include these dates')).toBeVisible();
   await button(page, 'Add').click();
   await button(page, 'Remove 1 Jan 2028').click();
+  await field(page, 'Saturday opens (period 2)').fill('1130');
+  await button(page, 'Create store').click();
+  await expect(page.getByRole('group', { name: 'Saturday' })).toContainText('starts before another has ended');
+  await expect(field(page, 'Longitude')).toHaveAccessibleDescription(/far from the time zone/);
+  await field(page, 'Saturday opens (period 2)').fill('13');
+  await page.getByRole('combobox', { name: 'Time zone' }).fill('Asia/Seoul');
+  await page.keyboard.press('Tab');
+  await field(page, 'Name in Japanese').fill('渋谷東店');
+  await page.getByRole('checkbox', { name: 'Other hours on public holidays' }).check();
+  await button(page, 'Add hours on Holidays').click();
+  await field(page, 'Holidays opens').fill('9');
+  await field(page, 'Holidays closes').fill('18');
+  await field(page, 'Last entry (minutes before closing)').fill('３０');
   await button(page, 'Create store').click();
   await expect(field(page, 'Code')).toHaveAccessibleDescription(/Another store already has the code/);
 
@@ -55,7 +68,8 @@ test('a new store is checked field by field, and saved as it was meant', async (
     seats: 5,
     lat: 35.667,
     lon: 139.7016,
-    timeZone: 'Europe/Zurich',
+    timeZone: 'Asia/Seoul',
+    translations: { ja: { name: '渋谷東店' } },
     openHours: {
       weekly: {
         thu: [['09:30', '20:00']],
@@ -67,8 +81,38 @@ test('a new store is checked field by field, and saved as it was meant', async (
         sun: [],
       },
       closed: ['2027-12-31', '2028-01-02'],
+      holiday: [['09:00', '18:00']],
+      lastEntryMinutes: 30,
     },
   });
+});
+
+test('a zone can be typed by its IANA name, and a new store whose reply is lost is made once', async ({
+  page,
+  demo,
+}) => {
+  await signIn(page, demo, 'stores/new');
+  const zone = page.getByRole('combobox', { name: 'Time zone' });
+  await zone.fill('America/New_York');
+  await zone.press('Enter');
+  await expect(zone).toHaveValue('America/New York');
+  await zone.fill('Asia/Kolkata');
+  await zone.press('Tab');
+  for (const [label, value] of Object.entries({
+    Name: 'Bandra',
+    Code: 'IN1',
+    Seats: '4',
+    Latitude: '19.06',
+    Longitude: '72.83',
+  })) {
+    await field(page, label).fill(value);
+  }
+  await loseNextReply(page, '/operator/stores');
+  await button(page, 'Create store').dblclick();
+  await expect(page.getByRole('alert')).toContainText('The server cannot be reached');
+  await button(page, 'Create store').click();
+  await expect(heading(page, 'Bandra')).toBeVisible();
+  expect(await load(demo, page.url().split('/').at(-1)!)).toMatchObject({ timeZone: 'Asia/Kolkata', version: 1 });
 });
 
 test("two people edit one store, and nobody's typing is lost", async ({ page, browser, demo }) => {
@@ -199,7 +243,7 @@ test.describe('with 6,000 stores', () => {
     );
     const content = ['code,name,address,lat,lon,timeZone,seats,hours', ...rows].join('\n');
     await demo.asAdmin('POST', '/operator/imports/stores', { file: { name: 'stores.csv', content } });
-    await signIn(page, demo);
+    await signIn(page, demo, 'stores');
     const names = page.getByRole('table').getByRole('link');
     await expect(page.getByText('6,000 active stores')).toBeVisible();
     await expect(names).toHaveCount(50);

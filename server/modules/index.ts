@@ -11,6 +11,8 @@ import { waitRoutes } from './waits/routes.ts';
 import { meRoutes } from './me/routes.ts';
 import { modelRoutes } from './models/routes.ts';
 import { operatorRoutes } from './operators/routes.ts';
+import { overviewRoutes } from './overview/routes.ts';
+import { pageRoutes } from './pages/routes.ts';
 import { stationRoutes } from './stations/routes.ts';
 import { ticketRoutes } from './tickets/routes.ts';
 
@@ -30,4 +32,6 @@ export const MODULES: Module[] = [
   feedbackRoutes,
   operatorRoutes,
   importRoutes,
+  overviewRoutes,
+  pageRoutes,
 ];

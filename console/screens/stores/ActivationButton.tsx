@@ -1,10 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import type { OperatorStore } from '#domain/api/stores';
+import { storeName } from '#domain/storeNames';
 import { Button } from '../../components/Button';
 import { ConfirmDialog } from '../../components/Dialog';
-import { strings } from '../../utils/strings';
+import { useWords } from '../../utils/strings';
 
-const words = strings.stores.activation;
+const verbOf = (active: boolean): 'reactivate' | 'deactivate' => (active ? 'reactivate' : 'deactivate');
 
 interface Props {
   store: OperatorStore;
@@ -12,6 +13,7 @@ interface Props {
 }
 
 export function ActivationButton({ store, onChange }: Props): ReactElement {
+  const { t, language } = useWords();
   // The question is fixed when it is asked, whatever happens to the store meanwhile.
   const [asking, setAsking] = useState<{ active: boolean; busy?: boolean; error?: unknown } | null>(null);
 
@@ -26,18 +28,18 @@ export function ActivationButton({ store, onChange }: Props): ReactElement {
   return (
     <>
       <Button variant={store.active ? 'danger' : 'secondary'} onClick={() => setAsking({ active: !store.active })}>
-        {store.active ? words.deactivate : words.reactivate}
+        {t(`stores.activation.${verbOf(!store.active)}.action`)}
       </Button>
       {asking && (
         <ConfirmDialog
-          title={(asking.active ? words.reactivateTitle : words.deactivateTitle)(store.name)}
-          confirmLabel={asking.active ? words.reactivate : words.deactivate}
+          title={t(`stores.activation.${verbOf(asking.active)}.title`, { name: storeName(store, language) })}
+          confirmLabel={t(`stores.activation.${verbOf(asking.active)}.action`)}
           busy={asking.busy}
           error={asking.error}
           onConfirm={() => confirm(asking.active)}
           onCancel={() => setAsking(null)}
         >
-          <p>{asking.active ? words.reactivateBody : words.deactivateBody}</p>
+          <p>{t(`stores.activation.${verbOf(asking.active)}.body`)}</p>
         </ConfirmDialog>
       )}
     </>

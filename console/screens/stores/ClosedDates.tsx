@@ -8,26 +8,27 @@ import { Chips } from '../../components/Chips';
 import { FieldError, TextField } from '../../components/Field';
 import { Card } from '../../components/Page';
 import { formatDate } from '../../utils/format';
-import { strings } from '../../utils/strings';
+import { useWords } from '../../utils/strings';
 import { NO_CLOSING, type StoreValues } from './storeForm';
 import styles from './Stores.module.css';
 
-const words = strings.stores.closedDates;
 const DATE_FIELD = { type: 'date', min: '2000-01-01', max: '9999-12-31' };
 
 export function ClosedDates({ control }: { control: Control<StoreValues, unknown, StoreInput> }): ReactElement {
+  const { t } = useWords();
   const { field, fieldState } = useController({ control, name: 'closed' });
   const closing = useController({ control, name: 'closing' });
   const { from, to } = closing.field.value;
   const [problem, setProblem] = useState<string>();
 
   const add = (): void => {
-    if (from < DATE_FIELD.min) return setProblem(words.needsDate);
+    if (from < DATE_FIELD.min) return setProblem(t('stores.closedDates.needsDate'));
     const days = (Date.parse(to || from) - Date.parse(from)) / DAY_MS + 1;
-    if (days < 1) return setProblem(words.backwards);
+    if (days < 1) return setProblem(t('stores.closedDates.backwards'));
     const added = Array.from({ length: Math.min(days, LIMITS.closedDates + 1) }, (_, day) => addDays(from, day));
     const dates = [...new Set([...field.value, ...added])].sort();
-    if (dates.length > LIMITS.closedDates) return setProblem(words.tooMany(LIMITS.closedDates));
+    if (dates.length > LIMITS.closedDates)
+      return setProblem(t('stores.closedDates.tooMany', { most: LIMITS.closedDates }));
     field.onChange(dates);
     closing.field.onChange(NO_CLOSING);
     setProblem(undefined);
@@ -39,28 +40,28 @@ export function ClosedDates({ control }: { control: Control<StoreValues, unknown
   };
 
   return (
-    <Card title={strings.stores.fields.closed} description={words.hint}>
+    <Card title={t('stores.fields.closed')} description={t('stores.closedDates.hint')}>
       <div className={styles.addDates}>
         <TextField
           {...DATE_FIELD}
           ref={closing.field.ref}
-          label={words.from}
+          label={t('stores.closedDates.from')}
           value={from}
           onChange={(event) => closing.field.onChange({ from: event.target.value, to })}
           onKeyDown={addOnEnter}
         />
         <TextField
           {...DATE_FIELD}
-          label={words.to}
+          label={t('stores.closedDates.to')}
           value={to}
           onChange={(event) => closing.field.onChange({ from, to: event.target.value })}
           onKeyDown={addOnEnter}
         />
-        <Button onClick={add}>{words.add}</Button>
+        <Button onClick={add}>{t('stores.closedDates.add')}</Button>
       </div>
       <FieldError>{problem ?? (closing.fieldState.error ?? fieldState.error)?.message}</FieldError>
       <Chips
-        label={strings.stores.fields.closed}
+        label={t('stores.fields.closed')}
         items={field.value.map((date) => ({ value: date, label: formatDate(date) }))}
         onRemove={(removed) => field.onChange(field.value.filter((date) => date !== removed))}
       />

@@ -2,19 +2,19 @@ import pick from 'lodash/pick';
 import { useState, type ReactElement } from 'react';
 import { ConfirmDialog } from '../../components/Dialog';
 import { Choice, FieldError } from '../../components/Field';
-import { formatDate, formatMoment } from '../../utils/format';
-import { strings } from '../../utils/strings';
+import { formatDate, formatList, formatMoment } from '../../utils/format';
+import { t } from '../../utils/strings';
+import { fieldLabel } from './fieldLabel';
 import { toStoreValues, type StoreField, type StoreValues } from './storeForm';
 import styles from './Stores.module.css';
 import type { Conflict } from './useStoreEditor';
 
-const { conflict: words, fields, hours, closedDates, status, statuses } = strings.stores;
-
 function describe(values: StoreValues, field: StoreField): string {
-  if (field === 'closed') return values.closed.map(formatDate).join(', ') || closedDates.none;
+  if (field === 'closed') return formatList(values.closed.map(formatDate)) || t('stores.closedDates.none');
   const value = values[field];
-  if (typeof value === 'string') return value || words.blank;
-  return value.map((range) => range.join('–')).join(', ') || hours.closed;
+  if (typeof value === 'string') return value || t('stores.conflict.blank');
+  if (value === null) return t('stores.hours.asWeekday');
+  return formatList(value.map((range) => range.join('–'))) || t('stores.hours.closed');
 }
 
 interface Props {
@@ -37,19 +37,31 @@ export function ConflictDialog({ conflict, onSettle }: Props): ReactElement {
 
   return (
     <ConfirmDialog
-      title={words.title}
-      confirmLabel={words.confirm}
-      cancelLabel={strings.common.leave.stay}
+      title={t('stores.conflict.title')}
+      confirmLabel={t('stores.conflict.confirm')}
+      cancelLabel={t('common.leave.stay')}
       onConfirm={confirm}
       onCancel={() => onSettle(null)}
     >
-      <p>{words.body(theirs.updatedBy, formatMoment(theirs.updatedAt))}</p>
+      <p>
+        {t('stores.conflict.body', {
+          by: theirs.updatedBy ?? t('stores.conflict.someone'),
+          moment: formatMoment(theirs.updatedAt),
+        })}
+      </p>
       {(taken.length > 0 || activeChanged) && (
         <div className={styles.conflict}>
-          <h3>{words.taken}</h3>
-          {activeChanged && <p>{`${status}: ${statuses[theirs.active ? 'active' : 'inactive']}`}</p>}
+          <h3>{t('stores.conflict.taken')}</h3>
+          {activeChanged && (
+            <p>
+              {t('stores.conflict.line', {
+                field: t('stores.status'),
+                value: t(theirs.active ? 'stores.statuses.active' : 'stores.statuses.inactive'),
+              })}
+            </p>
+          )}
           {taken.map((field) => (
-            <p key={field}>{`${fields[field]}: ${describe(values, field)}`}</p>
+            <p key={field}>{t('stores.conflict.line', { field: fieldLabel(field), value: describe(values, field) })}</p>
           ))}
         </div>
       )}
@@ -57,20 +69,20 @@ export function ConflictDialog({ conflict, onSettle }: Props): ReactElement {
         <div key={field} className={styles.conflict}>
           <fieldset>
             <legend>
-              <strong>{words.clash(fields[field])}</strong>
+              <strong>{t('stores.conflict.clash', { field: fieldLabel(field) })}</strong>
             </legend>
             {(['yours', 'theirs'] as const).map((side) => (
               <Choice
                 key={side}
                 type="radio"
                 name={field}
-                label={`${words[side]}: ${describe(sides[side], field)}`}
+                label={t(`stores.conflict.${side}`, { value: describe(sides[side], field) })}
                 checked={chosen[field] === side}
                 onChange={() => setChosen({ ...chosen, [field]: side })}
               />
             ))}
           </fieldset>
-          <FieldError>{tried && !chosen[field] && words.unanswered}</FieldError>
+          <FieldError>{tried && !chosen[field] && t('stores.conflict.unanswered')}</FieldError>
         </div>
       ))}
     </ConfirmDialog>

@@ -2,12 +2,12 @@ import sortBy from 'lodash/sortBy';
 import { lazy, Suspense, useMemo, type ReactElement } from 'react';
 import { StoreInput, type Store } from '#domain/api/stores';
 import { distanceMetres } from '#domain/geo';
+import { storeName } from '#domain/storeNames';
 import { useAppSelector } from '../../store/hooks';
-import { formatNumber, parseNumber } from '../../utils/format';
-import { strings } from '../../utils/strings';
+import { parseNumber } from '../../utils/format';
+import { useWords } from '../../utils/strings';
 import styles from './Stores.module.css';
 
-const words = strings.stores.map;
 const NEIGHBOURS_DRAWN = 12;
 /** About 10 cm. */
 const DECIMALS = 6;
@@ -24,6 +24,7 @@ interface Props {
 
 /** The typed position among the nearest other stores, which gives away a slip such as swapped coordinates. */
 export function MapPreview({ lat, lon, others, onMove }: Props): ReactElement {
+  const { t, language } = useWords();
   const tiles = useAppSelector((state) => state.settings.mapTiles);
   const position = useMemo(() => Position.safeParse({ lat: parseNumber(lat), lon: parseNumber(lon) }).data, [lat, lon]);
   const neighbours = useMemo(
@@ -31,10 +32,10 @@ export function MapPreview({ lat, lon, others, onMove }: Props): ReactElement {
     [others, position],
   );
 
-  if (!position) return <p className={styles.map}>{words.noPosition}</p>;
+  if (!position) return <p className={styles.map}>{t('stores.map.noPosition')}</p>;
   const [nearest] = neighbours;
   return (
-    <figure className="stack" aria-label={words.label}>
+    <figure className="stack" aria-label={t('stores.map.label')}>
       <div className={styles.map}>
         <Suspense>
           <StoreMap
@@ -46,8 +47,12 @@ export function MapPreview({ lat, lon, others, onMove }: Props): ReactElement {
         </Suspense>
       </div>
       <figcaption className="caption">
-        {nearest && words.nearest(nearest.name, formatNumber(Math.round(distanceMetres(position, nearest) / 100) / 10))}{' '}
-        {tiles ? words.move : words.noTiles}
+        {nearest &&
+          t('stores.map.nearest', {
+            name: storeName(nearest, language),
+            kilometres: Math.round(distanceMetres(position, nearest) / 100) / 10,
+          })}{' '}
+        {tiles ? t('stores.map.move') : t('stores.map.noTiles')}
       </figcaption>
     </figure>
   );

@@ -6,18 +6,27 @@ import { LIMITS } from '#domain/limits';
 import type { HoursRange } from '#domain/openHours';
 import type { Weekday } from '#domain/vocabulary';
 import { Button, IconButton } from '../../components/Button';
-import { FieldError, TextField } from '../../components/Field';
+import { Choice, FieldError, TextField } from '../../components/Field';
 import { Card } from '../../components/Page';
-import { strings } from '../../utils/strings';
+import { useWords } from '../../utils/strings';
 import { DAYS_FROM_MONDAY, tidyTime, type StoreValues } from './storeForm';
 import styles from './Stores.module.css';
 
-const words = strings.stores.hours;
-
-function Day({ day, control }: { day: Weekday; control: Control<StoreValues, unknown, StoreInput> }): ReactElement {
+function Day({
+  day,
+  control,
+}: {
+  day: Weekday | 'holiday';
+  control: Control<StoreValues, unknown, StoreInput>;
+}): ReactElement {
   const { field, fieldState } = useController({ control, name: day });
-  const ranges = field.value;
-  const name = strings.stores.fields[day];
+  const { t } = useWords();
+  const ranges = field.value ?? [];
+  const name = t(`stores.fields.${day}`);
+  const label = (part: 'opens' | 'closes' | 'remove', index: number): string =>
+    index === 0
+      ? t(`stores.hours.${part}`, { day: name })
+      : t(`stores.hours.later.${part}`, { day: name, period: index + 1 });
   const nameId = useId();
 
   const time = (index: number, end: 0 | 1): ReactElement => {
@@ -26,10 +35,10 @@ function Day({ day, control }: { day: Weekday; control: Control<StoreValues, unk
     return (
       <TextField
         ref={index + end === 0 ? field.ref : undefined}
-        label={(end ? words.closes : words.opens)(name, index + 1)}
+        label={label(end ? 'closes' : 'opens', index)}
         hideLabel
         inputMode="numeric"
-        placeholder="HH:MM"
+        placeholder={end ? '20:00' : '10:00'}
         value={range[end]}
         onChange={(event) => set(event.target.value)}
         onBlur={(event) => set(tidyTime(event.target.value))}
@@ -41,7 +50,7 @@ function Day({ day, control }: { day: Weekday; control: Control<StoreValues, unk
     <div className={styles.day} role="group" aria-labelledby={nameId} data-invalid={fieldState.invalid}>
       <strong id={nameId}>{name}</strong>
       <div className={styles.ranges}>
-        {ranges.length === 0 && <p className="soft">{words.closed}</p>}
+        {ranges.length === 0 && <p className="soft">{t('stores.hours.closed')}</p>}
         {ranges.map((_, index) => (
           <div key={index} className={styles.range}>
             {time(index, 0)}
@@ -49,7 +58,7 @@ function Day({ day, control }: { day: Weekday; control: Control<StoreValues, unk
             {time(index, 1)}
             <IconButton
               icon={X}
-              label={words.remove(name, index + 1)}
+              label={label('remove', index)}
               onClick={() => field.onChange(ranges.toSpliced(index, 1))}
             />
           </div>
@@ -58,7 +67,7 @@ function Day({ day, control }: { day: Weekday; control: Control<StoreValues, unk
       </div>
       <IconButton
         icon={Plus}
-        label={words.add(name)}
+        label={t('stores.hours.add', { day: name })}
         disabled={ranges.length >= LIMITS.rangesPerDay}
         onClick={() => field.onChange([...ranges, ['', '']])}
       />
@@ -67,12 +76,14 @@ function Day({ day, control }: { day: Weekday; control: Control<StoreValues, unk
 }
 
 export function OpeningHours({ form }: { form: UseFormReturn<StoreValues, unknown, StoreInput> }): ReactElement {
+  const { t } = useWords();
+  const hasHolidayHours = form.watch('holiday') !== null;
   const copyMonday = (): void => {
     const monday = form.getValues('mon');
     for (const day of DAYS_FROM_MONDAY) form.setValue(day, monday, { shouldValidate: form.formState.isSubmitted });
   };
   return (
-    <Card title={words.title} description={words.hint}>
+    <Card title={t('stores.hours.title')} description={t('stores.hours.hint')}>
       <div>
         {DAYS_FROM_MONDAY.map((day) => (
           <Day key={day} day={day} control={form.control} />
@@ -80,9 +91,29 @@ export function OpeningHours({ form }: { form: UseFormReturn<StoreValues, unknow
       </div>
       <div>
         <Button icon={Copy} onClick={copyMonday}>
-          {words.copy}
+          {t('stores.hours.copy')}
         </Button>
       </div>
+      <div>
+        <Choice
+          label={t('stores.hours.ownHoliday')}
+          hint={t('stores.hours.ownHolidayHint')}
+          checked={hasHolidayHours}
+          onChange={() =>
+            form.setValue('holiday', hasHolidayHours ? null : form.getValues('sun'), {
+              shouldValidate: form.formState.isSubmitted,
+            })
+          }
+        />
+        {hasHolidayHours && <Day day="holiday" control={form.control} />}
+      </div>
+      <TextField
+        label={t('stores.fields.lastEntry')}
+        hint={t('stores.hours.lastEntryHint')}
+        inputMode="numeric"
+        error={form.formState.errors.lastEntry?.message}
+        {...form.register('lastEntry')}
+      />
     </Card>
   );
 }

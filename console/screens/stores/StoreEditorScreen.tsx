@@ -4,6 +4,7 @@ import { useMemo, type ClipboardEvent, type ComponentProps, type ReactElement } 
 import { Controller } from 'react-hook-form';
 import { useParams } from 'react-router';
 import type { OperatorStore } from '#domain/api/stores';
+import { storeName } from '#domain/storeNames';
 import { LinkButton } from '../../components/Button';
 import { TextField } from '../../components/Field';
 import { Notice } from '../../components/Notice';
@@ -13,25 +14,26 @@ import { SaveBar } from '../../components/SaveBar';
 import { SearchSelect } from '../../components/SearchSelect';
 import { useStoreQuery, useStoresQuery } from '../../store/stores';
 import { formatMoment } from '../../utils/format';
-import { strings } from '../../utils/strings';
+import { useWords, type T } from '../../utils/strings';
 import { DEVICE_TIME_ZONE, TIME_ZONE_OPTIONS, timeZoneOption } from '../../utils/timeZones';
 import { ActivationButton } from './ActivationButton';
 import { ClosedDates } from './ClosedDates';
 import { ConflictDialog } from './ConflictDialog';
+import { fieldLabel } from './fieldLabel';
 import { MapPreview } from './MapPreview';
 import { OpeningHours } from './OpeningHours';
-import { splitCoordinates } from './storeForm';
+import { splitCoordinates, TRANSLATED, type StoreField } from './storeForm';
 import styles from './Stores.module.css';
 import { useStoreEditor } from './useStoreEditor';
 
-const words = strings.stores;
-const BACK = { to: '/stores', label: strings.common.nav.stores };
+const backIn = (t: T): ComponentProps<typeof Page>['back'] => ({ to: '/stores', label: t('common.nav.stores') });
 
 function usualTimeZone(stores: OperatorStore[]): string {
   return maxBy(Object.entries(countBy(stores, 'timeZone')), ([, count]) => count)?.[0] ?? DEVICE_TIME_ZONE;
 }
 
 function StoreForm({ saved }: { saved: OperatorStore | null }): ReactElement {
+  const { t, language } = useWords();
   const { data: stores } = useStoresQuery();
   const others = useMemo(() => (stores ?? []).filter(({ id }) => id !== saved?.id), [stores, saved?.id]);
   const editor = useStoreEditor(
@@ -41,7 +43,7 @@ function StoreForm({ saved }: { saved: OperatorStore | null }): ReactElement {
   const { form, base, conflict } = editor;
   const { errors, isSubmitting, isSubmitted } = form.formState;
   const [lat, lon, timeZone] = form.watch(['lat', 'lon', 'timeZone']);
-  // A browser lists only one of a zone's names, and the store may hold another.
+  // The store may hold an older name of its zone.
   const zones = useMemo(
     () =>
       TIME_ZONE_OPTIONS.some(({ value }) => value === timeZone)
@@ -50,8 +52,8 @@ function StoreForm({ saved }: { saved: OperatorStore | null }): ReactElement {
     [timeZone],
   );
 
-  const text = (name: 'name' | 'code' | 'seats' | 'address' | 'lat' | 'lon'): ComponentProps<typeof TextField> => ({
-    label: words.fields[name],
+  const text = (name: StoreField): ComponentProps<typeof TextField> => ({
+    label: fieldLabel(name),
     error: errors[name]?.message,
     ...form.register(name),
   });
@@ -68,19 +70,25 @@ function StoreForm({ saved }: { saved: OperatorStore | null }): ReactElement {
 
   return (
     <Page
-      title={base?.name ?? words.add}
-      description={base && words.editor.lastChanged(formatMoment(base.updatedAt), base.updatedBy)}
-      back={BACK}
+      title={base ? storeName(base, language) : t('stores.add')}
+      description={
+        base &&
+        t(base.updatedBy ? 'stores.editor.lastChangedBy' : 'stores.editor.lastChanged', {
+          moment: formatMoment(base.updatedAt),
+          by: base.updatedBy ?? '',
+        })
+      }
+      back={backIn(t)}
       actions={
         base && (
           <>
-            {base.active && <LinkButton to={`/desk?store=${base.id}`}>{words.editor.openDesk}</LinkButton>}
+            {base.active && <LinkButton to={`/desk?store=${base.id}`}>{t('stores.editor.openDesk')}</LinkButton>}
             <ActivationButton store={base} onChange={editor.setActive} />
           </>
         )
       }
     >
-      {base?.active === false && <Notice tone="warn">{words.activation.inactive}</Notice>}
+      {base?.active === false && <Notice tone="warn">{t('stores.activation.inactive')}</Notice>}
       <form
         className="stack"
         noValidate
@@ -91,10 +99,10 @@ function StoreForm({ saved }: { saved: OperatorStore | null }): ReactElement {
       >
         <div className={styles.columns}>
           <div className="stack">
-            <Card title={words.editor.details}>
+            <Card title={t('stores.editor.details')}>
               <TextField {...text('name')} autoFocus={!base} />
               <div className="fields">
-                <TextField {...text('code')} hint={words.editor.codeHint} autoCapitalize="characters" />
+                <TextField {...text('code')} hint={t('stores.editor.codeHint')} autoCapitalize="characters" />
                 <TextField {...text('seats')} inputMode="numeric" />
               </div>
               <TextField {...text('address')} />
@@ -103,7 +111,7 @@ function StoreForm({ saved }: { saved: OperatorStore | null }): ReactElement {
                 name="timeZone"
                 render={({ field: { ref, value, onChange } }) => (
                   <SearchSelect
-                    label={words.fields.timeZone}
+                    label={t('stores.fields.timeZone')}
                     options={zones}
                     error={errors.timeZone?.message}
                     {...{ ref, value, onChange }}
@@ -111,7 +119,12 @@ function StoreForm({ saved }: { saved: OperatorStore | null }): ReactElement {
                 )}
               />
             </Card>
-            <Card title={words.editor.place} description={words.editor.placeHint}>
+            <Card title={t('stores.translated.title')} description={t('stores.translated.hint')}>
+              {TRANSLATED.map(({ field }) => (
+                <TextField key={field} {...text(field)} />
+              ))}
+            </Card>
+            <Card title={t('stores.editor.place')} description={t('stores.editor.placeHint')}>
               <div className="fields">
                 <TextField {...text('lat')} onPaste={pastePosition} />
                 <TextField {...text('lon')} onPaste={pastePosition} />
@@ -125,7 +138,7 @@ function StoreForm({ saved }: { saved: OperatorStore | null }): ReactElement {
           </div>
         </div>
         <SaveBar
-          label={base ? words.editor.save : words.editor.create}
+          label={base ? t('stores.editor.save') : t('stores.editor.create')}
           dirty={editor.dirty}
           busy={isSubmitting}
           invalid={Object.keys(errors).length > 0}
@@ -139,21 +152,23 @@ function StoreForm({ saved }: { saved: OperatorStore | null }): ReactElement {
 }
 
 export function NewStoreScreen(): ReactElement {
+  const { t } = useWords();
   const stores = useStoresQuery();
   if (stores.currentData) return <StoreForm saved={null} />;
   return (
-    <Page title={words.add} back={BACK}>
+    <Page title={t('stores.add')} back={backIn(t)}>
       <Remote query={stores}>{() => null}</Remote>
     </Page>
   );
 }
 
 export function StoreEditorScreen(): ReactElement {
+  const { t } = useWords();
   const { id = '' } = useParams();
   const store = useStoreQuery(id);
   if (store.currentData) return <StoreForm key={id} saved={store.currentData} />;
   return (
-    <Page title={words.editor.loading} back={BACK}>
+    <Page title={t('stores.editor.loading')} back={backIn(t)}>
       <Remote query={store}>{() => null}</Remote>
     </Page>
   );

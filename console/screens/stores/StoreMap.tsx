@@ -10,10 +10,13 @@ import {
   TileLayer,
   Tooltip,
   useMap,
+  ZoomControl,
 } from 'react-leaflet';
 import type { ClientConfig } from '#domain/api/clientConfig';
 import type { Store } from '#domain/api/stores';
 import { distanceMetres } from '#domain/geo';
+import { storeName } from '#domain/storeNames';
+import { useWords } from '../../utils/strings';
 import styles from './Stores.module.css';
 
 const STREET_ZOOM = 16;
@@ -42,9 +45,18 @@ function Camera({ position, neighbours: [nearest], tiles }: Omit<Props, 'onMove'
 }
 
 export function StoreMap({ position, neighbours, tiles, onMove }: Props): ReactElement {
+  const { t, language } = useWords();
   const centre = latLng(position.lat, position.lon);
   return (
-    <MapContainer center={centre} zoom={STREET_ZOOM} maxZoom={19} scrollWheelZoom={false} attributionControl={false}>
+    <MapContainer
+      center={centre}
+      zoom={STREET_ZOOM}
+      maxZoom={19}
+      scrollWheelZoom={false}
+      attributionControl={false}
+      zoomControl={false}
+    >
+      <ZoomControl key={language} zoomInTitle={t('stores.map.zoomIn')} zoomOutTitle={t('stores.map.zoomOut')} />
       <Camera position={position} neighbours={neighbours} tiles={tiles} />
       <ScaleControl imperial={false} />
       {tiles && (
@@ -53,9 +65,18 @@ export function StoreMap({ position, neighbours, tiles, onMove }: Props): ReactE
           <AttributionControl prefix={false} />
         </>
       )}
-      {neighbours.map(({ id, lat, lon, name }, index) => (
+      {neighbours.map(({ id, lat, lon, ...store }, index) => (
         <CircleMarker key={`${id} ${index === 0}`} center={[lat, lon]} radius={6} className={styles.neighbour}>
-          <Tooltip permanent={index === 0}>{name}</Tooltip>
+          {/* On the side away from the pin, and under it where they still meet. */}
+          <Tooltip
+            key={String(lon < position.lon)}
+            permanent={index === 0}
+            pane="shadowPane"
+            direction={lon < position.lon ? 'left' : 'right'}
+            offset={[lon < position.lon ? -12 : 12, 0]}
+          >
+            {storeName(store, language)}
+          </Tooltip>
         </CircleMarker>
       ))}
       <Marker

@@ -29,13 +29,6 @@
   }
 }
 
-.waiting strong {
-  display: inline-block;
-  min-width: 1.5rem;
-  font: var(--heading);
-  vertical-align: -2px;
-}
-
 .columns {
   display: grid;
   grid-template-columns: repeat(auto-fit, minmax(min(27rem, 100%), 1fr));

@@ -2,73 +2,66 @@ import { FileUp, Plus, SearchX, Store as StoreIcon } from 'lucide-react';
 import { useDeferredValue, useMemo, type ReactElement } from 'react';
 import { Link, useNavigate } from 'react-router';
 import type { OperatorStore } from '#domain/api/stores';
-import type { LiveList } from '#domain/api/waits';
-import { isStale } from '#domain/liveWait';
+import type { LiveCount } from '#domain/api/waits';
+import type { Language } from '#domain/languages';
 import { isOpenAt } from '#domain/openHours';
+import { createSearch } from '#domain/search';
+import { storeAddress, storeName, storeSearchText } from '#domain/storeNames';
 import { MINUTE_MS, storeWallClock } from '#domain/time';
 import { Button, LinkButton } from '../../components/Button';
-import { optionsOf, SearchField, SelectField } from '../../components/Field';
+import { ExportButton } from '../../components/ExportButton';
+import { SearchField, SelectField } from '../../components/Field';
 import { Badge } from '../../components/Notice';
 import { EmptyState, Page } from '../../components/Page';
 import { Remote } from '../../components/Remote';
 import { Table, type Column } from '../../components/Table';
+import { WaitNow } from '../../components/WaitNow';
+import { useHolidays } from '../../store/chain';
 import { useAllCountsQuery } from '../../store/desk';
 import { useAppDispatch, useAppSelector, useServerNow } from '../../store/hooks';
-import { storeList, useStoresQuery, type StoreListView } from '../../store/stores';
-import { formatAge, formatMoment } from '../../utils/format';
-import { createSearch } from '../../utils/search';
-import { strings } from '../../utils/strings';
-import { ExportButton } from './ExportButton';
+import { storeList, useExportTableMutation, useStoresQuery, type StoreListView } from '../../store/stores';
+import { formatMoment } from '../../utils/format';
+import { useWords, type T } from '../../utils/strings';
 import styles from './Stores.module.css';
 
-const words = strings.stores;
-const STATUS_OPTIONS = optionsOf(words.statuses);
+type Row = OperatorStore & { live?: LiveCount };
 
-type Row = OperatorStore & { live?: LiveList['live'][number] };
-
+const STATUSES = ['all', 'active', 'inactive'] as const;
 const statusOf = (store: OperatorStore): 'active' | 'inactive' => (store.active ? 'active' : 'inactive');
 
-/** Marks the open stores whose desks have fallen behind. */
 function Waiting({ store }: { store: Row }): ReactElement {
   const now = useServerNow();
-  if (!isOpenAt(store.openHours, storeWallClock(store, now))) return <span className="caption">{words.closedNow}</span>;
-  if (!store.live) return <span className="caption">{words.noCount}</span>;
-  const { waiting, updatedAt } = store.live;
-  const age = formatAge(now - Date.parse(updatedAt));
-  return (
-    <span className={styles.waiting}>
-      <strong>{waiting}</strong>{' '}
-      {isStale(updatedAt, now) ? <Badge tone="warn">{age}</Badge> : <span className="caption">{age}</span>}
-    </span>
-  );
+  const isOpen = isOpenAt(store.openHours, storeWallClock(store, now), useHolidays());
+  return <WaitNow isOpen={isOpen} live={store.live} now={now} />;
 }
 
-const COLUMNS: Column<Row>[] = [
-  { header: words.fields.code, cell: ({ code }) => code, sortBy: ({ code }) => code, nowrap: true },
+const columnsOf = (t: T, language: Language): Column<Row>[] => [
+  { header: t('stores.fields.code'), cell: ({ code }) => code, sortBy: ({ code }) => code, nowrap: true },
   {
-    header: words.fields.name,
-    sortBy: ({ name }) => name,
-    cell: ({ id, name, address }) => (
+    header: t('stores.fields.name'),
+    sortBy: (store) => storeName(store, language),
+    cell: (store) => (
       <div className={styles.name}>
-        <Link to={`/stores/${id}`}>{name}</Link>
-        <p className="caption">{address}</p>
+        <Link to={`/stores/${store.id}`}>{storeName(store, language)}</Link>
+        <p className="caption">{storeAddress(store, language)}</p>
       </div>
     ),
   },
-  { header: words.fields.seats, cell: ({ seats }) => seats, sortBy: ({ seats }) => seats, wideOnly: true },
+  { header: t('stores.fields.seats'), cell: ({ seats }) => seats, sortBy: ({ seats }) => seats, wideOnly: true },
   {
-    header: words.waiting,
+    header: t('overview.now'),
     cell: (store) => store.active && <Waiting store={store} />,
-    sortBy: ({ live }) => live?.waiting ?? '',
+    sortBy: ({ live }) => live?.waiting,
+    descendingFirst: true,
     nowrap: true,
   },
   {
-    header: words.status,
-    cell: (store) => <Badge tone={store.active ? 'good' : 'plain'}>{words.statuses[statusOf(store)]}</Badge>,
+    header: t('stores.status'),
+    cell: (store) => <Badge tone={store.active ? 'good' : 'plain'}>{t(`stores.statuses.${statusOf(store)}`)}</Badge>,
     sortBy: statusOf,
   },
   {
-    header: words.changed,
+    header: t('stores.changed'),
     cell: ({ updatedAt }) => <span className="caption">{formatMoment(updatedAt)}</span>,
     sortBy: ({ updatedAt }) => Date.parse(updatedAt),
     nowrap: true,
@@ -77,6 +70,8 @@ const COLUMNS: Column<Row>[] = [
 ];
 
 function StoreTable({ stores }: { stores: OperatorStore[] }): ReactElement {
+  const { t, language } = useWords();
+  const columns = useMemo(() => columnsOf(t, language), [t, language]);
   const dispatch = useAppDispatch();
   const navigate = useNavigate();
   const view = useAppSelector((state) => state.storeList);
@@ -86,7 +81,7 @@ function StoreTable({ stores }: { stores: OperatorStore[] }): ReactElement {
   const search = useMemo(() => {
     const live = new Map(counts?.live.map((count) => [count.storeId, count]));
     const rows = stores.map((store): Row => ({ ...store, live: live.get(store.id) }));
-    return createSearch(rows, ({ code, name, address }) => `${code} ${name} ${address}`);
+    return createSearch(rows, storeSearchText, ({ code }) => code);
   }, [stores, counts]);
   const query = useDeferredValue(view.query);
   const rows = useMemo(
@@ -98,27 +93,27 @@ function StoreTable({ stores }: { stores: OperatorStore[] }): ReactElement {
     <div className="stack">
       <div className={styles.filters}>
         <SearchField
-          label={words.search}
+          label={t('stores.search')}
           hideLabel
-          placeholder={words.searchHint}
+          placeholder={t('stores.searchHint')}
           value={view.query}
           onChange={(event) => change({ query: event.target.value })}
         />
         <SelectField
-          label={words.status}
+          label={t('stores.status')}
           hideLabel
-          options={STATUS_OPTIONS}
+          options={STATUSES.map((value) => ({ value, label: t(`stores.statuses.${value}`) }))}
           value={view.status}
           onChange={(event) => change({ status: event.target.value as StoreListView['status'] })}
         />
         <p className="caption" role="status">
-          {rows.length < stores.length && words.found(rows.length)}
+          {rows.length < stores.length && t('stores.found', { count: rows.length })}
         </p>
       </div>
       {rows.length > 0 ? (
         <Table
-          label={strings.common.nav.stores}
-          columns={COLUMNS}
+          label={t('common.nav.stores')}
+          columns={columns}
           rows={rows}
           rowKey={({ id }) => id}
           view={view}
@@ -128,8 +123,9 @@ function StoreTable({ stores }: { stores: OperatorStore[] }): ReactElement {
       ) : (
         <EmptyState
           icon={SearchX}
-          {...words.noMatch}
-          actions={<Button onClick={() => change({ query: '', status: 'all' })}>{words.clearSearch}</Button>}
+          title={t('stores.noMatch.title')}
+          description={t('stores.noMatch.description')}
+          actions={<Button onClick={() => change({ query: '', status: 'all' })}>{t('stores.clearSearch')}</Button>}
         />
       )}
     </div>
@@ -137,28 +133,41 @@ function StoreTable({ stores }: { stores: OperatorStore[] }): ReactElement {
 }
 
 export function StoresScreen(): ReactElement {
+  const { t } = useWords();
   const query = useStoresQuery();
+  const [exportTable] = useExportTableMutation();
   const stores = query.currentData ?? [];
   const active = stores.filter((store) => store.active).length;
   const addActions = (
     <>
       <LinkButton to="/import" icon={FileUp}>
-        {strings.common.nav.import}
+        {t('common.nav.import')}
       </LinkButton>
       <LinkButton to="/stores/new" variant="primary" icon={Plus}>
-        {words.add}
+        {t('stores.add')}
       </LinkButton>
     </>
   );
 
   return (
     <Page
-      title={strings.common.nav.stores}
-      description={stores.length > 0 && words.summary(active, stores.length - active)}
+      title={t('common.nav.stores')}
+      description={
+        stores.length > 0 &&
+        t(active < stores.length ? 'stores.withInactive' : 'stores.active', {
+          count: active,
+          inactive: stores.length - active,
+        })
+      }
       actions={
         stores.length > 0 && (
           <>
-            <ExportButton />
+            <ExportButton
+              name="stores"
+              title={t('stores.export.title')}
+              body={t('stores.export.body')}
+              onExport={exportTable}
+            />
             {addActions}
           </>
         )
@@ -166,7 +175,16 @@ export function StoresScreen(): ReactElement {
     >
       <Remote
         query={query}
-        empty={({ length }) => length === 0 && <EmptyState icon={StoreIcon} {...words.empty} actions={addActions} />}
+        empty={({ length }) =>
+          length === 0 && (
+            <EmptyState
+              icon={StoreIcon}
+              title={t('stores.empty.title')}
+              description={t('stores.empty.description')}
+              actions={addActions}
+            />
+          )
+        }
       >
         {(loaded) => <StoreTable stores={loaded} />}
       </Remote>

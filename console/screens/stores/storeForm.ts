@@ -1,15 +1,24 @@
 import isEqual from 'lodash/isEqual';
+import type { z } from 'zod';
 import type { FieldErrors, Resolver } from 'react-hook-form';
 import { StoreInput } from '#domain/api/stores';
-import type { HoursRange, OpenHours } from '#domain/openHours';
+import { LANGUAGES, type Language } from '#domain/languages';
+import { overlappingDays, type HoursRange } from '#domain/openHours';
+import { placeProblem } from '#domain/storePlace';
 import { WEEKDAYS, type Weekday } from '#domain/vocabulary';
 import { parseNumber } from '../../utils/format';
-import { strings } from '../../utils/strings';
+import { t } from '../../utils/strings';
+import { issueMessage } from '../../utils/validation';
 
 export const DAYS_FROM_MONDAY: Weekday[] = [...WEEKDAYS.slice(1), WEEKDAYS[0]];
 
+export const TRANSLATED = LANGUAGES.flatMap((language) =>
+  (['name', 'address'] as const).map((part) => ({ field: `${part}_${language}` as const, part, language })),
+);
+type TranslatedValues = Record<`${'name' | 'address'}_${Language}`, string>;
+
 /** A store as it is typed. It is flat, so that each key is one thing that two people can disagree about. */
-export interface StoreValues extends Record<Weekday, HoursRange[]> {
+export interface StoreValues extends Record<Weekday, HoursRange[]>, TranslatedValues {
   name: string;
   code: string;
   seats: string;
@@ -17,6 +26,9 @@ export interface StoreValues extends Record<Weekday, HoursRange[]> {
   lat: string;
   lon: string;
   timeZone: string;
+  /** Null while the weekday's hours apply. */
+  holiday: HoursRange[] | null;
+  lastEntry: string;
   closed: string[];
   /** Closed dates that are typed but not yet added. */
   closing: { from: string; to: string };
@@ -26,8 +38,11 @@ export const NO_CLOSING: StoreValues['closing'] = { from: '', to: '' };
 
 export type StoreField = Exclude<keyof StoreValues, 'closing'>;
 
-export function toStoreValues({ name, code, seats, address, lat, lon, timeZone, openHours }: StoreInput): StoreValues {
+export function toStoreValues(store: StoreInput): StoreValues {
+  const { name, code, seats, address, translations, lat, lon, timeZone, openHours } = store;
+  const translated = TRANSLATED.map(({ field, part, language }) => [field, translations?.[language]?.[part] ?? '']);
   return {
+    ...(Object.fromEntries(translated) as TranslatedValues),
     name,
     code,
     seats: String(seats),
@@ -36,6 +51,8 @@ export function toStoreValues({ name, code, seats, address, lat, lon, timeZone, 
     lon: String(lon),
     timeZone,
     ...openHours.weekly,
+    holiday: openHours.holiday ?? null,
+    lastEntry: String(openHours.lastEntryMinutes ?? ''),
     closed: openHours.closed,
     closing: NO_CLOSING,
   };
@@ -54,28 +71,53 @@ export function splitCoordinates(pasted: string): { lat: string; lon: string } |
 }
 
 function parseStoreValues(values: StoreValues): ReturnType<typeof StoreInput.safeParse> {
-  const weekly = Object.fromEntries(WEEKDAYS.map((day) => [day, values[day].map((range) => range.map(tidyTime))]));
+  const tidied = (ranges: HoursRange[] | null): string[][] | undefined => ranges?.map((range) => range.map(tidyTime));
   return StoreInput.safeParse({
     ...values,
     code: values.code.normalize('NFKC'),
     seats: parseNumber(values.seats),
     lat: parseNumber(values.lat),
     lon: parseNumber(values.lon),
-    openHours: { weekly: weekly as OpenHours['weekly'], closed: values.closed },
+    translations: Object.fromEntries(
+      LANGUAGES.map((language) => [
+        language,
+        { name: values[`name_${language}`], address: values[`address_${language}`] },
+      ]),
+    ),
+    openHours: {
+      weekly: Object.fromEntries(WEEKDAYS.map((day) => [day, tidied(values[day])])),
+      holiday: tidied(values.holiday),
+      // Blank and 0 both mean up to closing.
+      lastEntryMinutes: /^[\s0０]*$/.test(values.lastEntry) ? undefined : parseNumber(values.lastEntry),
+      closed: values.closed,
+    },
   });
+}
+
+type Problem = [field: keyof StoreValues, message: string];
+
+function problemOf(issue: z.core.$ZodIssue, values: StoreValues): Problem {
+  const { path, code } = issue;
+  if (path[0] === 'translations') return [`${String(path[2])}_${String(path[1])}` as StoreField, issueMessage(issue)];
+  const field = (path.find((key) => key in values) ?? 'lastEntry') as StoreField;
+  if (code !== 'invalid_format' || field === 'closed') return [field, issueMessage(issue)];
+  return [field, t(field === 'code' ? 'invalid.storeCode' : 'invalid.clockTime')];
+}
+
+/** Slips that only show in the store as a whole. The importer refuses the same. */
+function slipsIn(store: StoreInput): Problem[] {
+  const place = placeProblem(store, store.timeZone);
+  const overlaps = overlappingDays(store.openHours).map((day): Problem => [day, t('stores.hours.overlap')]);
+  return place ? [['lon', t(`stores.place.${place}`)], ...overlaps] : overlaps;
 }
 
 export const storeResolver: Resolver<StoreValues, unknown, StoreInput> = (values) => {
   const { data, error } = parseStoreValues(values);
+  const problems = data ? slipsIn(data) : error.issues.map((issue) => problemOf(issue, values));
+  if (values.closing.from || values.closing.to) problems.push(['closing', t('stores.closedDates.notAdded')]);
+  if (data && problems.length === 0) return { values: data, errors: {} };
   const errors: Record<string, { type: string; message: string }> = {};
-  for (const { path, code, message } of error?.issues ?? []) {
-    const field = path.find((key) => key in values) as StoreField;
-    errors[field] ??= { type: code, message };
-  }
-  if (values.closing.from || values.closing.to) {
-    errors.closing = { type: 'custom', message: strings.stores.closedDates.notAdded };
-  }
-  if (data && !errors.closing) return { values: data, errors: {} };
+  for (const [field, message] of problems) errors[field] ??= { type: 'invalid', message };
   return { values: {}, errors: errors as FieldErrors<StoreValues> };
 };
 

@@ -7,18 +7,8 @@ import { useAppDispatch, useToast } from '../../store/hooks';
 import { storesApi, useCreateStoreMutation, useUpdateStoreMutation } from '../../store/stores';
 import { useEditor, type Editor } from '../../utils/hooks/useEditor';
 import { failureMessage } from '../../utils/failure';
-import { strings } from '../../utils/strings';
-import {
-  mergeEdits,
-  NO_CLOSING,
-  storeResolver,
-  toStoreValues,
-  type Merge,
-  type StoreField,
-  type StoreValues,
-} from './storeForm';
-
-const words = strings.stores;
+import { t } from '../../utils/strings';
+import { mergeEdits, storeResolver, toStoreValues, type Merge, type StoreField, type StoreValues } from './storeForm';
 
 const FIELD_OF_REFUSAL: Partial<Record<string, StoreField>> = {
   code_taken: 'code',
@@ -42,19 +32,9 @@ export interface StoreEditor extends Editor<OperatorStore | null, StoreValues, S
 }
 
 function blankStore(timeZone: string): StoreValues {
-  const weekly = sameHoursEveryDay([['10:00', '20:00']]);
-  return {
-    name: '',
-    code: '',
-    seats: '',
-    address: '',
-    lat: '',
-    lon: '',
-    timeZone,
-    ...weekly,
-    closed: [],
-    closing: NO_CLOSING,
-  };
+  const openHours = { weekly: sameHoursEveryDay([['10:00', '20:00']]), closed: [] };
+  const unnamed = toStoreValues({ name: '', code: '', address: '', seats: 0, lat: 0, lon: 0, timeZone, openHours });
+  return { ...unnamed, seats: '', lat: '', lon: '' };
 }
 
 export function useStoreEditor(saved: OperatorStore | null, usualTimeZone: string): StoreEditor {
@@ -88,7 +68,7 @@ export function useStoreEditor(saved: OperatorStore | null, usualTimeZone: strin
     if (data) {
       // Whatever was typed while the request travelled stays, as an unsaved edit.
       rebase(data, mergeEdits(sent, form.getValues(), toStoreValues(data)).values);
-      return toast(words.editor.saved(data.name));
+      return toast(t('stores.editor.saved', { name: data.name }));
     }
     if (refusalOf(failure)?.code !== 'store_changed') throw failure;
 
@@ -103,7 +83,7 @@ export function useStoreEditor(saved: OperatorStore | null, usualTimeZone: strin
   async function saveNew(input: StoreInput): Promise<void> {
     const created = await create(input).unwrap();
     rebase(null);
-    toast(words.editor.saved(created.name));
+    toast(t('stores.editor.saved', { name: created.name }));
     await navigate(`/stores/${created.id}`, { replace: true });
   }
 
@@ -142,7 +122,7 @@ export function useStoreEditor(saved: OperatorStore | null, usualTimeZone: strin
       // Edits that started from an older version keep it, so that saving them still meets the other person's.
       if (!editor.dirty) rebase(changed);
       else rebase(latest.version === base.version ? changed : { ...base, active }, form.getValues());
-      toast((active ? words.activation.reactivated : words.activation.deactivated)(changed.name));
+      toast(t(`stores.activation.${active ? 'reactivate' : 'deactivate'}.done`, { name: changed.name }));
     },
   };
 }

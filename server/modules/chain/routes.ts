@@ -44,7 +44,7 @@ export const chainRoutes: Module = (app, context) => {
 
   app.get(
     '/operator/holidays',
-    { config, schema: { summary: 'The holiday calendar', response: { 200: HolidayList } } },
+    { config: { access: 'operator' }, schema: { summary: 'The holiday calendar', response: { 200: HolidayList } } },
     async () => ({ holidays: await chain.holidays() }),
   );
 

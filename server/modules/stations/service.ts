@@ -8,7 +8,7 @@ import type { Context } from '../../context.ts';
 import { Refusal } from '../../refusals.ts';
 import { claimTurn, findSearch, saveSearch } from './queries.ts';
 
-const KEEP_FOUND_MS = 30 * DAY_MS;
+export const KEEP_FOUND_MS = 30 * DAY_MS;
 const KEEP_NOT_FOUND_MS = DAY_MS;
 /** A second, and a margin for requests that leave or arrive a little late. */
 const SPACING_MS = 1100;

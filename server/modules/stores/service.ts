@@ -69,9 +69,9 @@ export class StoreService {
   }
 
   async listFor(operator: Operator): Promise<OperatorStoreList> {
-    const { all, calendar } = await this.context.use(StoreDirectory).get();
+    const { all } = await this.context.use(StoreDirectory).get();
     const now = this.context.clock.now();
-    return { stores: storesOf(operator, all).map((store) => operatorStore(store, now)), holidays: calendar };
+    return { stores: storesOf(operator, all).map((store) => operatorStore(store, now)) };
   }
 
   async get(id: string): Promise<OperatorStore> {

@@ -1,0 +1,39 @@
+import { useMemo } from 'react';
+import type { ChainSettings, ChainUpdate, Holiday, HolidayList } from '#domain/api/chain';
+import type { Holidays } from '#domain/openHours';
+import { api } from './api';
+
+export const chainApi = api.injectEndpoints({
+  endpoints: (build) => ({
+    chain: build.query<ChainSettings, void>({ query: () => 'operator/chain', keepUnusedDataFor: 0 }),
+    saveChain: build.mutation<ChainSettings, ChainUpdate>({
+      query: (body) => ({ url: 'operator/chain', method: 'PUT', body }),
+    }),
+    holidays: build.query<Holiday[], void>({
+      query: () => 'operator/holidays',
+      transformResponse: ({ holidays }: HolidayList) => holidays,
+      providesTags: ['Stores'],
+    }),
+    addHoliday: build.mutation<unknown, Holiday>({
+      query: (holiday) => ({ url: 'operator/holidays', method: 'POST', body: { holidays: [holiday] } }),
+      invalidatesTags: ['Stores'],
+    }),
+    removeHoliday: build.mutation<void, string>({
+      query: (date) => ({ url: `operator/holidays/${date}`, method: 'DELETE' }),
+      invalidatesTags: ['Stores'],
+    }),
+  }),
+});
+
+export const {
+  useChainQuery,
+  useSaveChainMutation,
+  useHolidaysQuery,
+  useAddHolidayMutation,
+  useRemoveHolidayMutation,
+} = chainApi;
+
+export function useHolidays(): Holidays {
+  const { data } = useHolidaysQuery();
+  return useMemo(() => new Set(data?.map(({ date }) => date)), [data]);
+}

@@ -1,0 +1,64 @@
+import { readFileSync } from 'node:fs';
+import { createStore, expect, expectAccessible, test } from '../support/index.ts';
+import { button, field, heading, loseNextReply, signIn, tab } from './console.ts';
+import { review } from './review.ts';
+
+test('settings reach the public pages, through a lost reply and a colleague’s save', async ({ page, demo }) => {
+  await signIn(page, demo, 'settings');
+  await field(page, 'Name').fill('Ten Minute Cuts');
+  await field(page, 'Support contact').fill('ask at the desk');
+  await button(page, 'Save settings').click();
+  await expect(field(page, 'Support contact')).toHaveAccessibleDescription(/Enter an email address/);
+  await field(page, 'Support contact').fill('０３-１２３４-５６７８');
+  await loseNextReply(page, '/operator/chain');
+  await button(page, 'Save settings').click();
+  await expect(page.getByRole('alert')).toContainText('The server cannot be reached');
+  await button(page, 'Save settings').click();
+  await expect(page.getByText('Settings saved')).toBeVisible();
+
+  await demo.asAdmin('PUT', '/operator/chain', { body: { minutesPerCut: 15 } });
+  await field(page, 'Your terms of use in English').fill('# Our terms\nBe kind.');
+  await button(page, 'Save settings').click();
+  await expect(page.getByRole('alert')).toContainText('Someone else saved');
+  await expect(field(page, 'Minutes per cut')).toHaveValue('15');
+  await button(page, 'Save settings').click();
+  await expect(page.getByText('Unsaved changes')).toBeHidden();
+  expect(await demo.call('GET', '/chain')).toMatchObject({ name: 'Ten Minute Cuts', minutesPerCut: 15 });
+
+  await page.goto(`${demo.url}/terms`);
+  await expect(heading(page, 'Our terms')).toBeVisible();
+  await expect(page.getByRole('link', { name: '03-1234-5678' })).toHaveAttribute('href', 'tel:0312345678');
+  await page.getByRole('link', { name: 'Privacy policy' }).click();
+  await page.getByRole('link', { name: '日本語' }).click();
+  await expect(heading(page, 'プライバシーポリシー')).toBeVisible();
+  await expectAccessible(page);
+});
+
+test('a holiday is added and removed, and the overview sorts and exports', async ({ page, demo }) => {
+  const stores = [
+    await createStore(demo, { code: '10', name: 'Ten' }),
+    await createStore(demo, { code: '2', name: 'Two' }),
+  ];
+  for (const [index, { id }] of stores.entries())
+    await demo.asAdmin('PUT', `/operator/stores/${id}/live`, { body: { waiting: 8 - index } });
+  await signIn(page, demo, 'holidays');
+  await field(page, 'Date').fill('2099-01-12');
+  await field(page, 'Name').fill('成人の日');
+  await button(page, 'Add').dblclick();
+  await expect(page.getByRole('cell', { name: '成人の日' })).toBeVisible();
+  await review(page, 'holidays');
+  await button(page, 'Remove 12 Jan 2099').click();
+  await button(page.getByRole('dialog'), 'Remove').click();
+  await expect(heading(page, 'No holidays ahead')).toBeVisible();
+
+  await tab(page, 'Overview').click();
+  const names = page.getByRole('table').getByRole('link');
+  await expect(names).toHaveText(['Two', 'Ten']);
+  await button(page, 'Waiting now').click();
+  await expect(names).toHaveText(['Ten', 'Two']);
+  await button(page, 'Export').click();
+  await page.getByRole('radio', { name: 'CSV' }).check();
+  const [download] = await Promise.all([page.waitForEvent('download'), button(page, 'Download').click()]);
+  expect(download.suggestedFilename()).toBe('overview.csv');
+  expect(readFileSync(await download.path(), 'utf8')).toContain('10,Ten,yes,8,');
+});
