@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 import type { ChainSettings, ChainUpdate, Holiday, HolidayList } from '#domain/api/chain';
 import type { Holidays } from '#domain/openHours';
+import { HOUR_MS } from '#domain/time';
 import { api } from './api';
 
 export const chainApi = api.injectEndpoints({
@@ -34,6 +35,7 @@ export const {
 } = chainApi;
 
 export function useHolidays(): Holidays {
-  const { data } = useHolidaysQuery();
+  // A desk stays open for weeks.
+  const { data } = useHolidaysQuery(undefined, { pollingInterval: HOUR_MS });
   return useMemo(() => new Set(data?.map(({ date }) => date)), [data]);
 }

@@ -200,13 +200,4 @@ export const imports = {
     warning: 'This cannot be undone, and the store’s forecast changes at once.',
     done: 'The samples are removed',
   },
-  export: {
-    action: 'Export',
-    title: 'Export all stores',
-    body: 'The file holds every store, inactive ones too. Edit it and import it back to change many at once.',
-    format: 'Format',
-    formats: { xlsx: 'Excel workbook', csv: 'CSV' },
-    hints: { xlsx: 'Best for editing: codes keep their leading zeros.', csv: 'UTF-8 text, for other programs.' },
-    confirm: 'Download',
-  },
 } as const;

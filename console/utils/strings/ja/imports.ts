@@ -194,13 +194,4 @@ export const imports: Translation<typeof en> = {
     warning: '削除すると元に戻せません。この店舗の混雑予報もすぐに変わります。',
     done: '記録を削除しました',
   },
-  export: {
-    action: '書き出し',
-    title: '全店舗の書き出し',
-    body: '非公開の店舗も含め、すべての店舗を書き出します。編集して取り込むと、まとめて変更できます。',
-    format: '形式',
-    formats: { xlsx: 'Excelブック', csv: 'CSV' },
-    hints: { xlsx: '編集向きです。店舗コードの先頭の0が消えません。', csv: 'ほかのシステム向けのUTF-8テキストです。' },
-    confirm: 'ダウンロード',
-  },
 };
