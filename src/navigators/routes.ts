@@ -19,7 +19,7 @@ export type RootRoutes = {
   SignIn: { then: 'Scan' | 'Survey' } | undefined;
   Scan: { barcode: string } | undefined;
   SurveyGame: { ticketId: string };
-  Stamps: { earned: string } | undefined;
+  Stamps: { earned: string; score?: 'low' } | undefined;
   StoreDetail: { storeId: string };
   ChartEditor: undefined;
   ChartCamera: undefined;

@@ -9,6 +9,7 @@ import { followAuth } from './session/followAuth';
 import { syncProfile } from './settings/syncProfile';
 import { keepCopies } from './stores/keepCopies';
 import type { BackgroundTask } from './types';
+import { followMonth } from './visits/followMonth';
 import { followTickets } from './visits/followTickets';
 
 export const BACKGROUND_TASKS: BackgroundTask[] = [
@@ -20,6 +21,7 @@ export const BACKGROUND_TASKS: BackgroundTask[] = [
   followChain,
   followAuth,
   followTickets,
+  followMonth,
   syncProfile,
   keepAlerts,
   followDemoClock,

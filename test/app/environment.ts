@@ -8,10 +8,13 @@ import ReactNativeEnvironment from '@react-native/jest-preset/jest/react-native-
  */
 export default class PhoneEnvironment extends ReactNativeEnvironment {
   private readonly timers = new Set<NodeJS.Timeout>();
+  private readonly zone = process.env.TZ;
   private ended = false;
 
   constructor(config: JestEnvironmentConfig, context: EnvironmentContext) {
     super(config, context);
+    // A test sees only a copy of `process.env`, through which the zone cannot be changed.
+    this.global.setPhoneZone = (zone: string) => (process.env.TZ = zone);
     for (const name of ['setTimeout', 'setInterval'] as const) {
       this.global[name] = (callback: () => void, ...rest: [number?]) => {
         const timer = globalThis[name](callback, ...rest);
@@ -23,6 +26,8 @@ export default class PhoneEnvironment extends ReactNativeEnvironment {
   }
 
   async teardown() {
+    if (this.zone === undefined) delete process.env.TZ;
+    else process.env.TZ = this.zone;
     this.ended = true;
     this.timers.forEach(clearTimeout);
     await super.teardown();

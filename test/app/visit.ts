@@ -41,7 +41,7 @@ export async function launchSignedIn(email = newEmail()) {
   await signIn(email);
   const token = await demo.signIn(email);
   const api = (method: string, path: string, body?: object) => demo.call(method, path, { token, body });
-  await waitFor(async () => expect((await api('GET', '/me')).isNew).toBe(false));
+  await waitFor(() => expect(store.getState().visits.sheet).not.toBeNull());
   return { email, store, api };
 }
 

@@ -10,7 +10,8 @@ interface Session {
   refreshToken: string;
 }
 
-type Method = 'sendSignInLinkToEmail' | 'signInWithEmailLink' | 'getIdToken' | 'deleteUser' | 'signOut';
+type Method =
+  'setLanguageCode' | 'sendSignInLinkToEmail' | 'signInWithEmailLink' | 'getIdToken' | 'deleteUser' | 'signOut';
 
 /** Firebase's native sign-in SDK. It speaks to the demo's Auth emulator, so the real server accepts its tokens. */
 export const nativeAuth = {
@@ -27,7 +28,8 @@ const CODES: Record<string, string> = {
   INVALID_EMAIL: 'invalid-email',
   INVALID_OOB_CODE: 'invalid-action-code',
   USER_NOT_FOUND: 'user-not-found',
-  INVALID_REFRESH_TOKEN: 'invalid-user-token',
+  // What React Native Firebase makes of it on Android.
+  INVALID_REFRESH_TOKEN: 'invalid-refresh',
 };
 
 const failure = (code: string) => Object.assign(new Error(code), { userInfo: { code, message: code } });
@@ -62,6 +64,8 @@ function actionOf(link: string) {
 }
 
 const methods: Record<Method, (...args: any[]) => Promise<unknown>> = {
+  setLanguageCode: async () => undefined,
+
   sendSignInLinkToEmail: (email, { url, handleCodeInApp }) =>
     accounts('sendOobCode', {
       requestType: 'EMAIL_SIGNIN',

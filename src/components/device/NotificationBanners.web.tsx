@@ -1,7 +1,7 @@
 import { useSyncExternalStore } from 'react';
 import { View } from 'react-native';
 import { browserTray } from '../../utils/device/notifications/browserTray.web';
-import { strings } from '../../utils/strings';
+import { useWords } from '../../utils/strings';
 import { makeStyles, radius, size, space } from '../theme';
 import { Icon, IconButton, Text, Touchable } from '../ui';
 import type { NotificationBannersView } from './NotificationBanners.types';
@@ -11,6 +11,7 @@ const PLACE = { order: -1, width: '100%', maxWidth: size.contentWidth, alignSelf
 /** The newest notification, at the top of the page. It stays until it is dealt with, so it covers nothing. */
 export const NotificationBanners: NotificationBannersView = () => {
   const styles = useStyles();
+  const { t } = useWords();
   const tray = useSyncExternalStore(browserTray.subscribe, browserTray.snapshot);
   const newest = browserTray.entries(tray).findLast(({ showing }) => showing);
   if (!newest) return null;
@@ -21,20 +22,15 @@ export const NotificationBanners: NotificationBannersView = () => {
         <Touchable onPress={() => browserTray.tap(id)} style={styles.open}>
           <Icon name="bell-ring-outline" color="paper" />
           <View style={styles.words}>
-            <Text variant="strong" color="paper" numberOfLines={1}>
+            <Text variant="strong" color="paper">
               {title}
             </Text>
-            <Text variant="caption" color="paper" numberOfLines={2}>
+            <Text variant="caption" color="paper">
               {body}
             </Text>
           </View>
         </Touchable>
-        <IconButton
-          icon="close"
-          color="paper"
-          label={strings.survey.dismiss}
-          onPress={() => browserTray.remove([id])}
-        />
+        <IconButton icon="close" color="paper" label={t('survey.dismiss')} onPress={() => browserTray.remove([id])} />
       </View>
     </div>
   );

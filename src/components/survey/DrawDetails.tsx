@@ -1,49 +1,47 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { CurrentDraw } from '#domain/api/draws';
-import { formatMonth } from '../../utils/format/visitTimes';
-import { strings } from '../../utils/strings';
+import { useWords } from '../../utils/strings';
 import { makeStyles, space } from '../theme';
 import { Card, Icon, PoleStripe, Text } from '../ui';
 
-const words = strings.survey.draw;
-
 export function DrawDetails({ draw }: { draw: CurrentDraw }): ReactElement {
+  const { t, format } = useWords();
   const styles = useStyles();
-  const { month, prizes, winners, rules, disclaimer } = draw;
+  const { month, prizes, winners, rules } = draw;
   const terms = [
-    [words.sponsor, rules?.sponsor],
-    [words.numberOfWinners, winners > 0 ? String(winners) : undefined],
-    [words.selectionMethod, rules?.selectionMethod],
-    [words.entryDeadline, rules?.entryDeadline],
-    [words.awardDate, rules?.awardDate],
+    [t('survey.draw.sponsor'), rules?.sponsor],
+    [t('survey.draw.numberOfWinners'), winners > 0 ? String(winners) : undefined],
+    [t('survey.draw.selectionMethod'), rules?.selectionMethod],
+    [t('survey.draw.entryDeadline'), rules?.entryDeadline],
+    [t('survey.draw.awardDate'), rules?.awardDate],
   ].filter(([, value]) => value);
   return (
     <>
       <Card style={styles.card}>
         <PoleStripe style={styles.stripe} />
         <Text variant="heading" role="heading">
-          {words.title(formatMonth(month))}
+          {t('survey.draw.title', { month: format.month(month) })}
         </Text>
-        {prizes.length === 0 && <Text>{words.noPrizes}</Text>}
+        {prizes.length === 0 && <Text>{t('survey.draw.noPrizes')}</Text>}
         {prizes.map(({ name, count }, index) => (
           <View key={index} style={styles.prize}>
             <Icon name="gift-outline" color="accent" />
             <View style={styles.prizeWords}>
               <Text variant="strong">{name}</Text>
               <Text variant="caption" color="inkSoft">
-                {words.winners(count)}
+                {t('survey.draw.winners', { count })}
               </Text>
             </View>
           </View>
         ))}
         <Text variant="caption" color="inkSoft">
-          {words.summary}
+          {t('survey.draw.summary')}
         </Text>
       </Card>
       <View style={styles.rules}>
         <Text variant="label" role="heading">
-          {words.rules}
+          {t('survey.draw.rules')}
         </Text>
         {terms.map(([term, value]) => (
           <View key={term} style={styles.term}>
@@ -56,7 +54,7 @@ export function DrawDetails({ draw }: { draw: CurrentDraw }): ReactElement {
           </View>
         ))}
         <Text variant="caption" color="inkSoft" style={styles.term}>
-          {disclaimer}
+          {t('survey.draw.disclaimer')}
         </Text>
       </View>
     </>

@@ -1,9 +1,8 @@
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
 import type { DrawResult } from '#domain/api/draws';
-import { formatMonth } from '../../utils/format/visitTimes';
 import { useAnnouncement } from '../../utils/hooks/useAnnouncement';
-import { strings } from '../../utils/strings';
+import { useWords } from '../../utils/strings';
 import { space, useTheme } from '../theme';
 import { Card, Icon, Text } from '../ui';
 import { Confetti } from './Confetti';
@@ -13,15 +12,14 @@ import { Voucher } from './Voucher';
 
 const SUSPENSE_MS = 700;
 
-const words = strings.survey.stamps;
-
 /** A sealed envelope that opens by itself once the stamp has landed. */
 export function ResultReveal({ result, onShown }: { result: DrawResult; onShown(): void }): ReactElement {
+  const { t, format } = useWords();
   const [open, setOpen] = useState(useTheme().reducedMotion);
   const progress = useEntrance(open);
   const won = result.outcome === 'won';
-  const title = strings.survey.draw.title(formatMonth(result.month));
-  const verdict = won ? words.won : words.lost;
+  const title = t('survey.draw.title', { month: format.month(result.month) });
+  const verdict = won ? t('survey.stamps.won') : t('survey.stamps.lost');
   const reportShown = useEffectEvent(onShown);
 
   useEffect(() => {
@@ -44,7 +42,7 @@ export function ResultReveal({ result, onShown }: { result: DrawResult; onShown(
             color={open && won ? 'good' : 'inkSoft'}
           />
           <Text variant="title" color={open && won ? 'good' : 'ink'} style={styles.words}>
-            {open ? verdict : words.opening}
+            {open ? verdict : t('survey.stamps.opening')}
           </Text>
         </Animated.View>
         {open && won && <Confetti reach={130} />}

@@ -5,8 +5,7 @@ import { Icon, type IconName } from '../ui';
 import { keyframes, useEntrance } from './useEntrance';
 
 interface Look {
-  idle: IconName;
-  chosen: IconName;
+  icon: IconName;
   color: keyof Palette;
   /** Keyframes: degrees of turn, and the rise as a share of the face's size. */
   turn: number[];
@@ -16,24 +15,21 @@ interface Look {
 // A shake of the head, a droop, a shrug, a nod and a jump for joy.
 const LOOKS: Look[] = [
   {
-    idle: 'emoticon-angry-outline',
-    chosen: 'emoticon-angry',
+    icon: 'emoticon-angry',
     color: 'accent',
     turn: [0, -18, 18, -18, 18, 0],
     rise: [0, 0],
   },
   {
-    idle: 'emoticon-sad-outline',
-    chosen: 'emoticon-sad',
+    icon: 'emoticon-sad',
     color: 'accent',
     turn: [0, -14, -14, 0],
     rise: [0, -0.12, -0.12, 0],
   },
-  { idle: 'emoticon-neutral-outline', chosen: 'emoticon-neutral', color: 'warn', turn: [0, 12, -12, 0], rise: [0, 0] },
-  { idle: 'emoticon-happy-outline', chosen: 'emoticon-happy', color: 'pole', turn: [0, 0], rise: [0, 0.16, 0, 0.1, 0] },
+  { icon: 'emoticon-neutral', color: 'warn', turn: [0, 12, -12, 0], rise: [0, 0] },
+  { icon: 'emoticon-happy', color: 'pole', turn: [0, 0], rise: [0, 0.16, 0, 0.1, 0] },
   {
-    idle: 'emoticon-excited-outline',
-    chosen: 'emoticon-excited',
+    icon: 'emoticon-excited',
     color: 'good',
     turn: [0, 360],
     rise: [0, 0.3, 0.3, 0],
@@ -45,12 +41,11 @@ export const SCORES = LOOKS.map((_, index) => index + 1);
 interface ScoreFaceProps {
   score: number;
   size: number;
-  chosen?: boolean;
   /** Plays the face's own movement. */
   reacting?: boolean;
 }
 
-export function ScoreFace({ score, size, chosen = true, reacting = false }: ScoreFaceProps): ReactElement {
+export function ScoreFace({ score, size, reacting = false }: ScoreFaceProps): ReactElement {
   const look = LOOKS[score - 1] as Look;
   const progress = useEntrance(reacting);
   const transform = [
@@ -70,7 +65,7 @@ export function ScoreFace({ score, size, chosen = true, reacting = false }: Scor
   ];
   return (
     <Animated.View aria-hidden style={{ transform }}>
-      <Icon name={chosen ? look.chosen : look.idle} size={size} color={look.color} />
+      <Icon name={look.icon} size={size} color={look.color} />
     </Animated.View>
   );
 }

@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
-import { strings } from '../../utils/strings';
+import { useWords } from '../../utils/strings';
 import { Button, EmptyState } from '../ui';
 
 /** Stands in for a screen that needs an account. */
 export function SignInPrompt({ onSignIn }: { onSignIn(): void }): ReactElement {
+  const { t } = useWords();
   return (
-    <EmptyState picture="lock-outline" {...strings.survey.locked}>
-      <Button kind="primary" label={strings.me.signIn.title} onPress={onSignIn} />
+    <EmptyState picture="lock-outline" title={t('survey.locked.title')} message={t('survey.locked.message')}>
+      <Button kind="primary" label={t('me.signIn.title')} onPress={onSignIn} />
     </EmptyState>
   );
 }

@@ -1,13 +1,11 @@
 import type { ReactElement } from 'react';
 import { Animated, View } from 'react-native';
-import { strings } from '../../utils/strings';
+import { useWords } from '../../utils/strings';
 import { makeStyles, radius, space } from '../theme';
-import { Icon, Text } from '../ui';
+import { Icon } from '../ui';
 import { Confetti } from './Confetti';
 import { keyframes, MOTION_MS, useEntrance } from './useEntrance';
 
-const COLUMNS = 3;
-const LEAST_PLACES = 6;
 const STAMP_SIZE = 72;
 const TILTS = [-12, 7, -4, 14, -8];
 
@@ -34,30 +32,34 @@ function Stamp({ index, lands }: { index: number; lands: boolean }): ReactElemen
   );
 }
 
+/** It has no empty places after the first, since more stamps earn no reward and no better chance. */
 export function StampGrid({ count, lastLands }: { count: number; lastLands: boolean }): ReactElement {
+  const { t } = useWords();
   const styles = useStyles();
-  const places = Math.max(LEAST_PLACES, Math.ceil(count / COLUMNS) * COLUMNS);
   return (
-    <View accessible role="img" aria-label={strings.survey.home.stampCount(count)} style={styles.grid}>
-      {Array.from({ length: places }, (_, index) => (
+    <View accessible role="img" aria-label={t('survey.home.stampCount', { count })} style={styles.grid}>
+      {Array.from({ length: count }, (_, index) => (
         <View key={index} style={styles.place}>
-          {index < count ? (
-            <Stamp index={index} lands={lastLands && index === count - 1} />
-          ) : (
-            <View style={[styles.disc, styles.blank]}>
-              <Text variant="heading" color="inkSoft">
-                {index + 1}
-              </Text>
-            </View>
-          )}
+          <Stamp index={index} lands={lastLands && index === count - 1} />
         </View>
       ))}
+      {count === 0 && (
+        <View style={[styles.disc, styles.blank]}>
+          <Icon name="content-cut" size={32} color="outline" />
+        </View>
+      )}
     </View>
   );
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.md, paddingVertical: space.xs },
+  grid: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    rowGap: space.md,
+    paddingVertical: space.xs,
+  },
   place: { width: '33.33%', alignItems: 'center' },
   disc: {
     width: STAMP_SIZE,

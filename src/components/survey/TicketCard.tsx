@@ -2,14 +2,11 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { Ticket } from '#domain/api/tickets';
 import { SURVEY_OPENS_AFTER_MS } from '#domain/ticketState';
-import { describeTicket, ticketNumber, whoseCut } from '../../utils/format/ticket';
-import { formatCountdown, formatTimeLeft } from '../../utils/format/visitTimes';
-import { strings } from '../../utils/strings';
+import { describeTicket, storeOf, ticketNumber, whoseCut } from '../../utils/format/ticket';
+import { useWords } from '../../utils/strings';
 import { makeStyles, radius, space } from '../theme';
-import { Button, Card, Icon, Text } from '../ui';
+import { Button, Card, Icon, Notice, Text } from '../ui';
 import { Perforation } from './Perforation';
-
-const words = strings.survey.ticket;
 
 interface TicketCardProps {
   /** Waiting or open. */
@@ -17,14 +14,18 @@ interface TicketCardProps {
   /** By the server's clock. */
   now: number;
   halfAnswered: boolean;
+  warning?: string;
   onOpen(): void;
 }
 
-export function TicketCard({ ticket, now, halfAnswered, onOpen }: TicketCardProps): ReactElement {
+export function TicketCard({ ticket, now, halfAnswered, warning, onOpen }: TicketCardProps): ReactElement {
+  const words = useWords();
+  const { t, format } = words;
   const styles = useStyles();
   // The app's idea of the server's clock may lag by a second or two.
   const untilOpen = Math.min(Date.parse(ticket.opensAt) - now, SURVEY_OPENS_AFTER_MS);
-  const action = halfAnswered ? words.resume : words.start;
+  const { place, rest } = ticketNumber(ticket, words);
+  const action = halfAnswered ? t('survey.ticket.resume') : t('survey.ticket.start');
   return (
     <Card>
       <View style={styles.head}>
@@ -32,24 +33,36 @@ export function TicketCard({ ticket, now, halfAnswered, onOpen }: TicketCardProp
           <View style={styles.whose}>
             <Icon name={ticket.forChild ? 'human-child' : 'account'} size={20} color="inkSoft" />
             <Text variant="strong" style={styles.shrink}>
-              {whoseCut(ticket)}
+              {whoseCut(ticket, words)}
             </Text>
           </View>
-          <Text color="inkSoft">{ticket.storeName}</Text>
+          <Text color="inkSoft">{`${storeOf(ticket, words)} · ${format.day(ticket.date)}`}</Text>
         </View>
-        <Text variant="heading" color="accent" style={styles.number}>
-          {ticketNumber(ticket)}
-        </Text>
+        <View style={styles.number}>
+          <Text variant="heading" color="accent">
+            {place}
+          </Text>
+          {!!rest && (
+            <Text variant="caption" color="inkSoft">
+              {rest}
+            </Text>
+          )}
+        </View>
       </View>
       <Perforation />
       {untilOpen > 0 ? (
-        <View accessible role="timer" aria-label={`${words.opensIn} ${formatTimeLeft(untilOpen)}`} style={styles.timer}>
+        <View
+          accessible
+          role="timer"
+          aria-label={t('survey.ticket.opensInSpoken', { left: format.timeLeft(untilOpen) })}
+          style={styles.timer}
+        >
           <View style={styles.countdown}>
             <Text variant="label" color="inkSoft">
-              {words.opensIn}
+              {t('survey.ticket.opensIn')}
             </Text>
             <Text variant="hero" style={styles.digits}>
-              {formatCountdown(untilOpen)}
+              {format.countdown(untilOpen)}
             </Text>
           </View>
           <View style={styles.track}>
@@ -58,9 +71,15 @@ export function TicketCard({ ticket, now, halfAnswered, onOpen }: TicketCardProp
         </View>
       ) : (
         <>
-          <Button kind="primary" label={action} spokenLabel={`${action}, ${describeTicket(ticket)}`} onPress={onOpen} />
+          {!!warning && <Notice tone="warn" message={warning} />}
+          <Button
+            kind="primary"
+            label={action}
+            spokenLabel={`${action}, ${describeTicket(ticket, words)}`}
+            onPress={onOpen}
+          />
           <Text variant="caption" color="inkSoft" center>
-            {words.closesIn(formatTimeLeft(Date.parse(ticket.expiresAt) - now))}
+            {t('survey.ticket.closesIn', { left: format.timeLeft(Date.parse(ticket.expiresAt) - now) })}
           </Text>
         </>
       )}
@@ -73,7 +92,7 @@ const useStyles = makeStyles(({ colors, largeText }) => ({
   names: { flexShrink: 1, gap: 2 },
   whose: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
   shrink: { flexShrink: 1 },
-  number: { maxWidth: largeText ? '100%' : '45%', flexShrink: 0 },
+  number: { maxWidth: largeText ? '100%' : '45%', flexShrink: 0, alignItems: largeText ? 'flex-start' : 'flex-end' },
   timer: { gap: space.sm },
   countdown: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between' },
   digits: { fontVariant: ['tabular-nums'] },

@@ -1,16 +1,14 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { DrawResult } from '#domain/api/draws';
-import { formatDay } from '../../utils/format/visitTimes';
-import { strings } from '../../utils/strings';
+import { useWords } from '../../utils/strings';
 import { space } from '../theme';
 import { Text } from '../ui';
 import { Perforation } from './Perforation';
 
-const words = strings.survey.stamps;
-
 /** The lower part of a won month's `Card`: the prize, and its code on the stub. */
 export function Voucher({ result: { prize, voucherCode, redeemedAt } }: { result: DrawResult }): ReactElement {
+  const { t, format } = useWords();
   return (
     <>
       <Text variant="heading" center>
@@ -19,7 +17,7 @@ export function Voucher({ result: { prize, voucherCode, redeemedAt } }: { result
       <Perforation />
       <View style={styles.stub}>
         <Text variant="label" color="inkSoft" center>
-          {words.voucher}
+          {t('survey.stamps.voucher')}
         </Text>
         <Text
           variant="title"
@@ -31,7 +29,7 @@ export function Voucher({ result: { prize, voucherCode, redeemedAt } }: { result
           {voucherCode}
         </Text>
         <Text variant="caption" color="inkSoft" center>
-          {redeemedAt ? words.redeemed(formatDay(redeemedAt)) : words.redeem}
+          {redeemedAt ? t('survey.stamps.redeemed', { day: format.day(redeemedAt) }) : t('survey.stamps.redeem')}
         </Text>
       </View>
     </>

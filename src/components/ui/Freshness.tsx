@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { MINUTE_MS } from '#domain/time';
-import { isUnreachable } from '../../utils/apiFailure';
+import { isUnreachable } from '#domain/api/failure';
 import { useDeviceNow } from '../../utils/hooks/useDeviceNow';
 import type { Remote } from '../../utils/remote';
 import { useWords } from '../../utils/strings';

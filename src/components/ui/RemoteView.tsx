@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
-import { describeFailure, isUnreachable } from '../../utils/apiFailure';
+import { isUnreachable } from '#domain/api/failure';
+import { describeFailure } from '../../utils/describeFailure';
 import type { Remote } from '../../utils/remote';
 import { useWords } from '../../utils/strings';
 import { Button } from './Button';
@@ -41,7 +42,7 @@ export function RemoteView<Data>({
     <EmptyState
       picture={offline ? 'wifi-off' : 'cloud-alert'}
       title={offline ? (offlineTitle ?? t('common.remote.offlineTitle')) : t('common.remote.failedTitle')}
-      message={describeFailure(failure)}
+      message={describeFailure(failure, t)}
     >
       <Button label={t('common.retry')} onPress={retry} busy={isFetching} />
     </EmptyState>

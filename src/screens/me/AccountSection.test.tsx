@@ -123,7 +123,7 @@ test('with no signal nothing is deleted, and the failure shows', async () => {
   await openTab('Me');
   await network.setOnline(false);
   await press('Delete account');
-  await screen.findByText(/^Deleting your account did not finish\. No connection/);
+  await screen.findByText(/^Your account was not deleted\. No connection/);
   expect(nativeAuth.session).not.toBeNull();
 });
 
@@ -132,7 +132,7 @@ test('a deletion whose reply was lost is finished on the next contact', async ()
   loseNextReply('DELETE', /me$/);
   await press('Delete account');
   await press('Delete for good');
-  await screen.findByText(/^Deleting your account did not finish/);
+  await screen.findByText(/^We do not know yet whether your account was deleted/);
   await comeBackToApp();
   await expectCleanDevice();
 });
@@ -144,7 +144,7 @@ async function failToDelete() {
   network.intercept = async (request, send) => (request.method === 'DELETE' ? refusal(503, 'unavailable') : send());
   await press('Delete account');
   await press('Delete for good');
-  await screen.findByText(/^Deleting your account did not finish/);
+  await screen.findByText(/^We do not know yet whether your account was deleted/);
   network.requests = [];
 }
 

@@ -1,5 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { choose, launchApp, openTab, press, restartApp, type } from '../../../test/app';
+import { choose, launchApp, openTab, press, quitApp, restartApp, type } from '../../../test/app';
 import { comeBackToApp, setPhoneClock } from '../../../test/app/visit';
 import { tray } from '../../../test/device/notifee';
 
@@ -67,6 +67,24 @@ test('with permission denied the toggle says so, and the reminder starts once it
   await comeBackToApp();
   await waitFor(() => expect(firesAt()).toBe(june(30, 10)));
   expect(screen.queryByText(/permission is needed/)).toBeNull();
+});
+
+test('a reminder whose day passed with permission withdrawn is still owed', async () => {
+  await turnOnReminder('Sun 11');
+  await waitFor(() => expect(firesAt()).toBe(june(10, 10)));
+  await quitApp();
+  tray.permission = 'denied';
+  setPhoneClock(june(12, 8));
+  tray.scheduled.clear();
+  await launchApp();
+  await openTab('Me');
+  await screen.findByText('Notification permission is needed for the reminder.');
+  expect(screen.queryByText(/^Reminded on/)).toBeNull();
+  expect(screen.getByText('It was due 2 days ago')).toBeOnTheScreen();
+
+  tray.permission = 'granted';
+  await comeBackToApp();
+  await waitFor(() => expect(firesAt()).toBe(june(12, 10)));
 });
 
 test("the reminder's tap does not lose typed text", async () => {

@@ -9,14 +9,10 @@ import { askToNotify } from '../../store/alerts/thunks';
 import { useServerNow } from '../../store/clock/serverNow';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectPlannedReminder, selectSettings } from '../../store/settings/slice';
-import { formatDay } from '../../utils/format/visitTimes';
-import { strings } from '../../utils/strings';
+import { useWords } from '../../utils/strings';
 import { parseInterval, type MeValues } from './formValues';
 import { LastCutFields } from './LastCutFields';
 import { Section } from './Section';
-
-const words = strings.me.reminder;
-const INTERVAL_RANGE = words.intervalRange(LIMITS.cutIntervalDays.min, LIMITS.cutIntervalDays.max);
 
 interface ReminderSectionProps {
   control: Control<MeValues>;
@@ -24,6 +20,7 @@ interface ReminderSectionProps {
 }
 
 export function ReminderSection({ control, onToggle }: ReminderSectionProps): ReactElement {
+  const { t, format } = useWords();
   const dispatch = useAppDispatch();
   const { reminderOn, lastCutAt } = useAppSelector(selectSettings);
   const planned = useAppSelector(selectPlannedReminder);
@@ -32,10 +29,13 @@ export function ReminderSection({ control, onToggle }: ReminderSectionProps): Re
   const { field: interval, fieldState } = useController({
     control,
     name: 'interval',
-    rules: { validate: (text) => parseInterval(text) !== null || INTERVAL_RANGE },
+    rules: { validate: (text) => parseInterval(text) !== null },
   });
 
-  const plan = planned ? (planned.firesAt > now ? words.next : words.sent)(formatDay(planned.firesAt)) : undefined;
+  const range = t('me.reminder.intervalRange', LIMITS.cutIntervalDays);
+  const plan = planned
+    ? t(planned.firesAt > now ? 'me.reminder.next' : 'me.reminder.sent', { day: format.day(planned.firesAt) })
+    : undefined;
 
   // The switch stays on when permission is refused, so the reminder starts by itself once it is given.
   function toggle(on: boolean): void {
@@ -44,26 +44,26 @@ export function ReminderSection({ control, onToggle }: ReminderSectionProps): Re
   }
 
   return (
-    <Section title={words.section} hint={words.lastCutHint}>
+    <Section title={t('me.reminder.section')} hint={t('me.reminder.lastCutHint')}>
       <LastCutFields control={control} />
       <TextField
         ref={interval.ref}
-        label={words.interval}
-        hint={INTERVAL_RANGE}
-        error={fieldState.error?.message}
+        label={t('me.reminder.interval')}
+        hint={range}
+        error={fieldState.error && range}
         inputMode="numeric"
         value={interval.value}
         onChangeText={interval.onChange}
       />
       <Card>
         <Toggle
-          label={words.toggle}
-          hint={reminderOn && !lastCutAt ? words.needsLastCut : plan}
+          label={t('me.reminder.toggle')}
+          hint={reminderOn && !lastCutAt ? t('me.reminder.needsLastCut') : plan}
           value={reminderOn}
           onChange={toggle}
         />
         {reminderOn && blocked && (
-          <NotificationNotice message={words.permissionNeeded} ask={() => dispatch(askToNotify())} />
+          <NotificationNotice message={t('me.reminder.permissionNeeded')} ask={() => dispatch(askToNotify())} />
         )}
       </Card>
     </Section>

@@ -4,10 +4,8 @@ import type { Station } from '#domain/api/stations';
 import { space } from '../../components/theme';
 import { Field, Icon, IconButton, Text, Touchable } from '../../components/ui';
 import { useFieldStyles } from '../../components/ui/Field';
-import { strings } from '../../utils/strings';
+import { useWords } from '../../utils/strings';
 import { StationSearch } from './StationSearch';
-
-const words = strings.me.station;
 
 interface StationFieldProps {
   value: Station | null;
@@ -15,15 +13,16 @@ interface StationFieldProps {
 }
 
 export function StationField({ value, onChange }: StationFieldProps): ReactElement {
+  const { t } = useWords();
   const fieldStyles = useFieldStyles();
   const [searching, setSearching] = useState(false);
   const [query, setQuery] = useState('');
-  const shown = value?.name ?? words.find;
+  const shown = value?.name ?? t('me.station.find');
   return (
-    <Field label={words.label}>
+    <Field label={t('me.station.label')}>
       <View style={styles.row}>
         <Touchable
-          aria-label={`${words.label}, ${shown}`}
+          aria-label={`${t('me.station.label')}, ${shown}`}
           onPress={() => setSearching(true)}
           style={[fieldStyles.box, styles.row, styles.fill]}
         >
@@ -32,7 +31,7 @@ export function StationField({ value, onChange }: StationFieldProps): ReactEleme
             {shown}
           </Text>
         </Touchable>
-        {value && <IconButton icon="close" label={words.remove} onPress={() => onChange(null)} />}
+        {value && <IconButton icon="close" label={t('me.station.remove')} onPress={() => onChange(null)} />}
       </View>
       {searching && (
         <StationSearch

@@ -1,17 +1,16 @@
 import throttle from 'lodash/throttle';
 import { useEffect, useMemo, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
+import { toFailure } from '#domain/api/failure';
 import type { Station } from '#domain/api/stations';
 import { LIMITS } from '#domain/limits';
 import { SECOND_MS } from '#domain/time';
 import { makeStyles, radius, size, space } from '../../components/theme';
 import { EmptyState, IconButton, Loading, Sheet, Text, TextField, Touchable } from '../../components/ui';
 import { useLazySearchStationsQuery } from '../../store/settings/endpoints';
-import { describeFailure, toFailure } from '../../utils/apiFailure';
+import { describeFailure } from '../../utils/describeFailure';
 import { useAnnouncement } from '../../utils/hooks/useAnnouncement';
-import { strings } from '../../utils/strings';
-
-const words = strings.me.station;
+import { useWords } from '../../utils/strings';
 
 interface StationSearchProps {
   query: string;
@@ -22,6 +21,7 @@ interface StationSearchProps {
 
 /** Nominatim's usage policy forbids searching as one types, so nothing is sent until the search is submitted. */
 export function StationSearch({ query, onQuery, onChoose, onClose }: StationSearchProps): ReactElement {
+  const { t } = useWords();
   const styles = useStyles();
   const [search, { currentData, error, isFetching }] = useLazySearchStationsQuery({
     refetchOnFocus: false,
@@ -31,14 +31,14 @@ export function StationSearch({ query, onQuery, onChoose, onClose }: StationSear
   useEffect(() => searchSparingly.cancel, [searchSparingly]);
   const submit = (): void => (query.trim() ? searchSparingly(query.trim()) : undefined);
   const nothingFound = !isFetching && (!!error || currentData?.stations.length === 0);
-  useAnnouncement(nothingFound ? words.none : undefined);
+  useAnnouncement(nothingFound ? t('me.station.none') : undefined);
 
   return (
-    <Sheet title={words.label} onClose={onClose} tall>
+    <Sheet title={t('me.station.label')} onClose={onClose} tall>
       <View style={styles.search}>
         <TextField
-          label={words.name}
-          placeholder={words.name}
+          label={t('me.station.name')}
+          placeholder={t('me.station.name')}
           hideLabel
           autoFocus
           autoCorrect={false}
@@ -50,15 +50,15 @@ export function StationSearch({ query, onQuery, onChoose, onClose }: StationSear
           onSubmitEditing={submit}
           style={styles.field}
         />
-        <IconButton icon="magnify" color="onAccent" label={strings.common.search} onPress={submit} style={styles.go} />
+        <IconButton icon="magnify" color="onAccent" label={t('common.search')} onPress={submit} style={styles.go} />
       </View>
       <ScrollView aria-live="polite" keyboardShouldPersistTaps="handled">
         {isFetching && <Loading />}
         {nothingFound && (
           <EmptyState
             picture="train"
-            title={words.none}
-            message={error ? describeFailure(toFailure(error)) : words.tryAnother}
+            title={t('me.station.none')}
+            message={error ? describeFailure(toFailure(error), t) : t('me.station.tryAnother')}
           />
         )}
         {currentData?.stations.map((station, index) => {
@@ -73,7 +73,7 @@ export function StationSearch({ query, onQuery, onChoose, onClose }: StationSear
           );
         })}
         <Text variant="caption" color="inkSoft" center style={styles.note}>
-          {currentData?.attribution ?? (isFetching || error ? '' : words.howTo)}
+          {currentData?.attribution ?? (isFetching || error ? '' : t('me.station.howTo'))}
         </Text>
       </ScrollView>
     </Sheet>

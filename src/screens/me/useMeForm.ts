@@ -3,13 +3,13 @@ import cloneDeep from 'lodash/cloneDeep';
 import pick from 'lodash/pick';
 import { useEffect, useMemo, useRef, useState } from 'react';
 import { useForm, type Control } from 'react-hook-form';
-import { useConfirm, useToast } from '../../components/ui';
+import { useToast } from '../../components/ui';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectTypedSettings, typed } from '../../store/session/typingSlice';
 import { selectSettings, type Settings } from '../../store/settings/slice';
 import { saveSettings } from '../../store/settings/thunks';
-import { strings } from '../../utils/strings';
 import { changesIn, toFormValues, type MeValues } from './formValues';
+import { useOwnerConfirm } from './useOwnerConfirm';
 
 export interface MeForm {
   control: Control<MeValues>;
@@ -25,7 +25,7 @@ export interface MeForm {
 export function useMeForm(showFault: () => void): MeForm {
   const dispatch = useAppDispatch();
   const toast = useToast();
-  const confirm = useConfirm();
+  const confirm = useOwnerConfirm();
   const settings = useAppSelector(selectSettings);
   const saved = useMemo(() => toFormValues(settings), [settings]);
   // A profile that arrives from the server, or a scan, updates only the fields that are not being edited.
@@ -61,14 +61,19 @@ export function useMeForm(showFault: () => void): MeForm {
   const save = handleSubmit(async (values) => {
     const changes = changesIn(values, settings);
     reset(toFormValues({ ...settings, ...changes }), { keepDirtyValues: false });
-    if (await saveNow(changes)) toast(strings.me.saved);
+    if (await saveNow(changes)) toast((t) => t('me.saved'));
   }, showFault);
 
   const onLeave = useRef<() => Promise<void>>(undefined);
   onLeave.current = async () => {
-    const { title, message, later } = strings.me.leaving;
-    if (hasEdits && (await confirm({ title, message, confirmLabel: strings.common.save, cancelLabel: later })))
-      await save();
+    if (!hasEdits) return;
+    const wantsToSave = await confirm((t) => ({
+      title: t('me.leaving.title'),
+      message: t('me.leaving.message'),
+      confirmLabel: t('common.save'),
+      cancelLabel: t('me.leaving.later'),
+    }));
+    if (wantsToSave) await save();
   };
   const navigation = useNavigation();
   useEffect(() => navigation.addListener('blur', () => void onLeave.current?.()), [navigation]);

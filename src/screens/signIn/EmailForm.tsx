@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { Button, TextField } from '../../components/ui';
-import { strings } from '../../utils/strings';
+import { useWords } from '../../utils/strings';
 
-// Catches slips only. Firebase decides what an address is.
-const LOOKS_LIKE_EMAIL = /^[^\s@]+@[^\s@]+\.[^\s@.]+$/;
+// Catches slips only. Firebase decides what an address is, and Japanese carriers have allowed odd dots before the @.
+const LOOKS_LIKE_EMAIL = /^[^\s@,]+@[^\s@.,]+(\.[^\s@.,]+)+$/;
 
 interface EmailFormProps {
   text: string;
@@ -14,6 +14,7 @@ interface EmailFormProps {
 }
 
 export function EmailForm({ text, action, busy, onChange, onSubmit }: EmailFormProps): ReactElement {
+  const { t } = useWords();
   const [refusedText, setRefusedText] = useState<string>();
 
   function submit(): void {
@@ -25,8 +26,8 @@ export function EmailForm({ text, action, busy, onChange, onSubmit }: EmailFormP
   return (
     <>
       <TextField
-        label={strings.me.signIn.email}
-        error={text === refusedText ? strings.me.signIn.badEmail : undefined}
+        label={t('me.signIn.email')}
+        error={text === refusedText ? t('me.signIn.badEmail') : undefined}
         inputMode="email"
         autoComplete="email"
         autoCapitalize="none"

@@ -11,11 +11,12 @@ import {
   seeSignedIn,
 } from '../../../test/app/visit';
 import { nativeAuth } from '../../../test/device/firebaseAuth';
+import { phoneLanguages } from '../../../test/device/localize';
 import { network } from '../../../test/device/network';
 import { system } from '../../../test/device/system';
 import { AUTH_TIMEOUT_MS } from '../../utils/services/auth';
 
-withDemo();
+const demo = withDemo();
 
 const refreshes = () => nativeAuth.callsTo('getIdToken').filter(([force]) => force).length;
 
@@ -30,9 +31,11 @@ test('a link delivered twice is used once, and the session lasts across a restar
   await launchApp();
   await openTab('Survey');
   await press('Sign in');
-  await type('Email address', 'not an address');
-  await press('Email me a link');
-  expect(screen.getByText('Enter an address like name@example.com.')).toBeOnTheScreen();
+  for (const slip of ['not an address', 'a@b..com', 'a@.com', 'a@b,co.jp']) {
+    await type('Email address', slip);
+    await press('Email me a link');
+    expect(screen.getByText('Enter an address like name@example.com.')).toBeOnTheScreen();
+  }
   await press('Back');
 
   const link = await askForLink(email);
@@ -49,7 +52,7 @@ test('a link delivered twice is used once, and the session lasts across a restar
     [
       email,
       {
-        url: 'https://demo-haircut-salon.firebaseapp.com',
+        url: `${demo().url}/sign-in-help?lang=en`,
         handleCodeInApp: true,
         android: { packageName: 'com.haircutsalon.app' },
         iOS: { bundleId: 'com.haircutsalon.app' },
@@ -109,6 +112,41 @@ test('an expired link shows an error, and surveys stay locked', async () => {
   await expectLocked();
 });
 
+test('a spent link leaves the address known, so that the newer link needs no typing', async () => {
+  const email = newEmail();
+  await launchApp();
+  const link = await askForLink(email);
+  await restartApp();
+  await system.openLink(link.replace('oobCode%3D', 'oobCode%3Dspent'));
+  await screen.findByText(/^This link has expired or has been used/);
+  expect(screen.getByLabelText('Email address')).toHaveDisplayValue(email);
+  await press('Back');
+  await openTab('Survey');
+  await press('Sign in');
+  await screen.findByText('Check your email');
+  expect(screen.queryByRole('alert')).toBeNull();
+  await system.openLink(link);
+  expect(await seeSignedIn()).toBeOnTheScreen();
+});
+
+test('the email, and the pages that Sign in links to, are in the app’s language', async () => {
+  phoneLanguages.tags = ['ja-JP'];
+  await startPhone();
+  await openTab('アンケート');
+  await press('ログイン');
+  for (const name of ['プライバシーポリシー', '利用規約', 'お問い合わせ', 'アカウントの削除について'])
+    await press(name, 'link');
+  const pages = ['privacy', 'terms', 'support', 'delete-account'];
+  expect(system.openedUrls).toEqual(pages.map((page) => `${demo().url}/${page}?lang=ja`));
+  await type('メールアドレス', newEmail());
+  await press('リンクを送信する');
+  await screen.findByText('メールをご確認ください');
+  expect(nativeAuth.calls.slice(-2)).toMatchObject([
+    ['setLanguageCode', 'ja'],
+    ['sendSignInLinkToEmail', expect.any(String), { url: `${demo().url}/sign-in-help?lang=ja` }],
+  ]);
+});
+
 test('a slow sign-in shows an error, and surveys stay locked', async () => {
   await launchApp();
   const link = await askForLink(newEmail());
@@ -129,6 +167,7 @@ test('a link opened with no signal is kept for another try', async () => {
   await system.openLink(link);
   await screen.findByText('No connection. Check your signal and try again.');
   await network.setOnline(true);
+  await waitFor(() => expect(screen.queryByRole('alert')).toBeNull());
   await press('Finish signing in');
   expect(await seeSignedIn()).toBeOnTheScreen();
 });

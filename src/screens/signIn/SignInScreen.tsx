@@ -1,30 +1,53 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { PageLinks } from '../../components/account/PageLinks';
 import { space } from '../../components/theme';
 import { Button, Notice, PoleStripe, Screen, Text, useToast } from '../../components/ui';
 import type { RootScreenProps } from '../../navigators/routes';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { selectSession, signInRestarted } from '../../store/session/slice';
+import {
+  problemOutdated,
+  selectSession,
+  signInLeft,
+  signInRestarted,
+  type SessionState,
+} from '../../store/session/slice';
 import { finishSignIn, sendSignInLink } from '../../store/session/thunks';
 import { selectTypedEmail, typed } from '../../store/session/typingSlice';
 import { useAnnouncement } from '../../utils/hooks/useAnnouncement';
-import { strings } from '../../utils/strings';
+import { useWords } from '../../utils/strings';
 import { EmailForm } from './EmailForm';
 
-const words = strings.me.signIn;
+function stepOf({ account, link, linkSentTo, problem }: SessionState): 'ask' | 'sent' | 'confirm' | 'switch' | 'done' {
+  if (account) return link || problem ? 'switch' : 'done';
+  if (link) return 'confirm';
+  return linkSentTo && problem !== 'badLink' ? 'sent' : 'ask';
+}
 
 export function SignInScreen({ navigation, route }: RootScreenProps<'SignIn'>): ReactElement {
+  const { t } = useWords();
   const dispatch = useAppDispatch();
   const toast = useToast();
-  const { account, linkSentTo, link, verifying, problem, expired } = useAppSelector(selectSession);
+  const session = useAppSelector(selectSession);
+  const { account, linkSentTo, link, verifying, problem, expired } = session;
+  const step = stepOf(session);
   const text = useAppSelector(selectTypedEmail) ?? linkSentTo ?? '';
-  const setText = (email: string): void => void dispatch(typed({ email }));
   const [sending, setSending] = useState(false);
 
-  const finished = useIsFocused() && !!account;
+  const [hasLeft, setLeft] = useState(false);
+  useEffect(
+    () =>
+      navigation.addListener('beforeRemove', () => {
+        setLeft(true);
+        dispatch(signInLeft());
+      }),
+    [navigation, dispatch],
+  );
+
+  const finished = useIsFocused() && step === 'done' && !hasLeft;
   const then = route.params?.then;
-  useAnnouncement(finished ? words.done : undefined);
+  useAnnouncement(finished ? t('me.signIn.done') : undefined);
   useEffect(() => {
     if (!finished) return;
     if (then === 'Scan') navigation.replace('Scan');
@@ -32,55 +55,65 @@ export function SignInScreen({ navigation, route }: RootScreenProps<'SignIn'>): 
     else navigation.goBack();
   }, [finished, then, navigation]);
 
+  function setText(email: string): void {
+    dispatch(typed({ email }));
+    // That a link is spent stays true whatever is typed.
+    if (problem !== 'badLink') dispatch(problemOutdated());
+  }
+
   async function send(email: string): Promise<void> {
     setSending(true);
     const sent = await dispatch(sendSignInLink(email));
     setSending(false);
-    if (sent && linkSentTo) toast(words.resent);
+    if (sent && step === 'sent') toast((t) => t('me.signIn.resent'));
   }
 
   const restart = (): void => void dispatch(signInRestarted());
-  const working = verifying || !!account;
-  const [title, message] = working
-    ? [words.verifying]
-    : link
-      ? [words.confirmTitle, words.confirm]
-      : linkSentTo
-        ? [words.sentTitle, words.sent(linkSentTo)]
-        : [words.askTitle, words.ask];
+  const working = verifying || step === 'done';
+  const form = { text, onChange: setText, busy: working, onSubmit: (email: string) => dispatch(finishSignIn(email)) };
 
   return (
-    <Screen title={words.title} onBack={navigation.goBack}>
+    <Screen title={t('me.signIn.title')} onBack={navigation.goBack}>
       <PoleStripe />
       <View aria-live="polite" style={styles.intro}>
         <Text variant="title" role="heading">
-          {title}
+          {step === 'done' || verifying ? t('me.signIn.verifying') : t(`me.signIn.${step}Title`)}
         </Text>
-        {message && <Text color="inkSoft">{message}</Text>}
+        {step !== 'done' && !verifying && (
+          <Text color="inkSoft">{t(`me.signIn.${step}`, { email: account?.email ?? linkSentTo ?? '' })}</Text>
+        )}
       </View>
-      {expired && <Notice tone="warn" message={words.expired} />}
-      {problem && <Notice tone="error" message={words.problem[problem]} />}
-      {link || working ? (
+      {expired && <Notice tone="warn" message={t('errors.unauthenticated')} />}
+      {problem && <Notice tone="error" message={t(`me.signIn.problem.${problem}`)} />}
+      {step === 'ask' && <EmailForm {...form} action={t('me.signIn.send')} busy={sending} onSubmit={send} />}
+      {step === 'sent' && (
         <>
-          <EmailForm
-            text={text}
-            onChange={setText}
-            action={words.finish}
-            busy={working}
-            onSubmit={(email) => dispatch(finishSignIn(email))}
+          <Button
+            icon="email-sync-outline"
+            label={t('me.signIn.resend')}
+            busy={sending}
+            onPress={() => send(linkSentTo!)}
           />
-          <Button kind="quiet" label={words.newLink} disabled={working} onPress={restart} />
+          <Button kind="quiet" label={t('me.signIn.change')} onPress={restart} />
         </>
-      ) : linkSentTo ? (
-        <>
-          <Button icon="email-sync-outline" label={words.resend} busy={sending} onPress={() => send(linkSentTo)} />
-          <Button kind="quiet" label={words.change} onPress={restart} />
-        </>
-      ) : (
-        <EmailForm text={text} onChange={setText} action={words.send} busy={sending} onSubmit={send} />
       )}
+      {step === 'confirm' && (
+        <>
+          <EmailForm {...form} action={t('me.signIn.finish')} />
+          <Button kind="quiet" label={t('me.signIn.newLink')} disabled={working} onPress={restart} />
+        </>
+      )}
+      {step === 'switch' && (
+        <>
+          {link && <EmailForm {...form} action={t('me.signIn.switchYes')} />}
+          <Button label={t('me.signIn.stay')} disabled={working} onPress={navigation.goBack} />
+        </>
+      )}
+      <View style={styles.links}>
+        <PageLinks />
+      </View>
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ intro: { gap: space.sm } });
+const styles = StyleSheet.create({ intro: { gap: space.sm }, links: { marginTop: 'auto' } });

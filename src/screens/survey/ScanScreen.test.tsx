@@ -105,10 +105,10 @@ test('a lost reply is retried without "Ticket already used", even after a restar
   const barcode = await newCode();
   loseNextReply('POST', /tickets$/);
   await scan(barcode);
-  await screen.findByText(/^The ticket was not added\. No connection/);
+  await screen.findByText(/^We do not know yet whether the ticket was added/);
   loseNextReply('POST', /tickets$/);
   await press('Try again');
-  await screen.findByText(/^The ticket was not added/);
+  await screen.findByText(/^We do not know yet whether the ticket was added/);
 
   await restartApp();
   await openTab('Survey');

@@ -1,21 +1,22 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { Screen, useDiscardGuard } from '../../components/ui';
 import type { RootScreenProps } from '../../navigators/routes';
-import { askToNotify } from '../../store/alerts/thunks';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectTypedBarcode, typed } from '../../store/session/typingSlice';
+import { selectPendingScans } from '../../store/visits/draftsSlice';
 import { useAnnouncement } from '../../utils/hooks/useAnnouncement';
-import { strings } from '../../utils/strings';
+import { useWords } from '../../utils/strings';
 import { CodeEntry } from './scan/CodeEntry';
 import { ConfirmTicket } from './scan/ConfirmTicket';
 import { Viewfinder } from './scan/Viewfinder';
 import { withAccount } from './withAccount';
 
-const words = strings.survey.scan;
-
 function Scan({ navigation, route }: RootScreenProps<'Scan'>): ReactElement {
   const dispatch = useAppDispatch();
-  const [barcode, setBarcode] = useState(route.params?.barcode ?? null);
+  const { t } = useWords();
+  // The route outlasts a change of account, and the scan that it names does not.
+  const kept = useAppSelector(selectPendingScans)[route.params?.barcode ?? ''];
+  const [barcode, setBarcode] = useState(kept?.scan.barcode ?? null);
   const text = useAppSelector(selectTypedBarcode);
   const setText = (typedText: string): void => void dispatch(typed({ barcode: typedText }));
   const [added, setAdded] = useState(false);
@@ -23,13 +24,10 @@ function Scan({ navigation, route }: RootScreenProps<'Scan'>): ReactElement {
   const [sentText, setSentText] = useState('');
   useDiscardGuard(text.trim() !== '', () => setText(''));
 
-  useAnnouncement(added ? words.added : undefined);
+  useAnnouncement(added ? t('survey.scan.added') : undefined);
   useEffect(() => {
-    if (!added) return;
-    if (navigation.isFocused()) navigation.goBack();
-    // Asked now, when the reason for it is plain.
-    void dispatch(askToNotify());
-  }, [added, dispatch, navigation]);
+    if (added && navigation.isFocused()) navigation.goBack();
+  }, [added, navigation]);
 
   if (barcode) {
     return (
@@ -50,7 +48,7 @@ function Scan({ navigation, route }: RootScreenProps<'Scan'>): ReactElement {
     );
   }
   return (
-    <Screen title={words.title} onBack={navigation.goBack}>
+    <Screen title={t('survey.scan.title')} onBack={navigation.goBack}>
       <Viewfinder
         onTicket={(scanned) => {
           setText('');
@@ -62,4 +60,4 @@ function Scan({ navigation, route }: RootScreenProps<'Scan'>): ReactElement {
   );
 }
 
-export const ScanScreen = withAccount(words.title, Scan);
+export const ScanScreen = withAccount('survey.scan.title', Scan);

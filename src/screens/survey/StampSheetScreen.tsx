@@ -1,78 +1,76 @@
-import { useRef, useState, type ReactElement } from 'react';
-import { StyleSheet, View, type ScrollView } from 'react-native';
-import { Perforation } from '../../components/survey/Perforation';
+import partition from 'lodash/partition';
+import { useEffect, useState, type ReactElement } from 'react';
 import { ResultReveal } from '../../components/survey/ResultReveal';
-import { StampGrid } from '../../components/survey/StampGrid';
-import { space, useTheme } from '../../components/theme';
-import { Card, Notice, RemoteView, Screen, Text } from '../../components/ui';
+import { SupportOffer } from '../../components/survey/SupportOffer';
+import { Button, Notice, RemoteView, Screen, Text } from '../../components/ui';
 import type { RootScreenProps } from '../../navigators/routes';
-import { useAppDispatch } from '../../store/hooks';
+import { selectChain } from '../../store/chain/slice';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { lateEditsSeen, selectLateEdits } from '../../store/visits/draftsSlice';
 import { useStampSheet, useUnseenResults } from '../../store/visits/hooks';
 import { resultsSeen } from '../../store/visits/slice';
-import { formatMonth } from '../../utils/format/visitTimes';
+import { describeTicket } from '../../utils/format/ticket';
 import { useAnnouncement } from '../../utils/hooks/useAnnouncement';
-import { strings } from '../../utils/strings';
+import { useWords } from '../../utils/strings';
+import { useActiveTickets } from './home/useActiveTickets';
 import { PastMonth } from './stamps/PastMonth';
-import { stampsIn } from './stamps/stampsIn';
+import { hasUnusedVoucher } from './stamps/sheet';
+import { ThisMonth } from './stamps/ThisMonth';
 import { withAccount } from './withAccount';
 
-const words = strings.survey.stamps;
-
 function StampSheet({ navigation, route }: RootScreenProps<'Stamps'>): ReactElement {
+  const words = useWords();
+  const { t } = words;
   const dispatch = useAppDispatch();
   const remote = useStampSheet();
-  const justEarned = route.params?.earned !== undefined;
-  useAnnouncement(justEarned ? words.earned : undefined);
+  const contact = useAppSelector((state) => selectChain(state)?.supportContact);
+  const tickets = useActiveTickets();
+  // The route outlasts a change of account, and the ticket does not.
+  const earned = tickets.remote.data?.find(({ id }) => id === route.params?.earned)?.id;
+  const next = earned ? tickets.open[0] : undefined;
+
+  const [editsCameLate] = useState(useAppSelector(selectLateEdits).includes(earned ?? ''));
+  useEffect(() => void (earned && dispatch(lateEditsSeen(earned))), [earned, dispatch]);
+  const news = editsCameLate ? t('survey.stamps.lateEdits') : earned && t('survey.stamps.earned');
+  useAnnouncement(news);
 
   // A result keeps its place of honour until the screen is left, though it counts as seen at once.
   const unseen = useUnseenResults().map(({ month }) => month);
   const [shown, setShown] = useState<string[]>([]);
-  const isNews = (month: string): boolean => unseen.includes(month) || shown.includes(month);
-
-  const { reducedMotion } = useTheme();
-  const scroll = useRef<ScrollView>(null);
-  const newsTop = useRef(0);
   const onShown = (month: string): void => {
     setShown((months) => [...months, month]);
     dispatch(resultsSeen([month]));
-    scroll.current?.scrollTo({ y: newsTop.current - space.xxl, animated: !reducedMotion });
   };
 
+  const footer = next && (
+    <Button
+      kind="primary"
+      label={t('survey.stamps.nextSurvey')}
+      spokenLabel={`${t('survey.stamps.nextSurvey')}, ${describeTicket(next, words)}`}
+      onPress={() => navigation.replace('SurveyGame', { ticketId: next.id })}
+    />
+  );
+
   return (
-    <Screen title={words.title} onBack={navigation.goBack} scrollRef={scroll}>
+    <Screen title={t('survey.stamps.title')} onBack={navigation.goBack} footer={footer}>
+      {!!news && <Notice tone={editsCameLate ? 'warn' : 'good'} message={news} />}
       <RemoteView remote={remote}>
         {(sheet) => {
-          const count = stampsIn(sheet, sheet.currentMonth);
-          const news = sheet.draws.filter(({ month }) => isNews(month));
-          const past = sheet.draws.filter(({ month }) => !isNews(month));
+          const [fresh, known] = partition(sheet.draws, ({ month }) => [...unseen, ...shown].includes(month));
+          const [toUse, past] = partition(known, hasUnusedVoucher);
           return (
             <>
-              {justEarned && <Notice tone="good" message={words.earned} />}
-              <Card>
-                <View style={styles.head}>
-                  <Text variant="heading" role="heading">
-                    {formatMonth(sheet.currentMonth)}
-                  </Text>
-                  <Text variant="heading" color="accent">
-                    {words.count(count)}
-                  </Text>
-                </View>
-                <StampGrid count={count} lastLands={justEarned} />
-                <Perforation />
-                <Text variant="caption" color="inkSoft" center>
-                  {count > 0 ? words.entered : words.notEntered}
-                </Text>
-              </Card>
-              {news.length > 0 && (
-                <View style={styles.news} onLayout={({ nativeEvent }) => (newsTop.current = nativeEvent.layout.y)}>
-                  {news.map((result) => (
-                    <ResultReveal key={result.month} result={result} onShown={() => onShown(result.month)} />
-                  ))}
-                </View>
-              )}
+              {fresh.map((result) => (
+                <ResultReveal key={result.month} result={result} onShown={() => onShown(result.month)} />
+              ))}
+              {toUse.map((result) => (
+                <PastMonth key={result.month} result={result} sheet={sheet} />
+              ))}
+              <ThisMonth sheet={sheet} lastLands={!!earned} />
+              {!!earned && route.params?.score === 'low' && <SupportOffer contact={contact} />}
               {past.length > 0 && (
                 <Text variant="heading" role="heading">
-                  {words.past}
+                  {t('survey.stamps.past')}
                 </Text>
               )}
               {past.map((result) => (
@@ -86,9 +84,4 @@ function StampSheet({ navigation, route }: RootScreenProps<'Stamps'>): ReactElem
   );
 }
 
-export const StampSheetScreen = withAccount(words.title, StampSheet);
-
-const styles = StyleSheet.create({
-  head: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: space.md },
-  news: { gap: space.lg },
-});
+export const StampSheetScreen = withAccount('survey.stamps.title', StampSheet);

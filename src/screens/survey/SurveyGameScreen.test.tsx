@@ -71,8 +71,9 @@ test('a survey whose reply was lost is sent again, and earns one stamp', async (
   await tapFaces([5, 5, 5, 5, 5]);
   loseNextReply('POST', /answers$/);
   await press(SUBMIT);
-  await screen.findByText(/^Not sent, but your answers are kept/);
+  await screen.findByText(/^We do not know yet whether your answers arrived\. They are kept/);
   await press(SUBMIT);
+  await screen.findByText('Stamp earned. Thank you!');
   expect(await screen.findByRole('img', { name: '1 stamp this month' })).toBeOnTheScreen();
 });
 

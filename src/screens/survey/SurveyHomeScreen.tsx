@@ -6,15 +6,14 @@ import { useRemote } from '../../store/api/useRemote';
 import { useAppSelector } from '../../store/hooks';
 import { selectAccount } from '../../store/session/slice';
 import { useCurrentDrawQuery } from '../../store/visits/endpoints';
-import { strings } from '../../utils/strings';
+import { useWords } from '../../utils/strings';
 import { ActiveTickets } from './home/ActiveTickets';
 import { HowItWorks } from './home/HowItWorks';
 import { StampSheetLink } from './home/StampSheetLink';
 import { useActiveTickets } from './home/useActiveTickets';
 
-const words = strings.survey;
-
 export function SurveyHomeScreen({ navigation }: TabScreenProps<'Survey'>): ReactElement {
+  const { t } = useWords();
   const account = useAppSelector(selectAccount);
   const draw = useRemote(useCurrentDrawQuery());
   const tickets = useActiveTickets();
@@ -22,13 +21,13 @@ export function SurveyHomeScreen({ navigation }: TabScreenProps<'Survey'>): Reac
   const scan = (): void => (account ? navigation.navigate('Scan') : navigation.navigate('SignIn', { then: 'Scan' }));
   return (
     <Screen
-      title={words.title}
-      footer={<Button kind={scanKind} icon="barcode-scan" label={words.home.scan} onPress={scan} />}
+      title={t('survey.title')}
+      footer={<Button kind={scanKind} icon="barcode-scan" label={t('survey.home.scan')} onPress={scan} />}
     >
       {account === undefined && <Loading />}
       {account === null && (
-        <HowItWorks title={words.locked.title}>
-          <Button icon="lock-outline" label={strings.me.signIn.title} onPress={() => navigation.navigate('SignIn')} />
+        <HowItWorks title={t('survey.locked.title')}>
+          <Button icon="lock-outline" label={t('me.signIn.title')} onPress={() => navigation.navigate('SignIn')} />
         </HowItWorks>
       )}
       {account && (
@@ -37,7 +36,7 @@ export function SurveyHomeScreen({ navigation }: TabScreenProps<'Survey'>): Reac
           <StampSheetLink onPress={() => navigation.navigate('Stamps')} />
         </>
       )}
-      <RemoteView remote={draw} offlineTitle={words.draw.offline} hideAge>
+      <RemoteView remote={draw} offlineTitle={t('survey.draw.offline')} hideAge>
         {(current) => <DrawDetails draw={current} />}
       </RemoteView>
     </Screen>

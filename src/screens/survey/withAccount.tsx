@@ -3,6 +3,7 @@ import { SignInPrompt } from '../../components/survey/SignInPrompt';
 import { Loading, Screen } from '../../components/ui';
 import { useAppSelector } from '../../store/hooks';
 import { selectAccount } from '../../store/session/slice';
+import { useWords } from '../../utils/strings';
 
 interface PushedScreenProps {
   navigation: { goBack(): void; navigate(screen: 'SignIn'): void };
@@ -10,14 +11,15 @@ interface PushedScreenProps {
 
 /** Locks a pushed screen while nobody is signed in, however it was reached. */
 export function withAccount<Props extends PushedScreenProps>(
-  title: string,
+  title: 'survey.scan.title' | 'survey.game.title' | 'survey.stamps.title',
   Unlocked: ComponentType<Props>,
 ): ComponentType<Props> {
   return function Locked(props: Props): ReactElement {
+    const { t } = useWords();
     const account = useAppSelector(selectAccount);
     if (account) return <Unlocked key={account.uid} {...props} />;
     return (
-      <Screen title={title} onBack={props.navigation.goBack}>
+      <Screen title={t(title)} onBack={props.navigation.goBack}>
         {account === null ? <SignInPrompt onSignIn={() => props.navigation.navigate('SignIn')} /> : <Loading />}
       </Screen>
     );

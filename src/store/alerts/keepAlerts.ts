@@ -1,18 +1,18 @@
-import { shallowEqual } from 'react-redux';
-import { planReminder } from '#domain/reminder';
 import { ticketStateAt } from '#domain/ticketState';
 import { watchForeground } from '../../utils/device/foreground';
 import { notifications } from '../../utils/device/notifications/notifications';
 import { describeTicket } from '../../utils/format/ticket';
 import { oneAtATime } from '../../utils/oneAtATime';
 import { crashReporter } from '../../utils/services/crashReporter';
-import { strings } from '../../utils/strings';
+import { currentWords } from '../../utils/strings';
 import { serverNow } from '../clock/serverNow';
 import { selectClockOffset } from '../clock/slice';
-import { reminderPlanned, selectPlannedReminder, selectSettings } from '../settings/slice';
+import { languageApplied } from '../language/followLanguage';
+import { selectSettings } from '../settings/slice';
 import type { AppThunk, BackgroundTask, RootState } from '../types';
 import { selectTicketsCopy } from '../visits/slice';
-import { REMINDER_ID, surveyAlertId, ticketIdOf } from './ids';
+import { surveyAlertId, ticketIdOf } from './ids';
+import { setReminder } from './setReminder';
 import { permissionFound, selectAlertPermission, selectAlertsBlocked } from './slice';
 
 function setSurveyAlerts(clockLeadMs: number): AppThunk<Promise<void>> {
@@ -27,41 +27,19 @@ function setSurveyAlerts(clockLeadMs: number): AppThunk<Promise<void>> {
     await notifications.cancel([...scheduled, ...showing].filter((id) => ticketIdOf(id) && !wanted.includes(id)));
     if (selectAlertsBlocked(state)) return;
 
-    const words = strings.survey.alert;
+    const words = currentWords();
     for (const ticket of active) {
       const id = surveyAlertId(ticket.id);
       // An open survey's alert has fired, unless it is still scheduled because a clock was changed.
       if (ticketStateAt(ticket, now) === 'open' && !scheduled.includes(id)) continue;
       await notifications.schedule({
         id,
-        channel: { id: 'surveys', name: words.channel },
-        title: words.title,
-        body: words.body(describeTicket(ticket)),
+        channel: 'surveys',
+        title: words.t('survey.alert.title'),
+        body: words.t('survey.alert.body', { ticket: describeTicket(ticket, words) }),
         at: Date.parse(ticket.opensAt) - selectClockOffset(state) + clockLeadMs,
       });
     }
-  };
-}
-
-function setReminder(clockLeadMs: number): AppThunk<Promise<void>> {
-  return async (dispatch, getState) => {
-    const now = Date.now() + clockLeadMs;
-    const { reminderOn, lastCutAt, cutIntervalDays } = selectSettings(getState());
-    const previous = selectPlannedReminder(getState());
-    const plan = reminderOn && lastCutAt ? planReminder({ lastCutAt, cutIntervalDays }, now, previous) : null;
-    if (plan && plan.firesAt <= now) return;
-
-    // A reminder that could not be shown is not recorded, so that it is still owed once permission is given.
-    const next = selectAlertsBlocked(getState()) ? null : plan;
-    const changed = !shallowEqual(next, previous);
-    if (changed || !next) await notifications.cancel([REMINDER_ID]);
-    if (next) {
-      // Also when unchanged: Android drops an app's alarms when it is force-stopped.
-      const { channel, title, body } = strings.me.reminder;
-      const at = next.firesAt;
-      await notifications.schedule({ id: REMINDER_ID, channel: { id: 'reminders', name: channel }, title, body, at });
-    }
-    if (changed) dispatch(reminderPlanned(next));
   };
 }
 
@@ -72,15 +50,18 @@ const INPUTS: ((state: RootState) => unknown)[] = [
   selectAlertPermission,
 ];
 
-/** Makes the device's notifications match the tickets and the settings, whenever either or a clock changes. */
+/** Makes the device's notifications match the tickets and the settings, whenever they, a clock or the language change. */
 export const keepAlerts: BackgroundTask = ({ dispatch, getState, listen }) => {
   const update = oneAtATime(async () => {
+    const { t } = currentWords();
+    await notifications.nameChannels({ surveys: t('survey.alert.channel'), reminders: t('me.reminder.channel') });
     dispatch(permissionFound(await notifications.permission()));
     const clockLeadMs = notifications.alignClock(selectClockOffset(getState()));
-    await Promise.all([dispatch(setSurveyAlerts(clockLeadMs)), dispatch(setReminder(clockLeadMs))]);
+    await Promise.all([dispatch(setSurveyAlerts(clockLeadMs)), dispatch(setReminder())]);
   }, crashReporter.report);
 
   update();
   listen({ predicate: (_action, now, before) => INPUTS.some((input) => input(now) !== input(before)), effect: update });
+  listen({ actionCreator: languageApplied, effect: update });
   return watchForeground((inFront) => inFront && update());
 };

@@ -1,8 +1,7 @@
 import { fetchBaseQuery, type BaseQueryApi, type FetchBaseQueryError } from '@reduxjs/toolkit/query';
 import queryString from 'query-string';
-import type { ErrorReply } from '#domain/api/common';
+import { failureOfReply, type Failure } from '#domain/api/failure';
 import { SERVER_TIME_HEADER } from '#domain/time';
-import type { ApiFailure } from '../../utils/apiFailure';
 import { appConfig } from '../../utils/services/config';
 import { serverClockHeard } from '../clock/slice';
 
@@ -17,20 +16,18 @@ export interface ApiRequest {
   headers?: Record<string, string>;
 }
 
-export type ApiResult = { data: unknown; error?: undefined } | { error: ApiFailure; data?: undefined };
+export type ApiResult = { data: unknown; error?: undefined } | { error: Failure; data?: undefined };
 
 const fetchJson = fetchBaseQuery({
   timeout: TIMEOUT_MS,
   paramsSerializer: (params) => queryString.stringify(params, { skipNull: true, skipEmptyString: true }),
 });
 
-function failureOf(error: FetchBaseQueryError, wasAborted: boolean): ApiFailure {
+function failureOf(error: FetchBaseQueryError, wasAborted: boolean): Failure {
   // React Native's AbortController drops the reason, so on a phone a timeout looks like any other failed fetch.
   if (error.status === 'FETCH_ERROR') return { kind: wasAborted ? 'timeout' : 'offline' };
   if (error.status === 'TIMEOUT_ERROR') return { kind: 'timeout' };
-  const reason = (error.data as Partial<ErrorReply> | null)?.error;
-  if (typeof error.status !== 'number' || error.status >= 500 || !reason?.code) return { kind: 'broken' };
-  return { kind: 'refused', status: error.status, code: reason.code, message: reason.message };
+  return typeof error.status === 'number' ? failureOfReply(error.status, error.data) : { kind: 'broken' };
 }
 
 /** One round trip, which also sets the app's idea of the server's clock. */

@@ -1,4 +1,4 @@
-import { toFailure } from '../../utils/apiFailure';
+import { toFailure } from '#domain/api/failure';
 import type { Remote } from '../../utils/remote';
 import { useAppSelector } from '../hooks';
 import { selectOnline } from '../network/slice';

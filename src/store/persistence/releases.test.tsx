@@ -1,9 +1,12 @@
 import { fileURLToPath } from 'node:url';
 import { screen } from '@testing-library/react-native';
-import { launchApp, openTab, press } from '../../../test/app';
+import { launchApp, meanwhile, openTab, press } from '../../../test/app';
 import { amountOf, editChart } from '../../../test/app/charts';
 import { imagedReleases, restoreDeviceImage, THIS_RELEASE } from '../../../test/app/deviceImage';
+import { storage } from '../../../test/device/asyncStorage';
+import { tray } from '../../../test/device/notifee';
 import { cornersPicture, pictureDifference, SAME_PICTURE } from '../../../test/pictures';
+import { cycleOf } from '../../utils/reminder';
 
 test('there is an image of this release; `npm run fixture:device` makes it', () => {
   expect(imagedReleases()).toContain(THIS_RELEASE);
@@ -26,7 +29,9 @@ describe.each(imagedReleases())('a phone that was used with release %s', (releas
     expect(['Fringe', 'Sides', 'Top', 'Back'].map(amountOf)).toEqual([20, 40, 60, 80]);
     expect(screen.getByLabelText('Note for the stylist')).toHaveDisplayValue('耳は出して ✂️');
     const photo = fileURLToPath((await screen.findByLabelText('Chart photo')).props.source.uri);
-    expect(await pictureDifference(photo, await cornersPicture())).toBeLessThan(SAME_PICTURE);
+    expect(await meanwhile(cornersPicture().then((picture) => pictureDifference(photo, picture)))).toBeLessThan(
+      SAME_PICTURE,
+    );
   });
 
   test('has its settings', async () => {
@@ -50,4 +55,15 @@ describe.each(imagedReleases())('a phone that was used with release %s', (releas
     await openTab('Map');
     expect(await screen.findByRole('button', { name: /Dogenzaka/ })).toHaveTextContent(/7\s*waiting/);
   });
+});
+
+test('a reminder and an unsent scan of release 1.0.0 keep their time and key', async () => {
+  restoreDeviceImage('1.0.0');
+  const { reminder } = storage.get('settings');
+  const scan = { scan: { barcode: 'SB01-20310610-9003', forChild: false }, key: 'first-try', at: Date.now() };
+  storage.put('visitDrafts', { surveys: {}, scans: { [scan.scan.barcode]: scan } });
+  tray.permission = 'granted';
+  const { settings, visitDrafts } = (await launchApp()).getState();
+  expect(settings.reminder).toEqual({ cycle: cycleOf(reminder), firesAt: reminder.firesAt });
+  expect(visitDrafts.scans[scan.scan.barcode]).toMatchObject({ ...scan, setback: { fate: 'unconfirmed' } });
 });

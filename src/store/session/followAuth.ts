@@ -1,26 +1,39 @@
-import { toFailure } from '../../utils/apiFailure';
 import { auth, type Account } from '../../utils/services/auth';
 import { push } from '../../utils/services/push/push';
+import { api } from '../api/api';
 import { isUnauthorized } from '../api/baseQuery';
 import type { BackgroundTask } from '../types';
-import { accountLeft, foundSignedOut, linkArrived, selectSession, signedIn, tokenRefused } from './slice';
-import { deleteAccount, finishSignIn } from './thunks';
+import {
+  accountEntered,
+  accountLeft,
+  foundSignedOut,
+  linkArrived,
+  problemOutdated,
+  selectSession,
+  signedIn,
+  tokenRefused,
+} from './slice';
+import { clearAccount, deleteAccount, finishSignIn } from './thunks';
 
 export const followAuth: BackgroundTask = ({ dispatch, getState, listen }) => {
   const session = (): ReturnType<typeof selectSession> => selectSession(getState());
   let stopLinks: (() => void) | undefined;
 
   function onLink(link: string): void {
-    const { account, verifying, linkSentTo } = session();
+    const { account, verifying, linkSentTo, usedLink } = session();
     // A link often arrives twice, and its second use would be refused.
-    if (account || verifying) return;
+    if (verifying || link === usedLink) return;
     dispatch(linkArrived(link));
-    if (linkSentTo) void dispatch(finishSignIn(linkSentTo));
+    if (linkSentTo && !account) void dispatch(finishSignIn(linkSentTo));
   }
 
   function onAccount(account: Account | null): void {
-    const { ownerUid } = session();
-    if (ownerUid && ownerUid !== account?.uid) dispatch(accountLeft('elsewhere'));
+    const { ownerUid, signingOut, deleting } = session();
+    if (ownerUid && ownerUid !== account?.uid) {
+      const reason = signingOut ? 'signedOut' : deleting && !account ? 'deleted' : 'forced';
+      dispatch(clearAccount({ uid: ownerUid, reason }));
+    }
+    if (account && account.uid !== ownerUid) dispatch(accountEntered(account.uid));
     if (!account) dispatch(foundSignedOut());
     else if (account.uid !== session().account?.uid) dispatch(signedIn(account));
     // What to do with the link that started the app depends on who is signed in.
@@ -29,23 +42,23 @@ export const followAuth: BackgroundTask = ({ dispatch, getState, listen }) => {
 
   listen({
     actionCreator: tokenRefused,
-    effect: async (_action, { unsubscribe, subscribe }) => {
+    effect: async ({ payload: uid }, { unsubscribe, subscribe }) => {
       // A half-deleted account is refused everywhere but at deletion, and signing out would leave it that way.
       const { deleting } = session();
       if (deleting) {
         unsubscribe();
-        const failure = await dispatch(deleteAccount()).then(() => undefined, toFailure);
-        subscribe();
-        if (!isUnauthorized(failure)) return;
+        const setback = await dispatch(deleteAccount(uid)).finally(subscribe);
+        if (!isUnauthorized(setback?.failure)) return;
       }
-      dispatch(accountLeft(deleting ? 'signedOut' : 'expired'));
-      await auth.signOut();
+      dispatch(clearAccount({ uid, reason: deleting ? 'deleted' : 'forced' }));
+      await auth.signOut(uid);
     },
   });
 
+  listen({ actionCreator: accountLeft, effect: () => push.revokeToken() });
   listen({
-    predicate: (_action, now, before) => !!selectSession(before).ownerUid && !selectSession(now).ownerUid,
-    effect: () => push.revokeToken(),
+    actionCreator: api.internalActions.onOnline,
+    effect: () => void (session().problem === 'offline' && dispatch(problemOutdated())),
   });
 
   const stopAuth = auth.watch(onAccount);

@@ -11,10 +11,13 @@ export interface SessionState {
   linkSentTo: string | null;
   /** A link that has arrived and is not yet used. */
   link: string | null;
+  /** The link that signed the account in. It often arrives again, also at a later launch. */
+  usedLink: string | null;
   verifying: boolean;
   problem: AuthProblem | null;
-  /** The server stopped accepting the account. */
+  /** The last account did not leave by its own choice. */
   expired: boolean;
+  signingOut: boolean;
   /** Deletion was asked for and may be half done. */
   deleting: boolean;
 }
@@ -24,17 +27,28 @@ const initialState: SessionState = {
   ownerUid: null,
   linkSentTo: null,
   link: null,
+  usedLink: null,
   verifying: false,
   problem: null,
   expired: false,
+  signingOut: false,
   deleting: false,
 };
 
-/** Every slice that holds the account's data clears it on this. */
-export const accountLeft = createAction<'signedOut' | 'expired' | 'elsewhere'>('session/accountLeft');
+export interface Departure {
+  uid: string;
+  /** `forced` is any leaving that the customer was not asked about, such as by a refused token or another's link. */
+  reason: 'signedOut' | 'deleted' | 'forced';
+}
 
-/** The server answered 401 to a fresh token. */
-export const tokenRefused = createAction('session/tokenRefused');
+/** Every slice that holds the account's data clears it on this. After a forced leaving, unsent work is set by. */
+export const accountLeft = createAction<Departure>('session/accountLeft');
+
+/** The device has become this uid's, and what was set by for it comes back. A launch while signed in is not this. */
+export const accountEntered = createAction<string>('session/accountEntered');
+
+/** The server answered 401 to a fresh token of this uid. */
+export const tokenRefused = createAction<string>('session/tokenRefused');
 
 const sessionSlice = createSlice({
   name: 'session',
@@ -44,6 +58,7 @@ const sessionSlice = createSlice({
       ...initialState,
       account,
       ownerUid: account.uid,
+      usedLink: state.link ?? state.usedLink,
       deleting: state.deleting,
     }),
     foundSignedOut(state) {
@@ -58,13 +73,26 @@ const sessionSlice = createSlice({
     verifyingStarted(state) {
       Object.assign(state, { verifying: true, problem: null });
     },
+    linkUsed(state, { payload: link }: PayloadAction<string>) {
+      Object.assign(state, { link: null, usedLink: link, verifying: false });
+    },
     signInFailed(state, { payload: problem }: PayloadAction<AuthProblem>) {
-      if (state.account) return;
+      if (state.account && !state.verifying) return;
       Object.assign(state, { verifying: false, problem });
-      if (problem === 'badLink') Object.assign(state, { link: null, linkSentTo: null });
+      // The address stays, since a newer link to it may be waiting in the same mailbox.
+      if (problem === 'badLink') state.link = null;
+    },
+    problemOutdated(state) {
+      state.problem = null;
     },
     signInRestarted(state) {
       Object.assign(state, { linkSentTo: null, link: null, problem: null });
+    },
+    signInLeft(state) {
+      if (!state.verifying) Object.assign(state, { link: null, problem: null });
+    },
+    signingOutChanged(state, { payload }: PayloadAction<boolean>) {
+      state.signingOut = payload;
     },
     deletionStarted(state) {
       state.deleting = true;
@@ -74,14 +102,17 @@ const sessionSlice = createSlice({
     },
   },
   extraReducers: (builder) =>
-    builder.addCase(accountLeft, (_state, { payload: reason }) => ({
+    builder.addCase(accountLeft, ({ link, verifying }, { payload: { reason } }) => ({
       ...initialState,
       account: null,
-      expired: reason === 'expired',
+      link,
+      verifying,
+      expired: reason === 'forced',
     })),
   selectors: {
     selectSession: (state) => state,
     selectAccount: (state) => state.account,
+    selectOwnerUid: (state) => state.ownerUid,
   },
 });
 
@@ -91,18 +122,22 @@ export const {
   linkSent,
   linkArrived,
   verifyingStarted,
+  linkUsed,
   signInFailed,
+  problemOutdated,
   signInRestarted,
+  signInLeft,
+  signingOutChanged,
   deletionStarted,
   accountFoundWhole,
 } = sessionSlice.actions;
-export const { selectSession, selectAccount } = sessionSlice.selectors;
+export const { selectSession, selectAccount, selectOwnerUid } = sessionSlice.selectors;
 
 const isTextOrNull = (value: unknown): boolean => value === null || typeof value === 'string';
 
 export const storedSession = storedSlice(sessionSlice.reducer, {
-  fields: ['ownerUid', 'linkSentTo', 'deleting'],
-  migrations: [],
-  isValid: (data) => isTextOrNull(data.ownerUid) && isTextOrNull(data.linkSentTo),
+  fields: ['ownerUid', 'linkSentTo', 'usedLink', 'deleting'],
+  migrations: [(data) => ({ ...data, usedLink: null })],
+  isValid: ({ ownerUid, linkSentTo, usedLink }) => [ownerUid, linkSentTo, usedLink].every(isTextOrNull),
   disposable: true,
 });

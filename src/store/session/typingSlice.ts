@@ -1,26 +1,38 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { accountLeft, signedIn } from './slice';
+import { setBy, type SetBy } from './setBy';
+import { accountEntered, accountLeft, signedIn } from './slice';
 
-interface TypingState {
+interface Typing {
   email: string | null;
   barcode: string;
   /** The edited fields of the Me form. */
   settings: Record<string, unknown>;
 }
 
-const initialState: TypingState = { email: null, barcode: '', settings: {} };
+interface TypingState extends Typing {
+  setBy: SetBy<Pick<Typing, 'settings'>>;
+}
+
+const initialState: TypingState = { email: null, barcode: '', settings: {}, setBy: {} };
 
 /** What has been entered and not yet sent. It is kept here because every screen mounts anew after an error. */
 export const typingSlice = createSlice({
   name: 'typing',
   initialState,
   reducers: {
-    typed: (state, { payload }: PayloadAction<Partial<TypingState>>) => ({ ...state, ...payload }),
+    typed: (state, { payload }: PayloadAction<Partial<Typing>>) => ({ ...state, ...payload }),
   },
   extraReducers: (builder) =>
     builder
       .addCase(signedIn, (state) => ({ ...state, email: null }))
-      .addCase(accountLeft, (state, { payload: reason }) => (reason === 'signedOut' ? initialState : state)),
+      .addCase(accountEntered, (state, { payload: uid }) => {
+        state.settings = { ...state.setBy[uid]?.settings, ...state.settings };
+        delete state.setBy[uid];
+      })
+      .addCase(accountLeft, (state, { payload }) => ({
+        ...initialState,
+        setBy: setBy(state.setBy, payload, { settings: state.settings }),
+      })),
   selectors: {
     selectTypedEmail: (state) => state.email,
     selectTypedBarcode: (state) => state.barcode,

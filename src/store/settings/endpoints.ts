@@ -20,6 +20,3 @@ export const profileApi = api.injectEndpoints({
 });
 
 export const { useLazySearchStationsQuery } = profileApi;
-
-/** Keeps a reply out of RTK Query's cache, where it would outlast a sign-out. */
-export const UNTRACKED = { track: false };

@@ -1,4 +1,5 @@
 import type { CurrentDraw, DrawResultList } from '#domain/api/draws';
+import { refusalOf } from '#domain/api/failure';
 import type { AnswerInput, AnswerReply, ScanInput, StampList, Ticket, TicketList } from '#domain/api/tickets';
 import { api } from '../api/api';
 import { NEEDS_ACCOUNT } from '../api/baseQuery';
@@ -6,9 +7,9 @@ import { NEEDS_ACCOUNT } from '../api/baseQuery';
 export type StampSheet = StampList & DrawResultList;
 
 // The account's queries take its uid, so that the next account never sees their cache.
-export const visitsApi = api.enhanceEndpoints({ addTagTypes: ['Tickets', 'Stamps'] }).injectEndpoints({
+export const visitsApi = api.enhanceEndpoints({ addTagTypes: ['Tickets', 'Stamps', 'Month'] }).injectEndpoints({
   endpoints: (build) => ({
-    currentDraw: build.query<CurrentDraw, void>({ query: () => ({ url: '/draws/current' }) }),
+    currentDraw: build.query<CurrentDraw, void>({ query: () => ({ url: '/draws/current' }), providesTags: ['Month'] }),
 
     tickets: build.query<Ticket[], string>({
       query: () => ({ url: '/tickets' }),
@@ -24,23 +25,25 @@ export const visitsApi = api.enhanceEndpoints({ addTagTypes: ['Tickets', 'Stamps
         const error = stamps.error ?? draws.error;
         return error ? { error } : { data: { ...(stamps.data as StampList), ...(draws.data as DrawResultList) } };
       },
-      providesTags: ['Stamps'],
+      providesTags: ['Stamps', 'Month'],
       keepUnusedDataFor: 0,
       extraOptions: NEEDS_ACCOUNT,
     }),
 
     scanTicket: build.mutation<Ticket, { scan: ScanInput; key: string }>({
       query: ({ scan, key }) => ({ url: '/tickets', method: 'POST', body: scan, headers: { 'Idempotency-Key': key } }),
-      invalidatesTags: (ticket) => (ticket ? ['Tickets'] : []),
+      invalidatesTags: (ticket, error) => (ticket || refusalOf(error, 'key_reused') ? ['Tickets'] : []),
       extraOptions: NEEDS_ACCOUNT,
     }),
 
-    /** The stamp is null when an earlier try was accepted and its reply was lost. */
-    answerSurvey: build.mutation<{ stamp: AnswerReply['stamp'] | null }, { ticketId: string; answer: AnswerInput }>({
+    /** An earlier try that was accepted counts as success. `sameAnswers` is false if it carried other answers. */
+    answerSurvey: build.mutation<AnswerReply & { sameAnswers: boolean }, { ticketId: string; answer: AnswerInput }>({
       async queryFn({ ticketId, answer }, _context, _options, send) {
         const { data, error } = await send({ url: `/tickets/${ticketId}/answers`, method: 'POST', body: answer });
-        if (error?.kind === 'refused' && error.code === 'already_answered') return { data: { stamp: null } };
-        return error ? { error } : { data: data as AnswerReply };
+        const first = refusalOf(error, 'already_answered')?.values;
+        if (first)
+          return { data: { stamp: { id: first.stampId, month: first.month }, sameAnswers: first.sameAnswers } };
+        return error ? { error } : { data: { ...(data as AnswerReply), sameAnswers: true } };
       },
       invalidatesTags: (_reply, error) => (!error || error.kind === 'refused' ? ['Tickets', 'Stamps'] : []),
       extraOptions: NEEDS_ACCOUNT,
@@ -48,4 +51,4 @@ export const visitsApi = api.enhanceEndpoints({ addTagTypes: ['Tickets', 'Stamps
   }),
 });
 
-export const { useCurrentDrawQuery, useTicketsQuery, useStampSheetQuery, useAnswerSurveyMutation } = visitsApi;
+export const { useCurrentDrawQuery, useTicketsQuery, useStampSheetQuery } = visitsApi;

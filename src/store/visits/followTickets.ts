@@ -1,6 +1,13 @@
+import { isAnyOf } from '@reduxjs/toolkit';
+import { SECOND_MS } from '#domain/time';
 import { selectAccount } from '../session/slice';
+import { syncRequested } from '../settings/syncProfile';
 import type { BackgroundTask } from '../types';
+import { scanSetBack, selectSurveyDrafts, surveySetBack } from './draftsSlice';
 import { visitsApi } from './endpoints';
+import { submitSurvey } from './thunks';
+
+export const FIND_OUT_AFTER_MS = 10 * SECOND_MS;
 
 /** Keeps the tickets current on every screen, because the survey alerts are set from them. */
 export const followTickets: BackgroundTask = ({ dispatch, getState, listen }) => {
@@ -10,7 +17,28 @@ export const followTickets: BackgroundTask = ({ dispatch, getState, listen }) =>
     effect: () => {
       subscription?.unsubscribe();
       const uid = selectAccount(getState())?.uid;
-      subscription = uid ? dispatch(visitsApi.endpoints.tickets.initiate(uid)) : undefined;
+      const fetching = uid && visitsApi.endpoints.tickets.initiate(uid, { forceRefetch: true });
+      subscription = fetching ? dispatch(fetching) : undefined;
+    },
+  });
+
+  // A ticket whose reply was lost needs its alert even if the customer never tries again.
+  listen({
+    predicate: (action) => isAnyOf(scanSetBack, surveySetBack)(action) && action.payload.setback.fate === 'unconfirmed',
+    effect: async (_action, { cancelActiveListeners, delay }) => {
+      cancelActiveListeners();
+      await delay(FIND_OUT_AFTER_MS);
+      dispatch(visitsApi.util.invalidateTags(['Tickets']));
+      dispatch(syncRequested());
+    },
+  });
+
+  // Sending to an answered ticket changes nothing, and its reply says whether the draft is what had arrived.
+  listen({
+    matcher: visitsApi.endpoints.tickets.matchFulfilled,
+    effect: ({ payload: tickets }) => {
+      const drafts = selectSurveyDrafts(getState());
+      for (const { id, state } of tickets) if (state === 'answered' && id in drafts) void dispatch(submitSurvey(id));
     },
   });
 };

@@ -1,6 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Ticket } from '#domain/api/tickets';
-import { storedSlice } from '../persistence/storedSlice';
+import { parseBarcode } from '#domain/barcode';
+import { storedSlice, type StoredData } from '../persistence/storedSlice';
 import { accountLeft } from '../session/slice';
 import { visitsApi, type StampSheet } from './endpoints';
 
@@ -13,11 +14,21 @@ interface Copy<Data> {
 interface VisitsState {
   tickets: Copy<Ticket[]> | null;
   sheet: Copy<StampSheet> | null;
+  /** Whether the latest read set out before a write was accepted. Its reply would undo that write on screen. */
+  overtaken: { tickets: boolean; sheet: boolean };
   /** The months whose result has had its moment on this device. */
   seenResults: string[];
+  /** The ids of tickets that the customer knows to have expired. */
+  seenExpiries: string[];
 }
 
-const initialState: VisitsState = { tickets: null, sheet: null, seenResults: [] };
+const initialState: VisitsState = {
+  tickets: null,
+  sheet: null,
+  overtaken: { tickets: false, sheet: false },
+  seenResults: [],
+  seenExpiries: [],
+};
 
 const { tickets, stampSheet, scanTicket, answerSurvey } = visitsApi.endpoints;
 
@@ -28,45 +39,62 @@ const visitsSlice = createSlice({
     resultsSeen(state, { payload: months }: PayloadAction<string[]>) {
       state.seenResults = [...new Set([...state.seenResults, ...months])];
     },
+    expirySeen(state, { payload: ticketId }: PayloadAction<string>) {
+      state.seenExpiries.push(ticketId);
+    },
   },
   extraReducers: (builder) =>
     builder
       .addCase(accountLeft, () => initialState)
+      .addMatcher(tickets.matchPending, (state) => void (state.overtaken.tickets = false))
+      .addMatcher(stampSheet.matchPending, (state) => void (state.overtaken.sheet = false))
       .addMatcher(tickets.matchFulfilled, (state, { payload, meta }) => {
-        state.tickets = { data: payload, loadedAt: meta.fulfilledTimeStamp };
+        if (!state.overtaken.tickets) state.tickets = { data: payload, loadedAt: meta.fulfilledTimeStamp };
       })
       .addMatcher(stampSheet.matchFulfilled, (state, { payload, meta }) => {
-        state.sheet = { data: payload, loadedAt: meta.fulfilledTimeStamp };
+        if (!state.overtaken.sheet) state.sheet = { data: payload, loadedAt: meta.fulfilledTimeStamp };
       })
       .addMatcher(scanTicket.matchFulfilled, (state, { payload: ticket, meta }) => {
         const others = state.tickets?.data.filter(({ id }) => id !== ticket.id) ?? [];
         state.tickets = { data: [ticket, ...others], loadedAt: meta.fulfilledTimeStamp };
+        state.overtaken.tickets = true;
       })
       .addMatcher(answerSurvey.matchFulfilled, (state, { payload: { stamp }, meta }) => {
+        state.overtaken = { tickets: true, sheet: true };
         const ticket = state.tickets?.data.find(({ id }) => id === meta.arg.originalArgs.ticketId);
         if (ticket) ticket.state = 'answered';
         const sheet = state.sheet?.data;
-        if (!stamp || !sheet || sheet.stamps.some(({ id }) => id === stamp.id)) return;
+        if (!sheet || sheet.stamps.some(({ id }) => id === stamp.id)) return;
         sheet.stamps.push({ ...stamp, createdAt: new Date(meta.fulfilledTimeStamp).toISOString() });
-        sheet.currentMonth = stamp.month;
+        if (stamp.month > sheet.currentMonth) sheet.currentMonth = stamp.month;
       }),
   selectors: {
     selectTicketsCopy: (state) => state.tickets,
     selectSheetCopy: (state) => state.sheet,
     selectSeenResults: (state) => state.seenResults,
+    selectSeenExpiries: (state) => state.seenExpiries,
   },
 });
 
-export const { resultsSeen } = visitsSlice.actions;
-export const { selectTicketsCopy, selectSheetCopy, selectSeenResults } = visitsSlice.selectors;
+export const { resultsSeen, expirySeen } = visitsSlice.actions;
+export const { selectTicketsCopy, selectSheetCopy, selectSeenResults, selectSeenExpiries } = visitsSlice.selectors;
+
+function fromVersion1(data: StoredData): StoredData {
+  const copy = data.tickets as VisitsState['tickets'];
+  const withParts = (ticket: Ticket): Ticket => {
+    const { date, number } = parseBarcode(ticket.barcode)!;
+    return { ...ticket, date, number, verified: false, storeTranslations: {} };
+  };
+  return { ...data, tickets: copy && { ...copy, data: copy.data.map(withParts) }, seenExpiries: [] };
+}
 
 export const storedVisits = storedSlice(visitsSlice.reducer, {
-  fields: ['tickets', 'sheet', 'seenResults'],
-  migrations: [],
+  fields: ['tickets', 'sheet', 'seenResults', 'seenExpiries'],
+  migrations: [fromVersion1],
   isValid(data) {
-    const { tickets, sheet, seenResults } = data as unknown as VisitsState;
+    const { tickets, sheet, seenResults, seenExpiries } = data as unknown as VisitsState;
     const sheetLists = sheet ? [sheet.data.stamps, sheet.data.draws] : [];
-    return [seenResults, tickets ? tickets.data : [], ...sheetLists].every(Array.isArray);
+    return [seenResults, seenExpiries, tickets ? tickets.data : [], ...sheetLists].every(Array.isArray);
   },
   disposable: true,
 });

@@ -1,15 +1,43 @@
-import type { ScanInput, Ticket } from '#domain/api/tickets';
+import type { ScanInput } from '#domain/api/tickets';
 import { newId } from '../../utils/newId';
-import { UNTRACKED } from '../settings/endpoints';
+import { UNTRACKED } from '../api/baseQuery';
+import { deliver, type Setback } from '../api/deliver';
+import { serverNow } from '../clock/serverNow';
 import type { AppThunk } from '../types';
-import { scanAttempted, selectUnsentScans } from './draftsSlice';
+import {
+  answerIn,
+  scanSent,
+  scanSetBack,
+  selectIsSending,
+  selectPendingScans,
+  selectSurveyDrafts,
+  surveySent,
+  surveySetBack,
+} from './draftsSlice';
 import { visitsApi } from './endpoints';
 
-/** Rejects with an `ApiFailure`. Until the server answers for a barcode, every try of it counts as the same scan. */
-export function scanTicket(scan: ScanInput): AppThunk<Promise<Ticket>> {
-  return (dispatch, getState) => {
-    const key = selectUnsentScans(getState())[scan.barcode]?.key ?? newId();
-    dispatch(scanAttempted({ scan, key, at: Date.now() }));
-    return dispatch(visitsApi.endpoints.scanTicket.initiate({ scan, key }, UNTRACKED)).unwrap();
+/** Resolves to null once the ticket is added. Until then, every try of a barcode counts as the same scan. */
+export function scanTicket(scan: ScanInput): AppThunk<Promise<Setback | null>> {
+  return async (dispatch, getState) => {
+    const earlier = selectPendingScans(getState())[scan.barcode];
+    const attempt = { scan, key: earlier?.key ?? newId(), at: serverNow(getState()) };
+    dispatch(scanSent(attempt));
+    const send = (): Promise<unknown> => dispatch(visitsApi.endpoints.scanTicket.initiate(attempt, UNTRACKED)).unwrap();
+    const setback = await dispatch(deliver(send, earlier?.setback));
+    if (setback) dispatch(scanSetBack({ ...attempt, setback }));
+    return setback;
+  };
+}
+
+/** Sends the ticket's draft. The draft goes once it is accepted, and otherwise carries its setback. */
+export function submitSurvey(ticketId: string): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    const draft = selectSurveyDrafts(getState())[ticketId];
+    if (!draft || selectIsSending(getState(), ticketId)) return;
+    dispatch(surveySent(ticketId));
+    const send = (): Promise<unknown> =>
+      dispatch(visitsApi.endpoints.answerSurvey.initiate({ ticketId, answer: answerIn(draft) }, UNTRACKED)).unwrap();
+    const setback = await dispatch(deliver(send, draft.setback));
+    if (setback) dispatch(surveySetBack({ ticketId, setback }));
   };
 }

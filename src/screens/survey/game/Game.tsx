@@ -1,97 +1,107 @@
-import { useRef, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import type { Ticket } from '#domain/api/tickets';
 import { LIMITS } from '#domain/limits';
 import { QUESTIONS } from '#domain/vocabulary';
 import { FacePicker } from '../../../components/survey/FacePicker';
 import { Perforation } from '../../../components/survey/Perforation';
+import { SupportOffer } from '../../../components/survey/SupportOffer';
 import { space } from '../../../components/theme';
 import { Button, Card, Notice, Screen, Text, TextField } from '../../../components/ui';
-import { useAnswerSurveyMutation } from '../../../store/visits/endpoints';
-import { describeFailure, toFailure } from '../../../utils/apiFailure';
+import { selectChain } from '../../../store/chain/slice';
+import { useAppDispatch, useAppSelector } from '../../../store/hooks';
+import { selectIsSending } from '../../../store/visits/draftsSlice';
+import { submitSurvey } from '../../../store/visits/thunks';
+import { describeFailure } from '../../../utils/describeFailure';
 import { describeTicket } from '../../../utils/format/ticket';
 import { useAnnouncement } from '../../../utils/hooks/useAnnouncement';
-import { strings } from '../../../utils/strings';
+import { useWords } from '../../../utils/strings';
 import { PunchCard } from './PunchCard';
 import { QuestionStage } from './QuestionStage';
 import { useGame } from './useGame';
 
-const words = strings.survey.game;
+const HIGHEST_LOW_SCORE = 2;
 
 interface GameProps {
   ticket: Ticket;
   onBack(): void;
-  onSubmit(): void;
-  onAccepted(): void;
+  onSubmit(hasLowScore: boolean): void;
 }
 
-export function Game({ ticket, onBack, onSubmit, onAccepted }: GameProps): ReactElement {
+export function Game({ ticket, onBack, onSubmit }: GameProps): ReactElement {
+  const words = useWords();
+  const { t } = words;
+  const dispatch = useAppDispatch();
   const game = useGame(ticket.id);
-  const [answerSurvey, { error, isLoading, isSuccess, originalArgs }] = useAnswerSurveyMutation();
-  const sending = useRef(false);
-  const { step, reacting, comment } = game;
-  // The draft goes as soon as the answer is accepted, while this screen is still sliding away.
-  const scores = game.scores.length > 0 ? game.scores : (originalArgs?.answer.scores ?? []);
+  const sending = useAppSelector((state) => selectIsSending(state, ticket.id));
+  const contact = useAppSelector((state) => selectChain(state)?.supportContact);
+  const { step, reacting, scores, comment, setback, accepted } = game;
   const question = QUESTIONS[step];
-  useAnnouncement(question ? undefined : words.last);
+  const hasLowScore = scores.some((score) => score <= HIGHEST_LOW_SCORE);
+  const busy = sending || accepted;
+  useAnnouncement(question ? undefined : t('survey.game.last'));
 
-  async function submit(): Promise<void> {
-    if (sending.current) return;
-    sending.current = true;
-    onSubmit();
-    const reply = await answerSurvey({ ticketId: ticket.id, answer: { scores, comment: comment.trim() || null } });
-    if (reply.error) sending.current = false;
-    else onAccepted();
+  function submit(): void {
+    onSubmit(hasLowScore);
+    void dispatch(submitSurvey(ticket.id));
   }
 
   const footer = !question && (
-    <>
-      {error && <Notice tone="error" message={words.notSent(describeFailure(toFailure(error)))} />}
-      <Button kind="primary" icon="stamper" label={words.submit} busy={isLoading || isSuccess} onPress={submit} />
-    </>
+    <Button kind="primary" icon="stamper" label={t('survey.game.submit')} busy={busy} onPress={submit} />
   );
+  const trouble =
+    setback?.fate === 'unconfirmed' ? (
+      <Notice tone="warn" message={t('survey.game.unconfirmed')} />
+    ) : (
+      setback && (
+        <Notice tone="error" message={t('survey.game.notSent', { reason: describeFailure(setback.failure, t) })} />
+      )
+    );
 
   return (
-    <Screen title={words.title} onBack={onBack} footer={footer}>
+    <Screen
+      title={t('survey.game.title')}
+      onBack={onBack}
+      footer={
+        footer && (
+          <>
+            {!busy && trouble}
+            {footer}
+          </>
+        )
+      }
+    >
       <Card style={styles.ticket}>
-        <Text variant="label" color="inkSoft" numberOfLines={2} center>
-          {describeTicket(ticket)}
+        <Text variant="label" color="inkSoft" center>
+          {describeTicket(ticket, words)}
         </Text>
         <Perforation />
         <PunchCard scores={scores} step={step} onGoTo={game.goTo} />
       </Card>
       {question ? (
-        <>
-          <View aria-live="polite" style={styles.stage}>
-            <QuestionStage key={question} question={question} reaction={reacting ? scores[step] : undefined} />
-          </View>
-          <FacePicker
-            label={words.questions[question].ask}
-            words={words.questions[question].words}
-            value={scores[step]}
-            reacting={reacting}
-            onPick={game.pick}
-          />
-        </>
+        <QuestionStage question={question}>
+          <FacePicker question={question} value={scores[step]} reacting={reacting} onPick={game.pick} />
+        </QuestionStage>
       ) : (
         <>
           <Text variant="title" role="heading" center>
-            {words.last}
+            {t('survey.game.last')}
           </Text>
           <TextField
-            label={words.comment}
-            hint={words.commentHint}
+            label={t('survey.game.comment')}
+            hint={t('survey.game.commentHint')}
             multiline
             maxLength={LIMITS.commentLength}
             value={comment}
             onChangeText={game.setComment}
           />
+          {hasLowScore && <SupportOffer contact={contact} />}
         </>
       )}
       <Button
         kind="quiet"
         icon="chevron-left"
-        label={words.previous}
+        label={t('survey.game.previous')}
         disabled={step === 0}
         onPress={() => game.goTo(step - 1)}
         style={styles.previous}
@@ -102,6 +112,5 @@ export function Game({ ticket, onBack, onSubmit, onAccepted }: GameProps): React
 
 const styles = StyleSheet.create({
   ticket: { paddingVertical: space.md },
-  stage: { flexGrow: 1, justifyContent: 'center' },
   previous: { alignSelf: 'center', marginVertical: -space.sm },
 });

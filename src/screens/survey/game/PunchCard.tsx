@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { QUESTIONS, type Question } from '#domain/vocabulary';
+import { scoreWord } from '../../../components/survey/FacePicker';
 import { ScoreFace } from '../../../components/survey/ScoreFace';
 import { makeStyles, radius, size } from '../../../components/theme';
 import { Icon, Touchable, type IconName } from '../../../components/ui';
-import { strings } from '../../../utils/strings';
+import { useWords } from '../../../utils/strings';
 
-export const QUESTION_ICONS: Record<Question, IconName> = {
+const QUESTION_ICONS: Record<Question, IconName> = {
   result: 'content-cut',
   speed: 'timer-outline',
   manner: 'account-heart-outline',
@@ -22,17 +23,21 @@ interface PunchCardProps {
 
 /** Five holes that fill with the faces given. A tap on one goes back to its question. */
 export function PunchCard({ scores, step, onGoTo }: PunchCardProps): ReactElement {
+  const { t } = useWords();
   const styles = useStyles();
-  const { questions, answer } = strings.survey.game;
   return (
     <View style={styles.row}>
       {QUESTIONS.map((question, index) => {
         const score = scores[index];
-        const { topic, words } = questions[question];
+        const topic = t(`survey.game.questions.${question}.topic`);
         return (
           <Touchable
             key={question}
-            aria-label={answer(topic, score ? words[score - 1] : undefined)}
+            aria-label={
+              score
+                ? t('survey.game.answer', { topic, word: scoreWord(t, question, score) })
+                : t('survey.game.unanswered', { topic })
+            }
             disabled={index > scores.length}
             onPress={() => onGoTo(index)}
             style={[styles.hole, !!score && styles.filled, index === step && styles.current]}

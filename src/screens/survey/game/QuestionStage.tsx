@@ -1,61 +1,39 @@
-import type { ReactElement } from 'react';
-import { Animated, useWindowDimensions, View } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { Animated, StyleSheet, View } from 'react-native';
 import { QUESTIONS, type Question } from '#domain/vocabulary';
-import { Confetti } from '../../../components/survey/Confetti';
-import { ScoreFace, SCORES } from '../../../components/survey/ScoreFace';
 import { keyframes, useEntrance } from '../../../components/survey/useEntrance';
-import { makeStyles, radius, space, useTheme } from '../../../components/theme';
-import { Icon, Text } from '../../../components/ui';
+import { space } from '../../../components/theme';
+import { Text } from '../../../components/ui';
 import { useAnnouncement } from '../../../utils/hooks/useAnnouncement';
-import { strings } from '../../../utils/strings';
-import { QUESTION_ICONS } from './PunchCard';
+import { useWords } from '../../../utils/strings';
 
-const ROOMY_FROM_HEIGHT = 700;
-
-interface QuestionStageProps {
-  question: Question;
-  /** The face that has just been tapped, which takes the stage. */
-  reaction: number | undefined;
-}
-
-export function QuestionStage({ question, reaction }: QuestionStageProps): ReactElement {
-  const styles = useStyles();
-  const { largeText } = useTheme();
-  const side = useWindowDimensions().height >= ROOMY_FROM_HEIGHT ? 168 : 88;
-  const entrance = useEntrance(true);
-  const { questions, progress } = strings.survey.game;
-  const place = progress(QUESTIONS.indexOf(question) + 1, QUESTIONS.length);
-  useAnnouncement(`${place}. ${questions[question].ask}`);
-  const motion = {
-    opacity: keyframes(entrance, [0, 1, 1]),
-    transform: [{ translateX: keyframes(entrance, [32, 4, 0, 0]) }],
-  };
+/** The question, which slides in, with the faces that answer it right below. */
+export function QuestionStage({ question, children }: { question: Question; children: ReactNode }): ReactElement {
+  const { t } = useWords();
+  const place = t('survey.game.progress', { number: QUESTIONS.indexOf(question) + 1, total: QUESTIONS.length });
+  const ask = t(`survey.game.questions.${question}.ask`);
+  useAnnouncement(`${place}. ${ask}`);
   return (
-    <Animated.View style={[styles.stage, motion]}>
-      {!largeText && (
-        <View style={[styles.disc, { width: side, height: side }, !reaction && styles.ground]}>
-          {reaction ? (
-            <ScoreFace key={reaction} score={reaction} size={side} reacting />
-          ) : (
-            <Icon name={QUESTION_ICONS[question]} size={side / 2} color="accent" />
-          )}
-          {reaction === SCORES.length && <Confetti reach={side * 0.85} />}
-        </View>
-      )}
-      <View>
-        <Text variant="label" color="inkSoft" center>
-          {place}
-        </Text>
-        <Text variant="title" role="heading" center>
-          {questions[question].ask}
-        </Text>
+    <View style={styles.stage}>
+      <View aria-live="polite">
+        <Arriving key={question}>
+          <Text variant="label" color="inkSoft" center>
+            {place}
+          </Text>
+          <Text variant="title" role="heading" center>
+            {ask}
+          </Text>
+        </Arriving>
       </View>
-    </Animated.View>
+      {children}
+    </View>
   );
 }
 
-const useStyles = makeStyles(({ colors }) => ({
-  stage: { alignItems: 'center', gap: space.md },
-  disc: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.round },
-  ground: { backgroundColor: colors.accentSoft },
-}));
+function Arriving({ children }: { children: ReactNode }): ReactElement {
+  const entrance = useEntrance(true);
+  const transform = [{ translateX: keyframes(entrance, [32, 4, 0, 0]) }];
+  return <Animated.View style={{ opacity: keyframes(entrance, [0, 1, 1]), transform }}>{children}</Animated.View>;
+}
+
+const styles = StyleSheet.create({ stage: { flexGrow: 1, justifyContent: 'center', gap: space.md } });

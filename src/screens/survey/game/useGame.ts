@@ -8,6 +8,7 @@ import { selectSurveyDraft, surveyEdited, type SurveyDraft } from '../../../stor
 const PAUSE_AFTER_TAP_MS = MOTION_MS + 120;
 
 export interface GameState extends SurveyDraft {
+  accepted: boolean;
   /** A question's index, or their count for the last page. */
   step: number;
   /** A face has just been tapped, and the next page is about to come. */
@@ -19,7 +20,11 @@ export interface GameState extends SurveyDraft {
 
 export function useGame(ticketId: string): GameState {
   const dispatch = useAppDispatch();
-  const draft = useAppSelector((state) => selectSurveyDraft(state, ticketId));
+  const stored = useAppSelector((state) => selectSurveyDraft(state, ticketId));
+  // The draft goes as soon as it is accepted, while the screen is still sliding away.
+  const [draft, setDraft] = useState(stored);
+  const accepted = stored.scores.length < draft.scores.length;
+  if (!accepted && stored !== draft) setDraft(stored);
   const [step, setStep] = useState(draft.scores.length);
   const [tap, setTap] = useState<{ next: number } | null>(null);
 
@@ -34,6 +39,7 @@ export function useGame(ticketId: string): GameState {
 
   return {
     ...draft,
+    accepted,
     step,
     reacting: tap !== null,
     goTo(next) {

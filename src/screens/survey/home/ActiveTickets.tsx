@@ -2,41 +2,36 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { NotificationNotice } from '../../../components/survey/NotificationNotice';
 import { TicketCard } from '../../../components/survey/TicketCard';
-import { Notice, RemoteView } from '../../../components/ui';
+import { RemoteView } from '../../../components/ui';
 import { selectAlertsBlocked } from '../../../store/alerts/slice';
 import { askToNotify } from '../../../store/alerts/thunks';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
-import { selectSurveyDrafts, selectUnsentScans } from '../../../store/visits/draftsSlice';
-import { strings } from '../../../utils/strings';
+import { selectSurveyDrafts, type SurveyDraft } from '../../../store/visits/draftsSlice';
+import { useWords } from '../../../utils/strings';
+import { ClosedTickets } from './ClosedTickets';
 import { HowItWorks } from './HowItWorks';
+import { PendingScans } from './PendingScans';
 import type { ActiveTicketsState } from './useActiveTickets';
 
-const words = strings.survey.home;
-
 export function ActiveTickets({ remote, now, open, waiting }: ActiveTicketsState): ReactElement {
+  const { t } = useWords();
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const drafts = useAppSelector(selectSurveyDrafts);
-  const unsentScans = useAppSelector(selectUnsentScans);
   const alertsBlocked = useAppSelector(selectAlertsBlocked);
-
   const active = [...open, ...waiting];
-  const unsent = Object.keys(unsentScans).filter((code) => !remote.data?.some(({ barcode }) => barcode === code));
+
+  const warningOf = (draft: SurveyDraft | undefined): string | undefined =>
+    draft?.setback && t(draft.setback.fate === 'unconfirmed' ? 'survey.ticket.unconfirmed' : 'survey.ticket.notSent');
 
   return (
     <>
-      {unsent.map((barcode) => (
-        <Notice
-          key={barcode}
-          tone="warn"
-          message={words.unsent(barcode)}
-          action={{ label: words.send, onPress: () => navigation.navigate('Scan', { barcode }) }}
-        />
-      ))}
+      <PendingScans now={now} />
+      <ClosedTickets tickets={remote.data ?? []} now={now} />
       <RemoteView
         remote={remote}
         hideAge={!remote.failure}
-        empty={{ when: () => active.length === 0, show: <HowItWorks title={words.howItWorks} /> }}
+        empty={{ when: () => active.length === 0, show: <HowItWorks title={t('survey.home.howItWorks')} /> }}
       >
         {() =>
           active.map((ticket) => (
@@ -45,13 +40,14 @@ export function ActiveTickets({ remote, now, open, waiting }: ActiveTicketsState
               ticket={ticket}
               now={now}
               halfAnswered={ticket.id in drafts}
+              warning={warningOf(drafts[ticket.id])}
               onOpen={() => navigation.navigate('SurveyGame', { ticketId: ticket.id })}
             />
           ))
         }
       </RemoteView>
       {alertsBlocked && waiting.length > 0 && (
-        <NotificationNotice message={words.alertsOff} ask={() => dispatch(askToNotify())} />
+        <NotificationNotice message={t('survey.home.alertsOff')} ask={() => dispatch(askToNotify())} />
       )}
     </>
   );

@@ -2,20 +2,23 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../../components/theme';
 import { Card, Text } from '../../../components/ui';
-import { strings } from '../../../utils/strings';
+import { useWords } from '../../../utils/strings';
+
+const STEPS = ['scan', 'answer', 'draw'] as const;
 
 export function HowItWorks({ title, children }: { title: string; children?: ReactNode }): ReactElement {
+  const { t } = useWords();
   return (
     <Card>
       <Text variant="heading" role="heading">
         {title}
       </Text>
-      {strings.survey.home.steps.map((step, index) => (
+      {STEPS.map((step, index) => (
         <View key={step} style={styles.step}>
           <Text variant="title" color="accent" style={styles.number}>
             {index + 1}
           </Text>
-          <Text style={styles.words}>{step}</Text>
+          <Text style={styles.words}>{t(`survey.home.steps.${step}`)}</Text>
         </View>
       ))}
       {children}

@@ -2,26 +2,44 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../../components/theme';
 import { Card, Icon, Text, Touchable } from '../../../components/ui';
+import type { StampSheet } from '../../../store/visits/endpoints';
 import { useStampSheet, useUnseenResults } from '../../../store/visits/hooks';
-import { strings } from '../../../utils/strings';
-import { stampsIn } from '../stamps/stampsIn';
+import { useWords, type Words } from '../../../utils/strings';
+import { hasStampAfter, hasUnusedVoucher, stampsIn } from '../stamps/sheet';
 
-const words = strings.survey.home;
+/** What the sheet holds for the customer. A result that has not been opened is not given away. */
+function remindersOf(sheet: StampSheet, unseenMonths: string[], { t, format }: Words): string[] {
+  const vouchers = sheet.draws.filter((result) => hasUnusedVoucher(result) && !unseenMonths.includes(result.month));
+  const pending = sheet.draws.find(({ outcome }) => outcome === 'pending')?.month;
+  const awaited = pending && hasStampAfter(sheet, pending) ? 'undrawnResult' : 'waitingResult';
+  return [
+    ...(unseenMonths.length > 0 ? [t('survey.home.newResult')] : []),
+    ...vouchers.map(({ prize }) => t('survey.home.unusedVoucher', { prize: prize ?? '' })),
+    ...(pending ? [t(`survey.home.${awaited}`, { month: format.month(pending) })] : []),
+  ];
+}
 
 export function StampSheetLink({ onPress }: { onPress(): void }): ReactElement {
+  const words = useWords();
   const sheet = useStampSheet().data;
-  const hasNews = useUnseenResults().length > 0;
-  const detail = hasNews ? words.newResult : sheet && words.stampCount(stampsIn(sheet, sheet.currentMonth));
+  const unseenMonths = useUnseenResults().map(({ month }) => month);
   return (
     <Touchable onPress={onPress}>
       <Card style={styles.row}>
-        <Icon name={hasNews ? 'email-seal-outline' : 'stamper'} size={28} color="accent" />
+        <Icon name={unseenMonths.length > 0 ? 'email-seal-outline' : 'stamper'} size={28} color="accent" />
         <View style={styles.words}>
-          <Text variant="strong">{words.stamps}</Text>
-          {detail && (
-            <Text variant={hasNews ? 'label' : 'caption'} color={hasNews ? 'accent' : 'inkSoft'}>
-              {detail}
-            </Text>
+          <Text variant="strong">{words.t('survey.home.stamps')}</Text>
+          {sheet && (
+            <>
+              <Text variant="caption" color="inkSoft">
+                {words.t('survey.home.stampCount', { count: stampsIn(sheet, sheet.currentMonth) })}
+              </Text>
+              {remindersOf(sheet, unseenMonths, words).map((reminder, index) => (
+                <Text key={index} variant="label" color="accent">
+                  {reminder}
+                </Text>
+              ))}
+            </>
           )}
         </View>
         <Icon name="chevron-right" color="inkSoft" />
@@ -32,5 +50,5 @@ export function StampSheetLink({ onPress }: { onPress(): void }): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', paddingVertical: space.md },
-  words: { flex: 1 },
+  words: { flex: 1, gap: 2 },
 });

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { Ticket } from '#domain/api/tickets';
 import { ticketStateAt } from '#domain/ticketState';
-import { HOUR_MS, SECOND_MS } from '#domain/time';
+import { MINUTE_MS, SECOND_MS } from '#domain/time';
 import type { TicketState } from '#domain/vocabulary';
 import { useServerNow } from '../../../store/clock/serverNow';
 import { useTickets } from '../../../store/visits/hooks';
@@ -20,7 +20,7 @@ export function useActiveTickets(): ActiveTicketsState {
   const remote = useTickets();
   const tickets = remote.data ?? [];
   const mayCountDown = tickets.some(({ state }) => state === 'waiting' || state === 'open');
-  const now = useServerNow(useIsFocused() && mayCountDown ? SECOND_MS : HOUR_MS);
+  const now = useServerNow(useIsFocused() && mayCountDown ? SECOND_MS : MINUTE_MS);
   const inState = (state: TicketState): Ticket[] =>
     tickets.filter((ticket) => ticketStateAt(ticket, now) === state).reverse();
   return { remote, now, open: inState('open'), waiting: inState('waiting') };

@@ -1,9 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { parseBarcode } from '#domain/barcode';
 import { Button, TextField } from '../../../components/ui';
-import { strings } from '../../../utils/strings';
-
-const words = strings.survey.scan;
+import { useWords } from '../../../utils/strings';
 
 interface CodeEntryProps {
   text: string;
@@ -12,6 +10,7 @@ interface CodeEntryProps {
 }
 
 export function CodeEntry({ text, onChange, onTicket }: CodeEntryProps): ReactElement {
+  const { t } = useWords();
   const [refusedText, setRefusedText] = useState<string>();
 
   function submit(): void {
@@ -23,9 +22,9 @@ export function CodeEntry({ text, onChange, onTicket }: CodeEntryProps): ReactEl
   return (
     <>
       <TextField
-        label={words.code}
-        hint={words.codeHint}
-        error={text === refusedText ? words.badCode : undefined}
+        label={t('survey.scan.code')}
+        hint={t('survey.scan.codeHint')}
+        error={text === refusedText ? t('survey.scan.badCode') : undefined}
         autoCapitalize="characters"
         autoComplete="off"
         autoCorrect={false}
@@ -34,7 +33,7 @@ export function CodeEntry({ text, onChange, onTicket }: CodeEntryProps): ReactEl
         onChangeText={onChange}
         onSubmitEditing={submit}
       />
-      <Button label={words.next} onPress={submit} />
+      <Button label={t('survey.scan.next')} onPress={submit} />
     </>
   );
 }

@@ -1,22 +1,19 @@
-import { useRef, useState, type ReactElement } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { refusalOf } from '#domain/api/failure';
 import { CHILD_AGE_BANDS, type ChildAgeBand } from '#domain/vocabulary';
 import { Perforation } from '../../../components/survey/Perforation';
-import { makeStyles, radius, space } from '../../../components/theme';
-import { Button, Card, Icon, Notice, optionsOf, Screen, Select, Text, Touchable } from '../../../components/ui';
+import { Button, Card, Notice, optionsOf, Screen, Select, Text } from '../../../components/ui';
+import { askToNotify } from '../../../store/alerts/thunks';
+import type { Setback } from '../../../store/api/deliver';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
-import { selectUnsentScans } from '../../../store/visits/draftsSlice';
+import { scanRemoved, selectIsSending, selectPendingScans } from '../../../store/visits/draftsSlice';
+import { isWorthRetrying } from '../../../store/visits/scansToSettle';
 import { scanTicket } from '../../../store/visits/thunks';
-import { describeFailure, toFailure, type ApiFailure } from '../../../utils/apiFailure';
-import { strings } from '../../../utils/strings';
-
-const words = strings.survey.scan;
-
-const AGE_OPTIONS = optionsOf(CHILD_AGE_BANDS, strings.common.ageBand);
-const OWNERS = [
-  { isChild: false, label: words.forMe, icon: 'account' },
-  { isChild: true, label: words.forChild, icon: 'human-child' },
-] as const;
+import { describeFailure } from '../../../utils/describeFailure';
+import { useWords } from '../../../utils/strings';
+import { OwnerChoice } from './OwnerChoice';
 
 interface ConfirmTicketProps {
   barcode: string;
@@ -27,109 +24,72 @@ interface ConfirmTicketProps {
 }
 
 export function ConfirmTicket({ barcode, onBack, onSend, onAdded, onRescan }: ConfirmTicketProps): ReactElement {
-  const styles = useStyles();
+  const { t } = useWords();
   const dispatch = useAppDispatch();
-  const earlier = useAppSelector(selectUnsentScans)[barcode]?.scan;
+  const navigation = useNavigation();
+  const earlier = useAppSelector(selectPendingScans)[barcode]?.scan;
   const [forChild, setForChild] = useState(earlier?.forChild ?? false);
   const [ageBand, setAgeBand] = useState<ChildAgeBand | null>(earlier?.childAgeBand ?? null);
   const [ageAsked, setAgeAsked] = useState(false);
-  const [failure, setFailure] = useState<ApiFailure | null>(null);
-  const [busy, setBusy] = useState(false);
-  // Two taps can come before the button has been drawn busy.
-  const sending = useRef(false);
+  const [setback, setSetback] = useState<Setback | null>(null);
+  const busy = useAppSelector((state) => selectIsSending(state, barcode));
 
   async function send(): Promise<void> {
     if (forChild && !ageBand) return setAgeAsked(true);
-    if (sending.current) return;
-    sending.current = true;
-    setBusy(true);
-    setFailure(null);
+    // Two taps can come before the button has been drawn busy.
+    if (dispatch((_dispatch, getState) => selectIsSending(getState(), barcode))) return;
+    setSetback(null);
     onSend();
-    try {
-      await dispatch(scanTicket({ barcode, forChild, ...(forChild && { childAgeBand: ageBand }) }));
-      onAdded();
-    } catch (error) {
-      sending.current = false;
-      setBusy(false);
-      setFailure(toFailure(error));
-    }
+    const outcome = await dispatch(scanTicket({ barcode, forChild, ...(forChild && { childAgeBand: ageBand }) }));
+    // Asked now, when the reason for it is plain.
+    if (!outcome || refusalOf(outcome.failure, 'key_reused')) void dispatch(askToNotify());
+    if (!outcome) return onAdded();
+    setSetback(outcome);
+    // A refusal that is read here need not be told again on Survey home.
+    if (!isWorthRetrying(outcome) && navigation.isFocused()) dispatch(scanRemoved(barcode));
   }
 
-  const refused = failure?.kind === 'refused';
-  const footer = refused ? (
-    <Button kind="primary" icon="barcode-scan" label={words.another} onPress={onRescan} />
+  const reason = setback && describeFailure(setback.failure, t);
+  const isOver = !!setback && !isWorthRetrying(setback);
+  const wasAdded = !!refusalOf(setback?.failure, 'key_reused');
+  const footer = wasAdded ? (
+    <Button kind="primary" label={t('common.ok')} onPress={onBack} />
+  ) : isOver ? (
+    <Button kind="primary" icon="barcode-scan" label={t('survey.scan.another')} onPress={onRescan} />
   ) : (
     <>
-      {failure && <Notice tone="error" message={words.notSent(describeFailure(failure))} />}
-      <Button kind="primary" label={failure ? strings.common.retry : words.add} busy={busy} onPress={send} />
+      {setback?.fate === 'unconfirmed' && <Notice tone="warn" message={t('survey.scan.unconfirmed')} />}
+      {setback?.fate === 'notSent' && <Notice tone="error" message={t('survey.scan.notSent', { reason: reason! })} />}
+      <Button kind="primary" label={t(setback ? 'common.retry' : 'survey.scan.add')} busy={busy} onPress={send} />
     </>
   );
 
   return (
-    <Screen title={words.title} onBack={onBack} footer={footer}>
+    <Screen title={t('survey.scan.title')} onBack={onBack} footer={footer}>
       <Card>
         <View>
           <Text variant="label" color="inkSoft" center>
-            {words.code}
+            {t('survey.scan.code')}
           </Text>
           <Text variant="title" center>
             {barcode}
           </Text>
         </View>
         <Perforation />
-        {refused ? (
-          <Notice tone="error" message={failure.message} />
-        ) : (
-          <>
-            <Text variant="heading" role="heading">
-              {words.whose}
-            </Text>
-            <View role="radiogroup" aria-label={words.whose} style={styles.owners}>
-              {OWNERS.map(({ isChild, label, icon }) => {
-                const chosen = isChild === forChild;
-                return (
-                  <Touchable
-                    key={label}
-                    role="radio"
-                    aria-label={label}
-                    aria-checked={chosen}
-                    onPress={() => setForChild(isChild)}
-                    style={[styles.owner, chosen && styles.chosen]}
-                  >
-                    <Icon name={icon} size={32} color={chosen ? 'accent' : 'inkSoft'} />
-                    <Text variant="strong">{label}</Text>
-                    <View style={styles.tick}>{chosen && <Icon name="check-circle" size={18} color="accent" />}</View>
-                  </Touchable>
-                );
-              })}
-            </View>
-            {forChild && (
-              <Select
-                label={words.childAge}
-                options={AGE_OPTIONS}
-                value={ageBand}
-                onChange={setAgeBand}
-                error={ageAsked && !ageBand ? words.chooseAge : undefined}
-              />
-            )}
-          </>
+        {setback?.fate === 'refused' && <Notice tone={isOver && !wasAdded ? 'error' : 'warn'} message={reason!} />}
+        {!isOver && <OwnerChoice forChild={forChild} disabled={busy} onChange={setForChild} />}
+        {!isOver && forChild && (
+          <Select
+            label={t('survey.scan.childAge')}
+            options={optionsOf(CHILD_AGE_BANDS, (band) => t(`common.ageBand.${band}`))}
+            value={ageBand}
+            disabled={busy}
+            onChange={setAgeBand}
+            error={ageAsked && !ageBand ? t('survey.scan.chooseAge') : undefined}
+          />
         )}
       </Card>
-      {!refused && <Button kind="quiet" label={words.another} disabled={busy} onPress={onRescan} />}
+      {!isOver && <Button kind="quiet" label={t('survey.scan.another')} disabled={busy} onPress={onRescan} />}
     </Screen>
   );
 }
-
-const useStyles = makeStyles(({ colors, largeText }) => ({
-  owners: { flexDirection: largeText ? 'column' : 'row', gap: space.sm },
-  owner: {
-    ...(largeText ? { flexDirection: 'row', gap: space.sm } : { flex: 1 }),
-    alignItems: 'center',
-    padding: space.md,
-    borderRadius: radius.control,
-    borderWidth: 1,
-    borderColor: colors.outline,
-  },
-  chosen: { borderColor: colors.accent, backgroundColor: colors.accentSoft },
-  tick: { position: 'absolute', top: space.xs, right: space.xs },
-}));

@@ -10,13 +10,12 @@ import { Notice, Text, useOpenSettings } from '../../../components/ui';
 import { watchForeground } from '../../../utils/device/foreground';
 import { useCameraPermission } from '../../../utils/hooks/useCameraPermission';
 import { useKeyboardOpen } from '../../../utils/hooks/useKeyboardOpen';
-import { strings } from '../../../utils/strings';
+import { useWords } from '../../../utils/strings';
 
 const QUOTED_LENGTH = 80;
 
-const words = strings.survey.scan;
-
 export function Viewfinder({ onTicket }: { onTicket(barcode: string): void }): ReactElement {
+  const { t } = useWords();
   const styles = useStyles();
   const { access, request, openSettings } = useCameraPermission();
   const explainSettings = useOpenSettings();
@@ -39,14 +38,14 @@ export function Viewfinder({ onTicket }: { onTicket(barcode: string): void }): R
   if (access === 'undetermined') return <View style={frame} />;
   if (access === 'denied') {
     const onPress = async (): Promise<void> => void ((await openSettings()) || explainSettings());
-    const action = { label: strings.common.settings.link, onPress };
-    return <Notice tone="warn" icon="camera-off-outline" message={words.denied} action={action} />;
+    const action = { label: t('common.settings.link'), onPress };
+    return <Notice tone="warn" icon="camera-off-outline" message={t('survey.scan.denied')} action={action} />;
   }
   return (
     <BarcodeScanner
       active={active}
       onCodes={onCodes}
-      fallback={<Notice tone="warn" icon="camera-off-outline" message={words.noCamera} />}
+      fallback={<Notice tone="warn" icon="camera-off-outline" message={t('survey.scan.noCamera')} />}
     >
       {(picture) => (
         <View style={styles.finder}>
@@ -58,10 +57,10 @@ export function Viewfinder({ onTicket }: { onTicket(barcode: string): void }): R
           </View>
           {stranger === null ? (
             <Text color="inkSoft" center>
-              {words.aim}
+              {t('survey.scan.aim')}
             </Text>
           ) : (
-            <Notice tone="error" message={words.notATicket(stranger)} />
+            <Notice tone="error" message={t('survey.scan.notATicket', { text: stranger })} />
           )}
         </View>
       )}

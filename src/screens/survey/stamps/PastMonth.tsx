@@ -5,11 +5,8 @@ import { Voucher } from '../../../components/survey/Voucher';
 import { space } from '../../../components/theme';
 import { Badge, Card, Text } from '../../../components/ui';
 import type { StampSheet } from '../../../store/visits/endpoints';
-import { formatMonth } from '../../../utils/format/visitTimes';
-import { strings } from '../../../utils/strings';
-import { stampsIn } from './stampsIn';
-
-const words = strings.survey.stamps;
+import { useWords } from '../../../utils/strings';
+import { hasStampAfter, stampsIn } from './sheet';
 
 const BADGES = {
   pending: { tone: 'warn', icon: 'timer-sand' },
@@ -18,21 +15,23 @@ const BADGES = {
 } as const;
 
 export function PastMonth({ result, sheet }: { result: DrawResult; sheet: StampSheet }): ReactElement {
+  const { t, format } = useWords();
   const { month, outcome } = result;
-  const stampedSince = sheet.stamps.some((stamp) => stamp.month > month);
   return (
     <Card>
       <View style={styles.head}>
         <View>
-          <Text variant="strong">{formatMonth(month)}</Text>
+          <Text variant="strong">{format.month(month)}</Text>
           <Text variant="caption" color="inkSoft">
-            {words.count(stampsIn(sheet, month))}
+            {t('survey.stamps.count', { count: stampsIn(sheet, month) })}
           </Text>
         </View>
-        <Badge label={words.outcome[outcome]} {...BADGES[outcome]} />
+        <Badge label={t(`survey.stamps.outcome.${outcome}`)} {...BADGES[outcome]} />
       </View>
       {outcome === 'pending' && (
-        <Text color="inkSoft">{stampedSince ? words.revealedByDraw : words.revealedByStamp}</Text>
+        <Text color="inkSoft">
+          {hasStampAfter(sheet, month) ? t('survey.stamps.revealedByDraw') : t('survey.stamps.revealedByStamp')}
+        </Text>
       )}
       {outcome === 'won' && <Voucher result={result} />}
     </Card>

@@ -8,9 +8,10 @@ const registerTask = jest.spyOn(AppRegistry, 'registerHeadlessTask');
 const notifications: Notifications = require('./notifications').notifications;
 const [, headlessTask] = registerTask.mock.calls.find(([name]) => name === 'app.notifee.notification-event')!;
 
-const reminder = { id: 'a', channel: { id: 'reminders', name: 'Cut reminders' }, title: 'Title', body: 'Body' };
+const reminder = { id: 'a', channel: 'reminders', title: 'Title', body: 'Body' } as const;
 
 test('a notification gets its channel, its icon and a tap that opens the app', async () => {
+  await notifications.nameChannels({ surveys: 'Surveys', reminders: 'Cut reminders' });
   await notifications.schedule({ ...reminder, at: Date.now() + 60_000 });
   expect(tray.channels.get('reminders')).toMatchObject({ name: 'Cut reminders', importance: 4 });
   expect(tray.scheduled.get('a')!.notification.android).toMatchObject({
@@ -18,6 +19,8 @@ test('a notification gets its channel, its icon and a tap that opens the app', a
     smallIcon: 'ic_notification',
     pressAction: { id: 'default', launchActivity: 'default' },
   });
+  await notifications.nameChannels({ surveys: 'アンケート', reminders: 'お知らせ' });
+  expect([...tray.channels.values()].map(({ name }) => name)).toEqual(['アンケート', 'お知らせ']);
   await notifications.cancel(['a']);
   expect(await notifications.ids()).toEqual({ scheduled: [], showing: [] });
 });

@@ -42,17 +42,20 @@ export const notifications: Notifications = {
   permission: () => notifee.getNotificationSettings().then(permissionOf),
   requestPermission: () => notifee.requestPermission({ badge: false, carPlay: false }).then(permissionOf),
 
+  async nameChannels(names) {
+    for (const [id, name] of Object.entries(names)) {
+      await notifee.createChannel({ id, name, importance: AndroidImportance.HIGH, sound: 'default' });
+    }
+  },
+
   async schedule({ id, channel, title, body, at }) {
-    const [settings] = await Promise.all([
-      notifee.getNotificationSettings(),
-      notifee.createChannel({ ...channel, importance: AndroidImportance.HIGH, sound: 'default' }),
-    ]);
+    const settings = await notifee.getNotificationSettings();
     const notification = {
       id,
       title,
       body,
       android: {
-        channelId: channel.id,
+        channelId: channel,
         smallIcon: 'ic_notification',
         color: PALETTES.light.accent,
         pressAction: { id: 'default' },

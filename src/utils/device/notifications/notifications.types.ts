@@ -1,6 +1,9 @@
+/** Android lists these in its settings, where each can be turned off. */
+export type Channel = 'surveys' | 'reminders';
+
 export interface LocalNotification {
   id: string;
-  channel: { id: string; name: string };
+  channel: Channel;
   title: string;
   body: string;
   /** When it is due, by the clock that `alignClock` describes. */
@@ -16,6 +19,8 @@ export interface Notifications {
    * A phone delivers by its own. A browser follows the server's, so that moving the demo's clock delivers them.
    */
   alignClock(serverLeadMs: number): number;
+  /** Makes or renames the channels, which must come before anything is scheduled on them. */
+  nameChannels(names: Record<Channel, string>): Promise<void>;
   permission(): Promise<NotificationPermission>;
   requestPermission(): Promise<NotificationPermission>;
   /** Replaces any with the same id. One that is already due shows at once. */

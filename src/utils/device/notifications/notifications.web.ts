@@ -19,6 +19,7 @@ export const notifications: Notifications = {
     browserTray.setClockLead(serverLeadMs);
     return serverLeadMs;
   },
+  nameChannels: async () => undefined,
   permission: async () => (canAsk ? PERMISSIONS[Notification.permission] : 'granted'),
   requestPermission: async () => (canAsk ? PERMISSIONS[await Notification.requestPermission()] : 'granted'),
   schedule: async (notification) => browserTray.add(notification),

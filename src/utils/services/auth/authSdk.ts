@@ -4,11 +4,13 @@ import {
   isSignInWithEmailLink,
   onAuthStateChanged,
   sendSignInLinkToEmail,
+  setLanguageCode,
   signInWithEmailLink,
   signOut,
 } from '@react-native-firebase/auth';
 import once from 'lodash/once';
 import { appConfig } from '../config';
+import { pageUrl } from '../publicPages';
 import type { AuthSdk } from './authSdk.types';
 
 /** Android's application id and iOS's bundle id. Firebase opens the link in the app that has it. */
@@ -23,13 +25,16 @@ const auth = once(() => {
 export const authSdk: AuthSdk = {
   currentUser: () => auth().currentUser,
   onAuthStateChanged: (listener) => onAuthStateChanged(auth(), listener),
-  sendSignInLinkToEmail: (email) =>
-    sendSignInLinkToEmail(auth(), email, {
-      url: `https://${auth().app.options.projectId}.firebaseapp.com`,
+  async sendSignInLinkToEmail(email, language) {
+    await setLanguageCode(auth(), language);
+    await sendSignInLinkToEmail(auth(), email, {
+      // The link is on Firebase Hosting's domain, and leads here only when it misses the app.
+      url: pageUrl('sign-in-help', language),
       handleCodeInApp: true,
       android: { packageName: APP_ID },
       iOS: { bundleId: APP_ID },
-    }),
+    });
+  },
   isSignInWithEmailLink: (url) => isSignInWithEmailLink(auth(), url),
   signInWithEmailLink: (email, link) => signInWithEmailLink(auth(), email, link),
   signOut: () => signOut(auth()),

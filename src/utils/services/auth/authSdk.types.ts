@@ -1,3 +1,5 @@
+import type { Language } from '#domain/languages';
+
 export interface AuthUser {
   uid: string;
   email: string | null;
@@ -9,7 +11,7 @@ export interface AuthUser {
 export interface AuthSdk {
   currentUser(): AuthUser | null;
   onAuthStateChanged(listener: (user: AuthUser | null) => void): () => void;
-  sendSignInLinkToEmail(email: string): Promise<void>;
+  sendSignInLinkToEmail(email: string, language: Language): Promise<void>;
   isSignInWithEmailLink(url: string): boolean;
   signInWithEmailLink(email: string, link: string): Promise<unknown>;
   signOut(): Promise<void>;

@@ -26,7 +26,10 @@ const appUrl = (): string => new URL(import.meta.env.BASE_URL, location.origin).
 export const authSdk: AuthSdk = {
   currentUser: () => auth().currentUser,
   onAuthStateChanged: (listener) => onAuthStateChanged(auth(), listener),
-  sendSignInLinkToEmail: (email) => sendSignInLinkToEmail(auth(), email, { url: appUrl(), handleCodeInApp: true }),
+  sendSignInLinkToEmail(email, language) {
+    auth().languageCode = language;
+    return sendSignInLinkToEmail(auth(), email, { url: appUrl(), handleCodeInApp: true });
+  },
   isSignInWithEmailLink: (url) => isSignInWithEmailLink(auth(), url),
   signInWithEmailLink: (email, link) => signInWithEmailLink(auth(), email, link),
   signOut: () => signOut(auth()),

@@ -1,6 +1,8 @@
 import { Linking } from 'react-native';
+import type { Language } from '#domain/languages';
 import { SECOND_MS } from '#domain/time';
 import { authSdk } from './authSdk';
+import type { AuthUser } from './authSdk.types';
 
 export interface Account {
   uid: string;
@@ -22,26 +24,45 @@ const PROBLEMS: Record<string, AuthProblem> = {
   'auth/user-token-expired': 'accountGone',
   'auth/invalid-user-token': 'accountGone',
   'auth/no-current-user': 'accountGone',
+  // The web SDK passes on a reply that it does not know under the service's own name for it.
+  'auth/invalid-refresh-token': 'accountGone',
+  // On Android, React Native Firebase keeps only the first two words of such a name.
+  'auth/invalid-refresh': 'accountGone',
+  'auth/token-expired': 'accountGone',
+  'auth/user-not': 'accountGone',
 };
 
 export const AUTH_TIMEOUT_MS = 15 * SECOND_MS;
 
-export function authProblemOf(error: unknown): AuthProblem {
-  return PROBLEMS[(error as { code?: string } | null)?.code ?? ''] ?? 'refused';
-}
+const codeOf = (error: unknown): string => (error as { code?: string } | null)?.code ?? '';
+
+const authError = (code: string): Error => Object.assign(new Error(code), { code });
+
+export const authProblemOf = (error: unknown): AuthProblem => PROBLEMS[codeOf(error)] ?? 'refused';
 
 // The native SDKs wait for a minute or more on a bad line.
 function inTime<Result>(call: Promise<Result>, timeoutMs = AUTH_TIMEOUT_MS): Promise<Result> {
   return new Promise((resolve, reject) => {
-    const slow = Object.assign(new Error('The sign-in service did not answer'), { code: 'auth/timeout' });
-    const timer = setTimeout(() => reject(slow), timeoutMs);
+    const timer = setTimeout(() => reject(authError('auth/timeout')), timeoutMs);
     call.then(resolve, reject).finally(() => clearTimeout(timer));
   });
 }
 
-async function signOut(): Promise<void> {
-  // Android rejects a sign-out when nobody is signed in.
-  if (authSdk.currentUser()) await authSdk.signOut();
+/** Work begun for one account must never act as the next. */
+function userWith(uid: string): AuthUser | null {
+  const user = authSdk.currentUser();
+  return user?.uid === uid ? user : null;
+}
+
+async function tokenOf(uid: string, forceRefresh: boolean, timeoutMs?: number): Promise<string> {
+  const token = await inTime(userWith(uid)?.getIdToken(forceRefresh) ?? Promise.resolve(null), timeoutMs);
+  // The native SDKs answer for whoever is signed in by the time that the call reaches them.
+  if (token === null || !userWith(uid)) throw authError('auth/no-current-user');
+  return token;
+}
+
+async function signOut(uid: string): Promise<void> {
+  if (userWith(uid)) await authSdk.signOut();
 }
 
 export const auth = {
@@ -62,23 +83,29 @@ export const auth = {
     return () => subscription.remove();
   },
 
-  sendLink: (email: string): Promise<void> => inTime(authSdk.sendSignInLinkToEmail(email)),
+  sendLink: (email: string, language: Language): Promise<void> =>
+    inTime(authSdk.sendSignInLinkToEmail(email, language)),
 
   async signIn(email: string, link: string): Promise<void> {
     await inTime(authSdk.signInWithEmailLink(email, link));
   },
 
-  /** Null when nobody is signed in. */
-  async idToken({ forceRefresh = false, timeoutMs = AUTH_TIMEOUT_MS } = {}): Promise<string | null> {
-    const user = authSdk.currentUser();
-    return user && inTime(user.getIdToken(forceRefresh), timeoutMs);
-  },
+  idToken: (uid: string, timeoutMs?: number): Promise<string> => tokenOf(uid, false, timeoutMs),
+
+  /**
+   * For after the server has refused the token. iOS reports a refresh token that is no longer valid only as an internal
+   * error, which together with that refusal is taken to mean that the account is gone.
+   */
+  replaceRefusedToken: (uid: string): Promise<string> =>
+    tokenOf(uid, true).catch((error: unknown) => {
+      throw codeOf(error) === 'auth/internal-error' ? authError('auth/invalid-refresh-token') : error;
+    }),
 
   signOut,
 
   /** For after the server has deleted the account, Firebase's user included, so a refusal here is the usual case. */
-  async deleteUser(): Promise<void> {
-    const user = authSdk.currentUser();
-    if (user) await inTime(user.delete()).catch(signOut);
+  async deleteUser(uid: string): Promise<void> {
+    const user = userWith(uid);
+    if (user) await inTime(user.delete()).catch(() => signOut(uid));
   },
 };

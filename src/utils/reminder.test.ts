@@ -1,14 +1,13 @@
 import fc from 'fast-check';
 import moment from 'moment-timezone';
-import { afterEach, describe, expect, it, vi } from 'vitest';
-import { planReminder } from './reminder.ts';
-import { DAY_MS } from './time.ts';
+import { DAY_MS } from '#domain/time';
+import { planReminder } from './reminder';
 
-afterEach(() => vi.unstubAllEnvs());
+declare const setPhoneZone: (zone: string) => void;
 
 function firesAt(zone: string, lastCutAt: string, cutIntervalDays: number, now: string): string {
-  vi.stubEnv('TZ', zone);
-  return moment.tz(planReminder({ lastCutAt, cutIntervalDays }, Date.parse(now), null).firesAt, zone).format();
+  setPhoneZone(zone);
+  return moment.tz(planReminder({ lastCutAt, cutIntervalDays }, Date.parse(now), []).firesAt, zone).format();
 }
 
 describe('planReminder', () => {
@@ -29,12 +28,12 @@ describe('planReminder', () => {
 
   it('fires once for a cut, and again after the next one', () => {
     const habit = { lastCutAt: '2026-10-01T12:00:00Z', cutIntervalDays: 30 };
-    const first = planReminder(habit, Date.parse('2027-01-05T00:00:00Z'), null);
+    const first = planReminder(habit, Date.parse('2027-01-05T00:00:00Z'), []);
     const later = first.firesAt + 3 * DAY_MS;
-    expect(planReminder({ ...habit, lastCutAt: '2026-10-01T12:00:00.000Z' }, later, first)).toBe(first);
-    expect(planReminder({ ...habit, lastCutAt: new Date(later).toISOString() }, later, first).firesAt).toBeGreaterThan(
-      later + 29 * DAY_MS,
-    );
+    expect(planReminder({ ...habit, lastCutAt: '2026-10-01T12:00:00.000Z' }, later, [first])).toBe(first);
+    expect(
+      planReminder({ ...habit, lastCutAt: new Date(later).toISOString() }, later, [first]).firesAt,
+    ).toBeGreaterThan(later + 29 * DAY_MS);
   });
 
   it('gives the first local 10:00 that is both due and still ahead', () => {

@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+import { LANGUAGE_NAMES, LANGUAGES } from '#domain/languages';
+import { PageLinks } from '../../components/account/PageLinks';
+import { optionsOf, Select } from '../../components/ui';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { languageChosen, selectLanguageChoice } from '../../store/language/slice';
+import { useWords } from '../../utils/strings';
+import { Section } from './Section';
+
+export function AppSection(): ReactElement {
+  const { t } = useWords();
+  const dispatch = useAppDispatch();
+  const languages = optionsOf(LANGUAGES, (language) => LANGUAGE_NAMES[language]);
+  return (
+    <Section title={t('me.language.section')}>
+      <Select
+        label={t('me.language.label')}
+        options={[{ value: null, label: t('me.language.device') }, ...languages]}
+        value={useAppSelector(selectLanguageChoice)}
+        onChange={(choice) => dispatch(languageChosen(choice))}
+      />
+      <PageLinks />
+    </Section>
+  );
+}

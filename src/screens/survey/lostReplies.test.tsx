@@ -1,0 +1,130 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+import type { OperatorStore } from '#domain/api/stores';
+import { DAY_MS } from '#domain/time';
+import { choose, openTab, press, restartApp, type, withDemo } from '../../../test/app';
+import {
+  comeBackToApp,
+  launchSignedIn,
+  loseNextReply,
+  openSurvey,
+  refusal,
+  requestsTo,
+  scan,
+  tapFaces,
+} from '../../../test/app/visit';
+import { createStore, newBarcode } from '../../../test/demo';
+import { network } from '../../../test/device/network';
+import { tray } from '../../../test/device/notifee';
+import { FIND_OUT_AFTER_MS } from '../../store/visits/followTickets';
+
+const SUBMIT = 'Submit and get my stamp';
+const SCAN_IN_DOUBT = /^We do not know yet whether the ticket was added/;
+
+const demo = withDemo();
+let store: OperatorStore;
+
+beforeAll(async () => void (store = await createStore(demo(), { code: 'SB01', name: 'Shibuya' })));
+beforeEach(() => demo().setClock('2031-06-10T01:00:00Z'));
+
+test('a scan that is changed after its reply was lost is found to be the parent’s', async () => {
+  const { api } = await launchSignedIn();
+  loseNextReply('POST', /tickets$/);
+  await scan(await newBarcode(demo(), store));
+  await screen.findByText(SCAN_IN_DOUBT);
+  await press('For a child', 'radio');
+  await choose('Child’s age band', 'Under 10');
+  await press('Try again');
+  await screen.findByText('This ticket had already been added as your own cut, and stays that way.');
+  await press('OK');
+  await screen.findByText('Your cut');
+  expect(screen.queryByText(/already been added/)).toBeNull();
+  expect((await api('GET', '/tickets')).tickets).toMatchObject([{ forChild: false }]);
+});
+
+test('a scan whose reply was lost gets its card and alert with no retry', async () => {
+  await launchSignedIn();
+  tray.permission = 'granted';
+  // Not a spy, which the library would take for fake timers.
+  const { setTimeout: startTimer } = globalThis;
+  let findOut = () => {};
+  globalThis.setTimeout = ((callback: () => void, delay: number, ...rest: unknown[]) => {
+    if (delay === FIND_OUT_AFTER_MS) findOut = callback;
+    return startTimer(callback, delay, ...rest);
+  }) as typeof setTimeout;
+  loseNextReply('POST', /tickets$/);
+  await scan(await newBarcode(demo(), store));
+  await screen.findByText(SCAN_IN_DOUBT);
+  await press('Back');
+  await screen.findByText(/^We do not know yet whether ticket SB01/);
+  globalThis.setTimeout = startTimer;
+  await act(async () => findOut());
+  await screen.findByRole('timer');
+  expect(screen.queryByText(/^We do not know yet/)).toBeNull();
+  await waitFor(() => expect(tray.scheduled.size).toBe(1));
+});
+
+test.each([
+  ['submitted again', () => press(SUBMIT)],
+  ['found to have arrived', comeBackToApp],
+])('a survey edited after its reply was lost, and %s, says that the first answers stand', async (_how, goOn) => {
+  await launchSignedIn();
+  await openSurvey(store);
+  await tapFaces([5, 5, 5, 5, 5]);
+  loseNextReply('POST', /answers$/);
+  await press(SUBMIT);
+  await screen.findByText(/^We do not know yet whether your answers arrived\. They are kept/);
+  await type('Comment (optional)', 'An afterthought');
+  await goOn();
+  await screen.findByText(/^Your first answers had already arrived/);
+  expect(await screen.findByRole('img', { name: '1 stamp this month' })).toBeOnTheScreen();
+  expect(screen.queryByText('Stamp earned. Thank you!')).toBeNull();
+});
+
+test('a slow scan that is refused after going back gives its reason on Survey home', async () => {
+  await launchSignedIn();
+  let release = () => {};
+  const held = new Promise<void>((resolve) => (release = resolve));
+  network.intercept = (_request, send) => held.then(send);
+  await scan('ZZ99-20310610-1');
+  await press('Back');
+  await screen.findByText('Adding ticket ZZ99-20310610-1…');
+  release();
+  await screen.findByText('Ticket ZZ99-20310610-1: No store has the code on this ticket');
+  await press('OK');
+  expect(screen.queryByText(/ZZ99/)).toBeNull();
+});
+
+test('a wrong code added offline can be removed, and lapses with its day', async () => {
+  await launchSignedIn();
+  await network.setOnline(false);
+  for (const barcode of ['ZZ99-20310610-1', 'ZZ99-20310610-2']) {
+    await scan(barcode);
+    await screen.findByText(/^The ticket was not added\. No connection/);
+    await press('Back');
+    await screen.findByText(`Ticket ${barcode} has not been sent yet.`);
+    if (barcode.endsWith('1')) await press('Remove');
+  }
+  expect(screen.queryByText(/20310610-1/)).toBeNull();
+
+  await demo().advanceClock(DAY_MS);
+  await network.setOnline(true);
+  await waitFor(() => expect(screen.queryByText(/ZZ99/)).toBeNull());
+  expect(requestsTo('POST /tickets')).toEqual([]);
+});
+
+test('a ticket that its store has not reported yet is kept for a retry, and its long number is split', async () => {
+  await launchSignedIn();
+  network.intercept = async (request, send) => (request.method === 'POST' ? refusal(422, 'unknown_ticket') : send());
+  await scan('SB01-20310610-12483920');
+  await screen.findByText(/^The store’s ticket machine has not reported this ticket/);
+  network.intercept = undefined;
+
+  await restartApp();
+  await openTab('Survey');
+  await screen.findByText(/^Ticket SB01-20310610-12483920: The store’s ticket machine/);
+  await press('Send');
+  await press('Add ticket');
+  await screen.findByText('No. 12');
+  expect(screen.getByText('483 920')).toBeOnTheScreen();
+  expect(screen.getByText('Shibuya · Tue 10 Jun')).toBeOnTheScreen();
+});

@@ -1,0 +1,34 @@
+import { toFailure, type Failure } from '#domain/api/failure';
+import { selectOnline } from '../network/slice';
+import type { AppThunk } from '../types';
+
+/** What is known about a write that has not been accepted. */
+export interface Setback {
+  /** `unconfirmed` means that the server may have carried it out, and that only the reply is missing. */
+  fate: 'notSent' | 'unconfirmed' | 'refused';
+  failure: Failure;
+}
+
+/** Stands from the moment that a write sets out, so that it also holds if the app is ended before the reply. */
+export const NO_REPLY: Setback = { fate: 'unconfirmed', failure: { kind: 'timeout' } };
+
+/** These turn a request away at the door, and so say nothing of what an earlier try did. */
+const isTurnedAway = (failure: Failure): boolean =>
+  failure.kind === 'refused' && (failure.code === 'unauthenticated' || failure.code === 'rate_limited');
+
+/** Sends a write that is safe to repeat, and resolves to null once it is accepted. `earlier` is its last setback. */
+export function deliver(send: () => Promise<unknown>, earlier?: Setback): AppThunk<Promise<Setback | null>> {
+  return async (_dispatch, getState) => {
+    const unsent = earlier?.fate === 'unconfirmed' ? 'unconfirmed' : 'notSent';
+    // Only a request that never set out is sure not to have arrived.
+    if (!selectOnline(getState())) return { fate: unsent, failure: { kind: 'offline' } };
+    try {
+      await send();
+      return null;
+    } catch (error) {
+      const failure = toFailure(error);
+      if (isTurnedAway(failure)) return { fate: unsent, failure };
+      return { fate: failure.kind === 'refused' ? 'refused' : 'unconfirmed', failure };
+    }
+  };
+}
