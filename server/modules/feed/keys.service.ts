@@ -8,6 +8,9 @@ import type { Actor } from '../../writes.ts';
 import { findStore } from '../stores/service.ts';
 import * as queries from './keys.queries.ts';
 
+/** The prefix is what lets logs and crash reports be scrubbed of it. */
+export const newKey = (): string => `feed_${randomBytes(32).toString('base64url')}`;
+
 /** A key is 256 random bits, so a fast hash is enough. */
 export const hashOfKey = (key: string): string => hash('sha256', key, 'base64url');
 
@@ -48,8 +51,7 @@ export class FeedKeyService {
   }
 
   create(actor: Actor, { name, storeId }: FeedKeyInput): Promise<NewFeedKey> {
-    // The prefix is what lets logs and crash reports be scrubbed of it.
-    const key = `feed_${randomBytes(32).toString('base64url')}`;
+    const key = newKey();
     return this.context.writes.commit(actor, [], async (tx) => {
       const store = storeId && (await findStore(tx, storeId).catch(refuseStore));
       const row = { name, storeId, hash: hashOfKey(key), createdAt: actor.at, createdBy: actor.by };

@@ -34,8 +34,8 @@ export interface Heard {
 }
 
 /** A typed count stands until the next event, but for no other day than its own. */
-function stillStands({ store, standing }: Heard, { day, changed }: FedDay): boolean {
-  if (!standing || standing.minutes) return false;
+function stillStands({ store, standing }: Heard, { day, changed }: FedDay, nowMs: number): boolean {
+  if (!standing || standing.minutes || standing.atMs > nowMs + CLOCK_SLACK_MS) return false;
   const typedOn = storeTimeAt(store, standing.atMs).day;
   return typedOn > day || (typedOn === day && !(changed && changed[1] >= standing.atMs - CLOCK_SLACK_MS));
 }
@@ -44,7 +44,7 @@ export function countOf(heard: Heard, nowMs: number): Count {
   const { store, atMs, standing } = heard;
   const { day } = storeTimeAt(store, atMs);
   const today = heard.days.find((each) => each.day === day)!;
-  if (standing && stillStands(heard, today)) return { ...standing, atMs: Math.max(standing.atMs, atMs) };
+  if (standing && stillStands(heard, today, nowMs)) return { ...standing, atMs: Math.max(standing.atMs, atMs) };
 
   // An event from a clock that runs ahead counts at once.
   const asOfMs = Math.max(atMs, ...eventTimes(today.tickets, atMs).filter((time) => time <= nowMs + CLOCK_SLACK_MS));

@@ -60,7 +60,8 @@ export function timelineOf(tickets: Tickets): Timeline {
   const line = all.filter(({ issued }) => issued !== undefined).sort((a, b) => b.issued! - a.issued! || byNumber(b, a));
   let [firstPassed, secondPassed] = [Infinity, Infinity];
   const stays = line.map(({ issued, started = Infinity, finished = Infinity, cancelled = Infinity }): Stay => {
-    const served = Math.min(started, finished);
+    // Two machines' clocks may put a start before its issue.
+    const served = Math.max(issued!, Math.min(started, finished));
     const left = Math.min(served, cancelled, secondPassed);
     secondPassed = Math.min(secondPassed, Math.max(firstPassed, served));
     firstPassed = Math.min(firstPassed, served);
