@@ -60,6 +60,27 @@ test.describe('with the sample chain', () => {
     await visit(page, app, camera, 'The ticket as a barcode');
     await expect(app.getByText('You won!')).toBeVisible();
     await expect(app.getByText('¥10,000 gift voucher').last()).toBeVisible();
+
+    // A second tour, at a connected store, from a month whose draw has been held.
+    await demo.setClock('2031-01-31T05:00:00Z');
+    await page.getByLabel('Store').selectOption({ index: 19 });
+    await expect(code(page)).toHaveText(/^TK20-20310131-\d{7,}$/);
+    const queue = page.getByRole('status', { name: 'The queue' });
+    await expect(queue).toHaveText(/^[1-9]\d* waiting/);
+    await button(page, 'Start its cut').click();
+    await button(page, 'Finish its cut').click();
+    await expect(button(page, 'Finish its cut')).toBeDisabled();
+    await expectAccessible(page);
+    await button(app, 'Back').click();
+    await visit(page, app, camera, 'The ticket as a barcode');
+    await expect(app.getByText('Stamp earned. Thank you!')).toBeVisible();
+    await button(page, '+1 month').click();
+    await button(page, 'Run last month’s draw').click();
+    await expect(page.getByText('February 2031: 1 entered, 1 won.')).toBeVisible();
+    await expect(code(page)).toHaveText(/-20310302-/);
+    await button(app, 'Back').click();
+    await visit(page, app, camera, 'The ticket as a QR code');
+    await expect(app.getByText('You won!')).toHaveCount(2);
   });
 
   test('it opens the console signed in', async ({ page, context }) => {

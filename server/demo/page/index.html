@@ -60,6 +60,17 @@
               <figcaption><output id="code" aria-label="Ticket code"></output></figcaption>
             </figure>
           </div>
+          <p id="no-machine" hidden>
+            To work a ticket machine and watch the wait change, choose a store that is marked <b>connected</b>.
+          </p>
+          <div id="machine" hidden>
+            <p>This store’s simulated machine has issued the ticket, and the app takes no other code here.</p>
+            <div class="buttons">
+              <button data-event="started">Start its cut</button>
+              <button data-event="finished">Finish its cut</button>
+              <output id="queue" aria-label="The queue"></output>
+            </div>
+          </div>
         </li>
         <li>
           <h2>Answer the survey</h2>
@@ -67,7 +78,10 @@
         </li>
         <li>
           <h2>Hold the draw</h2>
-          <p>Press <b>+1 month</b>, then run it as head office would. As the only entrant, you will win.</p>
+          <p>
+            Press <b>+1 month</b>, then run it as head office would. There are more prizes than entrants, so you will
+            win.
+          </p>
           <div class="buttons">
             <button id="draw" class="primary">Run last month’s draw</button>
             <output id="draw-result" aria-label="Result of the draw"></output>

@@ -212,6 +212,14 @@ ol > li::before {
   background: var(--card);
   overflow: hidden;
 }
+#machine {
+  display: grid;
+  gap: 8px;
+}
+button[aria-disabled='true'] {
+  opacity: 0.45;
+  cursor: default;
+}
 .stub {
   display: grid;
   flex: none;
