@@ -1,7 +1,7 @@
 import { createRoot } from 'react-dom/client';
 import type { ClientConfig } from '#domain/api/clientConfig';
 import { App, startApp } from '../App';
-import { strings } from '../src/utils/strings';
+import { currentWords } from '../src/utils/strings';
 
 const root = createRoot(document.getElementById('root') as HTMLElement);
 
@@ -20,7 +20,7 @@ loadConfig().then(
   () =>
     root.render(
       <p role="alert">
-        {strings.common.failure.broken} <a href={location.href}>{strings.common.retry}</a>
+        {currentWords().t('common.failure.broken')} <a href={location.href}>{currentWords().t('common.retry')}</a>
       </p>,
     ),
 );

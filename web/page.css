@@ -28,3 +28,9 @@ body {
   outline: 2px solid light-dark(#24508f, #8fb4ee);
   outline-offset: -2px;
 }
+
+/* Japanese has no spaces, and would otherwise break in the middle of a word. */
+:lang(ja) {
+  word-break: auto-phrase;
+  line-break: strict;
+}

@@ -19,7 +19,7 @@ export async function setZones(page: Page, amounts: Record<string, number>) {
 export async function saveAs(page: Page, title: string) {
   await page.getByLabel('Title', { exact: true }).fill(title);
   await button(page, 'Save').click();
-  await expect(button(page, `Show ${title} to stylist`)).toBeVisible();
+  await expect(button(page, `Show ${title || 'Untitled chart'} to stylist`)).toBeVisible();
   await expect(button(page, 'Save')).toBeHidden();
 }
 

@@ -1,4 +1,4 @@
-import { expect, test } from '../support/index.ts';
+import { expect, holdRequests, test } from '../support/index.ts';
 import { chartPhoto, newChart, photoFolder, saveAs, setZones, slider } from './chartControls.ts';
 import { button, choose } from './controls.ts';
 import { review } from './review.ts';
@@ -68,4 +68,27 @@ test('a model whose picture fails gets a placeholder tile, which tries again', a
   await page.unrouteAll();
   await tile.click();
   await expect(button(page, /^Model 1: [^.]*$/).locator('img')).toBeAttached();
+});
+
+test('a tile says so when storage gives 503 or its picture hangs, and a tap tries again', async ({ page }) => {
+  await page.clock.install();
+  await page.route('**/v0/b/**', (route) => route.fulfill({ status: 503 }));
+  await newChart(page);
+  await button(page, 'Models').click();
+  const tile = button(page, /^Model 1: /);
+  await expect(tile.getByRole('progressbar', { includeHidden: true })).toBeVisible();
+  await page.clock.fastForward(8000);
+  await expect(tile).toContainText('No picture');
+
+  await page.unrouteAll();
+  await holdRequests(page, /alt=media.*attempt=1/);
+  await Promise.all([page.waitForRequest(/alt=media.*attempt=1/), tile.click()]);
+  await expect(tile).not.toContainText('No picture');
+  await page.clock.fastForward(8000);
+  await expect(tile).toContainText('No picture');
+  await tile.click();
+  await expect(tile.locator('img')).toHaveJSProperty('complete', true);
+  await expect(tile.locator('img')).toHaveAttribute('src', /attempt=2/);
+  await tile.click();
+  await expect(chartPhoto(page)).toBeVisible();
 });

@@ -1,4 +1,4 @@
-import type { BrowserContext } from '@playwright/test';
+import type { BrowserContext, Page } from '@playwright/test';
 
 const collected = new WeakMap<BrowserContext, Set<string>>();
 
@@ -25,4 +25,12 @@ export async function collectGivenText(context: BrowserContext): Promise<void> {
   });
 }
 
-export const givenText = (context: BrowserContext): string[] => [...(collected.get(context) ?? [])];
+/** What stands in a text field is the person's own too, though the app may have put it there. */
+export async function givenText(page: Page): Promise<string[]> {
+  const texts = collected.get(page.context()) ?? new Set();
+  const inFields = await page
+    .locator('input, textarea')
+    .evaluateAll((all) => all.map((field) => (field as unknown as { value: string }).value));
+  for (const text of inFields) texts.add(text);
+  return [...texts];
+}

@@ -62,7 +62,7 @@ function readWording(): Wording {
 export async function wordingFaults(page: Page, alsoAllowed = /(?!)/g): Promise<string[]> {
   const { texts, clipped } = await page.evaluate(readWording);
   // A screen may show one line of a text, or the first part of an address.
-  const given = givenText(page.context())
+  const given = (await givenText(page))
     .flatMap((text) => [text, ...text.split(/\n|, /)])
     .map((text) => text.trim())
     .filter((text) => text.length > 1)

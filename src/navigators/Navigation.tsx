@@ -4,7 +4,6 @@ import { StyleSheet } from 'react-native';
 import { ErrorBoundary } from '../components/startup/ErrorBoundary';
 import { useTheme } from '../components/theme';
 import { crashReporter } from '../utils/services/crashReporter';
-import { useWords } from '../utils/strings';
 import { addresses } from './addresses';
 import { chartScreens } from './chartScreens';
 import { navigationRef, Stack } from './stack';
@@ -29,7 +28,6 @@ export function Navigation(): ReactElement {
 /** Mounts again after an error, at `lastPlace`. */
 function Screens({ lastPlace }: { lastPlace: RefObject<Place | undefined> }): ReactElement {
   const { colors, dark, reducedMotion } = useTheme();
-  const { t } = useWords();
   const theme = useMemo(() => {
     const base = dark ? DarkTheme : DefaultTheme;
     const { accent, paper, card, ink, line } = colors;
@@ -47,7 +45,7 @@ function Screens({ lastPlace }: { lastPlace: RefObject<Place | undefined> }): Re
       theme={theme}
       linking={addresses}
       initialState={lastPlace.current}
-      documentTitle={{ formatter: () => t('common.appName') }}
+      documentTitle={{ enabled: false }}
       onReady={notePlace}
       onStateChange={notePlace}
     >

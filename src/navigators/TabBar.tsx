@@ -41,7 +41,13 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
             >
               <View style={[styles.mark, chosen && styles.chosenMark]} />
               <Icon name={ICONS[name][chosen ? 1 : 0]} size={24} color={color} />
-              <Text color={color} maxFontSizeMultiplier={1.15} numberOfLines={1} style={styles.label}>
+              <Text
+                color={color}
+                maxFontSizeMultiplier={1.15}
+                numberOfLines={1}
+                adjustsFontSizeToFit
+                style={styles.label}
+              >
                 {t(`common.tabs.${name}`)}
               </Text>
             </Touchable>

@@ -1,9 +1,10 @@
 import { mkdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createGestureController } from 'react-native-gesture-handler/jest-utils';
-import { BLANK_CHART, type Chart } from '#domain/chart';
+import { BLANK_CHART, type Chart } from '../../src/utils/chart/chart';
 import { DIAL_SIZE } from '../../src/components/chart/Dial';
+import { THUMB_SIZE } from '../../src/components/device/Slider.types';
 import { appFolder } from '../device/appFolder';
 import { storage } from '../device/asyncStorage';
 import { cornersPicture } from '../pictures';
@@ -34,13 +35,14 @@ export async function editChart(title: string) {
 
 export const amountOf = (name: string): number => screen.getByRole('adjustable', { name }).props.accessibilityValue.now;
 
-/** Sends the native slider's events for a drag through these values. */
-export function slide(name: string, values: number[]) {
-  const native = screen.getByRole('adjustable', { name }).find(({ type }) => String(type) === 'RNCSlider');
-  const send = (event: string, value?: number) => act(() => native.props[event]({ nativeEvent: { value } }));
-  send('onRNCSliderSlidingStart', amountOf(name));
-  for (const value of values) send('onRNCSliderValueChange', value);
-  send('onRNCSliderSlidingComplete', values.at(-1));
+type Spot = { x: number; y: number };
+
+/** Drags a slider's thumb through these values. The track is laid out so that a point's x is its value. */
+export function slide(name: string, values: number[], lift: 'end' | 'cancel' = 'end') {
+  const layout = { width: 100 + THUMB_SIZE };
+  fireEvent(screen.getByRole('adjustable', { name }), 'layout', { nativeEvent: { layout } });
+  const way = [amountOf(name), ...values].map((value) => ({ x: value + THUMB_SIZE / 2, y: 20 }));
+  dragGesture(`slider-${name.toLowerCase()}`, way, lift);
 }
 
 /** A point on the dial's knob, in degrees clockwise from the top. */
@@ -49,10 +51,12 @@ export function onDial(degrees: number) {
   return { x: DIAL_SIZE / 2 + 50 * Math.sin(radians), y: DIAL_SIZE / 2 - 50 * Math.cos(radians) };
 }
 
-export function dialGesture([first, ...rest]: { x: number; y: number }[]) {
-  const finger = createGestureController('dial');
+export const dialGesture = (way: Spot[]) => dragGesture('dial', way);
+
+export function dragGesture(part: string, [first, ...rest]: Spot[], lift: 'end' | 'cancel' = 'end') {
+  const finger = createGestureController(part);
   act(() => finger.begin(first));
   act(() => finger.activate(first));
   for (const point of rest) act(() => finger.update(point));
-  act(() => finger.end(rest.at(-1)));
+  act(() => finger[lift](rest.at(-1)));
 }

@@ -1,17 +1,20 @@
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { Image, StyleSheet } from 'react-native';
+import type { Size } from '../../utils/chart/chart';
 import { photoFiles } from '../../utils/device/photoFiles';
-import { strings } from '../../utils/strings';
+import { useWords } from '../../utils/strings';
 
 interface ChartPhotoProps {
   name: string;
   fit: 'cover' | 'contain';
   /** Shown if the file is gone or damaged. */
   placeholder: ReactNode;
+  onSize?(size: Size): void;
 }
 
 /** A stored photo, filling its parent. */
-export function ChartPhoto({ name, fit, placeholder }: ChartPhotoProps): ReactElement | null {
+export function ChartPhoto({ name, fit, placeholder, onSize }: ChartPhotoProps): ReactElement | null {
+  const { t } = useWords();
   // The name is kept with its address, since a list hands one row to many charts.
   const [found, setFound] = useState<{ name: string; uri: string | null }>();
 
@@ -23,17 +26,20 @@ export function ChartPhoto({ name, fit, placeholder }: ChartPhotoProps): ReactEl
   }, [name]);
 
   if (found?.name !== name) return null;
-  if (found.uri === null) return <>{placeholder}</>;
+  const { uri } = found;
+  if (uri === null) return <>{placeholder}</>;
   return (
     <Image
       accessible
-      aria-label={strings.charts.photo.label}
+      aria-label={t('charts.photo.label')}
       accessibilityIgnoresInvertColors
-      source={{ uri: found.uri }}
+      source={{ uri }}
       resizeMode={fit}
       // Android would otherwise hold every thumbnail in memory at full size.
       resizeMethod="resize"
       style={styles.photo}
+      // The event has the size on a phone, and not in a browser.
+      onLoad={onSize && (() => Image.getSize(uri, (width, height) => onSize({ width, height })))}
       onError={() => setFound({ name, uri: null })}
     />
   );

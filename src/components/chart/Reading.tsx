@@ -1,27 +1,28 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Zone } from '#domain/chart';
-import { strings } from '../../utils/strings';
+import type { Cut, Zone } from '../../utils/chart/specifics';
+import { amountWords } from '../../utils/chart/wording';
+import { useWords } from '../../utils/strings';
 import { space } from '../theme';
 import { Text } from '../ui';
 
-interface ReadingProps {
-  zone: Zone;
-  amount: number;
-  variant: 'heading' | 'title';
-}
-
-/** "Sides … A lot off 65". The slider or bar below it speaks for it. */
-export function Reading({ zone, amount, variant }: ReadingProps): ReactElement {
+/** "Sides … A lot off 65". The slider below it speaks for it. */
+export function Reading({ zone, amount, cut }: { zone: Zone; amount: number; cut: Cut | null }): ReactElement {
+  const words = useWords();
   return (
     <View aria-hidden style={styles.row}>
-      <Text variant={variant} style={styles.name}>
-        {strings.charts.measure[zone]}
+      <Text variant="heading" style={styles.name}>
+        {words.t(`charts.measure.${zone}`)}
       </Text>
-      <Text variant={variant}>{strings.charts.word(zone, amount)}</Text>
-      <Text variant={variant} color="accent" style={[styles.amount, styles[variant]]}>
-        {amount}
+      <Text variant="heading" color={cut ? 'pole' : 'ink'}>
+        {amountWords(words, zone, amount, cut)}
       </Text>
+      {/* Beside a length, it would read as another. */}
+      {!cut && (
+        <Text variant="heading" color="accent" style={styles.amount}>
+          {amount}
+        </Text>
+      )}
     </View>
   );
 }
@@ -29,7 +30,5 @@ export function Reading({ zone, amount, variant }: ReadingProps): ReactElement {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: space.sm },
   name: { flexGrow: 1 },
-  amount: { textAlign: 'right', fontVariant: ['tabular-nums'] },
-  heading: { minWidth: 32 },
-  title: { minWidth: 46 },
+  amount: { minWidth: 32, textAlign: 'right', fontVariant: ['tabular-nums'] },
 });

@@ -1,19 +1,22 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { MAX_AMOUNT, type Measure } from '#domain/chart';
-import { strings } from '../../utils/strings';
+import { MAX_AMOUNT, type Measure } from '../../utils/chart/chart';
+import { amountWords } from '../../utils/chart/wording';
+import { useWords } from '../../utils/strings';
 import { space } from '../theme';
 import { Text } from '../ui';
 
-/** The words at the two ends of a scale. */
-export function ScaleEnds({ measure }: { measure: Measure }): ReactElement {
+/** The words at the two ends of a scale. `isBlank` keeps their place. */
+export function ScaleEnds({ measure, isBlank }: { measure: Measure; isBlank?: boolean }): ReactElement {
+  const words = useWords();
+  const wordAt = (amount: number): string => (isBlank ? '\u00a0' : amountWords(words, measure, amount));
   return (
     <View aria-hidden style={styles.ends}>
       <Text variant="caption" color="inkSoft" style={styles.end}>
-        {strings.charts.word(measure, 0)}
+        {wordAt(0)}
       </Text>
       <Text variant="caption" color="inkSoft" style={[styles.end, styles.last]}>
-        {strings.charts.word(measure, MAX_AMOUNT)}
+        {wordAt(MAX_AMOUNT)}
       </Text>
     </View>
   );

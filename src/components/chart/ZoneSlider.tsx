@@ -1,30 +1,59 @@
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Zone } from '#domain/chart';
-import { strings } from '../../utils/strings';
+import { GestureDetector } from 'react-native-gesture-handler';
+import { MAX_AMOUNT, toAmount } from '../../utils/chart/chart';
+import type { Cut, Zone } from '../../utils/chart/specifics';
+import { spokenAmount } from '../../utils/chart/wording';
+import { useWords } from '../../utils/strings';
 import { Slider } from '../device/Slider';
-import { space } from '../theme';
+import { THUMB_SIZE } from '../device/Slider.types';
+import { size, space } from '../theme';
+import { TapArea } from '../ui';
 import { Reading } from './Reading';
 import { ScaleEnds } from './ScaleEnds';
+import { useAmountDrag } from './useAmountDrag';
 import { useLiveAmount, type AmountProps } from './useLiveAmount';
 
-export function ZoneSlider({ zone, ...props }: AmountProps & { zone: Zone }): ReactElement {
-  const { value, onChange, onSettle } = useLiveAmount(props);
+export function ZoneSlider({ zone, cut, ...props }: AmountProps & { zone: Zone; cut: Cut | null }): ReactElement {
+  const words = useWords();
+  const live = useLiveAmount(props);
+  const travel = useRef(1);
+  const amountAt = (x: number): number => ((x - THUMB_SIZE / 2) / travel.current) * MAX_AMOUNT;
+  const { gesture, onTap } = useAmountDrag(live, {
+    testID: `slider-${zone}`,
+    tapped: ({ x }) => toAmount(amountAt(x)),
+    follow(start) {
+      // A thumb that is taken off its centre does not jump under the finger.
+      const offset = live.value - amountAt(start.x);
+      const isOnThumb = (Math.abs(offset) / MAX_AMOUNT) * travel.current <= size.target / 2;
+      return ({ x }) => toAmount(amountAt(x) + (isOnThumb ? offset : 0));
+    },
+  });
+  const isKept = cut === 'keep';
+
   return (
     <View>
-      <Reading zone={zone} amount={value} variant="heading" />
-      <View style={styles.slider}>
-        <Slider
-          label={strings.charts.measure[zone]}
-          value={value}
-          spokenValue={strings.charts.spokenAmount(zone, value)}
-          onChange={onChange}
-          onSettle={onSettle}
-        />
-      </View>
-      <ScaleEnds measure={zone} />
+      <Reading zone={zone} amount={live.value} cut={cut} />
+      <GestureDetector gesture={gesture} touchAction="pan-y">
+        <TapArea
+          onPress={onTap}
+          onLayout={({ nativeEvent }) => (travel.current = Math.max(1, nativeEvent.layout.width - THUMB_SIZE))}
+          style={[styles.slider, isKept && styles.resting]}
+        >
+          <Slider
+            label={words.t(`charts.measure.${zone}`)}
+            value={live.value}
+            spokenValue={spokenAmount(words, zone, live.value, cut)}
+            onSettle={live.onSettle}
+          />
+        </TapArea>
+      </GestureDetector>
+      <ScaleEnds measure={zone} isBlank={isKept} />
     </View>
   );
 }
 
-const styles = StyleSheet.create({ slider: { marginTop: -space.xs, marginBottom: -space.sm } });
+const styles = StyleSheet.create({
+  slider: { marginTop: -space.xs, marginBottom: -space.sm },
+  resting: { opacity: 0.3 },
+});

@@ -1,4 +1,4 @@
-import type { Zone } from '#domain/chart';
+import type { Finish, FinishChoice, Zone } from '../../utils/chart/specifics';
 
 // A head in profile, facing left.
 
@@ -36,4 +36,58 @@ export const ZONE_SHAPES: Record<Zone, (length: number) => string> = {
     `M178 60C${190 + 8 * length} ${80 + 4 * length} ${187 + 12 * length} ${110 + 16 * length} ` +
     `${172 + 18 * length} ${134 + 40 * length}l${-6 - 5 * length} ${-1 - 5 * length}l-3 ${3 + 9 * length}` +
     `l${-6 - 5 * length} ${-3 - 8 * length}l-2 ${1 + 6 * length}Q148 ${130 + 36 * length} 148 ${122 + 24 * length}V104L154 74Z`,
+};
+
+const dots = (...points: number[][]): string => points.map((point) => `M${point.join(' ')}h.1`).join('');
+
+export const STUBBLE: Record<Zone, string> = {
+  fringe: dots([86, 52], [77, 61], [87, 63], [96, 64], [72, 68], [92, 72]),
+  top: dots(
+    [102, 46],
+    [116, 41],
+    [131, 40],
+    [146, 44],
+    [112, 55],
+    [126, 53],
+    [140, 56],
+    [154, 55],
+    [156, 66],
+    [166, 59],
+  ),
+  sides: dots([110, 72], [122, 71], [134, 73], [145, 78], [107, 84], [118, 83], [129, 85], [140, 89], [111, 95]),
+  back: dots(
+    [173, 72],
+    [162, 79],
+    [177, 85],
+    [166, 92],
+    [157, 98],
+    [176, 100],
+    [166, 107],
+    [156, 113],
+    [170, 119],
+    [160, 124],
+  ),
+};
+
+const THINNED = ['M118 36l-4 14M134 38l-3 14', 'M103 42l-3 11M150 44l-4 14', 'M172 76l-9 10M176 94l-10 9'];
+
+/** A closed path is hair, and an open one a line of cutting. A choice to do nothing has no mark. */
+export const FINISH_MARKS: { [Of in Finish]: Partial<Record<FinishChoice<Of>, string>> } = {
+  ears: {
+    out: 'M113 112C112 88 142 88 141 114',
+    half: 'M115 98Q127 88 140 98V114l-6 -3l-4 4l-5 -4l-4 4l-6 -3Z',
+    covered: 'M115 98Q127 88 140 98V134l-6 -3l-4 5l-5 -4l-4 4l-6 -4Z',
+  },
+  sideburns: {
+    natural: 'M101 100H111Q112 122 105 136Q102 120 101 100Z',
+    straight: 'M101 100H111V126H102Z',
+    short: 'M101 98H111V109L103 106Z',
+  },
+  neckline: {
+    natural: 'M140 150l6 10l4 -7l6 11l4 -8l6 9l4 -9',
+    tapered: 'M142 140H170M146 149H166M151 158H162',
+    square: 'M142 134V160H172',
+    round: 'M142 134Q142 162 172 160',
+  },
+  thinning: { light: THINNED[0], medium: THINNED.slice(0, 2).join(''), heavy: THINNED.join('') },
 };

@@ -1,5 +1,5 @@
 import { useImperativeHandle, useRef, type ReactElement } from 'react';
-import { PHOTO_MAX_PIXELS } from '#domain/chart';
+import { PHOTO_MAX_PIXELS } from '../../utils/chart/chart';
 import { CameraVideo } from './CameraVideo.web';
 import type { SelfieCameraProps } from './SelfieCamera.types';
 

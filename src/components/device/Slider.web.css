@@ -1,13 +1,11 @@
 .amount-slider {
-  --thumb-size: 30px;
   --reach: calc(var(--thumb-size) / 2 + (100% - var(--thumb-size)) * var(--share));
   appearance: none;
   width: 100%;
   height: 44px;
   margin: 0;
   border-radius: 6px;
-  cursor: pointer;
-  touch-action: pan-y;
+  pointer-events: none;
   background:
     linear-gradient(to right, var(--fill) var(--reach), transparent var(--reach)) center / 100% 8px no-repeat,
     linear-gradient(var(--track) 0 0) center / calc(100% - 2px) 6px no-repeat,
@@ -33,6 +31,6 @@
   background: var(--thumb);
 }
 
-.amount-slider:active {
+:active > .amount-slider {
   --ring: var(--fill) !important;
 }

@@ -1,24 +1,14 @@
-import { useEffect, useEffectEvent, useRef, type CSSProperties, type ReactElement } from 'react';
-import { MAX_AMOUNT } from '#domain/chart';
+import type { CSSProperties, ReactElement } from 'react';
+import { MAX_AMOUNT } from '../../utils/chart/chart';
 import { useTheme } from '../theme';
 import './Slider.web.css';
-import type { SliderProps } from './Slider.types';
+import { THUMB_SIZE, type SliderProps } from './Slider.types';
 
 /** The library's own browser version has no value for screen readers, and no keyboard support. */
-export function Slider({ label, value, spokenValue, onChange, onSettle }: SliderProps): ReactElement {
+export function Slider({ label, value, spokenValue, onSettle }: SliderProps): ReactElement {
   const { colors } = useTheme();
-  const input = useRef<HTMLInputElement>(null);
-  const settle = useEffectEvent(onSettle);
-
-  // React's onChange is the DOM's "input" event. The DOM's "change" marks the end of a drag.
-  useEffect(() => {
-    const element = input.current as HTMLInputElement;
-    const listener = (): void => settle(element.valueAsNumber);
-    element.addEventListener('change', listener);
-    return () => element.removeEventListener('change', listener);
-  }, []);
-
   const look = {
+    '--thumb-size': `${THUMB_SIZE}px`,
     '--share': value / MAX_AMOUNT,
     '--fill': colors.accent,
     '--track': colors.sunken,
@@ -28,7 +18,6 @@ export function Slider({ label, value, spokenValue, onChange, onSettle }: Slider
   };
   return (
     <input
-      ref={input}
       type="range"
       className="amount-slider"
       style={look as CSSProperties}
@@ -37,7 +26,7 @@ export function Slider({ label, value, spokenValue, onChange, onSettle }: Slider
       min={0}
       max={MAX_AMOUNT}
       value={value}
-      onChange={({ currentTarget }) => onChange(currentTarget.valueAsNumber)}
+      onChange={({ currentTarget }) => onSettle(currentTarget.valueAsNumber)}
     />
   );
 }

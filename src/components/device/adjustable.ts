@@ -1,4 +1,4 @@
-import { MAX_AMOUNT, toAmount } from '#domain/chart';
+import { MAX_AMOUNT, toAmount } from '../../utils/chart/chart';
 import { NUDGE, type AdjustableProps } from './adjustable.types';
 
 export const adjustableProps: AdjustableProps = ({ label, value, spokenValue, onSettle }) => ({

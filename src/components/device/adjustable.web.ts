@@ -1,5 +1,5 @@
 import type { KeyboardEvent } from 'react';
-import { MAX_AMOUNT, toAmount } from '#domain/chart';
+import { MAX_AMOUNT, toAmount } from '../../utils/chart/chart';
 import type { AdjustableProps } from './adjustable.types';
 
 /** The keys of a range input. */

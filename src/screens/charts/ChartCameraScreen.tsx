@@ -9,13 +9,12 @@ import type { RootScreenProps } from '../../navigators/routes';
 import { addDevicePhoto } from '../../store/charts/photos';
 import { useAppDispatch } from '../../store/hooks';
 import { watchForeground } from '../../utils/device/foreground';
-import { strings } from '../../utils/strings';
+import { useWords } from '../../utils/strings';
 import { usePhotoErrand } from './usePhotoErrand';
-
-const words = strings.charts.camera;
 
 export function ChartCameraScreen({ navigation }: RootScreenProps<'ChartCamera'>): ReactElement {
   const styles = useStyles();
+  const { t } = useWords();
   const { colors } = useTheme();
   const dispatch = useAppDispatch();
   const camera = useRef<SelfieCameraHandle>(null);
@@ -35,15 +34,16 @@ export function ChartCameraScreen({ navigation }: RootScreenProps<'ChartCamera'>
   const switchCamera = (): void => {
     setFacing(facing === 'front' ? 'back' : 'front');
     setStatus('starting');
+    errand.dismiss();
   };
 
   const footer = (
     <>
-      {errand.hasFailed && <Notice tone="error" message={words.failed} />}
+      {errand.hasFailed && <Notice tone="error" message={t('charts.camera.failed')} />}
       <View style={styles.controls}>
         <View style={styles.balance} />
         <Touchable
-          aria-label={words.shutter}
+          aria-label={t('charts.camera.shutter')}
           aria-busy={errand.isBusy}
           disabled={status !== 'ready'}
           onPress={takePhoto}
@@ -57,17 +57,26 @@ export function ChartCameraScreen({ navigation }: RootScreenProps<'ChartCamera'>
             )}
           </View>
         </Touchable>
-        <IconButton icon="camera-flip-outline" label={words.flip} disabled={errand.isBusy} onPress={switchCamera} />
+        <IconButton
+          icon="camera-flip-outline"
+          label={t('charts.camera.flip')}
+          disabled={errand.isBusy}
+          onPress={switchCamera}
+        />
       </View>
     </>
   );
 
   return (
-    <Screen title={words.title} onBack={navigation.goBack} footer={footer} fixed>
+    <Screen title={t('charts.camera.title')} onBack={navigation.goBack} footer={footer} fixed>
       {status === 'unavailable' ? (
         <ScrollView contentContainerStyle={styles.problem}>
-          <EmptyState picture="camera-off-outline" title={words.unavailableTitle} message={words.unavailable}>
-            <Button label={strings.common.retry} onPress={() => setStatus('starting')} />
+          <EmptyState
+            picture="camera-off-outline"
+            title={t('charts.camera.unavailableTitle')}
+            message={t('charts.camera.unavailable')}
+          >
+            <Button label={t('common.retry')} onPress={() => setStatus('starting')} />
           </EmptyState>
         </ScrollView>
       ) : (
@@ -85,7 +94,7 @@ export function ChartCameraScreen({ navigation }: RootScreenProps<'ChartCamera'>
             </View>
           </View>
           <Text variant="caption" color="inkSoft" center style={styles.hint}>
-            {words.hint[facing]}
+            {t(`charts.camera.hint.${facing}`)}
           </Text>
         </>
       )}

@@ -4,7 +4,7 @@ import { space, useTheme } from '../../components/theme';
 import { Button, Notice, Screen } from '../../components/ui';
 import type { RootScreenProps } from '../../navigators/routes';
 import { useKeyboardOpen } from '../../utils/hooks/useKeyboardOpen';
-import { strings } from '../../utils/strings';
+import { useWords } from '../../utils/strings';
 import { DialSection, ZonesSection } from './editor/AmountSections';
 import { DetailsSection } from './editor/DetailsSection';
 import { LeaveGuard } from './editor/LeaveGuard';
@@ -12,27 +12,30 @@ import { PhotoSection } from './editor/PhotoSection';
 import { useChartActions } from './editor/useChartActions';
 import { usePhotoErrand } from './usePhotoErrand';
 
-const words = strings.charts.editor;
-
 /** Each control reads its own part of the draft, so that changing one leaves the others alone. */
 export function ChartEditorScreen({ navigation }: RootScreenProps<'ChartEditor'>): ReactElement {
   const { largeText } = useTheme();
+  const { t } = useWords();
   const isTyping = useKeyboardOpen();
   const libraryErrand = usePhotoErrand();
   const { isSaved, running, failed, save, duplicate, remove } = useChartActions();
   const isWaitingForPhoto = libraryErrand.isBusy;
 
   const showButton = (
-    <Button label={words.show} onPress={() => navigation.navigate('ShowChart')} style={!largeText && styles.show} />
+    <Button
+      label={t('charts.editor.show')}
+      onPress={() => navigation.navigate('ShowChart')}
+      style={!largeText && styles.show}
+    />
   );
   const footer = (
     <>
-      {failed && <Notice tone="error" message={words.failed[failed]} />}
+      {failed && <Notice tone="error" message={t(`charts.editor.failed.${failed}`)} />}
       <View style={styles.row}>
         {!largeText && showButton}
         <Button
           kind="primary"
-          label={strings.common.save}
+          label={t('common.save')}
           busy={running === 'save'}
           disabled={isWaitingForPhoto}
           onPress={save}
@@ -44,7 +47,7 @@ export function ChartEditorScreen({ navigation }: RootScreenProps<'ChartEditor'>
 
   return (
     <Screen
-      title={isSaved ? words.editTitle : words.newTitle}
+      title={isSaved ? t('charts.editor.editTitle') : t('charts.editor.newTitle')}
       onBack={navigation.goBack}
       footer={isTyping && largeText && !failed ? undefined : footer}
     >
@@ -59,12 +62,12 @@ export function ChartEditorScreen({ navigation }: RootScreenProps<'ChartEditor'>
           <Button
             kind="quiet"
             icon="content-copy"
-            label={words.duplicate}
+            label={t('charts.editor.duplicate')}
             busy={running === 'duplicate'}
             disabled={isWaitingForPhoto}
             onPress={duplicate}
           />
-          <Button kind="danger" icon="trash-can-outline" label={words.delete} onPress={remove} />
+          <Button kind="danger" icon="trash-can-outline" label={t('charts.editor.delete')} onPress={remove} />
         </View>
       )}
     </Screen>
@@ -73,7 +76,7 @@ export function ChartEditorScreen({ navigation }: RootScreenProps<'ChartEditor'>
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: space.sm },
-  show: { flexGrow: 1, paddingHorizontal: space.sm },
+  show: { flexGrow: 1, flexShrink: 1, paddingHorizontal: space.sm },
   save: { flexGrow: 2 },
   more: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', gap: space.sm },
 });

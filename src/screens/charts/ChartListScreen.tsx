@@ -2,7 +2,8 @@ import { useIsFocused } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { useCallback, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Chart } from '#domain/chart';
+import type { Chart } from '../../utils/chart/chart';
+import { ListCell } from '../../components/list/ListCell';
 import { space } from '../../components/theme';
 import { Button, Notice, Screen, useConfirm } from '../../components/ui';
 import type { TabScreenProps } from '../../navigators/routes';
@@ -10,16 +11,15 @@ import { selectDraft, selectHasUnsavedEdits } from '../../store/charts/draftSlic
 import { selectCharts } from '../../store/charts/slice';
 import { openDraft } from '../../store/charts/thunks';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { strings } from '../../utils/strings';
-import { chartTitle } from './chartTitle';
+import { chartTitle } from '../../utils/chart/wording';
+import { useWords } from '../../utils/strings';
 import { ChartRow } from './list/ChartRow';
 import { NoCharts } from './list/NoCharts';
-
-const words = strings.charts.list;
 
 export function ChartListScreen({ navigation }: TabScreenProps<'Chart'>): ReactElement {
   const dispatch = useAppDispatch();
   const confirm = useConfirm();
+  const { t } = useWords();
   const isFocused = useIsFocused();
   const charts = useAppSelector(selectCharts);
   // Edits are only left over here when the app was ended, or crashed, with the editor open.
@@ -29,9 +29,12 @@ export function ChartListScreen({ navigation }: TabScreenProps<'Chart'>): ReactE
     async (chart?: Chart) => {
       if (leftOver && leftOver.id === chart?.id) return navigation.navigate('ChartEditor');
       if (leftOver) {
-        const { title, discard } = strings.common.unsaved;
-        const message = words.unsaved(chartTitle(leftOver.content));
-        if (!(await confirm({ title, message, confirmLabel: discard }))) return;
+        const discards = await confirm((t) => ({
+          title: t('common.unsaved.title'),
+          message: t('charts.list.unsaved', { title: chartTitle(t, leftOver.content) }),
+          confirmLabel: t('common.unsaved.discard'),
+        }));
+        if (!discards) return;
       }
       dispatch(openDraft(chart));
       navigation.navigate('ChartEditor');
@@ -40,28 +43,29 @@ export function ChartListScreen({ navigation }: TabScreenProps<'Chart'>): ReactE
   );
   const show = useCallback((chart: Chart) => navigation.navigate('ShowChart', { chartId: chart.id }), [navigation]);
 
-  const newButton = <Button kind="primary" icon="plus" label={words.new} onPress={() => edit()} />;
+  const newButton = <Button kind="primary" icon="plus" label={t('charts.list.new')} onPress={() => edit()} />;
   const notice = leftOver && (
     <Notice
       tone="warn"
       icon="pencil-outline"
-      message={words.unsaved(chartTitle(leftOver.content))}
-      action={{ label: words.resume, onPress: () => navigation.navigate('ChartEditor') }}
+      message={t('charts.list.unsaved', { title: chartTitle(t, leftOver.content) })}
+      action={{ label: t('charts.list.resume'), onPress: () => navigation.navigate('ChartEditor') }}
     />
   );
 
   if (charts.length === 0) {
     return (
-      <Screen title={words.title}>
+      <Screen title={t('charts.list.title')}>
         {notice}
         <NoCharts>{newButton}</NoCharts>
       </Screen>
     );
   }
   return (
-    <Screen title={words.title} actions={newButton} fixed>
+    <Screen title={t('charts.list.title')} actions={newButton} fixed>
       <FlashList
         data={charts}
+        CellRendererComponent={ListCell}
         keyExtractor={(chart) => chart.id}
         renderItem={({ item }) => <ChartRow chart={item} onEdit={edit} onShow={show} />}
         ListHeaderComponent={notice && <View style={styles.notice}>{notice}</View>}

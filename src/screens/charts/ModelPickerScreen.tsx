@@ -1,9 +1,10 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import type { CutModel } from '#domain/api/models';
 import { GENDERS, HAIR_LENGTHS } from '#domain/vocabulary';
-import { space } from '../../components/theme';
+import { ListCell } from '../../components/list/ListCell';
+import { makeStyles, space, useTheme } from '../../components/theme';
 import {
   Button,
   EmptyState,
@@ -21,27 +22,26 @@ import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { useModelsQuery, type ModelFilter } from '../../store/models/endpoints';
 import { selectSettings, type Settings } from '../../store/settings/slice';
 import { isUnreachable } from '../../utils/apiFailure';
-import { strings } from '../../utils/strings';
+import { useWords } from '../../utils/strings';
 import { ModelTile } from './models/ModelTile';
 import { usePhotoErrand } from './usePhotoErrand';
 
-const words = strings.charts.models;
 const ALL_MODELS: ModelFilter = { gender: '', length: '' };
-const GENDER_OPTIONS = filterOptionsOf(GENDERS, strings.common.gender);
-const LENGTH_OPTIONS = filterOptionsOf(HAIR_LENGTHS, strings.common.hairLength);
 const THREE_COLUMNS_FROM = 560;
 
 /** The grid opens on the models that are most like the customer. */
 function filterFor({ gender, preferredStyle }: Settings): ModelFilter {
   return {
     gender: gender === 'female' || gender === 'male' ? gender : '',
-    length: HAIR_LENGTHS.find((length) => length === preferredStyle) ?? '',
+    length: preferredStyle === 'buzz' ? 'short' : (HAIR_LENGTHS.find((length) => length === preferredStyle) ?? ''),
   };
 }
 
 export function ModelPickerScreen({ navigation }: RootScreenProps<'ModelPicker'>): ReactElement {
   const dispatch = useAppDispatch();
-  const columns = useWindowDimensions().width < THREE_COLUMNS_FROM ? 2 : 3;
+  const { t } = useWords();
+  const styles = useStyles();
+  const columns = (useWindowDimensions().width < THREE_COLUMNS_FROM ? 2 : 3) - (useTheme().largeText ? 1 : 0);
   const settings = useAppSelector(selectSettings);
   const [filter, setFilter] = useState(() => filterFor(settings));
   const [chosenId, setChosenId] = useState<string>();
@@ -57,37 +57,42 @@ export function ModelPickerScreen({ navigation }: RootScreenProps<'ModelPicker'>
       if (isStillWanted()) navigation.goBack();
     });
 
+  const filterBy = (next: ModelFilter): void => {
+    setFilter(next);
+    errand.dismiss();
+  };
+
   const isFiltered = filter.gender !== '' || filter.length !== '';
   const noModels = (
     <EmptyState
       picture="account-search-outline"
-      title={words.emptyTitle}
-      message={isFiltered ? words.emptyFiltered : words.empty}
+      title={t('charts.models.emptyTitle')}
+      message={isFiltered ? t('charts.models.emptyFiltered') : t('charts.models.empty')}
     >
-      {isFiltered && <Button label={words.showAll} onPress={() => setFilter(ALL_MODELS)} />}
+      {isFiltered && <Button label={t('charts.models.showAll')} onPress={() => filterBy(ALL_MODELS)} />}
     </EmptyState>
   );
 
   return (
     <Screen
-      title={words.title}
+      title={t('charts.models.title')}
       onBack={navigation.goBack}
-      footer={errand.hasFailed && <Notice tone="error" message={words.failed} />}
+      footer={errand.hasFailed && <Notice tone="error" message={t('charts.models.failed')} />}
       fixed
     >
       <View style={styles.filters}>
         <Select
-          label={words.gender}
-          options={GENDER_OPTIONS}
+          label={t('charts.models.gender')}
+          options={filterOptionsOf(GENDERS, (gender) => t(`common.gender.${gender}`))}
           value={filter.gender}
-          onChange={(gender) => setFilter({ ...filter, gender })}
+          onChange={(gender) => filterBy({ ...filter, gender })}
           style={styles.filter}
         />
         <Select
-          label={words.length}
-          options={LENGTH_OPTIONS}
+          label={t('charts.models.length')}
+          options={filterOptionsOf(HAIR_LENGTHS, (length) => t(`common.hairLength.${length}`))}
           value={filter.length}
-          onChange={(length) => setFilter({ ...filter, length })}
+          onChange={(length) => filterBy({ ...filter, length })}
           style={styles.filter}
         />
       </View>
@@ -95,6 +100,7 @@ export function ModelPickerScreen({ navigation }: RootScreenProps<'ModelPicker'>
         <FlashList
           key={`${columns} ${filter.gender} ${filter.length}`}
           data={remote.data}
+          CellRendererComponent={ListCell}
           numColumns={columns}
           keyExtractor={(model) => model.id}
           renderItem={({ item, index }) => (
@@ -111,7 +117,7 @@ export function ModelPickerScreen({ navigation }: RootScreenProps<'ModelPicker'>
         />
       ) : (
         <ScrollView tabIndex={0} contentContainerStyle={styles.message}>
-          <RemoteView remote={remote} offlineTitle={words.offline} hideAge>
+          <RemoteView remote={remote} offlineTitle={t('charts.models.offline')} hideAge>
             {() => noModels}
           </RemoteView>
         </ScrollView>
@@ -120,10 +126,16 @@ export function ModelPickerScreen({ navigation }: RootScreenProps<'ModelPicker'>
   );
 }
 
-const styles = StyleSheet.create({
-  filters: { flexDirection: 'row', gap: space.md, paddingHorizontal: space.lg, paddingBottom: space.sm },
-  filter: { flex: 1 },
+const useStyles = makeStyles(({ largeText }) => ({
+  filters: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: space.md,
+    paddingHorizontal: space.lg,
+    paddingBottom: space.sm,
+  },
+  filter: { flexGrow: 1, flexBasis: largeText ? 'auto' : 0 },
   grid: { paddingHorizontal: space.lg - space.md / 2 },
   age: { padding: space.md },
   message: { flexGrow: 1 },
-});
+}));

@@ -1,6 +1,16 @@
+import { createGestureController } from 'react-native-gesture-handler/jest-utils';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { launchApp, press, restartApp, type } from '../../../test/app';
-import { amountOf, dialGesture, editChart, onDial, seedCharts, slide, storedCharts } from '../../../test/app/charts';
+import {
+  amountOf,
+  dialGesture,
+  dragGesture,
+  editChart,
+  onDial,
+  seedCharts,
+  slide,
+  storedCharts,
+} from '../../../test/app/charts';
 import { appFolder } from '../../../test/device/appFolder';
 import { storage } from '../../../test/device/asyncStorage';
 import { photoPicker } from '../../../test/device/imagePicker';
@@ -8,8 +18,9 @@ import { screenLock } from '../../../test/device/keepAwake';
 import { system } from '../../../test/device/system';
 import { camera } from '../../../test/device/visionCamera';
 import { cornersPicture, pictureDifference, SAME_PICTURE } from '../../../test/pictures';
+import { tap } from '../../../test/app/touch';
+import { DialFace } from '../../components/chart/DialFace';
 import * as headDiagram from '../../components/chart/HeadDiagram';
-import { DOUBLE_TAP_MS } from '../../utils/doubleTap';
 
 const button = (name: string) => screen.getByRole('button', { name });
 
@@ -55,7 +66,6 @@ test('acceptance 3: one tap from a cold start shows the photo, dial and bars, an
   jest.useRealTimers();
   expect(screenLock.isKeptAwake).toBe(true);
 
-  await act(() => new Promise((resolve) => setTimeout(resolve, DOUBLE_TAP_MS)));
   await act(async () => fireEvent.press(screen.getByLabelText('Top: 60, A lot off')));
   await screen.findByText('My charts');
   expect(screenLock.isKeptAwake).toBe(false);
@@ -132,6 +142,46 @@ describe('the dial and sliders', () => {
     await press('Save');
     await screen.findByText('Untitled chart');
     expect(storedCharts()).toMatchObject([{ dial: 75, photoUri: null, title: '' }]);
+  });
+
+  test('a touch that the page takes for a scroll, early or late, changes nothing', async () => {
+    for (const part of ['dial', 'slider-sides']) {
+      const finger = createGestureController(part);
+      act(() => finger.begin({ x: 10, y: 100 }));
+      act(() => finger.fail({ x: 10, y: 80 }));
+      dragGesture(part, [onDial(0), onDial(60)], 'cancel');
+    }
+    expect(['Overall', 'Sides'].map(amountOf)).toEqual([50, 50]);
+    await press('Back');
+    expect(await screen.findByText('No charts yet')).toBeVisible();
+  });
+
+  test('the handle turns the dial up or down, but not in a swipe that runs off it', async () => {
+    dialGesture([onDial(0), onDial(90)]);
+    dragGesture(
+      'dial-handle',
+      [26, 0, -60, -150].map((y) => ({ x: 26, y })),
+    );
+    expect(amountOf('Overall')).toBe(83);
+    dragGesture(
+      'dial-handle',
+      [26, 10, -4].map((y) => ({ x: 26, y })),
+    );
+    expect(amountOf('Overall')).toBe(73);
+  });
+
+  test("a tap on the dial's scale sets it, unless it is the second half of a double tap", async () => {
+    const tapScale = async (afterMs: number) => {
+      const finger = createGestureController('dial');
+      act(() => finger.begin({ x: 16, y: 106 }));
+      act(() => finger.fail({ x: 16, y: 106 }));
+      await tap(screen.getByRole('adjustable', { name: 'Overall' }).findByType(DialFace), { afterMs });
+    };
+    await tap(button('Library'));
+    await tapScale(200);
+    expect(amountOf('Overall')).toBe(50);
+    await tapScale(1000);
+    expect(amountOf('Overall')).toBe(17);
   });
 
   test.each(['Overall', 'Fringe', 'Sides', 'Top', 'Back'])('a screen reader adjusts %s within its range', (name) => {

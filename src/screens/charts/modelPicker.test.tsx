@@ -55,11 +55,14 @@ test('the filters narrow the grid, and the picked picture is copied to the phone
   expect(await pictureDifference(appFolder.photos()[0]!, await cornersPicture())).toBeLessThan(SAME_PICTURE);
 });
 
-test("the grid opens on the customer's gender and preferred length", async () => {
-  act(() => void store.dispatch(settingsChanged({ gender: 'male', preferredStyle: 'short' })));
-  await press('Models');
-  expect((await tiles()).map(({ props }) => props.accessibilityLabel)).toEqual(['Model 1: Short, Male']);
-});
+test.each(['short', 'buzz'] as const)(
+  "the grid opens on the customer's gender and style (%s)",
+  async (preferredStyle) => {
+    act(() => void store.dispatch(settingsChanged({ gender: 'male', preferredStyle })));
+    await press('Models');
+    expect((await tiles()).map(({ props }) => props.accessibilityLabel)).toEqual(['Model 1: Short, Male']);
+  },
+);
 
 test('a failed list is not mistaken for an empty one', async () => {
   network.intercept = async () => new Response('<h1>Bad gateway</h1>', { status: 502 });
@@ -82,12 +85,14 @@ test('a picture with no address gets a placeholder tile, which tries again', asy
   await screen.findByLabelText('Chart photo');
 });
 
-test('a failed download is shown, and leaves no file', async () => {
+test('a failed download is shown until the filter changes, and leaves no file', async () => {
   network.intercept = async (request, send) => (isPicture(request) ? new Response('Denied', { status: 403 }) : send());
   await press('Models');
   await press(/Long, Female$/);
   await screen.findByText(/could not be downloaded/);
   expect(appFolder.photos()).toEqual([]);
+  await choose('Length', 'Short');
+  expect(screen.queryByText(/could not be downloaded/)).toBeNull();
 });
 
 test('a download that ends after the picker was left changes nothing', async () => {

@@ -1,9 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 
 export interface PhotoErrand {
   isBusy: boolean;
   hasFailed: boolean;
+  /** Forgets a failure, when the person has moved on from it. Leaving the screen does so too. */
+  dismiss(): void;
   /** Does nothing while another errand runs. `isStillWanted` turns false once the screen has been left. */
   run(errand: (isStillWanted: () => boolean) => Promise<void>): Promise<void>;
 }
@@ -20,6 +22,9 @@ export function usePhotoErrand(): PhotoErrand {
     return () => void (isMounted.current = false);
   }, []);
 
+  const dismiss = useCallback(() => setStatus((now) => (now === 'failed' ? 'idle' : now)), []);
+  useEffect(() => navigation.addListener('blur', dismiss), [navigation, dismiss]);
+
   const run: PhotoErrand['run'] = async (errand) => {
     if (isRunning.current) return;
     isRunning.current = true;
@@ -34,5 +39,5 @@ export function usePhotoErrand(): PhotoErrand {
     }
   };
 
-  return { isBusy: status === 'busy', hasFailed: status === 'failed', run };
+  return { isBusy: status === 'busy', hasFailed: status === 'failed', dismiss, run };
 }

@@ -1,5 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { BLANK_CHART, isChartContent, isSameContent, type ChartContent } from '#domain/chart';
+import { BLANK_CHART, isChartContent, isSameContent, lookOf, type ChartContent } from '../../utils/chart/chart';
+import { withSpecifics, type Zone } from '../../utils/chart/specifics';
 import { newId } from '../../utils/newId';
 import { storedSlice } from '../persistence/storedSlice';
 
@@ -13,6 +14,13 @@ export interface ChartDraft {
   content: ChartContent;
   /** The content as it was opened or last saved. */
   base: ChartContent;
+  /** Where a slider is while a finger holds it, for the head diagram. */
+  preview?: ZoneAmount | null;
+}
+
+interface ZoneAmount {
+  zone: Zone;
+  amount: number;
 }
 
 const initialState = (): ChartDraft => ({ id: newId(), content: BLANK_CHART, base: BLANK_CHART });
@@ -29,6 +37,14 @@ const draftSlice = createSlice({
     draftEdited(state, { payload }: PayloadAction<Partial<ChartContent>>) {
       state.content = { ...state.content, ...payload };
     },
+    zonePreviewed(state, { payload }: PayloadAction<ZoneAmount | null>) {
+      state.preview = payload;
+    },
+    /** Moving the slider of a zone that was to be left alone asks for it to be cut after all. */
+    zoneSet({ content }, { payload: { zone, amount } }: PayloadAction<ZoneAmount>) {
+      content[zone] = amount;
+      if (content[`${zone}Cut`] === 'keep') content[`${zone}Cut`] = null;
+    },
     draftSaved(state, { payload: { id, content } }: PayloadAction<{ id: string; content: ChartContent }>) {
       if (state.id === id) state.base = content;
     },
@@ -39,16 +55,18 @@ const draftSlice = createSlice({
   selectors: {
     selectDraft: (state) => state,
     selectDraftContent: (state) => state.content,
+    selectZoneLook: ({ content, preview }, zone: Zone) =>
+      lookOf(preview?.zone === zone ? preview.amount : content[zone], content[`${zone}Cut`]),
     selectHasUnsavedEdits: (state) => !isSameContent(state.content, state.base),
   },
 });
 
-export const { draftOpened, draftEdited, draftSaved, draftReverted } = draftSlice.actions;
-export const { selectDraft, selectDraftContent, selectHasUnsavedEdits } = draftSlice.selectors;
+export const { draftOpened, draftEdited, zonePreviewed, zoneSet, draftSaved, draftReverted } = draftSlice.actions;
+export const { selectDraft, selectDraftContent, selectZoneLook, selectHasUnsavedEdits } = draftSlice.selectors;
 
 export const storedChartDraft = storedSlice(draftSlice.reducer, {
   fields: ['id', 'content', 'base'],
-  migrations: [],
+  migrations: [({ id, content, base }) => ({ id, content: withSpecifics(content), base: withSpecifics(base) })],
   isValid: ({ id, content, base }) => typeof id === 'string' && isChartContent(content) && isChartContent(base),
   // An unreadable draft must not keep anyone from their saved charts.
   disposable: true,

@@ -1,4 +1,4 @@
-import { NO_PHOTO, type ChartPhoto } from '#domain/chart';
+import { NO_PHOTO, type ChartPhoto } from '../../utils/chart/chart';
 import { photoFiles } from '../../utils/device/photoFiles';
 import type { TemporaryPhoto } from '../../utils/device/photoFiles.types';
 import { newId } from '../../utils/newId';

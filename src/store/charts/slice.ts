@@ -1,5 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { isChart, type Chart } from '#domain/chart';
+import { isChart, type Chart } from '../../utils/chart/chart';
+import { withSpecifics } from '../../utils/chart/specifics';
 import { storedSlice } from '../persistence/storedSlice';
 
 interface ChartsState {
@@ -32,7 +33,7 @@ export const { selectCharts, selectChart } = chartsSlice.selectors;
 
 export const storedCharts = storedSlice(chartsSlice.reducer, {
   fields: ['items'],
-  migrations: [],
+  migrations: [({ items }) => ({ items: (items as unknown[]).map(withSpecifics) })],
   isValid: ({ items }) => Array.isArray(items) && items.every(isChart),
   disposable: false,
 });

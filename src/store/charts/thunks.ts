@@ -1,7 +1,8 @@
-import { BLANK_CHART, contentOf, NO_PHOTO, TITLE_LENGTH, type Chart, type ChartContent } from '#domain/chart';
+import { BLANK_CHART, contentOf, NO_PHOTO, TITLE_LENGTH, type Chart, type ChartContent } from '../../utils/chart/chart';
+import { chartTitle } from '../../utils/chart/wording';
 import { photoFiles } from '../../utils/device/photoFiles';
 import { newId } from '../../utils/newId';
-import { strings } from '../../utils/strings';
+import { currentWords } from '../../utils/strings';
 import { storeNow } from '../persistence/thunks';
 import type { AppThunk } from '../types';
 import { draftOpened, draftReverted, draftSaved, selectDraft, selectDraftContent } from './draftSlice';
@@ -68,18 +69,19 @@ export function deleteDraftChart(): AppThunk<Promise<void>> {
   };
 }
 
-function copyTitle(title: string): string {
-  const { untitled, editor } = strings.charts;
-  const length = TITLE_LENGTH - editor.copySuffix.length;
+function copyTitle(original: ChartContent): string {
+  const { t } = currentWords();
+  const asCopy = (title: string): string => t('charts.editor.copyTitle', { title });
+  const start = chartTitle(t, original).slice(0, TITLE_LENGTH - asCopy('').length);
   // A cut through an emoji would leave half of it.
-  return (title.trim() || untitled).slice(0, length).replace(/[\ud800-\udbff]$/, '') + editor.copySuffix;
+  return asCopy(start.replace(/[\ud800-\udbff]$/, ''));
 }
 
 /** Saves what is in the editor as another chart, with a photo file of its own, and goes on to edit that. */
 export function duplicateDraft(): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
     const original = selectDraftContent(getState());
-    const title = copyTitle(original.title);
+    const title = copyTitle(original);
     const id = newId();
     const photoUri = newPhotoName();
     try {

@@ -15,8 +15,9 @@ export const { useModelsQuery, useModelImageUrlQuery } = api.injectEndpoints({
       query: (filter) => ({ url: '/models', params: { ...filter } }),
       transformResponse: ({ models }: ModelList) => models,
     }),
-    modelImageUrl: build.query<string, string>({
-      queryFn: (imageKey) =>
+    /** Each `attempt` is a query of its own, since one that hangs cannot be started again. */
+    modelImageUrl: build.query<string, { imageKey: string; attempt: number }>({
+      queryFn: ({ imageKey }) =>
         modelImageUrl(imageKey).then(
           (data) => ({ data }),
           () => ({ error: { kind: 'broken' } }),

@@ -3,7 +3,8 @@ import type { DeviceLanguage, ShowLanguage, WatchDeviceLanguage } from './langua
 
 export const deviceLanguage: DeviceLanguage = () => languageAmong(navigator.languages);
 
-export const showLanguage: ShowLanguage = (language) => {
+export const showLanguage: ShowLanguage = (language, appName) => {
+  document.title = appName;
   document.documentElement.lang = language;
 };
 

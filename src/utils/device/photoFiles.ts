@@ -1,7 +1,7 @@
 import { Platform } from 'react-native';
 import BlobUtil from 'react-native-blob-util';
 import { Images } from 'react-native-nitro-image';
-import { storedPhotoSize } from '#domain/chart';
+import { storedPhotoSize } from '../chart/chart';
 import { exifCorrection, NO_CORRECTION, type Correction } from './exifOrientation';
 import { DOWNLOAD_TIMEOUT_MS, PHOTO_QUALITY, type PhotoFiles } from './photoFiles.types';
 

@@ -1,5 +1,5 @@
 import { createStore, del, get, keys, set } from 'idb-keyval';
-import { storedPhotoSize } from '#domain/chart';
+import { storedPhotoSize } from '../chart/chart';
 import { DOWNLOAD_TIMEOUT_MS, PHOTO_QUALITY, type PhotoFiles } from './photoFiles.types';
 
 const folder = createStore('chart-photos', 'files');

@@ -1,5 +1,5 @@
 import { launchImageLibrary } from 'react-native-image-picker';
-import { PHOTO_MAX_PIXELS } from '#domain/chart';
+import { PHOTO_MAX_PIXELS } from '../chart/chart';
 import type { PhotoLibrary } from './photoLibrary.types';
 
 export const photoLibrary: PhotoLibrary = {

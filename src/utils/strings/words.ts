@@ -45,6 +45,6 @@ export function useWords(): Words {
 }
 
 export function setLanguage(language: Language): void {
-  showLanguage(language);
+  showLanguage(language, wordsIn(language).t('common.appName'));
   if (language !== i18n.language) void i18n.changeLanguage(language);
 }

@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
-import { stepOf, ZONES, type Zone } from '#domain/chart';
 import { Dial } from '../../../components/chart/Dial';
-import { Head, HeadZone } from '../../../components/chart/HeadDiagram';
+import { Head, HeadFinish, HeadZone } from '../../../components/chart/HeadDiagram';
 import { ZoneSlider } from '../../../components/chart/ZoneSlider';
 import { Card, Text } from '../../../components/ui';
-import { selectDraftContent } from '../../../store/charts/draftSlice';
-import { useAppSelector } from '../../../store/hooks';
-import { strings } from '../../../utils/strings';
+import { selectZoneLook, zonePreviewed, zoneSet } from '../../../store/charts/draftSlice';
+import { useAppDispatch, useAppSelector } from '../../../store/hooks';
+import { ZONES, type Finish, type Zone } from '../../../utils/chart/specifics';
+import { useWords } from '../../../utils/strings';
+import { SpecificsSection } from './SpecificsSection';
 import { useDraftField } from './useDraftField';
 
 function DraftDial(): ReactElement {
@@ -15,19 +16,45 @@ function DraftDial(): ReactElement {
 }
 
 function DraftSlider({ zone }: { zone: Zone }): ReactElement {
-  const [amount, setAmount] = useDraftField(zone);
-  return <ZoneSlider zone={zone} amount={amount} onCommit={setAmount} />;
+  const dispatch = useAppDispatch();
+  const [amount] = useDraftField(zone);
+  const [cut] = useDraftField(`${zone}Cut`);
+  return (
+    <ZoneSlider
+      zone={zone}
+      amount={amount}
+      cut={cut}
+      onCommit={(next) => dispatch(zoneSet({ zone, amount: next }))}
+      onPreview={(next) => dispatch(zonePreviewed(next === null ? null : { zone, amount: next }))}
+    />
+  );
 }
 
 function DraftZone({ zone }: { zone: Zone }): ReactElement {
-  return <HeadZone zone={zone} step={useAppSelector((state) => stepOf(selectDraftContent(state)[zone]))} />;
+  return <HeadZone zone={zone} look={useAppSelector((state) => selectZoneLook(state, zone))} />;
+}
+
+function DraftFinish({ finish }: { finish: Finish }): ReactElement {
+  return <HeadFinish finish={finish} choice={useDraftField(finish)[0]} />;
+}
+
+function DraftHead({ height }: { height: number }): ReactElement {
+  return (
+    <Head
+      width="100%"
+      height={height}
+      isLabelled
+      zone={(zone) => <DraftZone key={zone} zone={zone} />}
+      finish={(finish) => <DraftFinish key={finish} finish={finish} />}
+    />
+  );
 }
 
 export function DialSection(): ReactElement {
   return (
     <Card>
       <Text variant="heading" role="heading">
-        {strings.charts.editor.dialHeading}
+        {useWords().t('charts.editor.dialHeading')}
       </Text>
       <DraftDial />
     </Card>
@@ -36,18 +63,17 @@ export function DialSection(): ReactElement {
 
 export function ZonesSection(): ReactElement {
   return (
-    <Card>
-      <Text variant="heading" role="heading">
-        {strings.charts.editor.zonesHeading}
-      </Text>
-      <Head width="100%" height={176} isLabelled>
+    <>
+      <Card>
+        <Text variant="heading" role="heading">
+          {useWords().t('charts.editor.zonesHeading')}
+        </Text>
+        <DraftHead height={176} />
         {ZONES.map((zone) => (
-          <DraftZone key={zone} zone={zone} />
+          <DraftSlider key={zone} zone={zone} />
         ))}
-      </Head>
-      {ZONES.map((zone) => (
-        <DraftSlider key={zone} zone={zone} />
-      ))}
-    </Card>
+      </Card>
+      <SpecificsSection diagram={<DraftHead height={150} />} />
+    </>
   );
 }

@@ -1,29 +1,33 @@
 import type { ReactElement } from 'react';
-import { NOTE_LENGTH, TITLE_LENGTH } from '#domain/chart';
+import { NOTE_LENGTH, TITLE_LENGTH } from '../../../utils/chart/chart';
 import { TextField } from '../../../components/ui';
-import { strings } from '../../../utils/strings';
+import { selectStylistLanguage } from '../../../store/chain/slice';
+import { useAppSelector } from '../../../store/hooks';
+import { useWords } from '../../../utils/strings';
 import { useDraftField } from './useDraftField';
 
 export function DetailsSection(): ReactElement {
-  const words = strings.charts.editor;
+  const { t, language } = useWords();
+  const isForeign = useAppSelector((state) => (selectStylistLanguage(state) ?? language) !== language);
   const [title, setTitle] = useDraftField('title');
   const [note, setNote] = useDraftField('note');
   return (
     <>
       <TextField
-        label={words.title}
-        placeholder={words.titleExample}
+        label={t('charts.editor.title')}
+        placeholder={t('charts.editor.titleExample')}
         value={title}
         onChangeText={setTitle}
         maxLength={TITLE_LENGTH}
         returnKeyType="done"
       />
       <TextField
-        label={words.note}
-        placeholder={words.noteExample}
+        label={t('charts.editor.note')}
+        placeholder={t('charts.editor.noteExample')}
         value={note}
         onChangeText={setNote}
         maxLength={NOTE_LENGTH}
+        hint={isForeign ? t('charts.editor.noteUntranslated') : undefined}
         multiline
       />
     </>

@@ -10,14 +10,13 @@ import { useAppDispatch } from '../../../store/hooks';
 import { photoLibrary } from '../../../utils/device/photoLibrary';
 import { useCameraPermission } from '../../../utils/hooks/useCameraPermission';
 import { useOnForeground } from '../../../utils/hooks/useOnForeground';
-import { strings } from '../../../utils/strings';
+import { useWords } from '../../../utils/strings';
 import type { PhotoErrand } from '../usePhotoErrand';
 import { useDraftField } from './useDraftField';
 
-const words = strings.charts.editor;
-
 export function PhotoSection({ libraryErrand }: { libraryErrand: PhotoErrand }): ReactElement {
   const styles = useStyles();
+  const { t } = useWords();
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const [photoUri] = useDraftField('photoUri');
@@ -39,8 +38,13 @@ export function PhotoSection({ libraryErrand }: { libraryErrand: PhotoErrand }):
       if (pick.outcome === 'picked') await dispatch(addDevicePhoto('library', pick.photo, isStillWanted));
     });
 
-  const link = strings.common.settings.link;
-  const missing = <PhotoPlaceholder icon="image-off-outline" message={strings.charts.photo.missing} />;
+  const removePhoto = (): void => {
+    dispatch(removeDraftPhoto());
+    libraryErrand.dismiss();
+  };
+
+  const link = t('common.settings.link');
+  const missing = <PhotoPlaceholder icon="image-off-outline" message={t('charts.photo.missing')} />;
   return (
     <>
       <View style={styles.section}>
@@ -50,32 +54,32 @@ export function PhotoSection({ libraryErrand }: { libraryErrand: PhotoErrand }):
               <ChartPhoto name={photoUri} fit="cover" placeholder={missing} />
               <IconButton
                 icon="close"
-                label={words.removePhoto}
-                onPress={() => dispatch(removeDraftPhoto())}
+                label={t('charts.editor.removePhoto')}
+                onPress={removePhoto}
                 style={styles.remove}
               />
             </>
           ) : (
-            <PhotoPlaceholder icon="image-plus" message={words.addPhoto} />
+            <PhotoPlaceholder icon="image-plus" message={t('charts.editor.addPhoto')} />
           )}
         </View>
         <View style={styles.sources}>
           <Button
             icon="camera-outline"
-            label={words.source.camera}
+            label={t('charts.editor.source.camera')}
             disabled={camera.access === 'denied'}
             onPress={openCamera}
             style={styles.source}
           />
           <Button
             icon="account-box-multiple-outline"
-            label={words.source.model}
+            label={t('charts.editor.source.model')}
             onPress={() => navigation.navigate('ModelPicker')}
             style={styles.source}
           />
           <Button
             icon="image-outline"
-            label={words.source.library}
+            label={t('charts.editor.source.library')}
             disabled={isLibraryDenied}
             busy={libraryErrand.isBusy}
             onPress={openLibrary}
@@ -87,7 +91,7 @@ export function PhotoSection({ libraryErrand }: { libraryErrand: PhotoErrand }):
         <Notice
           tone="warn"
           icon="camera-off-outline"
-          message={words.cameraDenied}
+          message={t('charts.editor.cameraDenied')}
           action={{ label: link, onPress: openCameraSettings }}
         />
       )}
@@ -95,11 +99,11 @@ export function PhotoSection({ libraryErrand }: { libraryErrand: PhotoErrand }):
         <Notice
           tone="warn"
           icon="image-off-outline"
-          message={words.libraryDenied}
+          message={t('charts.editor.libraryDenied')}
           action={{ label: link, onPress: openSettings }}
         />
       )}
-      {libraryErrand.hasFailed && <Notice tone="error" message={words.photoFailed} />}
+      {libraryErrand.hasFailed && <Notice tone="error" message={t('charts.editor.photoFailed')} />}
     </>
   );
 }

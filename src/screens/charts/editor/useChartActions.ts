@@ -6,7 +6,6 @@ import { selectChart } from '../../../store/charts/slice';
 import { deleteDraftChart, duplicateDraft, saveDraft } from '../../../store/charts/thunks';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import type { AppThunk } from '../../../store/types';
-import { strings } from '../../../utils/strings';
 
 type Action = 'save' | 'duplicate' | 'delete';
 type Progress = { action: Action; state: 'running' | 'done' | 'failed' } | null;
@@ -19,8 +18,6 @@ interface ChartActions {
   duplicate(): void;
   remove(): void;
 }
-
-const words = strings.charts.editor;
 
 export function useChartActions(): ChartActions {
   const dispatch = useAppDispatch();
@@ -36,7 +33,7 @@ export function useChartActions(): ChartActions {
   // It leaves from an effect, by which time the guard knows that nothing is unsaved.
   useEffect(() => {
     if (progress?.state !== 'done') return;
-    toast(words.done[progress.action]);
+    toast((t) => t(`charts.editor.done.${progress.action}`));
     if (progress.action !== 'duplicate' && navigation.isFocused()) navigation.goBack();
   }, [progress, navigation, toast]);
 
@@ -59,8 +56,12 @@ export function useChartActions(): ChartActions {
     save: () => run('save', saveDraft()),
     duplicate: () => run('duplicate', duplicateDraft()),
     async remove() {
-      const question = { title: words.deleteTitle, message: words.deleteMessage, confirmLabel: words.deleteConfirm };
-      if (await confirm(question)) await run('delete', deleteDraftChart());
+      const agrees = await confirm((t) => ({
+        title: t('charts.editor.deleteTitle'),
+        message: t('charts.editor.deleteMessage'),
+        confirmLabel: t('charts.editor.deleteConfirm'),
+      }));
+      if (agrees) await run('delete', deleteDraftChart());
     },
   };
 }

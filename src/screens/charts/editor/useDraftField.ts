@@ -1,4 +1,4 @@
-import type { ChartContent } from '#domain/chart';
+import type { ChartContent } from '../../../utils/chart/chart';
 import { draftEdited, selectDraftContent } from '../../../store/charts/draftSlice';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 

@@ -1,14 +1,13 @@
-import moment from 'moment';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
-import type { Chart } from '#domain/chart';
+import type { Chart } from '../../../utils/chart/chart';
 import { ChartPhoto } from '../../../components/chart/ChartPhoto';
 import { HeadDiagram } from '../../../components/chart/HeadDiagram';
 import { makeStyles, radius, space, useTheme } from '../../../components/theme';
 import { Icon, Text, Touchable } from '../../../components/ui';
-import { strings } from '../../../utils/strings';
-import { chartTitle } from '../chartTitle';
+import { amountWords, chartTitle } from '../../../utils/chart/wording';
+import { useWords } from '../../../utils/strings';
 
 interface ChartRowProps {
   chart: Chart;
@@ -20,15 +19,20 @@ interface ChartRowProps {
 export const ChartRow = memo(function ChartRow({ chart, onEdit, onShow }: ChartRowProps): ReactElement {
   const styles = useStyles();
   const { colors, largeText } = useTheme();
-  const words = strings.charts.list;
-  const title = chartTitle(chart);
-  const change = strings.charts.word('dial', chart.dial);
-  const date = moment(chart.updatedAt).format('D MMM YYYY');
-  const head = <HeadDiagram amounts={chart} width="84%" height="84%" />;
+  const words = useWords();
+  const { t, format } = words;
+  const title = chartTitle(t, chart);
+  const change = amountWords(words, 'dial', chart.dial);
+  const date = format.date(chart.updatedAt);
+  const head = <HeadDiagram chart={chart} width="84%" height="84%" />;
   const perforationEnd = largeText ? { x2: '100%', y1: 1, y2: 1 } : { x1: 1, x2: 1, y2: '100%' };
   return (
     <View style={styles.ticket}>
-      <Touchable aria-label={words.editChart(title, change, date)} onPress={() => onEdit(chart)} style={styles.body}>
+      <Touchable
+        aria-label={t('charts.list.editChart', { title, change, date })}
+        onPress={() => onEdit(chart)}
+        style={styles.body}
+      >
         <View style={styles.thumbnail}>
           {chart.photoUri ? <ChartPhoto name={chart.photoUri} fit="cover" placeholder={head} /> : head}
         </View>
@@ -48,10 +52,10 @@ export const ChartRow = memo(function ChartRow({ chart, onEdit, onShow }: ChartR
           <Line {...perforationEnd} stroke={colors.outline} strokeWidth={1.5} strokeDasharray="3 5" />
         </Svg>
       </View>
-      <Touchable aria-label={words.showChart(title)} onPress={() => onShow(chart)} style={styles.stub}>
+      <Touchable aria-label={t('charts.list.showChart', { title })} onPress={() => onShow(chart)} style={styles.stub}>
         <Icon name="arrow-expand" color="accent" />
         <Text variant="heading" color="accent">
-          {words.show}
+          {t('charts.list.show')}
         </Text>
       </Touchable>
     </View>

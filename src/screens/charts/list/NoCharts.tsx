@@ -4,23 +4,25 @@ import { DialFace } from '../../../components/chart/DialFace';
 import { HeadDiagram } from '../../../components/chart/HeadDiagram';
 import { makeStyles, radius, space } from '../../../components/theme';
 import { EmptyState, PoleStripe } from '../../../components/ui';
-import { strings } from '../../../utils/strings';
+import { BLANK_CHART } from '../../../utils/chart/chart';
+import { useWords } from '../../../utils/strings';
 
-const EXAMPLE = { fringe: 30, sides: 90, top: 10, back: 70 };
+const EXAMPLE = { ...BLANK_CHART, fringe: 30, sides: 90, top: 10, back: 70 };
 
 export function NoCharts({ children }: { children: ReactNode }): ReactElement {
   const styles = useStyles();
+  const { t } = useWords();
   const picture = (
     <View style={styles.card}>
       <PoleStripe height={8} />
       <View style={styles.drawings}>
-        <HeadDiagram amounts={EXAMPLE} width={96} height={112} />
+        <HeadDiagram chart={EXAMPLE} width={96} height={112} />
         <DialFace amount={70} size={96} />
       </View>
     </View>
   );
   return (
-    <EmptyState picture={picture} title={strings.charts.list.emptyTitle} message={strings.charts.list.empty}>
+    <EmptyState picture={picture} title={t('charts.list.emptyTitle')} message={t('charts.list.empty')}>
       {children}
     </EmptyState>
   );

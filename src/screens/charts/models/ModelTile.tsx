@@ -5,7 +5,11 @@ import { PhotoPlaceholder } from '../../../components/chart/PhotoPlaceholder';
 import { makeStyles, radius, space, useTheme } from '../../../components/theme';
 import { Text, Touchable } from '../../../components/ui';
 import { useModelImageUrlQuery } from '../../../store/models/endpoints';
-import { strings } from '../../../utils/strings';
+import { useHasElapsed } from '../../../utils/hooks/useHasElapsed';
+import { useWords } from '../../../utils/strings';
+
+/** Storage's SDK keeps retrying for minutes, and a picture that stalls reports nothing. One that comes later still shows. */
+const PICTURE_WAIT_MS = 8000;
 
 interface ModelTileProps {
   model: CutModel;
@@ -14,50 +18,63 @@ interface ModelTileProps {
   onPick(model: CutModel, url: string): void;
 }
 
-export function ModelTile({ model, position, isDownloading, onPick }: ModelTileProps): ReactElement {
+export function ModelTile(props: ModelTileProps): ReactElement {
+  const [attempt, setAttempt] = useState(0);
+  // A list hands one tile to many models, and each starts afresh.
+  return (
+    <Attempt
+      key={`${props.model.id} ${attempt}`}
+      attempt={attempt}
+      onRetry={() => setAttempt(attempt + 1)}
+      {...props}
+    />
+  );
+}
+
+function Attempt(props: ModelTileProps & { attempt: number; onRetry(): void }): ReactElement {
+  const { model, position, isDownloading, onPick, attempt, onRetry } = props;
   const styles = useStyles();
   const { colors } = useTheme();
-  const words = strings.charts.models;
-  const { currentData: url, isError, refetch } = useModelImageUrlQuery(model.imageKey, { refetchOnFocus: false });
-  const [brokenUrl, setBrokenUrl] = useState<string>();
-  const isUnavailable = url ? url === brokenUrl : isError;
-  const length = strings.common.hairLength[model.length];
-  const gender = strings.common.gender[model.gender];
-  const tags = `${length}, ${gender}`;
-
-  const retry = (): void => {
-    setBrokenUrl(undefined);
-    void refetch();
-  };
+  const { t } = useWords();
+  const { currentData: url, isError } = useModelImageUrlQuery(
+    { imageKey: model.imageKey, attempt },
+    { refetchOnFocus: false },
+  );
+  const [picture, setPicture] = useState<'coming' | 'shown' | 'broken'>('coming');
+  const isOverdue = useHasElapsed(PICTURE_WAIT_MS);
+  const isUnavailable = picture === 'broken' || (picture === 'coming' && (isOverdue || (isError && !url)));
+  const tags = { position, length: t(`common.hairLength.${model.length}`), gender: t(`common.gender.${model.gender}`) };
 
   return (
     <Touchable
-      aria-label={words.tile(position, isUnavailable ? `${words.noPicture} ${tags}` : tags)}
+      aria-label={t(isUnavailable ? 'charts.models.tileWithoutPicture' : 'charts.models.tile', tags)}
       aria-busy={isDownloading}
-      disabled={!url && !isError}
-      onPress={url && !isUnavailable ? () => onPick(model, url) : retry}
+      disabled={!url && !isUnavailable}
+      onPress={url && !isUnavailable ? () => onPick(model, url) : onRetry}
       style={styles.tile}
     >
       <View style={styles.picture}>
-        {isUnavailable ? (
-          <PhotoPlaceholder icon="image-off-outline" message={`${words.noPicture} `} />
-        ) : (
-          url && (
-            <Image
-              source={{ uri: url }}
-              resizeMethod="resize"
-              onError={() => setBrokenUrl(url)}
-              accessibilityIgnoresInvertColors
-              style={styles.image}
-            />
-          )
+        {url && picture !== 'broken' && (
+          <Image
+            // Asking for the same address again would only join the request that hangs.
+            source={{ uri: attempt === 0 ? url : `${url}&attempt=${attempt}` }}
+            resizeMethod="resize"
+            onLoad={() => setPicture('shown')}
+            onError={() => setPicture('broken')}
+            accessibilityIgnoresInvertColors
+            style={styles.image}
+          />
+        )}
+        {isUnavailable && <PhotoPlaceholder icon="image-off-outline" message={`${t('charts.models.noPicture')} `} />}
+        {!isUnavailable && picture === 'coming' && !isDownloading && (
+          <ActivityIndicator color={colors.inkSoft} aria-hidden />
         )}
         {isDownloading && <ActivityIndicator color={colors.accent} aria-hidden style={styles.spinner} />}
       </View>
       <View style={styles.tags}>
-        <Text variant="label">{length} </Text>
+        <Text variant="label">{tags.length} </Text>
         <Text variant="caption" color="inkSoft">
-          {gender}
+          {tags.gender}
         </Text>
       </View>
     </Touchable>

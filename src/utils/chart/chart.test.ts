@@ -1,6 +1,5 @@
 import fc from 'fast-check';
-import { describe, expect, test } from 'vitest';
-import { BLANK_CHART, isChart, stepOf, storedPhotoSize } from './chart.ts';
+import { BLANK_CHART, isChart, lookOf, stepOf, storedPhotoSize } from './chart';
 
 test('each of the five words covers twenty amounts, and the last takes 100 too', () => {
   expect([0, 19, 20, 39, 40, 59, 60, 79, 80, 100].map(stepOf)).toEqual([0, 0, 1, 1, 2, 2, 3, 3, 4, 4]);
@@ -18,6 +17,11 @@ test('a stored photo fits 1,600 px, keeps its shape and is never enlarged', () =
     }),
     { seed: 1600 },
   );
+});
+
+test('the diagram follows an exact cut, whatever the slider says', () => {
+  const cuts = [null, 'keep', 'off:0.5', 'off:1', 'off:3', 'off:5', 'off:15', 'clipper:6'] as const;
+  expect(cuts.map((cut) => lookOf(90, cut))).toEqual([4, 'kept', 0, 1, 2, 3, 4, 'clipped']);
 });
 
 describe('a stored chart', () => {

@@ -1,9 +1,9 @@
-export const ZONES = ['fringe', 'sides', 'top', 'back'] as const;
+import { hasValidSpecifics, NO_SPECIFICS, readCut, ZONES, type Cut, type Specifics } from './specifics';
+
 /** The dial and the four sliders. */
 export const MEASURES = ['dial', ...ZONES] as const;
 export const PHOTO_SOURCES = ['camera', 'model', 'library'] as const;
 
-export type Zone = (typeof ZONES)[number];
 export type Measure = (typeof MEASURES)[number];
 export type PhotoSource = (typeof PHOTO_SOURCES)[number];
 
@@ -20,7 +20,7 @@ export interface ChartPhoto {
 }
 
 /** What the customer edits. */
-export interface ChartContent extends ChartPhoto, Record<Measure, number> {
+export interface ChartContent extends ChartPhoto, Specifics, Record<Measure, number> {
   title: string;
   note: string;
 }
@@ -35,6 +35,7 @@ export const NO_PHOTO: ChartPhoto = { photoSource: null, photoUri: null, modelId
 
 export const BLANK_CHART: ChartContent = {
   ...NO_PHOTO,
+  ...NO_SPECIFICS,
   title: '',
   note: '',
   dial: 50,
@@ -67,6 +68,19 @@ export function stepOf(amount: number): Step {
   return Math.min(STEPS.length - 1, Math.floor((amount * STEPS.length) / MAX_AMOUNT)) as Step;
 }
 
+export type ZoneLook = Step | 'kept' | 'clipped';
+
+/** The centimetres off from which each step after the first is drawn. */
+const CENTIMETRE_STEPS = [1, 2, 4, 7];
+
+/** How the head diagram draws a zone. An exact cut goes before the slider. */
+export function lookOf(amount: number, cut: Cut | null): ZoneLook {
+  if (!cut) return stepOf(amount);
+  const { kind, length } = readCut(cut);
+  if (kind === 'off') return CENTIMETRE_STEPS.filter((from) => length >= from).length as Step;
+  return kind === 'keep' ? 'kept' : 'clipped';
+}
+
 export interface Size {
   width: number;
   height: number;
@@ -89,7 +103,8 @@ export function isChartContent(value: unknown): value is ChartContent {
     [value.title, value.note].every((text) => typeof text === 'string') &&
     [value.photoUri, value.modelId].every((text) => text === null || typeof text === 'string') &&
     [null, ...PHOTO_SOURCES].some((source) => source === value.photoSource) &&
-    MEASURES.every((measure) => value[measure] === toAmount(Number(value[measure])))
+    MEASURES.every((measure) => value[measure] === toAmount(Number(value[measure]))) &&
+    hasValidSpecifics(value)
   );
 }
 

@@ -1,0 +1,95 @@
+import type { Page } from '@playwright/test';
+import { cornersPicture } from '../../test/pictures.ts';
+import { expect, test } from '../support/index.ts';
+import { chartPhoto, newChart, pickFromLibrary, saveAs } from './chartControls.ts';
+import { button, choose } from './controls.ts';
+import { review } from './review.ts';
+
+const CHOICES = [
+  ['Fringe', 'Leave as it is', '切らない'],
+  ['Sides', 'Clipper 6 mm', '刈り上げ6mm'],
+  ['Top', '1.5 cm off', '1.5cm切る'],
+  ['Back', 'Clipper 12 mm', '刈り上げ12mm'],
+  ['Ears', 'Half covered', '半分かける'],
+  ['Sideburns', 'Cut straight', 'まっすぐ'],
+  ['Neckline', 'Tapered', '刈り上げる'],
+  ['Thinning', 'Medium', 'ほどよくすく'],
+] as const;
+const LONGEST_TITLE = '夏のあいだの短めでさっぱりした髪型'.repeat(4).slice(0, 60);
+const LONGEST_NOTE = 'つむじの右側がはねやすいので、短くしすぎないでください。'.repeat(8).slice(0, 200);
+
+const seen = (page: Page, text: string) => page.getByText(text, { exact: true }).filter({ visible: true });
+
+test.beforeEach(({ demo }) => demo.asAdmin('PUT', '/operator/chain', { body: { stylistLanguage: 'ja' } }));
+
+async function chooseEverything(page: Page) {
+  await expect(button(page, /^Ears, /)).toHaveCount(0);
+  await button(page, /^Exact lengths and finish/).click();
+  for (const [label, option] of CHOICES) await choose(page, label, option);
+}
+
+test('with an English phone and no signal, a chart of select boxes reads wholly in Japanese', async ({
+  page,
+  context,
+}) => {
+  await newChart(page);
+  await pickFromLibrary(page, await cornersPicture());
+  await chooseEverything(page);
+  await review(page, 'charts-editor-specifics');
+  await saveAs(page, '');
+  await page.route('**/chain', (route) => route.abort());
+  await page.reload();
+  await expect(button(page, /^Show /)).toBeVisible();
+  await context.setOffline(true);
+  await button(page, /^Show /).click();
+
+  for (const [label, english, japanese] of CHOICES) {
+    await expect(seen(page, japanese)).toBeInViewport({ ratio: 0.99 });
+    await expect(seen(page, `${label}: ${english}`)).toHaveCSS('font-size', '13px');
+  }
+  const largerThanCaptions = await page
+    .locator('#root :not(:has(*))')
+    .filter({ visible: true })
+    .evaluateAll((all) =>
+      all.filter((text) => parseFloat(getComputedStyle(text).fontSize) > 13).map((text) => text.textContent),
+    );
+  expect(largerThanCaptions).toContain('この髪型でお願いします');
+  expect(largerThanCaptions.join(' ').replace(/[\d.]+[cm]m/g, '')).not.toMatch(/[a-z\d]/i);
+  await review(page, 'charts-show-two-languages');
+});
+
+test('the longest request fits 390 × 844, a smaller screen says that there is more, and a wide photo is wide', async ({
+  page,
+}) => {
+  await newChart(page);
+  await pickFromLibrary(page, await cornersPicture(1200, 800));
+  await expect(chartPhoto(page)).toBeVisible();
+  await button(page, 'Show to stylist').click();
+  await expect.poll(async () => (await chartPhoto(page).boundingBox())?.width).toBe(358);
+  expect((await chartPhoto(page).boundingBox())!.height).toBeGreaterThan(230);
+  await review(page, 'charts-show-wide-photo');
+  await page.evaluate(() => (document.documentElement.style.fontSize = '200%'));
+  await page.setViewportSize({ width: 320, height: 568 });
+  await expect(button(page, /More below/)).toBeVisible();
+  await page.evaluate(() => (document.documentElement.style.fontSize = ''));
+  await page.setViewportSize({ width: 390, height: 844 });
+  await button(page, 'Close').click();
+
+  await chooseEverything(page);
+  await page.getByLabel('Note for the stylist').fill(LONGEST_NOTE);
+  await saveAs(page, LONGEST_TITLE);
+  await button(page, /^Show /).click();
+  // What is left of 844 between an iPhone's status bar and home bar.
+  for (const height of [763, 844]) {
+    await page.setViewportSize({ width: 390, height });
+    await expect(page.getByRole('heading', { name: LONGEST_TITLE })).toBeInViewport({ ratio: 0.99 });
+    await expect(seen(page, LONGEST_NOTE)).toBeInViewport({ ratio: 0.99 });
+    await expect(button(page, /More below/)).toBeHidden();
+  }
+  await review(page, 'charts-show-longest');
+
+  await page.setViewportSize({ width: 320, height: 568 });
+  await button(page, /下に続きます\s*More below/).click();
+  await expect(seen(page, LONGEST_NOTE)).toBeInViewport({ ratio: 0.99 });
+  await expect(button(page, /More below/)).toBeHidden();
+});
