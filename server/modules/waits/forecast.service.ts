@@ -15,6 +15,7 @@ import { WEEKDAYS } from '#domain/vocabulary';
 import type { Versioned } from '../../cache/replies.ts';
 import type { Context } from '../../context.ts';
 import type { StoreRow } from '../../db/schema/stores.ts';
+import { oneAtATime } from '../../oneAtATime.ts';
 import { activeStore, StoreDirectory, type KnownStores } from '../stores/directory.ts';
 import { historyReader } from './history.queries.ts';
 import { LiveService } from './live.service.ts';
@@ -42,7 +43,11 @@ export class ForecastService {
       open.map((times) => times.map((time) => toMinutes(time) / SLOT_MINUTES)),
     );
   });
-  private readonly modelOf = this.fromHistory<OutlookModel>(10_000, (history, { day }) => fitOutlook(history, day));
+  /** A fit shares time with requests, but many fits at once would each take a share. */
+  private readonly inTurn = oneAtATime();
+  private readonly modelOf = this.fromHistory<OutlookModel>(10_000, (history, { day }) =>
+    this.inTurn(() => fitOutlook(history, day)),
+  );
 
   constructor(private readonly context: Context) {
     this.readHistory = historyReader(context.db);
