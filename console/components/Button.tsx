@@ -1,8 +1,10 @@
 import { LoaderCircle, type LucideIcon } from 'lucide-react';
-import type { ComponentProps, ReactElement } from 'react';
+import { useRef, type ComponentProps, type MouseEvent, type ReactElement } from 'react';
 import { Link, type LinkProps } from 'react-router';
 import { classes } from '../utils/classes';
 import styles from './Button.module.css';
+
+const DOUBLE_TAP_MS = 350;
 
 interface Look {
   variant?: 'primary' | 'secondary' | 'danger' | 'quiet';
@@ -30,12 +32,21 @@ export function Button({
   onClick,
   ...rest
 }: ButtonProps): ReactElement {
+  const lastTapAt = useRef(-Infinity);
+  const press = (event: MouseEvent<HTMLButtonElement>): void => {
+    // Not every browser counts taps in `detail`, as it does clicks.
+    const isTap = (event.nativeEvent as PointerEvent).pointerType === 'touch';
+    const isSecond = event.detail > 1 || (isTap && event.timeStamp - lastTapAt.current < DOUBLE_TAP_MS);
+    if (isTap) lastTapAt.current = event.timeStamp;
+    if (busy || (isSecond && !repeats)) event.preventDefault();
+    else onClick?.(event);
+  };
   return (
     <button
       type="button"
       className={classes(styles.button, styles[variant], className)}
       aria-disabled={busy || undefined}
-      onClick={(event) => (busy || (event.detail > 1 && !repeats) ? event.preventDefault() : onClick?.(event))}
+      onClick={press}
       {...rest}
     >
       {busy ? <Spinner /> : Icon && <Icon />}

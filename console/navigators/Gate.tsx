@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useLocation } from 'react-router';
 import { refusalOf } from '#domain/api/failure';
+import { MINUTE_MS } from '#domain/time';
 import { Doorway } from '../components/Doorway';
 import { Loading, Remote } from '../components/Remote';
 import { NoRoleScreen } from '../screens/signIn/NoRoleScreen';
@@ -12,7 +13,7 @@ import { Shell } from './Shell';
 
 function RoleGate({ email }: { email: string }): ReactElement {
   const { t } = useWords();
-  const me = useMeQuery(undefined, { refetchOnFocus: true });
+  const me = useMeQuery(undefined, { refetchOnFocus: true, pollingInterval: MINUTE_MS });
   if (refusalOf(me.error)?.status === 403) {
     return <NoRoleScreen email={email} checking={me.isFetching} onCheck={me.refetch} />;
   }

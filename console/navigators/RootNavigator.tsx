@@ -4,10 +4,12 @@ import { RouterProvider } from 'react-router/dom';
 import { LinkButton } from '../components/Button';
 import { Crashed } from '../components/Crashed';
 import { Page } from '../components/Page';
+import { Loading } from '../components/Remote';
+import { useOverviewQuery } from '../store/overview';
 import { useOperator } from '../utils/hooks/useOperator';
 import { useWords } from '../utils/strings';
 import { Gate } from './Gate';
-import { PAGES, type ConsolePage } from './pages';
+import { isOpenTo, PAGES, type ConsolePage } from './pages';
 
 function NotFound(): ReactElement {
   const { t } = useWords();
@@ -21,14 +23,21 @@ function NotFound(): ReactElement {
   );
 }
 
+/** The overview, for anyone with several stores. */
 function Home(): ReactElement {
-  return <Navigate to={useOperator().role === 'admin' ? '/stores' : '/desk'} replace />;
+  const operator = useOperator();
+  const isAdmin = operator.role === 'admin';
+  // The overview opens from this same reply.
+  const { data, isLoading } = useOverviewQuery(undefined, { skip: !isAdmin });
+  if (isLoading) return <Loading />;
+  if (isAdmin) return <Navigate to={data && data.stores.length < 2 ? '/stores' : '/overview'} replace />;
+  return <Navigate to={operator.storeIds.length > 1 ? '/overview' : '/desk'} replace />;
 }
 
-function Guarded({ page: { staff, Screen } }: { page: ConsolePage }): ReactElement {
+function Guarded({ page }: { page: ConsolePage }): ReactElement {
   // Draws the whole page again in a new language, with the parts that show only dates and numbers.
   useWords();
-  return useOperator().role === 'admin' || staff ? <Screen /> : <NotFound />;
+  return isOpenTo(useOperator(), page) ? <page.Screen /> : <NotFound />;
 }
 
 const router = createBrowserRouter(

@@ -10,7 +10,7 @@ import { useAppDispatch, useAppSelector, useAuth } from '../store/hooks';
 import { toastDismissed } from '../store/toasts';
 import { drafts } from '../utils/drafts';
 import { useWords } from '../utils/strings';
-import { PAGES } from './pages';
+import { isOpenTo, PAGES } from './pages';
 import styles from './Shell.module.css';
 
 function DiscardDialog({ onDiscard, onStay }: { onDiscard: () => void; onStay: () => void }): ReactElement {
@@ -73,7 +73,7 @@ export function Shell({ operator }: { operator: Operator }): ReactElement {
       <header className={styles.signboard} data-signboard>
         <Brand />
         <nav aria-label={t('common.nav.label')}>
-          {PAGES.filter(({ staff }) => staff || operator.role === 'admin').map(
+          {PAGES.filter((page) => isOpenTo(operator, page)).map(
             ({ path, tab }) =>
               tab && (
                 <NavLink key={path} to={`/${path}`} className={styles.tab}>

@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react';
 import * as icons from 'lucide-react';
 import type { ComponentType } from 'react';
+import type { Operator } from '#domain/api/operators';
 import { ActivityScreen } from '../screens/activity/ActivityScreen';
 import { ChainScreen } from '../screens/chain/ChainScreen';
 import { DeskScreen } from '../screens/desk/DeskScreen';
@@ -22,13 +23,21 @@ export interface ConsolePage {
   path: string;
   Screen: ComponentType;
   /** Pages are for admins unless they say so. The server checks each request too. */
-  staff?: true;
+  staff?: true | 'ofSeveralStores';
   /** Present on the pages that the navigation lists, in this order. */
   tab?: { name: keyof typeof common.nav; icon: LucideIcon };
 }
 
+export const isOpenTo = ({ role, storeIds }: Operator, { staff }: ConsolePage): boolean =>
+  role === 'admin' || staff === true || (staff === 'ofSeveralStores' && storeIds.length > 1);
+
 export const PAGES: ConsolePage[] = [
-  { path: 'overview', Screen: OverviewScreen, staff: true, tab: { name: 'overview', icon: icons.LayoutList } },
+  {
+    path: 'overview',
+    Screen: OverviewScreen,
+    staff: 'ofSeveralStores',
+    tab: { name: 'overview', icon: icons.LayoutList },
+  },
   { path: 'desk', Screen: DeskScreen, staff: true, tab: { name: 'desk', icon: icons.Armchair } },
   { path: 'stores', Screen: StoresScreen, tab: { name: 'stores', icon: icons.Store } },
   { path: 'stores/new', Screen: NewStoreScreen },

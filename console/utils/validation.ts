@@ -5,7 +5,7 @@ import { reasonOf, type InputReason } from '#domain/api/inputProblems';
 import { t, type PlainKey } from './strings';
 
 // Loaded before any schema. `jitless` keeps zod from probing `eval`, which the content security policy forbids.
-z.config({ jitless: true, customError: (issue) => issueMessage(issue as z.core.$ZodIssue) });
+z.config({ jitless: true });
 
 export function reasonMessage(problem: InputReason): string {
   if (!('limit' in problem)) return t(`invalid.reasons.${problem.reason}`);

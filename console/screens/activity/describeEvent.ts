@@ -66,6 +66,7 @@ export function describeEvent({ code, values }: AuditEvent): string | undefined 
         length: t(`models.lengths.${values.length}`),
       });
     default:
+      code satisfies never;
       return undefined;
   }
 }
