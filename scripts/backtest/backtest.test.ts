@@ -2,9 +2,11 @@ import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { afterAll, expect, it } from 'vitest';
-import { dayNumberOf } from '#domain/forecast';
+import { dayNumberOf } from '../../server/modules/waits/rules/forecast.ts';
 import { sharedData, skipSharedData } from '../../test/demo/sharedData.ts';
-import { addScores, coverage, errorReduction, scoreByRollingOrigin } from './score.ts';
+import { sumOf } from './cli.ts';
+import { coverage, errorReduction, scoreByRollingOrigin } from './score.ts';
+import { scoreOutlook } from './scoreOutlook.ts';
 import { readSeries } from './series.ts';
 
 const folder = mkdtempSync(join(tmpdir(), 'backtest-'));
@@ -58,9 +60,29 @@ it('scores each day from earlier days alone', () => {
 
 it.skipIf(skipSharedData)('meets its targets on the visitors of 16 gyms', async () => {
   const sites = await readSeries(sharedData('waits', 'fitnesspark_people.csv'));
-  const total = [...sites.values()].map(scoreByRollingOrigin).reduce(addScores);
+  const total = sumOf([...sites.values()].map(scoreByRollingOrigin));
   expect(sites.size).toBe(16);
   expect(errorReduction(total)).toBeGreaterThanOrEqual(0.1);
   expect(coverage(total)).toBeGreaterThanOrEqual(0.75);
   expect(coverage(total)).toBeLessThanOrEqual(0.85);
+});
+
+it.skipIf(skipSharedData).each([
+  ['half-hourly', 1],
+  ['hourly', 2],
+])('has an outlook that meets its targets on 20 weeks of three gyms, read %s', async (_name, step) => {
+  const sites = await readSeries(sharedData('waits', 'fitnesspark_people.csv'));
+  const scores = [];
+  for (const history of [...sites.values()].slice(0, 3)) {
+    const days = [...history].sort(([a], [b]) => a - b).slice(0, 140);
+    const thinned = days.map(
+      ([day, counts]) => [day, counts.map((count, slot) => (slot % step ? undefined : count))] as const,
+    );
+    scores.push(await scoreOutlook(new Map(thinned)));
+  }
+  const { error, medianError, liveError, inRange, foreseen } = sumOf(scores.map((at) => at(2)));
+  expect(error / medianError).toBeLessThanOrEqual(0.75);
+  expect(error / liveError).toBeLessThanOrEqual(0.85);
+  expect(inRange / foreseen).toBeCloseTo(0.8, 1);
+  expect(sumOf(scores.map((at) => at(1))).foreseen > 0).toBe(step === 1);
 });

@@ -1,55 +1,59 @@
-import { resolve } from 'node:path';
+import { SLOT_MINUTES } from '#domain/openHours';
 import { TableError } from '../../server/tables/errors.ts';
-import { addScores, coverage, errorReduction, scoreByRollingOrigin, type Score } from './score.ts';
+import { coverageLine, decimal, fail, percent, readArguments, sumOf, table, verdict } from './cli.ts';
+import { coverage, errorReduction, scoreByRollingOrigin, type Score } from './score.ts';
+import { scoreOutlook } from './scoreOutlook.ts';
 import { readSeries, SeriesError } from './series.ts';
 
-const USAGE = `Usage: npm run backtest -- FILE
+const USAGE = `Usage: npm run backtest -- FILE [--json]
 FILE is CSV or XLSX, with the columns site, local time and count.`;
 
-const MIN_ERROR_REDUCTION = 0.1;
-const COVERAGE = { min: 0.75, max: 0.85 };
+const MINUTES_AHEAD = [30, 60, 120];
 
-function fail(message: string): never {
-  console.error(message);
-  process.exit(2);
-}
+type OutlookFigures = Record<'error' | 'medianError' | 'liveError' | 'coverage', number>;
 
-const decimal = (value: number): string => (Number.isFinite(value) ? value.toFixed(2) : '-');
-const percent = (share: number): string => (Number.isFinite(share) ? `${(100 * share).toFixed(1)}%` : '-');
-const verdict = (isMet: boolean): string => (isMet ? 'met' : 'MISSED');
-
-function report(scores: [site: string, score: Score][], total: Score): string {
-  const width = Math.max('All sites'.length, ...scores.map(([site]) => site.length));
-  const line = (name: string, ...cells: string[]): string =>
-    name.padEnd(width) + cells.map((cell) => cell.padStart(16)).join('');
-  const row = ([name, score]: [string, Score]): string =>
-    line(
-      name,
-      String(score.forecast),
-      decimal(score.error / score.compared),
-      decimal(score.lastWeekError / score.compared),
-      percent(errorReduction(score)),
-      percent(coverage(score)),
-    );
+function forecastReport(scores: [site: string, score: Score][], total: Score): string[] {
+  const row = ([name, score]: [string, Score]): string[] => [
+    name,
+    String(score.forecast),
+    decimal(score.error / score.compared),
+    decimal(score.lastWeekError / score.compared),
+    percent(errorReduction(score)),
+    percent(coverage(score)),
+  ];
+  const headers = ['Site', 'Counts', 'Forecast error', 'Last week error', 'Lower by', 'In range'];
   return [
-    line('Site', 'Counts', 'Forecast error', 'Last week error', 'Lower by', 'In range'),
-    ...scores.map(row),
-    row(['All sites', total]),
+    table([headers, ...scores.map(row), row(['All sites', total])]),
     '',
     `Mean absolute error: ${decimal(total.error / total.compared)} for the forecast, ` +
       `${decimal(total.lastWeekError / total.compared)} for the same slot last week`,
-    `Error lower by ${percent(errorReduction(total))} (target 10% or more): ` +
-      verdict(errorReduction(total) >= MIN_ERROR_REDUCTION),
-    `Range coverage ${percent(coverage(total))} (target 75–85%): ` +
-      verdict(coverage(total) >= COVERAGE.min && coverage(total) <= COVERAGE.max),
-  ].join('\n');
+    `Error lower by ${percent(errorReduction(total))} (target 10% or more): ${verdict(errorReduction(total) >= 0.1)}`,
+    coverageLine(coverage(total)),
+  ];
 }
 
-const [file, ...extra] = process.argv.slice(2);
-if (!file || extra.length > 0 || file === '--help') fail(USAGE);
+function outlookReport(outlook: Record<string, OutlookFigures | null>): string[] {
+  const rows = Object.entries(outlook).map(([minutes, figures]) => [
+    `${minutes} minutes ahead`,
+    ...[figures?.error, figures?.medianError, figures?.liveError].map((error) => decimal(error ?? NaN)),
+    percent(figures?.coverage ?? NaN),
+  ]);
+  const lines = ['', table([['Outlook', 'Error', 'The median', 'The count now', 'In range'], ...rows]), ''];
+  const hour = outlook[60];
+  if (!hour) return [...lines, 'The file cannot test the outlook an hour ahead.'];
+  const below = (name: string, other: number, target: number): string =>
+    `An hour ahead, error ${percent(1 - hour.error / other)} below ${name} (target ${100 * target}% or more): ` +
+    verdict(1 - hour.error / other >= target);
+  return [
+    ...lines,
+    below("the median's", hour.medianError, 0.25),
+    below('the count now', hour.liveError, 0.15),
+    coverageLine(hour.coverage),
+  ];
+}
 
-// npm runs scripts in the project's folder, wherever the command was typed.
-const sites = await readSeries(resolve(process.env.INIT_CWD ?? '', file)).catch((error) => {
+const { file, path, values } = readArguments(USAGE, { json: { type: 'boolean' } });
+const sites = await readSeries(path).catch((error) => {
   if (error instanceof TableError || error instanceof SeriesError) fail(`${file}: ${error.message}`);
   if (error.syscall) fail(`Cannot read ${file}: ${error.message}`);
   throw error;
@@ -58,4 +62,32 @@ const scores = [...sites].map(([site, history]): [string, Score] => [site, score
 if (scores.every(([, score]) => score.forecast === 0)) {
   fail(`${file} has too little history: a half hour needs counts in four weeks before one of them can be forecast.`);
 }
-console.log(report(scores, scores.map(([, score]) => score).reduce(addScores)));
+const total = sumOf(scores.map(([, score]) => score));
+
+const outlooks = await Promise.all([...sites.values()].map(scoreOutlook));
+const outlook = Object.fromEntries(
+  MINUTES_AHEAD.map((minutes): [number, OutlookFigures | null] => {
+    const { foreseen, error, medianError, liveError, inRange } = sumOf(
+      outlooks.map((at) => at(minutes / SLOT_MINUTES)),
+    );
+    const mean = (sum: number): number => sum / foreseen;
+    const figures = {
+      error: mean(error),
+      medianError: mean(medianError),
+      liveError: mean(liveError),
+      coverage: mean(inRange),
+    };
+    return [minutes, foreseen > 0 ? figures : null];
+  }),
+);
+
+const forecast = {
+  error: total.error / total.compared,
+  lastWeekError: total.lastWeekError / total.compared,
+  coverage: coverage(total),
+};
+console.log(
+  values.json
+    ? JSON.stringify({ forecast, outlook })
+    : [...forecastReport(scores, total), ...outlookReport(outlook)].join('\n'),
+);

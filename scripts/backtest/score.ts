@@ -1,5 +1,10 @@
-import { forecastWeek, SLOTS_PER_DAY, weekdayOfDay, type WaitHistory } from '#domain/forecast';
 import { WEEKDAYS } from '#domain/vocabulary';
+import {
+  forecastWeek,
+  SLOTS_PER_DAY,
+  weekdayOfDay,
+  type WaitHistory,
+} from '../../server/modules/waits/rules/forecast.ts';
 
 /** Totals over the counts that were forecast. */
 export interface Score {
@@ -29,16 +34,6 @@ export function scoreByRollingOrigin(history: WaitHistory): Score {
     }
   }
   return score;
-}
-
-export function addScores(a: Score, b: Score): Score {
-  return {
-    forecast: a.forecast + b.forecast,
-    inRange: a.inRange + b.inRange,
-    compared: a.compared + b.compared,
-    error: a.error + b.error,
-    lastWeekError: a.lastWeekError + b.lastWeekError,
-  };
 }
 
 export const errorReduction = ({ error, lastWeekError }: Score): number => 1 - error / lastWeekError;

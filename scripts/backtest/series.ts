@@ -1,10 +1,10 @@
 import { open } from 'node:fs/promises';
-import { SLOTS_PER_DAY, type WaitHistory } from '#domain/forecast';
 import type { WaitField } from '#domain/importFields';
 import { SLOT_MINUTES } from '#domain/openHours';
 import { MINUTE_MS } from '#domain/time';
 import { WAIT_HEADERS } from '../../server/modules/imports/headers.ts';
 import { timeOf } from '../../server/modules/imports/waitReadings.ts';
+import { SLOTS_PER_DAY, type WaitHistory } from '../../server/modules/waits/rules/forecast.ts';
 import { isMissing, parseCode, parseWholeNumber } from '../../server/tables/cells.ts';
 import { parseDateTime } from '../../server/tables/dates.ts';
 import { CellError } from '../../server/tables/errors.ts';

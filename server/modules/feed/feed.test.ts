@@ -1,14 +1,17 @@
 import fc from 'fast-check';
+import chunk from 'lodash/chunk.js';
+import { gunzipSync } from 'node:zlib';
 import { expect, it } from 'vitest';
 import type { EventType, FeedEvent } from '#domain/api/feed';
 import { parseBarcode } from '#domain/barcode';
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '#domain/time';
 import { feedDays, feedKeys, feedStores } from '../../db/schema/feed.ts';
-import type { StoreRow } from '../../db/schema/stores.ts';
+import { stores, type StoreRow } from '../../db/schema/stores.ts';
 import { waitSamples } from '../../db/schema/waits.ts';
+import { seeded } from '../../demo/sample/chance.ts';
 import { describeApi } from '../../testing/describeApi.ts';
 import { feedEvent, machineFor, newFeedKey } from '../../testing/feed.ts';
-import { START_TIME } from '../../testing/fixtures.ts';
+import { START_TIME, storeInput } from '../../testing/fixtures.ts';
 import { MAX_TICKETS_A_DAY } from './intake.service.ts';
 import { FeedService } from './service.ts';
 import { FeedUpkeep } from './upkeep.service.ts';
@@ -201,6 +204,25 @@ describeApi('the feed', (api) => {
     await api.context.use(FeedUpkeep).run();
     expect([await api.db.$count(feedDays), await samplesAt(store)]).toEqual([4, samples]);
     expect(await api.db.select().from(feedStores)).toMatchObject([{ upkeepAt: new Date('2027-01-17T00:00+09:00') }]);
+  });
+
+  it('lists 600 connected stores in under 25 kB on the wire', async () => {
+    const updatedAt = new Date(START_MS);
+    const rows = Array.from({ length: 600 }, (_, nth) => ({ ...storeInput({ code: `S${nth}`, seats: 6 }), updatedAt }));
+    const chain = await api.context.changes.commit(['stores'], (tx) => tx.insert(stores).values(rows).returning());
+    const random = seeded('sizes');
+    const events = chain.flatMap((store) => {
+      const ago = (from: number, within: number) => START_MS - Math.floor((from + random() * within) * MINUTE_MS);
+      const issued = Array.from({ length: 3 + random() * 12 }, (_, n) => feedEvent(store, n, 'issued', ago(30 - n, 1)));
+      const started = Array.from({ length: 1 + random() * 4 }, (_, n) => feedEvent(store, n, 'started', ago(0, 10)));
+      return [...issued, ...started];
+    });
+    const machine = await machineFor(api);
+    await Promise.all(chunk(events, 500).map((batch) => machine.post('/feed/events', { events: batch })));
+    const { bytes } = await api.anonymous.get('/live', { 'accept-encoding': 'gzip' });
+    expect(JSON.parse(gunzipSync(bytes).toString()).live.filter(({ minutes }: any) => minutes)).toHaveLength(600);
+    expect(bytes.length).toBeLessThan(25_000);
+    console.log('LIVEBYTES', bytes.length);
   });
 
   it('reaches the same state whatever the order, repeats and batches, through either of two processes', async () => {

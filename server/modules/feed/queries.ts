@@ -1,8 +1,8 @@
 import { and, eq, lt, sql } from 'drizzle-orm';
-import { dayNumberOf } from '#domain/forecast';
 import { DAY_MS } from '#domain/time';
 import { queryRows, type Database } from '../../db/database.ts';
 import { feedDays, feedStores } from '../../db/schema/feed.ts';
+import { dayNumberOf } from '../waits/rules/forecast.ts';
 import { dateOfDay } from '../waits/rules/slots.ts';
 import type { Pace } from './rules/minutes.ts';
 import type { Tickets } from './rules/queue.ts';

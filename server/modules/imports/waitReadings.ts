@@ -1,4 +1,3 @@
-import { WINDOW_DAYS } from '#domain/forecast';
 import { note, problem, type ImportProblem } from '#domain/api/importProblems';
 import type { WaitField } from '#domain/importFields';
 import { LIMITS } from '#domain/limits';
@@ -12,6 +11,7 @@ import { attempt, CellError } from '../../tables/errors.ts';
 import type { Row } from '../../tables/sheet.ts';
 import type { Table } from '../../tables/table.ts';
 import { utcOffsetIn } from '../../zones.ts';
+import { WINDOW_DAYS } from '../waits/rules/forecast.ts';
 import { notAStoreRow, withoutLeadingZeros } from './codes.ts';
 import { refuseUnknownFields, someOf, type ImportSource } from './source.ts';
 

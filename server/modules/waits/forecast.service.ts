@@ -1,13 +1,5 @@
 import { LRUCache } from 'lru-cache';
 import type { Forecast, ForecastSlot, Outlook } from '#domain/api/waits';
-import {
-  forecastWeek,
-  HISTORY_DAYS,
-  SLOTS_PER_DAY,
-  type SlotForecast,
-  type WaitHistory,
-  type WeekdayForecast,
-} from '#domain/forecast';
 import { LIVE_WAIT_FRESH_MS } from '#domain/liveWait';
 import { openSlotsOnDate, openSlotsOnWeekday, SLOT_MINUTES } from '#domain/openHours';
 import { toClockTime, toMinutes } from '#domain/time';
@@ -19,6 +11,14 @@ import { oneAtATime } from '../../oneAtATime.ts';
 import { activeStore, StoreDirectory, type KnownStores } from '../stores/directory.ts';
 import { historyReader } from './history.queries.ts';
 import { LiveService } from './live.service.ts';
+import {
+  forecastWeek,
+  HISTORY_DAYS,
+  SLOTS_PER_DAY,
+  type SlotForecast,
+  type WaitHistory,
+  type WeekdayForecast,
+} from './rules/forecast.ts';
 import { fitOutlook, outlookAfter, type OutlookModel } from './rules/outlook.ts';
 import { dateOfDay, storeTimeAt, type StoreTime } from './rules/slots.ts';
 

@@ -1,6 +1,6 @@
 import { sql } from 'drizzle-orm';
-import type { WaitHistory } from '#domain/forecast';
 import { prepareRows, queryRows, type Database } from '../../db/database.ts';
+import type { WaitHistory } from './rules/forecast.ts';
 
 const dateOf = (day: unknown) => sql`date '1970-01-01' + ${day}::int`;
 

@@ -1,9 +1,9 @@
-import { SLOTS_PER_DAY } from '#domain/forecast';
 import { LIVE_WAIT_FRESH_MS } from '#domain/liveWait';
 import { SLOT_MINUTES } from '#domain/openHours';
 import { MINUTE_MS } from '#domain/time';
 import type { StoreRow } from '../../../db/schema/stores.ts';
 import type { Correction, Count, Sample } from '../../waits/live.service.ts';
+import { SLOTS_PER_DAY } from '../../waits/rules/forecast.ts';
 import { midnightOf, storeTimeAt } from '../../waits/rules/slots.ts';
 import { CLOCK_SLACK_MS } from './events.ts';
 import { readQueue, type Pace } from './minutes.ts';

@@ -1,8 +1,8 @@
 import { FeedEvent, type RejectionCode } from '#domain/api/feed';
 import { parseBarcode } from '#domain/barcode';
-import { dayNumberOf } from '#domain/forecast';
 import { DAY_MS, MINUTE_MS } from '#domain/time';
 import type { StoreRow } from '../../../db/schema/stores.ts';
+import { dayNumberOf } from '../../waits/rules/forecast.ts';
 import { storeTimeAt } from '../../waits/rules/slots.ts';
 import type { TicketEvent } from './queue.ts';
 

@@ -1,4 +1,6 @@
 import mean from 'lodash/mean.js';
+import { shareTime } from '../../../pacing.ts';
+import { dot, fitLeastAbsolute, fitReach, rangeOf, type Estimate, type Reach } from '../../../statistics.ts';
 import {
   MIN_ERRORS,
   MIN_SAMPLES,
@@ -9,9 +11,7 @@ import {
   WINDOW_DAYS,
   type SlotForecast,
   type WaitHistory,
-} from '#domain/forecast';
-import { shareTime } from '../../../pacing.ts';
-import { dot, fitLeastAbsolute, fitReach, rangeOf, type Estimate, type Reach } from '../../../statistics.ts';
+} from './forecast.ts';
 
 /** In half hours. */
 export const HORIZONS = [1, 2, 3, 4];

@@ -1,7 +1,7 @@
-import { SLOTS_PER_DAY } from '#domain/forecast';
 import { SLOT_MINUTES } from '#domain/openHours';
 import { addDays, MINUTE_MS, MINUTES_PER_DAY } from '#domain/time';
 import { utcOffsetIn } from '../../../zones.ts';
+import { SLOTS_PER_DAY } from './forecast.ts';
 
 /** A time by a store's own calendar. */
 export interface StoreTime {

@@ -1,5 +1,5 @@
-import { SLOT_MINUTES } from './openHours.ts';
-import { DAY_MS, MINUTES_PER_DAY } from './time.ts';
+import { SLOT_MINUTES } from '#domain/openHours';
+import { DAY_MS, MINUTES_PER_DAY } from '#domain/time';
 
 export const SLOTS_PER_DAY = MINUTES_PER_DAY / SLOT_MINUTES;
 export const WINDOW_DAYS = 56;
