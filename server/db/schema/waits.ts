@@ -11,6 +11,8 @@ export const liveWaits = pgTable('live_waits', {
   cutting: smallint(),
   /** Expected, low and high, as the feed worked them out. Null for a typed count. */
   minutes: integer().array(),
+  /** Changes when late events alter the store's past days, so that only its own forecasts are worked out again. */
+  historyRevision: integer().notNull().default(0),
 });
 
 /** The latest entry accepted from each open desk page, so that one that was overtaken can be ignored. */

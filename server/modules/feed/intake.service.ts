@@ -1,3 +1,4 @@
+import { randomInt } from 'node:crypto';
 import { recordAudit } from '../../audit.ts';
 import type { Context } from '../../context.ts';
 import type { Database } from '../../db/database.ts';
@@ -89,24 +90,13 @@ export class FeedIntake {
   }
 
   private async write(group: Arrival[]): Promise<void> {
-    const { use, changes, clock } = this.context;
+    const { use, db, clock } = this.context;
     const known = await use(StoreDirectory).get();
-    const nowMs = clock.now();
-    const topics: 'samples'[] = [];
-    const counts = await changes.commit(topics, async (tx) => {
-      const written = await this.record(tx, group, known, nowMs);
-      if (written.changesHistory) topics.push('samples');
-      return written.counts;
-    });
+    const counts = await db.transaction((tx) => this.record(tx, group, known, clock.now()));
     use(LiveService).board.show(counts);
   }
 
-  private async record(
-    tx: Database,
-    group: Arrival[],
-    known: KnownStores,
-    nowMs: number,
-  ): Promise<{ counts: Count[]; changesHistory: boolean }> {
+  private async record(tx: Database, group: Arrival[], known: KnownStores, nowMs: number): Promise<Count[]> {
     const live = this.context.use(LiveService);
     const storeIds = group.map(({ store }) => store.id);
     const states = new Map((await queries.lockStores(tx, storeIds)).map((state) => [state.storeId, state]));
@@ -126,7 +116,6 @@ export class FeedIntake {
 
     const [counts, samples, corrections]: [Count[], Sample[], Correction[]] = [[], [], []];
     const [changedDays, newStates]: [queries.StoredDay[], queries.NewState[]] = [[], []];
-    let changesHistory = false;
     for (const { arrival, state, atMs, days: wanted } of work) {
       await shareTime();
       const { store } = arrival;
@@ -145,18 +134,18 @@ export class FeedIntake {
 
       const pace = state.pace ?? firstPace(store.seats, known.chain.minutesPerCut);
       const heard = { store, atMs, pace, days, standing: standing.get(store.id) };
-      const count = countOf(heard, nowMs);
+      const history = isLate ? randomInt(2 ** 31) : (heard.standing?.history ?? 0);
+      const count = { ...countOf(heard, nowMs), history };
       // A machine that is left on all night says nothing about waits.
-      const made = samplesOf(heard, live.isOpen(known, store) ? count : undefined, nowMs);
+      const made = samplesOf(heard, live.isCurrent(known, store, count) ? count : undefined, nowMs);
       counts.push(count);
       samples.push(...made.samples);
       corrections.push(...made.corrections);
       changedDays.push(...changed);
-      changesHistory ||= isLate;
     }
     await queries.saveStates(tx, newStates);
     if (changedDays.length > 0) await queries.saveDays(tx, changedDays);
     await live.save(tx, counts, samples, corrections);
-    return { counts, changesHistory };
+    return counts;
   }
 }

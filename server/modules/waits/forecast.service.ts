@@ -1,6 +1,5 @@
 import { LRUCache } from 'lru-cache';
 import type { Forecast, ForecastSlot, Outlook } from '#domain/api/waits';
-import { LIVE_WAIT_FRESH_MS } from '#domain/liveWait';
 import { openSlotsOnDate, openSlotsOnWeekday, SLOT_MINUTES } from '#domain/openHours';
 import { toClockTime, toMinutes } from '#domain/time';
 import { WEEKDAYS } from '#domain/vocabulary';
@@ -10,7 +9,7 @@ import type { StoreRow } from '../../db/schema/stores.ts';
 import { oneAtATime } from '../../oneAtATime.ts';
 import { activeStore, StoreDirectory, type KnownStores } from '../stores/directory.ts';
 import { historyReader } from './history.queries.ts';
-import { LiveService } from './live.service.ts';
+import { LiveService, type Count } from './live.service.ts';
 import {
   forecastWeek,
   HISTORY_DAYS,
@@ -20,10 +19,13 @@ import {
   type WeekdayForecast,
 } from './rules/forecast.ts';
 import { fitOutlook, outlookAfter, type OutlookModel } from './rules/outlook.ts';
-import { dateOfDay, storeTimeAt, type StoreTime } from './rules/slots.ts';
+import { dateOfDay, storeTimeAt } from './rules/slots.ts';
 
 /** A store as it stands now. `version` changes with anything that its past days' figures depend on. */
-interface StoreNow extends StoreTime {
+interface StoreNow {
+  day: number;
+  slot: number;
+  count?: Count;
   known: KnownStores;
   store: StoreRow;
   version: string;
@@ -64,11 +66,9 @@ export class ForecastService {
 
   async outlook(storeId: string): Promise<Versioned<Outlook>> {
     const now = await this.storeNow(storeId);
-    const { known, store, day, slot } = now;
-    const live = this.context.use(LiveService);
-    const count = (await live.board.counts()).get(store.id);
-    const isCurrent = count && this.context.clock.now() - count.atMs <= LIVE_WAIT_FRESH_MS && live.isOpen(known, store);
-    if (!isCurrent) return { key: store.id, version: '', build: () => ({ slots: [] }) };
+    const { known, store, day, slot, count } = now;
+    if (!count || !this.context.use(LiveService).isCurrent(known, store, count))
+      return { key: store.id, version: '', build: () => ({ slots: [] }) };
 
     const build = async (): Promise<Outlook> => {
       const counts = (await this.readHistory(store.id, day, day + 1)).get(day)?.slice(0, slot) ?? [];
@@ -87,10 +87,11 @@ export class ForecastService {
     const known = await use(StoreDirectory).get();
     const store = activeStore(known, storeId);
     const { samples } = await changes.revisions();
+    const count = (await use(LiveService).board.counts()).get(store.id);
     const time = storeTimeAt(store, clock.now());
     // Live counts only touch today, which is not history, unless the clock has been set back.
-    const version = `${time.day} ${store.version} ${store.updatedAt.getTime()} ${samples} ${clock.jumps}`;
-    return { ...time, known, store, version };
+    const version = `${time.day} ${store.version} ${store.updatedAt.getTime()} ${samples} ${count?.history ?? 0} ${clock.jumps}`;
+    return { day: time.day, slot: time.slot, known, store, count, version };
   }
 
   /** Works something out from a store's days before today, once for each version. */

@@ -9,6 +9,7 @@ export interface Count {
   atMs: number;
   cutting: number | null;
   minutes: number[] | null;
+  history: number;
 }
 
 export interface Sample {
@@ -22,7 +23,7 @@ export interface Sample {
 }
 
 const COUNT = sql`json_build_object('storeId', store_id, 'waiting', waiting, 'cutting', cutting, 'minutes', minutes,
-  'atMs', (extract(epoch from updated_at) * 1000)::int8)`;
+  'history', history_revision, 'atMs', (extract(epoch from updated_at) * 1000)::int8)`;
 const AT = sql`to_timestamp("atMs" / 1000.0)`;
 const json = (rows: object[]) => sql`${JSON.stringify(rows)}::text::json`;
 
@@ -97,11 +98,11 @@ export function deskWriter(db: Database): (entry: DeskEntry) => Promise<Count | 
 
 export async function saveCounts(tx: Database, counts: Count[]): Promise<void> {
   await tx.execute(sql`
-    insert into live_waits (store_id, waiting, updated_at, cutting, minutes)
-    select "storeId", waiting, ${AT}, cutting, minutes
-    from json_to_recordset(${json(counts)}) as given ("storeId" uuid, waiting int, "atMs" int8, cutting int, minutes int[])
-    on conflict (store_id) do update
-    set waiting = excluded.waiting, updated_at = excluded.updated_at, cutting = excluded.cutting, minutes = excluded.minutes`);
+    insert into live_waits (store_id, waiting, updated_at, cutting, minutes, history_revision)
+    select "storeId", waiting, ${AT}, cutting, minutes, history from json_to_recordset(${json(counts)})
+      as given ("storeId" uuid, waiting int, "atMs" int8, cutting int, minutes int[], history int)
+    on conflict (store_id) do update set waiting = excluded.waiting, updated_at = excluded.updated_at,
+      cutting = excluded.cutting, minutes = excluded.minutes, history_revision = excluded.history_revision`);
 }
 
 const givenSamples = (samples: object[]) => sql`json_to_recordset(${json(samples)})

@@ -87,8 +87,13 @@ export class LiveService {
     return count ? this.shown(known, store, count) : NO_COUNT;
   }
 
+  /** Whether a count says anything of the wait now: it is fresh, and the store takes customers. */
+  isCurrent(known: KnownStores, store: StoreRow, { atMs }: Count): boolean {
+    return this.context.clock.now() - atMs <= LIVE_WAIT_FRESH_MS && this.isOpen(known, store);
+  }
+
   /** Working out opening hours for thousands of stores at each rebuild of the list would cost more than the rest. */
-  isOpen(known: KnownStores, store: StoreRow): boolean {
+  private isOpen(known: KnownStores, store: StoreRow): boolean {
     const nowMs = this.context.clock.now();
     const minute = Math.floor(nowMs / MINUTE_MS);
     if (this.open?.known !== known || this.open.minute !== minute) this.open = { known, minute, byStore: new Map() };
@@ -100,7 +105,7 @@ export class LiveService {
 
   private shown(known: KnownStores, store: StoreRow, count: Count): Omit<LiveList['live'][number], 'storeId'> {
     const { waiting, cutting, atMs } = count;
-    const isCurrent = this.context.clock.now() - atMs <= LIVE_WAIT_FRESH_MS && this.isOpen(known, store);
+    const isCurrent = this.isCurrent(known, store, count);
     const [expected = 0, low = 0, high = 0] = count.minutes ?? [];
     const minutes = count.minutes
       ? { expected, low, high }

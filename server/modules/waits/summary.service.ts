@@ -53,9 +53,12 @@ export class WaitSummaries {
     const { db, use, changes, clock } = this.context;
     const [known, { samples }] = [await use(StoreDirectory).get(), await changes.revisions()];
     const shared = hash('md5', [samples, clock.jumps, ...known.holidays].join());
+    const live = use(LiveService);
+    const [counts, heard] = await Promise.all([live.board.counts(), lastHeard(db)]);
     const wanted = stores.map((store) => {
       const from = storeTimeAt(store, clock.now()).day - DAYS;
-      return { store, from, version: `${from} ${store.updatedAt.getTime()} ${store.version} ${shared}` };
+      const history = counts.get(store.id)?.history ?? 0;
+      return { store, from, version: `${from} ${store.updatedAt.getTime()} ${store.version} ${history} ${shared}` };
     });
     const outdated = wanted.filter(({ store, version }) => this.weeks.get(store.id)?.version !== version);
     for (const batch of chunk(outdated, STORES_PER_QUERY)) {
@@ -72,8 +75,6 @@ export class WaitSummaries {
       }
     }
 
-    const live = use(LiveService);
-    const [counts, heard] = await Promise.all([live.board.counts(), lastHeard(db)]);
     return new Map(
       stores.map((store) => {
         const lastHeardAt = heard.get(store.id)?.toISOString();

@@ -1,4 +1,3 @@
-import { LIVE_WAIT_FRESH_MS } from '#domain/liveWait';
 import { SLOT_MINUTES } from '#domain/openHours';
 import { MINUTE_MS } from '#domain/time';
 import type { StoreRow } from '../../../db/schema/stores.ts';
@@ -40,7 +39,7 @@ function stillStands({ store, standing }: Heard, { day, changed }: FedDay, nowMs
   return typedOn > day || (typedOn === day && !(changed && changed[1] >= standing.atMs - CLOCK_SLACK_MS));
 }
 
-export function countOf(heard: Heard, nowMs: number): Count {
+export function countOf(heard: Heard, nowMs: number): Omit<Count, 'history'> {
   const { store, atMs, standing } = heard;
   const { day } = storeTimeAt(store, atMs);
   const today = heard.days.find((each) => each.day === day)!;
@@ -86,7 +85,7 @@ export function samplesOf(
       else corrections.push(sample);
     }
   }
-  if (!current || nowMs - current.atMs > LIVE_WAIT_FRESH_MS) return { samples, corrections };
+  if (!current) return { samples, corrections };
 
   const { storeId, waiting, atMs, minutes } = current;
   const { day, slot, minute } = storeTimeAt(store, atMs);
