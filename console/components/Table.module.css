@@ -8,6 +8,12 @@
 .scroller {
   position: relative;
   overflow-x: auto;
+  /* A shadow at each edge that hides more. The first two layers scroll with the table, and cover it at the ends. */
+  background:
+    linear-gradient(var(--card) 0 0) left / 16px 100% no-repeat local,
+    linear-gradient(var(--card) 0 0) right / 16px 100% no-repeat local,
+    linear-gradient(to right, var(--line), transparent) left / 16px 100% no-repeat,
+    linear-gradient(to left, var(--line), transparent) right / 16px 100% no-repeat;
 
   &:focus-visible {
     outline-offset: -3px;
@@ -46,6 +52,8 @@
     }
 
     @media (width < 68.75em) {
+      padding-inline: 6px;
+
       &[data-wide-only='true'] {
         display: none;
       }
@@ -56,7 +64,10 @@
     border-bottom: 1px solid var(--outline);
     color: var(--inkSoft);
     font: var(--label);
-    white-space: nowrap;
+
+    &[data-nowrap='true'] {
+      white-space: normal;
+    }
   }
 
   & tr + tr td {
@@ -70,9 +81,10 @@
   gap: 4px;
   min-width: 44px;
   min-height: 44px;
-  padding: 0;
+  padding: 4px 0;
   border: 0;
   background: none;
+  text-align: inherit;
   cursor: pointer;
 
   [aria-sort] > & {

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import type { LiveCount } from '#domain/api/waits';
 import { isStale } from '#domain/liveWait';
-import { formatAge, formatNumber } from '../utils/format';
+import { formatAge, formatMinutes, formatNumber } from '../utils/format';
 import { useWords } from '../utils/strings';
 import { Badge } from './Notice';
 import styles from './WaitNow.module.css';
@@ -19,7 +19,7 @@ export function WaitNow({ isOpen, live, now }: Props): ReactElement {
   if (!live?.updatedAt || live.waiting === null) return <span className="caption">{t('overview.noCount')}</span>;
   const { waiting, updatedAt, minutes } = live;
   const age = formatAge(now - Date.parse(updatedAt));
-  const wait = minutes && (minutes.high === 0 ? t('overview.noWait') : t('overview.minutes', minutes));
+  const wait = minutes && formatMinutes(minutes);
   return (
     <>
       <strong className={styles.count}>{formatNumber(waiting)}</strong>{' '}

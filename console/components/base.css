@@ -31,7 +31,7 @@
   --caption: 400 0.8125rem / 1.25rem var(--system);
   line-break: strict;
 
-  & :is(h1, h2, button, label) {
+  & :is(h1, h2, button, label, table) {
     word-break: auto-phrase;
   }
 }

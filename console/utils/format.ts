@@ -1,4 +1,5 @@
 import memoize from 'lodash/memoize';
+import type { Minutes } from '#domain/api/waits';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '#domain/time';
 import { currentWords, t } from './strings';
 
@@ -10,7 +11,6 @@ const formatsOf = memoize((locale: string) => {
     number: new Intl.NumberFormat(locale),
     percent: new Intl.NumberFormat(locale, { style: 'percent' }),
     moment: new Intl.DateTimeFormat(locale, { dateStyle: 'medium', timeStyle: 'short' }),
-    age: new Intl.RelativeTimeFormat(locale),
     list: new Intl.ListFormat(locale, { type: 'conjunction', style: 'narrow' }),
     language: new Intl.DisplayNames(locale, { type: 'language' }),
     collator: new Intl.Collator(locale, { numeric: true }),
@@ -43,11 +43,16 @@ export const formatList = (items: readonly string[]): string => formats().list.f
 export const textOrder = (): ((a: string, b: string) => number) => formats().collator.compare;
 
 export function formatAge(ageMs: number): string {
-  const { age } = formats();
   if (ageMs < MINUTE_MS) return t('common.justNow');
-  if (ageMs < HOUR_MS) return age.format(-Math.floor(ageMs / MINUTE_MS), 'minute');
-  if (ageMs < DAY_MS) return age.format(-Math.floor(ageMs / HOUR_MS), 'hour');
-  return age.format(-Math.floor(ageMs / DAY_MS), 'day');
+  if (ageMs < HOUR_MS) return t('common.ago.minutes', { count: Math.floor(ageMs / MINUTE_MS) });
+  if (ageMs < DAY_MS) return t('common.ago.hours', { count: Math.floor(ageMs / HOUR_MS) });
+  return t('common.ago.days', { count: Math.floor(ageMs / DAY_MS) });
+}
+
+/** A wait, as the app words it. */
+export function formatMinutes({ low, high }: Minutes): string {
+  if (high === 0) return t('common.minutes.none');
+  return low === high ? t('common.minutes.about', { minutes: high }) : t('common.minutes.range', { low, high });
 }
 
 /** A typed number, full-width digits included. Blank or unreadable text gives NaN, never 0. */

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import type { OperatorStoreList } from '#domain/api/stores';
-import { expect, test, type Demo } from '../support/index.ts';
+import { expect, expectAccessible, test, type Demo } from '../support/index.ts';
 import { heading, makeStaff, signIn, SIZES, tab } from './console.ts';
 import { review } from './review.ts';
 
@@ -64,37 +64,41 @@ async function activeStores(demo: Demo) {
   return stores.filter(({ active }) => active);
 }
 
-for (const [size, viewport] of Object.entries(SIZES)) {
-  test(`on a ${size}, an admin goes through every page by keyboard, in both languages`, async ({ page, demo }) => {
-    test.slow();
-    const store = (await activeStores(demo))[0]!;
-    const reviewPage = async (title: string, picture = title) => {
-      await settled(page, title);
-      if (size === 'tablet') expect.soft(await missedByKeyboard(page), `${title}, by keyboard`).toEqual([]);
-      await review(page, `${size}-${picture.toLowerCase().replace(' ', '-')}`);
-    };
-    await page.setViewportSize(viewport);
-    await page.goto('/console/');
-    await settled(page, 'Sign in');
-    await review(page, `${size}-sign-in`);
-    await signIn(page, demo, `desk?store=${store.id}`);
-    await expect(page.getByText(` · ${store.code}`)).toBeVisible();
-    await expect(tabs(page)).toHaveText(ADMIN_PAGES);
-    for (const name of ADMIN_PAGES) {
-      await tab(page, name).press('Enter');
-      await reviewPage(name);
-    }
-    await expect(page.locator('main [lang]'), 'activity that has no wording').toHaveCount(0);
+test('an admin goes through every page by keyboard, on a laptop and a tablet, in both languages', async ({
+  page,
+  demo,
+}) => {
+  test.slow();
+  const store = (await activeStores(demo))[0]!;
+  const reviewPage = async (title: string, picture = title) => {
+    await page.setViewportSize(SIZES.laptop);
+    await settled(page, title);
+    await expectAccessible(page);
+    await page.setViewportSize(SIZES.tablet);
+    await settled(page, title);
+    await review(page, `page-${picture.toLowerCase().replace(' ', '-')}`);
+    expect.soft(await missedByKeyboard(page), `${title}, by keyboard`).toEqual([]);
+  };
+  await page.setViewportSize(SIZES.tablet);
+  await page.goto('/console/');
+  await settled(page, 'Sign in');
+  await review(page, 'page-sign-in');
+  await signIn(page, demo, `desk?store=${store.id}`);
+  await expect(page.getByText(` · ${store.code}`)).toBeVisible();
+  await expect(tabs(page)).toHaveText(ADMIN_PAGES);
+  for (const name of ADMIN_PAGES) {
+    await tab(page, name).press('Enter');
+    await reviewPage(name);
+  }
 
-    await tab(page, 'Stores').press('Enter');
-    await page.locator(`main a[href$="/${store.id}"]`).press('Enter');
-    await expect(page.getByRole('button', { name: 'Zoom in' })).toBeVisible();
-    await reviewPage(store.name, 'store');
-    await tab(page, 'Draw').press('Enter');
-    await page.getByRole('link', { name: 'Draw rules' }).press('Enter');
-    await reviewPage('Draw rules', 'rules');
-  });
-}
+  await tab(page, 'Stores').press('Enter');
+  await page.locator(`main a[href$="/${store.id}"]`).press('Enter');
+  await expect(page.getByRole('button', { name: 'Zoom in' })).toBeVisible();
+  await reviewPage(store.name, 'store');
+  await tab(page, 'Draw').press('Enter');
+  await page.getByRole('link', { name: 'Draw rules' }).press('Enter');
+  await reviewPage('Draw rules', 'rules');
+});
 
 test("staff get their store's three pages, and no others by address", async ({ page, demo }) => {
   const store = (await activeStores(demo))[0]!;

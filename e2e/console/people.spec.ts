@@ -1,5 +1,6 @@
-import { ADMIN_EMAIL, createStore, expect, expectAccessible, test } from '../support/index.ts';
+import { ADMIN_EMAIL, createStore, expect, test } from '../support/index.ts';
 import { button, choose, field, heading, signIn, tab } from './console.ts';
+import { review } from './review.ts';
 
 test('an admin grants, changes and revokes a role, and Activity records each step', async ({ page, demo }) => {
   const email = 'mei+desk@example.com';
@@ -15,7 +16,7 @@ test('an admin grants, changes and revokes a role, and Activity records each ste
   await expect(dialog).toContainText('Choose at least one store');
   await choose(page, 'Add a store', 'Ueno');
   await choose(page, 'Add a store', 'Kanda');
-  await expectAccessible(page);
+  await review(page, 'people-role');
   await button(dialog, 'Save').click();
   await expect(row).toContainText(/Staff.*Ueno, Kanda/);
 
@@ -41,6 +42,8 @@ test('an admin grants, changes and revokes a role, and Activity records each ste
 
   await tab(page, 'Activity').click();
   await expect(page.getByRole('row', { name: email })).toHaveText([/Revoked.*admin@example.com/, /Made/, /Made/]);
+  await expect(page.locator('main [lang]'), 'entries left in English').toHaveCount(0);
+  await review(page, 'activity');
 });
 
 test('the last admin cannot leave, but can once there is another', async ({ page, demo }) => {
@@ -75,4 +78,19 @@ test('Activity pages back through older changes', async ({ page, demo }) => {
   await button(page, 'Show older').click();
   await expect(created).toHaveCount(55);
   await expect(button(page, 'Show older')).toBeHidden();
+});
+
+test('an entry stored without a code is shown by its summary', async ({ page, demo }) => {
+  const entry = {
+    id: 1,
+    at: '2026-12-01T00:00:00Z',
+    by: ADMIN_EMAIL,
+    subject: 'rules',
+    summary: 'Changed the draw rules',
+    event: null,
+  };
+  await page.route('**/operator/audit*', (route) => route.fulfill({ json: { entries: [entry], next: null } }));
+  await signIn(page, demo, 'activity');
+  await field(page, 'Language').selectOption('日本語');
+  await expect(page.getByRole('row').last()).toHaveText(/2026\/12\/01.*応募規約.*Changed the draw rules/);
 });

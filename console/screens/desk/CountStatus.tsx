@@ -3,9 +3,9 @@ import type { DeskView } from '#domain/api/waits';
 import { Notice, type Tone } from '../../components/Notice';
 import type { Entry } from '../../store/desk';
 import { failureMessage } from '../../utils/failure';
-import { formatAge } from '../../utils/format';
+import { formatAge, formatMinutes } from '../../utils/format';
 import { useWords } from '../../utils/strings';
-import { minutesText, type Seen } from './customerView';
+import type { Seen } from './customerView';
 import styles from './Desk.module.css';
 
 const TONES: Record<Seen, Tone> = {
@@ -50,7 +50,7 @@ export function CountStatus({ view, seen, entry, refreshing, now }: Props): Reac
   const why = refreshing ? seen : 'notRefreshing';
   return (
     <Notice tone={refreshing ? TONES[seen] : 'warn'} title={title}>
-      {seen === 'live' && minutes && <p className={styles.minutes}>{minutesText(minutes, t)}</p>}
+      {seen === 'live' && minutes && <p className={styles.minutes}>{formatMinutes(minutes)}</p>}
       {updatedAt && <p>{t('desk.updated', { age: formatAge(now - Date.parse(updatedAt)) })} </p>}
       {why !== 'live' && <p>{t(`desk.why.${why}`)}</p>}
     </Notice>

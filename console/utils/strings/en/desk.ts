@@ -26,7 +26,6 @@ export const desk = {
     stale: 'The app marks it “may be out of date”, and shows no minutes. Change it, or tap Still correct.',
     notRefreshing: 'The server cannot be reached, so a count from another device may be missing here.',
   },
-  minutes: { none: 'No wait', about: 'About {{minutes}} min', range: 'About {{low}}–{{high}} min' },
   updated: 'Updated {{age}}.',
   lost: 'Your count of {{count}} did not arrive',
   lostCutting: 'Your change of stylists did not arrive',

@@ -4,8 +4,6 @@ export const overview = {
   now: 'Waiting now',
   closed: 'Closed now',
   noCount: 'No count',
-  minutes: 'About {{low}}–{{high}} min',
-  noWait: 'No wait',
   feed: 'Feed',
   connected: 'Connected',
   silent: 'Silent',

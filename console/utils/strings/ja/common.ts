@@ -12,6 +12,8 @@ export const common: Translation<typeof en> = {
   undo: '元に戻す',
   loading: '読み込み中…',
   justNow: 'たった今',
+  ago: { minutes_other: '{{count}}分前', hours_other: '{{count}}時間前', days_other: '{{count}}日前' },
+  minutes: { none: '待ち時間なし', about: '約{{minutes}}分', range: '約{{low}}〜{{high}}分' },
   unreachable: '接続できません',
   loadFailed: '読み込めませんでした',
   notSaved: '保存できませんでした',

@@ -29,7 +29,6 @@ export const desk: Translation<typeof en> = {
     stale: '古い情報として表示され、待ち時間は出ていません。人数を直すか「変更なしで更新」を押してください。',
     notRefreshing: 'サーバーに接続できないため、ほかの端末での入力が反映されていない可能性があります。',
   },
-  minutes: { none: '待ち時間なし', about: '約{{minutes}}分', range: '約{{low}}〜{{high}}分' },
   updated: '最終更新：{{age}}',
   lost: '「{{count}}人」を送信できませんでした',
   lostCutting: 'スタイリスト数を送信できませんでした',

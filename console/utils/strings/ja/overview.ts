@@ -7,8 +7,6 @@ export const overview: Translation<typeof en> = {
   now: '現在の待ち人数',
   closed: '営業時間外',
   noCount: '未入力',
-  minutes: '約{{low}}〜{{high}}分',
-  noWait: '待ち時間なし',
   feed: '券売機連携',
   connected: '連携中',
   silent: '応答なし',
