@@ -1,9 +1,8 @@
 import { fileURLToPath } from 'node:url';
 import react from '@vitejs/plugin-react';
-import { defineConfig, runnerImport, type Plugin } from 'vite';
-import { catalogueProblems } from '../domain/catalogueProblems.ts';
-import { DEFAULT_LANGUAGE, LANGUAGES } from '../domain/languages.ts';
+import { defineConfig, type Plugin } from 'vite';
 import { PALETTES, type Palette } from '../domain/palette.ts';
+import { completeCatalogues } from '../scripts/completeCatalogues.ts';
 
 const PALETTE_STYLESHEET = 'virtual:palette.css';
 
@@ -26,26 +25,11 @@ function paletteStylesheet(): Plugin {
   };
 }
 
-/** Fails the build when a language lacks a sentence, or a sentence one of its values. */
-function completeCatalogues(): Plugin {
-  return {
-    name: 'complete-catalogues',
-    async buildStart() {
-      const path = fileURLToPath(new URL('utils/strings/catalogues.ts', import.meta.url));
-      const { CATALOGUES } = (await runnerImport<typeof import('./utils/strings/catalogues')>(path)).module;
-      const problems = LANGUAGES.flatMap((language) =>
-        catalogueProblems(CATALOGUES[DEFAULT_LANGUAGE], CATALOGUES[language], language),
-      );
-      if (problems.length > 0) this.error(problems.join('\n'));
-    },
-  };
-}
-
 export default defineConfig({
   root: fileURLToPath(new URL('.', import.meta.url)),
   base: '/console/',
   cacheDir: '../node_modules/.cache/vite-console',
   publicDir: false,
-  plugins: [react(), paletteStylesheet(), completeCatalogues()],
+  plugins: [react(), paletteStylesheet(), completeCatalogues(new URL('utils/strings/catalogues.ts', import.meta.url))],
   build: { outDir: '../dist/console', emptyOutDir: true, assetsInlineLimit: 0, chunkSizeWarningLimit: 1000 },
 });

@@ -1,6 +1,7 @@
 import { fileURLToPath } from 'node:url';
 import react from '@vitejs/plugin-react';
 import { defineConfig } from 'vite';
+import { completeCatalogues } from '../scripts/completeCatalogues.ts';
 
 const here = (path: string): string => fileURLToPath(new URL(path, import.meta.url));
 
@@ -9,7 +10,7 @@ const extensions = ['.web.tsx', '.web.ts', '.web.js', '.tsx', '.ts', '.mjs', '.j
 export default defineConfig(({ mode }) => ({
   root: here('.'),
   base: '/app/',
-  plugins: [react()],
+  plugins: [react(), completeCatalogues(new URL('../src/utils/strings/catalogues.ts', import.meta.url))],
   // Metro's reading of a default import from CommonJS, which the icon package relies on, rather than Node's.
   legacy: { inconsistentCjsInterop: true },
   define: { global: 'globalThis', __DEV__: JSON.stringify(mode === 'development') },

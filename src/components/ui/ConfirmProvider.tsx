@@ -27,7 +27,7 @@ export interface Question {
 }
 
 /** Worded as it is drawn, so that it follows a change of language. */
-type Asked = Question | ((t: T) => Question);
+type Asked = (t: T) => Question;
 type Confirm = (question: Asked) => Promise<boolean>;
 type AskingScreen = ContextType<typeof NavigationContext>;
 type Ask = (question: Asked, screen: AskingScreen) => Promise<boolean>;
@@ -49,7 +49,7 @@ function YesButton(props: Pick<ButtonProps, 'label' | 'onPress'>): ReactElement 
 export function ConfirmProvider({ children }: { children: ReactNode }): ReactElement {
   const { t } = useWords();
   const [open, setOpen] = useState<{ asked: Asked; screen: AskingScreen } | null>(null);
-  const question = typeof open?.asked === 'function' ? open.asked(t) : open?.asked;
+  const question = open?.asked(t);
   const settle = useRef<(confirmed: boolean) => void>(undefined);
 
   const ask = useCallback<Ask>((asked, screen) => {
@@ -66,8 +66,8 @@ export function ConfirmProvider({ children }: { children: ReactNode }): ReactEle
   return (
     <ConfirmContext value={ask}>
       {children}
-      {question && (
-        <NavigationContext value={open?.screen}>
+      {open && question && (
+        <NavigationContext value={open.screen}>
           <Sheet title={question.title} onClose={() => answer(false)}>
             <ScrollView contentContainerStyle={styles.body}>
               {!!question.message && <Text style={styles.message}>{question.message}</Text>}

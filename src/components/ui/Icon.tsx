@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import type glyphs from 'react-native-vector-icons/glyphmaps/MaterialCommunityIcons.json';
 import MaterialCommunityIcons from 'react-native-vector-icons/MaterialCommunityIcons';
 import type { Palette } from '#domain/palette';
 import { useTheme } from '../theme';
+import type { IconName } from './iconNames';
 
-export type IconName = keyof typeof glyphs;
+export type { IconName };
 
 interface IconProps {
   name: IconName;

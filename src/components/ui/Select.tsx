@@ -62,17 +62,17 @@ export function Select<Value>(props: SelectProps<Value>): ReactElement {
 
 export function optionsOf<Value extends string>(
   values: readonly Value[],
-  labels: Record<Value, string> | ((value: Value) => string),
+  labelOf: (value: Value) => string,
 ): Option<Value>[] {
-  return values.map((value) => ({ value, label: typeof labels === 'function' ? labels(value) : labels[value] }));
+  return values.map((value) => ({ value, label: labelOf(value) }));
 }
 
 /** Options for a filter: "All", whose value is empty, then the rest. */
 export function filterOptionsOf<Value extends string>(
   values: readonly Value[],
-  labels: Record<Value, string> | ((value: Value) => string),
+  labelOf: (value: Value) => string,
 ): Option<Value | ''>[] {
-  return [{ value: '', label: currentWords().t('common.all') }, ...optionsOf(values, labels)];
+  return [{ value: '', label: currentWords().t('common.all') }, ...optionsOf(values, labelOf)];
 }
 
 const styles = StyleSheet.create({

@@ -12,7 +12,7 @@ const SHOWN_FOR_MS = 2500;
 const ABOVE_THE_BARS = 84;
 
 /** Worded as it is drawn, so that it follows a change of language. */
-type Message = string | ((t: T) => string);
+type Message = (t: T) => string;
 type ShowToast = (message: Message, icon?: IconName) => void;
 
 const ToastContext = createContext<ShowToast>(() => undefined);
@@ -28,7 +28,7 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
   const [toast, setToast] = useState<{ message: Message; icon: IconName } | null>(null);
   const show = useCallback<ShowToast>((message, icon = 'check-circle-outline') => setToast({ message, icon }), []);
   const { t } = useWords();
-  const message = typeof toast?.message === 'function' ? toast.message(t) : toast?.message;
+  const message = toast?.message(t);
   useAnnouncement(message);
   useEffect(() => {
     if (!toast) return;

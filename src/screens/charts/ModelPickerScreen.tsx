@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { isUnreachable } from '#domain/api/failure';
 import type { CutModel } from '#domain/api/models';
 import { GENDERS, HAIR_LENGTHS } from '#domain/vocabulary';
 import { ListCell } from '../../components/list/ListCell';
@@ -21,7 +22,6 @@ import { addModelPhoto } from '../../store/charts/photos';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { useModelsQuery, type ModelFilter } from '../../store/models/endpoints';
 import { selectSettings, type Settings } from '../../store/settings/slice';
-import { isUnreachable } from '../../utils/apiFailure';
 import { useWords } from '../../utils/strings';
 import { ModelTile } from './models/ModelTile';
 import { usePhotoErrand } from './usePhotoErrand';

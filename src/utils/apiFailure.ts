@@ -1,1 +1,0 @@
-export { isUnreachable, type Failure as ApiFailure } from '#domain/api/failure';
