@@ -20,6 +20,7 @@ const CHUNK_LENGTH = 16_384;
 const SCHEMAS = 'http://schemas.openxmlformats.org';
 const MAIN = `xmlns="${SCHEMAS}/spreadsheetml/2006/main"`;
 const LINKS = `${SCHEMAS}/officeDocument/2006/relationships`;
+const PLAIN = 'fontId="0" fillId="0" borderId="0"';
 const OFFICE_TYPE = 'application/vnd.openxmlformats-officedocument.spreadsheetml';
 
 async function* lines({ header, rows }: OutputTable, write: (cells: Cell[], row: number) => string) {
@@ -74,8 +75,9 @@ function workbook(table: OutputTable): Readable {
     // Format 49 is Text, under which a code keeps its leading zeros when it is edited.
     'xl/styles.xml': `<styleSheet ${MAIN}><fonts><font><sz val="11"/><name val="Calibri"/></font></fonts>
       <fills><fill><patternFill patternType="none"/></fill><fill><patternFill patternType="gray125"/></fill></fills>
-      <borders><border/></borders><cellStyleXfs><xf/></cellStyleXfs>
-      <cellXfs><xf/><xf numFmtId="49" applyNumberFormat="1"/></cellXfs></styleSheet>`,
+      <borders><border/></borders><cellStyleXfs><xf numFmtId="0" ${PLAIN}/></cellStyleXfs>
+      <cellXfs><xf numFmtId="0" ${PLAIN} xfId="0"/><xf numFmtId="49" ${PLAIN} xfId="0" applyNumberFormat="1"/></cellXfs>
+      <cellStyles><cellStyle name="Normal" xfId="0" builtinId="0"/></cellStyles></styleSheet>`,
   };
   const zip = new ZipFile();
   const output = zip.outputStream as Readable;
@@ -87,7 +89,7 @@ function workbook(table: OutputTable): Readable {
 }
 
 /** Streams the table without holding up other requests. No cell can run as a formula. */
-export function tableFile(format: ExportFormat, table: OutputTable): Readable {
+function tableFile(format: ExportFormat, table: OutputTable): Readable {
   return format === 'xlsx' ? workbook(table) : Readable.from(lines(table, csvLine), { objectMode: false });
 }
 

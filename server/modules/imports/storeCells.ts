@@ -30,7 +30,7 @@ export function flatten({ openHours, translations, ...rest }: StoreValues): Pick
     [`address_${language}`, translations[language]?.address ?? ''],
   ]);
   const texts: Record<TranslatedField, string> = Object.fromEntries(translated);
-  return { ...rest, ...weekly, ...texts, closed, holiday, lastEntry: lastEntryMinutes };
+  return Object.assign(rest, weekly, texts, { closed, holiday, lastEntry: lastEntryMinutes });
 }
 
 export function nest(flat: Pick<FlatStore, StoreColumn>): StoreValues {

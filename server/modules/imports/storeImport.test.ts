@@ -390,7 +390,9 @@ B2,Café Bern,Marktgasse 1,"46.948, 7.4474",Europe/Zurich,2,18:00,翌1:00`;
     it('imports 523 shops, and names the one whose longitude repeats its latitude', async () => {
       const file = readFileSync(sharedData('shops/takamatsu_retail_shops.xlsx'));
       const options = { columns: { code: 'property' }, defaults: DEFAULTS };
-      expect(await problems(file, options)).toEqual([expect.stringMatching(/^170 latitude: .* far from the time zone/)]);
+      expect(await problems(file, options)).toEqual([
+        expect.stringMatching(/^170 latitude: .* far from the time zone/),
+      ]);
       expect((await send(file, { ...options, skipRows: [170] })).body.created).toBe(523);
       expect((await stored())[0]).toMatchObject({ code: '1', name: 'すみれ漢方施薬院薬局', lat: 34.3430027024833 });
     });

@@ -87,7 +87,7 @@ class StorePlanner {
         if (text && !(field in cells)) given[field] = text;
       }
     }
-    const facts: StoreFacts = { code, ...(stored ?? this.defaults), ...given };
+    const facts: StoreFacts = Object.assign({ code }, stored ?? this.defaults, given);
     if (!existing && !faulty.has('code')) this.checkNewStore(code, facts, faulty, complain);
     if (!existing && this.defaults.mon && !cells.hours && !cells.opens) this.checkUnreadHours(row, given);
     const { lat, lon, timeZone } = facts;
@@ -98,7 +98,7 @@ class StorePlanner {
 
     const values = this.validate(facts as FlatStore, complain);
     if (!values) return undefined;
-    const shown = this.show(flatten(values), stored, given);
+    const shown = this.show(facts as FlatStore, stored, given);
     const changesHours = shown.some(({ field }) => (WEEKDAYS as readonly string[]).includes(field));
     if (changesHours || shown.some(({ field }) => field === 'holiday')) {
       const [day] = overlappingDays(values.openHours);

@@ -37,11 +37,8 @@ function parseZone(cell: string): string {
 }
 
 /** The hours that all of a week's open days share, if they do. */
-function sharedHours(week: StoreFacts): HoursRange[] | undefined {
-  const open = uniqBy(
-    WEEKDAYS.map((day) => week[day] ?? []),
-    String,
-  ).filter((ranges) => ranges.length > 0);
+function sharedHours(week: HoursRange[][]): HoursRange[] | undefined {
+  const open = uniqBy(week, String).filter((ranges) => ranges.length > 0);
   return open.length === 1 ? open[0] : undefined;
 }
 
@@ -62,13 +59,12 @@ export class StoreRowReader {
     const parseDates = (cell: string): string[] => splitDates(cell).map((date) => parseDate(date, dateOrder));
     const closed = listsDaysOff ? undefined : cells.closed === '' ? [] : this.read('closed', parseDates);
     const facts: StoreFacts = {
-      ...this.place(),
       timeZone: this.read('timeZone', parseZone),
       seats: this.read('seats', (cell) => parseWholeNumber(cell, LIMITS.seats)),
-      ...this.week(listsDaysOff ? 'closed' : 'daysOff'),
       closed: closed && [...new Set(closed)].sort(),
       active: this.read('active', parseYesNo),
     };
+    Object.assign(facts, this.place(), this.week(listsDaysOff ? 'closed' : 'daysOff'));
     for (const field of ['name', 'address', ...TRANSLATED_FIELDS] as const) facts[field] = this.read(field, parseText);
     return Object.fromEntries(Object.entries(facts).filter(([, value]) => value !== undefined));
   }
@@ -121,21 +117,21 @@ export class StoreRowReader {
       else if (isLeftBlank || daysOff?.includes(day) || daysOpen?.includes(day) === false) week[day] = [];
       else if (!cells.hours && !cells.opens && (daysOff || daysOpen) && before[day]?.length === 0) {
         // A list of days is complete, so a day off that it no longer names opens like the others.
-        week[day] = sharedHours(before);
+        week[day] = sharedHours(WEEKDAYS.map((other) => before[other] ?? []));
         if (!week[day]) this.complain(day, problem('day_needs_hours'));
       }
     }
 
-    const now = { ...before, ...week };
+    const now = WEEKDAYS.map((day) => week[day] ?? before[day] ?? []);
     if (cells.holiday) week.holiday = this.read('holiday', parseDayHours);
     else if (daysOff?.includes('holiday')) week.holiday = [];
     else if (!usual?.holiday && daysOpen?.includes('holiday') && !before.holiday?.length) {
-      week.holiday = (WEEKDAYS.some((day) => now[day]?.length === 0) && sharedHours(now)) || null;
+      week.holiday = (now.some((ranges) => ranges.length === 0) && sharedHours(now)) || null;
     } else if (!usual?.holiday && (cells.holiday === '' || (daysOff && before.holiday?.length === 0))) {
       week.holiday = null;
     }
 
-    const days = [...WEEKDAYS.map((day) => now[day]), { ...before, ...week }.holiday].map((ranges) => ranges ?? []);
+    const days = [...now, (week.holiday === undefined ? before.holiday : week.holiday) ?? []];
     if (cells.lastEntry) week.lastEntry = this.read('lastEntry', (cell) => parseLastEntry(cell, days));
     else if (cells.lastEntry === '') week.lastEntry ??= null;
     return week;
