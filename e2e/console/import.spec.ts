@@ -26,10 +26,9 @@ test('the nursery list imports after matching, defaults and skipping two rows', 
   const file = sharedData('shops/takamatsu_nurseries.csv');
   await signIn(page, demo, 'import');
   await review(page, 'import-start');
-  // Its English headers are the operator's own text.
-  await page.evaluate(
-    `${JSON.stringify(readFileSync(file, 'utf8').split('\n')[6]!.split(','))}.forEach((text) => noteTyped(text))`,
-  );
+  // Its English headers and long addresses are the operator's own text.
+  const ownText = readFileSync(file, 'utf8').split('\n').slice(6, 12).join().split(',');
+  await page.evaluate(`Promise.all(${JSON.stringify(ownText)}.map((text) => noteTyped(text)))`);
   await chooseFiles(page, 'Choose a file', file);
   await expect(problems(page)).toHaveText([/No column holds the store code/]);
   await expect(field(page, 'Both coordinates')).toHaveValue('location');
@@ -67,7 +66,7 @@ test.describe('on a tablet, by keyboard', () => {
     const press = (name: string, within: Page | Locator = page) => pressByKeyboard(page, button(within, name));
     await demo.setClock('2026-12-20T03:00Z');
     await signIn(page, demo, 'import');
-    await page.getByRole('radio', { name: 'Stores' }).press('ArrowRight');
+    await page.getByRole('radio', { checked: true }).press('ArrowRight');
     await expect(page.getByText('No history has been imported yet.')).toBeVisible();
     const rows = ['03/11/2026;10:30;2', '10/11/2026;10:30;4', '01/12/2026;10:30;9', '08/12/2026;10:30;'];
     const history = csv(['日付;時刻;待ち人数', ...rows].join('\r\n'));

@@ -23,7 +23,10 @@ const LINKS = `${SCHEMAS}/officeDocument/2006/relationships`;
 const PLAIN = 'fontId="0" fillId="0" borderId="0"';
 const OFFICE_TYPE = 'application/vnd.openxmlformats-officedocument.spreadsheetml';
 
-async function* lines({ header, rows }: OutputTable, write: (cells: Cell[], row: number) => string) {
+async function* lines(
+  { header, rows }: OutputTable,
+  write: (cells: Cell[], row: number) => string,
+): AsyncGenerator<string> {
   let [text, row] = [write(header, 1), 1];
   for (const cells of rows) {
     const safe = cells.map((cell) => (typeof cell === 'string' ? protectText(cell) : cell));

@@ -46,7 +46,7 @@ function statusOf(t: T, { progress, verdict }: ImportState): string {
 export function ImportReview({ draft, onChange, onFiles, onCancel, onImported }: Props): ReactElement {
   const { t } = useWords();
   const state = useImport(draft, onChange, onImported);
-  const { verdict, table, progress, applying } = state;
+  const { verdict, table, progress, applying, isRedone } = state;
   const details = useRef<HTMLDivElement>(null);
   const { kind, options } = draft;
   const { result, rejection } = verdict ?? {};
@@ -82,7 +82,8 @@ export function ImportReview({ draft, onChange, onFiles, onCancel, onImported }:
         </div>
       </fieldset>
       <div className={classes('row', pageStyles.saveBar)}>
-        <div className={styles.status} data-blocked={blocked}>
+        <div className={styles.status} data-blocked={blocked || isRedone}>
+          {isRedone && <span role="alert">{t('imports.preview.outdated')}</span>}
           <span role="status">{statusOf(t, state)}</span>
           {progress && <progress aria-label={statusOf(t, state)} value={progress.fraction} />}
         </div>

@@ -28,22 +28,15 @@ function columnsOf(t: T, kind: ImportKind): Column<ImportChange>[] {
   return [
     {
       header: t(kind === 'holidays' ? 'imports.holidayFields.date' : 'imports.preview.store'),
-      cell: ({ code, name }) =>
-        kind === 'holidays' ? (
-          <strong>{formatDate(code)}</strong>
-        ) : (
-          <>
-            <strong>{name}</strong>
-            <p className="caption">{code}</p>
-          </>
-        ),
-    },
-    {
-      header: t('imports.preview.change'),
-      cell: ({ action }) => (
-        <Badge tone={action === 'create' ? 'good' : 'warn'}>{t(`imports.preview.actions.${action}`)}</Badge>
+      cell: ({ action, code, name }) => (
+        <>
+          <strong>{kind === 'holidays' ? formatDate(code) : name}</strong>
+          <p className="caption">
+            <Badge tone={action === 'create' ? 'good' : 'warn'}>{t(`imports.preview.actions.${action}`)}</Badge>{' '}
+            {kind !== 'holidays' && code}
+          </p>
+        </>
       ),
-      nowrap: true,
     },
     {
       header: t('imports.preview.details'),

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { refusalOf } from '#domain/api/failure';
 import type { ImportOptions, ImportResult, ImportTable } from '#domain/api/imports';
 import type { ImportKind } from '#domain/importFields';
@@ -23,6 +23,8 @@ export interface ImportState {
   table?: ImportTable;
   progress?: Progress;
   applying: boolean;
+  /** The preview was made again, because what is stored changed after the last one. */
+  isRedone: boolean;
   apply(): Promise<void>;
 }
 
@@ -38,6 +40,13 @@ export function useImport(
   const [understood, setUnderstood] = useState<{ file: File; table: ImportTable }>();
   const [progress, setProgress] = useState(STARTING);
   const [applying, setApplying] = useState(false);
+  const [redone, setRedone] = useState<ImportDraft>();
+  const isShown = useRef(true);
+
+  useEffect(() => {
+    isShown.current = true;
+    return () => void (isShown.current = false);
+  }, []);
 
   useEffect(() => {
     const stale = new AbortController();
@@ -67,9 +76,10 @@ export function useImport(
     if (verdict.result) {
       toast(t('imports.done.title', { name: draft.file.name }));
       onImported(verdict.result);
-    } else if (refusalOf(verdict.rejection.failure, 'preview_outdated', 'store_changed')) {
-      toast(t('imports.preview.outdated'), 'bad');
-      onChange({ ...draft });
+    } else if (isShown.current && refusalOf(verdict.rejection.failure, 'preview_outdated', 'store_changed')) {
+      const again = { ...draft };
+      setRedone(again);
+      onChange(again);
     } else {
       toast(t(refusalOf(verdict.rejection.failure) ? 'imports.status.failed' : 'imports.status.unsure'), 'bad');
       setChecked({ draft, verdict });
@@ -81,6 +91,7 @@ export function useImport(
     table: understood?.file === draft.file ? understood.table : undefined,
     progress: applying || checked?.draft !== draft ? progress : undefined,
     applying,
+    isRedone: redone === draft && !applying,
     apply,
   };
 }

@@ -125,7 +125,6 @@ export const imports = {
     },
     label: 'Changes',
     store: 'Store',
-    change: 'Change',
     details: 'Details',
     actions: { create: 'New', update: 'Changed' },
     days: '{{first}} to {{last}}',

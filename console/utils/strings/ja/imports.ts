@@ -124,7 +124,6 @@ export const imports: Translation<typeof en> = {
     },
     label: '変更の一覧',
     store: '店舗',
-    change: '区分',
     details: '内容',
     actions: { create: '新規', update: '変更' },
     days: '{{first}}〜{{last}}',
