@@ -18,13 +18,15 @@ const TIME_YEARS = { min: '2000', max: '2099' };
 
 const PART = String.raw`(\d{1,4}(?!\d)|[a-z]{3,9}(?![a-z]))(?:st|nd|rd|th)?`;
 const THREE_PARTS = new RegExp(String.raw`^${PART}[-/., ]*${PART}[-/., ]*(\d{1,4})(?!\d)(.*)$`, 'i');
-const YEAR_FIRST = /^(\d{4})(?: ?年 ?|(?=\d{4}))(\d\d?)(?: ?月 ?)?(\d\d?)日?(.*)$/;
+const JAPANESE = /^(\d{4}) ?年 ?(\d\d?) ?月 ?(\d\d?)(?!\d)日?(.*)$/;
+const COMPACT = /^(\d{4})(\d\d)(\d\d)(.*)$/;
 const YEAR_LAST = /^(\d\d?)[-/. ]+(\d\d?)[-/. ]+(\d{4}|\d\d)(?!\d)/;
 const WEEKDAY = /^(sun|mon|tue|wed|thu|fri|sat)[a-z]*[., ]+| ?\(([日月火水木金土]|[a-z]{3})\)/i;
 const CLOCK =
-  /^(?:(?<before>午前|午後|[ap]\.?m\.?) ?)?(?<h>\d\d?)(?:(?<mark>[:.]?)(?<m>\d\d)(?:\k<mark>(?<s>\d\d)(?:[.,]\d+)?)?|h(?<hm>\d\d)?|時(?:(?<half>半)|(?<jm>\d\d?)分?(?:(?<js>\d\d?)秒)?)?)?(?: ?(?<after>[ap])\.?m\.?)?$/i;
+  /^(?:(?<before>午前|午後|[ap]\.?m\.?) ?)?(?<h>\d\d?)(?:(?<mark>[:.]?)(?<m>\d\d)(?:\k<mark>(?<s>\d\d)(?:[.,]\d+)?|分)?|h(?<hm>\d\d)?|時(?:(?<half>半)|(?<jm>\d\d?)分?(?:(?<js>\d\d?)秒)?)?)?(?: ?(?<after>[ap])\.?m\.?)?$/i;
 const OFFSET = / ?(?:Z|UTC|GMT|(?<jst>JST)|(?:UTC|GMT)?(?<sign>[+-])(?<h>\d\d?)(?::?(?<m>[0-5]\d))?)$/i;
-const SPAN = /^(?<start>\d\d?:\d\d) ?(?<mark>[-~〜]) ?(?<end>\d\d?:\d\d)?$/;
+/** A space before the dash alone, as in "03:30 -05:00", marks an offset. */
+const SPAN = /^(?<start>\d\d?:\d\d)(?! -\d) ?(?<mark>[-~〜]) ?(?<end>\d\d?:\d\d)?$/;
 
 export interface DateTime {
   /** The date and time as written, counted as if they were UTC. */
@@ -80,7 +82,8 @@ function splitDate(cell: string, order?: DateOrder): { day: moment.Moment; rest:
   const written = plain(cell);
   const weekday = WEEKDAY.exec(written);
   const text = written.replace(WEEKDAY, ' ').trim();
-  const [, first = '', second = '', third = '', rest = ''] = YEAR_FIRST.exec(text) ?? THREE_PARTS.exec(text) ?? [];
+  const [, first = '', second = '', third = '', rest = ''] =
+    JAPANESE.exec(text) ?? COMPACT.exec(text) ?? THREE_PARTS.exec(text) ?? [];
   const date = `${first} ${second} ${third}`.replace(/\b0(?=\d )|(?<=^\d{4} \d+ )0|(?<=sep)t\b/gi, '');
   const formats = formatsFor(cell, date.split(' '), order);
   const day = days.get(formats + date) ?? moment.utc(date, FORMATS[formats], 'en', true);

@@ -5,7 +5,7 @@
 
 .kinds {
   display: grid;
-  grid-template-columns: repeat(auto-fit, minmax(min(16rem, 100%), 1fr));
+  grid-template-columns: repeat(auto-fit, minmax(min(12.5rem, 100%), 1fr));
   gap: 16px;
 
   & label {
@@ -34,7 +34,7 @@
 
 .fields {
   display: grid;
-  grid-template-columns: repeat(auto-fill, minmax(min(13rem, 100%), 1fr));
+  grid-template-columns: repeat(auto-fill, minmax(min(12.25rem, 100%), 1fr));
   align-items: start;
   gap: 16px;
 }

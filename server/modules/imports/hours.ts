@@ -26,7 +26,7 @@ const FORMS = Object.entries({
   lastEntry: String.raw`(?:last (?:entry|admission|order)|最終受付|受付終了|受付は?)[: ]*(${MINUTES_BEFORE}|${TIME})(?:まで)?`,
   allDay: String.raw`(?:open )?(?:24 ?h(?:ours|rs)?|24/7|24時間(?:営業)?)(?![-\d])`,
   period: String.raw`(${TIME})-(${TIME})(?:まで)?`,
-  days: String.raw`(?:毎週)?(?:(${DAY_GROUP})|(${DAY})(?:-(${DAY}))?)(?:-(?=\d|closed)|は)?`,
+  days: String.raw`(?:毎週 ?)?(?:(${DAY_GROUP})|(${DAY})(?:-(${DAY}))?)(?:-(?=\d|closed)|は)?`,
   closed: String.raw`closed(?: on)?|off\b|定休日?|休業日?|休み|休(?!日)|[x×✕](?![a-z])|-(?=$|[,;、|])`,
   gap: String.raw`[\s,;、。・/&|:()[\]【】※]|and\b`,
 }).map(([kind, pattern]) => ({ kind, pattern: new RegExp(pattern, 'y') }));
