@@ -4,10 +4,15 @@ import * as places from '../../test/demo/places.ts';
 import { expect, skipSharedData, test } from '../support/index.ts';
 import { button, choose, openTab } from './controls.ts';
 import { review } from './review.ts';
+import { tap } from './touch.ts';
 
 const { NEAR_SHIBUYA, USUAL_DAY, slotTime } = places;
 
-test.use({ permissions: ['geolocation'], geolocation: { latitude: NEAR_SHIBUYA.lat, longitude: NEAR_SHIBUYA.lon } });
+test.use({
+  hasTouch: true,
+  permissions: ['geolocation'],
+  geolocation: { latitude: NEAR_SHIBUYA.lat, longitude: NEAR_SHIBUYA.lon },
+});
 
 const bar = (page: Page, time: string, waiting: number) =>
   page.getByRole('img', { name: new RegExp(`^${time}, about ${waiting} waiting, likely`) });
@@ -17,7 +22,8 @@ const rgb = (hex: string) => `rgb(${[1, 3, 5].map((at) => parseInt(hex.slice(at,
 test.describe('in a town of five stores', () => {
   test.beforeAll(async ({ demo }) => {
     const town = await places.createTown(demo);
-    await places.importUsualWeeks(demo, town.shibuya.code);
+    await places.importUsualWeeks(demo, town.shibuya.code, [1, 2, 5]);
+    await places.keepHoliday(demo, town.shibuya);
     await places.countTown(demo, town);
   });
 
@@ -44,10 +50,29 @@ test.describe('in a town of five stores', () => {
     await expect(button(page, 'Time, Now')).toBeVisible();
     await expect(page.getByText('Quietest times left today')).toBeVisible();
     await review(page, 'forecast-today');
-    await bar(page, '17:00', 7).click();
+    await tap(page, bar(page, '11:00', 2));
+    await expect(button(page, 'Time, Now')).toBeVisible();
+    await tap(page, bar(page, '17:00', 7));
     await expect(button(page, 'Time, 17:00')).toBeVisible();
     await button(page, '14:30 1 waiting').press('Enter');
     await expect(page.getByTestId('queue-count')).toContainText(/14:30.*Quiet.*1.*person waiting/);
+
+    await choose(page, 'Date', 'Mon 11 Jan, Public holiday');
+    await expect(page.getByText(/is a public holiday/)).toBeVisible();
+    await review(page, 'forecast-holiday');
+    await page.setViewportSize({ width: 320, height: 568 });
+    await expect(button(page, 'Live count on the map')).toBeInViewport({ ratio: 1 });
+  });
+
+  test('the store stays once it has been touched, though the position is then lost', async ({ page, context }) => {
+    await tap(page, button(page, /^Date, /));
+    await context.clearPermissions();
+    await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+    await tap(page, page.getByRole('radio', { name: /^Sat 9 Jan/ }));
+    await tap(page, button(page, 'Store, Shibuya'));
+    await expect(page.getByRole('radio').first()).toHaveAccessibleName(/^Ebisu/);
+    await page.getByLabel('Search', { exact: true }).fill('shibuya dogenzaka');
+    await expect(page.getByRole('radio')).toHaveText([/^Shibuya/]);
   });
 
   test('says when there is too little history, and when the store is closed', async ({ page }) => {
@@ -81,7 +106,7 @@ test.describe('in a town of five stores', () => {
   test('links to the live count on the map, and Store detail links back', async ({ page }) => {
     await choose(page, 'Store', /^Harajuku/);
     await button(page, 'Live count on the map').click();
-    await expect(button(page, 'Harajuku, 9 waiting')).toBeInViewport();
+    await expect(button(page, /^Harajuku, 9 waiting, About/)).toBeInViewport();
     await review(page, 'map-chosen-store');
 
     await openTab(page, 'Satisfaction');

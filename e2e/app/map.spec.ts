@@ -1,8 +1,10 @@
 import type { Page } from '@playwright/test';
 import * as places from '../../test/demo/places.ts';
+import { setLiveCount } from '../../test/demo/index.ts';
 import { createStore, expect, test } from '../support/index.ts';
 import { button, choose, openTab } from './controls.ts';
 import { review } from './review.ts';
+import { doubleTap, swipe, tap } from './touch.ts';
 
 const HERE = { latitude: places.NEAR_SHIBUYA.lat, longitude: places.NEAR_SHIBUYA.lon };
 
@@ -10,16 +12,41 @@ const markers = (page: Page) => page.locator('[data-marker]');
 const rows = (page: Page) => page.getByTestId('store-row').filter({ visible: true });
 const row = (page: Page, name: string) => rows(page).filter({ hasText: new RegExp(`^${name}`) });
 
-async function drag(page: Page, right: number) {
+/** Beside the update time on Store detail. The rows under that screen have the same words. */
+const staleBadge = (page: Page) =>
+  page
+    .getByText(/^Updated \d+:\d+/)
+    .locator('..')
+    .getByText('may be out of date', { exact: true });
+
+async function pan(page: Page, right: number) {
   const { x, y, width } = (await page.getByTestId('store-map').boundingBox())!;
-  await page.mouse.move(x + width / 2, y + 12);
-  await page.mouse.down();
-  await page.mouse.move(x + width / 2 + right, y + 12, { steps: 5 });
-  // A drag that is still moving when it is let go carries on.
-  await page.waitForTimeout(150);
-  await page.mouse.move(x + width / 2 + right, y + 13);
-  await page.mouse.up();
+  await swipe(page, { x: x + width / 2, y: y + 12 }, { x: right });
 }
+
+/** The pairs that overlap among the map's names and buttons, and of names with pins. */
+const overlaps = (page: Page) =>
+  page.getByTestId('store-map').evaluate((map) => {
+    const view = map.querySelector('.store-map')!.getBoundingClientRect();
+    const names = [...map.querySelectorAll('[data-testid=pin-name]')].filter((name) => name.textContent);
+    const heads = [...map.querySelectorAll('[data-testid=pin-name]')].map(
+      (name) => name.parentElement!.firstElementChild!,
+    );
+    const cross = (a: DOMRect, b: DOMRect) =>
+      a.left < b.right - 1 && b.left < a.right - 1 && a.top < b.bottom - 1 && b.top < a.bottom - 1;
+    return [
+      ...names.flatMap((name) =>
+        [...names, ...heads]
+          .filter((other) => other !== name && cross(name.getBoundingClientRect(), other.getBoundingClientRect()))
+          .map((other) => `${name.textContent} and ${other.textContent}`),
+      ),
+      ...[...map.querySelectorAll('button')]
+        .filter((control) => cross(control.getBoundingClientRect(), view))
+        .map((control) => `${control.ariaLabel} and the map`),
+    ];
+  });
+
+test.use({ hasTouch: true });
 
 test('says so when there are no stores, or none could be loaded', async ({ page }) => {
   await page.route('**/stores', (route) => route.abort());
@@ -38,6 +65,8 @@ test.describe('in a town of five stores', () => {
   test.use({ permissions: ['geolocation'], geolocation: HERE });
   test.beforeAll(async ({ demo }) => {
     town = await places.createTown(demo);
+    await places.importUsualWeeks(demo, town.shibuya.code, places.EVERY_DAY);
+    await places.keepHoliday(demo, town.shibuya);
     await places.answerInTown(demo, town);
   });
   test.beforeEach(async ({ demo, page }) => {
@@ -69,21 +98,52 @@ test.describe('in a town of five stores', () => {
     await review(page, 'map-no-match');
   });
 
-  test('acceptance 12: a count from 20 minutes ago "may be out of date" on Store detail', async ({ page }) => {
+  test('by touch: the soonest cut, its next two hours and a star', async ({ page, demo }) => {
+    await demo.setClock('2027-01-08T12:40:00+09:00');
+    await setLiveCount(demo, town.shibuya, 7, 3);
+    await setLiveCount(demo, town.harajuku, 0);
+    await page.reload();
+    await doubleTap(page, page.getByRole('checkbox', { name: 'Soonest cut first' }));
+    await expect(page.getByText('Soonest cut first, walking from here')).toBeVisible();
+    await expect(row(page, 'Shibuya')).toContainText(/8 min walk.*Cut in about \d+ min.*About \d+–\d+ min7 waiting/);
+    await review(page, 'map-soonest');
+
+    await doubleTap(page, button(page, 'Shibuya, 7 waiting'));
+    await expect(page.getByText(/^Better at 1[34]:[03]0/)).toBeVisible();
+    await doubleTap(page, button(page, 'Star this store'));
+    await review(page, 'store-outlook');
+    await doubleTap(page, button(page, 'Back'));
+    await expect(button(page, /^Shibuya, 7 waiting, About/)).toBeVisible();
+    await expect(rows(page).first()).toContainText(/^Shibuya.*Starred/);
+
+    await demo.setClock('2027-01-08T19:45:00+09:00');
+    await page.reload();
+    await expect(button(page, 'Shibuya, Entry closed')).toBeVisible();
+    await tap(page, page.getByRole('checkbox', { name: 'Soonest cut first' }));
+    await expect(button(page, 'Show all stores')).toBeVisible();
+    await review(page, 'map-soonest-none');
+    await setLiveCount(demo, town.shibuya, 0, null);
+  });
+
+  test('acceptance 12: a count from 20 minutes ago "may be out of date" on Store detail', async ({ page, demo }) => {
     await button(page, 'Ebisu, 4 waiting, may be out of date').click();
     await expect(page.getByText('Updated 11:49 · 20 min ago')).toBeVisible();
-    await expect(page.getByText('may be out of date', { exact: true })).toBeVisible();
+    await expect(staleBadge(page)).toBeVisible();
     await review(page, 'store-stale');
 
     await button(page, 'Back').click();
     await button(page, 'Shibuya, 2 waiting').press('Enter');
     await expect(page.getByText('Big smile')).toBeVisible();
-    await expect(page.getByText('may be out of date', { exact: true })).toHaveCount(0);
+    await expect(staleBadge(page)).toHaveCount(0);
     await review(page, 'store');
 
     await page.goto(`/app/StoreDetail?storeId=${town.ikejiri.id}`);
     await expect(page.getByText('Last count')).toBeVisible();
     await review(page, 'store-closed');
+    await demo.setClock('2027-01-09T10:05:00+09:00');
+    await page.reload();
+    await expect(page.getByText('No count since opening')).toBeVisible();
+    await review(page, 'store-before-opening');
     await page.goto('/app/StoreDetail');
     await expect(page.getByText('This store is no longer listed')).toBeVisible();
     await review(page, 'store-gone');
@@ -99,7 +159,11 @@ test.describe('in a town of five stores', () => {
     await expect(marker.locator('[aria-hidden]')).toHaveCSS('color', 'rgb(86, 94, 110)');
     await expect(button(page, 'Harajuku, Frown')).toBeVisible();
     await expect(page.getByText(/^Grey: not enough answers/)).toBeVisible();
+    await choose(page, 'Age', 'Under 10');
+    await choose(page, 'Style', 'Medium');
     await review(page, 'map-satisfaction-filtered');
+    await page.setViewportSize({ width: 320, height: 568 });
+    await expect(button(page, 'Age, Under 10').getByText('Under 10')).toHaveCSS('height', '22px');
   });
 
   test('pans and zooms, keeps its view across the tabs, and comes back to the customer', async ({ page }) => {
@@ -109,11 +173,14 @@ test.describe('in a town of five stores', () => {
     await page.waitForTimeout(500);
     const home = await left();
 
-    await drag(page, -80);
-    await expect.poll(left).toBe(home - 80);
+    await pan(page, -80);
+    // The browser keeps the first pixels of a swipe, to tell it from a tap.
+    const panned = await left();
+    expect(home - panned).toBeGreaterThan(55);
+    expect(home - panned).toBeLessThanOrEqual(80);
     await openTab(page, 'Satisfaction');
     await expect(shibuya).toHaveAccessibleName('Shibuya, Big smile');
-    expect(Math.abs((await left()) - (home - 80))).toBeLessThanOrEqual(1);
+    expect(Math.abs((await left()) - panned)).toBeLessThanOrEqual(1);
 
     for (let step = 0; step < 4; step++) await button(page, 'Zoom out').click();
     await button(page, 'Group of 5 stores').click();
@@ -135,7 +202,10 @@ test.describe('in a town of five stores', () => {
     await review(page, 'store-offline');
   });
 
-  test('without location or a station the stores are by name, and all in view', async ({ page, context }) => {
+  test('without location or a station the stores are by name and all in view, until a station is saved', async ({
+    page,
+    context,
+  }) => {
     await context.clearPermissions();
     await context.grantPermissions([]);
     await page.reload();
@@ -147,6 +217,28 @@ test.describe('in a town of five stores', () => {
     await button(page, 'Go to my location').click();
     await expect(button(page, 'Settings')).toBeVisible();
     await review(page, 'map-location-denied');
+
+    // A station that is saved after the map was moved is where it and Forecast then start from.
+    await tap(page, button(page, 'Cancel'));
+    await pan(page, -120);
+    await openTab(page, 'Forecast');
+    await choose(page, 'Store', /^Ikejiri/);
+    await openTab(page, 'Me');
+    await tap(page, button(page, /^Nearest station/));
+    await page.getByLabel('Station name').fill('Shibuya');
+    await tap(page, button(page, 'Search'));
+    await tap(page, button(page, /^Shibuya.*Japan/));
+    await tap(page, button(page, 'Save'));
+    await openTab(page, 'Forecast');
+    await expect(button(page, 'Store, Shibuya')).toBeVisible();
+    await openTab(page, 'Map');
+    const middleOf = async (selector: string) => {
+      const { x, width } = (await page.locator(selector).boundingBox())!;
+      return x + width / 2;
+    };
+    await expect
+      .poll(async () => Math.abs((await middleOf('[data-marker=origin]')) - (await middleOf('.store-map'))))
+      .toBeLessThan(2);
   });
 
   test('draws tiles only when the server names an address for them', async ({ page, demo }) => {
@@ -177,6 +269,33 @@ test.describe('in a town of five stores', () => {
       .click();
     await expect(page.getByText('No count yet')).toBeVisible();
     await review(page, 'store-no-count');
+  });
+});
+
+test.describe('in a crowded chain', () => {
+  test.use({ permissions: ['geolocation'], geolocation: { latitude: 35.68, longitude: 139.7 } });
+  test.beforeAll(({ demo }) => places.importChain(demo, 600));
+
+  test('no name covers another or a pin, and no button covers the map', async ({ page }) => {
+    await page.emulateMedia({ reducedMotion: 'reduce' });
+    await page.goto('/app/map');
+    for (let step = 0; step < 3; step++) {
+      await expect(page.getByTestId('pin-name').filter({ hasText: 'Store' }).first()).toBeAttached();
+      await expect.poll(() => overlaps(page)).toEqual([]);
+      await button(page, 'Zoom out').click();
+    }
+  });
+
+  test('a search can be left at once without a fault, and clearing it brings the map back', async ({ page }) => {
+    await page.goto('/app/map');
+    await expect(rows(page).first()).toBeVisible();
+    // On a slow phone, rows leave the list before their size has been reported.
+    await (await page.context().newCDPSession(page)).send('Emulation.setCPUThrottlingRate', { rate: 4 });
+    for (const query of ['S', 'Store 599']) await page.getByLabel('Search stores').fill(query);
+    await rows(page).first().dispatchEvent('click');
+    await tap(page, button(page, 'Back'));
+    await tap(page, button(page, 'Clear the search'));
+    await expect(markers(page).first()).toBeVisible();
   });
 });
 

@@ -16,11 +16,27 @@ const TEN_TO_EIGHT = sameHoursEveryDay([['10:00', '20:00']]);
 export const USUAL_DAY = [1, 0, 2, 3, 6, 7, 5, 3, 2, 1, 2, 3, 4, 5, 7, 9, 8, 6, 3, 2];
 export const slotTime = (index: number) => toClockTime(600 + index * 30);
 
+const IN_JAPANESE = {
+  Shibuya: { name: '渋谷道玄坂店', address: '渋谷区道玄坂1-2-3' },
+  Ebisu: { name: 'アトレ恵比寿店', address: '渋谷区恵比寿4-20' },
+  Harajuku: { name: '原宿店', address: '渋谷区神宮前6-1' },
+  Ikejiri: { name: '池尻大橋店', address: '世田谷区池尻3-2' },
+  Uehara: { name: '代々木上原店', address: '渋谷区上原1-9' },
+};
+
 /** Five stores, each in another state, with the clock left at `FRIDAY_NOON`. */
 export async function createTown(demo: Demo) {
   await demo.setClock(Date.parse(FRIDAY_NOON) - 120 * MINUTE_MS);
-  const store = (name: string, address: string, lat: number, lon: number, closed: string[] = []) =>
-    createStore(demo, { code: name, name, address, lat, lon, openHours: { weekly: TEN_TO_EIGHT, closed } });
+  const store = (name: keyof typeof IN_JAPANESE, address: string, lat: number, lon: number, closed: string[] = []) =>
+    createStore(demo, {
+      code: name,
+      name,
+      address,
+      translations: { ja: IN_JAPANESE[name] },
+      lat,
+      lon,
+      openHours: { weekly: TEN_TO_EIGHT, closed },
+    });
   return {
     shibuya: await store('Shibuya', '1-2-3 Dogenzaka, Shibuya', 35.6575, 139.7016, ['2027-01-13', '2027-02-11']),
     ebisu: await store('Ebisu', '4-20 Ebisu, Shibuya', 35.644, 139.7135),
@@ -43,11 +59,11 @@ export async function countTown(demo: Demo, town: Town) {
 }
 
 /** Eight weeks whose median is `USUAL_DAY` and whose mean is not. */
-export async function importUsualWeeks(demo: Demo, code: string) {
+export async function importUsualWeeks(demo: Demo, code: string, weekdays = [2, 5]) {
   const offsets = [0, 1, 0, -1, 0, 4, 1, -1];
   const dates = Array.from({ length: 56 }, (_, days) => addDays('2027-01-07', -days));
   const rows = dates.flatMap((date, days) =>
-    [2, 5].includes(weekdayOf(date))
+    weekdays.includes(weekdayOf(date))
       ? USUAL_DAY.map((usual, slot) => ({
           code,
           time: `${date} ${slotTime(slot)}`,
@@ -56,6 +72,16 @@ export async function importUsualWeeks(demo: Demo, code: string) {
       : [],
   );
   await importWaits(demo, rows);
+}
+
+export const EVERY_DAY = [0, 1, 2, 3, 4, 5, 6];
+export const HOLIDAY = { date: '2027-01-11', name: '成人の日' };
+
+/** Makes next Monday a holiday, on which the store keeps short hours, and gives it a last entry. */
+export async function keepHoliday(demo: Demo, store: Town['shibuya']) {
+  await demo.asAdmin('POST', '/operator/holidays', { body: { holidays: [HOLIDAY] } });
+  const openHours = { ...store.openHours, holiday: [['12:00', '17:00']], lastEntryMinutes: 20 };
+  await demo.asAdmin('PUT', `/operator/stores/${store.id}`, { body: { ...store, openHours, version: undefined } });
 }
 
 /** Shibuya has three answers from women and five from men in their 30s with short hair. Harajuku has five poor ones. */

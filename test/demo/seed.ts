@@ -32,8 +32,13 @@ export async function importWaits(demo: Demo, rows: { code: string; time: string
   await demo.asAdmin('POST', '/operator/imports/waits', { file: { name: 'waits.csv', content: content.join('\n') } });
 }
 
-export async function setLiveCount(demo: Demo, store: { id: string }, waiting: number): Promise<void> {
-  await demo.asAdmin('PUT', `/operator/stores/${store.id}/live`, { body: { waiting } });
+export async function setLiveCount(
+  demo: Demo,
+  store: { id: string },
+  waiting: number,
+  cutting?: number | null,
+): Promise<void> {
+  await demo.asAdmin('PUT', `/operator/stores/${store.id}/live`, { body: { waiting, cutting } });
 }
 
 export function uploadModel(demo: Demo, picture: Buffer, tags: ModelTags): Promise<CutModel> {

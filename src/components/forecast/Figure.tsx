@@ -4,8 +4,8 @@ import type { Palette } from '#domain/palette';
 import { TYPE_SCALE, typeStyle, useTheme } from '../theme';
 import { Text } from '../ui';
 
-/** A number or a range of them, with whatever mark a language puts between. */
-const NUMERALS = /(\d+(?:[^\d\s]\d+)?)/;
+/** A number or a range. The signboard face has no other range mark than the dash. */
+const NUMERALS = /(\d+(?:–\d+)?)/;
 
 interface FigureProps {
   children: string;

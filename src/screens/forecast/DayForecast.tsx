@@ -104,4 +104,4 @@ export function DayForecast({ store, today, date, slots, chosen, onChoose }: Day
 }
 
 // As tall as the count that it stands in for, so that the bars do not move under a finger.
-const styles = StyleSheet.create({ noEstimate: { minHeight: 106, justifyContent: 'center', gap: space.xs } });
+const styles = StyleSheet.create({ noEstimate: { minHeight: 118, justifyContent: 'center', gap: space.xs } });

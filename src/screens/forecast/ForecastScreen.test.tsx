@@ -7,6 +7,7 @@ import * as places from '../../../test/demo/places';
 import { gps } from '../../../test/device/geolocation';
 import { googleMap } from '../../../test/device/maps';
 import { network } from '../../../test/device/network';
+import { system } from '../../../test/device/system';
 
 const demo = withDemo();
 let town: places.Town;
@@ -47,6 +48,10 @@ test('acceptance 5: next Tuesday shows the slot medians, with the chosen slot hi
   expect(screen.getByTestId('bar-17:30')).toHaveStyle({ backgroundColor: PALETTES.light.accent });
   expect(screen.getByTestId('bar-17:00')).toHaveStyle({ backgroundColor: PALETTES.light.ink });
   expect(screen.getByTestId('queue-count')).toHaveTextContent(/^Expected at 17:30.*9 people waitingLikely \d+ to \d+/);
+  const counts = () => screen.getAllByTestId('bar-count').map(({ props }) => props.children);
+  expect(counts()).toEqual([9]);
+  await choose('Time', '11:30');
+  expect(counts()).toEqual([3, 9]);
 });
 
 test('offers the stores nearest first, and 14 days by the store’s calendar and the server’s clock', async () => {
@@ -72,14 +77,38 @@ test('offers the stores nearest first, and 14 days by the store’s calendar and
   ]);
 });
 
-test('suggests only quiet times that are still ahead', async () => {
+test('a store that was acted on stays when a fix arrives late, and when it is lost', async () => {
+  gps.answer = 'timedOut';
+  await launchApp();
+  await openTab('Forecast');
+  await findSelect('Store, Ebisu');
+  await choose('Date', 'Tue 12 Jan');
+  for (const answer of [places.NEAR_SHIBUYA, 'unavailable'] as const) {
+    gps.answer = answer;
+    await system.toForeground();
+    await press('Store, Ebisu');
+    expect(optionLabels()[0]).toMatch(answer === 'unavailable' ? /^Ebisu/ : /^Shibuya/);
+    await press('Close');
+  }
+});
+
+test('offers only times that are still ahead, and after closing, another day', async () => {
   await openForecast();
+  await press('Time, Now');
+  expect(optionLabels().slice(0, 2)).toEqual(['Now', '12:30']);
+  await press('Close');
   await screen.findByText('Quietest times left today');
   expect(screen.queryByRole('button', { name: /^10:30/ })).toBeNull();
   await press(/^14:30/);
   await findSelect('Time, 14:30');
   await choose('Date', 'Tue 12 Jan');
   await screen.findByRole('button', { name: /^10:30/ });
+
+  await demo().setClock('2027-01-08T20:05:00+09:00');
+  await choose('Date', /^Fri 8 Jan/);
+  await system.toForeground();
+  await screen.findByText('Closed for the rest of today');
+  await press('Show Sat 9 Jan');
 });
 
 test('tells apart no history, a gap in it, and a closed day', async () => {
@@ -95,6 +124,7 @@ test('tells apart no history, a gap in it, and a closed day', async () => {
   await choose('Store', /^Uehara/);
   await screen.findByText('No estimate for this time');
   expect(bars()).toEqual([['15:00', 4]]);
+  expect(screen.getByText('Estimated from 3 recent Fridays')).toBeOnTheScreen();
 
   await choose('Store', /^Shibuya/);
   await choose('Date', 'Wed 13 Jan, Closed');
@@ -112,6 +142,12 @@ test('offline it keeps a loaded day, explains another, and loads that on reconne
 
   await choose('Date', 'Tue 12 Jan');
   await screen.findByText('Forecast unavailable offline');
+  // Coming back to the app empties the request cache, as ten minutes do.
+  await system.toBackground();
+  await system.toForeground();
+  await choose('Date', /^Fri 8 Jan/);
+  expect(bars()).toHaveLength(20);
+  await choose('Date', 'Tue 12 Jan');
   await network.setOnline(true);
   await screen.findByText('Estimated from the last 8 Tuesdays');
 });
@@ -131,7 +167,7 @@ test('its link opens the map on that store, with the live count', async () => {
   await choose('Store', /^Harajuku/);
   await press('Live count on the map');
   await layOutMap();
-  await findMarker('Harajuku, 9 waiting');
+  await findMarker(/^Harajuku, 9 waiting, About \d+–\d+ min$/);
   expect(googleMap.camera?.center).toEqual({ latitude: town.harajuku.lat, longitude: town.harajuku.lon });
   expect(within(screen.getByTestId('chosen-store')).getByText('Harajuku')).toBeOnTheScreen();
 });

@@ -1,11 +1,21 @@
 import { act, screen, waitFor, within } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { PALETTES } from '#domain/palette';
-import { choose, launchApp, openTab, press, quitApp, type, withDemo } from '../../../test/app';
-import { findMarker, listedStores, markerLabels, moveMapTo, openMap, tapMarker } from '../../../test/app/map';
+import { choose, launchApp, openTab, press, quitApp, restartApp, startPhone, type, withDemo } from '../../../test/app';
+import {
+  findMarker,
+  layOutMap,
+  listedStores,
+  markerLabels,
+  moveMapTo,
+  openMap,
+  tapMarker,
+} from '../../../test/app/map';
+import { signIn } from '../../../test/app/visit';
 import * as places from '../../../test/demo/places';
 import { storage } from '../../../test/device/asyncStorage';
 import { gps } from '../../../test/device/geolocation';
+import { phoneLanguages } from '../../../test/device/localize';
 import { googleMap } from '../../../test/device/maps';
 import { network } from '../../../test/device/network';
 import { system } from '../../../test/device/system';
@@ -31,6 +41,7 @@ async function launchWith(settings: Partial<Settings> = {}) {
   await act(async () => void store.dispatch(settingsChanged(settings)));
   await openMap();
   await findMarker(/^Ebisu, 4 waiting, may be out of date$/);
+  return store;
 }
 
 describe('the Stores tab', () => {
@@ -60,6 +71,72 @@ describe('the Stores tab', () => {
     const row = await screen.findByRole('button', { name: /good for you/ });
     expect(within(row).getByText('Shibuya')).toBeOnTheScreen();
     expect(network.requests).toContain('GET /satisfaction?ageBand=30s&gender=male&style=short');
+  });
+
+  test('what the customer has not chosen is no filter', async () => {
+    await launchWith({ gender: 'male', ageBand: '30s' });
+    expect(within(await screen.findByRole('button', { name: /good for you/ })).getByText('Shibuya')).toBeOnTheScreen();
+    expect(network.requests).toContain('GET /satisfaction?ageBand=30s&gender=male');
+  });
+
+  test('clearing a search brings the map back', async () => {
+    await launchWith();
+    await type('Search stores', 'ebisu');
+    expect(screen.queryByTestId('store-map')).toBeNull();
+    await press('Clear the search');
+    expect(screen.getByTestId('store-map')).toBeOnTheScreen();
+  });
+
+  test('a row’s size may be reported after a search has taken the row away', async () => {
+    await launchWith();
+    await type('Search stores', 'shibuya');
+    let cell = screen.getAllByTestId('store-row')[3]!;
+    while (!cell.props.onLayout) cell = cell.parent!;
+    const { onLayout } = cell.props;
+    await type('Search stores', 'shibuya dogenzaka');
+    expect(listedStores()).toEqual(['Shibuya']);
+    expect(() => onLayout({ nativeEvent: { layout: { width: 390, height: 90 } } })).not.toThrow();
+  });
+
+  test('in Japanese, stores go by their Japanese names, and either language finds them', async () => {
+    phoneLanguages.tags = ['ja-JP'];
+    await startPhone();
+    await openTab('マップ');
+    await layOutMap();
+    await findMarker('原宿店、9人待ち');
+    for (const query of ['あとれ', '４ー２０', 'ebisu']) {
+      await type('店舗を検索', query);
+      expect(listedStores()).toEqual(['アトレ恵比寿店']);
+    }
+  });
+
+  test('a starred store leads the lists and opens in Forecast, also after a restart', async () => {
+    await launchWith();
+    await openTab('Forecast');
+    await choose('Store', /^Uehara/);
+    await openTab('Map');
+    await press(/^Ebisu/);
+    await press('Star this store');
+    await press('Back');
+    expect(listedStores().slice(0, 2)).toEqual(['Ebisu', 'Shibuya']);
+    await openTab('Forecast');
+    await screen.findByRole('button', { name: 'Store, Ebisu' });
+
+    await restartApp();
+    await openTab('Forecast');
+    await press('Store, Ebisu');
+    expect(screen.getAllByRole('radio')[0]).toHaveAccessibleName(/^Ebisu, Starred/);
+  });
+
+  test('a search goes with the account', async () => {
+    await launchWith();
+    await type('Search stores', 'ebisu');
+    await signIn();
+    await openTab('Me');
+    await press('Sign out');
+    await press('Yes, sign out');
+    await openTab('Map');
+    await waitFor(() => expect(screen.getByLabelText('Search stores')).toHaveProp('value', ''));
   });
 
   test('three happy answers from people like the customer earn no badge', async () => {
@@ -141,6 +218,44 @@ describe('location', () => {
     expect(googleMap.camera?.center).toEqual({ latitude: 35.6605, longitude: 139.6975 });
   });
 
+  test('one slow fix does not discard the known position, as a refusal does', async () => {
+    await launchWith(places.EBISU_STATION);
+    gps.answer = 'timedOut';
+    await system.toForeground();
+    expect(gps.requests).toHaveLength(2);
+    expect(screen.getByText('Nearest to you first')).toBeOnTheScreen();
+    expect(markerLabels()).toContain('Your location');
+    gps.answer = 'denied';
+    await system.toForeground();
+    await screen.findByText('Nearest to Ebisu first · Location is not allowed');
+  });
+
+  test('with location refused, a new station is where the maps and Forecast start from', async () => {
+    gps.answer = 'denied';
+    const store = await launchWith(places.EBISU_STATION);
+    await openTab('Forecast');
+    await choose('Store', /^Shibuya/);
+    await press('Live count on the map');
+    await moveMapTo({ ...town.ikejiri, zoom: 16 });
+    const station = { stationName: 'Yoyogi-Uehara, Tokyo', stationLat: 35.669, stationLon: 139.68 };
+    await act(async () => void store.dispatch(settingsChanged(station)));
+
+    const atStation = { latitude: 35.669, longitude: 139.68 };
+    expect(googleMap.camera?.center).toEqual(atStation);
+    expect(screen.queryByTestId('chosen-store')).toBeNull();
+    await openMap('Satisfaction');
+    expect(googleMap.camera?.center).toEqual(atStation);
+
+    await moveMapTo({ ...town.ikejiri, zoom: 16 });
+    await press('Go to my location');
+    expect(screen.queryByRole('button', { name: 'Settings' })).toBeNull();
+    await press('Go to my location');
+    await screen.findByText(/^The map is at Yoyogi-Uehara\./);
+    await press('Cancel');
+    await openTab('Forecast');
+    await screen.findByRole('button', { name: 'Store, Uehara' });
+  });
+
   test('a late fix does not take the map away from where the customer has put it', async () => {
     gps.answer = 'timedOut';
     await launchWith(places.EBISU_STATION);
@@ -189,6 +304,17 @@ test('faces that failed to load are not passed off as grey, or as another filter
   await findMarker('Harajuku, Not enough answers');
 });
 
+test('faces that were loaded are still there offline, after the app has been away', async () => {
+  await launchWith();
+  await openMap('Satisfaction');
+  await findMarker('Shibuya, Big smile');
+  await system.toBackground();
+  await network.setOnline(false);
+  await system.toForeground();
+  await screen.findByText(/^Offline\. Last updated/);
+  expect(markerLabels()).toContain('Shibuya, Big smile');
+});
+
 describe('Store detail', () => {
   test('acceptance 12: a count from 20 minutes ago "may be out of date"', async () => {
     await launchWith();
@@ -200,6 +326,7 @@ describe('Store detail', () => {
   test('shows the store, and leads to directions and its forecast', async () => {
     await launchWith();
     await tapMarker('Shibuya, 2 waiting');
+    expect(googleMap.openBubble).toBeUndefined();
     await screen.findByText('Big smile');
     for (const text of [
       '1-2-3 Dogenzaka, Shibuya',

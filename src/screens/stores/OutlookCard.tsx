@@ -2,9 +2,16 @@ import type { ReactElement } from 'react';
 import { OutlookBars } from '../../components/forecast/OutlookBars';
 import { Card, Notice, Text } from '../../components/ui';
 import { useOutlook } from '../../store/stores/hooks';
-import { adviceOn } from '../../utils/places/outlookAdvice';
+import { adviceOn, type Advice } from '../../utils/places/outlookAdvice';
 import type { LiveWait } from '../../utils/places/wait';
-import { useWords } from '../../utils/strings';
+import { useWords, type T } from '../../utils/strings';
+
+function describeAdvice(advice: Advice, now: number, t: T): string {
+  if (advice.kind === 'noBetter') return t('map.outlook.noBetter');
+  const { time, waiting: count } = advice.slot;
+  if (advice.kind === 'busierLater') return t('map.outlook.busierLater', { time, count });
+  return count === 0 ? t('map.outlook.emptyLater', { time, now }) : t('map.outlook.betterLater', { time, count, now });
+}
 
 interface OutlookCardProps {
   wait: LiveWait;
@@ -25,15 +32,12 @@ export function OutlookCard({ wait: { count, crowd }, inFront }: OutlookCardProp
       <Text variant="heading" role="heading">
         {t('map.outlook.title')}
       </Text>
-      {advice.kind === 'noBetter' ? (
-        <Text>{t('map.outlook.noBetter')}</Text>
-      ) : (
-        <Text variant="strong" color="good">
-          {advice.kind === 'betterLater'
-            ? t('map.outlook.betterLater', { time: advice.slot.time, count: advice.slot.waiting, now: count.waiting })
-            : t('map.outlook.busierLater', { time: advice.slot.time, count: advice.slot.waiting })}
-        </Text>
-      )}
+      <Text
+        variant={advice.kind === 'noBetter' ? 'body' : 'strong'}
+        color={advice.kind === 'noBetter' ? 'ink' : 'good'}
+      >
+        {describeAdvice(advice, count.waiting, t)}
+      </Text>
       <OutlookBars
         waitingNow={count.waiting}
         slots={slots}

@@ -1,7 +1,7 @@
 import { act } from '@testing-library/react-native';
 import { launchApp, openTab, withDemo } from '../../../test/app';
 import { findMarker, openMap } from '../../../test/app/map';
-import { createStore, setLiveCount } from '../../../test/demo';
+import { answerVisits, createStore, setLiveCount } from '../../../test/demo';
 import { network } from '../../../test/device/network';
 import { system } from '../../../test/device/system';
 
@@ -11,7 +11,7 @@ const demo = withDemo();
 
 afterEach(() => jest.useRealTimers());
 
-test('counts are polled in one request, only while the screen and the app are in front', async () => {
+test('counts, stores and faces are polled, only while the screen and the app are in front', async () => {
   jest.useFakeTimers({ advanceTimers: true, doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'] });
   const polls = () => network.requests.filter((request) => request.endsWith('/live'));
   const wait = (seconds: number) => act(() => jest.advanceTimersByTimeAsync(seconds * 1000));
@@ -40,4 +40,14 @@ test('counts are polled in one request, only while the screen and the app are in
   await setLiveCount(demo(), store, 7);
   await openTab('Map');
   await findMarker('Shibuya, 7 waiting');
+
+  // Stores and faces follow too, without the customer leaving the map.
+  await openMap('Satisfaction');
+  await findMarker('Shibuya, Not enough answers');
+  await createStore(demo(), { name: 'Harajuku', lat: 35.662 });
+  await answerVisits(demo(), Array(5).fill({ store }));
+  await demo().advanceClock(60_000);
+  await wait(120);
+  await findMarker('Shibuya, Big smile');
+  await findMarker(/^Harajuku, /);
 });

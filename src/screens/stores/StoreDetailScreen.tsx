@@ -6,7 +6,7 @@ import type { Store } from '#domain/api/stores';
 import { distanceMetres } from '#domain/geo';
 import { storeAddress, storeName } from '#domain/storeNames';
 import { storeWallClock } from '#domain/time';
-import { makeStyles, space } from '../../components/theme';
+import { makeStyles, space, useTheme } from '../../components/theme';
 import { Button, EmptyState, Icon, RemoteView, Screen, Text, useToast } from '../../components/ui';
 import type { RootScreenProps } from '../../navigators/routes';
 import { useAppSelector } from '../../store/hooks';
@@ -20,6 +20,9 @@ import { OutlookCard } from './OutlookCard';
 import { RefreshTrouble } from './RefreshTrouble';
 import { SatisfactionCard } from './SatisfactionCard';
 import { StarButton } from './StarButton';
+
+/** The title does not scroll, so a longer name goes above the address instead. */
+const TITLE_LETTERS = 40;
 
 function directionsTo({ lat, lon }: Store): string {
   const query = queryString.stringify({ api: 1, destination: [lat, lon] }, { arrayFormat: 'comma' });
@@ -35,6 +38,7 @@ export function StoreDetailScreen({ route, navigation }: RootScreenProps<'StoreD
   const styles = useStyles();
   const words = useWords();
   const { t, language } = words;
+  const { largeText } = useTheme();
   const toast = useToast();
   const inFront = useIsFocused();
   const stores = useStores(inFront);
@@ -60,14 +64,21 @@ export function StoreDetailScreen({ route, navigation }: RootScreenProps<'StoreD
   }
 
   const wait = waitAt(store, queues);
+  const name = storeName(store, language);
+  const fitsTitle = name.length <= (largeText ? TITLE_LETTERS / 2 : TITLE_LETTERS);
   const address = storeAddress(store, language);
   const facts = [origin && distanceFrom(origin, store, words), t('map.detail.seats', { count: store.seats })];
   return (
-    <Screen title={storeName(store, language)} onBack={navigation.goBack} actions={<StarButton storeId={store.id} />}>
+    <Screen
+      title={fitsTitle ? name : t('map.detail.title')}
+      onBack={navigation.goBack}
+      actions={<StarButton storeId={store.id} />}
+    >
       <RefreshTrouble remote={counts} missing={t('map.countsFailed')} fallback={stores} />
       <View style={styles.place}>
         <Icon name="map-marker-outline" color="inkSoft" />
         <View style={styles.fill}>
+          {!fitsTitle && <Text variant="strong">{name}</Text>}
           {!!address && <Text selectable>{address}</Text>}
           <Text variant="caption" color="inkSoft">
             {facts.filter(Boolean).join(' · ')}

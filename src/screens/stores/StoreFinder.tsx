@@ -10,6 +10,7 @@ import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { useNearbyStores } from '../../store/location/useNearbyStores';
 import { queryChanged, selectIsMapHidden, selectMap, soonestToggled, storeChosen } from '../../store/map/slice';
 import { selectOwnFilters, useGoodForYou } from '../../store/satisfaction/hooks';
+import { selectStarredId } from '../../store/stores/starSlice';
 import { useKeyboardOpen } from '../../utils/hooks/useKeyboardOpen';
 import { LONGEST_WALK_HOURS, type ListedStore } from '../../utils/places/storeOrder';
 import type { Remote } from '../../utils/remote';
@@ -70,6 +71,7 @@ function MapAndList({ overlay, stores, nearest }: MapAndListProps): ReactElement
   const inFront = useIsFocused();
   const { chosenStoreId, query, starts } = useAppSelector(selectMap);
   const { listed, order } = useListedStores(nearest, overlay.sortBySoonest);
+  const starredId = useAppSelector(selectStarredId);
   const hasProfile = useAppSelector(selectOwnFilters) !== null;
   const isGoodForYou = useGoodForYou(inFront);
   const [group, setGroup] = useState<Store[] | null>(null);
@@ -117,16 +119,17 @@ function MapAndList({ overlay, stores, nearest }: MapAndListProps): ReactElement
     </>
   );
 
-  const empty = (
-    <View style={styles.none}>
-      <Text role="status" color="inkSoft" center>
-        {t(order === 'soonest' ? 'map.soonest.none' : 'map.noMatches')}
-      </Text>
-      {order === 'soonest' && (
-        <Button label={t('map.soonest.showAll')} onPress={() => dispatch(soonestToggled(false))} />
-      )}
-    </View>
-  );
+  const empty =
+    order === 'nearest' ? null : (
+      <View style={styles.none}>
+        <Text role="status" color="inkSoft" center>
+          {t(order === 'soonest' ? 'map.soonest.none' : 'map.noMatches')}
+        </Text>
+        {order === 'soonest' && (
+          <Button label={t('map.soonest.showAll')} onPress={() => dispatch(soonestToggled(false))} />
+        )}
+      </View>
+    );
 
   const notes = [
     order === 'soonest' && listed.length < nearest.length && t('map.soonest.leftOut', { hours: LONGEST_WALK_HOURS }),
@@ -161,7 +164,8 @@ function MapAndList({ overlay, stores, nearest }: MapAndListProps): ReactElement
       )}
       <StoreList
         stores={listed}
-        topKey={`${chosenStoreId} ${order} ${starts}`}
+        orderKey={`${order} ${starredId} ${starts}`}
+        topKey={chosenStoreId}
         tool={!largeText && soonestChip}
         header={header}
         footer={footer}

@@ -9,21 +9,23 @@ import { useWords } from '../../utils/strings';
 
 interface StoreListProps {
   stores: ListedStore[];
+  /** Changes with the order. Recycled rows would be read out, and tabbed through, in the order that they had before. */
+  orderKey: string;
   /** The list goes back to its top when this or the query changes. */
-  topKey: string;
+  topKey: string | null;
   /** Beside the search box, while that is empty. */
   tool: ReactNode;
   /** Scrolls away with the rows, so that it cannot crowd them out at large text sizes. */
   header: ReactElement;
   footer: ReactElement;
-  empty: ReactElement;
+  empty: ReactElement | null;
   renderRow(store: ListedStore): ReactElement;
   query: string;
   onQueryChange(query: string): void;
 }
 
 export function StoreList(props: StoreListProps): ReactElement {
-  const { stores, topKey, tool, header, footer, empty, renderRow, query, onQueryChange } = props;
+  const { stores, orderKey, topKey, tool, header, footer, empty, renderRow, query, onQueryChange } = props;
   const styles = useStyles();
   const { t } = useWords();
   const list = useRef<FlashListRef<ListedStore>>(null);
@@ -53,6 +55,7 @@ export function StoreList(props: StoreListProps): ReactElement {
         {query ? <IconButton icon="close" label={t('map.clearSearch')} onPress={clear} /> : tool}
       </View>
       <FlashList
+        key={orderKey}
         ref={list}
         data={stores}
         keyExtractor={({ store }) => store.id}

@@ -13,9 +13,9 @@ interface Listing {
   order: 'found' | 'soonest' | 'nearest';
 }
 
-/** The rows of the store list. A search looks through every store, also those that Soonest leaves out. */
+/** The rows of the store list. A search looks through every store, and the plain list leaves the chosen one to its card. */
 export function useListedStores(nearest: ListedStore[], sortBySoonest: SortBySoonest | undefined): Listing {
-  const { query, isSoonestFirst } = useAppSelector(selectMap);
+  const { query, isSoonestFirst, chosenStoreId } = useAppSelector(selectMap);
   const starredId = useAppSelector(selectStarredId);
   const search = useMemo(
     () =>
@@ -26,10 +26,11 @@ export function useListedStores(nearest: ListedStore[], sortBySoonest: SortBySoo
       ),
     [nearest, starredId],
   );
-  const sort = isSoonestFirst && !query.trim() ? sortBySoonest : undefined;
-  const listed = useMemo(
-    () => (sort ? starredFirst(sort(nearest), starredId) : search(query)),
-    [sort, nearest, starredId, search, query],
-  );
-  return { listed, order: query.trim() ? 'found' : sort ? 'soonest' : 'nearest' };
+  const order = query.trim() ? 'found' : isSoonestFirst && sortBySoonest ? 'soonest' : 'nearest';
+  const sort = order === 'soonest' ? sortBySoonest : undefined;
+  const listed = useMemo(() => {
+    if (sort) return starredFirst(sort(nearest), starredId);
+    return search(query).filter(({ store }) => order === 'found' || store.id !== chosenStoreId);
+  }, [sort, nearest, starredId, search, query, order, chosenStoreId]);
+  return { listed, order };
 }

@@ -1,11 +1,10 @@
 import { createSelector } from '@reduxjs/toolkit';
 import type { SatisfactionQuery } from '#domain/api/satisfaction';
-import { DEFAULT_PROFILE } from '#domain/profile';
 import { MINUTE_MS } from '#domain/time';
 import type { Remote } from '../../utils/remote';
 import { useRemote } from '../api/useRemote';
 import { useAppSelector } from '../hooks';
-import { selectSettings } from '../settings/slice';
+import { selectChosenProfile } from '../settings/slice';
 import { selectLastVerdicts } from '../stores/lastRepliesSlice';
 import { usePolling } from '../stores/usePolling';
 import { EVERYONE, satisfaction, type VerdictsByStore } from './endpoints';
@@ -19,15 +18,10 @@ export function useSatisfaction(filters: Required<SatisfactionQuery>, inFront: b
   return useRemote({ ...satisfaction.useQueryState(filters), refetch }, lastKnown);
 }
 
-/** What the customer has chosen, since what is left at its default is no filter. Null when that is nothing. */
-export const selectOwnFilters = createSelector(selectSettings, ({ gender, ageBand, preferredStyle }) => {
-  const filters: Required<SatisfactionQuery> = {
-    gender: gender === DEFAULT_PROFILE.gender ? '' : gender,
-    ageBand: ageBand ?? '',
-    style: preferredStyle === DEFAULT_PROFILE.preferredStyle ? '' : preferredStyle,
-  };
-  return Object.values(filters).some(Boolean) ? filters : null;
-});
+/** Null for someone who has said nothing about themselves. */
+export const selectOwnFilters = createSelector(selectChosenProfile, (chosen) =>
+  Object.values(chosen).some(Boolean) ? chosen : null,
+);
 
 export function useGoodForYou(inFront: boolean): (storeId: string) => boolean {
   const filters = useAppSelector(selectOwnFilters);

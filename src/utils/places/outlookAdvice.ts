@@ -1,4 +1,3 @@
-import minBy from 'lodash/minBy';
 import type { ForecastSlot } from '#domain/api/waits';
 import type { Crowd } from '#domain/liveWait';
 
@@ -10,10 +9,9 @@ export type Advice = { kind: 'betterLater' | 'busierLater'; slot: ForecastSlot }
 /** A later time is clearly better, or worse, only when its whole likely range is on that side of the count now. */
 export function adviceOn(outlook: readonly ForecastSlot[], now: { waiting: number; crowd: Crowd }): Advice {
   const different = outlook.filter(({ waiting }) => Math.abs(waiting - now.waiting) >= PEOPLE_THAT_MATTER);
-  const better = minBy(
-    different.filter(({ high }) => high < now.waiting),
-    'waiting',
-  );
+  const lower = different.filter(({ high }) => high < now.waiting);
+  const lowest = Math.min(...lower.map(({ waiting }) => waiting));
+  const better = lower.find(({ waiting }) => waiting - lowest < PEOPLE_THAT_MATTER);
   if (better && now.crowd !== 'quiet') return { kind: 'betterLater', slot: better };
   const busier = different.find(({ low }) => low > now.waiting);
   return busier ? { kind: 'busierLater', slot: busier } : { kind: 'noBetter' };

@@ -121,6 +121,7 @@ export const map = {
     nowSpoken: 'Now, {{count}} waiting',
     people: '{{count}}',
     betterLater: 'Better at {{time}}: about {{count}} waiting, against {{now}} now.',
+    emptyLater: 'Better at {{time}}: probably no queue, against {{now}} waiting now.',
     busierLater: 'Best to go now: about {{count}} waiting by {{time}}.',
     noBetter: 'No later time looks clearly better.',
     basis: 'People waiting, estimated from today’s queue. Pale bars show the likely range.',

@@ -121,6 +121,7 @@ export const map: Translation<typeof source> = {
     nowSpoken: '現在、{{count}}人待ち',
     people: '{{count}}人',
     betterLater: '{{time}}ごろがおすすめです。現在の{{now}}人待ちから約{{count}}人に減る見込みです。',
+    emptyLater: '{{time}}ごろがおすすめです。現在は{{now}}人待ちですが、行列はなくなる見込みです。',
     busierLater: 'いまがおすすめです。{{time}}ごろには約{{count}}人待ちになる見込みです。',
     noBetter: '時間をずらしても、大きく空く見込みはありません。',
     basis: '今日の混み具合から予測した待ち人数です。薄い帯は予測の幅です。',

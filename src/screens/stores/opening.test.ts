@@ -1,0 +1,27 @@
+import type { Store } from '#domain/api/stores';
+import { sameHoursEveryDay, type HoursRange, type OpenHours } from '#domain/openHours';
+import { wordsIn } from '../../utils/strings';
+import { openingOf } from './opening';
+
+const daily = (ranges: HoursRange[], closed: string[] = []): OpenHours => ({
+  weekly: sameHoursEveryDay(ranges),
+  closed,
+});
+const TEN_TO_EIGHT = daily([['10:00', '20:00']]);
+
+test.each<[string, OpenHours, string]>([
+  ['Open until 20:00', TEN_TO_EIGHT, '10:00'],
+  ['Closed, opens 10:00 tomorrow', TEN_TO_EIGHT, '20:00'],
+  ['Open until 01:00', daily([['18:00', '25:00']]), '23:00'],
+  ['Open until 00:00', daily([['18:00', '24:00']]), '23:00'],
+  ['Closed, opens Thu 7 Jan 10:00', daily([['10:00', '20:00']], ['2027-01-06']), '21:00'],
+  ['Open 24 hours', daily([['00:00', '24:00']]), '12:00'],
+  ['Closed', daily([]), '12:00'],
+  ['Open, last entry 19:45', { ...TEN_TO_EIGHT, lastEntryMinutes: 15 }, '19:44'],
+  ['Entry closed, opens 10:00 tomorrow', { ...TEN_TO_EIGHT, lastEntryMinutes: 15 }, '19:45'],
+  ['Closed, opens 12:00 tomorrow', { ...TEN_TO_EIGHT, holiday: [['12:00', '17:00']] }, '21:00'],
+])('%s', (line, openHours, time) => {
+  const store = { openHours, utcOffsetMinutes: 0, nextOffset: null } as Store;
+  const moment = { now: Date.parse(`2027-01-05T${time}Z`), holidays: new Set(['2027-01-06']) };
+  expect(openingOf(store, moment, wordsIn('en')).line).toBe(line);
+});

@@ -1,0 +1,55 @@
+import type { Store } from '#domain/api/stores';
+import { sameHoursEveryDay } from '#domain/openHours';
+import { nearestFirst, soonestFirst, type ListedStore } from './storeOrder';
+
+const NOW = '2027-01-05T12:00:00Z';
+const HERE = { lat: 35.658, lon: 139.7016 };
+const openHours = { weekly: sameHoursEveryDay([['00:00', '24:00']]), closed: [] };
+
+const STORES = [
+  { name: 'Ueno', lat: 35.71, lon: 139.78, translations: { ja: { name: 'うえの' } } },
+  { name: 'ebisu', lat: 35.65, lon: 139.71, translations: { ja: { name: 'えびす' } } },
+  { name: 'Akabane', lat: 35.78, lon: 139.72, translations: { ja: { name: 'あかばね' } } },
+  { name: 'Meguro', lat: 35.634, lon: 139.716, translations: { ja: { name: 'めぐろ' } } },
+].map((store) => ({
+  ...store,
+  id: store.name,
+  seats: 4,
+  openHours,
+  utcOffsetMinutes: 0,
+  nextOffset: null,
+})) as unknown as Store[];
+
+const names = (listed: ListedStore[]) => listed.map(({ store }) => store.name);
+
+function soonest(waits: Record<string, number>, origin: typeof HERE | null) {
+  const counts = Object.entries(waits).map(([storeId, expected]) => [
+    storeId,
+    { storeId, waiting: 1, updatedAt: NOW, minutes: { expected, low: expected, high: expected } },
+  ]);
+  const queues = {
+    counts: Object.fromEntries(counts),
+    areCurrent: true,
+    holidays: new Set<string>(),
+    now: Date.parse(NOW),
+  };
+  return names(soonestFirst(nearestFirst(STORES, origin, 'en'), queues));
+}
+
+test('nearest first, or without an origin by the name that is shown, in any case', () => {
+  expect(names(nearestFirst(STORES, HERE, 'en'))).toEqual(['ebisu', 'Meguro', 'Ueno', 'Akabane']);
+  expect(names(nearestFirst(STORES, null, 'en'))).toEqual(['Akabane', 'ebisu', 'Meguro', 'Ueno']);
+  expect(names(nearestFirst(STORES, null, 'ja'))).toEqual(['Akabane', 'Ueno', 'ebisu', 'Meguro']);
+});
+
+// Ebisu is 19 minutes' walk away and Meguro 48. The other two are out of reach.
+test('soonest adds the wait to the walk, and takes an unknown wait for a long one', () => {
+  expect(soonest({ ebisu: 25, Meguro: 0, Ueno: 0 }, HERE)).toEqual(['ebisu', 'Meguro']);
+  expect(soonest({ ebisu: 35, Meguro: 0 }, HERE)).toEqual(['Meguro', 'ebisu']);
+  expect(soonest({ Meguro: 20 }, HERE)).toEqual(['Meguro', 'ebisu']);
+  expect(soonest({}, HERE)).toEqual(['ebisu', 'Meguro']);
+});
+
+test('without an origin, soonest is the shortest wait', () => {
+  expect(soonest({ ebisu: 25, Meguro: 10, Ueno: 0 }, null)).toEqual(['Ueno', 'Meguro', 'ebisu', 'Akabane']);
+});
