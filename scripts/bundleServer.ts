@@ -24,7 +24,7 @@ function licencesOf({ inputs }: Metafile): string {
 }
 
 export async function bundleServer(outdir: string): Promise<void> {
-  const forNode: BuildOptions = { absWorkingDir: ROOT, outdir, bundle: true, platform: 'node', target: 'node20' };
+  const forNode: BuildOptions = { absWorkingDir: ROOT, outdir, bundle: true, platform: 'node', target: 'node20.19' };
   await build({
     ...forNode,
     entryPoints: { cli: 'server/cli/main.ts' },
