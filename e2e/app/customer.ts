@@ -12,6 +12,7 @@ export async function askForLink(page: Page, demo: Demo, email: string) {
   await page.getByLabel('Email address').fill(email);
   await button(page, 'Email me a link').click();
   await expect(seen(page, 'Check your email')).toBeVisible();
+  await expect(button(page, 'Send it again')).not.toHaveAttribute('aria-busy', 'true');
   return demo.signInLinkFor(email);
 }
 

@@ -4,6 +4,7 @@ import { currentWords } from '../../utils/strings';
 import { noteGivenReminder } from '../alerts/setReminder';
 import { UNTRACKED } from '../api/baseQuery';
 import { deliver, NO_REPLY, type Setback } from '../api/deliver';
+import { storeNow } from '../persistence/thunks';
 import { profileApi } from '../settings/endpoints';
 import type { AppThunk } from '../types';
 import {
@@ -29,6 +30,8 @@ export function sendSignInLink(email: string): AppThunk<Promise<boolean>> {
     try {
       await auth.sendLink(email, currentWords().language);
       dispatch(linkSent(email));
+      // The next step is to leave for the mail app. Without the address, the link only has to ask for it.
+      await dispatch(storeNow('session')).catch(() => undefined);
       return true;
     } catch (error) {
       dispatch(signInFailed(authProblemOf(error)));

@@ -19,6 +19,6 @@ export function scansToSettle(state: RootState, now: number): PendingScan[] {
     const dayOf = (time: number): string =>
       (store ? storeWallClock(store, time) : wallClockAt(time, -new Date(time).getTimezoneOffset())).date;
     const wasAdded = selectTicketsCopy(state)?.data.some((ticket) => ticket.barcode === barcode);
-    return dayOf(at) >= dayOf(now) && !(wasAdded && setback.fate === 'unconfirmed');
+    return dayOf(at) >= dayOf(now) && !(wasAdded && setback.fate !== 'refused');
   });
 }

@@ -1,7 +1,8 @@
+import { refusalOf } from '#domain/api/failure';
 import type { ScanInput } from '#domain/api/tickets';
 import { newId } from '../../utils/newId';
 import { UNTRACKED } from '../api/baseQuery';
-import { deliver, type Setback } from '../api/deliver';
+import { deliver, NO_REPLY, type Setback } from '../api/deliver';
 import { serverNow } from '../clock/serverNow';
 import type { AppThunk } from '../types';
 import {
@@ -23,7 +24,9 @@ export function scanTicket(scan: ScanInput): AppThunk<Promise<Setback | null>> {
     const attempt = { scan, key: earlier?.key ?? newId(), at: serverNow(getState()) };
     dispatch(scanSent(attempt));
     const send = (): Promise<unknown> => dispatch(visitsApi.endpoints.scanTicket.initiate(attempt, UNTRACKED)).unwrap();
-    const setback = await dispatch(deliver(send, earlier?.setback));
+    // That refusal means that the ticket is on the account, so a later try that fails must not deny it.
+    const before = refusalOf(earlier?.setback.failure, 'key_reused') ? NO_REPLY : earlier?.setback;
+    const setback = await dispatch(deliver(send, before));
     if (setback) dispatch(scanSetBack({ ...attempt, setback }));
     return setback;
   };

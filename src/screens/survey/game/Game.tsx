@@ -6,14 +6,15 @@ import { QUESTIONS } from '#domain/vocabulary';
 import { FacePicker } from '../../../components/survey/FacePicker';
 import { Perforation } from '../../../components/survey/Perforation';
 import { SupportOffer } from '../../../components/survey/SupportOffer';
-import { space } from '../../../components/theme';
+import { space, useTheme } from '../../../components/theme';
 import { Button, Card, Notice, Screen, Text, TextField } from '../../../components/ui';
+import type { Setback } from '../../../store/api/deliver';
 import { selectChain } from '../../../store/chain/slice';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { selectIsSending } from '../../../store/visits/draftsSlice';
 import { submitSurvey } from '../../../store/visits/thunks';
 import { describeFailure } from '../../../utils/describeFailure';
-import { describeTicket } from '../../../utils/format/ticket';
+import { describeTicket, whoseCut } from '../../../utils/format/ticket';
 import { useAnnouncement } from '../../../utils/hooks/useAnnouncement';
 import { useWords } from '../../../utils/strings';
 import { PunchCard } from './PunchCard';
@@ -21,6 +22,12 @@ import { QuestionStage } from './QuestionStage';
 import { useGame } from './useGame';
 
 const HIGHEST_LOW_SCORE = 2;
+
+function SetbackNotice({ fate, failure }: Setback): ReactElement {
+  const { t } = useWords();
+  if (fate === 'unconfirmed') return <Notice tone="warn" message={t('survey.game.unconfirmed')} />;
+  return <Notice tone="error" message={t('survey.game.notSent', { reason: describeFailure(failure, t) })} />;
+}
 
 interface GameProps {
   ticket: Ticket;
@@ -32,6 +39,7 @@ export function Game({ ticket, onBack, onSubmit }: GameProps): ReactElement {
   const words = useWords();
   const { t } = words;
   const dispatch = useAppDispatch();
+  const { largeText } = useTheme();
   const game = useGame(ticket.id);
   const sending = useAppSelector((state) => selectIsSending(state, ticket.id));
   const contact = useAppSelector((state) => selectChain(state)?.supportContact);
@@ -47,33 +55,17 @@ export function Game({ ticket, onBack, onSubmit }: GameProps): ReactElement {
   }
 
   const footer = !question && (
-    <Button kind="primary" icon="stamper" label={t('survey.game.submit')} busy={busy} onPress={submit} />
+    <>
+      {setback && !busy && <SetbackNotice {...setback} />}
+      <Button kind="primary" icon="stamper" label={t('survey.game.submit')} busy={busy} onPress={submit} />
+    </>
   );
-  const trouble =
-    setback?.fate === 'unconfirmed' ? (
-      <Notice tone="warn" message={t('survey.game.unconfirmed')} />
-    ) : (
-      setback && (
-        <Notice tone="error" message={t('survey.game.notSent', { reason: describeFailure(setback.failure, t) })} />
-      )
-    );
 
   return (
-    <Screen
-      title={t('survey.game.title')}
-      onBack={onBack}
-      footer={
-        footer && (
-          <>
-            {!busy && trouble}
-            {footer}
-          </>
-        )
-      }
-    >
+    <Screen title={t('survey.game.title')} onBack={onBack} footer={footer}>
       <Card style={styles.ticket}>
         <Text variant="label" color="inkSoft" center>
-          {describeTicket(ticket, words)}
+          {(largeText ? whoseCut : describeTicket)(ticket, words)}
         </Text>
         <Perforation />
         <PunchCard scores={scores} step={step} onGoTo={game.goTo} />

@@ -30,7 +30,10 @@ export function ClosedTickets({ tickets, now }: { tickets: Ticket[]; now: number
       <Notice
         key={id}
         message={t(isLate ? 'survey.home.lateEdits' : 'survey.home.expired', values)}
-        action={{ label: t('common.ok'), onPress: () => dispatch(isLate ? lateEditsSeen(id) : expirySeen(id)) }}
+        action={{
+          label: t('survey.home.dismiss'),
+          onPress: () => dispatch(isLate ? lateEditsSeen(id) : expirySeen(id)),
+        }}
       />
     );
   });

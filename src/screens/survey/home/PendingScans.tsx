@@ -20,7 +20,7 @@ function ScanNotice({ scan: { barcode }, setback }: Pick<PendingScan, 'scan' | '
   const message = t(`survey.home.${setback.fate}`, { barcode, reason: describeFailure(setback.failure, t) });
   const remove = (): void => void dispatch(scanRemoved(barcode));
   if (!isWorthRetrying(setback)) {
-    return <Notice tone="error" message={message} action={{ label: t('common.ok'), onPress: remove }} />;
+    return <Notice tone="error" message={message} action={{ label: t('survey.home.dismiss'), onPress: remove }} />;
   }
   return (
     <View>

@@ -26,6 +26,7 @@ export const survey = {
     refused: 'Ticket {{barcode}}: {{reason}}',
     send: 'Send',
     remove: 'Remove',
+    dismiss: 'OK',
     expired: 'The survey for your visit of {{day}} closed unanswered: {{ticket}}.',
     lateEdits: '{{ticket}}: your first answers had already arrived, so your changes were not counted.',
     alertsOff: 'Allow notifications to hear when your survey opens.',
