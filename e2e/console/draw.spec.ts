@@ -25,6 +25,18 @@ test('an admin sets rules and prizes, and runs the draw once the month is over',
   await button(page, 'Save rules').click();
   await expect(page.getByText('Rules saved')).toBeVisible();
 
+  // Another admin saves while this one edits.
+  await field(page, 'Entry deadline').fill('The last day');
+  const theirs = { sponsor: 'The chain', selectionMethod: 'By lot', entryDeadline: 'The 30th' };
+  await demo.asAdmin('PUT', '/operator/draw-rules', { body: { ...theirs, awardDate: 'With the next stamp' } });
+  await button(page, 'Save rules').click();
+  await expect(page.getByRole('dialog', { name: 'Someone else changed the rules' })).toContainText(
+    /Will be keptBy lot.*Yours will replace itThe 30th/,
+  );
+  await button(page, 'Merge and save').click();
+  await expect(field(page, 'How winners are chosen')).toHaveValue('By lot');
+  await expect(field(page, 'Entry deadline')).toHaveValue('The last day');
+
   await tab(page, 'Draw').click();
   await button(page, 'Add a prize').click();
   await field(page, 'Prize 1').fill('Gift voucher');
@@ -32,7 +44,14 @@ test('an admin sets rules and prizes, and runs the draw once the month is over',
   await button(page, 'Save prizes').click();
   await expect(field(page, 'Winners of prize 1')).toHaveAccessibleDescription('Must be 1 or more');
   await field(page, 'Winners of prize 1').fill('3');
+  await demo.asAdmin('PUT', '/operator/draws/2027-03', { body: { prizes: [{ name: 'Comb', count: 9 }] } });
   await button(page, 'Save prizes').click();
+  await expect(page.getByRole('dialog', { name: 'Someone else changed the prizes' })).toContainText('9 × Comb');
+  await expectAccessible(page);
+  await button(page, 'Keep editing').click();
+  await expect(field(page, 'Prize 1')).toHaveValue('Gift voucher');
+  await button(page, 'Save prizes').click();
+  await button(page, 'Replace with mine').click();
   await expect(page.getByText('Prizes saved')).toBeVisible();
   await expect(button(page, 'Run draw')).toBeDisabled();
   await expect(page.getByText('once the month has ended at every store')).toBeVisible();
@@ -43,6 +62,7 @@ test('an admin sets rules and prizes, and runs the draw once the month is over',
   await demo.setClock('2027-04-02T03:00Z');
   await page.goto('/console/draw');
   await expect(page.getByRole('link', { name: 'March 2027' })).toContainText('Ready to run');
+  await expect(page.getByText('2 entrants hold only unverified tickets.')).toBeVisible();
   const dialog = page.getByRole('dialog', { name: 'Run the draw for March 2027?' });
   await button(page, 'Run draw').click();
   await expect(dialog).toContainText('2 winners will be picked at random from 2 entrants');
@@ -89,9 +109,13 @@ test('staff redeem a voucher once, however it is typed', async ({ page, demo }) 
   await check(first!.toLowerCase().replaceAll('-', ' '));
   await expect(voucher).toContainText('Free cut');
   await button(page, 'Redeem').click();
+  await page.route('**/vouchers/redeem', (route) => route.fetch().then(() => route.abort()), { times: 1 });
   await button(page.getByRole('dialog'), 'Redeem').click();
+  await expect(page.getByRole('dialog')).toContainText('It may have gone through');
+  await button(page.getByRole('dialog'), 'Redeem').dblclick();
   await expect(voucher).toContainText('Redeemed. Hand over the prize.');
-  await button(page, 'Check another').click();
+  await expect(button(page, 'Check another')).toBeFocused();
+  await page.keyboard.press('Enter');
   await check(first!);
   await expect(voucher).toContainText('Already redeemed By desk@example.com');
   await expectAccessible(page);

@@ -51,11 +51,10 @@ export async function countEntrants(db: Database, month: string): Promise<Entran
   return counts!;
 }
 
-/** Enters each account with a stamp as a loser, and keeps it from being deleted until the draw is over. */
-export async function enterAccounts(tx: Database, month: string): Promise<void> {
-  await tx.execute(sql`
-    insert into draw_results (user_id, month) select id, ${month} from users
-    where id in (select user_id from stamps where month = ${month}) and deleted_at is null for key share`);
+/** Keeps the accounts with a stamp from being deleted until the draw is over. */
+export async function holdEntrants(tx: Database, month: string): Promise<void> {
+  await tx.execute(sql`select count(*) from (
+    select from users where id in (select user_id from stamps where month = ${month}) for key share) as held`);
 }
 
 /**
@@ -74,10 +73,14 @@ export async function pickEntrants(tx: Database, month: string, count: number): 
 }
 
 export async function award(tx: Database, month: string, prize: string, ids: string[], codes: string[]): Promise<void> {
-  await tx.execute(sql`
-    update draw_results set prize = ${prize}, voucher_code = code
-    from unnest(${sql.param(ids)}::uuid[], ${sql.param(codes)}::text[]) as won (id, code)
-    where user_id = won.id and month = ${month}`);
+  await tx.execute(sql`insert into draw_results (month, prize, user_id, voucher_code)
+    select ${month}, ${prize}, * from unnest(${sql.param(ids)}::uuid[], ${sql.param(codes)}::text[])`);
+}
+
+/** Every account with a stamp and no prize. */
+export async function recordLosses(tx: Database, month: string): Promise<void> {
+  await tx.execute(sql`insert into draw_results (user_id, month)
+    select user_id, month from stamps where month = ${month} on conflict (user_id, month) do nothing`);
 }
 
 export async function findVoucher(db: Database, code: string): Promise<ResultRow | undefined> {

@@ -41,6 +41,7 @@ async function awardPrizes(tx: Database, month: string, prizes: Prize[]): Promis
       await queries.award(tx, month, name, ids, codes);
     }
   }
+  await queries.recordLosses(tx, month);
   return winners;
 }
 
@@ -107,7 +108,7 @@ export class DrawService {
       if (!ended) throw new Refusal('month_not_over', { month });
       if (!draw?.prizes.length) throw new Refusal('no_prizes', { month });
 
-      await queries.enterAccounts(tx, month);
+      await queries.holdEntrants(tx, month);
       const counts = await queries.countEntrants(tx, month);
       const totals = { entrants: counts.entrants, winners: await awardPrizes(tx, month, draw.prizes) };
       await queries.saveDraw(tx, { ...draw, ...counts, ...totals, runAt: actor.at, runBy: actor.by });

@@ -37,25 +37,25 @@ export async function lockUser(tx: Database, id: string): Promise<UserRow> {
 
 interface GivenAnswer extends Pick<typeof answers.$inferSelect, 'id' | 'personKey' | 'createdAt'> {
   timeZone: string;
-  /** Whether another account of the mailbox has answered as the same person. */
-  isShared: boolean;
+  /** False when it counts as no person, or as one that another account of the mailbox goes on being. */
+  isPerson: boolean;
 }
 
 export function answersOf(tx: Database, { id: userId, mailbox }: UserRow): Promise<GivenAnswer[]> {
   const { id, personKey, createdAt } = answers;
-  const isShared = sql<boolean>`${personKey} in (
+  const isPerson = sql<boolean>`${personKey} <> ${NO_PERSON} and ${personKey} not in (
     select other.person_key from users join tickets on user_id = users.id join answers as other on ticket_id = tickets.id
     where entrant_key = ${mailbox} and users.id <> ${userId})`;
   return tx
-    .select({ id, personKey, createdAt, timeZone: stores.timeZone, isShared })
+    .select({ id, personKey, createdAt, timeZone: stores.timeZone, isPerson })
     .from(tickets)
     .innerJoin(answers, eq(answers.ticketId, tickets.id))
     .innerJoin(stores, eq(stores.id, tickets.storeId))
     .where(eq(tickets.userId, userId));
 }
 
-export async function anonymiseAnswer(tx: Database, id: string, personKey: string, createdAt: Date): Promise<void> {
-  const anonymous = { personKey, createdAt, ticketId: null, comment: null, counted: false };
+export async function anonymiseAnswer(tx: Database, id: string, key: string | null, createdAt: Date): Promise<void> {
+  const anonymous = { personKey: key ?? NO_PERSON, createdAt, ticketId: null, comment: null, counted: false };
   await tx.update(answers).set(anonymous).where(eq(answers.id, id));
 }
 

@@ -7,7 +7,6 @@ import { SATISFACTION_WINDOW_MS } from '#domain/satisfaction';
 import { HOUR_MS, MINUTE_MS, wallClockAt } from '#domain/time';
 import type { Context } from '../../context.ts';
 import { lockUntilCommit, type Database } from '../../db/database.ts';
-import { NO_PERSON } from '../../db/schema/answers.ts';
 import type { UserRow } from '../../db/schema/users.ts';
 import { Refusal } from '../../refusals.ts';
 import { mailboxOf } from './mailbox.ts';
@@ -94,10 +93,9 @@ export class AccountService {
   private async anonymiseAnswers(tx: Database, user: UserRow, nowMs: number): Promise<void> {
     const randomKeyFor = memoize((_personKey: string) => randomUUID());
     let stillCounts = false;
-    for (const { id, personKey, isShared, createdAt, timeZone } of await queries.answersOf(tx, user)) {
-      const isPerson = personKey !== NO_PERSON && !isShared;
+    for (const { id, personKey, isPerson, createdAt, timeZone } of await queries.answersOf(tx, user)) {
       const day = moment.tz(createdAt, timeZone).startOf('day').toDate();
-      await queries.anonymiseAnswer(tx, id, isPerson ? randomKeyFor(personKey) : NO_PERSON, day);
+      await queries.anonymiseAnswer(tx, id, isPerson ? randomKeyFor(personKey) : null, day);
       stillCounts ||= isPerson && day.getTime() > nowMs - SATISFACTION_WINDOW_MS;
     }
     if (stillCounts) await queries.noteDeparture(tx, user.mailbox!, new Date(nowMs + SATISFACTION_WINDOW_MS));
