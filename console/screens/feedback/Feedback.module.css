@@ -15,7 +15,7 @@
 
   & thead th {
     min-width: 4.5rem;
-    padding: 0 4px 8px;
+    padding: 0 0.5em 8px;
     color: var(--inkSoft);
     font: var(--caption);
     white-space: nowrap;
@@ -60,7 +60,7 @@
   }
 
   & text {
-    font: 600 17px var(--sign);
+    font: 600 1.0625rem var(--sign);
     text-anchor: middle;
   }
 

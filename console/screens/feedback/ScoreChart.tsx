@@ -8,8 +8,8 @@ import { useWords, type T } from '../../utils/strings';
 import styles from './Feedback.module.css';
 
 const BEST_SCORE = 5;
-/** In pixels. The room above the best score holds its label. */
-const PLOT = { top: 24, bottom: 68, height: 76 };
+/** In rem, so that it grows with the text. The room above the best score holds its label. */
+const PLOT = { top: 1.5, bottom: 4.25, height: 4.75 };
 
 function describeChange(t: T, change: number): string {
   if (change === 0) return t('feedback.same');
@@ -25,16 +25,16 @@ interface PointProps {
 
 /** One month's dot and its halves of the lines to either side. Side by side, the cells join into a line. */
 function Point({ score, before, after, lowest }: PointProps): ReactElement {
-  const y = (value: number): number =>
-    PLOT.top + ((BEST_SCORE - value) / (BEST_SCORE - lowest)) * (PLOT.bottom - PLOT.top);
+  const y = (value: number): string =>
+    `${(100 * (PLOT.top + ((BEST_SCORE - value) / (BEST_SCORE - lowest)) * (PLOT.bottom - PLOT.top))) / PLOT.height}%`;
   return (
     <>
       <span className="visuallyHidden">{formatDecimal(score)}</span>
-      <svg width="100%" height={PLOT.height} aria-hidden>
+      <svg style={{ height: `${PLOT.height}rem` }} aria-hidden>
         {before !== undefined && <line x1="-50%" y1={y(before)} x2="50%" y2={y(score)} />}
         {after !== undefined && <line x1="50%" y1={y(score)} x2="150%" y2={y(after)} />}
         <circle cx="50%" cy={y(score)} r={4} />
-        <text x="50%" y={y(score) - 10}>
+        <text x="50%" y={y(score)} dy="-0.6em">
           {formatDecimal(score)}
         </text>
       </svg>

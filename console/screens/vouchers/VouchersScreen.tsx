@@ -15,23 +15,25 @@ import styles from './Vouchers.module.css';
 
 interface TicketProps {
   voucher: Voucher;
-  /** Someone redeemed it after it was checked. */
-  onOvertaken: () => void;
+  /** It has been redeemed since it was checked, or may have been. */
+  onOutdated: () => void;
   onDone: () => void;
 }
 
-function VoucherTicket({ voucher, onOvertaken, onDone }: TicketProps): ReactElement {
+function VoucherTicket({ voucher, onOutdated, onDone }: TicketProps): ReactElement {
   const { t } = useWords();
   const [confirming, setConfirming] = useState(false);
   const [redeem, { isLoading, isSuccess, error, reset }] = useRedeemVoucherMutation();
   const { code, month, prize, redeemed } = voucher;
+  const isUnsure = Boolean(error) && !refusalOf(error);
 
   const confirm = async (): Promise<void> => {
     const outcome = await redeem(code);
     if (outcome.data) setConfirming(false);
-    else if (refusalOf(outcome.error, 'voucher_redeemed')) onOvertaken();
+    else if (refusalOf(outcome.error, 'voucher_redeemed')) onOutdated();
   };
   const cancel = (): void => {
+    if (isUnsure) onOutdated();
     reset();
     setConfirming(false);
   };
@@ -69,12 +71,12 @@ function VoucherTicket({ voucher, onOvertaken, onDone }: TicketProps): ReactElem
           title={t('vouchers.confirmTitle')}
           confirmLabel={t('vouchers.redeem')}
           busy={isLoading}
-          error={error}
+          error={!isUnsure && error}
           onConfirm={confirm}
           onCancel={cancel}
         >
           <p>{t('vouchers.confirmBody', { prize })}</p>
-          {Boolean(error) && !refusalOf(error) && <Notice tone="warn">{t('vouchers.unsure')}</Notice>}
+          {isUnsure && <Notice tone="warn">{t('vouchers.unsure')}</Notice>}
         </ConfirmDialog>
       )}
     </section>
@@ -115,7 +117,7 @@ export function VouchersScreen(): ReactElement {
         </form>
         {!unknown && <FailureNotice error={error} />}
         {voucher && (
-          <VoucherTicket key={requestId} voucher={voucher} onOvertaken={() => check(voucher.code)} onDone={startOver} />
+          <VoucherTicket key={requestId} voucher={voucher} onOutdated={() => check(voucher.code)} onDone={startOver} />
         )}
       </div>
     </Page>

@@ -49,7 +49,9 @@ export async function saveGrades(
     from json_to_recordset(${JSON.stringify(rows)}::text::json) as new (
       "storeId" uuid, basis text, grades text, "lastMonth" jsonb, "validFrom" timestamptz, "validUntil" timestamptz)
     where store_id = "storeId" and store_id in (
-      select store_id from satisfaction_grades where basis = ${claim} for no key update skip locked)`);
+      select store_id from satisfaction_grades
+      where store_id = any(${sql.param(rows.map(({ storeId }) => storeId))}::uuid[]) and basis = ${claim}
+      for no key update skip locked)`);
 }
 
 interface StoreAnswers {

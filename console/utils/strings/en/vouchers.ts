@@ -10,7 +10,7 @@ export const vouchers = {
   redeem: 'Redeem',
   confirmTitle: 'Redeem this voucher?',
   confirmBody: 'The prize is “{{prize}}”. A voucher can be redeemed only once.',
-  unsure: 'It may have gone through. Press Redeem again to find out: it cannot be used twice.',
+  unsure: 'No answer came. It may have gone through. Press Redeem again to find out: it cannot be used twice.',
   redeemed: 'Redeemed. Hand over the prize.',
   used: 'Already redeemed',
   usedBy: 'By {{by}} on {{moment}}.',
