@@ -12,7 +12,8 @@ export default defineConfig<Options>({
   timeout: 90_000,
   expect: { timeout: 15_000 },
   reporter: 'list',
-  use: { locale: 'en-US', timezoneId: 'Asia/Tokyo', screenshot: 'only-on-failure', actionTimeout: 30_000 },
+  // Only the spec for offline use lets the app's service worker fetch every file.
+  use: { serviceWorkers: 'block', locale: 'en-US', timezoneId: 'Asia/Tokyo', screenshot: 'only-on-failure', actionTimeout: 30_000 },
   projects: [
     { name: 'app', testDir: 'e2e/app', use: { builds: { app: true }, viewport: { width: 390, height: 844 } } },
     { name: 'console', testDir: 'e2e/console', use: { builds: { console: true }, viewport: LAPTOP } },

@@ -3,7 +3,8 @@ import { createHash } from 'node:crypto';
 import { once } from 'node:events';
 import { existsSync, mkdirSync, readdirSync, readFileSync, renameSync, rmSync, statSync, writeFileSync } from 'node:fs';
 import { dirname, join, relative } from 'node:path';
-import { gzipSync } from 'node:zlib';
+import { promisify } from 'node:util';
+import { brotliCompress, gzip } from 'node:zlib';
 import lockfile from 'proper-lockfile';
 import { HOUR_MS, SECOND_MS } from '#domain/time';
 import { bundleServer } from './bundleServer.ts';
@@ -16,6 +17,12 @@ interface Target {
   build(outDir: string): Promise<void>;
 }
 
+/** The server sends a file's twin to browsers that take it. Brotli is slow to make, so only code has one. */
+const TWINS = [
+  { of: /\.(js|css|wasm|ttf|svg)$/, extension: 'gz', pack: promisify(gzip) },
+  { of: /\.js$/, extension: 'br', pack: promisify(brotliCompress) },
+];
+
 async function vite(config: string, outDir: string): Promise<void> {
   const args = ['build', '-c', config, '--outDir', outDir, '--emptyOutDir', '--logLevel', 'error'];
   // A test runner's NODE_ENV would give a development build.
@@ -23,10 +30,7 @@ async function vite(config: string, outDir: string): Promise<void> {
   const child = spawn(process.execPath, [binOf('vite'), ...args], { cwd: ROOT, stdio: 'inherit', env });
   const [status] = await once(child, 'exit');
   if (status !== 0) throw new Error(`Vite could not build ${config}`);
-  // The server sends a file's .gz twin to browsers that take it.
-  for (const file of filesIn(join(outDir, 'assets'))) {
-    if (/\.(js|css|wasm|ttf|svg)$/.test(file)) writeFileSync(`${file}.gz`, gzipSync(readFileSync(file)));
-  }
+  await Promise.all(filesIn(join(outDir, 'assets')).flatMap((file) => TWINS.filter(({ of }) => of.test(file)).map(async ({ extension, pack }) => writeFileSync(`${file}.${extension}`, await pack(readFileSync(file))))));
 }
 
 const SHARED_SOURCES = ['domain', 'package-lock.json'];

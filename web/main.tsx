@@ -1,22 +1,22 @@
 import { createRoot } from 'react-dom/client';
-import type { ClientConfig } from '#domain/api/clientConfig';
+import { SECOND_MS } from '#domain/time';
 import { App, startApp } from '../App';
+import { loadLaterScreens } from '../src/navigators/later.web';
 import { currentWords } from '../src/utils/strings';
+import { loadConfig } from './clientConfig';
+import { followReleases } from './releases';
+
+/** By then the first screen has been drawn, and the line and the processor are free. */
+const SETTLED_MS = SECOND_MS / 2;
 
 const root = createRoot(document.getElementById('root') as HTMLElement);
 
-async function loadConfig(): Promise<ClientConfig> {
-  const reply = await fetch('/client-config');
-  if (!reply.ok) throw new Error(`/client-config answered ${reply.status}`);
-  return (await reply.json()) as ClientConfig;
-}
-
-// Fetched now rather than at first use, by when the connection may be gone.
-document.fonts.forEach((font) => void font.load());
-
 loadConfig().then(
-  // Leaflet needs no key.
-  (config) => root.render(<App {...startApp({ ...config, apiUrl: location.origin, hasMapsKey: true })} />),
+  (config) => {
+    // Leaflet needs no key.
+    root.render(<App {...startApp({ ...config, apiUrl: location.origin, hasMapsKey: true })} />);
+    setTimeout(() => requestAnimationFrame(() => loadLaterScreens().then(followReleases)), SETTLED_MS);
+  },
   () =>
     root.render(
       <p role="alert">

@@ -1,11 +1,11 @@
 @font-face {
   font-family: BarlowCondensed-SemiBold;
-  src: url('../assets/fonts/BarlowCondensed-SemiBold.ttf');
+  src: url('../build/fonts/titles.woff2');
 }
 
 @font-face {
   font-family: MaterialCommunityIcons;
-  src: url('react-native-vector-icons/Fonts/MaterialCommunityIcons.ttf');
+  src: url('../build/fonts/icons.woff2');
 }
 
 html,

@@ -34,6 +34,8 @@ export function singlePageApp(name: string, configFor: ClientConfigFor, dist = j
       const path = request.params['*'];
       if (extname(path) !== '' && path !== 'index.html') {
         if (!/^[\w@-]+([./][\w@-]+)*$/.test(path)) throw new Refusal('not_found', { what: 'file' });
+        // A service worker fetches under the policy that its own file came with.
+        if (path === 'sw.js') securePage(reply, configFor(request));
         reply.header('vary', 'accept-encoding');
         return reply.sendFile(path, root, path.startsWith('assets/') ? HASHED_FILES : {});
       }

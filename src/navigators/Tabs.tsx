@@ -1,10 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { ChartListScreen } from '../screens/charts/ChartListScreen';
-import { ForecastScreen } from '../screens/forecast/ForecastScreen';
-import { MeScreen } from '../screens/me/MeScreen';
-import { SurveyHomeScreen } from '../screens/survey/SurveyHomeScreen';
-import { MapTabs } from './MapTabs';
+import { later } from './later';
 import type { TabRoutes } from './routes';
 import { TabBar } from './TabBar';
 import { TabScene } from './TabScene';
@@ -19,10 +16,10 @@ export function Tabs(): ReactElement {
       screenOptions={{ headerShown: false }}
     >
       <Tab.Screen name="Chart" component={ChartListScreen} />
-      <Tab.Screen name="Forecast" component={ForecastScreen} />
-      <Tab.Screen name="Survey" component={SurveyHomeScreen} />
-      <Tab.Screen name="Map" component={MapTabs} />
-      <Tab.Screen name="Me" component={MeScreen} />
+      <Tab.Screen name="Forecast" component={later('ForecastScreen')} />
+      <Tab.Screen name="Survey" component={later('SurveyHomeScreen')} />
+      <Tab.Screen name="Map" component={later('MapTabs')} />
+      <Tab.Screen name="Me" component={later('MeScreen')} />
     </Tab.Navigator>
   );
 }

@@ -1,7 +1,5 @@
-import { ChartCameraScreen } from '../screens/charts/ChartCameraScreen';
-import { ChartEditorScreen } from '../screens/charts/ChartEditorScreen';
-import { ModelPickerScreen } from '../screens/charts/ModelPickerScreen';
 import { ShowChartScreen } from '../screens/charts/ShowChartScreen';
+import { later } from './later';
 import { Stack } from './stack';
 
 /** The usual strip for swiping back reaches over the start of the sliders. */
@@ -11,11 +9,11 @@ export const chartScreens = (
   <Stack.Group>
     <Stack.Screen
       name="ChartEditor"
-      component={ChartEditorScreen}
+      component={later('ChartEditorScreen')}
       options={{ gestureResponseDistance: EDITOR_BACK_SWIPE }}
     />
-    <Stack.Screen name="ChartCamera" component={ChartCameraScreen} />
-    <Stack.Screen name="ModelPicker" component={ModelPickerScreen} />
+    <Stack.Screen name="ChartCamera" component={later('ChartCameraScreen')} />
+    <Stack.Screen name="ModelPicker" component={later('ModelPickerScreen')} />
     <Stack.Screen name="ShowChart" component={ShowChartScreen} options={{ animation: 'fade' }} />
   </Stack.Group>
 );

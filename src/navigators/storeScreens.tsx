@@ -1,4 +1,4 @@
-import { StoreDetailScreen } from '../screens/stores/StoreDetailScreen';
+import { later } from './later';
 import { Stack } from './stack';
 
-export const storeScreens = <Stack.Screen name="StoreDetail" component={StoreDetailScreen} />;
+export const storeScreens = <Stack.Screen name="StoreDetail" component={later('StoreDetailScreen')} />;

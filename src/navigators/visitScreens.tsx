@@ -1,14 +1,11 @@
-import { SignInScreen } from '../screens/signIn/SignInScreen';
-import { ScanScreen } from '../screens/survey/ScanScreen';
-import { StampSheetScreen } from '../screens/survey/StampSheetScreen';
-import { SurveyGameScreen } from '../screens/survey/SurveyGameScreen';
+import { later } from './later';
 import { Stack } from './stack';
 
 export const visitScreens = (
   <Stack.Group>
-    <Stack.Screen name="SignIn" component={SignInScreen} />
-    <Stack.Screen name="Scan" component={ScanScreen} />
-    <Stack.Screen name="SurveyGame" component={SurveyGameScreen} />
-    <Stack.Screen name="Stamps" component={StampSheetScreen} />
+    <Stack.Screen name="SignIn" component={later('SignInScreen')} />
+    <Stack.Screen name="Scan" component={later('ScanScreen')} />
+    <Stack.Screen name="SurveyGame" component={later('SurveyGameScreen')} />
+    <Stack.Screen name="Stamps" component={later('StampSheetScreen')} />
   </Stack.Group>
 );

@@ -1,6 +1,4 @@
 import { getDownloadURL, getStorage, ref } from '@react-native-firebase/storage';
+import type { ModelImageUrl } from './modelImages.types';
 
-/** Where a cut model's picture can be downloaded. The SDK has its own browser fallback, so this has no web twin. */
-export async function modelImageUrl(imageKey: string): Promise<string> {
-  return getDownloadURL(ref(getStorage(), imageKey));
-}
+export const modelImageUrl: ModelImageUrl = async (imageKey) => getDownloadURL(ref(getStorage(), imageKey));

@@ -1,5 +1,9 @@
+import { connectStorageEmulator, getStorage } from '@react-native-firebase/storage';
 import type { StartFirebase } from './startFirebase.types';
-import { connectStorage } from './storageEmulator';
 
 /** The native project has already started Firebase from its configuration file. */
-export const startFirebase: StartFirebase = connectStorage;
+export const startFirebase: StartFirebase = ({ emulators }) => {
+  if (!emulators) return;
+  const { hostname, port } = new URL(emulators.storageUrl);
+  connectStorageEmulator(getStorage(), hostname, Number(port));
+};

@@ -1,37 +1,33 @@
-import { getApp } from 'firebase/app';
-import {
-  browserLocalPersistence,
-  connectAuthEmulator,
-  initializeAuth,
-  isSignInWithEmailLink,
-  onAuthStateChanged,
-  sendSignInLinkToEmail,
-  signInWithEmailLink,
-  signOut,
-} from 'firebase/auth';
-import once from 'lodash/once';
-import { appConfig } from '../config';
+import type * as Sdk from '../firebaseSdk.web';
 import type { AuthSdk } from './authSdk.types';
 
-// React Native Firebase's own web fallback cannot be given a persistence, so it would sign out on every reload.
-const auth = once(() => {
-  const instance = initializeAuth(getApp(), { persistence: browserLocalPersistence });
-  const { emulators } = appConfig();
-  if (emulators) connectAuthEmulator(instance, emulators.authUrl, { disableWarnings: true });
-  return instance;
-});
+let loaded: typeof Sdk | undefined;
+
+async function load(): Promise<typeof Sdk> {
+  return (loaded ??= await import('../firebaseSdk.web').catch((cause: unknown) => {
+    throw Object.assign(new Error('The sign-in code could not be fetched', { cause }), { code: 'auth/network-request-failed' });
+  }));
+}
 
 const appUrl = (): string => new URL(import.meta.env.BASE_URL, location.origin).href;
 
 export const authSdk: AuthSdk = {
-  currentUser: () => auth().currentUser,
-  onAuthStateChanged: (listener) => onAuthStateChanged(auth(), listener),
-  sendSignInLinkToEmail(email, language) {
-    auth().languageCode = language;
-    return sendSignInLinkToEmail(auth(), email, { url: appUrl(), handleCodeInApp: true });
+  currentUser: () => loaded?.auth.currentUser ?? null,
+  onAuthStateChanged(listener) {
+    // Without the SDK it stays unknown who is signed in, which is not the same as nobody.
+    const watching = load().then((sdk) => sdk.onAuthStateChanged(sdk.auth, listener), () => undefined);
+    return () => void watching.then((stop) => stop?.());
   },
-  isSignInWithEmailLink: (url) => isSignInWithEmailLink(auth(), url),
-  signInWithEmailLink: (email, link) => signInWithEmailLink(auth(), email, link),
-  signOut: () => signOut(auth()),
+  async sendSignInLinkToEmail(email, language) {
+    const { auth, sendSignInLinkToEmail } = await load();
+    auth.languageCode = language;
+    return sendSignInLinkToEmail(auth, email, { url: appUrl(), handleCodeInApp: true });
+  },
+  isSignInWithEmailLink(url) {
+    const { searchParams } = new URL(url);
+    return searchParams.get('mode') === 'signIn' && searchParams.has('oobCode');
+  },
+  signInWithEmailLink: (email, link) => load().then((sdk) => sdk.signInWithEmailLink(sdk.auth, email, link)),
+  signOut: () => load().then((sdk) => sdk.signOut(sdk.auth)),
   forgetLink: () => history.replaceState(history.state, '', location.pathname),
 };
