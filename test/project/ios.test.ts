@@ -71,6 +71,18 @@ test('the fonts, the launch screen and the privacy manifest are packaged', () =>
   expect(plist('PrivacyInfo.xcprivacy').NSPrivacyTracking).toBe(false);
 });
 
+test('the guide’s answers to the privacy forms are those of the privacy manifest', () => {
+  const rows = [...read('docs/phone-builds.md').matchAll(/^\|[^|]+\|([^|]+)\|[^|]+\| (Yes|No) +\|$/gm)];
+  expect(
+    rows.map(([, type, linked]) => [`NSPrivacyCollectedDataType${type!.replaceAll(' ', '')}`, linked === 'Yes']),
+  ).toEqual(
+    plist('PrivacyInfo.xcprivacy').NSPrivacyCollectedDataTypes.map((data) => [
+      data.NSPrivacyCollectedDataType,
+      data.NSPrivacyCollectedDataTypeLinked,
+    ]),
+  );
+});
+
 test('keys go from the example file through Info.plist to the props that the app expects', () => {
   const example = read('ios/Keys.example.xcconfig');
   for (const value of [info.ApiHost, info.DemoHost, info.MapsApiKey, info.bugsnag.apiKey]) {
