@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import { expect, test } from '../support/index.ts';
+import { setDeviceLanguage, wordingFaults } from '../support/wording.ts';
 import { button, choose, openTab } from './controls.ts';
 import { review } from './review.ts';
 
@@ -95,4 +96,31 @@ test('a select box works by keyboard, and gives the focus back', async ({ page }
   await expect(page.getByRole('dialog')).toBeVisible();
   await page.keyboard.press('Escape');
   await expect(page.getByRole('dialog')).toHaveCount(0);
+});
+
+test('a title keeps its descenders, and a toast is a band and no button', async ({ page }) => {
+  await page.goto('/app/');
+  await saveChart(page, 'Shaggy pixie');
+  await expect(page.getByRole('status').filter({ hasText: 'Chart saved' })).toHaveCSS('width', '390px');
+  for (const title of ['My charts', 'Shaggy pixie']) {
+    const hidden = await page.getByText(title).evaluate((text) => text.scrollHeight - text.clientHeight);
+    expect({ title, hidden }).toEqual({ title, hidden: 0 });
+  }
+  await review(page, 'frame-toast');
+});
+
+test('the review in Japanese does find English, a raw key and clipped text', async ({ page }) => {
+  await page.goto('/app/');
+  await expect(page.getByText('No charts yet')).toBeVisible();
+  await setDeviceLanguage(page, 'ja-JP');
+  await page.getByText('カルテはまだありません').evaluate((title) => {
+    title.style.cssText = 'width: 40px; overflow: hidden; white-space: nowrap';
+    title.after('charts.list.empty');
+    title.ariaLabel = 'Nothing here';
+  });
+  expect(await wordingFaults(page)).toEqual([
+    'English: charts.list.empty',
+    'English: Nothing here',
+    'Clipped: カルテはまだありません',
+  ]);
 });
