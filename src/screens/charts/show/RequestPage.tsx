@@ -20,7 +20,7 @@ interface RequestPageProps {
 /** The request, as large as fits one screen, to be read from a metre away. */
 export function RequestPage({ chart, readers, onClose }: RequestPageProps): ReactElement {
   const styles = useStyles();
-  const { reducedMotion } = useTheme();
+  const { largeText, reducedMotion } = useTheme();
   const { top, right, bottom, left } = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
   const scroller = useRef<ScrollView>(null);
@@ -39,7 +39,9 @@ export function RequestPage({ chart, readers, onClose }: RequestPageProps): Reac
             <View style={styles.header}>
               <View role="heading" style={styles.share}>
                 {title ? (
-                  <Text variant={density.title}>{title}</Text>
+                  <Text variant={density.title} numberOfLines={largeText ? 2 : undefined}>
+                    {title}
+                  </Text>
                 ) : (
                   <InBoth readers={readers} variant={density.name} say={({ t }) => t('charts.show.untitled')} />
                 )}
