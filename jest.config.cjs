@@ -25,6 +25,7 @@ module.exports = {
   preset: '@react-native/jest-preset',
   roots: ['<rootDir>/src', '<rootDir>/test'],
   testMatch: ['<rootDir>/src/**/*.test.{ts,tsx}'],
+  globalSetup: '<rootDir>/test/app/buildServer.ts',
   testEnvironment: '<rootDir>/test/app/environment.ts',
   testTimeout: 90_000,
   moduleNameMapper: {

@@ -5,6 +5,7 @@ import { answerVisits, createStore, expect, newBarcode, test, type Demo, type Fa
 import { button, choose } from './controls.ts';
 import { askForLink, seen, signIn } from './customer.ts';
 import { review } from './review.ts';
+import { setDeviceLanguage } from './wording.ts';
 
 const SUBMIT = 'Submit and get my stamp';
 const PRIZES = [
@@ -115,9 +116,15 @@ test('acceptance 6: a scanned ticket waits, and after 60 minutes the survey open
   await demo.advanceClock(HOUR_MS / 2);
   await expect(banner(page)).toContainText('Your cut · Shibuya Dogenzaka');
   await expect(button(page, /^Start survey, Your cut/)).toBeVisible();
-  await review(page, 'survey-notification');
   await button(page, 'Dismiss notification').click();
   await review(page, 'survey-tickets');
+
+  // One that has been delivered keeps its words, as on a phone. The child's is still to come.
+  await setDeviceLanguage(page, 'ja-JP');
+  await expect(seen(page, '受付開始まで')).toBeVisible();
+  await demo.advanceClock(HOUR_MS / 2);
+  await expect(button(page, /^アンケートの受付が始まりました/)).toContainText('お子さまのカット');
+  await review(page, 'survey-notification');
 });
 
 test('acceptance 7: scanning the same barcode again shows "Ticket already used"', async ({ page, demo, camera }) => {

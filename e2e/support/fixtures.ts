@@ -2,7 +2,7 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { test as base, expect } from '@playwright/test';
-import { runCommand, skipsWithout, startDemo, type Demo } from '../../test/demo/index.ts';
+import { build, BUILT_SERVER, skipsWithout, startDemo, type Demo } from '../../test/demo/index.ts';
 import { fakeCamera, type FakeCamera } from './camera.ts';
 import { CHROMIUM_PATH, chromiumOptions, NO_CHROMIUM } from './chromium.ts';
 import { collectGivenText } from './givenText.ts';
@@ -31,11 +31,6 @@ interface WorkerFixtures {
 
 const LOOPBACK = ['127.0.0.1', 'localhost', '[::1]'];
 const START_TIMEOUT_MS = 600_000;
-
-async function build(name: string): Promise<void> {
-  const command = runCommand([name], { script: 'scripts/build.ts' });
-  if ((await command.ended) !== 0) throw new Error(command.output());
-}
 
 // Playwright reads a fixture's needs from the pattern of its first parameter, which must be there even when empty.
 /* eslint-disable no-empty-pattern */
@@ -74,14 +69,16 @@ export const test = base.extend<Options & TestFixtures, WorkerFixtures>({
 
   demo: [
     async ({ running, builds, sampleChain, demoPerTest, needsChromium: _ }, use, { file, testId }) => {
-      const missing = Object.entries(builds).filter(([name, wanted]) => wanted && !running.built.has(name));
+      const missing = Object.entries({ server: true, ...builds }).filter(
+        ([name, wanted]) => wanted && !running.built.has(name),
+      );
       if (!process.env.E2E_SKIP_BUILD) await Promise.all(missing.map(([name]) => build(name)));
       for (const [name] of missing) running.built.add(name);
 
       const key = `${demoPerTest ? testId : file} ${sampleChain}`;
       if (running.key !== key) {
         await running.demo?.stop();
-        running.demo = await startDemo({ empty: !sampleChain });
+        running.demo = await startDemo({ empty: !sampleChain, script: BUILT_SERVER });
         running.key = key;
       }
       await use(running.demo!);

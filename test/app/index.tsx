@@ -3,7 +3,7 @@ import mapValues from 'lodash/mapValues';
 import { App, startApp } from '../../App';
 import type { AppStore } from '../../src/store/createAppStore';
 import { configFromNative, type NativeSettings } from '../../src/utils/services/nativeSettings';
-import { startDemo, type Demo, type DemoOptions } from '../demo';
+import { BUILT_SERVER, startDemo, type Demo, type DemoOptions } from '../demo';
 import { network } from '../device/network';
 import { system } from '../device/system';
 
@@ -39,7 +39,7 @@ function besideApp(server: Demo): Demo {
 
 /** Starts one real server for the test file. Without it, the phone is offline. */
 export function withDemo(options: DemoOptions = { empty: true }): () => Demo {
-  beforeAll(async () => void (demo = besideApp(await startDemo(options))), 180_000);
+  beforeAll(async () => void (demo = besideApp(await startDemo({ script: BUILT_SERVER, ...options }))), 180_000);
   afterAll(() => demo?.stop());
   return () => demo!;
 }

@@ -28,7 +28,8 @@ export function runCommand(
   { env = {}, script = 'server/cli/main.ts' }: { env?: Record<string, string | undefined>; script?: string } = {},
 ): Command {
   const watchdog = pathToFileURL(join(PROJECT_ROOT, 'test/demo/watchdog.js')).href;
-  const child = spawn(process.execPath, ['--import', 'tsx', '--import', watchdog, script, ...args], {
+  const loader = script.endsWith('.ts') ? ['--import', 'tsx'] : [];
+  const child = spawn(process.execPath, [...loader, '--import', watchdog, script, ...args], {
     cwd: PROJECT_ROOT,
     env: { ...process.env, NODE_ENV: undefined, NODE_OPTIONS: undefined, ...env } as NodeJS.ProcessEnv,
     stdio: ['ignore', 'pipe', 'pipe', 'ipc'],
@@ -63,4 +64,13 @@ export function runCommand(
       return ended;
     },
   };
+}
+
+/** It starts in about half the time that the sources take, and the app's tests start one for each file. */
+export const BUILT_SERVER = 'dist/server/cli.js';
+
+/** Brings a part of `dist/` up to date. */
+export async function build(name: string): Promise<void> {
+  const command = runCommand([name], { script: 'scripts/build.ts' });
+  if ((await command.ended) !== 0) throw new Error(command.output());
 }

@@ -1,4 +1,4 @@
-export { PROJECT_ROOT, runCommand, type Command } from './command.ts';
+export { build, BUILT_SERVER, PROJECT_ROOT, runCommand, type Command } from './command.ts';
 export { send, type Reply, type RequestOptions } from './http.ts';
 export { answerVisits, createStore, importWaits, newBarcode, setLiveCount, uploadModel, type Visit } from './seed.ts';
 export { sharedData, skipSharedData, skipsWithout } from './sharedData.ts';

@@ -1,0 +1,3 @@
+import { build } from '../demo/command.ts';
+
+export default (): Promise<void> => build('server');
