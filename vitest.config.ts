@@ -15,6 +15,8 @@ export default defineConfig({
           name: 'server',
           include: ['server/**/*.test.ts'],
           globalSetup: 'server/testing/globalSetup.ts',
+          // Optimising PGlite's WebAssembly takes longer than a file's tests gain from it.
+          execArgv: ['--liftoff-only'],
           env: { METADATA_SERVER_DETECTION: 'none' },
           testTimeout: 60_000,
           hookTimeout: 120_000,

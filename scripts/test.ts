@@ -1,5 +1,7 @@
-import { spawnSync } from 'node:child_process';
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
 import { existsSync, mkdirSync, readFileSync, rmSync } from 'node:fs';
+import { constants, setPriority } from 'node:os';
 import { join, relative } from 'node:path';
 import { MINUTE_MS } from '#domain/time';
 import { binOf, ROOT } from './project.ts';
@@ -20,19 +22,22 @@ const TYPESCRIPT_PROJECTS = ['.', 'server', 'console', 'server/demo/page'];
 const npm = process.env.npm_execpath;
 if (!npm) throw new Error('Run this with: npm test');
 
-const STEPS: Step[] = [
+/** These only compute, so they take whatever time the tests leave. */
+const CHECKS: Step[] = [
   { name: 'lint', args: [binOf('eslint'), '--max-warnings=0', '.'] },
   ...TYPESCRIPT_PROJECTS.map((path) => ({ name: `types ${path}`, args: [binOf('typescript', 'tsc'), '-p', path] })),
   { name: 'imports', args: [npm, 'run', '--silent', 'lint:imports'] },
   { name: 'bundle', args: [npm, 'run', '--silent', 'bundle'] },
+];
+
+const TESTS: Step[] = [
   { name: 'build', args: [npm, 'run', '--silent', 'build'] },
   {
     name: 'vitest',
     args: [binOf('vitest'), 'run', '--reporter=default', '--reporter=json', `--outputFile.json=${REPORT}`],
     read: outcomesOfJest,
   },
-  // Jest ends its workers by force, but without them it would wait for the app's timers for ever.
-  { name: 'jest', args: [binOf('jest'), '--forceExit', '--json', `--outputFile=${REPORT}`], read: outcomesOfJest },
+  { name: 'jest', args: [binOf('jest'), '--json', `--outputFile=${REPORT}`], read: outcomesOfJest },
   {
     name: 'playwright',
     args: [binOf('@playwright/test', 'playwright'), 'test', '--reporter=list,json'],
@@ -40,27 +45,50 @@ const STEPS: Step[] = [
   },
 ];
 
-function run({ name, args, read }: Step): Outcome[] {
-  console.log(`\n=== ${name} ===`);
+/** A check runs at the lowest priority, and its output is held until it ends. */
+async function run(step: Step): Promise<Outcome[]> {
+  const { name, args, read } = step;
+  const isCheck = CHECKS.includes(step);
+  if (!isCheck) console.log(`\n=== ${name} ===`);
   const startedAt = Date.now();
   const env = { ...process.env, PLAYWRIGHT_JSON_OUTPUT_FILE: REPORT };
-  const { status } = spawnSync(process.execPath, args, { cwd: ROOT, stdio: 'inherit', env, timeout: STEP_TIMEOUT_MS });
-  const reported = read && existsSync(REPORT) ? read(JSON.parse(readFileSync(REPORT, 'utf8')) as never) : [];
+  const child = spawn(process.execPath, args, {
+    cwd: ROOT,
+    stdio: isCheck ? 'pipe' : 'inherit',
+    env,
+    timeout: STEP_TIMEOUT_MS,
+  });
+  if (isCheck) setPriority(child.pid!, constants.priority.PRIORITY_LOW);
+  let held = '';
+  for (const stream of [child.stdout, child.stderr]) stream?.setEncoding('utf8').on('data', (text) => (held += text));
+  const [status] = (await once(child, 'close')) as [number | null];
+  console.log(
+    `${held}=== ${name}: ${status === 0 ? 'ok' : 'FAILED'} in ${Math.round((Date.now() - startedAt) / 1000)} s ===`,
+  );
+  if (!read) return withExitStatus(name, status);
+
+  const reported = existsSync(REPORT) ? read(JSON.parse(readFileSync(REPORT, 'utf8')) as never) : [];
   rmSync(REPORT, { force: true });
-  console.log(`=== ${name}: ${status === 0 ? 'ok' : 'FAILED'} in ${Math.round((Date.now() - startedAt) / 1000)} s ===`);
   const outcomes = reported.map((outcome) => ({ ...outcome, file: relative(ROOT, outcome.file) }));
-  return withExitStatus(name, status, read ? outcomes : undefined);
+  return withExitStatus(name, status, outcomes);
 }
 
 const kindOf = ({ name }: Step): string => name.split(' ')[0]!;
-const kinds = [...new Set(STEPS.map(kindOf))];
+const kinds = [...new Set([...CHECKS, ...TESTS].map(kindOf))];
 const wanted = process.argv.slice(2);
 if (wanted.some((kind) => !kinds.includes(kind))) {
   console.error(`Usage: npm test -- [${kinds.join('] [')}]`);
   process.exit(2);
 }
 
+async function inTurn(steps: Step[]): Promise<Outcome[]> {
+  const outcomes: Outcome[] = [];
+  for (const step of steps)
+    if (wanted.length === 0 || wanted.includes(kindOf(step))) outcomes.push(...(await run(step)));
+  return outcomes;
+}
+
 mkdirSync(join(ROOT, 'build'), { recursive: true });
-const outcomes = STEPS.filter((step) => wanted.length === 0 || wanted.includes(kindOf(step))).flatMap(run);
+const outcomes = (await Promise.all([CHECKS, TESTS].map(inTurn))).flat();
 console.log(`\n${summarise(outcomes)}`);
 process.exitCode = outcomes.some(({ status }) => status === 'failed') ? 1 : 0;

@@ -28,7 +28,8 @@ export function runCommand(
   { env = {}, script = 'server/cli/main.ts' }: { env?: Record<string, string | undefined>; script?: string } = {},
 ): Command {
   const watchdog = pathToFileURL(join(PROJECT_ROOT, 'test/demo/watchdog.js')).href;
-  const loader = script.endsWith('.ts') ? ['--import', 'tsx'] : [];
+  // A server that lives for seconds gains nothing from optimising PGlite's WebAssembly.
+  const loader = script.endsWith('.ts') ? ['--import', 'tsx'] : ['--liftoff-only'];
   const child = spawn(process.execPath, [...loader, '--import', watchdog, script, ...args], {
     cwd: PROJECT_ROOT,
     env: { ...process.env, NODE_ENV: undefined, NODE_OPTIONS: undefined, ...env } as NodeJS.ProcessEnv,
