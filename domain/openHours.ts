@@ -17,7 +17,6 @@ export interface OpenHours {
 
 /** The dates in the chain's calendar. */
 export type Holidays = ReadonlySet<string>;
-export const NO_HOLIDAYS: Holidays = new Set();
 
 type Span = [from: number, to: number];
 
@@ -25,7 +24,7 @@ const rangesOnWeekday = (hours: OpenHours, weekday: number): HoursRange[] =>
   hours.weekly[WEEKDAYS[weekday % 7] as Weekday];
 
 /** The periods that start on a date. */
-export function rangesOnDate(hours: OpenHours, date: string, holidays: Holidays = NO_HOLIDAYS): HoursRange[] {
+export function rangesOnDate(hours: OpenHours, date: string, holidays: Holidays): HoursRange[] {
   if (hours.closed.includes(date)) return [];
   return hours.holiday && holidays.has(date) ? hours.holiday : rangesOnWeekday(hours, weekdayOf(date));
 }
@@ -49,7 +48,7 @@ function joined(spans: Span[]): Span[] {
 }
 
 /** From opening to closing, in minutes since a date's midnight, with what runs over from the night before. */
-export function tradingSpans(hours: OpenHours, date: string, holidays: Holidays = NO_HOLIDAYS): Span[] {
+export function tradingSpans(hours: OpenHours, date: string, holidays: Holidays): Span[] {
   const days = hours.lastEntryMinutes ? [-1, 0, 1] : [-1, 0];
   return joined(days.flatMap((day) => spansOf(rangesOnDate(hours, day ? addDays(date, day) : date, holidays), day)));
 }
@@ -81,17 +80,17 @@ export function openSlotsOnWeekday(hours: OpenHours, weekday: number): string[] 
 }
 
 /** Start times of the slots of a date in which the store takes customers. */
-export function openSlotsOnDate(hours: OpenHours, date: string, holidays: Holidays = NO_HOLIDAYS): string[] {
+export function openSlotsOnDate(hours: OpenHours, date: string, holidays: Holidays): string[] {
   return slotsWithin(entrySpans(hours, date, holidays));
 }
 
 /** Whether the store takes customers, which it does up to its last entry. */
-export function isOpenAt(hours: OpenHours, { date, minutes }: WallClock, holidays: Holidays = NO_HOLIDAYS): boolean {
+export function isOpenAt(hours: OpenHours, { date, minutes }: WallClock, holidays: Holidays): boolean {
   return isWithin(entrySpans(hours, date, holidays), minutes);
 }
 
 /** Still cutting, but taking nobody new. */
-export function isPastLastEntry(hours: OpenHours, now: WallClock, holidays: Holidays = NO_HOLIDAYS): boolean {
+export function isPastLastEntry(hours: OpenHours, now: WallClock, holidays: Holidays): boolean {
   return isWithin(tradingSpans(hours, now.date, holidays), now.minutes) && !isOpenAt(hours, now, holidays);
 }
 
@@ -100,7 +99,7 @@ export function sameHoursEveryDay(ranges: HoursRange[]): OpenHours['weekly'] {
 }
 
 /** When an open store next stops taking customers, or a closed one opens. Null if that is more than a week away. */
-export function nextOpenChange(hours: OpenHours, now: WallClock, holidays: Holidays = NO_HOLIDAYS): WallClock | null {
+export function nextOpenChange(hours: OpenHours, now: WallClock, holidays: Holidays): WallClock | null {
   const isOpen = isOpenAt(hours, now, holidays);
   for (let days = 0; days <= WEEKDAYS.length; days++) {
     const date = addDays(now.date, days);

@@ -6,7 +6,8 @@ import { join } from 'node:path';
 import { addDays, HOUR_MS } from '#domain/time';
 import { openPostgres } from '../server/db/postgres.ts';
 import { PRODUCT } from '../server/hosting/product.ts';
-import { ADMIN_EMAIL } from '../server/testing/fixtures.ts';
+import { feedEvent, machineFor } from '../server/testing/feed.ts';
+import { ADMIN_EMAIL, storeInput } from '../server/testing/fixtures.ts';
 import { KeyServer } from '../server/testing/keyServer.ts';
 import { findPostgres, startPostgres } from '../server/testing/postgresCluster.ts';
 import {
@@ -59,9 +60,17 @@ async function fill(api: TestApi): Promise<Read[]> {
   for (const route of ['POST /tickets', 'PUT /operator/stores/{id}/live']) await sendExample(scene, route);
   await scan(scene.customer, 'not a ticket');
 
+  const fed = await api.addStore({ name: 'Connected', translations: { ja: { name: '連携店' } } });
+  const events = (['issued', 'started'] as const).map((type) => feedEvent(fed, 1123456, type, api.clock.now()));
+  await (await machineFor(api, fed)).post('/feed/events', { events });
+  for (const route of ['PUT /operator/chain', 'POST /operator/holidays']) await sendExample(scene, route);
+  await api.admin.post('/operator/stores', storeInput({ code: 'ONCE' }), { 'idempotency-key': 'once' });
+
   const paths = [
-    ...['/stores', '/live', '/satisfaction', '/models', '/stations?q=shibuya', '/draws/current'],
-    ...['stores', 'roles', 'draws', 'audit', `stores/${store.id}/feedback`].map((path) => `/operator/${path}`),
+    ...['/stores', '/live', '/satisfaction', '/models', '/stations?q=shibuya', '/draws/current', '/chain'],
+    ...['stores', 'roles', 'draws', 'audit', 'chain', 'feed-keys', 'overview', `stores/${store.id}/feedback`].map(
+      (path) => `/operator/${path}`,
+    ),
     `/stores/${store.id}/forecast?weekday=2`,
   ];
   return [

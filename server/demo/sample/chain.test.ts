@@ -50,12 +50,13 @@ describe('the sample chain', () => {
   });
 
   it('shows fresh, stale, closed and uncounted stores at every hour', async () => {
+    const holidays = new Set<string>((await demo.call('GET', '/stores')).holidays.map(({ date }) => date));
     for (let hour = 0; hour < 24; hour++) {
       await demo.advanceClock(HOUR_MS);
       const [now, live] = [(await demo.now()).getTime(), await counts()];
       const states = stores.map((store) => {
         const count = live.find(({ storeId }) => storeId === store.id);
-        if (!isOpenAt(store.openHours, storeWallClock(store, now))) return 'closed';
+        if (!isOpenAt(store.openHours, storeWallClock(store, now), holidays)) return 'closed';
         return !count ? 'uncounted' : isStale(count.updatedAt, now) ? 'stale' : 'fresh';
       });
       expect(new Set(states)).toEqual(new Set(['closed', 'uncounted', 'stale', 'fresh']));
