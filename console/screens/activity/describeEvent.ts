@@ -1,5 +1,5 @@
 import type { AuditEvent, AuditValues } from '#domain/api/audit';
-import { formatDate, formatList, formatMonth } from '../../utils/format';
+import { formatDate, formatList, formatMonth, textOrder } from '../../utils/format';
 import { t } from '../../utils/strings';
 
 function someStores({ count, codes }: AuditValues['stores_imported']['added']): string {
@@ -29,7 +29,7 @@ export function describeEvent({ code, values }: AuditEvent): string | undefined 
     case 'admin_granted':
       return t(`activity.events.${code}`, values);
     case 'staff_granted':
-      return t(`activity.events.${code}`, { ...values, stores: formatList(values.storeCodes) });
+      return t(`activity.events.${code}`, { ...values, stores: formatList(values.storeCodes.toSorted(textOrder())) });
     case 'role_revoked':
       return t(`activity.events.${values.role}_revoked`, values);
     case 'prizes_set': {

@@ -97,7 +97,11 @@ function Calendar({ holidays }: { holidays: Holiday[] }): ReactElement {
       hideHeader: true,
       align: 'end',
       cell: ({ date }) => (
-        <Button aria-label={t('common.remove', { item: formatDate(date) })} onClick={() => setRemoving(date)}>
+        <Button
+          variant="quiet"
+          aria-label={t('common.remove', { item: formatDate(date) })}
+          onClick={() => setRemoving(date)}
+        >
           {t('holidays.remove')}
         </Button>
       ),

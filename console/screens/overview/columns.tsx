@@ -32,15 +32,34 @@ function Feed({ row: { feedHeardAt, isOpen } }: { row: OverviewRow }): ReactElem
 }
 
 export const overviewColumns = (t: T, language: Language): Column<OverviewRow>[] => [
-  { id: 'code', header: t('stores.fields.code'), cell: ({ code }) => code, sortBy: ({ code }) => code, nowrap: true },
+  {
+    id: 'code',
+    header: t('stores.fields.code'),
+    cell: ({ code }) => code,
+    sortBy: ({ code }) => code,
+    nowrap: true,
+    wideOnly: true,
+  },
   {
     id: 'name',
     header: t('overview.store'),
     cell: (row) => <Link to={`/desk?store=${row.id}`}>{storeName(row, language)}</Link>,
     sortBy: (row) => storeName(row, language),
   },
-  { id: 'now', header: t('overview.now'), cell: (row) => <Waiting row={row} />, sortBy: ({ live }) => live?.waiting, descendingFirst: true, nowrap: true },
-  { id: 'feed', header: t('overview.feed'), cell: (row) => <Feed row={row} />, sortBy: ({ feedHeardAt }) => feedHeardAt && Date.parse(feedHeardAt) },
+  {
+    id: 'now',
+    header: t('overview.now'),
+    cell: (row) => <Waiting row={row} />,
+    sortBy: ({ live }) => live?.waiting,
+    descendingFirst: true,
+    nowrap: true,
+  },
+  {
+    id: 'feed',
+    header: t('overview.feed'),
+    cell: (row) => <Feed row={row} />,
+    sortBy: ({ feedHeardAt }) => feedHeardAt && Date.parse(feedHeardAt),
+  },
   {
     id: 'peak',
     header: t('overview.peak'),
@@ -59,7 +78,8 @@ export const overviewColumns = (t: T, language: Language): Column<OverviewRow>[]
   {
     id: 'score',
     header: t('overview.score'),
-    cell: ({ id, score }) => (score === null ? note(t('overview.hidden')) : <Link to={`/feedback?store=${id}`}>{formatDecimal(score)}</Link>),
+    cell: ({ id, score }) =>
+      score === null ? note(t('overview.hidden')) : <Link to={`/feedback?store=${id}`}>{formatDecimal(score)}</Link>,
     sortBy: ({ score }) => score,
     align: 'end',
   },

@@ -7,7 +7,7 @@ export const overview: Translation<typeof en> = {
   now: '現在の待ち人数',
   closed: '営業時間外',
   noCount: '未入力',
-  feed: '券売機連携',
+  feed: '券売機',
   connected: '連携中',
   silent: '応答なし',
   lastHeard: '最終受信：{{age}}',
