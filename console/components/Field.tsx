@@ -85,10 +85,6 @@ export interface Option {
   label: string;
 }
 
-/** `{ csv: 'CSV' }` gives one option, with the value `csv`. */
-export const optionsOf = (labels: Record<string, string>): Option[] =>
-  Object.entries(labels).map(([value, label]) => ({ value, label }));
-
 export const SelectField = labelled<ComponentProps<'select'> & { options: readonly Option[] }>(
   ({ options, ...props }) => (
     <div className={styles.adorned}>

@@ -1,1 +1,1 @@
-export { currentWords, t, useWords, type PlainKey, type T, type WordKey, type Words } from './words';
+export { currentWords, t, useWords, type PlainKey, type T, type Words } from './words';

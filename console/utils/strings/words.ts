@@ -7,7 +7,7 @@ import { DEFAULT_LANGUAGE, type Language } from '#domain/languages';
 import { CATALOGUES } from './catalogues';
 import type * as en from './en';
 
-export type WordKey = KeyOf<typeof en>;
+type WordKey = KeyOf<typeof en>;
 export type T = Translate<typeof en>;
 /** The key of a sentence that takes no values. */
 export type PlainKey = { [Key in WordKey]: Parameters<typeof t<Key>> extends [Key] ? Key : never }[WordKey];
