@@ -1,7 +1,10 @@
 import { shareTime } from './pacing.ts';
 
-export const dot = (a: readonly number[], b: readonly number[]): number =>
-  a.reduce((sum, value, index) => sum + value * b[index]!, 0);
+export function dot(a: readonly number[], b: readonly number[]): number {
+  let sum = 0;
+  for (let index = 0; index < a.length; index++) sum += a[index]! * b[index]!;
+  return sum;
+}
 
 /** Of numbers in ascending order, the one with this share of the rest below it. */
 export const quantile = (sorted: ArrayLike<number>, share: number): number =>
@@ -25,7 +28,7 @@ function solve(rows: number[][]): number[] {
   return rows.map((row, column) => row.at(-1)! / row[column]!);
 }
 
-const ROUNDS = 8;
+const ROUNDS = 4;
 /** Keeps an example that is fitted exactly from taking all the weight. */
 const SMALLEST_ERROR = 0.5;
 
@@ -38,16 +41,21 @@ export async function fitLeastAbsolute(examples: Example[], prior: number[], pul
   let weights = prior;
   for (let round = 0; round < ROUNDS; round++) {
     await shareTime();
-    const rows = prior.map((value, row) => [...prior.map((_, column) => (column === row ? pull : 0)), pull * value]);
+    // The matrix is symmetric, so half of it is summed.
+    const [sums, targets] = [new Float64Array(size * size), new Float64Array(size)];
     for (const { inputs, outcome } of examples) {
       const trust = 1 / Math.max(SMALLEST_ERROR, Math.abs(outcome - dot(weights, inputs)));
-      for (let index = 0; index < size; index++) {
-        const [row, scaled] = [rows[index]!, trust * inputs[index]!];
-        for (let column = 0; column < size; column++) row[column]! += scaled * inputs[column]!;
-        row[size]! += scaled * outcome;
+      for (let row = 0; row < size; row++) {
+        const scaled = trust * inputs[row]!;
+        for (let column = 0; column <= row; column++) sums[row * size + column]! += scaled * inputs[column]!;
+        targets[row]! += scaled * outcome;
       }
     }
-    weights = solve(rows);
+    const cell = (row: number, column: number): number =>
+      sums[Math.max(row, column) * size + Math.min(row, column)]! + (row === column ? pull : 0);
+    weights = solve(
+      prior.map((value, row) => [...prior.map((_, column) => cell(row, column)), targets[row]! + pull * value]),
+    );
   }
   return weights;
 }
@@ -60,17 +68,12 @@ export interface Estimate {
   spread: number;
 }
 
+/** Rounding keeps order, so a reach that spans 0 gives a range that holds the estimate. */
+const edge = ({ value, spread }: Estimate, reach: number): number => Math.max(0, Math.round(value + reach * spread));
+
 /** In whole numbers, none below 0. */
-export function rangeOf(
-  { value, spread }: Estimate,
-  [below, above]: Reach,
-): Record<'expected' | 'low' | 'high', number> {
-  const expected = Math.max(0, Math.round(value));
-  return {
-    expected,
-    low: Math.max(0, Math.min(expected, Math.round(value + below * spread))),
-    high: Math.max(expected, Math.round(value + above * spread)),
-  };
+export function rangeOf(estimate: Estimate, [below, above]: Reach): Record<'expected' | 'low' | 'high', number> {
+  return { expected: edge(estimate, 0), low: edge(estimate, below), high: edge(estimate, above) };
 }
 
 const COVERAGE = 0.8;
@@ -81,18 +84,19 @@ const COVERAGE = 0.8;
  */
 export async function fitReach(past: (Estimate & { outcome: number })[]): Promise<Reach> {
   const errors = ascending(past.map(({ value, spread, outcome }) => (outcome - value) / spread));
-  const reachAt = (tail: number): Reach => [quantile(errors, tail), quantile(errors, 1 - tail)];
+  const reachAt = (tail: number): Reach => [
+    Math.min(0, quantile(errors, tail)),
+    Math.max(0, quantile(errors, 1 - tail)),
+  ];
   let [wide, narrow] = [0, 0.5];
   let best = { miss: Infinity, reach: reachAt(wide) };
   for (let step = 0; step < 8; step++) {
     await shareTime();
     const tail = (wide + narrow) / 2;
     const reach = reachAt(tail);
-    const held = past.filter((example) => {
-      const { low, high } = rangeOf(example, reach);
-      return low <= example.outcome && example.outcome <= high;
-    });
-    const excess = held.length / past.length - COVERAGE;
+    let held = 0;
+    for (const one of past) if (edge(one, reach[0]) <= one.outcome && one.outcome <= edge(one, reach[1])) held += 1;
+    const excess = held / past.length - COVERAGE;
     if (Math.abs(excess) < best.miss) best = { miss: Math.abs(excess), reach };
     if (excess > 0) wide = tail;
     else narrow = tail;

@@ -45,7 +45,9 @@ const SHORT_CUT_MS = 7 * MINUTE_MS;
 /** A log does not say how many seats a store has, so this takes the most cuts at once on a well-staffed day. */
 export function seatsSeen(log: EventLog): number {
   const mostByDay = [...log.values()].map((events) => {
-    const { cuts } = timelineOf(ticketsOf(events));
+    const all = timelineOf(ticketsOf(events)).cuts;
+    const whole = all.filter(({ finished }) => finished < Infinity);
+    const cuts = whole.length > all.length / 2 ? whole : all;
     const endOf = ({ started, finished }: (typeof cuts)[number]): number =>
       finished < Infinity ? finished : started + SHORT_CUT_MS;
     const atOnce = (atMs: number): number => cuts.filter((cut) => cut.started <= atMs && atMs < endOf(cut)).length;

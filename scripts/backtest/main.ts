@@ -64,7 +64,8 @@ if (scores.every(([, score]) => score.forecast === 0)) {
 }
 const total = sumOf(scores.map(([, score]) => score));
 
-const outlooks = await Promise.all([...sites.values()].map(scoreOutlook));
+const outlooks: Awaited<ReturnType<typeof scoreOutlook>>[] = [];
+for (const history of sites.values()) outlooks.push(await scoreOutlook(history));
 const outlook = Object.fromEntries(
   MINUTES_AHEAD.map((minutes): [number, OutlookFigures | null] => {
     const { foreseen, error, medianError, liveError, inRange } = sumOf(

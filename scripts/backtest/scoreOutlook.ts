@@ -1,5 +1,5 @@
 import { SLOTS_PER_DAY, type WaitHistory } from '../../server/modules/waits/rules/forecast.ts';
-import { fitOutlook, outlookAfter } from '../../server/modules/waits/rules/outlook.ts';
+import { fitOutlook, outlookAfter, type Lessons } from '../../server/modules/waits/rules/outlook.ts';
 
 /** Totals over the counts that were foreseen at one horizon. Errors are absolute. */
 export interface OutlookScore {
@@ -16,8 +16,9 @@ export async function scoreOutlook(history: WaitHistory): Promise<(horizon: numb
   const scores: OutlookScore[] = [];
   const scoreAt = (horizon: number): OutlookScore =>
     (scores[horizon] ??= { foreseen: 0, inRange: 0, error: 0, medianError: 0, liveError: 0 });
+  const lessons: Lessons = new Map();
   for (const [day, counts] of history) {
-    const model = await fitOutlook(history, day);
+    const model = await fitOutlook(history, day, lessons);
     counts.forEach((live, now) => {
       if (live === undefined) return;
       for (const { slot, waiting, low, high } of outlookAfter(model, counts.slice(0, now + 1))) {

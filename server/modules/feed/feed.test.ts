@@ -222,7 +222,6 @@ describeApi('the feed', (api) => {
     const { bytes } = await api.anonymous.get('/live', { 'accept-encoding': 'gzip' });
     expect(JSON.parse(gunzipSync(bytes).toString()).live.filter(({ minutes }: any) => minutes)).toHaveLength(600);
     expect(bytes.length).toBeLessThan(25_000);
-    console.log('LIVEBYTES', bytes.length);
   });
 
   it('reaches the same state whatever the order, repeats and batches, through either of two processes', async () => {

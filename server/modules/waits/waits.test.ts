@@ -91,7 +91,7 @@ describeApi('live counts', (api) => {
     expect((await enter(store, 2)).body.minutes).not.toBeNull();
     api.clock.advance(SECOND_MS);
     expect((await api.anonymous.get('/live')).body.live).toMatchObject([{ waiting: 2, minutes: null }]);
-    await api.admin.post('/operator/holidays', { date: '2027-01-16', name: 'Holiday' });
+    await api.admin.post('/operator/holidays', { holidays: [{ date: '2027-01-16', name: 'Holiday' }] });
     api.clock.set('2027-01-16T12:00:00+09:00');
     expect((await enter(store, 2)).body.minutes).toBeNull();
   });

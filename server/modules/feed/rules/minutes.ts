@@ -161,11 +161,12 @@ export async function learnPace(days: QueueDay[], seats: number, minutesPerCut: 
   const finished = days.flatMap(({ cuts }) => cuts.filter((cut) => cut.finished < Infinity));
   if (finished.length >= MIN_EXAMPLES) pace.cutMinutes = mean(finished.map((c) => c.finished - c.started)) / MINUTE_MS;
 
-  const examples: (Sighting & Example)[] = [];
+  const examples: (Example & { situation: Situation })[] = [];
   for (const day of days) {
     for (const { askedMs, minutes } of servedWaits(day)) {
       await shareTime();
-      examples.push({ ...sight(day, askedMs, pace, seats), outcome: minutes });
+      const { situation, inputs } = sight(day, askedMs, pace, seats);
+      examples.push({ situation, inputs, outcome: minutes });
     }
   }
   for (const situation of Object.keys(pace.weights) as Situation[]) {
@@ -173,10 +174,10 @@ export async function learnPace(days: QueueDay[], seats: number, minutesPerCut: 
     pace.weights[situation] = await fitLeastAbsolute(alike, pace.weights[situation], PULL);
   }
   pace.reach = await fitReach(
-    examples.map(({ inputs, situation, outcome }) => ({
-      ...estimateOf(dot(inputs, pace.weights[situation])),
-      outcome,
-    })),
+    examples.map(({ inputs, situation, outcome }) => {
+      const { value, spread } = estimateOf(dot(inputs, pace.weights[situation]));
+      return { value, spread, outcome };
+    }),
   );
   return pace;
 }

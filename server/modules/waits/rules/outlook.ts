@@ -1,6 +1,6 @@
 import mean from 'lodash/mean.js';
 import { shareTime } from '../../../pacing.ts';
-import { dot, fitLeastAbsolute, fitReach, rangeOf, type Estimate, type Reach } from '../../../statistics.ts';
+import { dot, fitLeastAbsolute, fitReach, rangeOf, type Example, type Reach } from '../../../statistics.ts';
 import {
   MIN_ERRORS,
   MIN_SAMPLES,
@@ -14,17 +14,25 @@ import {
 } from './forecast.ts';
 
 /** In half hours. */
-export const HORIZONS = [1, 2, 3, 4];
+const HORIZONS = [1, 2, 3, 4];
+const RECENT_DAYS = 14;
 /** For the inputs of `inputsAhead`, until history says otherwise. */
-const PRIOR = [0.4, 0, 0.1, 0, 0.5, 0.1, 0];
+const PRIOR = [0.4, 0, 0.1, 0, 0.5, 0.1, 0, 0, 0, 0];
 const PULL = 10;
 
 type Counts = (number | undefined)[];
 
+/** What earlier days say of a half hour. `recent` is its mean over the last days, whatever their weekday. */
+interface Usual {
+  median: number;
+  mean: number;
+  recent: number;
+}
+
 /** What was known of a day on its morning. */
 interface Morning {
   /** By half hour, running on into the next day. */
-  usual: ({ median: number; mean: number } | undefined)[];
+  usual: (Usual | undefined)[];
   /** The mean departure from usual. */
   yesterday: number;
 }
@@ -34,55 +42,101 @@ export interface OutlookModel extends Morning {
 }
 
 function usualOn(history: WaitHistory, day: number): Morning['usual'] {
-  return Array.from({ length: SLOTS_PER_DAY + HORIZONS.length }, (_, slot) => {
-    const samples = samplesBefore(history, day + Math.floor(slot / SLOTS_PER_DAY), slot % SLOTS_PER_DAY);
-    return samples.length < MIN_SAMPLES ? undefined : { median: roundedMedian(samples), mean: mean(samples) };
+  const lately = Array.from({ length: RECENT_DAYS }, (_, back) => history.get(day - 1 - back) ?? []);
+  return Array.from({ length: SLOTS_PER_DAY + HORIZONS.length }, (_, index) => {
+    const slot = index % SLOTS_PER_DAY;
+    const samples = samplesBefore(history, index === slot ? day : day + 1, slot);
+    if (samples.length < MIN_SAMPLES) return undefined;
+    const recent = lately.map((counts) => counts[slot]).filter((count) => count !== undefined);
+    return { median: roundedMedian(samples), mean: mean(samples), recent: mean(recent.length > 0 ? recent : samples) };
   });
 }
 
 function departures(usual: Morning['usual'], counts: Counts): number[] {
-  return counts.flatMap((count, slot) => (count === undefined || !usual[slot] ? [] : count - usual[slot].median));
+  const found: number[] = [];
+  counts.forEach((count, slot) => count !== undefined && usual[slot] && found.push(count - usual[slot].median));
+  return found;
 }
 
-/** The median at a horizon and what may correct it, from a day's counts that end with the present one. */
-function inputsAhead(
-  { usual, yesterday }: Morning,
-  counts: Counts,
-): (horizon: number) => { median: number; inputs: number[] } | undefined {
-  const slot = counts.length - 1;
+function morningOf(history: WaitHistory, day: number, usualBefore = usualOn(history, day - 1)): Morning {
+  return { usual: usualOn(history, day), yesterday: mean(departures(usualBefore, history.get(day - 1) ?? [])) || 0 };
+}
+
+/** What may correct the median of a later half hour, from a day's counts that end with the present one. */
+function inputsAhead({ usual, yesterday }: Morning, counts: Counts): (ahead: Usual) => number[] {
+  const [count, here] = [counts.at(-1)!, usual[counts.length - 1]];
   const today = departures(usual, counts);
   const [now, soFar] = [today.at(-1) ?? 0, mean(today) || 0];
-  return (horizon) => {
-    const ahead = usual[slot + horizon];
-    if (!ahead) return undefined;
-    const { median } = ahead;
-    const inputs = [now, today.at(-2) ?? now, soFar, yesterday, ahead.mean - median, counts[slot]! - median, 1];
-    return { median, inputs };
-  };
+  return ({ median, mean, recent }) => [
+    now,
+    today.at(-2) ?? now,
+    soFar,
+    yesterday,
+    mean - median,
+    count - median,
+    recent - median,
+    here ? count - here.mean : 0,
+    here ? count - here.recent : 0,
+    1,
+  ];
 }
 
-function corrected({ median, inputs }: { median: number; inputs: number[] }, weights: number[]): Estimate {
-  const value = Math.max(0, median + dot(inputs, weights));
-  return { value, spread: spreadAt(value) };
+/** A past count as it could have been foreseen. Its outcome is its departure from the median. */
+interface Lesson extends Example {
+  median: number;
+  /** The day of the count, which may be the one after the day that it was foreseen on. */
+  day: number;
 }
 
-/** Learns from the 56 days before today how the day so far bears on each horizon. Other requests get their turn. */
-export async function fitOutlook(history: WaitHistory, today: number): Promise<OutlookModel> {
-  const examples = HORIZONS.map((): { median: number; inputs: number[]; outcome: number }[] => []);
-  let yesterday = 0;
-  for (let day = today - WINDOW_DAYS; day < today; day++) {
-    await shareTime();
-    const morning = { usual: usualOn(history, day), yesterday };
-    const [counts = [], next = []] = [history.get(day), day + 1 < today ? history.get(day + 1) : undefined];
-    counts.forEach((count, slot) => {
-      if (count === undefined) return;
-      const at = inputsAhead(morning, counts.slice(0, slot + 1));
-      HORIZONS.forEach((horizon, index) => {
-        const [ahead, actual] = [at(horizon), counts[slot + horizon] ?? next[slot + horizon - SLOTS_PER_DAY]];
-        if (ahead && actual !== undefined) examples[index]!.push({ ...ahead, outcome: actual - ahead.median });
+/** Each day's morning, and its lessons by horizon. */
+export type Lessons = Map<number, { morning: Morning; byHorizon: Lesson[][] }>;
+
+function lessonsOn(history: WaitHistory, day: number, morning: Morning): Lesson[][] {
+  const byHorizon = HORIZONS.map((): Lesson[] => []);
+  const counts = history.get(day) ?? [];
+  counts.forEach((count, slot) => {
+    if (count === undefined) return;
+    const inputsFor = inputsAhead(morning, counts.slice(0, slot + 1));
+    HORIZONS.forEach((horizon, index) => {
+      const dayAhead = day + Math.floor((slot + horizon) / SLOTS_PER_DAY);
+      const [ahead, actual] = [
+        morning.usual[slot + horizon],
+        history.get(dayAhead)?.[(slot + horizon) % SLOTS_PER_DAY],
+      ];
+      if (!ahead || actual === undefined) return;
+      byHorizon[index]!.push({
+        inputs: inputsFor(ahead),
+        outcome: actual - ahead.median,
+        median: ahead.median,
+        day: dayAhead,
       });
     });
-    yesterday = mean(departures(morning.usual, counts)) || 0;
+  });
+  return byHorizon;
+}
+
+const corrected = (median: number, inputs: number[], weights: number[]): number =>
+  Math.max(0, median + dot(inputs, weights));
+
+/**
+ * Learns from the 56 days before today how the day so far bears on each horizon. Other requests get their turn as it
+ * works. Fits to the same history may share `lessons`.
+ */
+export async function fitOutlook(
+  history: WaitHistory,
+  today: number,
+  lessons: Lessons = new Map(),
+): Promise<OutlookModel> {
+  const examples = HORIZONS.map((): Lesson[] => []);
+  for (let day = today - WINDOW_DAYS; day < today; day++) {
+    if (!lessons.has(day)) {
+      await shareTime();
+      const morning = morningOf(history, day, lessons.get(day - 1)?.morning.usual);
+      lessons.set(day, { morning, byHorizon: lessonsOn(history, day, morning) });
+    }
+    lessons
+      .get(day)!
+      .byHorizon.forEach((taught, index) => examples[index]!.push(...taught.filter((one) => one.day < today)));
   }
 
   const fits: OutlookModel['fits'] = [];
@@ -90,20 +144,25 @@ export async function fitOutlook(history: WaitHistory, today: number): Promise<O
     if (past.length < MIN_ERRORS) continue;
     const weights = await fitLeastAbsolute(past, PRIOR, PULL);
     const reach = await fitReach(
-      past.map((one) => ({ ...corrected(one, weights), outcome: one.median + one.outcome })),
+      past.map(({ median, inputs, outcome }) => {
+        const value = corrected(median, inputs, weights);
+        return { value, spread: spreadAt(value), outcome: median + outcome };
+      }),
     );
     fits.push({ horizon: HORIZONS[index]!, weights, reach });
   }
-  return { usual: usualOn(history, today), yesterday, fits };
+  return { ...morningOf(history, today, lessons.get(today - 1)?.morning.usual), fits };
 }
 
 /** The half hours after the last of today's counts. A slot of 48 or more is tomorrow's. */
 export function outlookAfter(model: OutlookModel, counts: Counts): SlotForecast[] {
-  const at = inputsAhead(model, counts);
+  const inputsFor = inputsAhead(model, counts);
   return model.fits.flatMap(({ horizon, weights, reach }) => {
-    const ahead = at(horizon);
+    const slot = counts.length - 1 + horizon;
+    const ahead = model.usual[slot];
     if (!ahead) return [];
-    const { expected, low, high } = rangeOf(corrected(ahead, weights), reach);
-    return { slot: counts.length - 1 + horizon, waiting: expected, low, high };
+    const value = corrected(ahead.median, inputsFor(ahead), weights);
+    const { expected, low, high } = rangeOf({ value, spread: spreadAt(value) }, reach);
+    return { slot, waiting: expected, low, high };
   });
 }
