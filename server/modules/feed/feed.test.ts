@@ -12,7 +12,7 @@ import { seeded } from '../../demo/sample/chance.ts';
 import { describeApi } from '../../testing/describeApi.ts';
 import { feedEvent, machineFor, newFeedKey } from '../../testing/feed.ts';
 import { START_TIME, storeInput } from '../../testing/fixtures.ts';
-import { MAX_TICKETS_A_DAY } from './intake.service.ts';
+import { MAX_TICKETS_A_DAY } from './rules/update.ts';
 import { FeedService } from './service.ts';
 import { FeedUpkeep } from './upkeep.service.ts';
 
@@ -114,6 +114,8 @@ describeApi('the feed', (api) => {
     api.clock.advance(1);
     expect((await api.anonymous.get('/live')).body.live).toMatchObject([{ updatedAt: START_TIME, minutes: null }]);
     await send([], [store.code.toLowerCase()]);
+    api.clock.advance(SECOND_MS);
+    await send([], [store.code]);
     const updatedAt = new Date(api.clock.now()).toISOString();
     expect(await deskAt(store)).toMatchObject({ updatedAt, minutes: {}, feed: { lastHeardAt: updatedAt } });
     api.clock.set('2027-01-15T20:00:00+09:00');
@@ -195,6 +197,7 @@ describeApi('the feed', (api) => {
     await send([...events('issued', [1, 2, 3], 5), ...events('started', [1], 4)]);
     expect((await liveAt(store)).minutes.expected).toBeLessThan(45);
     await api.context.use(FeedUpkeep).run();
+    api.clock.advance(MINUTE_MS);
     await send([], [store.code]);
     expect((await liveAt(store)).minutes.expected).toBeGreaterThan(70);
 

@@ -1,6 +1,7 @@
 import { and, eq, lt, sql } from 'drizzle-orm';
 import { DAY_MS } from '#domain/time';
 import { queryRows, type Database } from '../../db/database.ts';
+import { asJson } from '../../db/json.ts';
 import { feedDays, feedStores } from '../../db/schema/feed.ts';
 import { dayNumberOf } from '../waits/rules/forecast.ts';
 import { dateOfDay } from '../waits/rules/slots.ts';
@@ -11,20 +12,24 @@ type Packed = (typeof feedDays.$inferSelect)['tickets'];
 
 function unpack(day: number, packed: Packed): Tickets {
   const at = (time?: number | null): number | undefined => (time == null ? undefined : day * DAY_MS + time);
-  return new Map(
-    packed.map(([number, issued, started, finished, cancelled]) => [
+  const tickets: Tickets = new Map();
+  for (const row of packed) {
+    const number = row[0];
+    tickets.set(number, {
       number,
-      { number, issued: at(issued), started: at(started), finished: at(finished), cancelled: at(cancelled) },
-    ]),
-  );
+      issued: at(row[1]),
+      started: at(row[2]),
+      finished: at(row[3]),
+      cancelled: at(row[4]),
+    });
+  }
+  return tickets;
 }
 
 function pack(day: number, tickets: Tickets): Packed {
   const at = (time?: number): number | null => (time === undefined ? null : time - day * DAY_MS);
   return [...tickets.values()].map((t) => [t.number, at(t.issued), at(t.started), at(t.finished), at(t.cancelled)]);
 }
-
-const json = (rows: object[]) => sql`${JSON.stringify(rows)}::text::json`;
 
 export interface FeedState {
   storeId: string;
@@ -51,7 +56,7 @@ export async function saveStates(tx: Database, states: NewState[]): Promise<void
   await tx.execute(sql`
     update feed_stores set is_connected = "isConnected", heard_at = to_timestamp("heardMs" / 1000.0),
       upkeep_at = least(upkeep_at, to_timestamp("upkeepMs" / 1000.0))
-    from json_to_recordset(${json(states)}) as given ("storeId" uuid, "isConnected" boolean, "heardMs" int8, "upkeepMs" int8)
+    from json_to_recordset(${asJson(states)}) as given ("storeId" uuid, "isConnected" boolean, "heardMs" int8, "upkeepMs" int8)
     where store_id = "storeId" and store_id = any(${sql.param(states.map(({ storeId }) => storeId))}::uuid[])`);
 }
 
@@ -70,7 +75,7 @@ export async function readDays(
     db,
     sql`select "storeId" || ' ' || given.day as key,
         (select tickets::text from feed_days where store_id = "storeId" and day = date '1970-01-01' + given.day) as tickets
-      from json_to_recordset(${json(days)}) as given ("storeId" uuid, day int)`,
+      from json_to_recordset(${asJson(days)}) as given ("storeId" uuid, day int)`,
   );
   const found = new Map(rows.map(({ key, tickets }) => [key, tickets]));
   return (storeId, day) => unpack(day, JSON.parse(found.get(`${storeId} ${day}`) ?? '[]'));
@@ -81,7 +86,7 @@ export async function saveDays(tx: Database, days: StoredDay[]): Promise<void> {
   await tx.execute(sql`
     insert into feed_days (store_id, day, tickets)
     select "storeId", date '1970-01-01' + day, tickets
-    from json_to_recordset(${json(packed)}) as given ("storeId" uuid, day int, tickets json)
+    from json_to_recordset(${asJson(packed)}) as given ("storeId" uuid, day int, tickets json)
     on conflict (store_id, day) do update set tickets = excluded.tickets`);
 }
 

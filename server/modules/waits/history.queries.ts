@@ -1,8 +1,9 @@
-import { sql } from 'drizzle-orm';
+import { sql, type SQL } from 'drizzle-orm';
 import { prepareRows, queryRows, type Database } from '../../db/database.ts';
+import { asJson } from '../../db/json.ts';
 import type { WaitHistory } from './rules/forecast.ts';
 
-const dateOf = (day: unknown) => sql`date '1970-01-01' + ${day}::int`;
+const dateOf = (day: unknown): SQL => sql`date '1970-01-01' + ${day}::int`;
 
 /** A store's samples from one day up to, and without, another. */
 export function historyReader(db: Database): (storeId: string, from: number, until: number) => Promise<WaitHistory> {
@@ -41,7 +42,7 @@ export function weeksOfSamples(db: Database, weeks: { storeId: string; from: num
   return queryRows(
     db,
     sql`select "storeId", (select max(waiting) from standing_samples where ${inWeek}) as peak, counted.*
-      from json_to_recordset(${JSON.stringify(weeks)}::text::json) as given ("storeId" uuid, "from" int),
+      from json_to_recordset(${asJson(weeks)}) as given ("storeId" uuid, "from" int),
       lateral (
         select json_agg((day - (${dateOf(sql`"from"`)})) * 48 + slot) as slots,
           json_agg(case when renewals = 0 and not is_fed then 1 << extract(minute from at)::int % 30 else renewals end)

@@ -1,4 +1,5 @@
-import { eq, sql } from 'drizzle-orm';
+import { eq, sql, type SQL } from 'drizzle-orm';
+import { asJson } from '../../db/json.ts';
 import { prepareRows, queryRows, type Database } from '../../db/database.ts';
 import { feedStores } from '../../db/schema/feed.ts';
 
@@ -25,7 +26,6 @@ export interface Sample {
 const COUNT = sql`json_build_object('storeId', store_id, 'waiting', waiting, 'cutting', cutting, 'minutes', minutes,
   'history', history_revision, 'atMs', (extract(epoch from updated_at) * 1000)::int8)`;
 const AT = sql`to_timestamp("atMs" / 1000.0)`;
-const json = (rows: object[]) => sql`${JSON.stringify(rows)}::text::json`;
 
 /** As JSON text, which is read several times faster than a row for each store, and need not be parsed if unchanged. */
 export function everyCount(db: Database): () => Promise<string> {
@@ -34,18 +34,30 @@ export function everyCount(db: Database): () => Promise<string> {
   return async () => (await load())[0]!.counts;
 }
 
-export async function countsOf(db: Database, storeIds: string[], { lock = false } = {}): Promise<Count[]> {
-  const query = sql`select ${COUNT} as count from live_waits where store_id = any(${sql.param(storeIds)}::uuid[])`;
-  return (await queryRows<{ count: Count }>(db, lock ? query.append(sql` for update`) : query)).map((row) => row.count);
+export async function lockCounts(tx: Database, storeIds: string[]): Promise<Count[]> {
+  const query = sql`select ${COUNT} as count from live_waits where store_id = any(${sql.param(storeIds)}::uuid[]) for update`;
+  return (await queryRows<{ count: Count }>(tx, query)).map((row) => row.count);
 }
 
-/** When each connected store, or the one given, was last heard. */
-export async function lastHeard(db: Database, storeId?: string): Promise<Map<string, Date | null>> {
-  const rows = await db
-    .select({ storeId: feedStores.storeId, heardAt: feedStores.heardAt })
-    .from(feedStores)
-    .where(sql`${feedStores.isConnected} and ${storeId ? eq(feedStores.storeId, storeId) : sql`true`}`);
+/** When each connected store was last heard. */
+export async function lastHeard(db: Database): Promise<Map<string, Date | null>> {
+  const { storeId, heardAt, isConnected } = feedStores;
+  const rows = await db.select({ storeId, heardAt }).from(feedStores).where(eq(isConnected, true));
   return new Map(rows.map((row) => [row.storeId, row.heardAt]));
+}
+
+export interface DeskState {
+  count: Count | null;
+  /** Null unless the store is connected. */
+  heardMs: number | null;
+}
+
+const heardMsOf = (storeId: unknown): SQL =>
+  sql`(select (extract(epoch from heard_at) * 1000)::float8 from feed_stores where store_id = ${storeId} and is_connected) as "heardMs"`;
+
+export async function deskState(db: Database, storeId: string): Promise<DeskState> {
+  const query = sql`select (select ${COUNT} from live_waits where store_id = ${storeId}) as count, ${heardMsOf(storeId)}`;
+  return (await queryRows<DeskState>(db, query))[0]!;
 }
 
 export interface DeskEntry extends Omit<Sample, 'isFed'> {
@@ -57,11 +69,11 @@ export interface DeskEntry extends Omit<Sample, 'isFed'> {
 }
 
 /** One statement, since every desk in the chain calls it all day. An overtaken or repeated entry gives no row. */
-export function deskWriter(db: Database): (entry: DeskEntry) => Promise<Count | undefined> {
-  const value = (name: keyof DeskEntry, type: string) => sql`${sql.placeholder(name)}::${sql.raw(type)}`;
+export function deskWriter(db: Database): (entry: DeskEntry) => Promise<DeskState | undefined> {
+  const value = (name: keyof DeskEntry, type: string): SQL => sql`${sql.placeholder(name)}::${sql.raw(type)}`;
   const [storeId, desk] = [value('storeId', 'uuid'), value('desk', 'uuid')];
   const at = sql`to_timestamp(${value('atMs', 'int8')} / 1000.0)`;
-  const write = prepareRows<{ count: Count }>(
+  const write = prepareRows<DeskState>(
     db,
     'record_count',
     sql`
@@ -91,21 +103,21 @@ export function deskWriter(db: Database): (entry: DeskEntry) => Promise<Count | 
         on conflict (store_id, day, slot) do update
         set waiting = excluded.waiting, at = excluded.at, is_fed = false, renewals = kept.renewals | excluded.renewals
       )
-      select ${COUNT} as count from live`,
+      select ${COUNT} as count, ${heardMsOf(storeId)} from live`,
   );
-  return async (entry) => (await write({ ...entry }))[0]?.count;
+  return async (entry) => (await write({ ...entry }))[0];
 }
 
 export async function saveCounts(tx: Database, counts: Count[]): Promise<void> {
   await tx.execute(sql`
     insert into live_waits (store_id, waiting, updated_at, cutting, minutes, history_revision)
-    select "storeId", waiting, ${AT}, cutting, minutes, history from json_to_recordset(${json(counts)})
+    select "storeId", waiting, ${AT}, cutting, minutes, history from json_to_recordset(${asJson(counts)})
       as given ("storeId" uuid, waiting int, "atMs" int8, cutting int, minutes int[], history int)
     on conflict (store_id) do update set waiting = excluded.waiting, updated_at = excluded.updated_at,
       cutting = excluded.cutting, minutes = excluded.minutes, history_revision = excluded.history_revision`);
 }
 
-const givenSamples = (samples: object[]) => sql`json_to_recordset(${json(samples)})
+const givenSamples = (samples: object[]): SQL => sql`json_to_recordset(${asJson(samples)})
   as given ("storeId" uuid, day int, slot int, waiting int, "atMs" int8, "isFed" boolean, renewals int)`;
 
 /** A later typed count stands. At most one sample may be given for a half hour. */

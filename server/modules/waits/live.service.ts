@@ -40,7 +40,7 @@ export class LiveService {
         return count ? { storeId: store.id, ...this.shown(known, store, count) } : [];
       }),
     });
-    return { key: '', version: `${known.revision} ${this.board.listVersion()} ${second}`, build };
+    return { key: '', version: this.board.listVersion(`${known.revision} ${second}`), build };
   }
 
   async at(storeId: string): Promise<Versioned<LiveCount>> {
@@ -52,7 +52,7 @@ export class LiveService {
 
   async desk(storeId: string): Promise<DeskView> {
     const { known, store } = await this.anyStore(storeId);
-    return this.deskView(known, store);
+    return this.deskView(known, store, await queries.deskState(this.context.db, store.id));
   }
 
   /** Stores a typed count, which also becomes the sample of its half hour. */
@@ -60,20 +60,20 @@ export class LiveService {
     const { known, store } = await this.anyStore(storeId);
     const atMs = this.context.clock.now();
     const { day, slot, minute } = storeTimeAt(store, atMs);
-    const count = await this.writeDeskEntry({
+    const written = await this.writeDeskEntry({
       ...{ storeId: store.id, waiting, atMs, day, slot, renewals: 1 << minute },
       cutting: cutting ?? null,
       keepCuttingFrom: cutting === undefined ? new Date(midnightOf(store, day)) : null,
       desk: entry?.desk ?? null,
       sequence: entry?.sequence ?? null,
     });
-    if (count) this.board.show([count]);
-    return this.deskView(known, store, count);
+    if (written?.count) this.board.show([written.count]);
+    return this.deskView(known, store, written ?? (await queries.deskState(this.context.db, store.id)));
   }
 
   /** The standing counts, held against desks until the transaction ends. */
   async lock(tx: Database, storeIds: string[]): Promise<Map<string, Count>> {
-    return new Map((await queries.countsOf(tx, storeIds, { lock: true })).map((count) => [count.storeId, count]));
+    return new Map((await queries.lockCounts(tx, storeIds)).map((count) => [count.storeId, count]));
   }
 
   /** For counts that were not typed. Once they are committed, show them on the board. */
@@ -97,10 +97,11 @@ export class LiveService {
     const nowMs = this.context.clock.now();
     const minute = Math.floor(nowMs / MINUTE_MS);
     if (this.open?.known !== known || this.open.minute !== minute) this.open = { known, minute, byStore: new Map() };
-    const isOpen =
-      this.open.byStore.get(store.id) ?? isOpenAt(store.openHours, wallClockIn(store.timeZone, nowMs), known.holidays);
-    this.open.byStore.set(store.id, isOpen);
-    return isOpen;
+    const { byStore } = this.open;
+    if (!byStore.has(store.id)) {
+      byStore.set(store.id, isOpenAt(store.openHours, wallClockIn(store.timeZone, nowMs), known.holidays));
+    }
+    return byStore.get(store.id)!;
   }
 
   private shown(known: KnownStores, store: StoreRow, count: Count): Omit<LiveList['live'][number], 'storeId'> {
@@ -113,12 +114,11 @@ export class LiveService {
     return { waiting, updatedAt: new Date(atMs).toISOString(), cutting, minutes: isCurrent ? minutes : null };
   }
 
-  private async deskView(known: KnownStores, store: StoreRow, written?: Count): Promise<DeskView> {
-    const { db } = this.context;
-    const count = written ?? (await queries.countsOf(db, [store.id]))[0];
-    const heardAt = (await queries.lastHeard(db, store.id)).get(store.id);
-    const feed = heardAt ? { lastHeardAt: heardAt.toISOString(), isOverridden: count?.minutes === null } : null;
-    return { ...this.view(known, store, count), feed };
+  private deskView(known: KnownStores, store: StoreRow, { count, heardMs }: queries.DeskState): DeskView {
+    const feed = heardMs
+      ? { lastHeardAt: new Date(heardMs).toISOString(), isOverridden: count?.minutes === null }
+      : null;
+    return { ...this.view(known, store, count ?? undefined), feed };
   }
 
   private async anyStore(id: string): Promise<{ known: KnownStores; store: StoreRow }> {

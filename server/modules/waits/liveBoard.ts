@@ -23,7 +23,7 @@ export class LiveBoard {
   private current: Loaded = { byStore: new Map(), serial: 0 };
   private serial = 0;
   private lastWrite = 0;
-  private listed = { serial: 0, allowance: LISTED_IN_A_BURST, atMs: 0 };
+  private listed = { basis: '', write: 0, allowance: LISTED_IN_A_BURST, atMs: 0 };
 
   constructor(clock: Clock, load: () => Promise<string>) {
     this.stored = new Fresh(clock, FRESHNESS_MS, async () => {
@@ -53,17 +53,21 @@ export class LiveBoard {
   }
 
   /**
-   * Changes when the whole list must be rebuilt. Doing that for each of thousands of writes a second would take all of
-   * a process, so past the allowance a write waits for the next load, like one from another process.
+   * Changes when the whole list must be rebuilt: with the counts, or with `others`, which is all else that it shows.
+   * Rebuilding for each of thousands of writes a second would take all of a process, so past the allowance a write
+   * waits for the next load, like one from another process.
    */
-  listVersion(): string {
-    const { listed, current } = this;
-    if (listed.serial !== this.lastWrite) {
+  listVersion(others: string): string {
+    const { listed, current, lastWrite } = this;
+    const basis = `${others} ${current.serial}`;
+    if (basis !== listed.basis || lastWrite !== listed.write) {
       const atMs = performance.now();
       const earned = ((atMs - listed.atMs) / SECOND_MS) * LISTED_PER_SECOND;
       const allowance = Math.min(LISTED_IN_A_BURST, listed.allowance + earned) - current.byStore.size;
-      if (allowance >= 0) this.listed = { serial: this.lastWrite, allowance, atMs };
+      if (allowance >= 0 || basis !== listed.basis) {
+        this.listed = { basis, write: lastWrite, allowance: Math.max(0, allowance), atMs };
+      }
     }
-    return `${current.serial} ${this.listed.serial}`;
+    return `${basis} ${this.listed.write}`;
   }
 }

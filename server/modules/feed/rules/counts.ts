@@ -9,10 +9,13 @@ import { readQueue, type Pace } from './minutes.ts';
 import type { QueueDay } from './pace.ts';
 import { eventTimes, timelineOf, waitingAt, type Tickets } from './queue.ts';
 
-export const queueDayOf = (store: { timeZone: string }, day: number, tickets: Tickets): QueueDay => ({
-  ...timelineOf(tickets),
-  midnightMs: midnightOf(store, day),
-});
+export function queueDayOf(store: { timeZone: string }, day: number, tickets: Tickets): QueueDay {
+  const { stays, cuts } = timelineOf(tickets);
+  return { stays, cuts, midnightMs: midnightOf(store, day) };
+}
+
+/** With no event, the minutes move on once a minute, however often a sign of life comes. */
+export const minuteStartOf = (atMs: number): number => atMs - (atMs % MINUTE_MS);
 
 /** One store's day, and what a batch did to it. */
 export interface FedDay {
@@ -28,7 +31,7 @@ export interface Heard {
   atMs: number;
   pace: Pace;
   /** It includes the day of `atMs`. */
-  days: FedDay[];
+  days: (FedDay & { queue: QueueDay })[];
   standing?: Count;
 }
 
@@ -46,13 +49,12 @@ export function countOf(heard: Heard, nowMs: number): Omit<Count, 'history'> {
   if (standing && stillStands(heard, today, nowMs)) return { ...standing, atMs: Math.max(standing.atMs, atMs) };
 
   // An event from a clock that runs ahead counts at once.
-  const asOfMs = Math.max(atMs, ...eventTimes(today.tickets, atMs).filter((time) => time <= nowMs + CLOCK_SLACK_MS));
-  const { waiting, cutting, minutes } = readQueue(
-    queueDayOf(store, day, today.tickets),
-    asOfMs,
-    heard.pace,
-    store.seats,
+  const fromMs = minuteStartOf(atMs);
+  const asOfMs = Math.max(
+    fromMs,
+    ...eventTimes(today.tickets, fromMs).filter((time) => time <= nowMs + CLOCK_SLACK_MS),
   );
+  const { waiting, cutting, minutes } = readQueue(today.queue, asOfMs, heard.pace, store.seats);
   return { storeId: store.id, waiting, atMs, cutting, minutes: [minutes.expected, minutes.low, minutes.high] };
 }
 
@@ -67,7 +69,7 @@ export function samplesOf(
 ): { samples: Sample[]; corrections: Correction[] } {
   const [samples, corrections]: [Sample[], Correction[]] = [[], []];
   const now = storeTimeAt(store, nowMs);
-  for (const { day, tickets, changed } of days) {
+  for (const { day, tickets, queue, changed } of days) {
     if (!changed) continue;
     const lastIn: number[] = [];
     for (const time of eventTimes(tickets, changed[0] - SLOT_MINUTES * MINUTE_MS)) {
@@ -76,11 +78,10 @@ export function samplesOf(
     }
     const first = storeTimeAt(store, changed[0]);
     if (first.day > day) continue;
-    const timeline = timelineOf(tickets);
     const lastSlot = Math.max(lastIn.length - 1, day < now.day ? SLOTS_PER_DAY - 1 : now.slot);
     for (let slot = first.day < day ? 0 : first.slot, asOfMs = changed[0]; slot <= lastSlot; slot++) {
       asOfMs = lastIn[slot] ?? asOfMs;
-      const sample = { storeId: store.id, day, slot, waiting: waitingAt(timeline, asOfMs).length };
+      const sample = { storeId: store.id, day, slot, waiting: waitingAt(queue, asOfMs).length };
       if (slot in lastIn) samples.push({ ...sample, atMs: Math.min(asOfMs, nowMs), isFed: true, renewals: 0 });
       else corrections.push(sample);
     }

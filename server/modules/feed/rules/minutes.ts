@@ -1,5 +1,6 @@
 import mean from 'lodash/mean.js';
 import type { Minutes } from '#domain/api/waits';
+import { LIMITS } from '#domain/limits';
 import { MINUTE_MS } from '#domain/time';
 import { shareTime } from '../../../pacing.ts';
 import { dot, fitLeastAbsolute, fitReach, quantile, rangeOf, type Example, type Reach } from '../../../statistics.ts';
@@ -98,9 +99,9 @@ function sight(day: QueueDay, nowMs: number, pace: Pace, seats: number): Sightin
   const now = minuteOf(day, nowMs);
   const line = waitingAt(day, nowMs);
   const isHeldUp = line.length > 0 && nowMs - line[0]!.issued > MINUTE_MS;
-  const { busy, cycle, seesFinishes, sinceStart, ...seen } = chairsAt(day, nowMs, pace, seats);
+  const { crew: crewSeen, busy, cycle, seesFinishes, sinceStart } = chairsAt(day, nowMs, pace, seats);
   // Before anyone has been served, a usual day's crew is the best guess.
-  const crew = seen.crew || Math.min(seats, Math.max(1, Math.round(pace.rate * cycle)));
+  const crew = crewSeen || Math.min(seats, Math.max(1, Math.round(pace.rate * cycle)));
 
   // A stylist who is not cutting while people wait is away, and back in half a cut on average.
   const freeIn = [...busy, ...Array<number>(crew - busy.length).fill(isHeldUp ? cycle / 2 : 0)].sort((a, b) => a - b);
@@ -118,7 +119,7 @@ function sight(day: QueueDay, nowMs: number, pace: Pace, seats: number): Sightin
   return {
     waiting: line.length,
     // With nobody waiting, an idle stylist cannot be told from one who is away.
-    cutting: (isHeldUp ? busy.length : seen.crew) || null,
+    cutting: (isHeldUp ? busy.length : crewSeen) || null,
     situation: isHeldUp ? 'line' : line.length < crew - busy.length ? 'freeChair' : 'noLine',
     inputs: [
       minutesFor(pace.rhythm, now, byChairs),
@@ -158,8 +159,10 @@ export async function learnPace(days: QueueDay[], seats: number, minutesPerCut: 
     const cutMinutes = Math.max(1, seats / quantile(rates, 0.9) - CHANGEOVER_MINUTES);
     Object.assign(pace, { rhythm, rate: quantile(rates, 0.5), cutMinutes });
   }
-  const finished = days.flatMap(({ cuts }) => cuts.filter((cut) => cut.finished < Infinity));
-  if (finished.length >= MIN_EXAMPLES) pace.cutMinutes = mean(finished.map((c) => c.finished - c.started)) / MINUTE_MS;
+  const lengths = days.flatMap(({ cuts }) => cuts.map(({ started, finished }) => (finished - started) / MINUTE_MS));
+  // A finish that was forgotten until closing says nothing of how long a cut takes.
+  const believable = lengths.filter((minutes) => minutes <= LIMITS.minutesPerCut.max);
+  if (believable.length >= MIN_EXAMPLES) pace.cutMinutes = mean(believable);
 
   const examples: (Example & { situation: Situation })[] = [];
   for (const day of days) {

@@ -24,8 +24,12 @@ export function applyEvent(tickets: Tickets, { number, type, atMs }: TicketEvent
 
 export function eventTimes(tickets: Tickets, fromMs: number): number[] {
   const times: number[] = [];
-  for (const { issued = NaN, started = NaN, finished = NaN, cancelled = NaN } of tickets.values()) {
-    for (const time of [issued, started, finished, cancelled]) if (time >= fromMs) times.push(time);
+  const keep = (time = NaN): unknown => time >= fromMs && times.push(time);
+  for (const { issued, started, finished, cancelled } of tickets.values()) {
+    keep(issued);
+    keep(started);
+    keep(finished);
+    keep(cancelled);
   }
   return times;
 }
