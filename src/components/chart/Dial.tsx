@@ -59,7 +59,7 @@ export function Dial(props: AmountProps): ReactElement {
     wasScroll: (start, end) => isSwipeOff(onDial(start, corner), onDial(end, corner)),
   });
 
-  const nudge = (by: number) => ({ repeats: true, style: styles.nudge, onPress: () => onSettle(toAmount(value + by)) });
+  const nudge = (by: number) => () => onSettle(toAmount(value + by));
   const label = words.t('charts.measure.dial');
   const spokenValue = spokenAmount(words, 'dial', value);
   return (
@@ -82,11 +82,11 @@ export function Dial(props: AmountProps): ReactElement {
         <ScaleEnds measure="dial" />
       </View>
       <View style={styles.reading}>
-        <IconButton icon="minus" label={words.t('charts.less')} {...nudge(-NUDGE)} />
+        <IconButton icon="minus" label={words.t('charts.less')} repeats style={styles.nudge} onPress={nudge(-NUDGE)} />
         <Text variant="title" center aria-hidden style={styles.word}>
           {amountWords(words, 'dial', value)}
         </Text>
-        <IconButton icon="plus" label={words.t('charts.more')} {...nudge(NUDGE)} />
+        <IconButton icon="plus" label={words.t('charts.more')} repeats style={styles.nudge} onPress={nudge(NUDGE)} />
       </View>
     </View>
   );

@@ -4,7 +4,7 @@ import { fileURLToPath } from 'node:url';
 import { screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import sharp from 'sharp';
-import { launchApp, press, quitApp, restartApp, startPhone } from '../../../test/app';
+import { launchApp, meanwhile, press, quitApp, restartApp, startPhone } from '../../../test/app';
 import { editChart, seedCharts, storedCharts } from '../../../test/app/charts';
 import { sharedData, skipSharedData } from '../../../test/demo';
 import { appFolder } from '../../../test/device/appFolder';
@@ -36,36 +36,38 @@ describe.each(['ios', 'android'] as const)('on %s', (platform) => {
     for (const orientation of EXIF_ORIENTATIONS) {
       await pickFromLibrary(readFileSync(sharedData('photos', `Portrait_${orientation}.jpg`)));
       const stored = readFileSync(await shownFile());
-      const { width, height, exif } = await sharp(stored).metadata();
+      const { width, height, exif } = await meanwhile(sharp(stored).metadata());
       expect({ orientation, width, height, exif }).toEqual({ orientation, width: 1067, height: 1600, exif: undefined });
-      expect(await pictureDifference(stored, sharedData('photos', 'Portrait_1.jpg'))).toBeLessThan(SAME_PICTURE);
+      expect(await meanwhile(pictureDifference(stored, sharedData('photos', 'Portrait_1.jpg')))).toBeLessThan(
+        SAME_PICTURE,
+      );
     }
     await waitFor(() => expect(files()).toHaveLength(1));
   });
 
   test('a small photo loses its location too, and its temporary file goes', async () => {
-    const located = sharp(await cornersPicture()).withExif({
+    const located = sharp(await meanwhile(cornersPicture())).withExif({
       IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '35/1 39/1 0/1' },
     });
-    await pickFromLibrary(await located.toBuffer());
-    const { width, exif } = await sharp(await shownFile()).metadata();
+    await pickFromLibrary(await meanwhile(located.toBuffer()));
+    const { width, exif } = await meanwhile(sharp(await shownFile()).metadata());
     expect({ width, exif }).toEqual({ width: 600, exif: undefined });
     expect(readdirSync(appFolder.temporary)).toEqual([]);
   });
 
   test.each(['front', 'back'])('the %s camera saves what the stylist would see', async (facing) => {
-    const scene = (camera.scene = await cornersPicture());
+    const scene = (camera.scene = await meanwhile(cornersPicture()));
     await press('Camera');
     if (facing === 'back') await press('Switch camera');
     await press('Take photo');
-    expect(await pictureDifference(await shownFile(), scene)).toBeLessThan(SAME_PICTURE);
+    expect(await meanwhile(pictureDifference(await shownFile(), scene))).toBeLessThan(SAME_PICTURE);
   });
 });
 
 test('a photo survives an emptied temporary folder and a moved app folder', async () => {
   await launchApp();
   await press('New');
-  await pickFromLibrary(await cornersPicture());
+  await pickFromLibrary(await meanwhile(cornersPicture()));
   const before = await shownFile();
   await press('Save');
   await screen.findByText('My charts');
@@ -76,7 +78,9 @@ test('a photo survives an emptied temporary folder and a moved app folder', asyn
   await launchApp();
   await editChart('Untitled chart');
   expect(existsSync(before)).toBe(false);
-  expect(await pictureDifference(await shownFile(), await cornersPicture())).toBeLessThan(SAME_PICTURE);
+  expect(await meanwhile(pictureDifference(await shownFile(), await meanwhile(cornersPicture())))).toBeLessThan(
+    SAME_PICTURE,
+  );
 });
 
 describe('a saved photo', () => {
@@ -99,7 +103,7 @@ describe('a saved photo', () => {
   );
 
   test('stays when its replacement is discarded', async () => {
-    await pickFromLibrary(await cornersPicture());
+    await pickFromLibrary(await meanwhile(cornersPicture()));
     expect(files()).toHaveLength(2);
     await system.pressBack();
     await press('Discard');
@@ -107,7 +111,7 @@ describe('a saved photo', () => {
   });
 
   test('goes only once the save that replaces it is stored', async () => {
-    await pickFromLibrary(await cornersPicture());
+    await pickFromLibrary(await meanwhile(cornersPicture()));
     storage.writes = 'fails';
     await press('Save');
     await screen.findByText(/could not be saved/);
@@ -168,7 +172,7 @@ describe('at start', () => {
     await screen.findByText('Untitled chart');
     await restartApp();
     await editChart('Untitled chart');
-    await pickFromLibrary(await cornersPicture());
+    await pickFromLibrary(await meanwhile(cornersPicture()));
     expect(files()).toEqual(expect.arrayContaining(['orphan.jpg', 'saved.jpg']));
   });
 });

@@ -1,6 +1,6 @@
 import { createGestureController } from 'react-native-gesture-handler/jest-utils';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { launchApp, press, restartApp, type } from '../../../test/app';
+import { launchApp, meanwhile, press, restartApp, type } from '../../../test/app';
 import {
   amountOf,
   dialGesture,
@@ -43,7 +43,7 @@ test('acceptance 1: a chart with a camera photo and sliders at 20/40/60/80 reope
   expect(['Fringe', 'Sides', 'Top', 'Back'].map(amountOf)).toEqual([20, 40, 60, 80]);
   await screen.findByLabelText('Chart photo');
   expect(storedCharts()).toMatchObject([{ photoSource: 'camera', photoUri: expect.stringMatching(/^[\w-]+\.jpg$/) }]);
-  expect(await pictureDifference(appFolder.photos()[0]!, camera.scene as Buffer)).toBeLessThan(SAME_PICTURE);
+  expect(await meanwhile(pictureDifference(appFolder.photos()[0]!, camera.scene as Buffer))).toBeLessThan(SAME_PICTURE);
   expect(camera).toMatchObject({ openPhotos: 0, isRunning: false });
 });
 

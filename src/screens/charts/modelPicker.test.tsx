@@ -1,7 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { NativeModules } from 'react-native';
 import type { CutModel } from '#domain/api/models';
-import { choose, launchApp, press, withDemo } from '../../../test/app';
+import { choose, launchApp, meanwhile, press, withDemo } from '../../../test/app';
 import { storedCharts } from '../../../test/app/charts';
 import { uploadModel } from '../../../test/demo';
 import { appFolder } from '../../../test/device/appFolder';
@@ -52,7 +52,9 @@ test('the filters narrow the grid, and the picked picture is copied to the phone
   await screen.findByText('My charts');
 
   expect(storedCharts()).toMatchObject([{ photoSource: 'model', modelId: longModel.id }]);
-  expect(await pictureDifference(appFolder.photos()[0]!, await cornersPicture())).toBeLessThan(SAME_PICTURE);
+  expect(await meanwhile(pictureDifference(appFolder.photos()[0]!, await meanwhile(cornersPicture())))).toBeLessThan(
+    SAME_PICTURE,
+  );
 });
 
 test.each(['short', 'buzz'] as const)(
