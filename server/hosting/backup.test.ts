@@ -72,7 +72,7 @@ describeOnPostgres('a restore under running servers', (api) => {
     await rename('Later');
     expect(await namesOnOther()).toEqual(['Later']);
 
-    await api.db.execute(sql`drop schema public, drizzle cascade; create schema public`);
+    await api.db.execute(sql`drop schema public, drizzle, secrets cascade; create schema public`);
     api.clock.advance(SECOND_MS);
     expect((await other.anonymous.get('/stores')).status).toBe(503);
     run('pg_restore', '--section=pre-data', `--dbname=${url}`, backup);

@@ -52,7 +52,8 @@ describe.skipIf(!clusterUrl)('serve', () => {
   it('starts three at once on a new database, with no demo route and no unsigned token', async () => {
     const settings = await newDatabase();
     const servers = await Promise.all([1, 2, 3].map(() => startServer(settings)));
-    for (const { request } of servers) expect((await request('GET', '/stores')).body).toEqual({ stores: [] });
+    for (const { request } of servers)
+      expect((await request('GET', '/stores')).body).toEqual({ stores: [], holidays: [] });
 
     const { request, url } = servers[0]!;
     const body = { email: 'admin@example.com', now: '2030-01-01T00:00:00Z' };
