@@ -36,7 +36,10 @@ export function TicketCard({ ticket, now, halfAnswered, warning, onOpen }: Ticke
               {whoseCut(ticket, words)}
             </Text>
           </View>
-          <Text color="inkSoft">{`${storeOf(ticket, words)} · ${format.day(ticket.date)}`}</Text>
+          <Text color="inkSoft">{storeOf(ticket, words)}</Text>
+          <Text variant="caption" color="inkSoft">
+            {format.day(ticket.date)}
+          </Text>
         </View>
         <View style={styles.number}>
           <Text variant="heading" color="accent">
