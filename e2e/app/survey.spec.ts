@@ -2,10 +2,10 @@ import type { Page } from '@playwright/test';
 import type { OperatorStore } from '#domain/api/stores';
 import { HOUR_MS } from '#domain/time';
 import { answerVisits, createStore, expect, newBarcode, test, type Demo, type FakeCamera } from '../support/index.ts';
+import { setDeviceLanguage } from '../support/wording.ts';
 import { button, choose } from './controls.ts';
 import { askForLink, seen, signIn } from './customer.ts';
 import { review } from './review.ts';
-import { setDeviceLanguage } from './wording.ts';
 
 const SUBMIT = 'Submit and get my stamp';
 const PRIZES = [
