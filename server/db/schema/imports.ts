@@ -15,6 +15,7 @@ export const waitImports = pgTable('wait_imports', {
   undoneAt: instant(),
 });
 
+// eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- Drizzle infers a table from these.
 const sampleColumns = () => ({
   storeId: uuid('store_id').notNull(),
   day: date().notNull(),
