@@ -10,7 +10,7 @@ export function dot(a: readonly number[], b: readonly number[]): number {
 export const quantile = (sorted: ArrayLike<number>, share: number): number =>
   sorted[Math.round(share * (sorted.length - 1))]!;
 
-export const ascending = (values: number[]): Float64Array => Float64Array.from(values).sort();
+export const ascending = (values: number[]): Float64Array => new Float64Array(values).sort();
 
 export interface Example {
   inputs: number[];

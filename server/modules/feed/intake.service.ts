@@ -4,12 +4,14 @@ import type { Database } from '../../db/database.ts';
 import type { StoreRow } from '../../db/schema/stores.ts';
 import { shareTime } from '../../pacing.ts';
 import { StoreDirectory, type KnownStores } from '../stores/directory.ts';
-import { LiveService, type Count } from '../waits/live.service.ts';
+import { LiveService, type Correction, type Count, type Sample } from '../waits/live.service.ts';
 import * as queries from './queries.ts';
 import type { StoreEvent } from './rules/events.ts';
-import { StoreUpdate, type Effects, type Outcomes, type Reported } from './rules/update.ts';
+import { StoreUpdate, type Outcomes, type Reported } from './rules/update.ts';
 
 const STORES_PER_TRANSACTION = 250;
+
+type Written = [queries.NewState[], string[], Count[], Sample[], Correction[]];
 
 /** What has come for a store since its last write began, and who is waiting to hear that it is stored. */
 interface Arrival extends Reported {
@@ -82,28 +84,22 @@ export class FeedIntake {
       updates.flatMap((update) => update.daysNeeded),
     );
 
-    const effects: Effects[] = [];
+    const [newStates, days, counts, samples, corrections]: Written = [[], [], [], [], []];
     for (const update of updates) {
       await shareTime();
       const { store } = update;
       const made = update.apply(ticketsOf, known.chain.minutesPerCut, (count) => live.isCurrent(known, store, count));
+      newStates.push(made.state);
+      days.push(...made.days.map(queries.packDay));
+      counts.push(...made.counts);
+      samples.push(...made.samples);
+      corrections.push(...made.corrections);
       if (made.connects)
         await recordAudit(tx, { by: 'feed', at: new Date(nowMs) }, 'feed_connected', { store: store.code });
-      effects.push(made);
     }
-    const all = <Item>(pick: (made: Effects) => Item[]): Item[] => effects.flatMap(pick);
-    const [counts, days] = [all((made) => made.counts), all((made) => made.days)];
-    await queries.saveStates(
-      tx,
-      effects.map((made) => made.state),
-    );
+    await queries.saveStates(tx, newStates);
     if (days.length > 0) await queries.saveDays(tx, days);
-    await live.save(
-      tx,
-      counts,
-      all((made) => made.samples),
-      all((made) => made.corrections),
-    );
+    await live.save(tx, counts, samples, corrections);
     return counts;
   }
 }

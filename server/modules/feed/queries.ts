@@ -81,12 +81,15 @@ export async function readDays(
   return (storeId, day) => unpack(day, JSON.parse(found.get(`${storeId} ${day}`) ?? '[]'));
 }
 
-export async function saveDays(tx: Database, days: StoredDay[]): Promise<void> {
-  const packed = days.map(({ storeId, day, tickets }) => ({ storeId, day, tickets: pack(day, tickets) }));
+/** A day as `saveDays` takes it. Text is far cheaper to hold on to than hundreds of objects. */
+export const packDay = ({ storeId, day, tickets }: StoredDay): string =>
+  JSON.stringify({ storeId, day, tickets: pack(day, tickets) });
+
+export async function saveDays(tx: Database, packedDays: string[]): Promise<void> {
   await tx.execute(sql`
     insert into feed_days (store_id, day, tickets)
     select "storeId", date '1970-01-01' + day, tickets
-    from json_to_recordset(${asJson(packed)}) as given ("storeId" uuid, day int, tickets json)
+    from json_to_recordset(${`[${packedDays.join()}]`}::text::json) as given ("storeId" uuid, day int, tickets json)
     on conflict (store_id, day) do update set tickets = excluded.tickets`);
 }
 

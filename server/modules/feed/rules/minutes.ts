@@ -3,7 +3,16 @@ import type { Minutes } from '#domain/api/waits';
 import { LIMITS } from '#domain/limits';
 import { MINUTE_MS } from '#domain/time';
 import { shareTime } from '../../../pacing.ts';
-import { dot, fitLeastAbsolute, fitReach, quantile, rangeOf, type Example, type Reach } from '../../../statistics.ts';
+import {
+  ascending,
+  dot,
+  fitLeastAbsolute,
+  fitReach,
+  quantile,
+  rangeOf,
+  type Example,
+  type Reach,
+} from '../../../statistics.ts';
 import { estimateOf } from '../../waits/rules/deskMinutes.ts';
 import { busyGaps, learnRhythm, minuteOf, minutesFor, workIn, type QueueDay, type Rhythm } from './pace.ts';
 import { waitingAt } from './queue.ts';
@@ -48,11 +57,12 @@ interface SeenCut {
 
 /** The most cuts at once. One with no known finish counts only for as long as nearly every cut lasts. */
 function mostAtOnce(cuts: SeenCut[], cutMinutes: number): number {
-  let [most, ends] = [0, [] as number[]];
-  for (const { from, to = from + 0.7 * cutMinutes } of cuts) {
-    ends = ends.filter((end) => end > from);
-    most = Math.max(most, ends.push(to));
-  }
+  const ends = ascending(cuts.map(({ from, to = from + 0.7 * cutMinutes }) => to));
+  let [most, over] = [0, 0];
+  cuts.forEach(({ from }, before) => {
+    while (over < before && ends[over]! <= from) over += 1;
+    most = Math.max(most, before + 1 - over);
+  });
   return most;
 }
 
@@ -74,7 +84,7 @@ function chairsAt(day: QueueDay, nowMs: number, pace: Pace, seats: number): Chai
     .map(({ started, finished }): SeenCut => {
       return { from: minuteOf(day, started), to: finished <= nowMs ? minuteOf(day, finished) : undefined };
     });
-  const lengths = cuts.flatMap(({ from, to }) => (to === undefined ? [] : to - from));
+  const lengths = cuts.filter(({ to }) => to !== undefined).map(({ from, to }) => to! - from);
   const seesFinishes = lengths.length > cuts.length / 3;
   const cutMinutes = mean([...lengths, ...Array<number>(PRIOR_CUTS).fill(pace.cutMinutes)]);
   const cycle = cutMinutes + CHANGEOVER_MINUTES;
