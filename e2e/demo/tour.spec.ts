@@ -80,7 +80,8 @@ test.describe('with the sample chain', () => {
     await expect(code(page)).toHaveText(/-20310302-/);
     await button(app, 'Back').click();
     await visit(page, app, camera, 'The ticket as a QR code');
-    await expect(app.getByText('You won!')).toHaveCount(2);
+    await expect(app.getByText('February 2031 draw')).toBeVisible();
+    await expect(app.getByText('You won!')).toBeVisible();
   });
 
   test('it opens the console signed in', async ({ page, context }) => {

@@ -61,7 +61,7 @@
             </figure>
           </div>
           <p id="no-machine" hidden>
-            To work a ticket machine and watch the wait change, choose a store that is marked <b>connected</b>.
+            To work a ticket machine and watch the wait change, choose a store listed under <b>Connected</b>.
           </p>
           <div id="machine" hidden>
             <p>This store’s simulated machine has issued the ticket, and the app takes no other code here.</p>

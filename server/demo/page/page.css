@@ -235,14 +235,17 @@ button[aria-disabled='true'] {
   min-width: 0;
   white-space: nowrap;
 }
+.stub button {
+  padding-inline: 8px;
+}
 
 /* A scanner needs dark bars on white, in either colour scheme. */
 figure {
   display: grid;
   flex: 1;
   grid-template-columns: minmax(0, 1fr) 72px;
-  gap: 8px 24px;
-  padding: 20px 24px 12px;
+  gap: 16px;
+  padding: 16px 24px;
   background: #fff;
   color: #17233a;
 }
@@ -251,12 +254,19 @@ figure img {
   height: 72px;
   image-rendering: pixelated;
 }
-figcaption {
+/* A machine's long number needs the whole width, or its bars are too fine to photograph. */
+#code128 {
   grid-column: 1 / -1;
+}
+#qrcode {
+  order: 1;
+}
+figcaption {
+  align-self: center;
   text-align: center;
 }
 #code {
-  font-size: 28px;
+  font-size: 24px;
   line-height: 36px;
   letter-spacing: 1px;
   overflow-wrap: anywhere;
