@@ -2,7 +2,7 @@ import { useSyncExternalStore } from 'react';
 import { View } from 'react-native';
 import { browserTray } from '../../utils/device/notifications/browserTray.web';
 import { useWords } from '../../utils/strings';
-import { makeStyles, radius, size, space } from '../theme';
+import { makeStyles, radius, size, space, useTheme } from '../theme';
 import { Icon, IconButton, Text, Touchable } from '../ui';
 import type { NotificationBannersView } from './NotificationBanners.types';
 
@@ -12,6 +12,7 @@ const PLACE = { order: -1, width: '100%', maxWidth: size.contentWidth, alignSelf
 export const NotificationBanners: NotificationBannersView = () => {
   const styles = useStyles();
   const { t } = useWords();
+  const { largeText } = useTheme();
   const tray = useSyncExternalStore(browserTray.subscribe, browserTray.snapshot);
   const newest = browserTray.entries(tray).findLast(({ showing }) => showing);
   if (!newest) return null;
@@ -25,9 +26,12 @@ export const NotificationBanners: NotificationBannersView = () => {
             <Text variant="strong" color="paper">
               {title}
             </Text>
-            <Text variant="caption" color="paper">
-              {body}
-            </Text>
+            {/* In large text the whole of it would leave no room for the screen below. */}
+            {!largeText && (
+              <Text variant="caption" color="paper">
+                {body}
+              </Text>
+            )}
           </View>
         </Touchable>
         <IconButton icon="close" color="paper" label={t('survey.dismiss')} onPress={() => browserTray.remove([id])} />
