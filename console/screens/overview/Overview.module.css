@@ -9,3 +9,12 @@
     flex: 0 1 24rem;
   }
 }
+
+/* Seven columns have to fit an upright tablet. */
+.overview th > button {
+  @media (width < 68.75em) {
+    flex-wrap: wrap;
+    column-gap: 0;
+    width: min-content;
+  }
+}

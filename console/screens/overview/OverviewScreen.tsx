@@ -11,6 +11,7 @@ import { Remote } from '../../components/Remote';
 import { Table } from '../../components/Table';
 import { useOverviewQuery } from '../../store/overview';
 import { useExportTableMutation } from '../../store/stores';
+import { classes } from '../../utils/classes';
 import { formatDecimal } from '../../utils/format';
 import { useWords } from '../../utils/strings';
 import { overviewColumns } from './columns';
@@ -33,7 +34,7 @@ function OverviewTable({ stores, chainMean }: Overview): ReactElement {
   const columns = useMemo(() => overviewColumns(t, language), [t, language]);
 
   return (
-    <div className="stack">
+    <div className={classes('stack', styles.overview)}>
       <div className={styles.bar}>
         <SearchField
           label={t('stores.search')}

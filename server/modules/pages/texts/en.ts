@@ -16,7 +16,7 @@ export const en = {
 # What stays on your device
 - Your charts and their photos. They are never uploaded, and the phone app keeps them out of backups.
 - Your location. Stores are sorted by distance on the device, and your position is not sent to us.
-- Your settings, until you sign in.
+- Your settings, until you sign in, and anything that could not be sent before you were signed out, until you sign in again.
 
 # What we keep while you have an account
 - Your email address, which Google's Firebase Authentication holds for us. Our own database has your Firebase user ID and a digest of the address, so that one mailbox counts as one person.
