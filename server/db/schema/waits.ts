@@ -8,6 +8,8 @@ export const liveWaits = pgTable('live_waits', {
     .references(() => stores.id),
   waiting: smallint().notNull(),
   updatedAt: instant().notNull(),
+  /** When the Desk last entered a count. Signs of life move `updatedAt` on from it. */
+  typedAt: instant(),
   cutting: smallint(),
   /** Expected, low and high, as the feed worked them out. Null for a typed count. */
   minutes: integer().array(),

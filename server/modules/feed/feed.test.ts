@@ -132,8 +132,13 @@ describeApi('the feed', (api) => {
     await send([...first, ...events('issued', [1], 3 * 24 * 60)], [store.code]);
     expect(await deskAt(store)).toMatchObject({ waiting: 7, feed: { isOverridden: true } });
     expect((await samplesAt(store)).at(-1)).toBe('2027-01-15 24: 7');
-    await send(events('issued', [3]));
-    expect(await deskAt(store)).toMatchObject({ waiting: 3, feed: { isOverridden: false } });
+    await send(events('issued', [3], 5));
+    expect((await deskAt(store)).waiting).toBe(7);
+    // A machine that uploads its events less often than it gives signs of life.
+    api.clock.advance(10 * MINUTE_MS);
+    await send([], [store.code]);
+    await send(events('issued', [4], 5));
+    expect(await deskAt(store)).toMatchObject({ waiting: 4, feed: { isOverridden: false } });
   });
 
   it('makes samples, leaves gaps, and corrects them by late events', async () => {

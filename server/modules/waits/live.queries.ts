@@ -34,9 +34,15 @@ export function everyCount(db: Database): () => Promise<string> {
   return async () => (await load())[0]!.counts;
 }
 
-export async function lockCounts(tx: Database, storeIds: string[]): Promise<Count[]> {
-  const query = sql`select ${COUNT} as count from live_waits where store_id = any(${sql.param(storeIds)}::uuid[]) for update`;
-  return (await queryRows<{ count: Count }>(tx, query)).map((row) => row.count);
+export type StandingCount = Count & { typedMs: number };
+
+export async function lockCounts(tx: Database, storeIds: string[]): Promise<StandingCount[]> {
+  const rows = await queryRows<{ count: Count; typedMs: number }>(
+    tx,
+    sql`select ${COUNT} as count, (extract(epoch from coalesce(typed_at, updated_at)) * 1000)::float8 as "typedMs"
+      from live_waits where store_id = any(${sql.param(storeIds)}::uuid[]) for update`,
+  );
+  return rows.map(({ count, typedMs }) => Object.assign(count, { typedMs }));
 }
 
 /** When each connected store was last heard. */
@@ -88,10 +94,11 @@ export function deskWriter(db: Database): (entry: DeskEntry) => Promise<DeskStat
           select store_id, desk from desk_entries
           where store_id = ${storeId} and desk <> ${desk} and at < ${at} - interval '24 hours' for update skip locked)
       ), live as (
-        insert into live_waits as kept (store_id, waiting, updated_at, cutting)
-        select ${storeId}, ${value('waiting', 'int')}, ${at}, ${value('cutting', 'int')}
+        insert into live_waits as kept (store_id, waiting, updated_at, typed_at, cutting)
+        select ${storeId}, ${value('waiting', 'int')}, ${at}, ${at}, ${value('cutting', 'int')}
         where ${desk} is null or exists (select from entry)
-        on conflict (store_id) do update set waiting = excluded.waiting, updated_at = excluded.updated_at, minutes = null,
+        on conflict (store_id) do update set waiting = excluded.waiting, updated_at = excluded.updated_at,
+          typed_at = excluded.typed_at, minutes = null,
           cutting = case when kept.updated_at >= ${value('keepCuttingFrom', 'timestamptz')}
             then kept.cutting else excluded.cutting end
         returning *

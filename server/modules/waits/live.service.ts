@@ -10,12 +10,12 @@ import { wallClockIn } from '../../zones.ts';
 import { activeStore, StoreDirectory, type KnownStores } from '../stores/directory.ts';
 import { findStore } from '../stores/service.ts';
 import * as queries from './live.queries.ts';
-import type { Correction, Count, Sample } from './live.queries.ts';
+import type { Correction, Count, Sample, StandingCount } from './live.queries.ts';
 import { LiveBoard } from './liveBoard.ts';
 import { deskMinutes } from './rules/deskMinutes.ts';
 import { midnightOf, storeTimeAt } from './rules/slots.ts';
 
-export type { Correction, Count, Sample };
+export type { Correction, Count, Sample, StandingCount };
 
 const NO_COUNT: LiveCount = { waiting: null, updatedAt: null, cutting: null, minutes: null };
 
@@ -72,7 +72,7 @@ export class LiveService {
   }
 
   /** The standing counts, held against desks until the transaction ends. */
-  async lock(tx: Database, storeIds: string[]): Promise<Map<string, Count>> {
+  async lock(tx: Database, storeIds: string[]): Promise<Map<string, StandingCount>> {
     return new Map((await queries.lockCounts(tx, storeIds)).map((count) => [count.storeId, count]));
   }
 

@@ -1,7 +1,7 @@
 import { SLOT_MINUTES } from '#domain/openHours';
 import { MINUTE_MS } from '#domain/time';
 import type { StoreRow } from '../../../db/schema/stores.ts';
-import type { Correction, Count, Sample } from '../../waits/live.service.ts';
+import type { Correction, Count, Sample, StandingCount } from '../../waits/live.service.ts';
 import { SLOTS_PER_DAY } from '../../waits/rules/forecast.ts';
 import { midnightOf, storeTimeAt } from '../../waits/rules/slots.ts';
 import { CLOCK_SLACK_MS } from './events.ts';
@@ -32,14 +32,14 @@ export interface Heard {
   pace: Pace;
   /** It includes the day of `atMs`. */
   days: (FedDay & { queue: QueueDay })[];
-  standing?: Count;
+  standing?: StandingCount;
 }
 
 /** A typed count stands until the next event, but for no other day than its own. */
 function stillStands({ store, standing }: Heard, { day, changed }: FedDay, nowMs: number): boolean {
   if (!standing || standing.minutes || standing.atMs > nowMs + CLOCK_SLACK_MS) return false;
-  const typedOn = storeTimeAt(store, standing.atMs).day;
-  return typedOn > day || (typedOn === day && !(changed && changed[1] >= standing.atMs - CLOCK_SLACK_MS));
+  const typedOn = storeTimeAt(store, standing.typedMs).day;
+  return typedOn > day || (typedOn === day && !(changed && changed[1] >= standing.typedMs - CLOCK_SLACK_MS));
 }
 
 export function countOf(heard: Heard, nowMs: number): Omit<Count, 'history'> {

@@ -1,6 +1,6 @@
 import { randomInt } from 'node:crypto';
 import type { StoreRow } from '../../../db/schema/stores.ts';
-import type { Correction, Count, Sample } from '../../waits/live.service.ts';
+import type { Correction, Count, Sample, StandingCount } from '../../waits/live.service.ts';
 import { midnightOf, storeTimeAt } from '../../waits/rules/slots.ts';
 import type { FeedState, NewState, StoredDay } from '../queries.ts';
 import { countOf, minuteStartOf, queueDayOf, samplesOf, type FedDay } from './counts.ts';
@@ -41,7 +41,7 @@ export class StoreUpdate {
   constructor(
     private readonly reported: Reported,
     private readonly state: FeedState,
-    private readonly standing: Count | undefined,
+    private readonly standing: StandingCount | undefined,
     private readonly nowMs: number,
   ) {
     const { store, events, aliveMs } = reported;
