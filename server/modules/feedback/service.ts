@@ -8,7 +8,6 @@ import type { Context } from '../../context.ts';
 import type { Span } from '../../db/schema/answers.ts';
 import type { MonthScore } from '../../db/schema/satisfaction.ts';
 import type { StoreRow } from '../../db/schema/stores.ts';
-import { Refusal } from '../../refusals.ts';
 import { monthIn } from '../../zones.ts';
 import { StoreDirectory } from '../stores/directory.ts';
 import * as queries from './queries.ts';
@@ -34,7 +33,7 @@ export class FeedbackService {
 
   async ofStore(id: string): Promise<Feedback> {
     const { db, clock } = this.context;
-    const store = await this.store(id);
+    const store = await this.context.use(StoreDirectory).store(id);
     const finished = finishedMonths(store, clock.now(), MONTHS_SHOWN);
     const totals = await this.shownTotals(finished.map((month) => monthAt(store, month)));
     const months = [];
@@ -55,7 +54,7 @@ export class FeedbackService {
 
   async comments(id: string, month: string, page: number): Promise<CommentPage> {
     const { db, clock } = this.context;
-    const store = await this.store(id);
+    const store = await this.context.use(StoreDirectory).store(id);
     const spans = finishedMonths(store, clock.now(), MONTHS_SHOWN).includes(month) ? [monthAt(store, month)] : [];
     const [shown] = await this.shownTotals(spans);
     if (!shown) return { comments: [], nextPage: null };
@@ -76,11 +75,5 @@ export class FeedbackService {
   private async shownTotals(spans: Span[]): Promise<(queries.Totals | null)[]> {
     const totals = await queries.totalsOf(this.context.db, spans);
     return totals.map((month) => (month.people >= MIN_PEOPLE ? month : null));
-  }
-
-  private async store(id: string): Promise<StoreRow> {
-    const store = (await this.context.use(StoreDirectory).get()).byId.get(id.toLowerCase());
-    if (!store) throw new Refusal('not_found', { what: 'store' });
-    return store;
   }
 }

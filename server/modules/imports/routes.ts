@@ -21,6 +21,7 @@ import { IMPORT_KINDS, IMPORT_LIMITS } from '#domain/importFields';
 import type { Module } from '../../context.ts';
 import { refusalFor } from '../../http/errors.ts';
 import { acceptUploads, receiveUpload, UploadedFile } from '../../http/uploads.ts';
+import { oneAtATime } from '../../oneAtATime.ts';
 import { Refusal } from '../../refusals.ts';
 import { sendTable } from '../../tables/write.ts';
 import { HolidayImportService } from './holidays.service.ts';
@@ -45,16 +46,6 @@ function parseJson(field: unknown, check: z.RefinementCtx): unknown {
 }
 
 const ImportBody = z.object({ file: UploadedFile, options: z.preprocess(parseJson, ImportOptions).default({}) });
-
-/** Runs tasks one after another, so that several large files are never in memory together. */
-function oneAtATime(): <Result>(task: () => Promise<Result>) => Promise<Result> {
-  let last: Promise<unknown> = Promise.resolve();
-  return (task) => {
-    const result = last.then(task);
-    last = result.catch(() => {});
-    return result;
-  };
-}
 
 type Run = (report: (progress: ImportProgress) => void) => Promise<ImportResult>;
 
@@ -88,6 +79,7 @@ export const importRoutes: Module = async (app, context) => {
   const config = { access: 'admin' } as const;
 
   for (const kind of IMPORT_KINDS) {
+    // Several large files are never in memory together.
     const inTurn = oneAtATime();
     app.post(
       `/operator/imports/${kind}`,

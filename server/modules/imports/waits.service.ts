@@ -126,11 +126,11 @@ export class WaitImportService {
   }
 
   async summarise(storeId: string, range: SampleRange): Promise<SampleSummary> {
-    return queries.summariseSamples(this.context.db, (await this.store(storeId)).id, range);
+    return queries.summariseSamples(this.context.db, (await this.context.use(StoreDirectory).store(storeId)).id, range);
   }
 
   async remove(actor: Actor, storeId: string, { previewed, ...range }: SampleRemoval): Promise<SampleSummary> {
-    const { id, code } = await this.store(storeId);
+    const { id, code } = await this.context.use(StoreDirectory).store(storeId);
     return this.context.writes.commit(actor, ['samples'], async (tx) => {
       const summary = await queries.summariseSamples(tx, id, range);
       if (summary.samples === 0) return summary;
@@ -139,11 +139,5 @@ export class WaitImportService {
       await recordAudit(tx, actor, 'samples_removed', { store: code, ...range, count: summary.samples });
       return summary;
     });
-  }
-
-  private async store(id: string): Promise<StoreRow> {
-    const store = (await this.context.use(StoreDirectory).get()).byId.get(id.toLowerCase());
-    if (!store) throw new Refusal('not_found', { what: 'store' });
-    return store;
   }
 }

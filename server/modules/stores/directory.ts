@@ -52,6 +52,13 @@ export class StoreDirectory {
     }
     return await this.kept.stores;
   }
+
+  /** Active or not. */
+  async store(id: string): Promise<StoreRow> {
+    const store = (await this.get()).byId.get(id.toLowerCase());
+    if (!store) throw new Refusal('not_found', { what: 'store' });
+    return store;
+  }
 }
 
 /** All of them for an admin, and their own for staff. */
