@@ -1,7 +1,10 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
   test: {
+    // One more than the default, since workers often wait for PostgreSQL.
+    maxWorkers: availableParallelism(),
     projects: [
       {
         test: {

@@ -2,7 +2,7 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { describe, expect, it, onTestFinished } from 'vitest';
-import { createStore, runCommand, startDemo, type DemoOptions } from '../../test/demo/index.ts';
+import { BUILT_SERVER, createStore, runCommand, startDemo, type DemoOptions } from '../../test/demo/index.ts';
 
 function newFolder(): string {
   const folder = mkdtempSync(join(tmpdir(), 'salon-data-'));
@@ -11,7 +11,7 @@ function newFolder(): string {
 }
 
 async function start(options: DemoOptions) {
-  const demo = await startDemo(options);
+  const demo = await startDemo({ script: BUILT_SERVER, ...options });
   onTestFinished(() => demo.stop('SIGKILL'));
   return demo;
 }
@@ -35,8 +35,7 @@ describe('the demo', { timeout: 120_000 }, () => {
   });
 
   it('runs from the build, with the bundled Auth emulator', async () => {
-    expect(await runCommand(['server'], { script: 'scripts/build.ts' }).ended).toBe(0);
-    const demo = await start({ script: 'dist/server/cli.js' });
+    const demo = await start({});
     const token = await demo.signIn('kim@example.com');
     expect((await demo.request('DELETE', '/me', { token })).status).toBe(204);
   });
@@ -47,14 +46,14 @@ describe('the demo', { timeout: 120_000 }, () => {
     await createStore(first);
     const { port } = new URL(first.url);
 
-    const samePort = runCommand(['demo', '--port', port, '--data', newFolder()]);
+    const samePort = runCommand(['demo', '--port', port, '--data', newFolder()], { script: BUILT_SERVER });
     expect(await samePort.ended).toBe(1);
     expect(samePort.output()).toMatch(new RegExp(`^Port ${port} is already in use.*--port\\.\n$`));
-    await expect(startDemo({ data })).rejects.toThrow(`The data folder ${data} is in use by another demo`);
+    await expect(start({ data })).rejects.toThrow(`The data folder ${data} is in use by another demo`);
 
     const beside = runCommand(['demo', '--port', '0', '--data', join(newFolder(), 'not yet made'), '--empty']);
     const [, url] = await beside.waitFor(/(http:\S+)\/app\//);
-    expect(await (await fetch(`${url}/stores`)).json()).toEqual({ stores: [] });
+    expect(await (await fetch(`${url}/stores`)).json()).toEqual({ stores: [], holidays: [] });
     expect(await beside.stop('SIGINT')).toBe(0);
     expect((await first.call('GET', '/stores')).stores).toHaveLength(1);
   });

@@ -2,14 +2,14 @@ import { UnsecuredJWT } from 'jose';
 import { once } from 'node:events';
 import { Agent, request as httpRequest } from 'node:http';
 import { describe, expect, inject, it, onTestFinished } from 'vitest';
-import { runCommand } from '../../test/demo/index.ts';
+import { BUILT_SERVER, runCommand } from '../../test/demo/index.ts';
 import { KeyServer } from '../testing/keyServer.ts';
 import { createDatabase } from '../testing/postgresCluster.ts';
 import { productionEnvironment } from '../testing/production.ts';
 import { startReportCollector, startServer } from '../testing/serverProcess.ts';
 
 async function finish(args: string[], env?: Record<string, string | undefined>) {
-  const command = runCommand(args, { env });
+  const command = runCommand(args, { env, script: BUILT_SERVER });
   return { status: await command.ended, output: command.output() };
 }
 

@@ -1,6 +1,13 @@
 import { text } from 'node:stream/consumers';
 import { onTestFinished } from 'vitest';
-import { runCommand, send, type Command, type Reply, type RequestOptions } from '../../test/demo/index.ts';
+import {
+  BUILT_SERVER,
+  runCommand,
+  send,
+  type Command,
+  type Reply,
+  type RequestOptions,
+} from '../../test/demo/index.ts';
 import type { KeyServer } from './keyServer.ts';
 import { serveOnLoopback } from './loopback.ts';
 import { productionEnvironment } from './production.ts';
@@ -14,8 +21,8 @@ export interface ServerProcess extends Command {
 export async function startServer(settings: Record<string, string>, keys?: KeyServer): Promise<ServerProcess> {
   const env = productionEnvironment(settings);
   const command = keys
-    ? runCommand([String(keys.port)], { env, script: 'server/testing/serveWithTestKeys.ts' })
-    : runCommand(['serve'], { env });
+    ? runCommand([String(keys.port)], { env, script: 'build/testing/serveWithTestKeys.js' })
+    : runCommand(['serve'], { env, script: BUILT_SERVER });
   onTestFinished(async () => void (await command.stop('SIGKILL')));
   const url = (await command.waitFor(/listening at (http:[^"]+)/))[1]!;
   return { ...command, url, request: (method, path, options) => send(url + path, method, options) };
