@@ -34,15 +34,17 @@ const MAX_ALIVE = 20_000;
 export const FeedEvent = z.object({ barcode: z.string(), type: z.enum(EVENT_TYPES), at: Instant });
 export type FeedEvent = z.infer<typeof FeedEvent>;
 
-/** Body of `POST /feed/events`. Events are checked one by one, so that a bad one does not spoil the rest. */
-export const FeedBatch = z.object({
-  events: z
-    .array(z.unknown().describe('{barcode, type: issued | started | finished | cancelled, at: an ISO 8601 time}'))
-    .max(MAX_EVENTS)
-    .default([]),
-  /** Codes of stores whose machines are working. */
-  alive: z.array(z.string()).max(MAX_ALIVE).optional(),
-});
+/** Body of `POST /feed/events`. Entries are checked one by one, so that a bad one does not spoil the rest. */
+export const FeedBatch = z
+  .object({
+    events: z
+      .array(z.unknown().describe('{barcode, type: issued | started | finished | cancelled, at: an ISO 8601 time}'))
+      .max(MAX_EVENTS)
+      .nullish(),
+    alive: z.array(z.unknown().describe('The code of a store whose machine is working')).max(MAX_ALIVE).nullish(),
+  })
+  // A machine drops its batch on a 200, so events sent under another name would be lost.
+  .refine(({ events, alive }) => events ?? alive, { path: ['events'], message: 'Send a list of events, or alive' });
 export type FeedBatch = z.infer<typeof FeedBatch>;
 
 export const RejectionCode = z.enum([

@@ -94,6 +94,22 @@ describeApi('the feed', (api) => {
     expect((await chain.post('/feed/events', { events: Array(501).fill(good) })).status).toBe(422);
   });
 
+  it('refuses a body that is no batch, and takes a batch whatever is in alive', async () => {
+    const { store, events } = await connectable();
+    const machine = await machineFor(api, store);
+    const [first, second] = events('issued', [1, 2]);
+    for (const body of [{ event: [first] }, { ...first }, {}]) {
+      expect((await machine.post('/feed/events', body)).status).toBe(422);
+    }
+    const receiptFor = async (body: object) => (await machine.post('/feed/events', body)).body;
+    expect(await receiptFor({ events: [first], alive: null })).toMatchObject({ accepted: 1 });
+    expect(await receiptFor({ events: null, alive: [store.code] })).toEqual({ accepted: 0, repeated: 0, rejected: [] });
+    expect(await receiptFor({ events: [second], alive: [7, store.code] })).toMatchObject({
+      accepted: 1,
+      rejectedAlive: [{ index: 0, code: 'invalid_event' }],
+    });
+  });
+
   it('bounds the tickets of a day', async () => {
     const { send, events } = await connectable();
     const from = (first: number) => Array.from({ length: 500 }, (_, index) => first + index);

@@ -30,8 +30,8 @@ export class FeedService {
       return byCode.get(plain) ?? 'unknown_store';
     };
     const nowMs = this.context.clock.now();
-    const checked = batch.events.map((event) => checkEvent(event, find, nowMs));
-    const alive = batch.alive?.map(find) ?? [];
+    const checked = batch.events?.map((event) => checkEvent(event, find, nowMs)) ?? [];
+    const alive = batch.alive?.map((code) => (typeof code === 'string' ? find(code) : 'invalid_event')) ?? [];
     const events = checked.filter(isTaken);
     const outcomes = await this.context.use(FeedIntake).take({ events, alive: alive.filter(isTaken), nowMs });
 
