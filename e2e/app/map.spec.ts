@@ -292,7 +292,7 @@ test.describe('in a crowded chain', () => {
     // On a slow phone, rows leave the list before their size has been reported.
     await (await page.context().newCDPSession(page)).send('Emulation.setCPUThrottlingRate', { rate: 4 });
     for (const query of ['S', 'Store 599']) await page.getByLabel('Search stores').fill(query);
-    await rows(page).first().dispatchEvent('click');
+    await rows(page).first().dispatchEvent('click', { clientX: 200, clientY: 400 });
     await tap(page, button(page, 'Back'));
     await tap(page, button(page, 'Clear the search'));
     await expect(markers(page).first()).toBeVisible();

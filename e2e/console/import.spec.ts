@@ -92,6 +92,8 @@ test.describe('on a tablet, by keyboard', () => {
     await expect(page.getByText('This file has nothing to import.')).toBeVisible();
     await press('Cancel');
 
+    // The list of imports moves the form down as it arrives.
+    await expect(page.getByText('3 new, 0 replaced')).toBeVisible();
     await choose(page, 'Store', 'Ebisu');
     await field(page, 'First day').fill('2026-11-01');
     await field(page, 'Last day').fill('2026-11-05');
