@@ -26,6 +26,8 @@ export const ticketRoutes: Module = (app, { use }) => {
     {
       config: { access: 'customer' },
       schema: { summary: "The customer's tickets, newest first", response: { 200: TicketList } },
+      // Checking each ticket against the schema again costs more than reading it.
+      serializerCompiler: () => JSON.stringify,
     },
     ({ user }) => visits.list(user),
   );

@@ -16,17 +16,24 @@ import type { TicketRecord } from './queries.ts';
 
 type Scan = Pick<TicketRecord, 'childAgeBand' | 'idempotencyKey' | 'scannedAt'>;
 
-/** The route's schema leaves out the columns that are not the customer's to see. */
 function ticketAt(record: TicketRecord, nowMs: number): Ticket {
+  const { id, storeId, storeName, storeTranslations, barcode, verified, childAgeBand } = record;
   const window = surveyWindow(record.scannedAt.getTime());
   return {
-    ...record,
-    ...window,
+    id,
+    storeId,
+    storeName,
+    storeTranslations,
+    barcode,
+    verified,
+    childAgeBand,
     date: record.day,
-    number: record.barcode.split('-').at(-1)!,
-    forChild: record.childAgeBand !== null,
+    number: barcode.slice(barcode.lastIndexOf('-') + 1),
+    forChild: childAgeBand !== null,
     state: record.answered ? 'answered' : ticketStateAt(window, nowMs),
     scannedAt: record.scannedAt.toISOString(),
+    opensAt: window.opensAt,
+    expiresAt: window.expiresAt,
   };
 }
 

@@ -46,8 +46,11 @@ export class LiveService {
   async at(storeId: string): Promise<Versioned<LiveCount>> {
     const known = await this.context.use(StoreDirectory).get();
     const store = activeStore(known, storeId);
-    const view = this.view(known, store, (await this.board.counts()).get(store.id));
-    return { key: store.id, version: JSON.stringify(view), build: () => view };
+    const count = (await this.board.counts()).get(store.id);
+    const version =
+      count &&
+      `${known.revision} ${count.atMs} ${count.waiting} ${count.cutting} ${count.minutes} ${this.isCurrent(known, store, count)}`;
+    return { key: store.id, version, build: () => this.view(known, store, count) };
   }
 
   async desk(storeId: string): Promise<DeskView> {
