@@ -7,7 +7,6 @@
     <title>Haircut Salon</title>
     <link rel="icon" href="../assets/icon.svg" />
     <link rel="preload" href="/client-config" as="fetch" crossorigin vite-ignore />
-    <link rel="preload" href="../build/fonts/titles.woff2" as="font" crossorigin />
     <link rel="preload" href="../build/fonts/icons.woff2" as="font" crossorigin />
     <link rel="stylesheet" href="./page.css" />
   </head>

@@ -1,6 +1,8 @@
 @font-face {
   font-family: BarlowCondensed-SemiBold;
   src: url('../build/fonts/titles.woff2');
+  /* On a slow line the first screen does not wait for it. */
+  font-display: swap;
 }
 
 @font-face {

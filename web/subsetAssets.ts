@@ -8,7 +8,7 @@ import { ICON_NAMES } from '../src/components/ui/iconNames.ts';
 
 const { resolve } = createRequire(import.meta.url);
 const GLYPH_MAP = 'glyphmaps/MaterialCommunityIcons.json';
-/** Where page.css and index.html look for them. */
+/** Where the page looks for them. */
 const FOLDER = new URL('../build/fonts/', import.meta.url);
 /** Western European letters, the long vowels of romanised Japanese, and punctuation. The system's face draws the rest. */
 const TITLE_LETTERS = [

@@ -47,6 +47,8 @@ test('with an English phone and no signal, a chart of select boxes reads wholly 
     await expect(seen(page, japanese)).toBeInViewport({ ratio: 0.99 });
     await expect(seen(page, `${label}: ${english}`)).toHaveCSS('font-size', '13px');
   }
+  // The list stays beneath until the view has faded in.
+  await expect(seen(page, 'My charts')).toBeHidden();
   const largerThanCaptions = await page
     .locator('#root :not(:has(*))')
     .filter({ visible: true })

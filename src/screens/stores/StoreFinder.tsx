@@ -7,6 +7,7 @@ import { canShowMap } from '../../components/device/map/StoreMap';
 import { makeStyles, radius, space, useTheme } from '../../components/theme';
 import { Button, EmptyState, Freshness, IconButton, RemoteView, Sheet, Text } from '../../components/ui';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectPosition } from '../../store/location/slice';
 import { useNearbyStores } from '../../store/location/useNearbyStores';
 import { queryChanged, selectIsMapHidden, selectMap, soonestToggled, storeChosen } from '../../store/map/slice';
 import { selectOwnFilters, useGoodForYou } from '../../store/satisfaction/hooks';
@@ -70,6 +71,7 @@ function MapAndList({ overlay, stores, nearest }: MapAndListProps): ReactElement
   const navigation = useNavigation();
   const inFront = useIsFocused();
   const { chosenStoreId, query, starts } = useAppSelector(selectMap);
+  const isLocated = useAppSelector((state) => Boolean(selectPosition(state)));
   const { listed, order } = useListedStores(nearest, overlay.sortBySoonest);
   const starredId = useAppSelector(selectStarredId);
   const hasProfile = useAppSelector(selectOwnFilters) !== null;
@@ -164,7 +166,7 @@ function MapAndList({ overlay, stores, nearest }: MapAndListProps): ReactElement
       )}
       <StoreList
         stores={listed}
-        orderKey={`${order} ${starredId} ${starts}`}
+        orderKey={`${order} ${starredId} ${starts} ${isLocated}`}
         topKey={chosenStoreId}
         tool={!largeText && soonestChip}
         header={header}
