@@ -9,3 +9,33 @@ export function shareTime(): Promise<void> | undefined {
   if (performance.now() - sliceStart < SLICE_MS) return undefined;
   return nextTurn().then(() => void (sliceStart = performance.now()));
 }
+
+const ITEMS_PER_STEP = 100;
+
+/** `map`, for a list as long as the chain. */
+export async function mapSharingTime<Item, Result>(items: Item[], map: (item: Item) => Result): Promise<Result[]> {
+  const results: Result[] = [];
+  for (const item of items) if (results.push(map(item)) % ITEMS_PER_STEP === 0) await shareTime();
+  return results;
+}
+
+/** The bytes of `JSON.stringify`, for an object whose fields may be such lists. */
+export async function toJsonSharingTime(body: object): Promise<Buffer> {
+  const parts = [Buffer.from('{')];
+  const write = (text: string): void => void parts.push(Buffer.from(text));
+  for (const [name, value] of Object.entries(body)) {
+    if (value === undefined) continue;
+    const field = `${parts.length > 1 ? ',' : ''}${JSON.stringify(name)}:`;
+    if (!Array.isArray(value) || value.length <= ITEMS_PER_STEP) {
+      write(field + JSON.stringify(value));
+      continue;
+    }
+    for (let from = 0; from < value.length; from += ITEMS_PER_STEP) {
+      write((from === 0 ? `${field}[` : ',') + JSON.stringify(value.slice(from, from + ITEMS_PER_STEP)).slice(1, -1));
+      await shareTime();
+    }
+    write(']');
+  }
+  write('}');
+  return Buffer.concat(parts);
+}

@@ -9,6 +9,7 @@ import { Fresh } from './fresh.ts';
 export type Topic = 'stores' | 'samples' | 'models' | 'draws';
 /** A revision is only ever compared for equality. */
 export type Revisions = Partial<Record<Topic, string>>;
+type Follower = (revisions: Revisions) => Promise<void>;
 
 /** A change is promised to show within a second. The rest of that second is left for rebuilding the reply. */
 export const FRESHNESS_MS = 800;
@@ -30,6 +31,7 @@ export async function markChanged(tx: Database, topics: Topic[]): Promise<void> 
 /** This process's view of what has changed in the database. */
 export class Changes {
   private readonly latest: Fresh<Revisions>;
+  private readonly followers: Follower[] = [];
 
   constructor(
     private readonly db: Database,
@@ -42,9 +44,17 @@ export class Changes {
       })
       .from(revisions)
       .prepare('revisions');
-    this.latest = new Fresh(clock, FRESHNESS_MS, async () =>
-      Object.fromEntries((await query.execute()).map(({ topic, revision }) => [topic, revision])),
-    );
+    this.latest = new Fresh(clock, FRESHNESS_MS, async () => {
+      const latest = Object.fromEntries((await query.execute()).map(({ topic, revision }) => [topic, revision]));
+      for (const catchUp of this.followers) await catchUp(latest);
+      return latest;
+    });
+  }
+
+  /** Revisions are given out only once this has caught up with them, so that no reader waits while it does. */
+  follow(catchUp: Follower): void {
+    this.followers.push(catchUp);
+    this.latest.expire();
   }
 
   revisions(): Promise<Revisions> {
@@ -61,7 +71,7 @@ export class Changes {
       await markChanged(tx, topics);
       return outcome;
     });
-    if (topics.length > 0) this.latest.expire();
+    if (topics.length > 0) await this.latest.renew();
     return result;
   }
 }

@@ -25,10 +25,10 @@ function ownCopyOf(slice: Buffer): Buffer {
 }
 
 export async function encode(json: Buffer): Promise<Encoded> {
-  const etag = `W/"${hash('sha1', json, 'base64url')}"`;
-  if (json.length < MIN_BYTES_TO_COMPRESS) return { bytes: ownCopyOf(json), etag, isCompressed: false };
-  const bytes = json.length < MIN_BYTES_FOR_A_THREAD ? gzipSync(json) : await compress(json);
-  return { bytes: ownCopyOf(bytes), etag, isCompressed: true };
+  const isCompressed = json.length >= MIN_BYTES_TO_COMPRESS;
+  let bytes = json;
+  if (isCompressed) bytes = json.length < MIN_BYTES_FOR_A_THREAD ? gzipSync(json) : await compress(json);
+  return { bytes: ownCopyOf(bytes), etag: `W/"${hash('sha1', bytes, 'base64url')}"`, isCompressed };
 }
 
 export async function unpack({ bytes, etag }: Encoded): Promise<Encoded> {

@@ -41,6 +41,21 @@ it('never lets a load that began before a write answer a read after it', async (
   expect(await fresh.get()).toBe('after');
 });
 
+it('keeps no reader waiting while it is renewed, and gives nothing older once that is done or has failed', async () => {
+  const { loads, fresh, loadWith } = setUp();
+  await loadWith('old');
+  const renewal = fresh.renew();
+  expect(await fresh.get()).toBe('old');
+  loads[1]!.resolve('new');
+  await renewal;
+  expect(await fresh.get()).toBe('new');
+
+  const failure = fresh.renew();
+  loads[2]!.reject(new Error('down'));
+  await failure;
+  expect(await loadWith('newer')).toBe('newer');
+});
+
 it('reloads after any jump of the clock', async () => {
   const { clock, loadWith } = setUp();
   await loadWith('old');

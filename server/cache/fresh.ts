@@ -7,32 +7,45 @@ interface Moment {
   era: number;
 }
 
+interface Load<Value> {
+  value: Promise<Value>;
+  startedAt: Moment;
+}
+
 /**
  * A value that is never older than `maxAgeMs`, by the real time and by the server's clock. A read in the second half
  * of that age reloads it in the background, so steady traffic never waits and an idle server runs no queries.
  * When a reload fails, readers get the error as soon as the value is too old.
  */
 export class Fresh<Value> {
-  private loaded?: { value: Value; startedAt: Moment };
-  private loading?: { value: Promise<Value>; startedAt: Moment };
+  private loaded?: Load<Value>;
+  private loading?: Load<Value>;
   private expiries = 0;
 
   constructor(
     private readonly clock: Clock,
     private readonly maxAgeMs: number,
-    private readonly load: (previous?: Value) => Promise<Value>,
+    private readonly load: () => Promise<Value>,
   ) {}
 
-  async get(): Promise<Value> {
-    const age = this.ageOf(this.loaded?.startedAt);
-    if (!this.loaded || age >= this.maxAgeMs) return this.reload();
-    if (age >= this.maxAgeMs / 2 && !this.loading) this.reload().catch(() => {});
-    return this.loaded.value;
+  get(): Promise<Value> {
+    const { loaded, loading, maxAgeMs } = this;
+    const age = this.ageOf(loaded?.startedAt);
+    if (loaded && age < maxAgeMs) {
+      if (age >= maxAgeMs / 2 && !loading) this.reload().catch(() => {});
+      return loaded.value;
+    }
+    return loading && this.ageOf(loading.startedAt) < maxAgeMs ? loading.value : this.reload();
   }
 
   /** Makes the next read wait for a load that starts after this call. */
   expire(): void {
     this.expiries += 1;
+  }
+
+  /** Once this is done, reads get nothing older than the call. Until then they get what there is, without waiting. */
+  async renew(): Promise<void> {
+    await this.reload().catch(() => this.expire());
   }
 
   private get era(): number {
@@ -45,13 +58,10 @@ export class Fresh<Value> {
   }
 
   private reload(): Promise<Value> {
-    if (this.loading && this.ageOf(this.loading.startedAt) < this.maxAgeMs) return this.loading.value;
-
     const startedAt = { realMs: performance.now(), clockMs: this.clock.now(), era: this.era };
-    const value = this.load(this.loaded?.value)
+    const value: Promise<Value> = this.load()
       .then((result) => {
-        if (!this.loaded || this.loaded.startedAt.realMs <= startedAt.realMs)
-          this.loaded = { value: result, startedAt };
+        if (!this.loaded || this.loaded.startedAt.realMs <= startedAt.realMs) this.loaded = { value, startedAt };
         return result;
       })
       .finally(() => {

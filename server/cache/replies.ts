@@ -2,6 +2,8 @@ import type { FastifyReply, FastifyRequest } from 'fastify';
 import { LRUCache } from 'lru-cache';
 import { MINUTE_MS } from '#domain/time';
 import type { Clock } from '../clock.ts';
+import { JSON_TYPE } from '../http/longReplies.ts';
+import { toJsonSharingTime } from '../pacing.ts';
 import type { Changes, Topic } from './changes.ts';
 import { encode, unpack, type Encoded } from './encoded.ts';
 
@@ -12,22 +14,26 @@ const ACCEPTS_GZIP = /\bgzip\b(?!\s*;\s*q=0(\.0*)?\s*(,|$))/i;
 /** Days, months and offsets change on a quarter of an hour in every zone. */
 const CALENDAR_TICK_MS = 15 * MINUTE_MS;
 
-/** Data that is worked out only when the version last seen under its key is no longer the same value. */
+/** Everything that a reply depends on. Its parts are compared by identity, and kept for as long as the reply is. */
+export type Version = readonly unknown[];
+
+/** Data that is worked out only when the version last seen under its key is no longer the same. */
 export interface Versioned<Body> {
   key: string;
-  version: unknown;
+  version: Version;
   build(): Body | Promise<Body>;
 }
 
 /** Builds each version of a reply once, however many ask for it. An app has one, for all its routes. */
 export class ReplyCache {
-  private readonly entries = new LRUCache<string, { version: unknown; encoded: Promise<Encoded> }>({
+  private readonly entries = new LRUCache<string, { version: Version; encoded: Promise<Encoded> }>({
     maxSize: MAX_BYTES,
   });
 
-  get(key: string, version: unknown, make: () => Promise<Encoded>): Promise<Encoded> {
+  get(key: string, version: Version, make: () => Promise<Encoded>): Promise<Encoded> {
     const kept = this.entries.get(key);
-    if (kept && kept.version === version) return kept.encoded;
+    if (kept?.version.length === version.length && kept.version.every((part, at) => part === version[at]))
+      return kept.encoded;
 
     const entry = { version, encoded: make() };
     const isCurrent = (): boolean => this.entries.peek(key) === entry;
@@ -60,7 +66,7 @@ let routes = 0;
  * The body is sent as it is built, without passing through the route's response schema.
  */
 export function cached<Params, Query>(
-  locate: (asked: Asked<Params, Query>) => Promise<Versioned<unknown>>,
+  locate: (asked: Asked<Params, Query>) => Promise<Versioned<object>>,
 ): Handler<Params, Query> {
   const route = ++routes;
   return async (request, reply) => {
@@ -68,18 +74,19 @@ export function cached<Params, Query>(
     const { replies } = reply.server;
     const { key, version, build } = await locate(request);
     let encoded = await replies.get(`${route} ${key}`, version, async () =>
-      encode(Buffer.from(JSON.stringify(await build()))),
+      encode(await toJsonSharingTime(await build())),
     );
     const { etag } = encoded;
-    reply.header('cache-control', 'no-cache').header('vary', 'accept-encoding').header('etag', etag);
+    reply.header('cache-control', 'no-cache').header('etag', etag);
+    if (encoded.isCompressed) reply.header('vary', 'accept-encoding');
     if (headers['if-none-match']?.includes(etag)) return reply.code(304).send() as never;
 
     if (encoded.isCompressed) {
       const packed = encoded;
       if (ACCEPTS_GZIP.test(headers['accept-encoding'] ?? '')) reply.header('content-encoding', 'gzip');
-      else encoded = await replies.get(`${route}/plain ${key}`, etag, () => unpack(packed));
+      else encoded = await replies.get(`${route}/plain ${key}`, [etag], () => unpack(packed));
     }
-    reply.header('content-type', 'application/json; charset=utf-8');
+    reply.header('content-type', JSON_TYPE);
     return encoded.bytes as never;
   };
 }
@@ -90,7 +97,7 @@ interface Prebuilt<Query> {
   followsCalendar?: boolean;
   /** Tells apart the queries that get different replies. */
   keyOf?(query: Query): string;
-  build(query: Query): Promise<unknown>;
+  build(query: Query): Promise<object>;
 }
 
 /** `cached`, for a reply that stands until one of its topics changes. */
@@ -100,8 +107,8 @@ export function prebuilt<Query>(
 ): Handler<unknown, Query> {
   return cached(async ({ query }) => {
     const revisions = await changes.revisions();
-    let version = followsCalendar ? `${Math.floor(clock.now() / CALENDAR_TICK_MS)}` : '';
-    for (const topic of topics) version += ` ${revisions[topic]}`;
+    const tick = followsCalendar && Math.floor(clock.now() / CALENDAR_TICK_MS);
+    const version = [tick, ...topics.map((topic) => revisions[topic])];
     return { key: keyOf?.(query) ?? '', version, build: () => build(query) };
   });
 }

@@ -35,6 +35,6 @@ export async function describeRoutes(app: FastifyInstance): Promise<void> {
   app.get(
     '/openapi.json',
     { config: { access: 'public' }, schema: { summary: 'This document' } },
-    cached(async () => ({ key: '', version: 1, build: () => app.swagger() })),
+    cached(async () => ({ key: '', version: [], build: () => app.swagger() })),
   );
 }

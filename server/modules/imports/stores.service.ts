@@ -21,7 +21,7 @@ export class StoreImportService {
 
   import(job: ImportJob): Promise<ImportResult> {
     return runImport('stores', STORE_HEADERS, job, async (source): Promise<Plan> => {
-      const planned = await planStores(source, await this.context.use(StoreService).readAll());
+      const planned = await planStores(source, await this.context.use(StoreDirectory).readAll());
       const added = planned.filter(({ existing }) => !existing);
       const changed = planned.filter(({ existing, shown }) => existing && shown.length > 0);
       return {

@@ -1,6 +1,7 @@
 import { ExportQuery } from '#domain/api/imports';
 import { Overview } from '#domain/api/overview';
 import type { Module } from '../../context.ts';
+import { longReply } from '../../http/longReplies.ts';
 import { sendTable } from '../../tables/write.ts';
 import { OverviewService } from './service.ts';
 
@@ -14,10 +15,8 @@ export const overviewRoutes: Module = (app, context) => {
     {
       config,
       schema: { summary: "Each of the operator's stores at a glance", response: { 200: Overview } },
-      // Checking thousands of rows against the schema again would hold up every other request.
-      serializerCompiler: () => JSON.stringify,
     },
-    ({ operator }) => overview.of(operator),
+    async ({ operator }, reply) => longReply(reply, await overview.of(operator)),
   );
 
   app.get(

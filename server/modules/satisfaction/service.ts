@@ -48,7 +48,7 @@ export class SatisfactionService {
     if (!versions.has(seen)) versions.set(seen, [revision, ...active.map(gradeOf)].join(''));
     return {
       key: String(filter),
-      version: versions.get(seen),
+      version: [versions.get(seen)],
       build: () => ({ stores: active.map((store) => ({ storeId: store.id, ...verdictOf(gradeOf(store)) })) }),
     };
   }

@@ -27,7 +27,7 @@ export class StationService {
     const key = hash('sha256', `${geocoder.scope} ${words}`, 'base64url');
     return {
       key,
-      version: Math.floor(clock.now() / HOUR_MS),
+      version: [Math.floor(clock.now() / HOUR_MS)],
       build: async () => ({ stations: await this.find(key, query), attribution: geocoder.attribution }),
     };
   }

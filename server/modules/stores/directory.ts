@@ -3,13 +3,15 @@ import type { Operator } from '#domain/api/operators';
 import type { Holidays } from '#domain/openHours';
 import type { Context } from '../../context.ts';
 import type { StoreRow } from '../../db/schema/stores.ts';
+import { oneAtATime } from '../../oneAtATime.ts';
+import { shareTime } from '../../pacing.ts';
 import { Refusal } from '../../refusals.ts';
 import { ChainService } from '../chain/service.ts';
-import { allStores } from './queries.ts';
+import { readStores, type StoresAsRead } from './queries.ts';
 
 export interface KnownStores {
   /** Changes whenever any of this does. */
-  revision: string;
+  revision: number;
   /** Every store, in order of code. */
   all: StoreRow[];
   active: StoreRow[];
@@ -21,36 +23,24 @@ export interface KnownStores {
   holidays: Holidays;
 }
 
-async function loadStores({ db, use }: Context, revision: string): Promise<KnownStores> {
-  const all = await allStores(db);
-  const chain = await use(ChainService).publicSettings();
-  const calendar = await use(ChainService).holidays();
-  return {
-    revision,
-    all,
-    chain,
-    calendar,
-    holidays: new Set(calendar.map(({ date }) => date)),
-    active: all.filter((store) => store.active),
-    byId: new Map(all.map((store) => [store.id, store])),
-    byCode: new Map(all.map((store) => [store.code.toUpperCase(), store])),
-  };
-}
-
 /** The stores, in memory, at most a second behind other processes. Read it before a transaction, never inside one. */
 export class StoreDirectory {
-  private kept?: { revision: string; stores: Promise<KnownStores> };
+  private kept?: { revision?: string; rows: StoresAsRead; known: KnownStores };
 
-  constructor(private readonly context: Context) {}
+  constructor(private readonly context: Context) {
+    const inTurn = oneAtATime();
+    context.changes.follow(({ stores }) => inTurn(() => this.catchUp(stores)));
+  }
 
   /** The same object until a store changes. */
   async get(): Promise<KnownStores> {
-    const { stores: revision = '' } = await this.context.changes.revisions();
-    if (this.kept?.revision !== revision) {
-      const kept = (this.kept = { revision, stores: loadStores(this.context, revision) });
-      kept.stores.catch(() => this.kept === kept && (this.kept = undefined));
-    }
-    return await this.kept.stores;
+    await this.context.changes.revisions();
+    return this.kept!.known;
+  }
+
+  /** From the database, where `get` may be a second behind. */
+  async readAll(): Promise<StoreRow[]> {
+    return [...(await readStores(this.context.db, this.kept?.rows)).values()];
   }
 
   /** Active or not. */
@@ -58,6 +48,28 @@ export class StoreDirectory {
     const store = (await this.get()).byId.get(id.toLowerCase());
     if (!store) throw new Refusal('not_found', { what: 'store' });
     return store;
+  }
+
+  private async catchUp(revision: string | undefined): Promise<void> {
+    if (this.kept && this.kept.revision === revision) return;
+    const { db, use } = this.context;
+    const rows = await readStores(db, this.kept?.rows);
+    const calendar = await use(ChainService).holidays();
+    const known: KnownStores = {
+      revision: (this.kept?.known.revision ?? 0) + 1,
+      chain: await use(ChainService).publicSettings(),
+      calendar,
+      holidays: new Set(calendar.map(({ date }) => date)),
+      ...{ all: [], active: [], byId: new Map(), byCode: new Map() },
+    };
+    for (const store of rows.values()) {
+      await shareTime();
+      known.all.push(store);
+      if (store.active) known.active.push(store);
+      known.byId.set(store.id, store);
+      known.byCode.set(store.code.toUpperCase(), store);
+    }
+    this.kept = { revision, rows, known };
   }
 }
 

@@ -1,15 +1,42 @@
 import { eq, getTableColumns, sql } from 'drizzle-orm';
+import chunk from 'lodash/chunk.js';
+import keyBy from 'lodash/keyBy.js';
 import mapValues from 'lodash/mapValues.js';
 import snakeCase from 'lodash/snakeCase.js';
 import type { Database } from '../../db/database.ts';
 import { stores, type StoreRow } from '../../db/schema/stores.ts';
 import { tickets } from '../../db/schema/tickets.ts';
+import { shareTime } from '../../pacing.ts';
 
 /** So that TK2 comes before TK10. */
 const CODE_ORDER = sql`upper(substring(${stores.code} from '^[^0-9]*')),
   substring(${stores.code} from '[0-9]+')::numeric nulls first, ${stores.code}`;
 
-export const allStores = (db: Database): Promise<StoreRow[]> => db.select().from(stores).orderBy(CODE_ORDER);
+/** In order of code, each under its id and the transaction that wrote it. */
+export type StoresAsRead = Map<string, StoreRow>;
+
+const STAMP = sql<string>`concat(${stores.id}, xmin)`;
+const ID_LENGTH = 36;
+/** Taking in a statement's rows holds the process, so they are few. */
+const STORES_PER_READ = 250;
+
+/** Reads only the stores that have been written since `earlier`. */
+export async function readStores(db: Database, earlier?: StoresAsRead): Promise<StoresAsRead> {
+  const listed = sql<string | null>`string_agg(${STAMP}, ',' order by ${CODE_ORDER})`;
+  const stamps = (await db.select({ listed }).from(stores))[0]!.listed?.split(',') ?? [];
+  const read: StoresAsRead = new Map();
+  for (const some of chunk(stamps, STORES_PER_READ)) {
+    const ids = some.filter((stamp) => !earlier?.has(stamp)).map((stamp) => stamp.slice(0, ID_LENGTH));
+    const isWanted = sql`${stores.id} = any(${sql.param(ids)}::uuid[])`;
+    const rows = keyBy(ids.length > 0 ? await db.select().from(stores).where(isWanted) : [], 'id');
+    for (const stamp of some) {
+      const store = earlier?.get(stamp) ?? rows[stamp.slice(0, ID_LENGTH)];
+      if (store) read.set(stamp, store);
+    }
+    await shareTime();
+  }
+  return read;
+}
 
 /** A lock for `update` also waits for rows that refer to the store and are being stored, and holds off new ones. */
 export async function storeById(

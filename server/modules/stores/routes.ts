@@ -2,6 +2,7 @@ import { IdempotencyHeaders, IdParams } from '#domain/api/common';
 import { OperatorStore, OperatorStoreList, StoreInput, StoreList, StoreUpdate } from '#domain/api/stores';
 import { prebuilt } from '../../cache/replies.ts';
 import type { Module } from '../../context.ts';
+import { longReply } from '../../http/longReplies.ts';
 import { StoreService } from './service.ts';
 
 export const storeRoutes: Module = (app, context) => {
@@ -19,10 +20,8 @@ export const storeRoutes: Module = (app, context) => {
     {
       config: { access: 'operator' },
       schema: { summary: 'Every store for an admin, and their own for staff', response: { 200: OperatorStoreList } },
-      // Checking thousands of stores against the schema again would hold up every other request.
-      serializerCompiler: () => JSON.stringify,
     },
-    ({ operator }) => stores.listFor(operator),
+    async ({ operator }, reply) => longReply(reply, await stores.listFor(operator)),
   );
 
   app.get(

@@ -15,6 +15,7 @@ import type { Context } from '../../context.ts';
 import type { Database } from '../../db/database.ts';
 import { violates } from '../../db/errors.ts';
 import type { StoreRow } from '../../db/schema/stores.ts';
+import { mapSharingTime } from '../../pacing.ts';
 import { Refusal } from '../../refusals.ts';
 import type { Actor } from '../../writes.ts';
 import { canonicalZoneName } from '../../zones.ts';
@@ -65,22 +66,17 @@ export class StoreService {
   async listActive(): Promise<StoreList> {
     const { active, calendar } = await this.context.use(StoreDirectory).get();
     const now = this.context.clock.now();
-    return { stores: active.map((store) => publicStore(store, now)), holidays: calendar };
+    return { stores: await mapSharingTime(active, (store) => publicStore(store, now)), holidays: calendar };
   }
 
   async listFor(operator: Operator): Promise<OperatorStoreList> {
     const { all } = await this.context.use(StoreDirectory).get();
     const now = this.context.clock.now();
-    return { stores: storesOf(operator, all).map((store) => operatorStore(store, now)) };
+    return { stores: await mapSharingTime(storesOf(operator, all), (store) => operatorStore(store, now)) };
   }
 
   async get(id: string): Promise<OperatorStore> {
     return operatorStore(await findStore(this.context.db, id), this.context.clock.now());
-  }
-
-  /** From the database, where the directory may be a second behind. */
-  readAll(db = this.context.db): Promise<StoreRow[]> {
-    return queries.allStores(db);
   }
 
   create(actor: Actor, input: StoreInput): Promise<OperatorStore> {

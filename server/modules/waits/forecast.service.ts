@@ -3,7 +3,7 @@ import type { Forecast, ForecastSlot, Outlook } from '#domain/api/waits';
 import { openSlotsOnDate, openSlotsOnWeekday, SLOT_MINUTES } from '#domain/openHours';
 import { toClockTime, toMinutes } from '#domain/time';
 import { WEEKDAYS } from '#domain/vocabulary';
-import type { Versioned } from '../../cache/replies.ts';
+import type { Version, Versioned } from '../../cache/replies.ts';
 import type { Context } from '../../context.ts';
 import type { StoreRow } from '../../db/schema/stores.ts';
 import { oneAtATime } from '../../oneAtATime.ts';
@@ -28,7 +28,7 @@ interface StoreNow {
   count?: Count;
   known: KnownStores;
   store: StoreRow;
-  version: string;
+  version: Version;
 }
 
 const timeOf = (slot: number): string => toClockTime((slot % SLOTS_PER_DAY) * SLOT_MINUTES);
@@ -68,7 +68,7 @@ export class ForecastService {
     const now = await this.storeNow(storeId);
     const { known, store, day, slot, count } = now;
     if (!count || !this.context.use(LiveService).isCurrent(known, store, count))
-      return { key: store.id, version: '', build: () => ({ slots: [] }) };
+      return { key: store.id, version: [], build: () => ({ slots: [] }) };
 
     const build = async (): Promise<Outlook> => {
       const counts = (await this.readHistory(store.id, day, day + 1)).get(day)?.slice(0, slot) ?? [];
@@ -79,7 +79,7 @@ export class ForecastService {
         slots: ahead.filter((bar) => open[+(bar.slot >= SLOTS_PER_DAY)]!.includes(timeOf(bar.slot))).map(withTime),
       };
     };
-    return { key: store.id, version: `${now.version} ${known.revision} ${slot} ${count.waiting}`, build };
+    return { key: store.id, version: [...now.version, known.revision, slot, count.waiting], build };
   }
 
   private async storeNow(storeId: string): Promise<StoreNow> {
@@ -90,7 +90,7 @@ export class ForecastService {
     const count = (await use(LiveService).board.counts()).get(store.id);
     const time = storeTimeAt(store, clock.now());
     // Live counts only touch today, which is not history, unless the clock has been set back.
-    const version = `${time.day} ${store.version} ${store.updatedAt.getTime()} ${samples} ${count?.history ?? 0} ${clock.jumps}`;
+    const version = [time.day, store.version, store.updatedAt.getTime(), samples, count?.history ?? 0, clock.jumps];
     return { day: time.day, slot: time.slot, known, store, count, version };
   }
 

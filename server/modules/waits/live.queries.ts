@@ -27,11 +27,29 @@ const COUNT = sql`json_build_object('storeId', store_id, 'waiting', waiting, 'cu
   'history', history_revision, 'atMs', (extract(epoch from updated_at) * 1000)::int8)`;
 const AT = sql`to_timestamp("atMs" / 1000.0)`;
 
-/** As JSON text, which is read several times faster than a row for each store, and need not be parsed if unchanged. */
-export function everyCount(db: Database): () => Promise<string> {
-  const query = sql`select coalesce(json_agg(${COUNT}), '[]')::text as counts from live_waits`;
-  const load = prepareRows<{ counts: string }>(db, 'live_counts', query);
-  return async () => (await load())[0]!.counts;
+/** How far a reading got. */
+export interface Bookmark {
+  /** Changes with a restore or a failover, after which transaction numbers start again. */
+  table: string;
+  /** The oldest transaction that was still open. */
+  since: string;
+}
+
+export type CountReader = (from: Bookmark | undefined, storeIds: string[]) => Promise<Bookmark & { counts: Count[] }>;
+
+/** Reads the counts of these stores and those written since the bookmark, or all if it is of another table. */
+export function countReader(db: Database): CountReader {
+  const table = sql`concat(pg_relation_filenode('live_waits'), ' ', extract(epoch from pg_postmaster_start_time()))`;
+  const read = prepareRows<Bookmark & { counts: Count[] }>(
+    db,
+    'live_counts',
+    sql`select ${table} as table, xid(pg_snapshot_xmin(pg_current_snapshot()))::text as since,
+        coalesce(json_agg(${COUNT}), '[]') as counts
+      from live_waits
+      where (select ${table}) <> ${sql.placeholder('table')} or age(xmin) <= age(${sql.placeholder('since')}::xid)
+        or store_id in (select unnest(${sql.placeholder('storeIds')}::uuid[]))`,
+  );
+  return async (from, storeIds) => (await read({ table: '', since: '0', ...from, storeIds }))[0]!;
 }
 
 export type StandingCount = Count & { typedMs: number };

@@ -1,3 +1,4 @@
+import compact from 'lodash/compact.js';
 import type { DeskView, LiveCount, LiveInput, LiveList } from '#domain/api/waits';
 import { LIVE_WAIT_FRESH_MS } from '#domain/liveWait';
 import { isOpenAt } from '#domain/openHours';
@@ -6,6 +7,7 @@ import type { Versioned } from '../../cache/replies.ts';
 import type { Context } from '../../context.ts';
 import type { Database } from '../../db/database.ts';
 import type { StoreRow } from '../../db/schema/stores.ts';
+import { mapSharingTime } from '../../pacing.ts';
 import { wallClockIn } from '../../zones.ts';
 import { activeStore, StoreDirectory, type KnownStores } from '../stores/directory.ts';
 import { findStore } from '../stores/service.ts';
@@ -25,7 +27,7 @@ export class LiveService {
   private open?: { known: KnownStores; minute: number; byStore: Map<string, boolean> };
 
   constructor(private readonly context: Context) {
-    this.board = new LiveBoard(context.clock, queries.everyCount(context.db));
+    this.board = new LiveBoard(context.clock, queries.countReader(context.db));
     this.writeDeskEntry = queries.deskWriter(context.db);
   }
 
@@ -34,22 +36,21 @@ export class LiveService {
     const counts = await this.board.counts();
     // Minutes go when a count turns stale or its store closes.
     const second = Math.ceil(this.context.clock.now() / SECOND_MS);
-    const build = (): LiveList => ({
-      live: known.active.flatMap((store) => {
+    const build = async (): Promise<LiveList> => {
+      const rows = await mapSharingTime(known.active, (store) => {
         const count = counts.get(store.id);
-        return count ? { storeId: store.id, ...this.shown(known, store, count) } : [];
-      }),
-    });
-    return { key: '', version: this.board.listVersion(`${known.revision} ${second}`), build };
+        return count && { storeId: store.id, ...this.shown(known, store, count) };
+      });
+      return { live: compact(rows) };
+    };
+    return { key: '', version: [this.board.listVersion(`${known.revision} ${second}`)], build };
   }
 
   async at(storeId: string): Promise<Versioned<LiveCount>> {
     const known = await this.context.use(StoreDirectory).get();
     const store = activeStore(known, storeId);
     const count = (await this.board.counts()).get(store.id);
-    const version =
-      count &&
-      `${known.revision} ${count.atMs} ${count.waiting} ${count.cutting} ${count.minutes} ${this.isCurrent(known, store, count)}`;
+    const version = [known.revision, count, count && this.isCurrent(known, store, count)];
     return { key: store.id, version, build: () => this.view(known, store, count) };
   }
 

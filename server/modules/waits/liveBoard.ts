@@ -2,54 +2,44 @@ import { SECOND_MS } from '#domain/time';
 import { FRESHNESS_MS } from '../../cache/changes.ts';
 import { Fresh } from '../../cache/fresh.ts';
 import type { Clock } from '../../clock.ts';
-import type { Count } from './live.queries.ts';
+import type { Bookmark, Count, CountReader } from './live.queries.ts';
 
 /** How many stores a process may list and compress for its own writes: what a chain of 600 needs at its peak. */
 const LISTED_PER_SECOND = 15_000;
 const LISTED_IN_A_BURST = 60_000;
 
-interface Loaded {
-  /** Cleared by a write, after which the counts are no longer what it says. */
-  json?: string;
-  byStore: Map<string, Count>;
-  serial: number;
-}
-
 /** Every store's count, in memory: this process's writes at once, and those of others within a second. */
 export class LiveBoard {
-  private readonly stored: Fresh<Loaded>;
-  /** For each load under way, the writes that it began too early to be sure of seeing. */
-  private readonly writesSince = new Set<Count[]>();
-  private current: Loaded = { byStore: new Map(), serial: 0 };
+  private readonly stored: Fresh<ReadonlyMap<string, Count>>;
+  private readonly byStore = new Map<string, Count>();
+  /** When each was written here. Another process may have overtaken it, so it is read back by the next load. */
+  private readonly unconfirmed = new Map<string, number>();
+  private bookmark?: Bookmark;
+  /** Puts loads and writes in order. */
   private serial = 0;
+  private lastLoad = 0;
+  private lastLoadedChange = 0;
   private lastWrite = 0;
   private listed = { basis: '', write: 0, allowance: LISTED_IN_A_BURST, atMs: 0 };
 
-  constructor(clock: Clock, load: () => Promise<string>) {
-    this.stored = new Fresh(clock, FRESHNESS_MS, async () => {
-      const [writes, serial]: [Count[], number] = [[], ++this.serial];
-      this.writesSince.add(writes);
-      const json = await load().finally(() => this.writesSince.delete(writes));
-      if (json !== this.current.json && serial > this.current.serial) {
-        const counts = [...(JSON.parse(json) as Count[]), ...writes];
-        const byStore = new Map(counts.map((count) => [count.storeId, count]));
-        this.current = { json: writes.length === 0 ? json : undefined, byStore, serial };
-      }
-      return this.current;
-    });
+  constructor(
+    clock: Clock,
+    private readonly read: CountReader,
+  ) {
+    this.stored = new Fresh(clock, FRESHNESS_MS, () => this.load().then(() => this.byStore));
   }
 
-  async counts(): Promise<ReadonlyMap<string, Count>> {
-    await this.stored.get();
-    return this.current.byStore;
+  counts(): Promise<ReadonlyMap<string, Count>> {
+    return this.stored.get();
   }
 
   /** Call it once the counts are committed. */
   show(counts: Count[]): void {
-    for (const count of counts) this.current.byStore.set(count.storeId, count);
-    for (const writes of this.writesSince) counts.forEach((count) => writes.push(count));
-    this.current.json = undefined;
     this.lastWrite = ++this.serial;
+    for (const count of counts) {
+      this.byStore.set(count.storeId, count);
+      this.unconfirmed.set(count.storeId, this.lastWrite);
+    }
   }
 
   /**
@@ -58,16 +48,30 @@ export class LiveBoard {
    * waits for the next load, like one from another process.
    */
   listVersion(others: string): string {
-    const { listed, current, lastWrite } = this;
-    const basis = `${others} ${current.serial}`;
+    const { listed, byStore, lastLoadedChange, lastWrite } = this;
+    const basis = `${others} ${lastLoadedChange}`;
     if (basis !== listed.basis || lastWrite !== listed.write) {
       const atMs = performance.now();
       const earned = ((atMs - listed.atMs) / SECOND_MS) * LISTED_PER_SECOND;
-      const allowance = Math.min(LISTED_IN_A_BURST, listed.allowance + earned) - current.byStore.size;
+      const allowance = Math.min(LISTED_IN_A_BURST, listed.allowance + earned) - byStore.size;
       if (allowance >= 0 || basis !== listed.basis) {
         this.listed = { basis, write: lastWrite, allowance: Math.max(0, allowance), atMs };
       }
     }
     return `${basis} ${this.listed.write}`;
+  }
+
+  private async load(): Promise<void> {
+    const { byStore, unconfirmed } = this;
+    const serial = ++this.serial;
+    const { counts, ...bookmark } = await this.read(this.bookmark, [...unconfirmed.keys()]);
+    if (serial < this.lastLoad) return;
+    // What is left was written after the load began, and is newer than what it saw.
+    for (const [storeId, written] of unconfirmed) if (written < serial) unconfirmed.delete(storeId);
+    const isWhole = bookmark.table !== this.bookmark?.table;
+    if (isWhole) for (const storeId of byStore.keys()) if (!unconfirmed.has(storeId)) byStore.delete(storeId);
+    for (const count of counts) if (!unconfirmed.has(count.storeId)) byStore.set(count.storeId, count);
+    if (isWhole || counts.length > 0) this.lastLoadedChange = serial;
+    [this.bookmark, this.lastLoad] = [bookmark, serial];
   }
 }
