@@ -5,11 +5,11 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { expect, inject, it, onTestFinished } from 'vitest';
 import { SECOND_MS } from '#domain/time';
-import { queryRows } from '../db/database.ts';
 import { describeOnPostgres } from '../testing/describeApi.ts';
 import { ADMIN_EMAIL, storeInput } from '../testing/fixtures.ts';
 import { KeyServer } from '../testing/keyServer.ts';
 import { createDatabase, findPostgres } from '../testing/postgresCluster.ts';
+import { urlOf } from '../testing/postgresSessions.ts';
 import { RELEASES_FOLDER } from '../testing/releaseFixture.ts';
 import { startServer } from '../testing/serverProcess.ts';
 import { PRODUCT } from './product.ts';
@@ -55,8 +55,7 @@ describeOnPostgres('a restore under running servers', (api) => {
   it('leaves none of them with what was undone, or with what it read midway', async () => {
     const folder = mkdtempSync(join(tmpdir(), 'salon-backup-'));
     onTestFinished(() => rmSync(folder, { recursive: true }));
-    const [database] = await queryRows<{ name: string }>(api.db, sql`select current_database() as name`);
-    const [url, backup] = [new URL(database!.name, clusterUrl).href, join(folder, 'salon.dump')];
+    const [url, backup] = [await urlOf(api.db), join(folder, 'salon.dump')];
     const other = await api.secondProcess();
     const { id } = await api.addStore({ name: 'Kept' });
     const rename = (name: string) => api.admin.put(`/operator/stores/${id}`, storeInput({ code: '001', name }));
@@ -65,12 +64,15 @@ describeOnPostgres('a restore under running servers', (api) => {
       return (await other.anonymous.get('/stores')).body.stores.map(({ name }: { name: string }) => name);
     }
 
+    const countsOnOther = async () => (await other.anonymous.get('/live')).body.live;
+
     run('pg_dump', '--format=custom', `--file=${backup}`, url);
+    await api.admin.put(`/operator/stores/${id}/live`, { waiting: 4 });
     await rename('Undone');
-    expect(await namesOnOther()).toEqual(['Undone']);
+    expect([await namesOnOther(), await countsOnOther()]).toMatchObject([['Undone'], [{ waiting: 4 }]]);
     run('pg_restore', '--clean', `--dbname=${url}`, backup);
     await rename('Later');
-    expect(await namesOnOther()).toEqual(['Later']);
+    expect([await namesOnOther(), await countsOnOther()]).toEqual([['Later'], []]);
 
     await api.db.execute(sql`drop schema public, drizzle, secrets cascade; create schema public`);
     api.clock.advance(SECOND_MS);

@@ -1,11 +1,13 @@
 import { sql, type SQL } from 'drizzle-orm';
 import { PgDialect } from 'drizzle-orm/pg-core';
-import { expect, inject, it, onTestFinished } from 'vitest';
+import { expect, it, onTestFinished } from 'vitest';
 import { HOUR_MS, MINUTE_MS } from '#domain/time';
-import { queryRows, type Database } from '../db/database.ts';
+import type { Database } from '../db/database.ts';
 import { openPostgres } from '../db/postgres.ts';
 import { satisfactionGrades } from '../db/schema/satisfaction.ts';
 import { describeOnPostgres } from '../testing/describeApi.ts';
+import { untilBlocked, urlOf } from '../testing/postgresSessions.ts';
+import { startServer } from '../testing/serverProcess.ts';
 import type { TestApi } from '../testing/testApi.ts';
 import { answer, customers, newBarcode, outcomeOf, runDraw, scan, setPrizes, visit } from '../testing/visits.ts';
 
@@ -37,6 +39,32 @@ describeOnPostgres('while a process is stuck', (api) => {
     onTestFinished(resume);
     return { process: await api.secondProcess({ dependencies: () => ({ db: stopping(api.db) }) }), hasStopped, resume };
   }
+
+  it.each([
+    ['a deletion', 'DELETE', '/me', 204],
+    ['grading', 'GET', '/satisfaction', 200],
+  ])(
+    'under a real SIGSTOP in %s, others delete and get faces, and it carries on',
+    async (_in, method, path, status) => {
+      const people = customers(api, 5);
+      await visit(api, await api.addStore(), people);
+      const server = await startServer({ DATABASE_URL: await urlOf(api.db) }, api.keys);
+      const token = await api.keys.tokenFor('customer0@example.com');
+      const { stuck } = await api.db.transaction(async (tx) => {
+        // Keeps it in the middle of its work until the signal has been sent.
+        await tx.execute(sql`lock table answers in exclusive mode`);
+        const stuck = server.request(method, path, { token });
+        await untilBlocked(api.db);
+        server.signal('SIGSTOP');
+        return { stuck };
+      });
+
+      expect((await people[1]!.delete('/me')).status).toBe(204);
+      expect(await faceAt(api)).toBe('neutral');
+      server.signal('SIGCONT');
+      expect((await stuck).status).toBe(status);
+    },
+  );
 
   it('in a deletion, others delete, answer and get faces', async () => {
     const store = await api.addStore();
@@ -96,8 +124,7 @@ describeOnPostgres('while a process is stuck', (api) => {
 
   it('on a read-only database, a cold start still gives faces', async () => {
     await visit(api, await api.addStore(), customers(api, 5));
-    const url = new URL(inject('postgresUrl')!);
-    url.pathname = (await queryRows<{ name: string }>(api.db, sql`select current_database() as name`))[0]!.name;
+    const url = new URL(await urlOf(api.db));
     const { db, close } = await openPostgres(url.href, { poolSize: 1 });
     onTestFinished(close);
     const process = await api.secondProcess({ dependencies: () => ({ db }) });

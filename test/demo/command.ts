@@ -19,6 +19,8 @@ export interface Command {
   waitFor(pattern: RegExp): Promise<RegExpExecArray>;
   /** The exit status, or null after a fatal signal. */
   ended: Promise<number | null>;
+  /** For a signal that it outlives. */
+  signal(name: NodeJS.Signals): void;
   stop(signal?: NodeJS.Signals): Promise<number | null>;
 }
 
@@ -60,6 +62,7 @@ export function runCommand(
         look();
         void ended.then((status) => reject(new Error(`The program ended with status ${status}:\n${output}`)));
       }),
+    signal: (name) => void child.kill(name),
     stop(signal = 'SIGTERM') {
       child.kill(signal);
       return ended;

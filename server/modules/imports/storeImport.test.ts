@@ -1,16 +1,16 @@
-import { eq, sql } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import { readFileSync } from 'node:fs';
 import { describe, expect, it } from 'vitest';
 import type { ImportOptions } from '#domain/api/imports';
 import { IMPORT_LIMITS } from '#domain/importFields';
 import { sameHoursEveryDay } from '#domain/openHours';
 import { sharedData, skipSharedData } from '../../../test/demo/sharedData.ts';
-import { queryRows } from '../../db/database.ts';
 import { auditLog } from '../../db/schema/audit.ts';
 import { stores } from '../../db/schema/stores.ts';
 import { describeApi, describeOnPostgres } from '../../testing/describeApi.ts';
 import { storeInput } from '../../testing/fixtures.ts';
 import { importer } from '../../testing/importer.ts';
+import { untilBlocked } from '../../testing/postgresSessions.ts';
 import { upload } from '../../testing/uploads.ts';
 import { formatted, workbook } from '../../testing/workbooks.ts';
 
@@ -426,8 +426,7 @@ describeOnPostgres('importing stores while others work', (api) => {
     await api.db.transaction(async (tx) => {
       await tx.update(stores).set({ name: 'Edited', version: 2 }).where(eq(stores.id, id));
       imported = send(CLEAN);
-      const blocked = sql`select 1 from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`;
-      await expect.poll(() => queryRows(api.db, blocked), { timeout: 20_000 }).toHaveLength(1);
+      await untilBlocked(api.db);
     });
 
     expect(await imported).toMatchObject({ status: 409, body: { error: { code: 'store_changed' } } });

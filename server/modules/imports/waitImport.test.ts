@@ -10,11 +10,11 @@ import { IMPORT_LIMITS } from '#domain/importFields';
 import { toClockTime } from '#domain/time';
 import { sharedData, skipSharedData } from '../../../test/demo/sharedData.ts';
 import { markChanged } from '../../cache/changes.ts';
-import { queryRows } from '../../db/database.ts';
 import { standingSamples } from '../../db/schema/imports.ts';
 import { waitSamples } from '../../db/schema/waits.ts';
 import { describeApi, describeOnPostgres } from '../../testing/describeApi.ts';
 import { storeInput } from '../../testing/fixtures.ts';
+import { untilBlocked } from '../../testing/postgresSessions.ts';
 import { upload } from '../../testing/uploads.ts';
 import { formatted, workbook } from '../../testing/workbooks.ts';
 
@@ -280,11 +280,6 @@ describeApi('importing wait history', (api) => {
 });
 
 describeOnPostgres('an import that is under way', (api) => {
-  const untilBlocked = () => {
-    const blocked = sql`select 1 from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`;
-    return expect.poll(() => queryRows(api.db, blocked), { timeout: 20_000 }).toHaveLength(1);
-  };
-
   it('holds up no count and no store edit on another process, and leaves no file to be found', async () => {
     const store = await api.addStore({ code: '001' });
     const other = await api.secondProcess();
@@ -297,7 +292,7 @@ describeOnPostgres('an import that is under way', (api) => {
       // The import's last step, after all of its rows are written, waits for this.
       await markChanged(tx, ['samples']);
       imported = api.admin.post('/operator/imports/waits', upload(`${CLEAN}\n001,${thisHalfHour},8`));
-      await untilBlocked();
+      await untilBlocked(api.db);
       expect((await other.admin.put(`/operator/stores/${store.id}/live`, { waiting: 2 })).status).toBe(200);
       expect((await other.admin.put(`/operator/stores/${store.id}`, storeInput({ code: 'NEW' }))).status).toBe(200);
       expect(await readdir(folder)).toEqual([]);
@@ -323,7 +318,7 @@ describeOnPostgres('an import that is under way', (api) => {
         body: upload(CLEAN),
         headers,
       });
-      await untilBlocked();
+      await untilBlocked(api.db);
       const [socket] = await connected;
       await Promise.all([new Promise((closed) => socket.once('close', closed)), reply.body!.cancel()]);
     });

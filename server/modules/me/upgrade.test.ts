@@ -1,15 +1,7 @@
 import { hash } from 'node:crypto';
-import { readFileSync } from 'node:fs';
-import { join } from 'node:path';
-import pg from 'pg';
-import { expect, inject, it, onTestFinished } from 'vitest';
+import { expect, inject, it } from 'vitest';
 import { MINUTE_MS } from '#domain/time';
-import { AdjustableClock } from '../../clock.ts';
-import { openPostgres } from '../../db/postgres.ts';
-import { KeyServer } from '../../testing/keyServer.ts';
-import { createDatabase } from '../../testing/postgresCluster.ts';
-import { RELEASES_FOLDER } from '../../testing/releaseFixture.ts';
-import { TestApi } from '../../testing/testApi.ts';
+import { apiOn, readRelease, restoreToPostgres } from '../../testing/restoredRelease.ts';
 import { outcomeOf, scan } from '../../testing/visits.ts';
 
 const postgresUrl = inject('postgresUrl');
@@ -28,20 +20,7 @@ const MISHAPS = `
   delete from draw_results where user_id = (select id from users where ${account('eve')});`;
 
 it.skipIf(!postgresUrl)('mends the accounts, answers and stamps that 1.0.0 left', async () => {
-  const url = await createDatabase(postgresUrl!);
-  const client = new pg.Client(url);
-  await client.connect();
-  await client.query(readFileSync(join(RELEASES_FOLDER, '1.0.0.sql'), 'utf8') + MISHAPS).finally(() => client.end());
-  const [{ db, close }, keys] = await Promise.all([openPostgres(url), KeyServer.start()]);
-  const clock = new AdjustableClock(() => Date.parse('2027-02-01T05:00:00Z'));
-  const host = Object.assign(new TestApi(), { db, keys, clock });
-  onTestFinished(() =>
-    host
-      .close()
-      .then(close)
-      .then(() => keys.close()),
-  );
-  const api = await host.secondProcess();
+  const api = await apiOn(await restoreToPostgres(readRelease('1.0.0.sql') + MISHAPS), '2027-02-01T05:00:00Z');
   const as = (name: string, email = `${name}@example.com`) => api.as(email, { sub: `uid-${name}@example.com` });
   const [ann, bob, dee, eve] = [as('ann'), as('bob', 'ann+bob@example.com'), as('dee', 'c.y@gmail.com'), as('eve')];
   const face = async () => (await api.anonymous.get('/satisfaction')).body.stores[0].face;
@@ -49,7 +28,7 @@ it.skipIf(!postgresUrl)('mends the accounts, answers and stamps that 1.0.0 left'
   // Six accounts are five people at once, and four when the dotted address is next seen.
   expect(await face()).toBe('smile');
   expect((await dee.get('/me')).body.isNew).toBe(true);
-  clock.advance(MINUTE_MS);
+  api.clock.advance(MINUTE_MS);
   expect(await face()).toBe('notEnough');
 
   expect((await ann.get('/me')).body.isNew).toBe(false);
