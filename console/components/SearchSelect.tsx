@@ -1,6 +1,7 @@
 import { useCombobox } from 'downshift';
 import { ChevronDown } from 'lucide-react';
 import { useMemo, useState, type ReactElement, type Ref } from 'react';
+import { flushSync } from 'react-dom';
 import { createSearch } from '#domain/search';
 import { useWords } from '../utils/strings';
 import { IconButton } from './Button';
@@ -34,6 +35,12 @@ function namedBy(query: string, matches: SearchOption[]): SearchOption | undefin
   return sure?.[0];
 }
 
+/**
+ * Downshift reports from an effect, whose updates React draws at leisure. The next tap or key could come first, and
+ * would act on a form that lacks the choice. A microtask runs before any event, and outside the effect.
+ */
+const beforeNextEvent = (update: () => void): void => queueMicrotask(() => flushSync(update));
+
 interface Props extends Labelled {
   options: readonly SearchOption[];
   value: string | null;
@@ -61,8 +68,8 @@ export function SearchSelect({ options, value, onChange, placeholder, ref, ...fi
     inputValue: query ?? chosen?.label ?? '',
     itemToKey: (option) => option?.value,
     itemToString: (option) => option?.label ?? '',
-    onSelectedItemChange: ({ selectedItem }) => selectedItem && onChange(selectedItem.value),
-    onIsOpenChange: ({ isOpen }) => !isOpen && setQuery(null),
+    onSelectedItemChange: ({ selectedItem }) => selectedItem && beforeNextEvent(() => onChange(selectedItem.value)),
+    onIsOpenChange: ({ isOpen }) => !isOpen && beforeNextEvent(() => setQuery(null)),
     stateReducer: (state, { type, changes }) => {
       // Enter takes the best match, and leaving the box takes only one that was typed beyond doubt.
       if (type === useCombobox.stateChangeTypes.InputChange) return { ...changes, highlightedIndex: 0 };

@@ -186,3 +186,21 @@ test('a long import shows its progress', async ({ page, demo }) => {
   );
   await expect(heading(page, 'list.csv imported')).toBeVisible({ timeout: 60_000 });
 });
+
+test('a store that is picked from the list holds, however soon the next change comes', async ({ page, demo }) => {
+  await createStore(demo, { name: 'Ebisu' });
+  await signIn(page, demo, 'import?kind=waits');
+  const store = page.getByRole('combobox', { name: 'Store', exact: true });
+  await store.fill('ebi');
+  const option = await page.getByRole('option', { name: 'Ebisu' }).elementHandle();
+  await field(page, 'First day').evaluate(async (day, item) => {
+    (item as HTMLElement).click();
+    // The soonest that a browser can send another event: after the microtasks, and before any waiting task.
+    for (let turn = 0; turn < 100; turn++) await Promise.resolve();
+    Object.getOwnPropertyDescriptor(HTMLInputElement.prototype, 'value')!.set!.call(day, '2026-11-01');
+    day.dispatchEvent(new Event('input', { bubbles: true }));
+  }, option);
+  await field(page, 'Last day').fill('2026-11-05');
+  await expect(page.getByText('The store has no samples on these days.')).toBeVisible();
+  await expect(store).toHaveValue('Ebisu');
+});

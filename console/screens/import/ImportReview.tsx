@@ -1,5 +1,5 @@
 import { ArrowDown } from 'lucide-react';
-import { useRef, type ReactElement } from 'react';
+import { useRef, type Dispatch, type ReactElement, type SetStateAction } from 'react';
 import type { ImportOptions, ImportResult } from '#domain/api/imports';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Page';
@@ -18,7 +18,7 @@ import { problemText } from './wording';
 
 interface Props {
   draft: ImportDraft;
-  onChange: (draft: ImportDraft) => void;
+  onChange: Dispatch<SetStateAction<ImportDraft | undefined>>;
   onFiles: (files: File[]) => void;
   onCancel: () => void;
   onImported: (result: ImportResult) => void;
@@ -51,7 +51,7 @@ export function ImportReview({ draft, onChange, onFiles, onCancel, onImported }:
   const { kind, options } = draft;
   const { result, rejection } = verdict ?? {};
   const change = (changes: ImportOptions): void =>
-    onChange({ ...draft, options: { ...options, previewFrom: undefined, ...changes } });
+    onChange((latest) => latest && { ...latest, options: { ...latest.options, previewFrom: undefined, ...changes } });
   const settings = { options, onChange: change };
   const toImport = result ? result.created + result.updated : 0;
   const blocked = !progress && !result;

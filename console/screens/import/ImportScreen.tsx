@@ -111,7 +111,11 @@ export function ImportScreen(): ReactElement {
         </Notice>
       )}
       {!draft && (
-        <Start kind={kind} onKind={(chosen) => setSearch({ kind: chosen }, { replace: true })} onFiles={choose} />
+        <Start
+          kind={kind}
+          onKind={(chosen) => setSearch({ kind: chosen }, { replace: true, flushSync: true })}
+          onFiles={choose}
+        />
       )}
       {draft && !imported && (
         <ImportReview

@@ -28,5 +28,7 @@ export function useChosenStore<Store extends { id: string }>(stores: readonly St
     if (chosenId !== named) setParams({ store: chosenId }, { replace: true });
   }, [chosenId, named, ownKey, setParams]);
 
-  return { store, isGone: Boolean(wanted) && !store, choose: (id) => setParams({ store: id }, { replace: true }) };
+  // Drawn at once, so that the next tap cannot reach the last store's desk.
+  const choose = (id: string): void => setParams({ store: id }, { replace: true, flushSync: true });
+  return { store, isGone: Boolean(wanted) && !store, choose };
 }
