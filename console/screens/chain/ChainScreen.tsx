@@ -11,9 +11,10 @@ import { useChainQuery, useSaveChainMutation } from '../../store/chain';
 import { useToast } from '../../store/hooks';
 import { formatLanguage } from '../../utils/format';
 import { useEditor } from '../../utils/hooks/useEditor';
+import { mergeEdits } from '../../utils/mergeEdits';
 import { useWords } from '../../utils/strings';
 import { resolverOf } from '../../utils/validation';
-import { ChainForm, toChainValues, withMyEdits } from './chainForm';
+import { ChainForm, toChainValues } from './chainForm';
 
 const PAGES = ['privacy', 'terms', 'support', 'delete-account'] as const;
 
@@ -40,13 +41,13 @@ function SettingsForm({ saved, loadLatest }: Props): ReactElement {
     const sent = structuredClone(form.getValues());
     const { data, error: failure } = await save({ ...settings, version: base.version });
     if (data) {
-      rebase(data, withMyEdits(sent, form.getValues(), toChainValues(data)));
+      rebase(data, mergeEdits(sent, form.getValues(), toChainValues(data)).values);
       return toast(t('chain.saved'));
     }
     const theirs = refusalOf(failure)?.code === 'chain_changed' && (await loadLatest());
     if (!theirs) return;
     reset();
-    rebase(theirs, withMyEdits(toChainValues(base), form.getValues(), toChainValues(theirs)));
+    rebase(theirs, mergeEdits(toChainValues(base), form.getValues(), toChainValues(theirs)).values);
     setMerged(true);
   });
 

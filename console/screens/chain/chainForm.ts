@@ -36,11 +36,3 @@ export function toChainValues({
     policies: mapValues(policies, inEveryLanguage),
   };
 }
-
-/** Their values, with mine wherever I changed one. */
-export function withMyEdits<Values>(base: Values, mine: Values, theirs: Values): Values {
-  if (typeof mine !== 'object') return mine === base ? theirs : mine;
-  const merged = (key: string): unknown =>
-    withMyEdits(base[key as keyof Values], mine![key as keyof Values], theirs[key as keyof Values]);
-  return mapValues(mine as object, (_, key) => merged(key)) as Values;
-}

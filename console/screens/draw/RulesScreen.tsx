@@ -10,6 +10,7 @@ import { SaveBar } from '../../components/SaveBar';
 import { useDrawsQuery, useSaveRulesMutation } from '../../store/draws';
 import { useToast } from '../../store/hooks';
 import { useEditor } from '../../utils/hooks/useEditor';
+import { mergeEdits } from '../../utils/mergeEdits';
 import { useWords } from '../../utils/strings';
 import { resolverOf } from '../../utils/validation';
 import { ConflictDialog } from './ConflictDialog';
@@ -18,8 +19,7 @@ import styles from './Draw.module.css';
 const RULES = DrawRules.keyof().options;
 const NO_RULES: OperatorRules = { sponsor: '', selectionMethod: '', entryDeadline: '', awardDate: '', version: 0 };
 
-const differing = (rules: DrawRules, base: DrawRules): typeof RULES =>
-  RULES.filter((rule) => rules[rule] !== base[rule]);
+const toValues = (rules: OperatorRules): DrawRules => pick(rules, RULES);
 
 function RulesForm({ saved }: { saved: OperatorRules }): ReactElement {
   const { t } = useWords();
@@ -28,16 +28,17 @@ function RulesForm({ saved }: { saved: OperatorRules }): ReactElement {
   const { form, base, dirty, rebase } = useEditor({
     draftKey: 'rules',
     saved,
-    toValues: (rules) => pick(rules, RULES),
+    toValues,
     resolver: resolverOf(DrawRules),
   });
   const { errors } = form.formState;
   const conflict = refusalOf(error, 'rules_changed');
-  const edited = differing(form.getValues(), base);
+  const { clashes } = mergeEdits(toValues(base), form.getValues(), toValues(saved));
 
   const saveOver = (latest: OperatorRules): ReturnType<typeof form.handleSubmit> =>
     form.handleSubmit(async (rules) => {
-      const { data } = await save({ ...latest, ...pick(rules, edited) });
+      const { values } = mergeEdits(toValues(base), rules, toValues(latest));
+      const { data } = await save({ ...values, version: latest.version });
       if (!data) return;
       rebase(data);
       toast(t('draw.rules.saved'));
@@ -77,10 +78,10 @@ function RulesForm({ saved }: { saved: OperatorRules }): ReactElement {
           onCancel={reset}
         >
           {saved.version !== base.version &&
-            differing(saved, base).map((rule) => (
+            RULES.filter((rule) => saved[rule] !== base[rule]).map((rule) => (
               <div key={rule} className={styles.theirRule}>
                 <strong>{t(`draw.rules.fields.${rule}.label`)}</strong>
-                {edited.includes(rule) ? (
+                {clashes.includes(rule) ? (
                   <Badge tone="warn">{t('draw.rules.replaced')}</Badge>
                 ) : (
                   <Badge>{t('draw.rules.kept')}</Badge>

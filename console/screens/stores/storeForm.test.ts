@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { sameHoursEveryDay } from '#domain/openHours';
-import { mergeEdits, splitCoordinates, tidyTime, toStoreValues, type StoreValues } from './storeForm';
+import { mergeStoreEdits, splitCoordinates, tidyTime, toStoreValues, type StoreValues } from './storeForm';
 
 const BASE = toStoreValues({
   code: 'A1',
@@ -25,10 +25,10 @@ const edited = fc
   })
   .map((edits): StoreValues => ({ ...BASE, ...edits }));
 
-describe('mergeEdits', () => {
+describe('mergeStoreEdits', () => {
   it('keeps each edit of either person, unless it reports a clash', () => {
     const keepsEdits = fc.property(edited, edited, (mine, theirs) => {
-      const { values, clashes } = mergeEdits(BASE, mine, theirs);
+      const { values, clashes } = mergeStoreEdits(BASE, mine, theirs);
       for (const field of ['name', 'address', 'mon'] as const) {
         const edits = new Set([mine, theirs].map((side) => String(side[field])));
         edits.delete(String(BASE[field]));

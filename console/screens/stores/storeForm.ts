@@ -1,4 +1,3 @@
-import isEqual from 'lodash/isEqual';
 import type { z } from 'zod';
 import type { FieldErrors, Resolver } from 'react-hook-form';
 import { StoreInput } from '#domain/api/stores';
@@ -7,6 +6,7 @@ import { overlappingDays, type HoursRange } from '#domain/openHours';
 import { placeProblem } from '#domain/storePlace';
 import { WEEKDAYS, type Weekday } from '#domain/vocabulary';
 import { parseNumber } from '../../utils/format';
+import { mergeEdits, type Merge } from '../../utils/mergeEdits';
 import { t } from '../../utils/strings';
 import { issueMessage } from '../../utils/validation';
 
@@ -121,32 +121,12 @@ export const storeResolver: Resolver<StoreValues, unknown, StoreInput> = (values
   return { values: {}, errors: errors as FieldErrors<StoreValues> };
 };
 
-export interface Merge {
-  /** Both sets of edits, with mine where they clash. */
-  values: StoreValues;
-  /** Fields that take in their edit. */
-  taken: StoreField[];
-  /** Fields that we changed in different ways. */
-  clashes: StoreField[];
-}
+export type StoreMerge = Merge<StoreValues, StoreField>;
 
 function mergeDates(base: string[], mine: string[], theirs: string[]): string[] {
   const removed = (date: string): boolean => base.includes(date) && !(mine.includes(date) && theirs.includes(date));
   return [...new Set([...mine, ...theirs])].filter((date) => !removed(date)).sort();
 }
 
-/** Joins two people's edits of one store, field by field. */
-export function mergeEdits(base: StoreValues, mine: StoreValues, theirs: StoreValues): Merge {
-  const merge: Merge = { values: { ...mine }, taken: [], clashes: [] };
-  for (const field of Object.keys(base) as StoreField[]) {
-    if (isEqual(theirs[field], base[field]) || isEqual(theirs[field], mine[field])) continue;
-    if (field === 'closed') merge.values.closed = mergeDates(base.closed, mine.closed, theirs.closed);
-    else if (isEqual(mine[field], base[field])) Object.assign(merge.values, { [field]: theirs[field] });
-    else {
-      merge.clashes.push(field);
-      continue;
-    }
-    merge.taken.push(field);
-  }
-  return merge;
-}
+export const mergeStoreEdits = (base: StoreValues, mine: StoreValues, theirs: StoreValues): StoreMerge =>
+  mergeEdits(base, mine, theirs, { closed: mergeDates }) as StoreMerge;

@@ -8,14 +8,21 @@ import { storesApi, useCreateStoreMutation, useUpdateStoreMutation } from '../..
 import { useEditor, type Editor } from '../../utils/hooks/useEditor';
 import { failureMessage } from '../../utils/failure';
 import { t } from '../../utils/strings';
-import { mergeEdits, storeResolver, toStoreValues, type Merge, type StoreField, type StoreValues } from './storeForm';
+import {
+  mergeStoreEdits,
+  storeResolver,
+  toStoreValues,
+  type StoreMerge,
+  type StoreField,
+  type StoreValues,
+} from './storeForm';
 
 const FIELD_OF_REFUSAL: Partial<Record<string, StoreField>> = {
   code_taken: 'code',
   code_fixed: 'code',
 };
 
-export interface Conflict extends Merge {
+export interface Conflict extends StoreMerge {
   theirs: OperatorStore;
   /** They also deactivated or reactivated it. */
   activeChanged: boolean;
@@ -67,13 +74,13 @@ export function useStoreEditor(saved: OperatorStore | null, usualTimeZone: strin
     });
     if (data) {
       // Whatever was typed while the request travelled stays, as an unsaved edit.
-      rebase(data, mergeEdits(sent, form.getValues(), toStoreValues(data)).values);
+      rebase(data, mergeStoreEdits(sent, form.getValues(), toStoreValues(data)).values);
       return toast(t('stores.editor.saved', { name: data.name }));
     }
     if (refusalOf(failure)?.code !== 'store_changed') throw failure;
 
     const theirs = await loadLatest(over.id);
-    const merge = mergeEdits(toStoreValues(over), toStoreValues(input), toStoreValues(theirs));
+    const merge = mergeStoreEdits(toStoreValues(over), toStoreValues(input), toStoreValues(theirs));
     const activeChanged = theirs.active !== over.active;
     // Nothing to ask about, as when the "other" save was this one, and its reply was lost.
     if (!activeChanged && merge.taken.length + merge.clashes.length === 0) return saveOver(theirs, input);
