@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
-import { createStore, expect, expectAccessible, test } from '../support/index.ts';
+import { sameHoursEveryDay } from '#domain/openHours';
+import { createStore, expect, expectAccessible, setLiveCount, test } from '../support/index.ts';
 import { button, field, heading, loseNextReply, signIn, tab } from './console.ts';
 import { review } from './review.ts';
 
@@ -16,8 +17,9 @@ test('settings reach the public pages, through a lost reply and a colleague’s 
   await button(page, 'Save settings').click();
   await expect(page.getByText('Settings saved')).toBeVisible();
 
-  await demo.asAdmin('PUT', '/operator/chain', { body: { minutesPerCut: 15 } });
+  // The edit comes first, since a form without one follows the colleague's save.
   await field(page, 'Your terms of use in English').fill('# Our terms\nBe kind.');
+  await demo.asAdmin('PUT', '/operator/chain', { body: { minutesPerCut: 15 } });
   await button(page, 'Save settings').click();
   await expect(page.getByRole('alert')).toContainText('Someone else saved');
   await expect(field(page, 'Minutes per cut')).toHaveValue('15');
@@ -61,4 +63,22 @@ test('a holiday is added and removed, and the overview sorts and exports', async
   const [download] = await Promise.all([page.waitForEvent('download'), button(page, 'Download').click()]);
   expect(download.suggestedFilename()).toBe('overview.csv');
   expect(readFileSync(await download.path(), 'utf8')).toContain('10,Ten,yes,8,');
+});
+
+test('the store table and the overview both leave out a count from before opening', async ({ page, demo }) => {
+  const openHours = { weekly: sameHoursEveryDay([['10:00', '20:00']]), closed: [] };
+  const [early, open] = [await createStore(demo, { openHours }), await createStore(demo, { openHours })];
+  await demo.setClock('2031-03-10T09:55+09:00');
+  await setLiveCount(demo, early, 77);
+  await demo.setClock('2031-03-10T10:05+09:00');
+  await setLiveCount(demo, open, 66);
+  await signIn(page, demo);
+  for (const name of ['Stores', 'Overview']) {
+    await tab(page, name).click();
+    await expect(heading(page, name)).toBeVisible();
+    await expect(page.getByRole('row', { name: open.name })).toContainText('66');
+    await expect(page.getByRole('row', { name: early.name })).toContainText('No count');
+    await button(page, 'Waiting now').click();
+    await expect(page.getByRole('table').getByRole('link').first()).toHaveText(open.name);
+  }
 });

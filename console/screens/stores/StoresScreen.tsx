@@ -4,10 +4,11 @@ import { Link, useNavigate } from 'react-router';
 import type { OperatorStore } from '#domain/api/stores';
 import type { LiveCount } from '#domain/api/waits';
 import type { Language } from '#domain/languages';
-import { isOpenAt } from '#domain/openHours';
+import { standingOf } from '#domain/liveWait';
+import type { Holidays } from '#domain/openHours';
 import { createSearch } from '#domain/search';
 import { storeAddress, storeName, storeSearchText } from '#domain/storeNames';
-import { MINUTE_MS, storeWallClock } from '#domain/time';
+import { MINUTE_MS } from '#domain/time';
 import { Button, LinkButton } from '../../components/Button';
 import { ExportButton } from '../../components/ExportButton';
 import { SearchField, SelectField } from '../../components/Field';
@@ -29,13 +30,18 @@ type Row = OperatorStore & { live?: LiveCount };
 const STATUSES = ['all', 'active', 'inactive'] as const;
 const statusOf = (store: OperatorStore): 'active' | 'inactive' => (store.active ? 'active' : 'inactive');
 
-function Waiting({ store }: { store: Row }): ReactElement {
-  const now = useServerNow();
-  const isOpen = isOpenAt(store.openHours, storeWallClock(store, now), useHolidays());
-  return <WaitNow isOpen={isOpen} live={store.live} now={now} />;
+/** As customers and the overview have it: a count from before opening is no count. */
+function waitOf(store: Row, now: number, holidays: Holidays): { isOpen: boolean; live: LiveCount | undefined } {
+  const standing = standingOf(store, store.live?.updatedAt, now, holidays);
+  return { isOpen: standing !== 'closed', live: standing === 'live' || standing === 'stale' ? store.live : undefined };
 }
 
-const columnsOf = (t: T, language: Language): Column<Row>[] => [
+function Waiting({ store, holidays }: { store: Row; holidays: Holidays }): ReactElement {
+  const now = useServerNow();
+  return <WaitNow {...waitOf(store, now, holidays)} now={now} />;
+}
+
+const columnsOf = (t: T, language: Language, minute: number, holidays: Holidays): Column<Row>[] => [
   { header: t('stores.fields.code'), cell: ({ code }) => code, sortBy: ({ code }) => code, nowrap: true },
   {
     header: t('stores.fields.name'),
@@ -50,8 +56,8 @@ const columnsOf = (t: T, language: Language): Column<Row>[] => [
   { header: t('stores.fields.seats'), cell: ({ seats }) => seats, sortBy: ({ seats }) => seats, wideOnly: true },
   {
     header: t('overview.now'),
-    cell: (store) => store.active && <Waiting store={store} />,
-    sortBy: ({ live }) => live?.waiting,
+    cell: (store) => store.active && <Waiting store={store} holidays={holidays} />,
+    sortBy: (store) => waitOf(store, minute, holidays).live?.waiting,
     descendingFirst: true,
     nowrap: true,
   },
@@ -71,7 +77,10 @@ const columnsOf = (t: T, language: Language): Column<Row>[] => [
 
 function StoreTable({ stores }: { stores: OperatorStore[] }): ReactElement {
   const { t, language } = useWords();
-  const columns = useMemo(() => columnsOf(t, language), [t, language]);
+  const holidays = useHolidays();
+  // Stores open and close on the minute, so the rows need sorting no more often.
+  const minute = Math.floor(useServerNow() / MINUTE_MS) * MINUTE_MS;
+  const columns = useMemo(() => columnsOf(t, language, minute, holidays), [t, language, minute, holidays]);
   const dispatch = useAppDispatch();
   const navigate = useNavigate();
   const view = useAppSelector((state) => state.storeList);
