@@ -1,10 +1,24 @@
 import { LoaderCircle, type LucideIcon } from 'lucide-react';
-import { useRef, type ComponentProps, type MouseEvent, type ReactElement } from 'react';
+import type { ComponentProps, MouseEvent, ReactElement } from 'react';
 import { Link, type LinkProps } from 'react-router';
 import { classes } from '../utils/classes';
 import styles from './Button.module.css';
 
-const DOUBLE_TAP_MS = 350;
+const DOUBLE_TAP = { ms: 350, px: 32 };
+
+/** Shared, since the first tap may put another button under the finger: a dialog's, or the next row's. */
+let lastTap: PointerEvent | undefined;
+
+function isSecondPress({ nativeEvent }: MouseEvent): boolean {
+  const press = nativeEvent as PointerEvent;
+  const before = lastTap;
+  lastTap = press.pointerType === 'touch' ? press : undefined;
+  if (press.detail > 1) return true;
+  // Not every browser counts taps in `detail`, as it does clicks.
+  if (!before || !lastTap || press.timeStamp - before.timeStamp >= DOUBLE_TAP.ms) return false;
+  const distance = Math.hypot(press.clientX - before.clientX, press.clientY - before.clientY);
+  return distance < DOUBLE_TAP.px || press.target === before.target;
+}
 
 interface Look {
   variant?: 'primary' | 'secondary' | 'danger' | 'quiet';
@@ -32,12 +46,8 @@ export function Button({
   onClick,
   ...rest
 }: ButtonProps): ReactElement {
-  const lastTapAt = useRef(-Infinity);
   const press = (event: MouseEvent<HTMLButtonElement>): void => {
-    // Not every browser counts taps in `detail`, as it does clicks.
-    const isTap = (event.nativeEvent as PointerEvent).pointerType === 'touch';
-    const isSecond = event.detail > 1 || (isTap && event.timeStamp - lastTapAt.current < DOUBLE_TAP_MS);
-    if (isTap) lastTapAt.current = event.timeStamp;
+    const isSecond = isSecondPress(event);
     if (busy || (isSecond && !repeats)) event.preventDefault();
     else onClick?.(event);
   };

@@ -1,5 +1,17 @@
-import { answerVisits, createStore, expect, test } from '../support/index.ts';
-import { button, field, heading, loseNextReply, makeStaff, signIn, tab, typeAndConvert, voucherOf } from './console.ts';
+import { answerVisits, createStore, expect, holdRequests, test } from '../support/index.ts';
+import {
+  button,
+  doubleTap,
+  field,
+  heading,
+  loseNextReply,
+  makeStaff,
+  signIn,
+  SIZES,
+  tab,
+  typeAndConvert,
+  voucherOf,
+} from './console.ts';
 import { review } from './review.ts';
 
 test.use({ demoPerTest: true });
@@ -129,8 +141,58 @@ test('staff redeem a voucher once, however it is typed', async ({ page, demo }) 
 
   // Another store redeems it between the check and the confirmation.
   await check(second!);
-  await button(page, 'Redeem').click();
+  await doubleTap(button(page, 'Redeem'));
   await demo.asAdmin('POST', '/operator/vouchers/redeem', { body: { code: second } });
+  const release = await holdRequests(page, '**/vouchers/redeem');
   await button(page.getByRole('dialog'), 'Redeem').click();
+  await expect(button(page.getByRole('dialog'), 'Cancel')).toBeDisabled();
+  await expect(voucher).not.toContainText('Hand over the prize');
+  release();
   await expect(voucher).toContainText('Already redeemed By admin@example.com');
+});
+
+test.describe('by touch', () => {
+  test.use({ viewport: SIZES.tablet, hasTouch: true });
+
+  test('prizes are saved and the draw is run once, through double taps, a slow line and lost replies', async ({
+    page,
+    demo,
+  }) => {
+    await demo.setClock('2027-03-10T03:00Z');
+    await answerVisits(demo, [{ store: await createStore(demo) }]);
+    const prizes = ['Comb', 'Wax', 'Free cut'].map((name) => ({ name, count: 1 }));
+    await demo.asAdmin('PUT', '/operator/draws/2027-03', { body: { prizes } });
+    await demo.setClock('2027-04-02T03:00Z');
+    await signIn(page, demo, 'draw');
+    const dialog = page.getByRole('dialog');
+
+    // The next prize's button moves under the finger.
+    await doubleTap(button(page, 'Remove prize 1'));
+    await expect(field(page, 'Prize 1')).toHaveValue('Wax');
+    await loseNextReply(page, '/operator/draws/2027-03');
+    await button(page, 'Save prizes').tap();
+    await expect(page.getByRole('alert')).toContainText('The server cannot be reached');
+    await button(page, 'Save prizes').click();
+    await expect(page.getByText('Prizes saved')).toBeVisible();
+
+    // The question waits for the prizes as they now stand, and is not asked without them.
+    await page.route('**/operator/draws', (route) => route.abort());
+    await button(page, 'Run draw').tap();
+    await expect(page.getByText('Could not refresh')).toBeVisible();
+    await expect(button(page, 'Run draw')).toBeEnabled();
+    await expect(dialog).toBeHidden();
+    await page.unroute('**/operator/draws');
+    await demo.asAdmin('PUT', '/operator/draws/2027-03', { body: { prizes: [{ name: 'Towel', count: 1 }] } });
+    const release = await holdRequests(page, '**/operator/draws');
+    await button(page, 'Run draw').click();
+    await expect(button(page, 'Run draw')).toBeDisabled();
+    release();
+    await expect(dialog).toContainText('1 × Towel');
+
+    await loseNextReply(page, '/run');
+    await doubleTap(button(dialog, 'Run draw'));
+    await expect(page.getByText('Run by admin@example.com')).toBeVisible();
+    await expect(page.getByRole('definition')).toHaveText(['1', '1', '0']);
+    await expect(dialog).toBeHidden();
+  });
 });

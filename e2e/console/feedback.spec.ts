@@ -1,5 +1,5 @@
-import { answerVisits, createStore, expect, test } from '../support/index.ts';
-import { button, choose, field, heading, makeStaff, signIn } from './console.ts';
+import { answerVisits, createStore, expect, holdRequests, test } from '../support/index.ts';
+import { button, choose, doubleTap, field, heading, makeStaff, signIn } from './console.ts';
 import { review } from './review.ts';
 
 test('staff see finished months of five people or more, with comments as plain text', async ({ page, demo }) => {
@@ -63,7 +63,10 @@ test('more comments come a page at a time, and a failed page can be asked for ag
   await page.route('**/comments?*', (route) => route.abort(), { times: 1 });
   await button(page, 'Show more').click();
   await expect(page.getByRole('alert')).toContainText('cannot be reached');
-  await button(page, 'Show more').click();
+  const release = await holdRequests(page, '**/comments?*');
+  await doubleTap(button(page, 'Show more'));
+  await expect(button(page, 'Show more')).toBeDisabled();
+  release();
   await expect(page.getByRole('listitem')).toHaveCount(51);
   await expect(button(page, 'Show more')).toBeHidden();
 });

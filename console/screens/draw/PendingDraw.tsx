@@ -17,9 +17,8 @@ import { Unverified } from './Unverified';
 function RunDialog({ draw, onClose }: { draw: OperatorDraw; onClose: () => void }): ReactElement {
   const { t } = useWords();
   const toast = useToast();
-  // What is confirmed must be what is run, though another admin may have changed the prizes.
-  const latest = useDrawsQuery(undefined, { refetchOnMountOrArgChange: true });
-  const [run, { isLoading, error }] = useRunDrawMutation();
+  const { isFetching } = useDrawsQuery();
+  const [run, { isLoading, isUninitialized, error }] = useRunDrawMutation();
   const prizes = countPrizes(draw.prizes);
   const entrants = t('draw.entrantCount', { count: draw.entrants });
 
@@ -33,7 +32,7 @@ function RunDialog({ draw, onClose }: { draw: OperatorDraw; onClose: () => void 
     <ConfirmDialog
       title={t('draw.run.title', { month: formatMonth(draw.month) })}
       confirmLabel={t('draw.run.action')}
-      busy={isLoading || latest.isFetching}
+      busy={isLoading || (!isUninitialized && isFetching)}
       error={error}
       onConfirm={confirm}
       onCancel={onClose}
@@ -49,11 +48,19 @@ function RunDialog({ draw, onClose }: { draw: OperatorDraw; onClose: () => void 
 export function PendingDraw({ draw, earlier }: { draw: OperatorDraw; earlier?: OperatorDraw }): ReactElement {
   const { t } = useWords();
   const editor = usePrizeEditor(draw);
-  const [confirming, setConfirming] = useState(false);
+  const { refetch } = useDrawsQuery();
+  const [step, setStep] = useState<'checking' | 'confirming'>();
   const obstacle =
     (!draw.ended && t('draw.run.notEnded')) ||
     (editor.dirty && t('draw.run.unsaved')) ||
     (draw.prizes.length === 0 && t('draw.run.noPrizes'));
+
+  // What is confirmed must be what is run, though another admin may have changed the prizes.
+  const ask = async (): Promise<void> => {
+    setStep('checking');
+    const { error } = await refetch();
+    setStep(error ? undefined : 'confirming');
+  };
 
   return (
     <div className="stack">
@@ -61,7 +68,7 @@ export function PendingDraw({ draw, earlier }: { draw: OperatorDraw; earlier?: O
         title={formatMonth(draw.month)}
         description={obstacle}
         actions={
-          <Button variant="primary" icon={Dices} disabled={Boolean(obstacle)} onClick={() => setConfirming(true)}>
+          <Button variant="primary" icon={Dices} disabled={Boolean(obstacle)} busy={step === 'checking'} onClick={ask}>
             {t('draw.run.action')}
           </Button>
         }
@@ -75,7 +82,7 @@ export function PendingDraw({ draw, earlier }: { draw: OperatorDraw; earlier?: O
         <Unverified draw={draw} />
       </Card>
       <PrizeForm draw={draw} editor={editor} earlier={earlier} />
-      {confirming && <RunDialog draw={draw} onClose={() => setConfirming(false)} />}
+      {step === 'confirming' && <RunDialog draw={draw} onClose={() => setStep(undefined)} />}
     </div>
   );
 }
