@@ -85,7 +85,7 @@ test('quick taps on a slow line go out in order, and the last one stands', async
   await button(page, 'One more').click({ clickCount: 9 });
   await button(page, 'One fewer').tap();
   await expect(field(page, 'People waiting')).toHaveValue('8');
-  expect(held).toHaveLength(1);
+  await expect.poll(() => held).toHaveLength(1);
 
   await held[0]!.continue();
   await expect(page.getByText('Customers see 1 waiting')).toBeVisible();
@@ -134,6 +134,8 @@ test('an entry that did not arrive is said plainly, moves no button, and can be 
 }) => {
   const { served } = await openDesk(page, demo, 3);
   const controls = () => Promise.all(['One more', 'Set to 0'].map((name) => button(page, name).boundingBox()));
+  await expect(page.getByText('Customers see 3 waiting')).toBeVisible();
+  await page.evaluate('document.fonts.ready');
   const before = await controls();
 
   await context.setOffline(true);
@@ -160,6 +162,7 @@ test('an entry lost after leaving the desk is reported on the other page, until 
   await button(page, 'One more').tap();
   await tab(page, 'Vouchers').tap();
   await expect(field(page, 'Voucher code')).toBeVisible();
+  await expect.poll(() => held).toHaveLength(1);
   await held[0]!.abort();
   await expect(page.getByRole('alert')).toContainText(`Your count of 4 for ${store.name} did not arrive`);
 
@@ -180,6 +183,7 @@ test('staff of several stores choose among their own, and the tablet remembers',
   await expect(page.getByRole('listbox').getByRole('option')).toHaveText([/Ebisu/, /Meguro/]);
   await expectAccessible(page);
   await choose(page, 'Store', 'meg');
+  await expect(field(page, 'People waiting')).toHaveValue('11');
 
   await page.goto('/console/desk');
   await expect(field(page, 'People waiting')).toHaveValue('11');

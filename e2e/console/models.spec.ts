@@ -130,6 +130,7 @@ test('a lost reply adds no second model, and discarding an upload stops the rest
     route.request().method() === 'POST' ? void uploads.push(route) : route.continue(),
   );
   await button(page, 'Upload 3 pictures').click();
+  await expect.poll(() => uploads).toHaveLength(1);
   await tab(page, 'People').click();
   await button(page, 'Discard changes').click();
   await expect(heading(page, 'People')).toBeVisible();

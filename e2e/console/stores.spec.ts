@@ -162,7 +162,7 @@ test('a save whose reply is lost keeps the edit, and its retry meets no conflict
   const { id } = await createStore(demo);
   await signIn(page, demo, `stores/${id}`);
   await field(page, 'Name').fill('Saved twice');
-  await page.route('**/operator/stores/*', (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await loseNextReply(page, `/operator/stores/${id}`);
   await button(page, 'Save store').click();
   await expect(page.getByRole('alert')).toContainText('Not saved The server cannot be reached');
   await button(page, 'Save store').click();
