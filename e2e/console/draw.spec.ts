@@ -175,6 +175,10 @@ test.describe('by touch', () => {
     await button(page, 'Save prizes').click();
     await expect(page.getByText('Prizes saved')).toBeVisible();
 
+    // So that the refresh which follows a save is not still on its way.
+    await page.reload();
+    await expect(field(page, 'Prize 1')).toHaveValue('Wax');
+
     // The question waits for the prizes as they now stand, and is not asked without them.
     await page.route('**/operator/draws', (route) => route.abort());
     await button(page, 'Run draw').tap();
