@@ -31,7 +31,7 @@
   --caption: 400 0.8125rem / 1.25rem var(--system);
   line-break: strict;
 
-  & :is(h1, h2, button, label, table) {
+  & :is(h1, h2, p, button, label, table, [role='status'], [role='alert']) {
     word-break: auto-phrase;
   }
 }

@@ -1,5 +1,5 @@
 import { answerVisits, createStore, expect, holdRequests, test } from '../support/index.ts';
-import { button, choose, doubleTap, field, heading, makeStaff, signIn } from './console.ts';
+import { button, choose, doubleTap, field, heading, makeStaff, signIn, SIZES } from './console.ts';
 import { review } from './review.ts';
 
 test('staff see finished months of five people or more, with comments as plain text', async ({ page, demo }) => {
@@ -30,6 +30,11 @@ test('staff see finished months of five people or more, with comments as plain t
   );
   await expect(page.getByRole('rowheader', { name: 'Speed' })).toHaveText('Speed About the same');
   await review(page, 'feedback-months');
+  await page.setViewportSize({ width: 360, height: 800 });
+  const latest = page.getByRole('columnheader').last();
+  const rightEdge = () => latest.evaluate((month) => month.getBoundingClientRect().right);
+  await expect.poll(rightEdge, 'the latest month stays in view').toBeLessThan(360);
+  await page.setViewportSize(SIZES.laptop);
   await expect(page.getByRole('rowheader')).toHaveCount(5);
   await expect(page.getByRole('listitem')).toHaveText(['<img src=x onerror=alert(1)> 最高']);
 

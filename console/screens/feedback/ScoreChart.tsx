@@ -51,8 +51,13 @@ export function ScoreChart({ months, hiddenMonths, note }: Feedback & { note?: s
   );
   const lowest = Math.min(Math.floor(Math.min(...months.flatMap(({ means }) => means))), BEST_SCORE - 1);
   const scroller = useRef<HTMLDivElement>(null);
-  // The latest months are the ones in view when there are too many to fit.
-  useEffect(() => void scroller.current?.scrollTo({ left: scroller.current.scrollWidth }), []);
+  // The latest months are the ones in view when there are too many to fit, also after a tablet is turned.
+  useEffect(() => {
+    const box = scroller.current!;
+    const resizes = new ResizeObserver(() => box.scrollTo({ left: box.scrollWidth }));
+    resizes.observe(box);
+    return () => resizes.disconnect();
+  }, []);
 
   return (
     <Card title={t('feedback.scores')} description={t('feedback.scoresHint', { lowest })}>

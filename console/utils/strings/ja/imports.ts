@@ -41,7 +41,7 @@ export const imports: Translation<typeof en> = {
     headerRow: '見出しの行',
     encoding: '文字コード',
     encodings: { 'utf-8': 'UTF-8', shift_jis: 'Shift_JIS（ExcelのCSV）', 'utf-16le': 'UTF-16（Unicodeテキスト）' },
-    dateOrder: '日付の順序（01/02/2027など）',
+    dateOrder: '01/02/2027の読み方',
     dateOrders: { shown: 'ファイルから判断', dayFirst: '日・月・年', monthFirst: '月・日・年' },
     sample: 'ファイルの先頭の行',
     row: '行',
