@@ -1,5 +1,5 @@
-import { answerVisits, createStore, expect, test } from '../support/index.ts';
-import { button, choose, field, heading, makeStaff, signIn } from './console.ts';
+import { answerVisits, createStore, expect, holdRequests, test } from '../support/index.ts';
+import { button, choose, doubleTap, field, heading, makeStaff, signIn, SIZES } from './console.ts';
 import { review } from './review.ts';
 
 test('staff see finished months of five people or more, with comments as plain text', async ({ page, demo }) => {
@@ -30,6 +30,11 @@ test('staff see finished months of five people or more, with comments as plain t
   );
   await expect(page.getByRole('rowheader', { name: 'Speed' })).toHaveText('Speed About the same');
   await review(page, 'feedback-months');
+  await page.setViewportSize({ width: 360, height: 800 });
+  const latest = page.getByRole('columnheader').last();
+  const rightEdge = () => latest.evaluate((month) => month.getBoundingClientRect().right);
+  await expect.poll(rightEdge, 'the latest month stays in view').toBeLessThan(360);
+  await page.setViewportSize(SIZES.laptop);
   await expect(page.getByRole('rowheader')).toHaveCount(5);
   await expect(page.getByRole('listitem')).toHaveText(['<img src=x onerror=alert(1)> 最高']);
 
@@ -63,7 +68,10 @@ test('more comments come a page at a time, and a failed page can be asked for ag
   await page.route('**/comments?*', (route) => route.abort(), { times: 1 });
   await button(page, 'Show more').click();
   await expect(page.getByRole('alert')).toContainText('cannot be reached');
-  await button(page, 'Show more').click();
+  const release = await holdRequests(page, '**/comments?*');
+  await doubleTap(button(page, 'Show more'));
+  await expect(button(page, 'Show more')).toBeDisabled();
+  release();
   await expect(page.getByRole('listitem')).toHaveCount(51);
   await expect(button(page, 'Show more')).toBeHidden();
 });
