@@ -64,6 +64,14 @@ export type ImportValue = z.infer<typeof ImportValue>;
 const SampleCounts = z.object({ added: z.int(), replaced: z.int(), firstDay: z.iso.date(), lastDay: z.iso.date() });
 export type SampleCounts = z.infer<typeof SampleCounts>;
 
+/** Enough of a store's history as it was read to show a wrong zone or column. Times are the store's own. */
+const Readings = z.object({
+  first: z.array(z.object({ date: z.iso.date(), time: z.string(), waiting: z.int() })),
+  lowest: z.int(),
+  highest: z.int(),
+});
+export type Readings = z.infer<typeof Readings>;
+
 export const ImportChange = z.object({
   action: z.enum(['create', 'update']),
   /** A store's code, or a holiday's date. */
@@ -73,6 +81,7 @@ export const ImportChange = z.object({
   details: z.array(z.string()),
   values: z.array(ImportValue).optional(),
   samples: SampleCounts.optional(),
+  readings: Readings.optional(),
 });
 export type ImportChange = z.infer<typeof ImportChange>;
 

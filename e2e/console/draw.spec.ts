@@ -1,7 +1,6 @@
 import { answerVisits, createStore, expect, holdRequests, test } from '../support/index.ts';
 import {
   button,
-  doubleTap,
   field,
   heading,
   loseNextReply,
@@ -12,6 +11,7 @@ import {
   typeAndConvert,
   voucherOf,
 } from './console.ts';
+import { doubleTap } from './doubleTap.ts';
 import { review } from './review.ts';
 
 test.use({ demoPerTest: true });

@@ -1,5 +1,6 @@
 import { answerVisits, createStore, expect, holdRequests, test } from '../support/index.ts';
-import { button, choose, doubleTap, field, heading, makeStaff, signIn, SIZES } from './console.ts';
+import { button, choose, field, heading, makeStaff, signIn, SIZES } from './console.ts';
+import { doubleTap } from './doubleTap.ts';
 import { review } from './review.ts';
 
 test('staff see finished months of five people or more, with comments as plain text', async ({ page, demo }) => {

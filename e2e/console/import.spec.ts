@@ -79,6 +79,7 @@ test.describe('on a tablet, by keyboard', () => {
     await choose(page, 'Store for the whole file', 'Ebisu');
     await field(page, 'Dates such as 01/02/2027').selectOption('Day first');
     await expect(page.getByText('1 row with a blank count')).toBeVisible();
+    await expect(changes(page)).toContainText([/3 Nov 2026, 10:30: 2 waiting.*From 2 to 9 waiting/]);
     await review(page, 'import-waits');
     await press('Import 3 samples');
     await expect(heading(page, 'list.csv imported')).toBeVisible();

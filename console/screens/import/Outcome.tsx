@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import type { NoteCode } from '#domain/api/importProblems';
-import type { ImportChange, ImportResult, SampleCounts } from '#domain/api/imports';
+import type { ImportChange, ImportResult, Readings, SampleCounts } from '#domain/api/imports';
 import { IMPORT_LIMITS, type ImportKind } from '#domain/importFields';
 import { Button } from '../../components/Button';
 import { Badge, Notice } from '../../components/Notice';
@@ -24,8 +24,20 @@ export function Samples({ added, replaced, firstDay, lastDay }: SampleCounts): R
   );
 }
 
+function AsRead({ first, lowest, highest }: Readings): ReactElement {
+  const { t } = useWords();
+  return (
+    <>
+      {first.map(({ date, time, waiting }, at) => (
+        <p key={at}>{t('imports.preview.reading', { date: formatDate(date), time, waiting })}</p>
+      ))}
+      <p className="caption">{t('imports.preview.spread', { lowest, highest })}</p>
+    </>
+  );
+}
+
 function columnsOf(t: T, kind: ImportKind): Column<ImportChange>[] {
-  return [
+  const columns: Column<ImportChange>[] = [
     {
       header: t(kind === 'holidays' ? 'imports.holidayFields.date' : 'imports.preview.store'),
       cell: ({ action, code, name }) => (
@@ -43,6 +55,12 @@ function columnsOf(t: T, kind: ImportKind): Column<ImportChange>[] {
       cell: ({ samples, values = [] }) => (samples ? <Samples {...samples} /> : <Values kind={kind} values={values} />),
     },
   ];
+  if (kind === 'waits')
+    columns.push({
+      header: t('imports.preview.readings'),
+      cell: ({ readings }) => readings && <AsRead {...readings} />,
+    });
+  return columns;
 }
 
 interface Props {

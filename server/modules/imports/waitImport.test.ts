@@ -52,6 +52,15 @@ describeApi('importing wait history', (api) => {
     expect(body.preview.changes).toMatchObject([
       { code: '001', details: ['1 new sample', '1 sample replaced', '2026-12-01 to 2026-12-15'] },
     ]);
+    expect(body.preview.changes[0].readings).toEqual({
+      first: [
+        { date: '2026-12-01', time: '10:30', waiting: 3 },
+        { date: '2026-12-02', time: '10:40', waiting: 1 },
+        { date: '2026-12-15', time: '00:00', waiting: 0 },
+      ],
+      lowest: 0,
+      highest: 3,
+    });
     expect(await stored()).toEqual(['2026-12-01 10:30 8', '2026-12-02 10:30 5']);
 
     expect((await send(file)).body).toMatchObject(counts);

@@ -1,8 +1,11 @@
+import max from 'lodash/max.js';
+import min from 'lodash/min.js';
 import { note, problem, type ImportProblem } from '#domain/api/importProblems';
+import type { Readings } from '#domain/api/imports';
 import type { WaitField } from '#domain/importFields';
 import { LIMITS } from '#domain/limits';
 import { SLOT_MINUTES } from '#domain/openHours';
-import { DAY_MS, MINUTE_MS, SECOND_MS } from '#domain/time';
+import { DAY_MS, MINUTE_MS, SECOND_MS, toClockTime } from '#domain/time';
 import type { StoreRow } from '../../db/schema/stores.ts';
 import { shareTime } from '../../pacing.ts';
 import { isMissing, parseCode, parseWholeNumber, plain } from '../../tables/cells.ts';
@@ -10,13 +13,14 @@ import { parseDateTime, toClockMs, type DateTime } from '../../tables/dates.ts';
 import { attempt, CellError } from '../../tables/errors.ts';
 import type { Row } from '../../tables/sheet.ts';
 import type { Table } from '../../tables/table.ts';
-import { utcOffsetIn } from '../../zones.ts';
+import { utcOffsetIn, wallClockIn } from '../../zones.ts';
 import { WINDOW_DAYS } from '../waits/rules/forecast.ts';
 import { notAStoreRow, withoutLeadingZeros } from './codes.ts';
 import { refuseUnknownFields, someOf, type ImportSource } from './source.ts';
 
 const SLOT_MS = SLOT_MINUTES * MINUTE_MS;
 const COUNTS = LIMITS.waiting + 1;
+const READINGS_PREVIEWED = 3;
 const HALF_YEAR_MS = 182 * DAY_MS;
 /** Databases pad a date that has no time of day with midnight. */
 const MIDNIGHT = /[T ](0?0:00(:00(\.0+)?)?|12:00(:00)? ?AM)$/i;
@@ -49,6 +53,15 @@ export function unpack(store: StoreRow, packed: Float64Array): Reading[] {
     atMs: timeIn(one),
     waiting: one % COUNTS,
   }));
+}
+
+export function previewOf({ store, packed }: StoreReadings): Readings {
+  const first = unpack(store, packed.subarray(0, READINGS_PREVIEWED)).map(({ atMs, waiting }) => {
+    const { date, minutes } = wallClockIn(store.timeZone, atMs);
+    return { date, time: toClockTime(minutes), waiting };
+  });
+  const counts = packed.map((one) => one % COUNTS);
+  return { first, lowest: min(counts)!, highest: max(counts)! };
 }
 
 /** Of two readings at the same time, the later row stands. */

@@ -11,14 +11,14 @@ import type {
 import { recordAudit } from '../../audit.ts';
 import type { Context } from '../../context.ts';
 import type { StoreRow } from '../../db/schema/stores.ts';
-import { shareTime } from '../../pacing.ts';
+import { mapSharingTime, shareTime } from '../../pacing.ts';
 import { Refusal } from '../../refusals.ts';
 import type { Actor } from '../../writes.ts';
 import { StoreDirectory } from '../stores/directory.ts';
 import { WAIT_HEADERS } from './headers.ts';
 import { runImport, type Plan } from './job.ts';
 import type { ImportJob } from './source.ts';
-import { readWaits, unpack, type Reading, type StoreReadings } from './waitReadings.ts';
+import { previewOf, readWaits, unpack, type Reading, type StoreReadings } from './waitReadings.ts';
 import * as queries from './waits.queries.ts';
 
 const BATCH = 1000;
@@ -74,10 +74,15 @@ export class WaitImportService {
         const [part] = await queries.compareSamples(db, store.id, readings);
         if (part) parts.set(store, [...(parts.get(store) ?? []), part]);
       }
-      const changes = [...parts].map(([{ code, name }, counts]) => {
-        const samples = sumOf(counts);
-        return { action: samples.replaced > 0 ? ('update' as const) : ('create' as const), code, name, samples };
-      });
+      const changes = await mapSharingTime(
+        stores.filter(({ store }) => parts.has(store)),
+        (read) => {
+          const { code, name } = read.store;
+          const samples = sumOf(parts.get(read.store)!);
+          const action = samples.replaced > 0 ? ('update' as const) : ('create' as const);
+          return { action, code, name, samples, readings: previewOf(read) };
+        },
+      );
       const total = sumOf(changes.map(({ samples }) => samples));
       return {
         created: total.added,
