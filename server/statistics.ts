@@ -29,14 +29,18 @@ function solve(rows: number[][]): number[] {
 }
 
 const ROUNDS = 4;
-/** Keeps an example that is fitted exactly from taking all the weight. */
-const SMALLEST_ERROR = 0.5;
 
 /**
  * The weights that give the least absolute error, by iteratively reweighted least squares. They are drawn towards
- * `prior` as strongly as `pull` says, so few examples move them little.
+ * `prior` as strongly as `pull` says, so few examples move them little. No error counts as less than `smallestError`,
+ * or an example that is fitted exactly would take all the weight.
  */
-export async function fitLeastAbsolute(examples: Example[], prior: number[], pull: number): Promise<number[]> {
+export async function fitLeastAbsolute(
+  examples: Example[],
+  prior: number[],
+  pull: number,
+  smallestError: number,
+): Promise<number[]> {
   const size = prior.length;
   let weights = prior;
   for (let round = 0; round < ROUNDS; round++) {
@@ -44,7 +48,7 @@ export async function fitLeastAbsolute(examples: Example[], prior: number[], pul
     // The matrix is symmetric, so half of it is summed.
     const [sums, targets] = [new Float64Array(size * size), new Float64Array(size)];
     for (const { inputs, outcome } of examples) {
-      const trust = 1 / Math.max(SMALLEST_ERROR, Math.abs(outcome - dot(weights, inputs)));
+      const trust = 1 / Math.max(smallestError, Math.abs(outcome - dot(weights, inputs)));
       for (let row = 0; row < size; row++) {
         const scaled = trust * inputs[row]!;
         for (let column = 0; column <= row; column++) sums[row * size + column]! += scaled * inputs[column]!;
@@ -76,13 +80,14 @@ export function rangeOf(estimate: Estimate, [below, above]: Reach): Record<'expe
   return { expected: edge(estimate, 0), low: edge(estimate, below), high: edge(estimate, above) };
 }
 
-const COVERAGE = 0.8;
+/** Ranges are meant to hold 80%. A fit flatters the days that it was made on, and few days the most, so it aims higher. */
+const coverageOn = (days: number): number => 0.8 + 0.09 / Math.sqrt(days);
 
 /**
- * The reach whose ranges would have held closest to 80% of past outcomes. Rounding to whole numbers changes what a
+ * The reach whose ranges would have held closest to the wanted share of past outcomes. Rounding to whole numbers changes what a
  * range holds, so the share to cut from each end is searched for.
  */
-export async function fitReach(past: (Estimate & { outcome: number })[]): Promise<Reach> {
+export async function fitReach(past: (Estimate & { outcome: number })[], days: number): Promise<Reach> {
   const errors = ascending(past.map(({ value, spread, outcome }) => (outcome - value) / spread));
   const reachAt = (tail: number): Reach => [
     Math.min(0, quantile(errors, tail)),
@@ -96,7 +101,7 @@ export async function fitReach(past: (Estimate & { outcome: number })[]): Promis
     const reach = reachAt(tail);
     let held = 0;
     for (const one of past) if (edge(one, reach[0]) <= one.outcome && one.outcome <= edge(one, reach[1])) held += 1;
-    const excess = held / past.length - COVERAGE;
+    const excess = held / past.length - coverageOn(days);
     if (Math.abs(excess) < best.miss) best = { miss: Math.abs(excess), reach };
     if (excess > 0) wide = tail;
     else narrow = tail;

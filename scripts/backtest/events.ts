@@ -1,37 +1,76 @@
-import { parse } from 'csv-parse/sync';
-import { FeedEvent } from '#domain/api/feed';
+import { open } from 'node:fs/promises';
+import { EVENT_TYPES, FeedEvent } from '#domain/api/feed';
 import { parseBarcode } from '#domain/barcode';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '#domain/time';
 import { applyEvent, timelineOf, type TicketEvent, type Tickets } from '../../server/modules/feed/rules/queue.ts';
 import { dayNumberOf } from '../../server/modules/waits/rules/forecast.ts';
 import { ascending, quantile } from '../../server/statistics.ts';
+import { plain } from '../../server/tables/cells.ts';
+import { parseDateTime } from '../../server/tables/dates.ts';
+import type { Row } from '../../server/tables/sheet.ts';
+import { findDateOrder, readTable, type Table } from '../../server/tables/table.ts';
+import { utcOffsetIn } from '../../server/zones.ts';
 
 /** One store's events, by the date on their tickets. */
 export type EventLog = Map<number, TicketEvent[]>;
 
-/** Each store's events, from CSV with the columns barcode, type and at. */
-export function parseEvents(csv: Buffer | string): Map<string, EventLog> {
-  const rows = parse<{ record: Record<string, string>; info: { lines: number } }>(csv, {
-    bom: true,
-    columns: (headers: string[]) => headers.map((header) => header.toLowerCase()),
-    delimiter: [',', ';', '\t'],
-    info: true,
-    skip_empty_lines: true,
-    trim: true,
-  });
-  const stores = new Map<string, EventLog>();
-  for (const { record, info } of rows) {
-    const { data, error } = FeedEvent.safeParse({ ...record, type: record.type?.toLowerCase() });
-    const barcode = data && parseBarcode(data.barcode);
-    if (!barcode) {
-      const column = error?.issues[0]?.path[0] ?? 'barcode';
-      throw new Error(`Row ${info.lines} has no "${String(column)}" of the form that the feed takes`);
-    }
-    const [log = new Map(), day] = [stores.get(barcode.storeCode), dayNumberOf(barcode.date)];
-    stores.set(barcode.storeCode, log.set(day, log.get(day) ?? []));
-    log.get(day).push({ number: barcode.number, type: data.type, atMs: Date.parse(data.at) });
+const HEADERS = {
+  barcode: ['barcode', 'ticket'],
+  type: ['type', 'event type', 'event'],
+  at: ['at', 'timestamp', 'datetime', 'time'],
+};
+
+async function readStores(table: Table<keyof typeof HEADERS>, timeZone?: string): Promise<Map<string, EventLog>> {
+  if (Object.keys(table.columns).length < Object.keys(HEADERS).length)
+    throw new Error(`Expected the columns barcode, type and at, but found: ${table.description.headers.join(', ')}`);
+  const order = await findDateOrder(table.rows(), (row) => [table.cell(row, 'at')]);
+  const forms = new Set<string>();
+
+  function instantOf(cell: string): number {
+    // As the feed reads it, which keeps the fractions of a second.
+    const isExact = FeedEvent.shape.at.safeParse(cell).success;
+    const { wallMs, utcOffsetMinutes } = isExact
+      ? { wallMs: Date.parse(cell), utcOffsetMinutes: 0 }
+      : parseDateTime(cell, order);
+    // Waits are differences, so a store's own clock serves as well, unless it is mixed with another.
+    if (!timeZone && forms.add(typeof utcOffsetMinutes).size > 1)
+      throw new Error('Only some times have an offset. Name the zone of the others with --zone');
+    const offsetAt = (atMs: number): number =>
+      (utcOffsetMinutes ?? (timeZone ? utcOffsetIn(timeZone, atMs) : 0)) * MINUTE_MS;
+    return wallMs - offsetAt(wallMs - offsetAt(wallMs));
   }
-  return stores;
+
+  const stores = new Map<string, EventLog>();
+  function read(row: Row): void {
+    if (table.overflows(row)) throw new Error('The row has more cells than the header');
+    const [code, word, at] = [table.cell(row, 'barcode'), table.cell(row, 'type'), table.cell(row, 'at')];
+    const [barcode, type] = [parseBarcode(code), FeedEvent.shape.type.safeParse(plain(word).toLowerCase()).data];
+    if (!barcode) throw new Error(`"${code}" is not a barcode of the form STORECODE-yyyymmdd-number`);
+    if (!type) throw new Error(`"${word}" is not one of ${EVENT_TYPES.join(', ')}`);
+    const [log = new Map(), day, atMs] = [stores.get(barcode.storeCode), dayNumberOf(barcode.date), instantOf(at)];
+    if (Math.abs(atMs - (day + 1) * DAY_MS) > 2 * DAY_MS) throw new Error(`"${at}" is not on the date of ${code}`);
+    stores.set(barcode.storeCode, log.set(day, log.get(day) ?? []));
+    log.get(day).push({ number: barcode.number, type, atMs });
+  }
+
+  for await (const row of table.rows()) {
+    try {
+      read(row);
+    } catch (error) {
+      throw new Error(`Row ${row.number}: ${(error as Error).message}`, { cause: error });
+    }
+  }
+  return new Map([...stores].sort(([a], [b]) => a.localeCompare(b)));
+}
+
+/** Each store's events, from a CSV or XLSX file. Times with no offset are those of `timeZone`. */
+export async function readEvents(path: string, timeZone?: string): Promise<Map<string, EventLog>> {
+  const file = await open(path);
+  try {
+    return await readStores(await readTable(file, HEADERS), timeZone);
+  } finally {
+    await file.close();
+  }
 }
 
 export function ticketsOf(events: TicketEvent[]): Tickets {

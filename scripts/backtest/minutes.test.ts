@@ -1,12 +1,14 @@
 import fc from 'fast-check';
-import { readFileSync } from 'node:fs';
-import { expect, it } from 'vitest';
+import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { afterAll, expect, it } from 'vitest';
 import { DAY_MS, MINUTE_MS } from '#domain/time';
 import { simulateDay, type Salon } from '../../server/demo/sample/salon.ts';
 import { firstPace, readQueue } from '../../server/modules/feed/rules/minutes.ts';
 import { timelineOf } from '../../server/modules/feed/rules/queue.ts';
 import { sharedData, skipSharedData } from '../../test/demo/sharedData.ts';
-import { midnightsSeen, parseEvents, seatsSeen, ticketsOf, type EventLog } from './events.ts';
+import { midnightsSeen, readEvents, seatsSeen, ticketsOf, type EventLog } from './events.ts';
 import { replay, withoutFinishes } from './scoreMinutes.ts';
 
 const rush = (minutes: number, hour: number) => Math.exp(-(((minutes / 60 - hour) / 2) ** 2));
@@ -48,7 +50,7 @@ it.each(Object.keys(SALONS))('meets its targets at a simulated salon with %s', (
 );
 
 it.skipIf(skipSharedData)('meets its targets on the simulated feed of a store with three seats', async () => {
-  const log = parseEvents(readFileSync(sharedData('queue', 'simulated_events.csv'))).get('Q3')!;
+  const log = (await readEvents(sharedData('queue', 'simulated_events.csv'))).get('Q3')!;
   expect(seatsSeen(log)).toBe(3);
   await expectTargetsMet(log);
 });
@@ -71,10 +73,41 @@ it('says the same of a moment whether or not later events are known', () => {
   fc.assert(property, { seed: 3, numRuns: 200 });
 });
 
-it('reads events as a spreadsheet saves them, and names a row that the feed would refuse', () => {
-  const clean = 'barcode,type,at\nA-20270115-7,issued,2027-01-15T01:00:00Z\n';
-  expect(parseEvents('\ufeffAt;Type;Barcode\r\n\r\n2027-01-15T10:00:00+09:00; Issued;a-20270115-007\r\n')).toEqual(
-    parseEvents(clean),
-  );
-  expect(() => parseEvents(`${clean}A-20270115-8,issued,10:00\n`)).toThrow('Row 3 has no "at"');
+it('expects no wait at a free chair, though someone who walked away still counts', () => {
+  const events = [
+    { number: '1', type: 'issued', atMs: 600 * MINUTE_MS },
+    { number: '2', type: 'issued', atMs: 601 * MINUTE_MS },
+    { number: '2', type: 'started', atMs: 601.5 * MINUTE_MS },
+  ] as const;
+  const day = { ...timelineOf(ticketsOf([...events])), midnightMs: 0 };
+  expect(readQueue(day, 605 * MINUTE_MS, firstPace(4, 12), 4)).toMatchObject({ waiting: 1, minutes: { expected: 0 } });
+});
+
+const folder = mkdtempSync(join(tmpdir(), 'backtest-'));
+afterAll(() => rmSync(folder, { recursive: true }));
+
+function eventsIn(text: string, timeZone?: string) {
+  writeFileSync(join(folder, 'events.csv'), text);
+  return readEvents(join(folder, 'events.csv'), timeZone);
+}
+
+const CLEAN = 'barcode,type,at\nA-20270115-7,issued,2027-01-15T01:00:00Z\n';
+
+it.each([
+  '\ufeffAt;Type;Barcode\r\n\r\n2027-01-15T10:00:00+09:00; Issued;a-20270115-007\r\n',
+  'Ticket log\n\n,barcode,type,at\n0,A-20270115-7,issued,2027-01-15 01:00:00+00:00\n,,,\n',
+  'barcode\ttype\tat\nA-20270115-7\tissued\t15/01/2027 10:00\n',
+])('reads the same event from %j', async (text) => {
+  expect(await eventsIn(text, 'Asia/Tokyo')).toEqual(await eventsIn(CLEAN));
+});
+
+it.each([
+  [`${CLEAN}A-20270115-8,issued,10:00\n`, /^Row 3: .*10:00/],
+  [`${CLEAN}A-20270115-8,paid,2027-01-15T01:00:00Z\n`, /^Row 3: "paid" is not one of/],
+  [`${CLEAN}A-8,issued,2027-01-15T01:00:00Z\n`, /^Row 3: "A-8" is not a barcode/],
+  [`${CLEAN}A-20270115-8,issued,2027-01-15 10:00\n`, /^Row 3: .*--zone/],
+  [`${CLEAN}A-20270115-8,issued,2027-02-15T01:00:00Z\n`, /^Row 3: .* is not on the date/],
+  ['barcode,at\nA-20270115-7,2027-01-15T01:00:00Z\n', /^Expected the columns/],
+])('names what is wrong with %j', async (text, message) => {
+  await expect(eventsIn(text)).rejects.toThrow(message);
 });

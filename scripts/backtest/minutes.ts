@@ -1,12 +1,11 @@
-import { readFileSync } from 'node:fs';
 import { midnightOf } from '../../server/modules/waits/rules/slots.ts';
 import { canonicalZoneName } from '../../server/zones.ts';
 import { coverageLine, decimal, fail, percent, readArguments, sumOf, table, verdict } from './cli.ts';
-import { midnightsSeen, parseEvents, seatsSeen, type EventLog } from './events.ts';
+import { midnightsSeen, readEvents, seatsSeen } from './events.ts';
 import { replay, withoutFinishes, type MinutesScore } from './scoreMinutes.ts';
 
 const USAGE = `Usage: npm run backtest:minutes -- FILE [--seats CODE=N]... [--zone ZONE] [--json]
-FILE is CSV with the feed's columns: barcode, type and at.`;
+FILE is CSV or XLSX, with the feed's columns: barcode, type and at.`;
 
 /** As a chain starts with. It matters only until a store's first day has been learnt. */
 const MINUTES_PER_CUT = 12;
@@ -17,16 +16,8 @@ const { file, path, values } = readArguments(USAGE, {
   json: { type: 'boolean' },
 });
 
-function readStores(): Map<string, EventLog> {
-  try {
-    return parseEvents(readFileSync(path));
-  } catch (error) {
-    fail(`${file}: ${(error as Error).message}`);
-  }
-}
-
-const stores = readStores();
 const timeZone = values.zone && (canonicalZoneName(values.zone) ?? fail(`There is no time zone ${values.zone}`));
+const stores = await readEvents(path, timeZone).catch((error) => fail(`${file}: ${error.message}`));
 const givenSeats = new Map(
   values.seats?.map((setting) => {
     const [, code = '', seats] = /^(\w+)=([1-9]\d{0,2})$/.exec(setting.toUpperCase()) ?? fail(USAGE);

@@ -1,11 +1,6 @@
-import {
-  firstPace,
-  LEARNING_DAYS,
-  learnPace,
-  readQueue,
-  servedWaits,
-} from '../../server/modules/feed/rules/minutes.ts';
-import type { QueueDay } from '../../server/modules/feed/rules/pace.ts';
+import { LEARNING_DAYS, learnPace, servedWaits } from '../../server/modules/feed/rules/learning.ts';
+import { firstPace, readQueue } from '../../server/modules/feed/rules/minutes.ts';
+import type { QueueDay } from '../../server/modules/feed/rules/chairs.ts';
 import { timelineOf, type TicketEvent } from '../../server/modules/feed/rules/queue.ts';
 import { deskMinutes } from '../../server/modules/waits/rules/deskMinutes.ts';
 import { ticketsOf, type EventLog } from './events.ts';

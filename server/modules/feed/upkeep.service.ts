@@ -7,8 +7,8 @@ import { midnightOf, storeTimeAt } from '../waits/rules/slots.ts';
 import * as queries from './queries.ts';
 import { queueDayOf } from './rules/counts.ts';
 import { KEEP_DAYS } from './rules/events.ts';
-import { LEARNING_DAYS, learnPace } from './rules/minutes.ts';
-import type { QueueDay } from './rules/pace.ts';
+import { LEARNING_DAYS, learnPace } from './rules/learning.ts';
+import type { QueueDay } from './rules/chairs.ts';
 
 export const UPKEEP_EVERY_MS = 2 * SECOND_MS;
 /** With the rest between runs, upkeep takes at most a fifth of a process. */

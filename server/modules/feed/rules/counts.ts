@@ -6,7 +6,7 @@ import { SLOTS_PER_DAY } from '../../waits/rules/forecast.ts';
 import { midnightOf, storeTimeAt } from '../../waits/rules/slots.ts';
 import { CLOCK_SLACK_MS } from './events.ts';
 import { readQueue, type Pace } from './minutes.ts';
-import type { QueueDay } from './pace.ts';
+import type { QueueDay } from './chairs.ts';
 import { eventTimes, timelineOf, waitingAt, type Tickets } from './queue.ts';
 
 export function queueDayOf(store: { timeZone: string }, day: number, tickets: Tickets): QueueDay {

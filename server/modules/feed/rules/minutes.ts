@@ -1,142 +1,133 @@
-import mean from 'lodash/mean.js';
 import type { Minutes } from '#domain/api/waits';
 import { LIMITS } from '#domain/limits';
 import { MINUTE_MS } from '#domain/time';
-import { shareTime } from '../../../pacing.ts';
-import {
-  ascending,
-  dot,
-  fitLeastAbsolute,
-  fitReach,
-  quantile,
-  rangeOf,
-  type Example,
-  type Reach,
-} from '../../../statistics.ts';
+import { dot, rangeOf, type Reach } from '../../../statistics.ts';
 import { estimateOf } from '../../waits/rules/deskMinutes.ts';
-import { busyGaps, learnRhythm, minuteOf, minutesFor, workIn, type QueueDay, type Rhythm } from './pace.ts';
+import { minuteOf, staffingUntil, TICK_MINUTES, turnsUntil, type Cutting, type QueueDay, type Turn } from './chairs.ts';
 import { waitingAt } from './queue.ts';
+import { crewOf, usualAt, type Rhythm } from './rhythm.ts';
 
-export const LEARNING_DAYS = 28;
-const MIN_EXAMPLES = 20;
-/** From one customer leaving a chair to the next sitting down. */
-const CHANGEOVER_MINUTES = 1.5;
-/** How far back today's work says who is on duty, and the half-life of what it says of their speed. */
-const RECENT_MINUTES = 180;
 /** What was known beforehand counts as this many of today's cuts. */
 const PRIOR_CUTS = 6;
-const PULL = 30;
+/** The half-life of a departure from the usual staffing. */
+const RETURN_MINUTES = 20;
+/** What staffing says of today's crew halves in four hours. */
+const CREW_MEMORY = 0.5 ** (TICK_MINUTES / 240);
+/** How far back the cuts at once say who is on duty. */
+const RECENT_MINUTES = 180;
+/** Minutes ago, between which the staffing is compared with the usual. Those who have had their break take no other. */
+const LAGS = [0, 20, 50, 120];
+/** A departure from the usual bears on this much of a wait. */
+const NEAR_MINUTES = 30;
 
 /** What a store's past days have taught. It is stored as JSON. */
-export interface Pace {
-  cutMinutes: number;
-  /** Starts a minute at full pace on a usual day. */
-  rate: number;
+export interface Pace extends Cutting {
   rhythm: Rhythm;
-  weights: Record<Situation, number[]>;
+  /** For the inputs of `sight`. */
+  weights: number[];
   reach: Reach;
 }
 
-type Situation = 'freeChair' | 'noLine' | 'line';
-
 export function firstPace(seats: number, cutMinutes: number): Pace {
   return {
-    cutMinutes,
-    rate: (0.8 * seats) / (cutMinutes + CHANGEOVER_MINUTES),
-    rhythm: [],
-    weights: { freeChair: [0, 0, 0, 0], noLine: [0.7, 0, 0.2, 0], line: [0.6, 0, 0.4, 0] },
-    reach: [-1, 1.5],
+    ...{ cutMinutes, shape: 7, changeover: 1.5, lost: 0.1 },
+    rhythm: { crew: 0.8 * seats, shares: [], tilts: [] },
+    weights: [0.9, 0.1, 0, 0.3, 0, 0, 0],
+    reach: [-1.1, 1.8],
   };
 }
 
-interface SeenCut {
-  from: number;
-  /** Undefined while no finish is known. */
-  to?: number;
-}
-
-/** The most cuts at once. One with no known finish counts only for as long as nearly every cut lasts. */
-function mostAtOnce(cuts: SeenCut[], cutMinutes: number): number {
-  const ends = ascending(cuts.map(({ from, to = from + 0.7 * cutMinutes }) => to));
-  let [most, over] = [0, 0];
-  cuts.forEach(({ from }, before) => {
-    while (over < before && ends[over]! <= from) over += 1;
-    most = Math.max(most, before + 1 - over);
-  });
-  return most;
-}
-
-interface Chairs {
-  /** Stylists on duty. */
-  crew: number;
-  /** The minutes until each stylist who is cutting is free. */
-  busy: number[];
-  /** The minutes that one customer takes. */
-  cycle: number;
-  seesFinishes: boolean;
-  sinceStart: number;
-}
-
-function chairsAt(day: QueueDay, nowMs: number, pace: Pace, seats: number): Chairs {
-  const now = minuteOf(day, nowMs);
-  const cuts = day.cuts
-    .filter(({ started }) => started <= nowMs && started > nowMs - RECENT_MINUTES * MINUTE_MS)
-    .map(({ started, finished }): SeenCut => {
-      return { from: minuteOf(day, started), to: finished <= nowMs ? minuteOf(day, finished) : undefined };
-    });
-  const lengths = cuts.filter(({ to }) => to !== undefined).map(({ from, to }) => to! - from);
-  const seesFinishes = lengths.length > cuts.length / 3;
-  const cutMinutes = mean([...lengths, ...Array<number>(PRIOR_CUTS).fill(pace.cutMinutes)]);
-  const cycle = cutMinutes + CHANGEOVER_MINUTES;
-  const crew = Math.min(seats, mostAtOnce(cuts, cutMinutes));
-  // Where finishes are reported, a cut without one is more likely running long than over.
-  const [longest, leastLeft] = seesFinishes ? [1.8 * cycle, cycle / 4] : [1.1 * cycle, cycle / 10];
-  const busy = cuts
-    .filter(({ from, to }) => (to === undefined ? now - from < longest : now - to < CHANGEOVER_MINUTES))
-    .map(({ from, to }) => (to === undefined ? Math.max(from + cycle - now, leastLeft) : CHANGEOVER_MINUTES / 3))
-    .slice(-crew);
-  return { crew, busy, cycle, seesFinishes, sinceStart: now - (cuts.at(-1)?.from ?? -Infinity) };
-}
-
-interface Sighting {
-  waiting: number;
-  cutting: number | null;
-  situation: Situation;
-  inputs: number[];
-}
-
-function sight(day: QueueDay, nowMs: number, pace: Pace, seats: number): Sighting {
-  const now = minuteOf(day, nowMs);
-  const line = waitingAt(day, nowMs);
-  const isHeldUp = line.length > 0 && nowMs - line[0]!.issued > MINUTE_MS;
-  const { crew: crewSeen, busy, cycle, seesFinishes, sinceStart } = chairsAt(day, nowMs, pace, seats);
-  // Before anyone has been served, a usual day's crew is the best guess.
-  const crew = crewSeen || Math.min(seats, Math.max(1, Math.round(pace.rate * cycle)));
-
-  // A stylist who is not cutting while people wait is away, and back in half a cut on average.
-  const freeIn = [...busy, ...Array<number>(crew - busy.length).fill(isHeldUp ? cycle / 2 : 0)].sort((a, b) => a - b);
-  const byChairs = freeIn[line.length % crew]! + Math.floor(line.length / crew) * cycle;
-
-  const expectedRate = seesFinishes ? crew / cycle : (crew / cycle + pace.rate) / 2;
-  let [starts, work] = [PRIOR_CUTS, PRIOR_CUTS / expectedRate];
-  for (const gap of busyGaps(day, nowMs)) {
-    const weight = 2 ** ((gap[1] - now) / RECENT_MINUTES);
-    starts += weight;
-    work += weight * workIn(pace.rhythm, gap);
+function cuttingToday({ cuts }: QueueDay, nowMs: number, pace: Pace): Cutting {
+  let [minutes, timed, lost, due] = [PRIOR_CUTS * pace.cutMinutes, PRIOR_CUTS, PRIOR_CUTS * pace.lost, PRIOR_CUTS];
+  for (const { started, finished } of cuts) {
+    if (started > nowMs) break;
+    if (finished <= nowMs && finished - started <= LIMITS.minutesPerCut.max * MINUTE_MS) {
+      minutes += (finished - started) / MINUTE_MS;
+      timed += 1;
+    }
+    if (nowMs - started < 2 * pace.cutMinutes * MINUTE_MS) continue;
+    due += 1;
+    if (finished > nowMs) lost += 1;
   }
-  const byRate = (line.length + 1) * (work / starts) - Math.min(work / starts, sinceStart) / 2;
+  const { shape, changeover } = pace;
+  return { cutMinutes: minutes / timed, shape, changeover, lost: Math.max(0.005, lost / due) };
+}
 
+/** The median of the minutes until a chair takes its next customer. */
+function freeIn({ from, finished }: Turn, now: number, { cutMinutes, shape, changeover, lost }: Cutting): number {
+  if (finished < Infinity) return Math.max(0.3, finished + changeover - now);
+  if (lost > 0.6) return Math.max(from + cutMinutes + changeover - now, (cutMinutes + changeover) / 8);
+  return from + cutMinutes * (1 + 2 * ((now - from) / cutMinutes) ** shape) ** (1 / shape) + changeover - now;
+}
+
+/**
+ * The minutes until the line has been seated and one more. Each busy chair seats someone when it is free, and again
+ * every cycle, at times that grow less sure. Stylists who come or go add to that or take from it.
+ */
+function replay(line: number, busy: number[], stylistsIn: (minutes: number) => number, cutting: Cutting): number {
+  const [cycle, doubt] = [cutting.cutMinutes + cutting.changeover, 5.5 / cutting.shape];
+  const idle = stylistsIn(0) - busy.length;
+  const wanted = line + 0.5;
+  let [minutes, seated, others, byOthers] = [0, idle, idle, 0];
+  while (seated < wanted) {
+    const step = 1 + minutes / 8;
+    minutes += step;
+    const othersThen = stylistsIn(minutes) - busy.length;
+    byOthers += (((others + othersThen) / 2) * step) / cycle;
+    others = othersThen;
+    let seatedThen = byOthers + (idle + others) / 2;
+    for (const free of busy) {
+      const cycles = (minutes - free) / cycle;
+      const nearest = Math.max(0, Math.round(cycles));
+      const first = Math.min(doubt, (1.6 * free) / cycle);
+      const width = Math.min(1, Math.sqrt(first * first + nearest * doubt * doubt));
+      seatedThen += nearest + Math.min(1, Math.max(0, 0.5 + (cycles - nearest) / width));
+    }
+    if (seatedThen >= wanted) return minutes - (step * (seatedThen - wanted)) / (seatedThen - seated);
+    seated = seatedThen;
+  }
+  return 0;
+}
+
+/** The stylists at work, and the replay's wait with what may correct it. */
+export function sight(
+  day: QueueDay,
+  nowMs: number,
+  pace: Pace,
+  seats: number,
+): { cutting: number | null; inputs: number[] } {
+  const [now, cutting] = [minuteOf(day, nowMs), cuttingToday(day, nowMs, pace)];
+  const line = day.stays.filter(({ issued, passed }) => issued <= nowMs && nowMs < passed);
+  const isHeldUp = line.length > 0 && nowMs - line[0]!.issued > MINUTE_MS;
+  const turns = turnsUntil(day, nowMs, cutting);
+  const open = turns.filter(({ until }) => until > now).slice(-seats);
+
+  const staffing = staffingUntil(day, nowMs, turns);
+  const crew = crewOf(pace.rhythm, staffing, CREW_MEMORY);
+  const usual = (minute: number): number => Math.min(seats, usualAt(pace.rhythm, crew, minute));
+  const unusual = (tick: number): number =>
+    staffing[tick] === undefined ? 0 : staffing[tick] - usual(tick * TICK_MINUTES);
+  const fading = (minutes: number): number => Math.exp((-Math.LN2 * minutes) / RETURN_MINUTES);
+  const last = staffing.length - 1;
+  const likely = usual(now) + unusual(last) * fading(now - last * TICK_MINUTES);
+  const departure = Math.max(open.length, isHeldUp ? 0 : likely) - usual(now);
+
+  const busy = open.map((turn) => freeIn(turn, now, cutting));
+  const wait = replay(line.length, busy, (minutes) => usual(now + minutes) + departure * fading(minutes), cutting);
+  const earlier = LAGS.slice(1).map((ago, index) => {
+    let sum = 0;
+    for (let tick = Math.ceil((now - ago) / TICK_MINUTES); tick * TICK_MINUTES < now - LAGS[index]!; tick++)
+      sum += unusual(tick);
+    return (sum * TICK_MINUTES) / (ago - LAGS[index]!);
+  });
+  const near = Math.min(wait, NEAR_MINUTES);
+  const mostAtOnce = turns.reduce(
+    (most, { from, atOnce }) => (from > now - RECENT_MINUTES ? Math.max(most, atOnce) : most),
+    0,
+  );
   return {
-    waiting: line.length,
-    // With nobody waiting, an idle stylist cannot be told from one who is away.
-    cutting: (isHeldUp ? busy.length : crewSeen) || null,
-    situation: isHeldUp ? 'line' : line.length < crew - busy.length ? 'freeChair' : 'noLine',
-    inputs: [
-      minutesFor(pace.rhythm, now, byChairs),
-      byChairs,
-      minutesFor(pace.rhythm, now, byRate),
-      CHANGEOVER_MINUTES,
-    ],
+    cutting: Math.min(seats, isHeldUp ? open.length : mostAtOnce) || null,
+    inputs: [wait, near, Math.min(wait, 1), ...[departure, ...earlier].map((stylists) => (near * stylists) / crew)],
   };
 }
 
@@ -147,50 +138,7 @@ export function readQueue(
   pace: Pace,
   seats: number,
 ): { waiting: number; cutting: number | null; minutes: Minutes } {
-  const { waiting, cutting, situation, inputs } = sight(day, nowMs, pace, seats);
-  return { waiting, cutting, minutes: rangeOf(estimateOf(dot(inputs, pace.weights[situation])), pace.reach) };
-}
-
-/** Each wait of a day that ended in a cut, and the last moment before its ticket was taken. */
-export function servedWaits({ stays }: QueueDay): { askedMs: number; minutes: number }[] {
-  return stays
-    .filter(({ issued, started }) => issued <= started && started < Infinity)
-    .map(({ issued, started }) => ({ askedMs: issued - 1, minutes: (started - issued) / MINUTE_MS }));
-}
-
-/** Learns from whole days. Null while they hold too few cuts. Other requests get their turn as it works. */
-export async function learnPace(days: QueueDay[], seats: number, minutesPerCut: number): Promise<Pace | null> {
-  if (days.flatMap(servedWaits).length < MIN_EXAMPLES) return null;
-  const pace = firstPace(seats, minutesPerCut);
-  const gaps = days.map((day) => busyGaps(day));
-  if (gaps.flat().length >= MIN_EXAMPLES) {
-    const { rhythm, rates } = learnRhythm(gaps, pace.rate);
-    // With no finishes to go by, take it that every seat was staffed on the fastest days.
-    const cutMinutes = Math.max(1, seats / quantile(rates, 0.9) - CHANGEOVER_MINUTES);
-    Object.assign(pace, { rhythm, rate: quantile(rates, 0.5), cutMinutes });
-  }
-  const lengths = days.flatMap(({ cuts }) => cuts.map(({ started, finished }) => (finished - started) / MINUTE_MS));
-  // A finish that was forgotten until closing says nothing of how long a cut takes.
-  const believable = lengths.filter((minutes) => minutes <= LIMITS.minutesPerCut.max);
-  if (believable.length >= MIN_EXAMPLES) pace.cutMinutes = mean(believable);
-
-  const examples: (Example & { situation: Situation })[] = [];
-  for (const day of days) {
-    for (const { askedMs, minutes } of servedWaits(day)) {
-      await shareTime();
-      const { situation, inputs } = sight(day, askedMs, pace, seats);
-      examples.push({ situation, inputs, outcome: minutes });
-    }
-  }
-  for (const situation of Object.keys(pace.weights) as Situation[]) {
-    const alike = examples.filter((example) => example.situation === situation);
-    pace.weights[situation] = await fitLeastAbsolute(alike, pace.weights[situation], PULL);
-  }
-  pace.reach = await fitReach(
-    examples.map(({ inputs, situation, outcome }) => {
-      const { value, spread } = estimateOf(dot(inputs, pace.weights[situation]));
-      return { value, spread, outcome };
-    }),
-  );
-  return pace;
+  const { cutting, inputs } = sight(day, nowMs, pace, seats);
+  const minutes = rangeOf(estimateOf(dot(inputs, pace.weights)), pace.reach);
+  return { waiting: waitingAt(day, nowMs).length, cutting, minutes };
 }

@@ -38,6 +38,8 @@ export function eventTimes(tickets: Tickets, fromMs: number): number[] {
 export interface Stay {
   issued: number;
   left: number;
+  /** When it left, or sooner if a later ticket was served, since its holder has then most likely gone. */
+  passed: number;
   started: number;
 }
 
@@ -67,9 +69,10 @@ export function timelineOf(tickets: Tickets): Timeline {
     // Two machines' clocks may put a start before its issue.
     const served = Math.max(issued!, Math.min(started, finished));
     const left = Math.min(served, cancelled, secondPassed);
+    const passed = Math.min(left, firstPassed);
     secondPassed = Math.min(secondPassed, Math.max(firstPassed, served));
     firstPassed = Math.min(firstPassed, served);
-    return { issued: issued!, left, started };
+    return { issued: issued!, left, passed, started };
   });
   const cuts = all
     .filter(({ started }) => started !== undefined)

@@ -83,7 +83,9 @@ export class StoreUpdate {
     if (standing && days.length === 0)
       return { ...effects, counts: [{ ...standing, atMs: Math.max(standing.atMs, heardMs) }] };
 
-    const heard = { store, atMs: heardMs, pace: state.pace ?? firstPace(store.seats, minutesPerCut), days, standing };
+    // A pace that was stored in an older form waits for the night's learning.
+    const pace = state.pace?.shape ? state.pace : firstPace(store.seats, minutesPerCut);
+    const heard = { store, atMs: heardMs, pace, days, standing };
     const count = { ...countOf(heard, nowMs), history: isLate ? randomInt(2 ** 31) : (standing?.history ?? 0) };
     // A machine that is left on all night says nothing about waits.
     return { ...effects, counts: [count], ...samplesOf(heard, isCurrent(count) ? count : undefined, nowMs) };

@@ -1,4 +1,5 @@
 import mean from 'lodash/mean.js';
+import sumBy from 'lodash/sumBy.js';
 import { shareTime } from '../../../pacing.ts';
 import { dot, fitLeastAbsolute, fitReach, rangeOf, type Example, type Reach } from '../../../statistics.ts';
 import {
@@ -8,6 +9,7 @@ import {
   samplesBefore,
   SLOTS_PER_DAY,
   spreadAt,
+  weekdayOfDay,
   WINDOW_DAYS,
   type SlotForecast,
   type WaitHistory,
@@ -15,14 +17,17 @@ import {
 
 /** In half hours. */
 const HORIZONS = [1, 2, 3, 4];
-const RECENT_DAYS = 14;
+const RECENT_DAYS = 28;
+const HALF_LIFE_DAYS = 14;
 /** For the inputs of `inputsAhead`, until history says otherwise. */
 const PRIOR = [0.4, 0, 0.1, 0, 0.5, 0.1, 0, 0, 0, 0];
-const PULL = 10;
+/** Both are in units of a usual departure from the median, so that they suit counts of any size. */
+const PULL = 20;
+const SMALLEST_ERROR = 0.2;
 
 type Counts = (number | undefined)[];
 
-/** What earlier days say of a half hour. `recent` is its mean over the last days, whatever their weekday. */
+/** What earlier days say of a half hour. `recent` is its mean over the last weekdays, or weekend days. */
 interface Usual {
   median: number;
   mean: number;
@@ -41,14 +46,23 @@ export interface OutlookModel extends Morning {
   fits: { horizon: number; weights: number[]; reach: Reach }[];
 }
 
+const isWeekend = (day: number): boolean => weekdayOfDay(day) % 6 === 0;
+
 function usualOn(history: WaitHistory, day: number): Morning['usual'] {
-  const lately = Array.from({ length: RECENT_DAYS }, (_, back) => history.get(day - 1 - back) ?? []);
+  const lately = Array.from({ length: RECENT_DAYS }, (_, back) => ({
+    counts: history.get(day - 1 - back) ?? [],
+    weight: 0.5 ** (back / HALF_LIFE_DAYS),
+    atWeekend: isWeekend(day - 1 - back),
+  }));
   return Array.from({ length: SLOTS_PER_DAY + HORIZONS.length }, (_, index) => {
-    const slot = index % SLOTS_PER_DAY;
-    const samples = samplesBefore(history, index === slot ? day : day + 1, slot);
+    const [slot, itsDay] = [index % SLOTS_PER_DAY, day + Math.floor(index / SLOTS_PER_DAY)];
+    const samples = samplesBefore(history, itsDay, slot);
     if (samples.length < MIN_SAMPLES) return undefined;
-    const recent = lately.map((counts) => counts[slot]).filter((count) => count !== undefined);
-    return { median: roundedMedian(samples), mean: mean(samples), recent: mean(recent.length > 0 ? recent : samples) };
+    const alike = lately.filter(
+      ({ counts, atWeekend }) => counts[slot] !== undefined && atWeekend === isWeekend(itsDay),
+    );
+    const recent = sumBy(alike, ({ counts, weight }) => weight * counts[slot]!) / sumBy(alike, 'weight');
+    return { median: roundedMedian(samples), mean: mean(samples), recent: alike.length > 0 ? recent : mean(samples) };
   });
 }
 
@@ -142,12 +156,14 @@ export async function fitOutlook(
   const fits: OutlookModel['fits'] = [];
   for (const [index, past] of examples.entries()) {
     if (past.length < MIN_ERRORS) continue;
-    const weights = await fitLeastAbsolute(past, PRIOR, PULL);
+    const unit = 0.5 + sumBy(past, ({ outcome }) => Math.abs(outcome)) / past.length;
+    const weights = await fitLeastAbsolute(past, PRIOR, PULL * unit, SMALLEST_ERROR * unit);
     const reach = await fitReach(
       past.map(({ median, inputs, outcome }) => {
         const value = corrected(median, inputs, weights);
         return { value, spread: spreadAt(value), outcome: median + outcome };
       }),
+      new Set(past.map(({ day }) => day)).size,
     );
     fits.push({ horizon: HORIZONS[index]!, weights, reach });
   }
