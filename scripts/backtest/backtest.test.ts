@@ -5,6 +5,7 @@ import { afterAll, expect, it } from 'vitest';
 import { dayNumberOf } from '../../server/modules/waits/rules/forecast.ts';
 import { sharedData, skipSharedData } from '../../test/demo/sharedData.ts';
 import { sumOf } from './cli.ts';
+import { madeUpStore, samplesOf, workedDays } from './family.ts';
 import { coverage, errorReduction, scoreByRollingOrigin } from './score.ts';
 import { scoreOutlook } from './scoreOutlook.ts';
 import { readSeries } from './series.ts';
@@ -56,6 +57,16 @@ it('scores each day from earlier days alone', () => {
   const weekly = new Map([2, 4, 9, 5, 20].map((count, week) => [7 * week, [count]]));
   // The bars are 4 and 5, with ranges of 2 to 9.
   expect(scoreByRollingOrigin(weekly)).toEqual({ forecast: 2, inRange: 1, compared: 2, error: 16, lastWeekError: 19 });
+});
+
+it('has an outlook that does as well whatever the unit of the counts', async () => {
+  const samples = [...samplesOf(workedDays(madeUpStore(3), 35))];
+  const errorIn = async (unit: number) => {
+    const scaled = samples.map(([day, counts]) => [day, counts.map((count) => count! * unit)] as const);
+    const { error, medianError } = (await scoreOutlook(new Map(scaled)))(2);
+    return error / medianError;
+  };
+  expect(await errorIn(1000)).toBeCloseTo(await errorIn(20), 2);
 });
 
 it.skipIf(skipSharedData)('meets its targets on the visitors of 16 gyms', async () => {

@@ -230,6 +230,17 @@ describeApi('the feed', (api) => {
     expect(await api.db.select().from(feedStores)).toMatchObject([{ upkeepAt: new Date('2027-01-17T00:00+09:00') }]);
   });
 
+  it('gives minutes while the stored pace is of an older form', async () => {
+    const { store, send, events } = await connectable();
+    await send(events('issued', [1, 2], 5));
+    const { minutes } = await liveAt(store);
+    await api.db
+      .update(feedStores)
+      .set({ pace: { cutMinutes: 12, rate: 0.2, rhythm: [], weights: {}, reach: [-1, 1] } });
+    await send([...events('issued', [3], 4), ...events('cancelled', [3], 3)]);
+    expect((await liveAt(store)).minutes).toEqual(minutes);
+  });
+
   it('lists 600 connected stores in under 25 kB on the wire', async () => {
     const updatedAt = new Date(START_MS);
     const rows = Array.from({ length: 600 }, (_, nth) => ({ ...storeInput({ code: `S${nth}`, seats: 6 }), updatedAt }));

@@ -157,7 +157,8 @@ export async function fitOutlook(
   for (const [index, past] of examples.entries()) {
     if (past.length < MIN_ERRORS) continue;
     const unit = 0.5 + sumBy(past, ({ outcome }) => Math.abs(outcome)) / past.length;
-    const weights = await fitLeastAbsolute(past, PRIOR, PULL * unit, SMALLEST_ERROR * unit);
+    // An error of under half a person is rounded away.
+    const weights = await fitLeastAbsolute(past, PRIOR, PULL * unit, Math.max(0.5, SMALLEST_ERROR * unit));
     const reach = await fitReach(
       past.map(({ median, inputs, outcome }) => {
         const value = corrected(median, inputs, weights);
