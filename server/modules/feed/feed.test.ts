@@ -232,7 +232,7 @@ describeApi('the feed', (api) => {
 
   it('gives minutes while the stored pace is of an older form', async () => {
     const { store, send, events } = await connectable();
-    await send(events('issued', [1, 2], 5));
+    await send(events('issued', [1, 2], 5), [store.code]);
     const { minutes } = await liveAt(store);
     await api.db
       .update(feedStores)
