@@ -1,18 +1,20 @@
+import { configureStore } from '@reduxjs/toolkit';
 import type { BaseQueryApi } from '@reduxjs/toolkit/query';
 import { HOUR_MS, MINUTE_MS, SERVER_TIME_HEADER } from '#domain/time';
 import { network } from '../../../test/device/network';
 import { setAppConfig } from '../../utils/services/config';
 import { configFromNative } from '../../utils/services/nativeSettings';
-import { serverClockHeard } from '../clock/slice';
+import { selectClockOffset, storedClock } from '../clock/slice';
 import { sendRequest } from './sendRequest';
 
-const dispatch = jest.fn();
+const newStore = () => configureStore({ reducer: { clock: storedClock.reducer } });
+let store = newStore();
 const send = () =>
-  sendRequest({ url: '/stores' }, { dispatch, signal: new AbortController().signal } as unknown as BaseQueryApi);
+  sendRequest({ url: '/stores' }, { ...store, signal: new AbortController().signal } as unknown as BaseQueryApi);
 
 beforeEach(() => {
   jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
-  dispatch.mockClear();
+  store = newStore();
   setAppConfig(
     configFromNative({ apiUrl: 'http://127.0.0.1', emulatorUrl: '', bugsnagKey: '', hasMapsKey: false }, true),
   );
@@ -29,16 +31,38 @@ test('a slow server is told from a missing connection, though a phone’s fetch 
   expect(await send()).toEqual({ error: { kind: 'offline' } });
 });
 
-test('a reply that waited while the app was suspended does not set the clock back', async () => {
-  const replyAfter = (suspendedMs: number) => async () => {
-    const reply = Response.json({}, { headers: { [SERVER_TIME_HEADER]: new Date().toISOString() } });
-    jest.setSystemTime(Date.now() + suspendedMs);
-    return reply;
-  };
-  network.intercept = replyAfter(HOUR_MS);
-  expect(await send()).toEqual({ data: {} });
-  expect(dispatch).not.toHaveBeenCalled();
-  network.intercept = replyAfter(0);
-  await send();
-  expect(dispatch).toHaveBeenCalledWith(serverClockHeard(0));
+describe('the server’s clock', () => {
+  const offset = () => selectClockOffset(store.getState());
+
+  /** The server is this far ahead of the phone, and its reply takes this long. */
+  function replyWith(leadMs: number, delayMs = 0, meanwhile = async () => {}) {
+    network.intercept = async () => {
+      const headers = { [SERVER_TIME_HEADER]: new Date(Date.now() + leadMs).toISOString() };
+      jest.setSystemTime(Date.now() + delayMs);
+      await meanwhile();
+      return Response.json({}, { headers });
+    };
+    return send();
+  }
+
+  test('follows a prompt reply either way', async () => {
+    for (const leadMs of [HOUR_MS, -5000]) {
+      await replyWith(leadMs);
+      expect(offset()).toBe(leadMs);
+    }
+  });
+
+  test.each([
+    ['came over a slow line', 8000],
+    ['waited while the app was suspended', HOUR_MS],
+  ])('is not set back by a reply that %s', async (_how, delayMs) => {
+    await replyWith(MINUTE_MS);
+    expect(await replyWith(MINUTE_MS, delayMs)).toEqual({ data: {} });
+    expect(offset()).toBe(MINUTE_MS);
+  });
+
+  test('is not set back by a reply that a later one has overtaken', async () => {
+    await replyWith(0, 0, async () => void (await replyWith(HOUR_MS)));
+    expect(offset()).toBe(HOUR_MS);
+  });
 });

@@ -3,7 +3,7 @@ import queryString from 'query-string';
 import { failureOfReply, type Failure } from '#domain/api/failure';
 import { SERVER_TIME_HEADER } from '#domain/time';
 import { appConfig } from '../../utils/services/config';
-import { serverClockHeard } from '../clock/slice';
+import { selectClockOffset, serverClockHeard } from '../clock/slice';
 
 const TIMEOUT_MS = 12_000;
 
@@ -32,11 +32,14 @@ function failureOf(error: FetchBaseQueryError, wasAborted: boolean): Failure {
 
 /** One round trip, which also sets the app's idea of the server's clock. */
 export async function sendRequest(request: ApiRequest, context: BaseQueryApi): Promise<ApiResult> {
-  const sentAt = Date.now();
+  const clockOffset = (): number => selectClockOffset(context.getState() as Parameters<typeof selectClockOffset>[0]);
+  const [sentAt, offsetAtSending] = [Date.now(), clockOffset()];
   const { data, error, meta } = await fetchJson({ ...request, url: appConfig().apiUrl + request.url }, context, {});
-  const serverTime = meta?.response?.headers.get(SERVER_TIME_HEADER);
-  // A reply that waited while the phone had the app suspended tells a time that is long past.
-  const isPrompt = Date.now() - sentAt <= TIMEOUT_MS;
-  if (serverTime && isPrompt) context.dispatch(serverClockHeard(Date.parse(serverTime) - Date.now()));
+  const serverTime = Date.parse(meta?.response?.headers.get(SERVER_TIME_HEADER) ?? '');
+  // A reply tells a time that is past if it waited while the app was suspended, or if another has overtaken it.
+  const isNews = Date.now() - sentAt <= TIMEOUT_MS && clockOffset() === offsetAtSending;
+  if (serverTime && isNews) {
+    context.dispatch(serverClockHeard({ leastMs: serverTime - Date.now(), mostMs: serverTime - sentAt }));
+  }
   return error ? { error: failureOf(error, meta?.request.signal.aborted === true) } : { data };
 }

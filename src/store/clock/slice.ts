@@ -1,7 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { storedSlice } from '../persistence/storedSlice';
 
-// A smaller difference is only the time that a reply took to arrive.
 const DRIFT_WORTH_NOTING_MS = 2000;
 
 const clockSlice = createSlice({
@@ -9,8 +8,10 @@ const clockSlice = createSlice({
   /** The server's clock less the phone's. */
   initialState: { offsetMs: 0 },
   reducers: {
-    serverClockHeard(state, { payload: offsetMs }: PayloadAction<number>) {
-      if (Math.abs(offsetMs - state.offsetMs) > DRIFT_WORTH_NOTING_MS) state.offsetMs = offsetMs;
+    /** A reply was stamped at some point of its round trip, so it only bounds the offset. A slow one moves nothing. */
+    serverClockHeard(state, { payload: { leastMs, mostMs } }: PayloadAction<{ leastMs: number; mostMs: number }>) {
+      const driftMs = Math.max(leastMs - state.offsetMs, state.offsetMs - mostMs);
+      if (driftMs > DRIFT_WORTH_NOTING_MS) state.offsetMs = leastMs;
     },
   },
   selectors: { selectClockOffset: (state) => state.offsetMs },
