@@ -38,6 +38,27 @@ test('acceptance 11: with an interval of 30 days and a cut 30 days ago, the remi
   await expect(banner).toHaveCount(0);
 });
 
+const LOCAL_STORAGE_FAULTS = {
+  full: `Storage.prototype.setItem = () => { throw new DOMException('Full', 'QuotaExceededError'); }`,
+  blocked: `Object.defineProperty(window, 'localStorage', { get() { throw new DOMException('No', 'SecurityError'); } })`,
+};
+
+for (const [fault, script] of Object.entries(LOCAL_STORAGE_FAULTS)) {
+  test(`with localStorage ${fault}, the app starts, stays signed in and reminds`, async ({ page, context, demo }) => {
+    await context.grantPermissions(['notifications']);
+    await page.addInitScript(script);
+    const email = `${fault}@example.com`;
+    const body = { reminderOn: true, lastCutAt: '2031-05-11T03:00:00Z' };
+    await demo.call('PUT', '/me', { token: await demo.signIn(email), body });
+    await signIn(page, demo, email);
+    await page.goto('/app/me');
+    await expect(seen(page, email)).toBeVisible();
+    await expect(seen(page, 'Next reminder: Tue 10 Jun at 10:00')).toBeVisible();
+    await demo.setClock('2031-06-10T10:00:00+09:00');
+    await expect(button(page, /^It’s time for a cut/)).toBeVisible();
+  });
+}
+
 test('the form names its faults, asks before it is left, and says when permission is needed', async ({ page }) => {
   await page.goto('/app/me');
   await toggle(page).press('Space');

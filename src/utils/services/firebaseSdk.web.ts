@@ -1,7 +1,7 @@
 // The web SDK, which its users import on demand so that the first screen does not wait for it.
 // React Native Firebase's own web fallback cannot be given a persistence, so it would sign out on every reload.
 import { initializeApp } from 'firebase/app';
-import { browserLocalPersistence, connectAuthEmulator, initializeAuth } from 'firebase/auth';
+import { browserLocalPersistence, connectAuthEmulator, indexedDBLocalPersistence, initializeAuth } from 'firebase/auth';
 import { connectStorageEmulator, getStorage } from 'firebase/storage';
 import { appConfig } from './config';
 
@@ -12,7 +12,8 @@ const { firebase, emulators } = appConfig();
 if (!firebase) throw new Error('The server sent no Firebase configuration');
 const app = initializeApp(firebase);
 
-export const auth = initializeAuth(app, { persistence: browserLocalPersistence });
+// The second keeps the session where `localStorage` is full.
+export const auth = initializeAuth(app, { persistence: [browserLocalPersistence, indexedDBLocalPersistence] });
 export const storage = getStorage(app);
 
 if (emulators) {

@@ -1,4 +1,5 @@
 import { SECOND_MS } from '#domain/time';
+import { browserNotes } from '../browserNotes.web';
 import type { LocalNotification } from './notifications.types';
 
 // What a phone's system keeps for the app: the notifications that are to come and those that show. All tabs share it.
@@ -13,12 +14,12 @@ const tapListeners = new Set<(id: string) => void>();
 const systemCopies = new Map<string, Notification>();
 let clockLeadMs = 0;
 
-const snapshot = (): string => localStorage.getItem(STORAGE_KEY) ?? '[]';
+const snapshot = (): string => browserNotes.read(STORAGE_KEY) ?? '[]';
 const entries = (text = snapshot()): TrayEntry[] => JSON.parse(text) as TrayEntry[];
 const tellListeners = (): void => changeListeners.forEach((listener) => listener());
 
 function save(next: TrayEntry[]): void {
-  localStorage.setItem(STORAGE_KEY, JSON.stringify(next));
+  browserNotes.write(STORAGE_KEY, JSON.stringify(next));
   tellListeners();
 }
 
