@@ -46,6 +46,19 @@ test('the whole form is saved without an account, and a new account takes it', a
   );
 });
 
+test('what was never chosen reads "Not set", and a choice can be taken back', async () => {
+  await launchApp();
+  await openTab('Me');
+  for (const label of ['Gender', 'Age band', 'Preferred style']) {
+    expect(screen.getByRole('button', { name: `${label}, Not set` })).toBeOnTheScreen();
+  }
+  await choose('Preferred style', 'Short');
+  await press('Save');
+  await choose('Preferred style', 'Not set, Or any other style');
+  await press('Save');
+  await waitFor(() => expect(storage.get('settings').profile.preferredStyle).toBe('other'));
+});
+
 test('an existing profile wins over the device', async () => {
   const email = newEmail();
   const token = await demo().signIn(email);

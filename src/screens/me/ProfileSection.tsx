@@ -1,8 +1,10 @@
+import without from 'lodash/without';
 import type { ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { LIMITS } from '#domain/limits';
+import { DEFAULT_PROFILE } from '#domain/profile';
 import { AGE_BANDS, GENDERS, STYLES } from '#domain/vocabulary';
-import { optionsOf, Select, TextField } from '../../components/ui';
+import { optionsOf, Select, TextField, type Option } from '../../components/ui';
 import { useWords } from '../../utils/strings';
 import type { MeValues } from './formValues';
 import { FieldRow, Section } from './Section';
@@ -15,12 +17,17 @@ export function ProfileSection({ control }: { control: Control<MeValues> }): Rea
   const ageBand = useController({ control, name: 'ageBand' }).field;
   const style = useController({ control, name: 'preferredStyle' }).field;
   const station = useController({ control, name: 'station' }).field;
-  const genders = optionsOf(GENDERS, (value) => t(`common.gender.${value}`));
-  const ageBands = [
-    { value: null, label: t('me.notSet') },
-    ...optionsOf(AGE_BANDS, (band) => t(`common.ageBand.${band}`)),
+  // A profile starts with a value in every field, which nobody has chosen.
+  const notSet = <Value,>(value: Value, detail?: string): Option<Value> => ({ value, label: t('me.notSet'), detail });
+  const genders = [
+    notSet(DEFAULT_PROFILE.gender),
+    ...optionsOf(without(GENDERS, DEFAULT_PROFILE.gender), (value) => t(`common.gender.${value}`)),
   ];
-  const styles = optionsOf(STYLES, (value) => t(`common.style.${value}`));
+  const ageBands = [notSet(DEFAULT_PROFILE.ageBand), ...optionsOf(AGE_BANDS, (band) => t(`common.ageBand.${band}`))];
+  const styles = [
+    notSet(DEFAULT_PROFILE.preferredStyle, t('me.otherStyle')),
+    ...optionsOf(without(STYLES, DEFAULT_PROFILE.preferredStyle), (value) => t(`common.style.${value}`)),
+  ];
   return (
     <Section title={t('me.profile')} hint={t('me.profileHint')}>
       <TextField

@@ -17,6 +17,7 @@ export const me = {
   ageBand: 'Age band',
   style: 'Preferred style',
   notSet: 'Not set',
+  otherStyle: 'Or any other style',
   saved: 'Saved',
   notStored: 'Your settings could not be saved on this device. Free some space and try again.',
   unsent: 'Saved on this device. Your account gets the changes once the server can be reached.',

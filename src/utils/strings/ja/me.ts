@@ -18,6 +18,7 @@ export const me: Translation<typeof source> = {
   ageBand: '年代',
   style: '好みの髪型',
   notSet: '未設定',
+  otherStyle: 'その他の髪型の方もこちら',
   saved: '保存しました',
   notStored: '設定をこの端末に保存できませんでした。空き容量を増やしてから、もう一度お試しください。',
   unsent: 'この端末に保存しました。通信できるようになると、アカウントにも反映されます。',
