@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { expect } from '../support/index.ts';
-import { button } from './controls.ts';
+import { button, untilAt } from './controls.ts';
 
 export const slider = (page: Page, name: string) => page.getByRole('slider', { name, exact: true });
 
@@ -10,6 +10,7 @@ export async function newChart(page: Page) {
   await page.goto('/app/');
   await button(page, 'New').click();
   await expect(page.getByRole('heading', { name: 'New chart' })).toBeVisible();
+  await untilAt(page, 'ChartEditor');
 }
 
 export async function setZones(page: Page, amounts: Record<string, number>) {
@@ -21,6 +22,7 @@ export async function saveAs(page: Page, title: string) {
   await button(page, 'Save').click();
   await expect(button(page, `Show ${title || 'Untitled chart'} to stylist`)).toBeVisible();
   await expect(button(page, 'Save')).toBeHidden();
+  await untilAt(page, '');
 }
 
 export async function pickFromLibrary(page: Page, file: string | Buffer) {

@@ -72,6 +72,8 @@ test('a model whose picture fails gets a placeholder tile, which tries again', a
 
 test('a tile says so when storage gives 503 or its picture hangs, and a tap tries again', async ({ page }) => {
   await page.clock.install();
+  // Storage's SDK goes on trying by itself, so the first attempt must get no picture either.
+  await holdRequests(page, /alt=media(?!.*attempt=2)/);
   await page.route('**/v0/b/**', (route) => route.fulfill({ status: 503 }));
   await newChart(page);
   await button(page, 'Models').click();
@@ -80,8 +82,7 @@ test('a tile says so when storage gives 503 or its picture hangs, and a tap trie
   await page.clock.fastForward(8000);
   await expect(tile).toContainText('No picture');
 
-  await page.unrouteAll();
-  await holdRequests(page, /alt=media.*attempt=1/);
+  await page.unroute('**/v0/b/**');
   await Promise.all([page.waitForRequest(/alt=media.*attempt=1/), tile.click()]);
   await expect(tile).not.toContainText('No picture');
   await page.clock.fastForward(8000);

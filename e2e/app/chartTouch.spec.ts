@@ -93,7 +93,7 @@ for (const gapMs of [80, 280]) {
     await expect(page.getByRole('dialog')).toHaveCount(0);
     const { x, y } = await centreOf(slider(page, 'Overall'));
     await tap(page, button(page, 'Models'));
-    await expect(button(page, /^Model 4: /)).toBeEnabled();
+    for (const tile of [1, 2, 3, 4]) await expect(button(page, new RegExp(`^Model ${tile}: `))).toBeEnabled();
     await twice({ x: x + 90, y });
     await expect(heading(page, 'New chart')).toBeVisible();
     expect(await amounts(page)).toEqual([50, 50, 50, 50, 50]);
@@ -110,6 +110,7 @@ for (const gapMs of [80, 280]) {
     await twice(button(page, 'Duplicate'));
     await expect(page.getByLabel('Title', { exact: true })).toHaveValue('Usual (copy)');
     await tap(page, button(page, 'Back'));
+    await centreOf(button(page, /^Edit Usual, /));
     const row = (await button(page, /^Edit Usual, /).boundingBox())!;
     await tap(page, button(page, /^Edit Usual, /));
     const remove = await centreOf(button(page, 'Remove photo'));

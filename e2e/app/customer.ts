@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { expect, type Demo } from '../support/index.ts';
-import { button } from './controls.ts';
+import { button, untilAt } from './controls.ts';
 
 /** Text that can be seen, since the screens under the top one stay in the page. */
 export const seen = (page: Page, text: string | RegExp) =>
@@ -11,6 +11,11 @@ export async function askForLink(page: Page, demo: Demo, email: string) {
   await button(page, 'Sign in').click();
   await page.getByLabel('Email address').fill(email);
   await button(page, 'Email me a link').click();
+  return sentLink(page, demo, email);
+}
+
+/** Waits until the app has stored the address too, or the link would ask for it. */
+export async function sentLink(page: Page, demo: Demo, email: string) {
   await expect(seen(page, 'Check your email')).toBeVisible();
   await expect(button(page, 'Send it again')).not.toHaveAttribute('aria-busy', 'true');
   return demo.signInLinkFor(email);
@@ -20,4 +25,5 @@ export async function askForLink(page: Page, demo: Demo, email: string) {
 export async function signIn(page: Page, demo: Demo, email: string) {
   await page.goto(await askForLink(page, demo, email));
   await expect(button(page, /Stamp sheet\s*\d/)).toBeVisible();
+  await untilAt(page, 'survey');
 }

@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 import { PALETTES } from '#domain/palette';
 import * as places from '../../test/demo/places.ts';
 import { expect, skipSharedData, test } from '../support/index.ts';
-import { button, choose, openTab } from './controls.ts';
+import { button, choose, openTab, untilAt } from './controls.ts';
 import { review } from './review.ts';
 import { tap } from './touch.ts';
 
@@ -75,7 +75,7 @@ test.describe('in a town of five stores', () => {
     await expect(page.getByRole('radio')).toHaveText([/^Shibuya/]);
   });
 
-  test('says when there is too little history, and when the store is closed', async ({ page }) => {
+  test('says when there is too little history, and when the store is closed', async ({ page, demo }) => {
     await button(page, 'Store, Shibuya').click();
     await review(page, 'forecast-store-select');
     await page.getByLabel('Search', { exact: true }).fill('setagaya');
@@ -85,6 +85,10 @@ test.describe('in a town of five stores', () => {
     await choose(page, 'Date', 'Fri 8 Jan, Today · Closed');
     await expect(page.getByText('Closed on Fri 8 Jan')).toBeVisible();
     await review(page, 'forecast-closed');
+    await choose(page, 'Store', /^Shibuya/);
+    await demo.setClock('2027-01-08T20:05:00+09:00');
+    await expect(page.getByText('Closed for the rest of today')).toBeVisible();
+    await review(page, 'forecast-day-over');
   });
 
   test('says when it is offline or has failed, and recovers', async ({ page, context }) => {
@@ -117,6 +121,7 @@ test.describe('in a town of five stores', () => {
     await page.getByTestId('store-row').filter({ hasText: 'Uehara' }).last().click();
     await button(page, 'Forecast for this store').click();
     await expect(button(page, 'Store, Uehara')).toBeVisible();
+    await untilAt(page, 'forecast');
     await page.reload();
     await expect(button(page, 'Store, Uehara')).toBeVisible();
   });

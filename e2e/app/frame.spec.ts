@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { expect, test } from '../support/index.ts';
 import { setDeviceLanguage, wordingFaults } from '../support/wording.ts';
-import { button, choose, openTab } from './controls.ts';
+import { button, choose, openTab, untilAt } from './controls.ts';
 import { review } from './review.ts';
 
 async function saveChart(page: Page, title: string) {
@@ -9,6 +9,7 @@ async function saveChart(page: Page, title: string) {
   await page.getByLabel('Title').fill(title);
   await button(page, 'Save').click();
   await expect(page.getByText('Chart saved')).toBeVisible();
+  await untilAt(page, '');
 }
 
 test('a screen that throws offers a way back, and the unsaved edit is still there', async ({ page }) => {
@@ -63,13 +64,14 @@ test('unreadable charts stop the app until they are set aside', async ({ page })
 test('tabs have addresses, and the browser’s back button leaves a pushed screen', async ({ page }) => {
   await page.goto('/app/');
   await openTab(page, 'Me');
-  await expect(page).toHaveURL(/\/app\/me$/);
+  await untilAt(page, 'me');
   await page.reload();
   await expect(page.getByRole('tab', { name: 'Me' })).toHaveAttribute('aria-selected', 'true');
 
   await openTab(page, 'Chart');
   await button(page, 'New').first().click();
   await expect(page.getByLabel('Title')).toBeVisible();
+  await untilAt(page, 'ChartEditor');
   await page.goBack();
   await expect(page.getByText('No charts yet')).toBeVisible();
 

@@ -4,7 +4,8 @@ import { setLiveCount } from '../../test/demo/index.ts';
 import { createStore, expect, test } from '../support/index.ts';
 import { button, choose, openTab } from './controls.ts';
 import { review } from './review.ts';
-import { doubleTap, swipe, tap } from './touch.ts';
+import { storedRow } from './storage.ts';
+import { centreOf, doubleTap, swipe, tap } from './touch.ts';
 
 const HERE = { latitude: places.NEAR_SHIBUYA.lat, longitude: places.NEAR_SHIBUYA.lon };
 
@@ -22,6 +23,16 @@ const staleBadge = (page: Page) =>
 async function pan(page: Page, right: number) {
   const { x, y, width } = (await page.getByTestId('store-map').boundingBox())!;
   await swipe(page, { x: x + width / 2, y: y + 12 }, { x: right });
+}
+
+async function untilCentredOnOrigin(page: Page) {
+  const middleOf = async (selector: string) => {
+    const { x, width } = (await page.locator(selector).boundingBox())!;
+    return x + width / 2;
+  };
+  await expect
+    .poll(async () => Math.abs((await middleOf('[data-marker=origin]')) - (await middleOf('.store-map'))))
+    .toBeLessThan(2);
 }
 
 /** The pairs that overlap among the map's names and buttons, and of names with pins. */
@@ -125,6 +136,27 @@ test.describe('in a town of five stores', () => {
     await setLiveCount(demo, town.shibuya, 0, null);
   });
 
+  test('the next two hours say when they did not load, and give each kind of advice', async ({ page }) => {
+    let reply: object = { status: 502 };
+    await page.route('**/outlook', (route) => route.fulfill(reply));
+    await button(page, 'Harajuku, 9 waiting').click();
+    await expect(page.getByText('The next two hours did not load.')).toBeVisible();
+    await review(page, 'store-outlook-failed');
+
+    for (const [name, waiting, advice] of [
+      ['better', 3, 'Better at 12:30: about 3 waiting, against 9 now.'],
+      ['empty', 0, 'Better at 12:30: probably no queue, against 9 waiting now.'],
+      ['busier', 14, 'Best to go now: about 14 waiting by 12:30.'],
+      ['no-better', 9, 'No later time looks clearly better.'],
+    ] as const) {
+      const slot = { waiting, low: Math.max(0, waiting - 1), high: waiting + 1 };
+      reply = { json: { slots: ['12:30', '13:00', '13:30', '14:00'].map((time) => ({ time, ...slot })) } };
+      await page.reload();
+      await expect(page.getByText(advice)).toBeVisible();
+      await review(page, `store-outlook-${name}`);
+    }
+  });
+
   test('acceptance 12: a count from 20 minutes ago "may be out of date" on Store detail', async ({ page, demo }) => {
     await button(page, 'Ebisu, 4 waiting, may be out of date').click();
     await expect(page.getByText('Updated 11:49 · 20 min ago')).toBeVisible();
@@ -170,7 +202,8 @@ test.describe('in a town of five stores', () => {
     const shibuya = page.locator(`[data-marker="${town.shibuya.id}"]`);
     const left = async () => Math.round((await shibuya.boundingBox())!.x);
     await expect(page.getByRole('img', { name: 'Your location' })).toBeVisible();
-    await page.waitForTimeout(500);
+    await untilCentredOnOrigin(page);
+    await centreOf(shibuya);
     const home = await left();
 
     await pan(page, -80);
@@ -180,7 +213,7 @@ test.describe('in a town of five stores', () => {
     expect(home - panned).toBeLessThanOrEqual(80);
     await openTab(page, 'Satisfaction');
     await expect(shibuya).toHaveAccessibleName('Shibuya, Big smile');
-    expect(Math.abs((await left()) - panned)).toBeLessThanOrEqual(1);
+    await expect.poll(async () => Math.abs((await left()) - panned)).toBeLessThanOrEqual(1);
 
     for (let step = 0; step < 4; step++) await button(page, 'Zoom out').click();
     await button(page, 'Group of 5 stores').click();
@@ -191,7 +224,8 @@ test.describe('in a town of five stores', () => {
 
   test('stores and counts show with their time after a restart with no server', async ({ page }) => {
     await expect(button(page, 'Shibuya, 2 waiting')).toBeVisible();
-    await page.waitForTimeout(500);
+    for (const key of ['copy/stores', 'copy/live', 'clock.1'])
+      await expect.poll(() => storedRow(page, key)).toBeTruthy();
     await page.route(/\/(stores|live|satisfaction)$/, (route) => route.abort());
     await page.reload();
     await expect(page.getByText(/^Offline\. Last updated/)).toBeVisible();
@@ -232,13 +266,7 @@ test.describe('in a town of five stores', () => {
     await openTab(page, 'Forecast');
     await expect(button(page, 'Store, Shibuya')).toBeVisible();
     await openTab(page, 'Map');
-    const middleOf = async (selector: string) => {
-      const { x, width } = (await page.locator(selector).boundingBox())!;
-      return x + width / 2;
-    };
-    await expect
-      .poll(async () => Math.abs((await middleOf('[data-marker=origin]')) - (await middleOf('.store-map'))))
-      .toBeLessThan(2);
+    await untilCentredOnOrigin(page);
   });
 
   test('draws tiles only when the server names an address for them', async ({ page, demo }) => {
@@ -288,7 +316,7 @@ test.describe('in a crowded chain', () => {
 
   test('a search can be left at once without a fault, and clearing it brings the map back', async ({ page }) => {
     await page.goto('/app/map');
-    await expect(rows(page).first()).toBeVisible();
+    await expect(page.getByText('Nearest to you first')).toBeVisible();
     // On a slow phone, rows leave the list before their size has been reported.
     await (await page.context().newCDPSession(page)).send('Emulation.setCPUThrottlingRate', { rate: 4 });
     for (const query of ['S', 'Store 599']) await page.getByLabel('Search stores').fill(query);

@@ -1,5 +1,6 @@
 import { expect, expectAccessible, test } from '../support/index.ts';
 import { button, openTab } from './controls.ts';
+import { sentLink } from './customer.ts';
 
 const EMAIL = 'leaving@example.com';
 
@@ -12,9 +13,8 @@ test('an account is deleted from the public page, with no app installed', async 
   await button(page, 'Sign in').click();
   await page.getByLabel('Email address').fill(EMAIL);
   await page.keyboard.press('Enter');
-  await expect(page.getByText('Check your email')).toBeVisible();
-  await page.goto(await demo.signInLinkFor(EMAIL));
-  await expect(button(page, 'Scan ticket')).toBeVisible();
+  await page.goto(await sentLink(page, demo, EMAIL));
+  await expect(button(page, /Stamp sheet\s*\d/)).toBeVisible();
   await openTab(page, 'Me');
   await button(page, 'Delete account').click();
   await button(page, 'Delete for good').click();

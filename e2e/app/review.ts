@@ -70,7 +70,7 @@ async function reviewInJapanese(page: Page, name: string) {
     // Some layouts take a few frames to settle.
     await expect
       .configure({ soft: true })
-      .poll(() => wordingFaults(page), { message, timeout: 2000 })
+      .poll(() => wordingFaults(page), { message })
       .toEqual([]);
   }
   await setDeviceLanguage(page, language);

@@ -5,6 +5,7 @@ import { createStore, expect, holdRequests, loseNextReply, test } from '../suppo
 import { button, choose } from './controls.ts';
 import { askForLink, seen, signIn } from './customer.ts';
 import { review } from './review.ts';
+import { storedRow } from './storage.ts';
 import { doubleTap, tap } from './touch.ts';
 
 let store: OperatorStore;
@@ -19,9 +20,21 @@ test.beforeAll(async ({ demo }) => {
 test.beforeEach(({ demo }) => demo.setClock('2031-06-10T01:00:00Z'));
 
 async function enterCode(page: Page, number: string, storeCode = store.code) {
-  await button(page, 'Scan ticket').tap();
+  await tap(page, button(page, 'Scan ticket'));
   await page.getByLabel('Ticket code').fill(`${storeCode}-20310610-${number}`);
   await page.keyboard.press('Enter');
+}
+
+/** The app asks by itself ten seconds after a lost reply. With no answer to that, only trying again settles it. */
+async function whileInDoubt(page: Page, steps: () => Promise<void>) {
+  let settle = () => {};
+  const settled = new Promise<void>((resolve) => (settle = resolve));
+  await page.route('**/tickets', async (route) => {
+    if (route.request().method() === 'GET') await settled;
+    await route.fallback();
+  });
+  await steps();
+  settle();
 }
 
 test('by touch, over a line that loses replies, the app says only what happened', async ({ page, demo }) => {
@@ -34,14 +47,16 @@ test('by touch, over a line that loses replies, the app says only what happened'
   await signIn(page, demo, 'patchy@example.com');
   await enterCode(page, '12483920');
   await loseNextReply(page, 'POST', '**/tickets');
-  await doubleTap(page, button(page, 'Add ticket'));
-  await expect(seen(page, /^We do not know yet whether the ticket was added/)).toBeVisible();
-  expect(writes).toHaveLength(1);
-  await review(page, 'scan-unconfirmed');
-  await tap(page, page.getByRole('radio', { name: 'For a child' }));
-  await choose(page, 'Child’s age band', 'Under 10');
-  await tap(page, button(page, 'Try again'));
-  await expect(seen(page, /^This ticket had already been added as your own cut/)).toBeVisible();
+  await whileInDoubt(page, async () => {
+    await doubleTap(page, button(page, 'Add ticket'));
+    await expect(seen(page, /^We do not know yet whether the ticket was added/)).toBeVisible();
+    expect(writes).toHaveLength(1);
+    await review(page, 'scan-unconfirmed');
+    await tap(page, page.getByRole('radio', { name: 'For a child' }));
+    await choose(page, 'Child’s age band', 'Under 10');
+    await tap(page, button(page, 'Try again'));
+    await expect(seen(page, /^This ticket had already been added as your own cut/)).toBeVisible();
+  });
   await review(page, 'scan-already-added');
   await doubleTap(page, button(page, 'OK'));
 
@@ -59,6 +74,8 @@ test('by touch, over a line that loses replies, the app says only what happened'
   const child = { barcode: 'SB01-20310610-13902771', forChild: true, childAgeBand: 'child' };
   await demo.call('POST', '/tickets', { token, body: child });
   await demo.advanceClock(HOUR_MS);
+  // The child's card comes a moment later, and may move the other.
+  await expect(button(page, /^Start survey/)).toHaveCount(2);
   await tap(page, button(page, /^Start survey, Your cut/));
   for (const [index, score] of [2, 4, 4, 5, 3].entries()) {
     await expect(seen(page, `Question ${index + 1} of 5`)).toBeVisible();
@@ -67,11 +84,13 @@ test('by touch, over a line that loses replies, the app says only what happened'
   await loseNextReply(page, 'POST', '**/answers');
   await expect(button(page, 'Contact help@example.com')).toBeVisible();
   await review(page, 'game-low-score');
-  await tap(page, button(page, 'Submit and get my stamp'));
-  await expect(seen(page, /^We do not know yet whether your answers arrived\. They/)).toBeVisible();
-  await page.getByLabel('Comment (optional)').fill('An afterthought');
-  await doubleTap(page, button(page, 'Submit and get my stamp'));
-  await expect(seen(page, /^Your first answers had already arrived/)).toBeVisible();
+  await whileInDoubt(page, async () => {
+    await tap(page, button(page, 'Submit and get my stamp'));
+    await expect(seen(page, /^We do not know yet whether your answers arrived\. They/)).toBeVisible();
+    await page.getByLabel('Comment (optional)').fill('An afterthought');
+    await doubleTap(page, button(page, 'Submit and get my stamp'));
+    await expect(seen(page, /^Your first answers had already arrived/)).toBeVisible();
+  });
   await expect(button(page, /^Answer the next survey, Child’s cut/)).toBeVisible();
   await review(page, 'stamps-late-edits');
 
@@ -87,6 +106,7 @@ test('a second person’s link offers to switch, and an account deleted elsewher
 }) => {
   const link = await askForLink(page, demo, 'second@example.com');
   await button(page, 'Use another address').tap();
+  await expect.poll(() => storedRow(page, 'session.1')).not.toContain('second@example.com');
   await signIn(page, demo, 'first@example.com');
   await page.goto(link);
   await expect(seen(page, /^This device is signed in as first@example.com/)).toBeVisible();

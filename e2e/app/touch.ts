@@ -12,6 +12,21 @@ const FRAME_MS = 16;
 /** Longer than a double tap, so that what follows is a touch of its own. */
 const REST_MS = 400;
 
+const wait = (ms: number) => new Promise((resolve) => setTimeout(resolve, ms));
+
+/** The app ignores a tap that closely follows any click at the same place, so each waits until it is one of its own. */
+async function restAfterLastClick(page: Page) {
+  const sinceMs = await page.evaluate(() => {
+    const noted = window as { lastClickAt?: number };
+    if (noted.lastClickAt === undefined) {
+      noted.lastClickAt = performance.now();
+      addEventListener('click', ({ timeStamp }) => (noted.lastClickAt = timeStamp), true);
+    }
+    return performance.now() - noted.lastClickAt;
+  });
+  await wait(REST_MS - sinceMs);
+}
+
 export async function centreOf(target: Locator | Spot): Promise<Spot> {
   if ('x' in target) return target;
   // This waits until the target holds still and nothing covers it.
@@ -25,13 +40,19 @@ type Step = [afterMs: number, type: 'touchStart' | 'touchMove' | 'touchEnd', spo
 /** Each event carries the time at which it was due, as a touch screen's do, however busy the machine is. */
 async function perform(page: Page, steps: Step[]) {
   const devtools = await page.context().newCDPSession(page);
-  const wait = (ms: number) => new Promise((resolve) => setTimeout(resolve, ms));
+  const sent = [];
   let due = Date.now();
   for (const [afterMs, type, spot] of steps) {
     due += afterMs;
     await wait(due - Date.now());
-    await devtools.send('Input.dispatchTouchEvent', { type, touchPoints: spot ? [spot] : [], timestamp: due / 1000 });
+    const touchPoints = spot ? [spot] : [];
+    sent.push(devtools.send('Input.dispatchTouchEvent', { type, touchPoints, timestamp: due / 1000 }));
+    // A tap that waited for a busy page would be a long press. A drag does wait, or its stop would become a fling.
+    if (type !== 'touchMove') continue;
+    await Promise.all(sent);
+    due = Math.max(due, Date.now());
   }
+  await Promise.all(sent);
   await wait(due + REST_MS - Date.now());
   await devtools.detach();
 }
@@ -41,10 +62,14 @@ const tapSteps = (spot: Spot, afterMs: number): Step[] => [
   [HOLD_MS, 'touchEnd'],
 ];
 
-export const tap = async (page: Page, target: Locator | Spot) => perform(page, tapSteps(await centreOf(target), 0));
+export async function tap(page: Page, target: Locator | Spot) {
+  await restAfterLastClick(page);
+  await perform(page, tapSteps(await centreOf(target), 0));
+}
 
 /** Two taps at one place, whatever is there by the second. */
 export async function doubleTap(page: Page, target: Locator | Spot, gapMs = 180) {
+  await restAfterLastClick(page);
   const spot = await centreOf(target);
   await perform(page, [...tapSteps(spot, 0), ...tapSteps(spot, gapMs)]);
 }
