@@ -8,6 +8,7 @@ import { network } from '../device/network';
 import { system } from '../device/system';
 
 let demo: Demo | undefined;
+let running: AppStore['store'];
 
 /** The file's server, for fakes that stand in for a native SDK which talks to it. */
 export const currentDemo = () => demo;
@@ -51,6 +52,7 @@ export async function startPhone(settings: Partial<NativeSettings> = {}): Promis
   const app = startApp(
     configFromNative({ apiUrl, emulatorUrl: '', bugsnagKey: '', hasMapsKey: true, ...settings }, true),
   );
+  running = app.store;
   render(<App {...app} />);
   await act(async () => undefined);
   return app.store;
@@ -61,6 +63,15 @@ export async function launchApp(settings?: Partial<NativeSettings>): Promise<App
   const store = await startPhone(settings);
   await screen.findByRole('tab', { name: 'Chart', includeHiddenElements: true });
   return store;
+}
+
+/** The app does not repeat a query that is on its way, so one would stand in for the next that a test means to cause. */
+export async function untilAnswered() {
+  const isAsking = () => Object.values(running.getState().api.queries).some((query) => query?.status === 'pending');
+  if (!isAsking()) return;
+  let stop = () => {};
+  await meanwhile(new Promise<void>((resolve) => (stop = running.subscribe(() => isAsking() || resolve()))));
+  stop();
 }
 
 /** Sends the app to the background and ends it, as a phone does. */

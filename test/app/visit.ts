@@ -1,6 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { SURVEY_OPENS_AFTER_MS } from '#domain/ticketState';
-import { currentDemo, launchApp, openTab, press, type } from '.';
+import { currentDemo, launchApp, openTab, press, type, untilAnswered } from '.';
 import { newBarcode } from '../demo';
 import { network } from '../device/network';
 import { system } from '../device/system';
@@ -42,6 +42,7 @@ export async function launchSignedIn(email = newEmail()) {
   const token = await demo.signIn(email);
   const api = (method: string, path: string, body?: object) => demo.call(method, path, { token, body });
   await waitFor(() => expect(store.getState().visits.sheet).not.toBeNull());
+  await untilAnswered();
   return { email, store, api };
 }
 
@@ -58,6 +59,7 @@ export async function scan(barcode: string) {
 }
 
 export async function comeBackToApp() {
+  await untilAnswered();
   await system.toBackground();
   await system.toForeground();
 }

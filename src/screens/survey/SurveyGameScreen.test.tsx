@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import type { OperatorStore } from '#domain/api/stores';
 import { DAY_MS } from '#domain/time';
 import { launchApp, openTab, press, restartApp, type, withDemo } from '../../../test/app';
@@ -45,8 +45,10 @@ test('acceptance 8: six taps answer the ticket, and a stamp appears for this mon
 test('a double tap answers one question, answers can be changed, and a restart loses nothing', async () => {
   await launchSignedIn();
   await openSurvey(store);
-  await tapFaces([1, 2]);
-  await press(/, 2 of 5$/, 'radio');
+  await tapFaces([1]);
+  await screen.findByText('Question 2 of 5');
+  // Without a wait between them, in which a busy machine would let the next question come.
+  for (const _tap of [1, 2]) fireEvent.press(screen.getByRole('radio', { name: /, 2 of 5$/ }));
   await screen.findByText('Question 3 of 5');
   await press('Previous question');
   expect(screen.getByRole('radio', { name: 'Slow, 2 of 5' })).toBeChecked();
