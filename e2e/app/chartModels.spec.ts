@@ -73,7 +73,7 @@ test('a model whose picture fails gets a placeholder tile, which tries again', a
 test('a tile says so when storage gives 503 or its picture hangs, and a tap tries again', async ({ page }) => {
   await page.clock.install();
   // Storage's SDK goes on trying by itself, so the first attempt must get no picture either.
-  await holdRequests(page, /alt=media(?!.*attempt=2)/);
+  const release = await holdRequests(page, /alt=media(?!.*attempt=2)/);
   await page.route('**/v0/b/**', (route) => route.fulfill({ status: 503 }));
   await newChart(page);
   await button(page, 'Models').click();
@@ -90,6 +90,7 @@ test('a tile says so when storage gives 503 or its picture hangs, and a tap trie
   await tile.click();
   await expect(tile.locator('img')).toHaveJSProperty('complete', true);
   await expect(tile.locator('img')).toHaveAttribute('src', /attempt=2/);
+  release();
   await tile.click();
   await expect(chartPhoto(page)).toBeVisible();
 });

@@ -1,6 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { SURVEY_OPENS_AFTER_MS } from '#domain/ticketState';
 import { currentDemo, launchApp, openTab, press, type, untilAnswered } from '.';
+import { FIND_OUT_AFTER_MS } from '../../src/store/visits/followTickets';
 import { newBarcode } from '../demo';
 import { network } from '../device/network';
 import { system } from '../device/system';
@@ -83,14 +84,27 @@ export async function tapFaces(scores: number[], first = 1) {
 
 export const requestsTo = (request: string) => network.requests.filter((sent) => sent === request);
 
-/** The server gets the next such request, and the app never hears its reply. */
+const realSetTimeout = globalThis.setTimeout;
+
+/**
+ * The server gets the next such request, and the app never hears its reply. The wait after which the app asks by itself
+ * ends only through the function that this gives, however slowly the test runs.
+ */
 export function loseNextReply(method: string, path: RegExp) {
+  let findOut = () => {};
+  // Not a spy, which the library would take for fake timers.
+  globalThis.setTimeout = ((callback: () => void, delay: number, ...rest: unknown[]) => {
+    if (delay !== FIND_OUT_AFTER_MS) return realSetTimeout(callback, delay, ...rest);
+    findOut = callback;
+    return realSetTimeout(() => undefined, delay);
+  }) as typeof setTimeout;
   network.intercept = async (request, send) => {
     const reply = await send();
     if (request.method !== method || !path.test(request.url)) return reply;
     network.intercept = undefined;
     throw new TypeError('Network request failed');
   };
+  return () => act(async () => findOut());
 }
 
 export const refusal = (status: number, code: string, message = code) =>
@@ -104,4 +118,7 @@ export function setPhoneClock(to: number | Date) {
   Date.now = () => realNow() + leadMs;
 }
 
-afterEach(() => void (Date.now = realNow));
+afterEach(() => {
+  Date.now = realNow;
+  globalThis.setTimeout = realSetTimeout;
+});

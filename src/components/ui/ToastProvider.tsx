@@ -13,7 +13,8 @@ const ABOVE_THE_BARS = 84;
 
 /** Worded as it is drawn, so that it follows a change of language. */
 type Message = (t: T) => string;
-type ShowToast = (message: Message, icon?: IconName) => void;
+/** Null takes away the one that shows. */
+type ShowToast = (message: Message | null, icon?: IconName) => void;
 
 const ToastContext = createContext<ShowToast>(() => undefined);
 
@@ -26,7 +27,10 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const [toast, setToast] = useState<{ message: Message; icon: IconName } | null>(null);
-  const show = useCallback<ShowToast>((message, icon = 'check-circle-outline') => setToast({ message, icon }), []);
+  const show = useCallback<ShowToast>(
+    (message, icon = 'check-circle-outline') => setToast(message && { message, icon }),
+    [],
+  );
   const { t } = useWords();
   const message = toast?.message(t);
   useAnnouncement(message);

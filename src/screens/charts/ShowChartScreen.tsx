@@ -2,6 +2,7 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useEffect, type ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useTheme } from '../../components/theme';
+import { useToast } from '../../components/ui';
 import type { RootScreenProps } from '../../navigators/routes';
 import { selectStylistLanguage } from '../../store/chain/slice';
 import { selectDraftContent } from '../../store/charts/draftSlice';
@@ -20,6 +21,10 @@ export function ShowChartScreen({ navigation, route }: RootScreenProps<'ShowChar
   const { width, height, fontScale } = useWindowDimensions();
   const { typeScale } = useTheme();
   useFocusEffect(keepAwake);
+
+  // Showing often follows saving at once, and "Chart saved" would cover an instruction.
+  const toast = useToast();
+  useEffect(() => toast(null), [toast]);
 
   // A browser can come back to the address of a chart that has been deleted.
   useEffect(() => {

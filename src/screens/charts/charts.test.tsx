@@ -71,6 +71,15 @@ test('acceptance 3: one tap from a cold start shows the photo, dial and bars, an
   expect(screenLock.isKeptAwake).toBe(false);
 });
 
+test('no toast covers what the stylist reads', async () => {
+  await launchApp();
+  await press('New');
+  await press('Save');
+  await screen.findByText('Chart saved');
+  await press('Show Untitled chart to stylist');
+  expect(screen.queryByText('Chart saved')).toBeNull();
+});
+
 describe('permissions', () => {
   test.each(['deny', 'denyOnce'] as const)(
     'acceptance 2: a refused camera (%s) is disabled, with a Settings link',

@@ -48,7 +48,7 @@ test('a double tap answers one question, answers can be changed, and a restart l
   await tapFaces([1]);
   await screen.findByText('Question 2 of 5');
   // Without a wait between them, in which a busy machine would let the next question come.
-  for (const _tap of [1, 2]) fireEvent.press(screen.getByRole('radio', { name: /, 2 of 5$/ }));
+  for (let taps = 0; taps < 2; taps++) fireEvent.press(screen.getByRole('radio', { name: /, 2 of 5$/ }));
   await screen.findByText('Question 3 of 5');
   await press('Previous question');
   expect(screen.getByRole('radio', { name: 'Slow, 2 of 5' })).toBeChecked();

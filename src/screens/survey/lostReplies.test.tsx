@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import type { OperatorStore } from '#domain/api/stores';
 import { DAY_MS } from '#domain/time';
 import { choose, openTab, press, restartApp, type, withDemo } from '../../../test/app';
@@ -14,7 +14,6 @@ import {
 import { createStore, newBarcode } from '../../../test/demo';
 import { network } from '../../../test/device/network';
 import { tray } from '../../../test/device/notifee';
-import { FIND_OUT_AFTER_MS } from '../../store/visits/followTickets';
 
 const SUBMIT = 'Submit and get my stamp';
 const SCAN_IN_DOUBT = /^We do not know yet whether the ticket was added/;
@@ -43,23 +42,27 @@ test('a scan that is changed after its reply was lost is found to be the parentâ
 test('a scan whose reply was lost gets its card and alert with no retry', async () => {
   await launchSignedIn();
   tray.permission = 'granted';
-  // Not a spy, which the library would take for fake timers.
-  const { setTimeout: startTimer } = globalThis;
-  let findOut = () => {};
-  globalThis.setTimeout = ((callback: () => void, delay: number, ...rest: unknown[]) => {
-    if (delay === FIND_OUT_AFTER_MS) findOut = callback;
-    return startTimer(callback, delay, ...rest);
-  }) as typeof setTimeout;
-  loseNextReply('POST', /tickets$/);
+  const findOut = loseNextReply('POST', /tickets$/);
   await scan(await newBarcode(demo(), store));
   await screen.findByText(SCAN_IN_DOUBT);
   await press('Back');
   await screen.findByText(/^We do not know yet whether ticket SB01/);
-  globalThis.setTimeout = startTimer;
-  await act(async () => findOut());
+  await findOut();
   await screen.findByRole('timer');
   expect(screen.queryByText(/^We do not know yet/)).toBeNull();
   await waitFor(() => expect(tray.scheduled.size).toBe(1));
+});
+
+test('the scan screen stops doubting once the app has found out', async () => {
+  await launchSignedIn();
+  const findOut = loseNextReply('POST', /tickets$/);
+  await scan(await newBarcode(demo(), store));
+  await screen.findByText(SCAN_IN_DOUBT);
+  await findOut();
+  await screen.findByText('This ticket had already been added as your own cut, and stays that way.');
+  expect(screen.queryByText(SCAN_IN_DOUBT)).toBeNull();
+  await press('OK');
+  await screen.findByRole('timer');
 });
 
 test.each([

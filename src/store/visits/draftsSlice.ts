@@ -52,7 +52,7 @@ export const answerIn = ({ scores, comment }: SurveyDraft): AnswerInput => ({
 });
 
 /** What the server would say to a scan whose barcode was added for someone else by an earlier try. */
-function addedAs({ id: ticketId, barcode, forChild, childAgeBand }: Ticket): Setback {
+export function addedAs({ id: ticketId, barcode, forChild, childAgeBand }: Ticket): Setback {
   const values = { ticketId, barcode, forChild, childAgeBand };
   return { fate: 'refused', failure: { kind: 'refused', status: 409, code: 'key_reused', values } };
 }

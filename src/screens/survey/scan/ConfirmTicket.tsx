@@ -8,8 +8,9 @@ import { Button, Card, Notice, optionsOf, Screen, Select, Text } from '../../../
 import { askToNotify } from '../../../store/alerts/thunks';
 import type { Setback } from '../../../store/api/deliver';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
-import { scanRemoved, selectIsSending, selectPendingScans } from '../../../store/visits/draftsSlice';
+import { addedAs, scanRemoved, selectIsSending, selectPendingScans } from '../../../store/visits/draftsSlice';
 import { isWorthRetrying } from '../../../store/visits/scansToSettle';
+import { selectTicketsCopy } from '../../../store/visits/slice';
 import { scanTicket } from '../../../store/visits/thunks';
 import { describeFailure } from '../../../utils/describeFailure';
 import { useWords } from '../../../utils/strings';
@@ -31,7 +32,10 @@ export function ConfirmTicket({ barcode, onBack, onSend, onAdded, onRescan }: Co
   const [forChild, setForChild] = useState(earlier?.forChild ?? false);
   const [ageBand, setAgeBand] = useState<ChildAgeBand | null>(earlier?.childAgeBand ?? null);
   const [ageAsked, setAgeAsked] = useState(false);
-  const [setback, setSetback] = useState<Setback | null>(null);
+  const [lastSetback, setSetback] = useState<Setback | null>(null);
+  // After a lost reply the app finds out by itself, and is then no longer in doubt.
+  const found = useAppSelector(selectTicketsCopy)?.data.find((ticket) => ticket.barcode === barcode);
+  const setback = found && lastSetback?.fate === 'unconfirmed' ? addedAs(found) : lastSetback;
   const busy = useAppSelector((state) => selectIsSending(state, barcode));
 
   async function send(): Promise<void> {
