@@ -1,8 +1,12 @@
 // Runs the app's browser tests with SCREENSHOTS set, so that each screen they review is photographed, and indexes them.
+// A run that passes also remakes the README's picture.
 import { spawnSync } from 'node:child_process';
-import { mkdirSync, readdirSync, rmSync, writeFileSync } from 'node:fs';
+import { existsSync, mkdirSync, readdirSync, rmSync, writeFileSync } from 'node:fs';
+import sharp from 'sharp';
 
 const GALLERY = 'build/screenshots';
+const IN_THE_README = ['charts-editor', 'charts-show', 'forecast', 'map-stores', 'stamps-reveal'];
+const [WIDTH, HEIGHT, GAP] = [390, 844, 16];
 
 rmSync(GALLERY, { recursive: true, force: true });
 mkdirSync(GALLERY, { recursive: true });
@@ -18,4 +22,13 @@ const figures = pictures.map(
 );
 writeFileSync(`${GALLERY}/index.html`, `<!doctype html><title>Screens</title>\n${figures.join('\n')}\n`);
 console.log(`${pictures.length} screens and states: ${GALLERY}/index.html`);
+
+const shown = IN_THE_README.map((name) => `${GALLERY}/single/${name}-${WIDTH}-light.png`);
+if (status === 0 && shown.every((file) => existsSync(file))) {
+  const width = shown.length * (WIDTH + GAP) - GAP;
+  await sharp({ create: { width, height: HEIGHT, channels: 4, background: '#0000' } })
+    .composite(shown.map((input, index) => ({ input, left: index * (WIDTH + GAP), top: 0 })))
+    .png({ palette: true })
+    .toFile('docs/screens.png');
+}
 process.exitCode = status ?? 1;
