@@ -1,4 +1,4 @@
-import type { Locator, Page } from '@playwright/test';
+import type { CDPSession, Locator, Page } from '@playwright/test';
 
 // Real touch events, through the browser's own scrolling and tap detection. A spec needs `test.use({ hasTouch: true })`.
 
@@ -37,9 +37,13 @@ export async function centreOf(target: Locator | Spot): Promise<Spot> {
 
 type Step = [afterMs: number, type: 'touchStart' | 'touchMove' | 'touchEnd', spot?: Spot];
 
+// Kept open, since closing one also ends the page's emulation of being offline.
+const sessions = new WeakMap<Page, CDPSession>();
+
 /** Each event carries the time at which it was due, as a touch screen's do, however busy the machine is. */
 async function perform(page: Page, steps: Step[]) {
-  const devtools = await page.context().newCDPSession(page);
+  const devtools = sessions.get(page) ?? (await page.context().newCDPSession(page));
+  sessions.set(page, devtools);
   const sent = [];
   let due = Date.now();
   for (const [afterMs, type, spot] of steps) {
@@ -54,7 +58,6 @@ async function perform(page: Page, steps: Step[]) {
   }
   await Promise.all(sent);
   await wait(due + REST_MS - Date.now());
-  await devtools.detach();
 }
 
 const tapSteps = (spot: Spot, afterMs: number): Step[] => [
