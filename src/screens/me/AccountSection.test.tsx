@@ -1,6 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import type { OperatorStore } from '#domain/api/stores';
-import { launchApp, openTab, press, quitApp, type, withDemo } from '../../../test/app';
+import { launchApp, openTab, press, quitApp, type, untilAnswered, withDemo } from '../../../test/app';
 import {
   comeBackToApp,
   launchSignedIn,
@@ -135,6 +135,19 @@ test('a deletion whose reply was lost is finished on the next contact', async ()
   await screen.findByText(/^We do not know yet whether your account was deleted/);
   await comeBackToApp();
   await expectCleanDevice();
+});
+
+test('trying again after a lost reply asks nothing about an account that is gone', async () => {
+  await launchSignedIn();
+  await openTab('Me');
+  loseNextReply('DELETE', /me$/);
+  await press('Delete account');
+  await press('Delete for good');
+  await screen.findByText(/^We do not know yet whether your account was deleted/);
+  await press('Delete account');
+  await screen.findByRole('button', { name: 'Sign in', includeHiddenElements: true });
+  await untilAnswered();
+  expect(screen.queryByText('Delete your account?')).toBeNull();
 });
 
 /** Confirms a deletion that the server answers with 503, as it does when it cannot reach Firebase. */

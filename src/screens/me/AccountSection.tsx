@@ -4,7 +4,8 @@ import { View } from 'react-native';
 import type { DrawResult } from '#domain/api/draws';
 import { toFailure } from '#domain/api/failure';
 import { Button, Notice, Text, useToast } from '../../components/ui';
-import type { Setback } from '../../store/api/deliver';
+import { isUnauthorized } from '../../store/api/baseQuery';
+import { NO_REPLY, type Setback } from '../../store/api/deliver';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectSession } from '../../store/session/slice';
 import { deleteAccount, signOut } from '../../store/session/thunks';
@@ -72,6 +73,8 @@ export function AccountSection({ hasEdits, onSignIn }: { hasEdits: boolean; onSi
     const fetching = dispatch(visitsApi.endpoints.stampSheet.initiate(uid, { forceRefetch: true, subscribe: false }));
     const { data, error } = await fetching;
     if (error && !deleting) return { fate: 'notSent', failure: toFailure(error) };
+    // The earlier try did arrive, and this refusal has set off the rest of it. There is nothing left to ask.
+    if (error && isUnauthorized(toFailure(error))) return NO_REPLY;
     const isSure = await confirm((t) => ({
       title: t('me.account.deleteTitle'),
       message: [...lossesIn(data?.draws ?? [], t), t('me.account.deleteMessage')].join('\n\n'),
