@@ -9,7 +9,7 @@ import { minutesFloor, outlookFloor } from './floor.ts';
 import { replay, withoutFinishes } from './scoreMinutes.ts';
 import { scoreOutlook } from './scoreOutlook.ts';
 
-const USAGE = 'Usage: npx tsx scripts/backtest/salons.ts [FIRST_SEED]';
+const USAGE = 'Usage: npm run backtest:salons -- [FIRST_SEED]';
 /** Lower seeds are for trying changes on, so that these stay a fair test. */
 const REPORTED_SEED = 1001;
 const STORES = 20;

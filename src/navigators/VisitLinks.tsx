@@ -1,8 +1,8 @@
 import { useEffect, type ReactElement } from 'react';
 import { NotificationBanners } from '../components/device/NotificationBanners';
 import { REMINDER_ID, ticketIdOf } from '../store/alerts/ids';
-import { useAppSelector } from '../store/hooks';
-import { selectSession } from '../store/session/slice';
+import { useAppDispatch, useAppSelector } from '../store/hooks';
+import { linkShown, selectSession } from '../store/session/slice';
 import { notifications } from '../utils/device/notifications/notifications';
 import { navigationRef } from './stack';
 
@@ -25,13 +25,16 @@ function openSignInForLink(): void {
 
 /** Leads to the right screen after a notification's tap, a sign-in link or the end of a session. */
 export function VisitLinks(): ReactElement {
-  const link = useAppSelector((state) => selectSession(state).link);
+  const dispatch = useAppDispatch();
+  const linkUnshown = useAppSelector((state) => selectSession(state).linkUnshown);
   const expired = useAppSelector((state) => selectSession(state).expired);
 
   useEffect(() => notifications.onTap(openAlert), []);
   useEffect(() => {
-    if (link) openSignInForLink();
-  }, [link]);
+    if (!linkUnshown) return;
+    openSignInForLink();
+    dispatch(linkShown());
+  }, [linkUnshown, dispatch]);
   useEffect(() => {
     if (expired && ACCOUNT_SCREENS.includes(currentScreen())) navigationRef.navigate('SignIn');
   }, [expired]);

@@ -46,14 +46,18 @@ export function withDemo(options: DemoOptions = { empty: true }): () => Demo {
 }
 
 /** A cold start, which does not wait for stored state. The device keeps what an earlier launch left on it. */
-export async function startPhone(settings: Partial<NativeSettings> = {}): Promise<AppStore['store']> {
+export async function startPhone(
+  settings: Partial<NativeSettings> = {},
+  firstDraw?: Promise<void>,
+): Promise<AppStore['store']> {
   if (!demo) network.online = false;
   const apiUrl = demo?.url ?? 'http://127.0.0.1';
   const app = startApp(
     configFromNative({ apiUrl, emulatorUrl: '', bugsnagKey: '', hasMapsKey: true, ...settings }, true),
   );
   running = app.store;
-  render(<App {...app} />);
+  const run: AppStore['run'] = (onReady) => app.run(firstDraw ? () => void firstDraw.then(onReady) : onReady);
+  render(<App {...app} run={run} />);
   await act(async () => undefined);
   return app.store;
 }

@@ -70,6 +70,17 @@ test('a link that starts the app signs in and leads to Survey home', async () =>
   expect(await seeSignedIn()).toBeOnTheScreen();
 });
 
+test('a link also leads there if it has signed in before its first screen is drawn', async () => {
+  await launchApp();
+  system.initialUrl = await askForLink(newEmail());
+  await quitApp();
+  let draw!: () => void;
+  const store = await startPhone({}, new Promise((resolve) => (draw = resolve)));
+  await waitFor(() => expect(store.getState().session.account).toBeTruthy());
+  await act(async () => draw());
+  expect(await seeSignedIn()).toBeOnTheScreen();
+});
+
 test('Scan ticket asks for sign-in first, and then goes on to the scanner', async () => {
   const email = newEmail();
   await launchApp();

@@ -13,6 +13,8 @@ export interface SessionState {
   link: string | null;
   /** The link that signed the account in. It often arrives again, also at a later launch. */
   usedLink: string | null;
+  /** Outlasts the link, which may be used or refused before the first screen is drawn. */
+  linkUnshown: boolean;
   verifying: boolean;
   problem: AuthProblem | null;
   /** The last account did not leave by its own choice. */
@@ -28,6 +30,7 @@ const initialState: SessionState = {
   linkSentTo: null,
   link: null,
   usedLink: null,
+  linkUnshown: false,
   verifying: false,
   problem: null,
   expired: false,
@@ -59,6 +62,7 @@ const sessionSlice = createSlice({
       account,
       ownerUid: account.uid,
       usedLink: state.link ?? state.usedLink,
+      linkUnshown: state.linkUnshown,
       deleting: state.deleting,
     }),
     foundSignedOut(state) {
@@ -68,7 +72,10 @@ const sessionSlice = createSlice({
       Object.assign(state, { linkSentTo: email, link: null, problem: null, expired: false });
     },
     linkArrived(state, { payload: link }: PayloadAction<string>) {
-      Object.assign(state, { link, problem: null, expired: false });
+      Object.assign(state, { link, linkUnshown: true, problem: null, expired: false });
+    },
+    linkShown(state) {
+      state.linkUnshown = false;
     },
     verifyingStarted(state) {
       Object.assign(state, { verifying: true, problem: null });
@@ -102,10 +109,11 @@ const sessionSlice = createSlice({
     },
   },
   extraReducers: (builder) =>
-    builder.addCase(accountLeft, ({ link, verifying }, { payload: { reason } }) => ({
+    builder.addCase(accountLeft, ({ link, linkUnshown, verifying }, { payload: { reason } }) => ({
       ...initialState,
       account: null,
       link,
+      linkUnshown,
       verifying,
       expired: reason === 'forced',
     })),
@@ -121,6 +129,7 @@ export const {
   foundSignedOut,
   linkSent,
   linkArrived,
+  linkShown,
   verifyingStarted,
   linkUsed,
   signInFailed,
