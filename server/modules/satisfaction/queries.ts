@@ -24,6 +24,15 @@ export function standingGrades(db: Database, layout: string, now: Date): Promise
   );
 }
 
+export async function storesWithAnswers(db: Database, storeIds: string[]): Promise<string[]> {
+  const rows = await queryRows<{ id: string }>(
+    db,
+    sql`select given.id from unnest(${sql.param(storeIds)}::uuid[]) as given (id),
+      lateral (select from answers where store_id = given.id limit 1) as first`,
+  );
+  return rows.map(({ id }) => id);
+}
+
 /** Voids the stores' grades as it marks their answers. One that a deletion holds is left for the next round. */
 export async function claimStores(db: Database, storeIds: string[], claim: string, now: Date): Promise<void> {
   const ids = sql`${sql.param(storeIds)}::uuid[]`;

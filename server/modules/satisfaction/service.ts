@@ -1,5 +1,6 @@
 import chunk from 'lodash/chunk.js';
 import mean from 'lodash/mean.js';
+import partition from 'lodash/partition.js';
 import round from 'lodash/round.js';
 import { randomUUID } from 'node:crypto';
 import type { Satisfaction, SatisfactionQuery } from '#domain/api/satisfaction';
@@ -20,7 +21,8 @@ import * as queries from './queries.ts';
 
 /** A new answer is promised to show within a minute. */
 const MAX_AGE_MS = 50 * SECOND_MS;
-const STORES_AT_A_TIME = 10;
+/** A store's answers are slow to take in. Without any, as after an import, the cost is in the number of statements. */
+const STORES_AT_A_TIME = { usually: 10, withoutAnswers: 100 };
 
 interface GradeTable {
   byStore: Map<string, queries.Graded>;
@@ -69,9 +71,11 @@ export class SatisfactionService {
     const standing = await queries.standingGrades(db, LAYOUT, new Date(clock.now()));
     const byStore = new Map(standing.map((row) => [row.storeId, row]));
     const due = all.filter(({ id }) => !byStore.has(id));
-    for (const stores of chunk(due, STORES_AT_A_TIME)) {
-      for (const row of await this.grade(stores)) byStore.set(row.storeId, row);
-    }
+    const ids = due.map(({ id }) => id);
+    const answered = new Set(ids.length > 0 ? await queries.storesWithAnswers(db, ids) : []);
+    const [usual, empty] = partition(due, ({ id }) => answered.has(id));
+    const batches = [...chunk(usual, STORES_AT_A_TIME.usually), ...chunk(empty, STORES_AT_A_TIME.withoutAnswers)];
+    for (const stores of batches) for (const row of await this.grade(stores)) byStore.set(row.storeId, row);
     return { byStore, versions: new Map() };
   }
 
