@@ -21,8 +21,9 @@ export default defineConfig<Options>({
     actionTimeout: 30_000,
   },
   projects: [
+    // First, since its tour is the longest test, and would leave the other workers idle at the end.
+    { name: 'demo', testDir: 'e2e/demo', use: { builds: { app: true, console: true, demo: true }, viewport: LAPTOP } },
     { name: 'app', testDir: 'e2e/app', use: { builds: { app: true }, viewport: { width: 390, height: 844 } } },
     { name: 'console', testDir: 'e2e/console', use: { builds: { console: true }, viewport: LAPTOP } },
-    { name: 'demo', testDir: 'e2e/demo', use: { builds: { app: true, console: true, demo: true }, viewport: LAPTOP } },
   ],
 });
