@@ -30,6 +30,17 @@ export function standingOf(
   return isStale(updatedAt, nowMs) ? 'stale' : 'live';
 }
 
+/** For an operator's table, which shows a count only where customers see it. */
+export function waitShownAt<Count extends { updatedAt: string | null }>(
+  store: Parameters<typeof standingOf>[0],
+  count: Count | undefined,
+  nowMs: number,
+  holidays: Holidays,
+): { isOpen: boolean; live: Count | null } {
+  const standing = standingOf(store, count?.updatedAt, nowMs, holidays);
+  return { isOpen: standing !== 'closed', live: count && (standing === 'live' || standing === 'stale') ? count : null };
+}
+
 export type Crowd = 'quiet' | 'moderate' | 'busy';
 
 /** Six people are a short wait for six stylists and a long one for two, so a queue is judged per stylist. */

@@ -2,6 +2,7 @@ import type { AuditCode, AuditEntry, AuditEvent, AuditValues } from '#domain/api
 import type { Database } from './db/database.ts';
 import { auditLog } from './db/schema/audit.ts';
 import type { Actor } from './writes.ts';
+import { counted } from './counted.ts';
 
 const STORE_FIELDS: Record<string, string> = {
   translations: 'names in other languages',
@@ -11,9 +12,6 @@ const STORE_FIELDS: Record<string, string> = {
   openHours: 'opening hours',
   active: 'status',
 };
-
-const counted = (count: number, noun: string): string =>
-  `${count.toLocaleString('en')} ${noun}${count === 1 ? '' : 's'}`;
 
 const storeEdit =
   (verb: string) =>

@@ -8,7 +8,7 @@ import styles from './WaitNow.module.css';
 
 interface Props {
   isOpen: boolean;
-  live: Omit<LiveCount, 'cutting'> | undefined;
+  live: Omit<LiveCount, 'cutting'> | null | undefined;
   now: number;
 }
 

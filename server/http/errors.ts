@@ -5,6 +5,7 @@ import { reasonOf } from '#domain/api/inputProblems';
 import { Outage } from '../adapters/outage.ts';
 import { isDatabaseOutage, withoutQueryValues } from '../db/errors.ts';
 import { Refusal } from '../refusals.ts';
+import { JSON_TYPE } from './longReplies.ts';
 
 const MAX_PROBLEMS_NAMED = 5;
 const MAX_MESSAGE_LENGTH = 500;
@@ -67,7 +68,7 @@ export function errorHandler(
     const refusal = refusalFor(error, request, reportCrash);
     if (refusal.status === 503) reply.header('retry-after', 1);
     if (refusal.status === 401) reply.header('www-authenticate', 'Bearer');
-    reply.code(refusal.status).type('application/json; charset=utf-8').send(JSON.stringify(refusal.body));
+    reply.code(refusal.status).type(JSON_TYPE).send(JSON.stringify(refusal.body));
   };
 }
 

@@ -1,14 +1,14 @@
 import { Fragment, type ReactElement } from 'react';
 import type { ImportValue } from '#domain/api/imports';
 import type { ImportKind } from '#domain/importFields';
-import { WEEKDAYS } from '#domain/vocabulary';
 import { Badge } from '../../components/Notice';
 import { useWords, type T } from '../../utils/strings';
+import { DAYS_FROM_MONDAY } from '../../utils/week';
 import styles from './Import.module.css';
 import { fieldName } from './wording';
 
 /** In the file's order, which starts the week on Monday. */
-const WEEK: string[] = [...WEEKDAYS.slice(1), ...WEEKDAYS.slice(0, 1)];
+const WEEK: string[] = DAYS_FROM_MONDAY;
 
 type Run = ImportValue & { lastField?: string };
 

@@ -14,7 +14,7 @@ import { useWords, type T } from '../../utils/strings';
 const note = (text: string): ReactElement => <span className="caption">{text}</span>;
 
 function Waiting({ row: { isOpen, live } }: { row: OverviewRow }): ReactElement {
-  return <WaitNow isOpen={isOpen} live={live ?? undefined} now={useServerNow()} />;
+  return <WaitNow isOpen={isOpen} live={live} now={useServerNow()} />;
 }
 
 /** A closed store's machines may be switched off, so only an open one's silence is marked. */

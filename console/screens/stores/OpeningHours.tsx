@@ -9,7 +9,8 @@ import { Button, IconButton } from '../../components/Button';
 import { Choice, FieldError, TextField } from '../../components/Field';
 import { Card } from '../../components/Page';
 import { useWords } from '../../utils/strings';
-import { DAYS_FROM_MONDAY, tidyTime, type StoreValues } from './storeForm';
+import { DAYS_FROM_MONDAY } from '../../utils/week';
+import { tidyTime, type StoreValues } from './storeForm';
 import styles from './Stores.module.css';
 
 function Day({

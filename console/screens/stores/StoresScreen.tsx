@@ -4,7 +4,7 @@ import { Link, useNavigate } from 'react-router';
 import type { OperatorStore } from '#domain/api/stores';
 import type { LiveCount } from '#domain/api/waits';
 import type { Language } from '#domain/languages';
-import { standingOf } from '#domain/liveWait';
+import { waitShownAt } from '#domain/liveWait';
 import type { Holidays } from '#domain/openHours';
 import { createSearch } from '#domain/search';
 import { storeAddress, storeName, storeSearchText } from '#domain/storeNames';
@@ -30,15 +30,9 @@ type Row = OperatorStore & { live?: LiveCount };
 const STATUSES = ['all', 'active', 'inactive'] as const;
 const statusOf = (store: OperatorStore): 'active' | 'inactive' => (store.active ? 'active' : 'inactive');
 
-/** As customers and the overview have it: a count from before opening is no count. */
-function waitOf(store: Row, now: number, holidays: Holidays): { isOpen: boolean; live: LiveCount | undefined } {
-  const standing = standingOf(store, store.live?.updatedAt, now, holidays);
-  return { isOpen: standing !== 'closed', live: standing === 'live' || standing === 'stale' ? store.live : undefined };
-}
-
 function Waiting({ store, holidays }: { store: Row; holidays: Holidays }): ReactElement {
   const now = useServerNow();
-  return <WaitNow {...waitOf(store, now, holidays)} now={now} />;
+  return <WaitNow {...waitShownAt(store, store.live, now, holidays)} now={now} />;
 }
 
 const columnsOf = (t: T, language: Language, minute: number, holidays: Holidays): Column<Row>[] => [
@@ -57,7 +51,7 @@ const columnsOf = (t: T, language: Language, minute: number, holidays: Holidays)
   {
     header: t('overview.now'),
     cell: (store) => store.active && <Waiting store={store} holidays={holidays} />,
-    sortBy: (store) => waitOf(store, minute, holidays).live?.waiting,
+    sortBy: (store) => waitShownAt(store, store.live, minute, holidays).live?.waiting,
     descendingFirst: true,
     nowrap: true,
   },

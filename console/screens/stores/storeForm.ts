@@ -10,8 +10,6 @@ import { mergeEdits, type Merge } from '../../utils/mergeEdits';
 import { t } from '../../utils/strings';
 import { issueMessage } from '../../utils/validation';
 
-export const DAYS_FROM_MONDAY: Weekday[] = [...WEEKDAYS.slice(1), WEEKDAYS[0]];
-
 export const TRANSLATED = LANGUAGES.flatMap((language) =>
   (['name', 'address'] as const).map((part) => ({ field: `${part}_${language}` as const, part, language })),
 );

@@ -4,6 +4,7 @@ import { ANSWERS_PER_PERSON } from '#domain/satisfaction';
 import type { AgeBand, Gender, Style } from '#domain/vocabulary';
 import { instant } from './columns.ts';
 import { stores } from './stores.ts';
+import { asJson } from '../json.ts';
 
 /** The person key of answers that must not add a person. Together they weigh as much as one. */
 export const NO_PERSON = '00000000-0000-0000-0000-000000000000';
@@ -41,7 +42,7 @@ export type Span = { storeId: string; since: Date; until: Date };
 
 /** The table `span`, whose rows are numbered by `place`. */
 export const spanOf = (spans: Span[]): SQL => sql`
-  rows from (json_to_recordset(${JSON.stringify(spans)}::text::json) as ("storeId" uuid, since timestamptz, until timestamptz))
+  rows from (json_to_recordset(${asJson(spans)}) as ("storeId" uuid, since timestamptz, until timestamptz))
   with ordinality as span ("storeId", since, until, place)`;
 
 /** Each person's latest answers in a row of `span`. Comments stay out, so that sorting need not carry them. */

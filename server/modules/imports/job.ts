@@ -8,6 +8,7 @@ import type { FieldHeaders } from '../../tables/columns.ts';
 import { TableError } from '../../tables/errors.ts';
 import { readTable } from '../../tables/table.ts';
 import { ImportSource, refuseUnknownFields, type ImportJob } from './source.ts';
+import { counted } from '../../counted.ts';
 
 /** What a file would change. A preview shows it and an import saves it, so the two cannot differ. */
 export interface Plan extends Pick<ImportResult, 'created' | 'updated' | 'unchanged'> {
@@ -25,10 +26,14 @@ function valueInEnglish({ field, before, after, isDefault }: ImportValue): strin
 
 function detailsOf({ values = [], samples }: Plan['changes'][number]): string[] {
   if (!samples) return values.map(valueInEnglish);
-  const counted = (count: number, noun: string, verb = ''): string[] =>
-    count === 0 ? [] : [`${count.toLocaleString('en')} ${noun}${count === 1 ? '' : 's'}${verb}`];
+  const unlessNone = (count: number, noun: string, verb = ''): string[] =>
+    count === 0 ? [] : [counted(count, noun) + verb];
   const { added, replaced, firstDay, lastDay } = samples;
-  return [...counted(added, 'new sample'), ...counted(replaced, 'sample', ' replaced'), `${firstDay} to ${lastDay}`];
+  return [
+    ...unlessNone(added, 'new sample'),
+    ...unlessNone(replaced, 'sample', ' replaced'),
+    `${firstDay} to ${lastDay}`,
+  ];
 }
 
 async function tokenOf({ changes, basis = changes }: Plan): Promise<string> {

@@ -9,6 +9,7 @@ import { tooManyRows } from '../../tables/errors.ts';
 import { UNSAVED_FORMULA, type Row } from '../../tables/sheet.ts';
 import { findDateOrder, type Table } from '../../tables/table.ts';
 import type { Actor } from '../../writes.ts';
+import { counted } from '../../counted.ts';
 
 /** So that one mistake repeated down a column leaves room in the list for the others. */
 const LISTED_PER_MESSAGE = 200;
@@ -104,7 +105,7 @@ export class ImportSource<Field extends string> {
     const [first, count] = [rows[0], this.problemCount];
     if (!first) return;
     const message =
-      `Nothing was imported: the file has ${count.toLocaleString('en')} problem${count === 1 ? '' : 's'}. ` +
+      `Nothing was imported: the file has ${counted(count, 'problem')}. ` +
       `Row ${first.row}${first.column ? `, ${first.column}` : ''}: ${first.message}`;
     const refusal = new Refusal('invalid_rows', { count }, { message, rows });
     throw withFindings(refusal, { table: this.table.description, problemCount: count });

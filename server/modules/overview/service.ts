@@ -1,6 +1,6 @@
 import type { Operator } from '#domain/api/operators';
 import type { Overview, OverviewRow } from '#domain/api/overview';
-import { standingOf } from '#domain/liveWait';
+import { waitShownAt } from '#domain/liveWait';
 import type { Context } from '../../context.ts';
 import { shareTime } from '../../pacing.ts';
 import type { Cell, OutputTable } from '../../tables/write.ts';
@@ -42,11 +42,9 @@ export class OverviewService {
       const { id, code, name, translations } = store;
       const { live, feed, lastWeek } = waits.get(id)!;
       const { month = null, score = null, change = null } = scores.byStore.get(id) ?? {};
-      const standing = standingOf(store, live.updatedAt, now, holidays);
-      const shown = standing === 'live' || standing === 'stale' ? live : null;
+      const wait = waitShownAt(store, live, now, holidays);
       const feedHeardAt = feed?.lastHeardAt ?? null;
-      const isOpen = standing !== 'closed';
-      stores.push({ id, code, name, translations, isOpen, live: shown, feedHeardAt, ...lastWeek, month, score, change });
+      stores.push({ id, code, name, translations, ...wait, feedHeardAt, ...lastWeek, month, score, change });
     }
     return { stores, chainMean: scores.chainMean };
   }

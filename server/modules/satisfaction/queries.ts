@@ -4,6 +4,7 @@ import { queryRows, type Database } from '../../db/database.ts';
 import { answersThatCount, NO_PERSON, spanOf, type Span } from '../../db/schema/answers.ts';
 import type { MonthScore } from '../../db/schema/satisfaction.ts';
 import type { AnswerGroup } from './grades.ts';
+import { asJson } from '../../db/json.ts';
 
 // Each write is one statement, so a process that stops or dies in the middle of grading holds no lock.
 
@@ -55,7 +56,7 @@ export async function saveGrades(
   await db.execute(sql`
     update satisfaction_grades
     set basis = new.basis, grades = new.grades, last_month = "lastMonth", valid_from = "validFrom", valid_until = "validUntil"
-    from json_to_recordset(${JSON.stringify(rows)}::text::json) as new (
+    from json_to_recordset(${asJson(rows)}) as new (
       "storeId" uuid, basis text, grades text, "lastMonth" jsonb, "validFrom" timestamptz, "validUntil" timestamptz)
     where store_id = "storeId" and store_id in (
       select store_id from satisfaction_grades
