@@ -11,7 +11,7 @@ import type { Api, Dependencies } from '../context.ts';
 import { withoutQueryValues } from '../db/errors.ts';
 import { openPostgres } from '../db/postgres.ts';
 import { closeOnExit, refuseAddress } from './lifecycle.ts';
-import { keepHeapTight } from './memory.ts';
+import { tuneHeap } from './memory.ts';
 import { PRODUCT } from './product.ts';
 import { productionOptions } from './production.ts';
 import type { Settings } from './settings.ts';
@@ -23,7 +23,7 @@ function refuseDatabase(error: NodeJS.ErrnoException): never {
 
 /** Runs the product on PostgreSQL and Firebase. Only code, never a setting, can put stand-ins in Firebase's place. */
 export async function serve(settings: Settings, standIns?: Pick<Dependencies, 'identity' | 'images'>): Promise<Api> {
-  keepHeapTight();
+  tuneHeap();
   const { DATABASE_URL, DATABASE_POOL_SIZE, HOST, PORT } = settings;
   const database = await openPostgres(DATABASE_URL, { poolSize: DATABASE_POOL_SIZE }).catch(refuseDatabase);
   const firebase = initializeApp({
