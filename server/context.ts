@@ -40,7 +40,7 @@ export type Api = FastifyInstance<
   ZodTypeProvider
 >;
 
-/** A feature's routes. Each module has a Fastify scope of its own, so its plugins and hooks stay with it. */
+/** A feature's routes. */
 export type Module = (app: Api, context: Context) => void | Promise<void>;
 
 export function createContext(dependencies: Dependencies, reportCrash?: CrashReporter): Context {

@@ -1,7 +1,8 @@
 import helmet from '@fastify/helmet';
 import rateLimit, { normalizeIP } from '@fastify/rate-limit';
 import Fastify, { type FastifyServerOptions } from 'fastify';
-import { serializerCompiler, validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
+import { validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
+import { z } from 'zod';
 import { MINUTE_MS, SECOND_MS, SERVER_TIME_HEADER } from '#domain/time';
 import { ReplyCache } from '../cache/replies.ts';
 import type { Clock } from '../clock.ts';
@@ -84,6 +85,15 @@ function acceptEmptyJson(app: Api): void {
   );
 }
 
+/** A reply is parsed too, so that it holds only what its schema names. zod compiles parsing, but not encoding. */
+function compileSchemas(app: Api): void {
+  app.setValidatorCompiler<z.ZodType>((route) => validatorCompiler({ ...route, schema: z.compile(route.schema) }));
+  app.setSerializerCompiler<z.ZodType>(({ schema }) => {
+    const compiled = z.compile(schema);
+    return (body) => JSON.stringify(compiled.parse(body));
+  });
+}
+
 /** Fastify with the plugins and hooks that every request passes, in production, the demo and the tests. */
 export async function createServer(clock: Clock, options: ServerOptions): Promise<Api> {
   const handleError = errorHandler(options.reportCrash);
@@ -99,8 +109,7 @@ export async function createServer(clock: Clock, options: ServerOptions): Promis
     ...options.fastify,
   }).withTypeProvider<ZodTypeProvider>();
 
-  app.setValidatorCompiler(validatorCompiler);
-  app.setSerializerCompiler(serializerCompiler);
+  compileSchemas(app);
   app.setErrorHandler(handleError);
   app.setNotFoundHandler((_request, reply) => reply.send(new Refusal('not_found', { what: 'route' })));
   acceptEmptyJson(app);

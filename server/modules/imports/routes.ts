@@ -20,7 +20,7 @@ import {
 import { IMPORT_KINDS, IMPORT_LIMITS } from '#domain/importFields';
 import type { Module } from '../../context.ts';
 import { refusalFor } from '../../http/errors.ts';
-import { acceptUploads, receiveUpload, UploadedFile } from '../../http/uploads.ts';
+import { receiveUpload, UploadedFile, withUploads } from '../../http/uploads.ts';
 import { oneAtATime } from '../../oneAtATime.ts';
 import { Refusal } from '../../refusals.ts';
 import { sendTable } from '../../tables/write.ts';
@@ -69,8 +69,7 @@ function sendWithProgress(reply: FastifyReply, run: Run, explain: (error: Fastif
   return reply.headers({ 'content-type': 'application/x-ndjson', 'x-accel-buffering': 'no' }).send(lines);
 }
 
-export const importRoutes: Module = async (app, context) => {
-  await acceptUploads(app);
+export const importRoutes: Module = withUploads((app, context) => {
   const services = {
     stores: context.use(StoreImportService),
     waits: context.use(WaitImportService),
@@ -153,4 +152,4 @@ export const importRoutes: Module = async (app, context) => {
     { config, schema: { ...samples, summary: 'Remove those samples for good', querystring: SampleRemoval } },
     (request) => services.waits.remove(context.actorOf(request), request.params.id, request.query),
   );
-};
+});

@@ -3,13 +3,12 @@ import { ModelList, ModelQuery, ModelTags, ModelUpdate, OperatorModel, OperatorM
 import { MODEL_PICTURE_LIMITS } from '#domain/importFields';
 import { prebuilt } from '../../cache/replies.ts';
 import type { Module } from '../../context.ts';
-import { acceptUploads, receiveUpload, UploadedFile } from '../../http/uploads.ts';
+import { receiveUpload, UploadedFile, withUploads } from '../../http/uploads.ts';
 import { ModelService } from './service.ts';
 
-export const modelRoutes: Module = async (app, context) => {
+export const modelRoutes: Module = withUploads((app, context) => {
   const { actorOf } = context;
   const models = context.use(ModelService);
-  await acceptUploads(app);
 
   app.get(
     '/models',
@@ -63,4 +62,4 @@ export const modelRoutes: Module = async (app, context) => {
     },
     (request) => models.update(actorOf(request), request.params.id, request.body),
   );
-};
+});
