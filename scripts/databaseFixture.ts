@@ -21,6 +21,7 @@ import { ROUTES, send, type Scene } from '../server/testing/routeExamples.ts';
 import { TestApi } from '../server/testing/testApi.ts';
 import { upload } from '../server/testing/uploads.ts';
 import { newBarcode, runDraw, scan, setPrizes, visit } from '../server/testing/visits.ts';
+import { ensureBuilt } from './builds.ts';
 
 const CUSTOMERS = ['ann', 'bob', 'cy', 'dee', 'eve', 'leaver'].map((name) => `${name}@example.com`);
 const STATION = { name: '渋谷, Tokyo, Japan', lat: 35.658, lon: 139.7016 };
@@ -85,6 +86,7 @@ function dump(url: string): string {
   return text.replace(/^(\\(un)?restrict .*|--.*|)\n/gm, '');
 }
 
+await ensureBuilt('server');
 const cluster = await startPostgres({ timezone: 'UTC' });
 try {
   const [connection, keys] = await Promise.all([openPostgres(cluster.url), KeyServer.start()]);

@@ -18,7 +18,7 @@ export async function scoreOutlook(history: WaitHistory): Promise<(horizon: numb
     (scores[horizon] ??= { foreseen: 0, inRange: 0, error: 0, medianError: 0, liveError: 0 });
   const lessons: Lessons = new Map();
   for (const [day, counts] of history) {
-    const model = await fitOutlook(history, day, lessons);
+    const model = await fitOutlook({ history, today: day, lessons });
     counts.forEach((live, now) => {
       if (live === undefined) return;
       for (const { slot, waiting, low, high } of outlookAfter(model, counts.slice(0, now + 1))) {

@@ -28,6 +28,9 @@ export const feedStores = pgTable('feed_stores', {
   upkeepAt: instant(),
 });
 
+/** Each is its number, then when it was issued, started, finished and cancelled: milliseconds from `day` in UTC. */
+export type PackedTickets = [number: string, ...times: (number | null)[]][];
+
 /** A store's tickets of one date. Every use needs the whole day, which one row gives far faster than hundreds. */
 export const feedDays = pgTable(
   'feed_days',
@@ -36,8 +39,7 @@ export const feedDays = pgTable(
       .notNull()
       .references(() => feedStores.storeId),
     day: date().notNull(),
-    /** Each is its number, then when it was issued, started, finished and cancelled: milliseconds from `day` in UTC. */
-    tickets: json().$type<[number: string, ...times: (number | null)[]][]>().notNull(),
+    tickets: json().$type<PackedTickets>().notNull(),
   },
   (table) => [primaryKey({ columns: [table.storeId, table.day] })],
 );

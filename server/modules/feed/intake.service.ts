@@ -2,21 +2,30 @@ import { recordAudit } from '../../audit.ts';
 import type { Context } from '../../context.ts';
 import type { Database } from '../../db/database.ts';
 import type { StoreRow } from '../../db/schema/stores.ts';
-import { shareTime } from '../../pacing.ts';
+import { oneAtATime } from '../../oneAtATime.ts';
 import { StoreDirectory, type KnownStores } from '../stores/directory.ts';
-import { LiveService, type Correction, type Count, type Sample } from '../waits/live.service.ts';
+import { LiveService } from '../waits/live.service.ts';
+import { inWorker } from '../worker/pool.ts';
 import * as queries from './queries.ts';
 import type { StoreEvent } from './rules/events.ts';
-import { StoreUpdate, type Outcomes, type Reported } from './rules/update.ts';
+import { daysNeeded, type Effects, type Outcome, type Report } from './rules/update.ts';
 
 const STORES_PER_TRANSACTION = 250;
 
-type Written = [queries.NewState[], string[], Count[], Sample[], Correction[]];
+type Outcomes = Map<StoreEvent, Outcome>;
 
-/** What has come for a store since its last write began, and who is waiting to hear that it is stored. */
-interface Arrival extends Reported {
-  stored: Promise<void>;
-  settle(outcome: Promise<void>): void;
+/** What has come for a store since its last write began. */
+interface Arrival {
+  store: StoreRow;
+  events: StoreEvent[];
+  aliveMs: number;
+  group: Group;
+}
+
+/** The stores of one transaction, and the way to hear that they are stored. */
+interface Group {
+  arrivals: Arrival[];
+  stored: Promise<Outcomes>;
 }
 
 /**
@@ -25,81 +34,75 @@ interface Arrival extends Reported {
  */
 export class FeedIntake {
   private readonly waiting = new Map<string, Arrival>();
-  private isWriting = false;
+  private readonly inTurn = oneAtATime();
+  /** The last in line, until its write begins. */
+  private filling?: Group;
 
   constructor(private readonly context: Context) {}
 
-  async take(given: { events: StoreEvent[]; alive: StoreRow[]; nowMs: number }): Promise<Outcomes> {
-    const arrivals = new Set<Arrival>();
+  /** Resolves once all is committed, with what became of each event. */
+  async take(given: {
+    events: StoreEvent[];
+    alive: StoreRow[];
+    nowMs: number;
+  }): Promise<(event: StoreEvent) => Outcome> {
+    const groups = new Set<Group>();
     const arrivalAt = (store: StoreRow): Arrival => {
       const arrival = this.waiting.get(store.id) ?? this.newArrival(store);
-      arrivals.add(arrival);
+      groups.add(arrival.group);
       return arrival;
     };
     for (const event of given.events) arrivalAt(event.store).events.push(event);
     for (const store of given.alive) arrivalAt(store).aliveMs = given.nowMs;
-    if (!this.isWriting) void this.drain();
-    await Promise.all([...arrivals].map(({ stored }) => stored));
-    return new Map([...arrivals].flatMap(({ outcomes }) => [...outcomes]));
+    const outcomes = await Promise.all([...groups].map(({ stored }) => stored));
+    return (event) => outcomes.find((some) => some.has(event))!.get(event)!;
   }
 
   private newArrival(store: StoreRow): Arrival {
-    let settle!: Arrival['settle'];
-    const stored = new Promise<void>((resolve) => (settle = resolve));
-    const arrival = { store, events: [], aliveMs: 0, stored, settle, outcomes: new Map() };
+    if (!this.filling || this.filling.arrivals.length === STORES_PER_TRANSACTION) {
+      const arrivals: Arrival[] = [];
+      this.filling = { arrivals, stored: this.inTurn(() => this.write(arrivals)) };
+    }
+    const arrival = { store, events: [], aliveMs: 0, group: this.filling };
+    arrival.group.arrivals.push(arrival);
     this.waiting.set(store.id, arrival);
     return arrival;
   }
 
-  private async drain(): Promise<void> {
-    this.isWriting = true;
-    while (this.waiting.size > 0) {
-      const group = [...this.waiting.values()].slice(0, STORES_PER_TRANSACTION);
-      for (const { store } of group) this.waiting.delete(store.id);
-      const written = this.write(group);
-      for (const { settle } of group) settle(written);
-      // Each request hears of a failure through its own promise.
-      await written.catch(() => {});
-    }
-    this.isWriting = false;
-  }
-
-  private async write(group: Arrival[]): Promise<void> {
+  private async write(arrivals: Arrival[]): Promise<Outcomes> {
     const { use, db, clock } = this.context;
+    if (this.filling?.arrivals === arrivals) this.filling = undefined;
+    for (const { store } of arrivals) this.waiting.delete(store.id);
     const known = await use(StoreDirectory).get();
-    const counts = await db.transaction((tx) => this.record(tx, group, known, clock.now()));
+    const { counts, outcomes } = await db.transaction((tx) => this.record(tx, arrivals, known, clock.now()));
     use(LiveService).board.show(counts);
+    return new Map(arrivals.flatMap(({ events }, at) => events.map((event, index) => [event, outcomes[at]![index]!])));
   }
 
-  private async record(tx: Database, group: Arrival[], known: KnownStores, nowMs: number): Promise<Count[]> {
+  private async record(tx: Database, arrivals: Arrival[], known: KnownStores, nowMs: number): Promise<Effects> {
     const live = this.context.use(LiveService);
-    const storeIds = group.map(({ store }) => store.id);
+    const storeIds = arrivals.map(({ store }) => store.id);
     const states = new Map((await queries.lockStores(tx, storeIds)).map((state) => [state.storeId, state]));
     const standing = await live.lock(tx, storeIds);
-    const updates = group.map(
-      (arrival) => new StoreUpdate(arrival, states.get(arrival.store.id)!, standing.get(arrival.store.id), nowMs),
-    );
-    const ticketsOf = await queries.readDays(
-      tx,
-      updates.flatMap((update) => update.daysNeeded),
-    );
+    const reports = arrivals.map(({ store, events, aliveMs }): Report => ({
+      store: { id: store.id, timeZone: store.timeZone, seats: store.seats },
+      events: events.map(({ event }) => event),
+      aliveMs,
+      state: states.get(store.id)!,
+      standing: standing.get(store.id),
+      currentFromMs: live.currentFromMs(known, store),
+    }));
+    const wanted = reports.map((report) => ({ storeId: report.store.id, days: daysNeeded(report, nowMs) }));
+    const days = await queries.readDays(tx, wanted);
+    const effects = await inWorker('applyReports', { reports, days, minutesPerCut: known.chain.minutesPerCut, nowMs });
 
-    const [newStates, days, counts, samples, corrections]: Written = [[], [], [], [], []];
-    for (const update of updates) {
-      await shareTime();
-      const { store } = update;
-      const made = update.apply(ticketsOf, known.chain.minutesPerCut, (count) => live.isCurrent(known, store, count));
-      newStates.push(made.state);
-      days.push(...made.days.map(queries.packDay));
-      counts.push(...made.counts);
-      samples.push(...made.samples);
-      corrections.push(...made.corrections);
-      if (made.connects)
+    for (const [index, { store }] of arrivals.entries()) {
+      if (effects.states[index]!.isConnected && !states.get(store.id)!.isConnected)
         await recordAudit(tx, { by: 'feed', at: new Date(nowMs) }, 'feed_connected', { store: store.code });
     }
-    await queries.saveStates(tx, newStates);
-    if (days.length > 0) await queries.saveDays(tx, days);
-    await live.save(tx, counts, samples, corrections);
-    return counts;
+    await queries.saveStates(tx, effects.states);
+    if (effects.days.length > 0) await queries.saveDays(tx, effects.days);
+    await live.save(tx, effects.counts, effects.samples, effects.corrections);
+    return effects;
   }
 }

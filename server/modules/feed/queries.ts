@@ -1,5 +1,4 @@
 import { and, eq, lt, sql } from 'drizzle-orm';
-import { DAY_MS } from '#domain/time';
 import { queryRows, type Database } from '../../db/database.ts';
 import { asJson } from '../../db/json.ts';
 import { feedDays, feedStores } from '../../db/schema/feed.ts';
@@ -7,35 +6,14 @@ import { dayNumberOf } from '../waits/rules/forecast.ts';
 import { dateOfDay } from '../waits/rules/slots.ts';
 import type { Pace } from './rules/minutes.ts';
 import type { Tickets } from './rules/queue.ts';
-
-type Packed = (typeof feedDays.$inferSelect)['tickets'];
-
-function unpack(day: number, packed: Packed): Tickets {
-  const at = (time?: number | null): number | undefined => (time == null ? undefined : day * DAY_MS + time);
-  const tickets: Tickets = new Map();
-  for (const row of packed) {
-    const number = row[0];
-    tickets.set(number, {
-      number,
-      issued: at(row[1]),
-      started: at(row[2]),
-      finished: at(row[3]),
-      cancelled: at(row[4]),
-    });
-  }
-  return tickets;
-}
-
-function pack(day: number, tickets: Tickets): Packed {
-  const at = (time?: number): number | null => (time === undefined ? null : time - day * DAY_MS);
-  return [...tickets.values()].map((t) => [t.number, at(t.issued), at(t.started), at(t.finished), at(t.cancelled)]);
-}
+import { unpack, type StoredDay } from './rules/storedDay.ts';
 
 export interface FeedState {
   storeId: string;
   isConnected: boolean;
   heardMs: number | null;
-  pace: Pace | null;
+  /** As JSON. */
+  pace: string | null;
 }
 
 /** Holds the stores until the transaction ends. They are taken in order, so two processes cannot deadlock. */
@@ -44,7 +22,7 @@ export function lockStores(tx: Database, storeIds: string[]): Promise<FeedState[
     tx,
     sql`insert into feed_stores as kept (store_id) select unnest(${sql.param(storeIds.toSorted())}::uuid[])
       on conflict (store_id) do update set is_connected = kept.is_connected
-      returning store_id as "storeId", is_connected as "isConnected", pace,
+      returning store_id as "storeId", is_connected as "isConnected", pace::text,
         (extract(epoch from heard_at) * 1000)::float8 as "heardMs"`,
   );
 }
@@ -60,30 +38,19 @@ export async function saveStates(tx: Database, states: NewState[]): Promise<void
     where store_id = "storeId" and store_id = any(${sql.param(states.map(({ storeId }) => storeId))}::uuid[])`);
 }
 
-export interface StoredDay {
-  storeId: string;
-  day: number;
-  tickets: Tickets;
-}
-
-/** A day with no ticket comes back empty. Each is unpacked when it is asked for, so that the work can be spread. */
-export async function readDays(
-  db: Database,
-  days: Omit<StoredDay, 'tickets'>[],
-): Promise<(storeId: string, day: number) => Tickets> {
-  const rows = await queryRows<{ key: string; tickets: string | null }>(
+/** The wanted days of each store, in the order given. */
+export async function readDays(db: Database, wanted: { storeId: string; days: number[] }[]): Promise<StoredDay[][]> {
+  const each = wanted.flatMap(({ storeId, days }, place) => days.map((day) => ({ storeId, day, place })));
+  const rows = await queryRows<StoredDay & { place: number }>(
     db,
-    sql`select "storeId" || ' ' || given.day as key,
-        (select tickets::text from feed_days where store_id = "storeId" and day = date '1970-01-01' + given.day) as tickets
-      from json_to_recordset(${asJson(days)}) as given ("storeId" uuid, day int)`,
+    sql`select place, given.day,
+        (select tickets::text from feed_days where store_id = "storeId" and day = date '1970-01-01' + given.day) as json
+      from json_to_recordset(${asJson(each)}) as given ("storeId" uuid, day int, place int)`,
   );
-  const found = new Map(rows.map(({ key, tickets }) => [key, tickets]));
-  return (storeId, day) => unpack(day, JSON.parse(found.get(`${storeId} ${day}`) ?? '[]'));
+  const found = wanted.map((): StoredDay[] => []);
+  for (const { place, day, json } of rows) found[place]!.push({ day, json });
+  return found;
 }
-
-/** A day as `saveDays` takes it. Text is far cheaper to hold on to than hundreds of objects. */
-export const packDay = ({ storeId, day, tickets }: StoredDay): string =>
-  JSON.stringify({ storeId, day, tickets: pack(day, tickets) });
 
 export async function saveDays(tx: Database, packedDays: string[]): Promise<void> {
   await tx.execute(sql`
@@ -96,11 +63,11 @@ export async function saveDays(tx: Database, packedDays: string[]): Promise<void
 /** Undefined unless the store is connected. */
 export async function connectedTickets(db: Database, storeId: string, date: string): Promise<Tickets | undefined> {
   const [found] = await db
-    .select({ tickets: feedDays.tickets })
+    .select({ json: sql<string | null>`${feedDays.tickets}::text` })
     .from(feedStores)
     .leftJoin(feedDays, and(eq(feedDays.storeId, feedStores.storeId), eq(feedDays.day, date)))
     .where(and(eq(feedStores.storeId, storeId), feedStores.isConnected));
-  return found && unpack(dayNumberOf(date), found.tickets ?? []);
+  return found && unpack({ day: dayNumberOf(date), ...found });
 }
 
 /** Whether it was connected. */

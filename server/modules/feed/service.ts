@@ -33,13 +33,13 @@ export class FeedService {
     const checked = batch.events?.map((event) => checkEvent(event, find, nowMs)) ?? [];
     const alive = batch.alive?.map((code) => (typeof code === 'string' ? find(code) : 'invalid_event')) ?? [];
     const events = checked.filter(isTaken);
-    const outcomes = await this.context.use(FeedIntake).take({ events, alive: alive.filter(isTaken), nowMs });
+    const outcomeOf = await this.context.use(FeedIntake).take({ events, alive: alive.filter(isTaken), nowMs });
 
     const rejectedAlive = rejectionsIn(alive);
     return {
-      accepted: events.filter((event) => outcomes.get(event) === 'new').length,
-      repeated: events.filter((event) => outcomes.get(event) === 'repeated').length,
-      rejected: rejectionsIn(checked.map((it) => (isTaken(it) && outcomes.get(it) === 'day_full' ? 'day_full' : it))),
+      accepted: events.filter((event) => outcomeOf(event) === 'new').length,
+      repeated: events.filter((event) => outcomeOf(event) === 'repeated').length,
+      rejected: rejectionsIn(checked.map((it) => (isTaken(it) && outcomeOf(it) === 'day_full' ? 'day_full' : it))),
       ...(rejectedAlive.length > 0 && { rejectedAlive }),
     };
   }

@@ -1,17 +1,16 @@
+import range from 'lodash/range.js';
 import { MINUTE_MS, SECOND_MS } from '#domain/time';
 import type { Context } from '../../context.ts';
-import { shareTime } from '../../pacing.ts';
 import { StoreDirectory } from '../stores/directory.ts';
 import { findStore } from '../stores/service.ts';
 import { midnightOf, storeTimeAt } from '../waits/rules/slots.ts';
+import { inWorker } from '../worker/pool.ts';
 import * as queries from './queries.ts';
-import { queueDayOf } from './rules/counts.ts';
 import { KEEP_DAYS } from './rules/events.ts';
-import { LEARNING_DAYS, learnPace } from './rules/learning.ts';
-import type { QueueDay } from './rules/chairs.ts';
+import { LEARNING_DAYS } from './rules/learning.ts';
 
 export const UPKEEP_EVERY_MS = 2 * SECOND_MS;
-/** With the rest between runs, upkeep takes at most a fifth of a process. */
+/** With the rest between runs, upkeep takes at most a fifth of the worker thread. */
 const RUN_MS = 500;
 const RETRY_MS = 10 * MINUTE_MS;
 
@@ -35,15 +34,8 @@ export class FeedUpkeep {
     const today = storeTimeAt(store, clock.now()).day;
     await queries.deleteDaysBefore(db, storeId, today - KEEP_DAYS);
 
-    const past = Array.from({ length: LEARNING_DAYS }, (_, back) => ({ storeId, day: today - LEARNING_DAYS + back }));
-    const ticketsOf = await queries.readDays(db, past);
-    const days: QueueDay[] = [];
-    for (const { day } of past) {
-      await shareTime();
-      const tickets = ticketsOf(storeId, day);
-      if (tickets.size > 0) days.push(queueDayOf(store, day, tickets));
-    }
-    const pace = await learnPace(days, store.seats, chain.minutesPerCut);
+    const [days = []] = await queries.readDays(db, [{ storeId, days: range(today - LEARNING_DAYS, today) }]);
+    const pace = await inWorker('learnFromStored', { store, days, minutesPerCut: chain.minutesPerCut });
     await queries.finishUpkeep(db, storeId, pace, claimedUntil, new Date(midnightOf(store, today + 1)));
   }
 }

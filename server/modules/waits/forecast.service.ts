@@ -8,6 +8,7 @@ import type { Context } from '../../context.ts';
 import type { StoreRow } from '../../db/schema/stores.ts';
 import { oneAtATime } from '../../oneAtATime.ts';
 import { activeStore, StoreDirectory, type KnownStores } from '../stores/directory.ts';
+import { inWorker } from '../worker/pool.ts';
 import { historyReader } from './history.queries.ts';
 import { LiveService, type Count } from './live.service.ts';
 import {
@@ -18,7 +19,7 @@ import {
   type WaitHistory,
   type WeekdayForecast,
 } from './rules/forecast.ts';
-import { fitOutlook, outlookAfter, type OutlookModel } from './rules/outlook.ts';
+import { outlookAfter, type OutlookModel } from './rules/outlook.ts';
 import { dateOfDay, storeTimeAt } from './rules/slots.ts';
 
 /** A store as it stands now. `version` changes with anything that its past days' figures depend on. */
@@ -45,10 +46,10 @@ export class ForecastService {
       open.map((times) => times.map((time) => toMinutes(time) / SLOT_MINUTES)),
     );
   });
-  /** A fit shares time with requests, but many fits at once would each take a share. */
+  /** A fit shares time with the feed, but many fits at once would each take a share. */
   private readonly inTurn = oneAtATime();
   private readonly modelOf = this.fromHistory<OutlookModel>(10_000, (history, { day }) =>
-    this.inTurn(() => fitOutlook(history, day)),
+    this.inTurn(() => inWorker('fitOutlook', { history, today: day })),
   );
 
   constructor(private readonly context: Context) {

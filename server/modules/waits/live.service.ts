@@ -46,12 +46,10 @@ export class LiveService {
     return { key: '', version: [this.board.listVersion(`${known.revision} ${second}`)], build };
   }
 
-  async at(storeId: string): Promise<Versioned<LiveCount>> {
+  async at(storeId: string): Promise<LiveCount> {
     const known = await this.context.use(StoreDirectory).get();
     const store = activeStore(known, storeId);
-    const count = (await this.board.counts()).get(store.id);
-    const version = [known.revision, count, count && this.isCurrent(known, store, count)];
-    return { key: store.id, version, build: () => this.view(known, store, count) };
+    return this.view(known, store, (await this.board.counts()).get(store.id));
   }
 
   async desk(storeId: string): Promise<DeskView> {
@@ -93,7 +91,11 @@ export class LiveService {
 
   /** Whether a count says anything of the wait now: it is fresh, and the store takes customers. */
   isCurrent(known: KnownStores, store: StoreRow, { atMs }: Count): boolean {
-    return this.context.clock.now() - atMs <= LIVE_WAIT_FRESH_MS && this.isOpen(known, store);
+    return atMs >= this.currentFromMs(known, store);
+  }
+
+  currentFromMs(known: KnownStores, store: StoreRow): number {
+    return this.isOpen(known, store) ? this.context.clock.now() - LIVE_WAIT_FRESH_MS : Infinity;
   }
 
   /** Working out opening hours for thousands of stores at each rebuild of the list would cost more than the rest. */

@@ -25,7 +25,7 @@ export const waitRoutes: Module = (app, { use }) => {
       config: { access: 'public' },
       schema: { summary: "A store's latest count", params: IdParams, response: { 200: LiveCount } },
     },
-    cached<AtStore, unknown>(({ params }) => live.at(params.id)),
+    ({ params }) => live.at(params.id),
   );
 
   app.get(

@@ -9,6 +9,8 @@ import { readQueue, type Pace } from './minutes.ts';
 import type { QueueDay } from './chairs.ts';
 import { eventTimes, timelineOf, waitingAt, type Tickets } from './queue.ts';
 
+export type FedStore = Pick<StoreRow, 'id' | 'timeZone' | 'seats'>;
+
 export function queueDayOf(store: { timeZone: string }, day: number, tickets: Tickets): QueueDay {
   const { stays, cuts } = timelineOf(tickets);
   return { stays, cuts, midnightMs: midnightOf(store, day) };
@@ -27,7 +29,7 @@ export interface FedDay {
 
 /** What a store's feed, and its desk, have said. */
 export interface Heard {
-  store: StoreRow;
+  store: FedStore;
   atMs: number;
   pace: Pace;
   /** It includes the day of `atMs`. */

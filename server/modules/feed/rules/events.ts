@@ -10,10 +10,14 @@ export const KEEP_DAYS = 56;
 /** How far a machine's clock may be from the server's. */
 export const CLOCK_SLACK_MS = 2 * MINUTE_MS;
 
-export interface StoreEvent extends TicketEvent {
-  store: StoreRow;
+export interface DatedEvent extends TicketEvent {
   /** The date on the ticket. */
   day: number;
+}
+
+export interface StoreEvent {
+  store: StoreRow;
+  event: DatedEvent;
 }
 
 export type StoreFinder = (code: string) => StoreRow | 'unknown_store' | 'wrong_store';
@@ -32,5 +36,5 @@ export function checkEvent(given: unknown, findStore: StoreFinder, nowMs: number
   // A ticket taken before midnight may be cut after it.
   const daysLater = storeTimeAt(store, atMs + CLOCK_SLACK_MS).day - day;
   if (daysLater < 0 || daysLater > 1) return 'wrong_day';
-  return { store, day, number: barcode.number, type: data.type, atMs };
+  return { store, event: { day, number: barcode.number, type: data.type, atMs } };
 }

@@ -6,9 +6,11 @@ import { shareTime } from '../../../pacing.ts';
 import { ascending, dot, fitLeastAbsolute, fitReach, quantile, type Example } from '../../../statistics.ts';
 import { estimateOf } from '../../waits/rules/deskMinutes.ts';
 import { staffingUntil, turnsUntil, type Cutting, type QueueDay, type Staffing } from './chairs.ts';
+import { queueDayOf, type FedStore } from './counts.ts';
 import { firstPace, sight, type Pace } from './minutes.ts';
 import type { Stay } from './queue.ts';
 import { learnRhythm } from './rhythm.ts';
+import { unpack, type StoredDay } from './storedDay.ts';
 
 export const LEARNING_DAYS = 28;
 const MIN_EXAMPLES = 20;
@@ -61,7 +63,7 @@ function learnCutting(days: QueueDay[], seats: number, first: Cutting): Partial<
   };
 }
 
-/** Learns from whole days. Null while they hold too few cuts. Other requests get their turn as it works. */
+/** Learns from whole days. Null while they hold too few cuts. */
 export async function learnPace(allDays: QueueDay[], seats: number, minutesPerCut: number): Promise<Pace | null> {
   const days = allDays.filter(({ cuts }) => cuts.length > 0);
   if (days.flatMap(served).length < MIN_EXAMPLES) return null;
@@ -87,4 +89,17 @@ export async function learnPace(allDays: QueueDay[], seats: number, minutesPerCu
   pace.weights = await fitLeastAbsolute(examples, pace.weights, PULL, SMALLEST_ERROR);
   const past = examples.map(({ inputs, outcome }) => ({ ...estimateOf(dot(inputs, pace.weights)), outcome }));
   return { ...pace, reach: await fitReach(past, days.length) };
+}
+
+export function learnFromStored(past: {
+  store: FedStore;
+  days: StoredDay[];
+  minutesPerCut: number;
+}): Promise<Pace | null> {
+  const { store, days, minutesPerCut } = past;
+  return learnPace(
+    days.map((one) => queueDayOf(store, one.day, unpack(one))),
+    store.seats,
+    minutesPerCut,
+  );
 }

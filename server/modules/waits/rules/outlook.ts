@@ -132,15 +132,15 @@ function lessonsOn(history: WaitHistory, day: number, morning: Morning): Lesson[
 const corrected = (median: number, inputs: number[], weights: number[]): number =>
   Math.max(0, median + dot(inputs, weights));
 
-/**
- * Learns from the 56 days before today how the day so far bears on each horizon. Other requests get their turn as it
- * works. Fits to the same history may share `lessons`.
- */
-export async function fitOutlook(
-  history: WaitHistory,
-  today: number,
-  lessons: Lessons = new Map(),
-): Promise<OutlookModel> {
+interface Past {
+  history: WaitHistory;
+  today: number;
+  /** Fits to the same history may share them. */
+  lessons?: Lessons;
+}
+
+/** Learns from the 56 days before today how the day so far bears on each horizon. */
+export async function fitOutlook({ history, today, lessons = new Map() }: Past): Promise<OutlookModel> {
   const examples = HORIZONS.map((): Lesson[] => []);
   for (let day = today - WINDOW_DAYS; day < today; day++) {
     if (!lessons.has(day)) {

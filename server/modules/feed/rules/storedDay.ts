@@ -1,0 +1,30 @@
+import { DAY_MS } from '#domain/time';
+import type { PackedTickets } from '../../../db/schema/feed.ts';
+import type { Tickets } from './queue.ts';
+
+/** A store's tickets of one date as the JSON that is stored, which is far cheaper to pass on than hundreds of objects. */
+export interface StoredDay {
+  day: number;
+  json: string | null;
+}
+
+export function unpack({ day, json }: StoredDay): Tickets {
+  const at = (time?: number | null): number | undefined => (time == null ? undefined : day * DAY_MS + time);
+  const tickets: Tickets = new Map();
+  for (const row of JSON.parse(json ?? '[]') as PackedTickets) {
+    const number = row[0];
+    tickets.set(number, {
+      number,
+      issued: at(row[1]),
+      started: at(row[2]),
+      finished: at(row[3]),
+      cancelled: at(row[4]),
+    });
+  }
+  return tickets;
+}
+
+export function pack(day: number, tickets: Tickets): PackedTickets {
+  const at = (time?: number): number | null => (time === undefined ? null : time - day * DAY_MS);
+  return [...tickets.values()].map((t) => [t.number, at(t.issued), at(t.started), at(t.finished), at(t.cancelled)]);
+}
