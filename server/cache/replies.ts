@@ -1,10 +1,10 @@
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { LRUCache } from 'lru-cache';
-import { MINUTE_MS } from '#domain/time';
+import { MINUTE_MS, SECOND_MS } from '#domain/time';
 import type { Clock } from '../clock.ts';
 import { JSON_TYPE } from '../http/longReplies.ts';
 import { toJsonSharingTime } from '../pacing.ts';
-import type { Changes, Topic } from './changes.ts';
+import { FRESHNESS_MS, type Changes, type Topic } from './changes.ts';
 import { encode, unpack, type Encoded } from './encoded.ts';
 
 const MAX_BYTES = 96 * 2 ** 20;
@@ -21,29 +21,51 @@ export type Version = readonly unknown[];
 export interface Versioned<Body> {
   key: string;
   version: Version;
+  /** Like a part of the version, for changes that have a second to show. Nobody waits while they are built in. */
+  lagging?: string;
   build(): Body | Promise<Body>;
+}
+
+/** What `FRESHNESS_MS` leaves of that second. */
+const MAX_LAG_MS = SECOND_MS - FRESHNESS_MS;
+
+interface Entry extends Pick<Versioned<never>, 'version' | 'lagging'> {
+  /** A promise until it is built. */
+  encoded: Encoded | Promise<Encoded>;
+  /** For a reply that may lag: what was last sent of this version, and when that was still up to date. */
+  sent?: { encoded: Encoded; atMs: number };
 }
 
 /** Builds each version of a reply once, however many ask for it. An app has one, for all its routes. */
 export class ReplyCache {
-  private readonly entries = new LRUCache<string, { version: Version; encoded: Promise<Encoded> }>({
-    maxSize: MAX_BYTES,
-  });
+  private readonly entries = new LRUCache<string, Entry>({ maxSize: MAX_BYTES });
 
-  get(key: string, version: Version, make: () => Promise<Encoded>): Promise<Encoded> {
-    const kept = this.entries.get(key);
-    if (kept?.version.length === version.length && kept.version.every((part, at) => part === version[at]))
-      return kept.encoded;
+  constructor(private readonly clock: Clock) {}
 
-    const entry = { version, encoded: make() };
+  get(key: string, { version, lagging }: Omit<Entry, 'encoded'>, make: () => Promise<Encoded>): Entry['encoded'] {
+    let entry = this.entries.get(key);
+    if (entry?.version.length !== version.length || entry.version.some((part, at) => part !== version[at]))
+      entry = undefined;
+    if (!entry || entry.lagging !== lagging) entry = this.keep(key, { version, lagging, sent: entry?.sent }, make());
+
+    const { encoded, sent } = entry;
+    if (lagging === undefined) return encoded;
+    if (!(encoded instanceof Promise)) return (entry.sent = { encoded, atMs: this.clock.now() }).encoded;
+    return sent && Math.abs(this.clock.now() - sent.atMs) < MAX_LAG_MS ? sent.encoded : encoded;
+  }
+
+  private keep(key: string, { version, lagging, sent }: Omit<Entry, 'encoded'>, building: Promise<Encoded>): Entry {
+    const entry = { version, lagging, sent, encoded: building };
     const isCurrent = (): boolean => this.entries.peek(key) === entry;
     this.entries.set(key, entry, { size: ENTRY_OVERHEAD_BYTES });
-    entry.encoded.then(
-      // A copy, since the cache does not weigh the same value again.
-      ({ bytes }) => isCurrent() && this.entries.set(key, { ...entry }, { size: ENTRY_OVERHEAD_BYTES + bytes.length }),
+    building.then(
+      (encoded) => {
+        const size = ENTRY_OVERHEAD_BYTES + encoded.bytes.length;
+        if (isCurrent()) this.entries.set(key, { version, lagging, sent: undefined, encoded }, { size });
+      },
       () => isCurrent() && this.entries.delete(key),
     );
-    return entry.encoded;
+    return entry;
   }
 }
 
@@ -72,8 +94,9 @@ export function cached<Params, Query>(
   return async (request, reply) => {
     const { headers } = request;
     const { replies } = reply.server;
-    const { key, version, build } = await locate(request);
-    let encoded = await replies.get(`${route} ${key}`, version, async () =>
+    const found = await locate(request);
+    const { key, build } = found;
+    let encoded = await replies.get(`${route} ${key}`, found, async () =>
       encode(await toJsonSharingTime(await build())),
     );
     const { etag } = encoded;
@@ -84,7 +107,7 @@ export function cached<Params, Query>(
     if (encoded.isCompressed) {
       const packed = encoded;
       if (ACCEPTS_GZIP.test(headers['accept-encoding'] ?? '')) reply.header('content-encoding', 'gzip');
-      else encoded = await replies.get(`${route}/plain ${key}`, [etag], () => unpack(packed));
+      else encoded = await replies.get(`${route}/plain ${key}`, { version: [etag] }, () => unpack(packed));
     }
     reply.header('content-type', JSON_TYPE);
     return encoded.bytes as never;

@@ -113,7 +113,7 @@ export async function createServer(clock: Clock, options: ServerOptions): Promis
   app.setErrorHandler(handleError);
   app.setNotFoundHandler((_request, reply) => reply.send(new Refusal('not_found', { what: 'route' })));
   acceptEmptyJson(app);
-  app.decorate('replies', new ReplyCache()).decorate('rates', { ...DEFAULT_RATES, ...options.rates });
+  app.decorate('replies', new ReplyCache(clock)).decorate('rates', { ...DEFAULT_RATES, ...options.rates });
   app.addHook('onSend', (_request, reply, _payload, done) => {
     reply.header(SERVER_TIME_HEADER, serverTime());
     if (!reply.hasHeader('cache-control')) reply.header('cache-control', 'no-store');

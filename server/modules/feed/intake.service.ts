@@ -10,7 +10,7 @@ import * as queries from './queries.ts';
 import type { StoreEvent } from './rules/events.ts';
 import { daysNeeded, type Effects, type Outcome, type Report } from './rules/update.ts';
 
-const STORES_PER_TRANSACTION = 250;
+const STORES_PER_TRANSACTION = 500;
 
 type Outcomes = Map<StoreEvent, Outcome>;
 

@@ -23,19 +23,21 @@ const NO_COUNT: LiveCount = { waiting: null, updatedAt: null, cutting: null, min
 
 export class LiveService {
   readonly board: LiveBoard;
+  private readonly directory: StoreDirectory;
   private readonly writeDeskEntry: ReturnType<typeof queries.deskWriter>;
-  private open?: { known: KnownStores; minute: number; byStore: Map<string, boolean> };
+  private open?: { known: KnownStores; minute: number; byStore: Map<StoreRow, boolean> };
 
   constructor(private readonly context: Context) {
+    this.directory = context.use(StoreDirectory);
     this.board = new LiveBoard(context.clock, queries.countReader(context.db));
     this.writeDeskEntry = queries.deskWriter(context.db);
   }
 
   async list(): Promise<Versioned<LiveList>> {
-    const known = await this.context.use(StoreDirectory).get();
+    const known = await this.directory.get();
     const counts = await this.board.counts();
     // Minutes go when a count turns stale or its store closes.
-    const second = Math.ceil(this.context.clock.now() / SECOND_MS);
+    const { atOnce, lagging } = this.board.listVersion(Math.ceil(this.context.clock.now() / SECOND_MS));
     const build = async (): Promise<LiveList> => {
       const rows = await mapSharingTime(known.active, (store) => {
         const count = counts.get(store.id);
@@ -43,11 +45,11 @@ export class LiveService {
       });
       return { live: compact(rows) };
     };
-    return { key: '', version: [this.board.listVersion(`${known.revision} ${second}`)], build };
+    return { key: '', version: [known.revision, atOnce], lagging, build };
   }
 
   async at(storeId: string): Promise<LiveCount> {
-    const known = await this.context.use(StoreDirectory).get();
+    const known = await this.directory.get();
     const store = activeStore(known, storeId);
     return this.view(known, store, (await this.board.counts()).get(store.id));
   }
@@ -103,11 +105,12 @@ export class LiveService {
     const nowMs = this.context.clock.now();
     const minute = Math.floor(nowMs / MINUTE_MS);
     if (this.open?.known !== known || this.open.minute !== minute) this.open = { known, minute, byStore: new Map() };
-    const { byStore } = this.open;
-    if (!byStore.has(store.id)) {
-      byStore.set(store.id, isOpenAt(store.openHours, wallClockIn(store.timeZone, nowMs), known.holidays));
+    let isOpen = this.open.byStore.get(store);
+    if (isOpen === undefined) {
+      isOpen = isOpenAt(store.openHours, wallClockIn(store.timeZone, nowMs), known.holidays);
+      this.open.byStore.set(store, isOpen);
     }
-    return byStore.get(store.id)!;
+    return isOpen;
   }
 
   private shown(known: KnownStores, store: StoreRow, count: Count): Omit<LiveList['live'][number], 'storeId'> {
@@ -128,7 +131,7 @@ export class LiveService {
   }
 
   private async anyStore(id: string): Promise<{ known: KnownStores; store: StoreRow }> {
-    const known = await this.context.use(StoreDirectory).get();
+    const known = await this.directory.get();
     // A store that another process has only just added is not in the directory yet.
     return { known, store: known.byId.get(id) ?? (await findStore(this.context.db, id)) };
   }

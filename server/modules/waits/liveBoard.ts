@@ -20,7 +20,7 @@ export class LiveBoard {
   private lastLoad = 0;
   private lastLoadedChange = 0;
   private lastWrite = 0;
-  private listed = { basis: '', write: 0, allowance: LISTED_IN_A_BURST, atMs: 0 };
+  private listed = { atOnce: 0, lagging: '', write: 0, allowance: LISTED_IN_A_BURST, atMs: 0 };
 
   constructor(
     clock: Clock,
@@ -43,22 +43,23 @@ export class LiveBoard {
   }
 
   /**
-   * Changes when the whole list must be rebuilt: with the counts, or with `others`, which is all else that it shows.
-   * Rebuilding for each of thousands of writes a second would take all of a process, so past the allowance a write
-   * waits for the next load, like one from another process.
+   * When the whole list must be rebuilt: at once for this process's writes, and otherwise within a second. Rebuilding
+   * for each of thousands of writes a second would take all of a process, so past the allowance a write waits for the
+   * next load, like one from another process.
    */
-  listVersion(others: string): string {
+  listVersion(second: number): { atOnce: number; lagging: string } {
     const { listed, byStore, lastLoadedChange, lastWrite } = this;
-    const basis = `${others} ${lastLoadedChange}`;
-    if (basis !== listed.basis || lastWrite !== listed.write) {
+    const lagging = `${second} ${lastLoadedChange}`;
+    if (lagging !== listed.lagging || lastWrite !== listed.write) {
       const atMs = performance.now();
       const earned = ((atMs - listed.atMs) / SECOND_MS) * LISTED_PER_SECOND;
       const allowance = Math.min(LISTED_IN_A_BURST, listed.allowance + earned) - byStore.size;
-      if (allowance >= 0 || basis !== listed.basis) {
-        this.listed = { basis, write: lastWrite, allowance: Math.max(0, allowance), atMs };
+      if (allowance >= 0 || lagging !== listed.lagging) {
+        const atOnce = allowance >= 0 ? lastWrite : listed.atOnce;
+        this.listed = { atOnce, lagging, write: lastWrite, allowance: Math.max(0, allowance), atMs };
       }
     }
-    return `${basis} ${this.listed.write}`;
+    return this.listed;
   }
 
   private async load(): Promise<void> {
