@@ -8,7 +8,7 @@ import { AccountService } from './modules/me/service.ts';
 import { OperatorService } from './modules/operators/service.ts';
 
 export interface AppOptions extends ServerOptions {
-  /** Routes beside the API's, such as static files and the demo's. Each gets a Fastify scope of its own. */
+  /** Routes beside the API's, such as static files and the demo's. */
   modules?: Module[];
 }
 
@@ -24,9 +24,7 @@ export async function buildApp(dependencies: Dependencies, options: AppOptions =
     feedKeys: context.use(FeedKeyService),
   });
   await describeRoutes(app);
-  // No scope for each: every scope has its own classes of request and reply, and Fastify is slower with many in use.
-  for (const module of MODULES) await module(app, context);
-  for (const module of options.modules ?? []) await app.register(async (scope: Api) => module(scope, context));
+  for (const module of [...MODULES, ...(options.modules ?? [])]) await module(app, context);
 
   await operators.appointFirstAdmins();
   await app.ready();

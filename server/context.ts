@@ -43,6 +43,15 @@ export type Api = FastifyInstance<
 /** A feature's routes. */
 export type Module = (app: Api, context: Context) => void | Promise<void>;
 
+/**
+ * Keeps a module's plugins and parsers from the others. Use it only for that: each scope has its own classes of request
+ * and reply, and with more than a few in use all of Fastify runs slower.
+ */
+export const inOwnScope =
+  (module: Module): Module =>
+  async (app, context) =>
+    void (await app.register(async (scope: Api) => module(scope, context)));
+
 export function createContext(dependencies: Dependencies, reportCrash?: CrashReporter): Context {
   const changes = new Changes(dependencies.db, dependencies.clock);
   const services = new Map<unknown, unknown>();

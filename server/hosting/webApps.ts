@@ -28,7 +28,7 @@ export function optionalClientConfig(settings: OptionalServices): Pick<ClientCon
 export function singlePageApp(name: string, configFor: ClientConfigFor, dist = join(PACKAGE_ROOT, 'dist')): Module {
   const root = join(dist, name);
   return async (app) => {
-    await app.register(fastifyStatic, { serve: false, preCompressed: true });
+    if (!app.hasPlugin('@fastify/static')) await app.register(fastifyStatic, { serve: false, preCompressed: true });
     app.get(`/${name}`, PAGE_ROUTE, ({ url }, reply) => reply.redirect(url.replace(/^[^?]*/, `/${name}/`)));
     app.get<{ Params: { '*': string } }>(`/${name}/*`, PAGE_ROUTE, async (request, reply) => {
       const path = request.params['*'];

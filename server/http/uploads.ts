@@ -6,7 +6,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { finished, type Readable } from 'node:stream';
 import { z } from 'zod';
-import type { Api, Module } from '../context.ts';
+import { inOwnScope, type Module } from '../context.ts';
 import { invalidField, Refusal } from '../refusals.ts';
 
 const FIELD_BYTES = 256 * 1024;
@@ -32,15 +32,12 @@ async function spool(content: Readable, reply: FastifyReply): Promise<FileHandle
   }
 }
 
-/** Gives the module a scope that takes multipart bodies, which every other route refuses. */
-export const withUploads =
-  (module: Module): Module =>
-  async (app, context) => {
-    await app.register(async (scope: Api) => {
-      await scope.register(multipart, { limits: { files: 1, fields: MAX_FIELDS, fieldSize: FIELD_BYTES } });
-      await module(scope, context);
-    });
-  };
+/** Lets a module's routes take multipart bodies, which every other route refuses. */
+export const withUploads = (module: Module): Module =>
+  inOwnScope(async (app, context) => {
+    await app.register(multipart, { limits: { files: 1, fields: MAX_FIELDS, fieldSize: FIELD_BYTES } });
+    await module(app, context);
+  });
 
 /** A `preValidation` hook that saves a multipart body's file to disk, and presents the parts to the body schema. */
 export function receiveUpload(fileBytes: number): (request: FastifyRequest, reply: FastifyReply) => Promise<void> {

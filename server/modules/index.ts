@@ -9,7 +9,7 @@ import { satisfactionRoutes } from './satisfaction/routes.ts';
 import { storeRoutes } from './stores/routes.ts';
 import { waitRoutes } from './waits/routes.ts';
 import { meRoutes } from './me/routes.ts';
-import { modelRoutes } from './models/routes.ts';
+import { modelRoutes, modelUploadRoutes } from './models/routes.ts';
 import { operatorRoutes } from './operators/routes.ts';
 import { overviewRoutes } from './overview/routes.ts';
 import { pageRoutes } from './pages/routes.ts';
@@ -25,6 +25,7 @@ export const MODULES: Module[] = [
   feedRoutes,
   satisfactionRoutes,
   modelRoutes,
+  modelUploadRoutes,
   stationRoutes,
   meRoutes,
   ticketRoutes,

@@ -166,5 +166,5 @@ describeApi(
       expect(await listed()).toEqual([]);
     });
   },
-  { dependencies: () => ({ images }), modules: [(app) => void app.register(storageRoutes(images))] },
+  { dependencies: () => ({ images }), modules: [storageRoutes(images)] },
 );

@@ -6,7 +6,7 @@ import type { Module } from '../../context.ts';
 import { receiveUpload, UploadedFile, withUploads } from '../../http/uploads.ts';
 import { ModelService } from './service.ts';
 
-export const modelRoutes: Module = withUploads((app, context) => {
+export const modelRoutes: Module = (app, context) => {
   const { actorOf } = context;
   const models = context.use(ModelService);
 
@@ -29,6 +29,24 @@ export const modelRoutes: Module = withUploads((app, context) => {
     () => models.listAll(),
   );
 
+  app.patch(
+    '/operator/models/:id',
+    {
+      config: { access: 'admin' },
+      schema: {
+        summary: 'Retag, deactivate or reactivate a cut model',
+        params: IdParams,
+        body: ModelUpdate,
+        response: { 200: OperatorModel },
+      },
+    },
+    (request) => models.update(actorOf(request), request.params.id, request.body),
+  );
+};
+
+export const modelUploadRoutes: Module = withUploads((app, { use, actorOf }) => {
+  const models = use(ModelService);
+
   app.post(
     '/operator/models',
     {
@@ -47,19 +65,5 @@ export const modelRoutes: Module = withUploads((app, context) => {
       const model = await models.add(actorOf(request), request.body, () => request.body.file.handle.readFile());
       return reply.code(201).send(model);
     },
-  );
-
-  app.patch(
-    '/operator/models/:id',
-    {
-      config: { access: 'admin' },
-      schema: {
-        summary: 'Retag, deactivate or reactivate a cut model',
-        params: IdParams,
-        body: ModelUpdate,
-        response: { 200: OperatorModel },
-      },
-    },
-    (request) => models.update(actorOf(request), request.params.id, request.body),
   );
 });
