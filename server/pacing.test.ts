@@ -14,3 +14,8 @@ it('writes the same bytes as JSON.stringify, however long a list is', async () =
     { seed: 1 },
   );
 });
+
+it('writes a list of megabytes whole', async () => {
+  const body = { stores: Array.from({ length: 20_000 }, (_, at) => `店舗 ${at}`.repeat(10)) };
+  expect(String(await toJsonSharingTime(body)) === JSON.stringify(body)).toBe(true);
+});

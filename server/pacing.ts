@@ -1,3 +1,4 @@
+import sumBy from 'lodash/sumBy.js';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 
 const SLICE_MS = 1;
@@ -11,12 +12,21 @@ export function shareTime(): Promise<void> | undefined {
 }
 
 const ITEMS_PER_STEP = 100;
+const BYTES_AT_ONCE = 100_000;
 
 /** `map`, for a list as long as the chain. */
 export async function mapSharingTime<Item, Result>(items: Item[], map: (item: Item) => Result): Promise<Result[]> {
   const results: Result[] = [];
   for (const item of items) if (results.push(map(item)) % ITEMS_PER_STEP === 0) await shareTime();
   return results;
+}
+
+/** `Buffer.concat`, which holds the process for about two milliseconds a megabyte. */
+async function joinSharingTime(parts: Buffer[]): Promise<Buffer> {
+  const whole = Buffer.allocUnsafe(sumBy(parts, 'length'));
+  let filled = 0;
+  for (const part of parts) if ((filled += part.copy(whole, filled)) > BYTES_AT_ONCE) await shareTime();
+  return whole;
 }
 
 /** The bytes of `JSON.stringify`, for an object whose fields may be such lists. */
@@ -37,5 +47,5 @@ export async function toJsonSharingTime(body: object): Promise<Buffer> {
     write(']');
   }
   write('}');
-  return Buffer.concat(parts);
+  return joinSharingTime(parts);
 }

@@ -1,3 +1,4 @@
+import { z } from 'zod';
 import { note, problem, type ImportProblem } from '#domain/api/importProblems';
 import type { ImportValue } from '#domain/api/imports';
 import { reasonOf } from '#domain/api/inputProblems';
@@ -42,6 +43,8 @@ const OPTIONAL_VALUES: StoreFacts = {
 const MAY_BE_UNKNOWN = ['lat', 'lon', 'coordinates', 'timeZone', 'seats', 'hours', 'opens', 'closes', 'daysOpen'];
 /** A time of day, with no date before it. */
 const LIKE_HOURS = /^\D*\d\d?(:\d\d|時| ?[ap]m\b| ?[-~〜] ?\d\d?$)/i;
+
+const CompiledInput = z.compile(StoreInput);
 
 class StorePlanner {
   keptHolidayHours = 0;
@@ -121,7 +124,7 @@ class StorePlanner {
 
   private validate(store: FlatStore, complain: Complain): StoreValues | undefined {
     const values = nest(store);
-    const { data, error } = StoreInput.safeParse(values);
+    const { data, error } = CompiledInput.safeParse(values);
     for (const issue of error?.issues ?? []) {
       const [top, part, inner] = issue.path;
       const field =

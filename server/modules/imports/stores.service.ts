@@ -13,6 +13,7 @@ import type { ImportJob } from './source.ts';
 import { cellOf, flatten, STORE_COLUMNS } from './storeCells.ts';
 import { planStores, type PlannedStore } from './storePlan.ts';
 
+/** Building a statement holds the process, so it is kept small. */
 const BATCH = 20;
 const CODES_IN_AUDIT = 20;
 

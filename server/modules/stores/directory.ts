@@ -4,7 +4,7 @@ import type { Holidays } from '#domain/openHours';
 import type { Context } from '../../context.ts';
 import type { StoreRow } from '../../db/schema/stores.ts';
 import { oneAtATime } from '../../oneAtATime.ts';
-import { shareTime } from '../../pacing.ts';
+import { mapSharingTime } from '../../pacing.ts';
 import { Refusal } from '../../refusals.ts';
 import { ChainService } from '../chain/service.ts';
 import { readStores, type StoresAsRead } from './queries.ts';
@@ -21,6 +21,15 @@ export interface KnownStores {
   chain: Chain;
   calendar: Holiday[];
   holidays: Holidays;
+}
+
+async function keyedSharingTime(
+  stores: StoreRow[],
+  keyOf: (store: StoreRow) => string,
+): Promise<Map<string, StoreRow>> {
+  const keyed = new Map<string, StoreRow>();
+  await mapSharingTime(stores, (store) => keyed.set(keyOf(store), store));
+  return keyed;
 }
 
 /** The stores, in memory, at most a second behind other processes. Read it before a transaction, never inside one. */
@@ -54,21 +63,18 @@ export class StoreDirectory {
     if (this.kept && this.kept.revision === revision) return;
     const { db, use } = this.context;
     const rows = await readStores(db, this.kept?.rows);
+    const all = [...rows.values()];
     const calendar = await use(ChainService).holidays();
     const known: KnownStores = {
       revision: (this.kept?.known.revision ?? 0) + 1,
       chain: await use(ChainService).publicSettings(),
       calendar,
       holidays: new Set(calendar.map(({ date }) => date)),
-      ...{ all: [], active: [], byId: new Map(), byCode: new Map() },
+      all,
+      active: all.filter(({ active }) => active),
+      byId: await keyedSharingTime(all, ({ id }) => id),
+      byCode: await keyedSharingTime(all, ({ code }) => code.toUpperCase()),
     };
-    for (const store of rows.values()) {
-      await shareTime();
-      known.all.push(store);
-      if (store.active) known.active.push(store);
-      known.byId.set(store.id, store);
-      known.byCode.set(store.code.toUpperCase(), store);
-    }
     this.kept = { revision, rows, known };
   }
 }

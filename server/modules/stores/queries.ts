@@ -1,9 +1,11 @@
 import { eq, getTableColumns, sql } from 'drizzle-orm';
 import chunk from 'lodash/chunk.js';
 import keyBy from 'lodash/keyBy.js';
+import mapKeys from 'lodash/mapKeys.js';
 import mapValues from 'lodash/mapValues.js';
 import snakeCase from 'lodash/snakeCase.js';
 import type { Database } from '../../db/database.ts';
+import { asJson } from '../../db/json.ts';
 import { stores, type StoreRow } from '../../db/schema/stores.ts';
 import { tickets } from '../../db/schema/tickets.ts';
 import { shareTime } from '../../pacing.ts';
@@ -52,14 +54,16 @@ export async function hasTickets(db: Database, storeId: string): Promise<boolean
   return (await db.select({ id: tickets.id }).from(tickets).where(eq(tickets.storeId, storeId)).limit(1)).length > 0;
 }
 
-const { id: _, ...COLUMNS } = getTableColumns(stores);
-const AS_GIVEN = mapValues(COLUMNS, (_column, name) => sql`excluded.${sql.identifier(snakeCase(name))}`);
+const COLUMNS = mapValues(getTableColumns(stores), (_column, field) => snakeCase(field));
+const { id: _, ...AS_GIVEN } = mapValues(COLUMNS, (column) => sql`excluded.${sql.identifier(column)}`);
 
 /** Adds each store, or replaces the version before it. Gives the number written. */
 export async function saveStores(tx: Database, rows: StoreRow[]): Promise<number> {
+  // As one parameter, since the builder takes longer over each value than PostgreSQL does.
+  const given = asJson(rows.map((row) => mapKeys(row, (_value, field) => COLUMNS[field as keyof StoreRow])));
   const written = await tx
     .insert(stores)
-    .values(rows)
+    .select(sql`select ${sql.raw(Object.values(COLUMNS).join())} from json_populate_recordset(null::stores, ${given})`)
     .onConflictDoUpdate({ target: stores.id, set: AS_GIVEN, setWhere: sql`${stores.version} = excluded.version - 1` })
     .returning({ id: stores.id });
   return written.length;

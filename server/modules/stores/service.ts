@@ -1,4 +1,3 @@
-import chunk from 'lodash/chunk.js';
 import isEqual from 'lodash/isEqual.js';
 import { randomUUID } from 'node:crypto';
 import type { Operator } from '#domain/api/operators';
@@ -24,8 +23,6 @@ import * as queries from './queries.ts';
 import { operatorStore, publicStore } from './views.ts';
 
 const FIELDS = Object.keys(StoreInput.shape) as (keyof StoreInput)[];
-/** Building a statement holds the process, so it is kept small. */
-const STORES_PER_STATEMENT = 50;
 
 /** A store as it would be stored. What the input leaves out keeps its value. */
 function nextRow(input: StoreInput, existing: StoreRow | undefined, { by, at }: Actor): StoreRow {
@@ -112,9 +109,7 @@ export class StoreService {
 
   /** Saves stores over the versions that they were planned against, inside a commit on the `stores` topic. */
   async saveMany(tx: Database, planned: { values: StoreInput; existing?: StoreRow }[], actor: Actor): Promise<void> {
-    for (const batch of chunk(planned, STORES_PER_STATEMENT)) {
-      const rows = batch.map(({ values, existing }) => nextRow(values, existing, actor));
-      if (!(await saveRows(tx, rows))) throw new Refusal('store_changed', { by: null });
-    }
+    const rows = planned.map(({ values, existing }) => nextRow(values, existing, actor));
+    if (!(await saveRows(tx, rows))) throw new Refusal('store_changed', { by: null });
   }
 }
