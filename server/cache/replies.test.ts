@@ -1,11 +1,14 @@
+import { setImmediate } from 'node:timers/promises';
 import { gunzipSync } from 'node:zlib';
-import { beforeEach, expect, it } from 'vitest';
+import { beforeEach, describe, expect, it } from 'vitest';
 import { z } from 'zod';
 import { SECOND_MS } from '#domain/time';
+import { AdjustableClock } from '../clock.ts';
 import type { Module } from '../context.ts';
 import { Refusal } from '../refusals.ts';
 import { describeApi } from '../testing/describeApi.ts';
-import { prebuilt } from './replies.ts';
+import { encode } from './encoded.ts';
+import { prebuilt, ReplyCache } from './replies.ts';
 
 let builds: number;
 let content: string | Error;
@@ -67,3 +70,41 @@ describeApi(
   },
   { modules: [listRoute] },
 );
+
+describe('a reply that may lag', () => {
+  /** One has been built and sent. Each later build stays open until the test finishes it. */
+  async function afterFirst() {
+    const clock = new AdjustableClock(() => 0);
+    const cache = new ReplyCache(clock);
+    const builds: (() => void)[] = [];
+    async function ask(version: number, lagging: string) {
+      const make = () => new Promise<void>((finish) => builds.push(finish)).then(() => encode(Buffer.from(lagging)));
+      return String((await cache.get('list', { version: [version], lagging }, make)).bytes);
+    }
+    const finishing = (asked: Promise<string>) => (builds.forEach((finish) => finish()), asked);
+    await finishing(ask(1, 'old'));
+    await ask(1, 'old');
+    return { clock, builds, ask, finishing };
+  }
+
+  it('is sent on while the next is built, once', async () => {
+    const { builds, ask, finishing } = await afterFirst();
+    expect([await ask(1, 'new'), await ask(1, 'new'), builds.length]).toEqual(['old', 'old', 2]);
+    await finishing(setImmediate(''));
+    expect(await ask(1, 'new')).toBe('new');
+  });
+
+  it('is not sent more than 200 ms after it was last right, however many builds follow', async () => {
+    const { clock, ask, finishing } = await afterFirst();
+    clock.advance(199);
+    expect(await ask(1, 'new')).toBe('old');
+    clock.advance(1);
+    expect(await finishing(ask(1, 'newer'))).toBe('newer');
+  });
+
+  it('never stands in for another version', async () => {
+    const { ask, finishing } = await afterFirst();
+    const [first, second] = [ask(2, 'new'), ask(2, 'newer')];
+    expect([await finishing(first), await second]).toEqual(['new', 'newer']);
+  });
+});

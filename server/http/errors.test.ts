@@ -19,6 +19,9 @@ const probes: Module = (app, { db }) => {
     { config, schema: { body: z.object({ pets: z.array(z.int()).max(2) }) } },
     async ({ body }) => body,
   );
+  const response = { 200: z.object({ count: z.int() }) };
+  app.get('/extra-field', { config, schema: { response } }, async () => ({ count: 1, email: SECRET }));
+  app.get('/wrong-field', { config, schema: { response } }, async () => ({ count: SECRET as never }));
   app.post('/bodiless', { config }, async () => ({}));
   app.get('/full-database', { config }, () => db.execute(sql`do $$ begin raise disk_full; end $$`));
   app.get('/full-disk', { config }, () => Promise.reject(Object.assign(new Error('No space'), { code: 'ENOSPC' })));
@@ -39,6 +42,15 @@ describeApi(
       expect((await api.anonymous.post('/echo', { pets: [1, 2, 3] })).body.error.values).toEqual({
         problems: [{ field: 'pets', reason: 'too_many', limit: 2 }],
       });
+    });
+
+    it('sends only what the response schema names, and nothing that breaks it', async () => {
+      expect((await api.anonymous.get('/extra-field')).body).toEqual({ count: 1 });
+      expect(await api.anonymous.get('/wrong-field')).toMatchObject({
+        status: 500,
+        body: { error: { code: 'internal' } },
+      });
+      expect(reported.pop()?.message).toMatch(/count/);
     });
 
     it.each(['database', 'disk'])('answers 503 when the %s is full', async (service) => {

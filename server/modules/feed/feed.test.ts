@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import chunk from 'lodash/chunk.js';
+import countBy from 'lodash/countBy.js';
 import { gunzipSync } from 'node:zlib';
 import { expect, it } from 'vitest';
 import type { EventType, FeedEvent } from '#domain/api/feed';
@@ -36,6 +37,23 @@ describeApi('the feed', (api) => {
       numbers.map((number) => feedEvent(store, number, type, api.clock.now() - minutesAgo * MINUTE_MS));
     return { store, machine, send, events };
   }
+
+  it('gives each request its own receipt when together they take several transactions', async () => {
+    const rows = Array.from({ length: 700 }, (_, at) => ({ ...storeInput({ code: `S${at}` }), updatedAt: new Date() }));
+    const chain = await api.context.changes.commit(['stores'], (tx) => tx.insert(stores).values(rows).returning());
+    const machine = await machineFor(api);
+    const issue = async (some: StoreRow[], number: number) => {
+      const events = some.map((store) => feedEvent(store, number, 'issued', api.clock.now()));
+      return (await machine.post('/feed/events', { events })).body;
+    };
+    await issue(chain.slice(0, 100), 1);
+    expect(await Promise.all([issue(chain.slice(0, 400), 1), issue(chain.slice(300), 2)])).toEqual([
+      { accepted: 300, repeated: 100, rejected: [] },
+      { accepted: 400, repeated: 0, rejected: [] },
+    ]);
+    const { live } = (await api.anonymous.get('/live')).body;
+    expect(countBy(live, 'waiting')).toEqual({ 1: 600, 2: 100 });
+  });
 
   it('counts tickets issued less those started or cancelled, at once, and takes a batch again', async () => {
     const { store, send, events } = await connectable();
