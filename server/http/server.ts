@@ -2,6 +2,7 @@ import helmet from '@fastify/helmet';
 import rateLimit, { normalizeIP } from '@fastify/rate-limit';
 import Fastify, { type FastifyServerOptions } from 'fastify';
 import { validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { z } from 'zod';
 import { MINUTE_MS, SECOND_MS, SERVER_TIME_HEADER } from '#domain/time';
 import { ReplyCache } from '../cache/replies.ts';
@@ -85,6 +86,15 @@ function acceptEmptyJson(app: Api): void {
   );
 }
 
+/**
+ * Has the requests of one turn of the event loop take each step together. The processor then finds the step's code
+ * in its cache, which it does not when each request goes the whole way alone.
+ */
+function takeInStep(app: Api): void {
+  let turnEnd: Promise<void> | undefined;
+  app.addHook('onRequest', () => (turnEnd ??= nextTurn().then(() => void (turnEnd = undefined))));
+}
+
 /** A reply is parsed too, so that it holds only what its schema names. zod compiles parsing, but not encoding. */
 function compileSchemas(app: Api): void {
   app.setValidatorCompiler<z.ZodType>((route) => validatorCompiler({ ...route, schema: z.compile(route.schema) }));
@@ -120,6 +130,7 @@ export async function createServer(clock: Clock, options: ServerOptions): Promis
     done();
   });
   logRequests(app);
+  takeInStep(app);
   await app.register(helmet, SECURITY_HEADERS);
   await limitRates(app);
   return app;
