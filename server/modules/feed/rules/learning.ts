@@ -91,15 +91,17 @@ export async function learnPace(allDays: QueueDay[], seats: number, minutesPerCu
   return { ...pace, reach: await fitReach(past, days.length) };
 }
 
-export function learnFromStored(past: {
+interface StoredPast {
   store: FedStore;
   days: StoredDay[];
   minutesPerCut: number;
-}): Promise<Pace | null> {
-  const { store, days, minutesPerCut } = past;
-  return learnPace(
-    days.map((one) => queueDayOf(store, one.day, unpack(one))),
-    store.seats,
-    minutesPerCut,
-  );
+}
+
+export async function learnFromStored({ store, days, minutesPerCut }: StoredPast): Promise<Pace | null> {
+  const unpacked: QueueDay[] = [];
+  for (const stored of days) {
+    await shareTime();
+    unpacked.push(queueDayOf(store, stored.day, unpack(stored)));
+  }
+  return learnPace(unpacked, store.seats, minutesPerCut);
 }
