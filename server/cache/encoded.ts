@@ -5,16 +5,22 @@ import { constants, gunzip, gzip, gzipSync } from 'node:zlib';
 const compress = promisify(gzip);
 const decompress = promisify(gunzip);
 
-const MIN_BYTES_TO_COMPRESS = 512;
+/** About one packet. A smaller reply would arrive no sooner. */
+const MIN_BYTES_TO_COMPRESS = 1400;
 /** Below this, handing the work to another thread costs more than doing it. */
 const MIN_BYTES_FOR_A_THREAD = 8192;
 
-/** A JSON reply as the bytes that go on the wire. */
-export interface Encoded {
-  bytes: Buffer;
+/** Long replies are mostly ids, in which a short match is chance and costs more than its digits. */
+const GZIP = { strategy: constants.Z_FILTERED };
+
+interface Compressed {
+  body: Buffer;
   etag: string;
-  isCompressed: boolean;
+  isCompressed: true;
 }
+
+/** A JSON reply as it goes on the wire. A short one is text, which Node sends in one piece with the headers. */
+export type Encoded = Compressed | { body: Buffer | string; etag: string; isCompressed: false };
 
 /** A small buffer is a slice of a shared one, all of which it would keep alive for as long as it is cached. */
 function ownCopyOf(slice: Buffer): Buffer {
@@ -24,15 +30,16 @@ function ownCopyOf(slice: Buffer): Buffer {
   return bytes;
 }
 
+const etagOf = (bytes: Buffer): string => `W/"${hash('sha1', bytes, 'base64url')}"`;
+
 export async function encode(json: Buffer): Promise<Encoded> {
-  const isCompressed = json.length >= MIN_BYTES_TO_COMPRESS;
-  let bytes = json;
-  if (isCompressed) bytes = json.length < MIN_BYTES_FOR_A_THREAD ? gzipSync(json) : await compress(json);
-  return { bytes: ownCopyOf(bytes), etag: `W/"${hash('sha1', bytes, 'base64url')}"`, isCompressed };
+  if (json.length < MIN_BYTES_TO_COMPRESS) return { body: json.toString(), etag: etagOf(json), isCompressed: false };
+  const packed = json.length < MIN_BYTES_FOR_A_THREAD ? gzipSync(json, GZIP) : await compress(json, GZIP);
+  return { body: ownCopyOf(packed), etag: etagOf(packed), isCompressed: true };
 }
 
-export async function unpack({ bytes, etag }: Encoded): Promise<Encoded> {
+export async function unpack({ body, etag }: Compressed): Promise<Encoded> {
   // gzip ends with the unpacked size. With room for all of it, one trip to the thread fills one buffer.
-  const chunkSize = bytes.readUInt32LE(bytes.length - 4) + constants.Z_MIN_CHUNK;
-  return { bytes: ownCopyOf(await decompress(bytes, { chunkSize })), etag, isCompressed: false };
+  const chunkSize = body.readUInt32LE(body.length - 4) + constants.Z_MIN_CHUNK;
+  return { body: ownCopyOf(await decompress(body, { chunkSize })), etag, isCompressed: false };
 }

@@ -2,10 +2,12 @@ import type { FastifyReply, FastifyRequest } from 'fastify';
 import { LRUCache } from 'lru-cache';
 import { MINUTE_MS, SECOND_MS } from '#domain/time';
 import type { Clock } from '../clock.ts';
-import { JSON_TYPE } from '../http/longReplies.ts';
+import { writtenReply } from '../http/longReplies.ts';
+import type { Turns } from '../oneAtATime.ts';
 import { toJsonSharingTime } from '../pacing.ts';
 import { FRESHNESS_MS, type Changes, type Topic } from './changes.ts';
 import { encode, unpack, type Encoded } from './encoded.ts';
+import { isSame, type Version } from './versions.ts';
 
 const MAX_BYTES = 96 * 2 ** 20;
 const ENTRY_OVERHEAD_BYTES = 400;
@@ -14,13 +16,12 @@ const ACCEPTS_GZIP = /\bgzip\b(?!\s*;\s*q=0(\.0*)?\s*(,|$))/i;
 /** Days, months and offsets change on a quarter of an hour in every zone. */
 const CALENDAR_TICK_MS = 15 * MINUTE_MS;
 
-/** Everything that a reply depends on. Its parts are compared by identity, and kept for as long as the reply is. */
-export type Version = readonly unknown[];
-
 /** Data that is worked out only when the version last seen under its key is no longer the same. */
 export interface Versioned<Body> {
   key: string;
   version: Version;
+  /** For a `version` that is quick to find but changes more often than the data. It is asked only when that has. */
+  exactly?(): Version;
   /** Like a part of the version, for changes that have a second to show. Nobody waits while they are built in. */
   lagging?: string;
   build(): Body | Promise<Body>;
@@ -29,7 +30,10 @@ export interface Versioned<Body> {
 /** What `FRESHNESS_MS` leaves of that second. */
 const MAX_LAG_MS = SECOND_MS - FRESHNESS_MS;
 
-interface Entry extends Pick<Versioned<never>, 'version' | 'lagging'> {
+type Wanted = Omit<Versioned<never>, 'key' | 'build'>;
+
+interface Entry extends Pick<Wanted, 'version' | 'lagging'> {
+  exact: Version;
   /** A promise until it is built. */
   encoded: Encoded | Promise<Encoded>;
   /** For a reply that may lag: what was last sent of this version, and when that was still up to date. */
@@ -42,11 +46,13 @@ export class ReplyCache {
 
   constructor(private readonly clock: Clock) {}
 
-  get(key: string, { version, lagging }: Omit<Entry, 'encoded'>, make: () => Promise<Encoded>): Entry['encoded'] {
+  get(key: string, { version, exactly, lagging }: Wanted, make: () => Promise<Encoded>): Entry['encoded'] {
     let entry = this.entries.get(key);
-    if (entry?.version.length !== version.length || entry.version.some((part, at) => part !== version[at]))
-      entry = undefined;
-    if (!entry || entry.lagging !== lagging) entry = this.keep(key, { version, lagging, sent: entry?.sent }, make());
+    const exact = entry && isSame(entry.version, version) ? entry.exact : (exactly?.() ?? version);
+    if (entry && !isSame(entry.exact, exact)) entry = undefined;
+    if (!entry || entry.lagging !== lagging)
+      entry = this.keep(key, { version, exact, lagging, sent: entry?.sent, encoded: make() });
+    else if (exactly) entry.version = version;
 
     const { encoded, sent } = entry;
     if (lagging === undefined) return encoded;
@@ -54,14 +60,14 @@ export class ReplyCache {
     return sent && Math.abs(this.clock.now() - sent.atMs) < MAX_LAG_MS ? sent.encoded : encoded;
   }
 
-  private keep(key: string, { version, lagging, sent }: Omit<Entry, 'encoded'>, building: Promise<Encoded>): Entry {
-    const entry = { version, lagging, sent, encoded: building };
+  private keep(key: string, entry: Entry & { encoded: Promise<Encoded> }): Entry {
     const isCurrent = (): boolean => this.entries.peek(key) === entry;
     this.entries.set(key, entry, { size: ENTRY_OVERHEAD_BYTES });
-    building.then(
+    entry.encoded.then(
       (encoded) => {
-        const size = ENTRY_OVERHEAD_BYTES + encoded.bytes.length;
-        if (isCurrent()) this.entries.set(key, { version, lagging, sent: undefined, encoded }, { size });
+        const size = ENTRY_OVERHEAD_BYTES + encoded.body.length;
+        const { version, exact, lagging } = entry;
+        if (isCurrent()) this.entries.set(key, { version, exact, lagging, sent: undefined, encoded }, { size });
       },
       () => isCurrent() && this.entries.delete(key),
     );
@@ -84,11 +90,12 @@ type Handler<Params, Query> = (
 let routes = 0;
 
 /**
- * The handler of a public GET whose replies are kept as bytes. `locate` runs for every request, so it must be quick.
- * The body is sent as it is built, without passing through the route's response schema.
+ * The handler of a public GET whose replies are kept as they are sent. `locate` runs for every request, so it must be quick.
+ * The body is sent as it is built, without passing through the route's response schema. Builds wait for `inTurn`.
  */
 export function cached<Params, Query>(
   locate: (asked: Asked<Params, Query>) => Promise<Versioned<object>>,
+  inTurn: Turns = (task) => task(),
 ): Handler<Params, Query> {
   const route = ++routes;
   return async (request, reply) => {
@@ -96,8 +103,8 @@ export function cached<Params, Query>(
     const { replies } = reply.server;
     const found = await locate(request);
     const { key, build } = found;
-    let encoded = await replies.get(`${route} ${key}`, found, async () =>
-      encode(await toJsonSharingTime(await build())),
+    let encoded = await replies.get(`${route} ${key}`, found, () =>
+      inTurn(async () => encode(await toJsonSharingTime(await build()))),
     );
     const { etag } = encoded;
     reply.header('cache-control', 'no-cache').header('etag', etag);
@@ -109,8 +116,7 @@ export function cached<Params, Query>(
       if (ACCEPTS_GZIP.test(headers['accept-encoding'] ?? '')) reply.header('content-encoding', 'gzip');
       else encoded = await replies.get(`${route}/plain ${key}`, { version: [etag] }, () => unpack(packed));
     }
-    reply.header('content-type', JSON_TYPE);
-    return encoded.bytes as never;
+    return writtenReply<never>(reply, encoded.body);
   };
 }
 

@@ -15,6 +15,8 @@ export const liveWaits = pgTable('live_waits', {
   minutes: integer().array(),
   /** Changes when late events alter the store's past days, so that only its own forecasts are worked out again. */
   historyRevision: integer().notNull().default(0),
+  /** The same for today's half hours that are over, which only the outlook rests on. */
+  todayRevision: integer().notNull().default(0),
 });
 
 /** The latest entry accepted from each open desk page, so that one that was overtaken can be ignored. */

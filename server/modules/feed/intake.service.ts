@@ -8,11 +8,17 @@ import { LiveService } from '../waits/live.service.ts';
 import { inWorker } from '../worker/pool.ts';
 import * as queries from './queries.ts';
 import type { StoreEvent } from './rules/events.ts';
-import { daysNeeded, type Effects, type Outcome, type Report } from './rules/update.ts';
+import { daysNeeded, type Outcome, type Report } from './rules/update.ts';
 
 const STORES_PER_TRANSACTION = 500;
 
 type Outcomes = Map<StoreEvent, Outcome>;
+
+interface Recorded {
+  /** For each arrival's events. */
+  outcomes: Outcome[][];
+  show(): void;
+}
 
 /** What has come for a store since its last write began. */
 interface Arrival {
@@ -74,12 +80,12 @@ export class FeedIntake {
     if (this.filling?.arrivals === arrivals) this.filling = undefined;
     for (const { store } of arrivals) this.waiting.delete(store.id);
     const known = await use(StoreDirectory).get();
-    const { counts, outcomes } = await db.transaction((tx) => this.record(tx, arrivals, known, clock.now()));
-    use(LiveService).board.show(counts);
+    const { outcomes, show } = await db.transaction((tx) => this.record(tx, arrivals, known, clock.now()));
+    show();
     return new Map(arrivals.flatMap(({ events }, at) => events.map((event, index) => [event, outcomes[at]![index]!])));
   }
 
-  private async record(tx: Database, arrivals: Arrival[], known: KnownStores, nowMs: number): Promise<Effects> {
+  private async record(tx: Database, arrivals: Arrival[], known: KnownStores, nowMs: number): Promise<Recorded> {
     const live = this.context.use(LiveService);
     const storeIds = arrivals.map(({ store }) => store.id);
     const states = new Map((await queries.lockStores(tx, storeIds)).map((state) => [state.storeId, state]));
@@ -102,7 +108,9 @@ export class FeedIntake {
     }
     await queries.saveStates(tx, effects.states);
     if (effects.days.length > 0) await queries.saveDays(tx, effects.days);
-    await live.save(tx, effects.counts, effects.samples, effects.corrections);
-    return effects;
+    return {
+      outcomes: effects.outcomes,
+      show: await live.save(tx, effects.counts, effects.samples, effects.corrections),
+    };
   }
 }

@@ -3,6 +3,7 @@ import { MINUTE_MS } from '#domain/time';
 import { repeatWhileOpen } from '../../background.ts';
 import { cached } from '../../cache/replies.ts';
 import type { Module } from '../../context.ts';
+import { oneAtATime } from '../../oneAtATime.ts';
 import { SatisfactionService } from './service.ts';
 
 /** Grading otherwise waits for a request, and the first one after a quiet night would wait for the whole backlog. */
@@ -27,6 +28,7 @@ export const satisfactionRoutes: Module = (app, { use }) => {
         done();
       },
     },
-    cached<unknown, SatisfactionQuery>(({ query }) => satisfaction.faces(query)),
+    // A change to a store outdates hundreds of lists, and each takes megabytes while it is built.
+    cached<unknown, SatisfactionQuery>(({ query }) => satisfaction.faces(query), oneAtATime()),
   );
 };

@@ -26,8 +26,7 @@ const STORES_AT_A_TIME = { usually: 10, withoutAnswers: 100 };
 
 interface GradeTable {
   byStore: Map<string, queries.Graded>;
-  /** For a filter, every active store's grade, so that a reply is rebuilt only when one of its faces has changed. */
-  versions: Map<string, string>;
+  serial: number;
 }
 
 /** Storing grades only saves work, so a database that takes no writes still gives faces. */
@@ -36,6 +35,7 @@ const ifWritable = (write: Promise<void>): Promise<void> =>
 
 export class SatisfactionService {
   private readonly table: Fresh<GradeTable>;
+  private loads = 0;
 
   constructor(private readonly context: Context) {
     this.table = new Fresh(context.clock, MAX_AGE_MS, () => this.load());
@@ -43,14 +43,14 @@ export class SatisfactionService {
 
   async faces(query: SatisfactionQuery): Promise<Versioned<Satisfaction>> {
     const { revision, active } = await this.context.use(StoreDirectory).get();
-    const { byStore, versions } = await this.table.get();
+    const { byStore, serial } = await this.table.get();
     const filter = filterIndex(query);
     const gradeOf = ({ id }: StoreRow): string => byStore.get(id)?.grades[filter] ?? NOT_ENOUGH;
-    const seen = `${revision} ${filter}`;
-    if (!versions.has(seen)) versions.set(seen, [revision, ...active.map(gradeOf)].join(''));
     return {
       key: String(filter),
-      version: [versions.get(seen)],
+      version: [revision, serial],
+      // Rebuilt only when one of its faces has changed.
+      exactly: () => [revision, active.map(gradeOf).join('')],
       build: () => ({ stores: active.map((store) => ({ storeId: store.id, ...verdictOf(gradeOf(store)) })) }),
     };
   }
@@ -76,7 +76,7 @@ export class SatisfactionService {
     const [usual, empty] = partition(due, ({ id }) => answered.has(id));
     const batches = [...chunk(usual, STORES_AT_A_TIME.usually), ...chunk(empty, STORES_AT_A_TIME.withoutAnswers)];
     for (const stores of batches) for (const row of await this.grade(stores)) byStore.set(row.storeId, row);
-    return { byStore, versions: new Map() };
+    return { byStore, serial: ++this.loads };
   }
 
   private async grade(stores: StoreRow[]): Promise<queries.Graded[]> {

@@ -10,7 +10,9 @@ export interface Count {
   atMs: number;
   cutting: number | null;
   minutes: number[] | null;
+  /** Revisions of the samples of past days, and of today's past half hours. */
   history: number;
+  today: number;
 }
 
 export interface Sample {
@@ -24,7 +26,7 @@ export interface Sample {
 }
 
 const COUNT = sql`json_build_object('storeId', store_id, 'waiting', waiting, 'cutting', cutting, 'minutes', minutes,
-  'history', history_revision, 'atMs', (extract(epoch from updated_at) * 1000)::int8)`;
+  'history', history_revision, 'today', today_revision, 'atMs', (extract(epoch from updated_at) * 1000)::int8)`;
 const AT = sql`to_timestamp("atMs" / 1000.0)`;
 
 /** How far a reading got. */
@@ -35,22 +37,28 @@ export interface Bookmark {
   since: string;
 }
 
-export type CountReader = (from: Bookmark | undefined, storeIds: string[]) => Promise<Bookmark & { counts: Count[] }>;
+/** For each store, the transaction that wrote the count that the reader already has. */
+export type Held = Record<'storeIds' | 'writers', string[]>;
+export type CountReader = (from: Bookmark | undefined, held: Held) => Promise<Bookmark & { counts: Count[] }>;
 
-/** Reads the counts of these stores and those written since the bookmark, or all if it is of another table. */
+/** Reads the counts that are not the ones held, and others written since the bookmark; or all if it is of another table. */
 export function countReader(db: Database): CountReader {
+  const { placeholder } = sql;
   const table = sql`concat(pg_relation_filenode('live_waits'), ' ', extract(epoch from pg_postmaster_start_time()))`;
   const read = prepareRows<Bookmark & { counts: Count[] }>(
     db,
     'live_counts',
     sql`select ${table} as table, xid(pg_snapshot_xmin(pg_current_snapshot()))::text as since,
         coalesce(json_agg(${COUNT}), '[]') as counts
-      from live_waits
-      where (select ${table}) <> ${sql.placeholder('table')} or age(xmin) <= age(${sql.placeholder('since')}::xid)
-        or store_id in (select unnest(${sql.placeholder('storeIds')}::uuid[]))`,
+      from live_waits left join unnest(${placeholder('storeIds')}::uuid[], ${placeholder('writers')}::text[])
+        as held (store_id, writer) using (store_id)
+      where (select ${table}) <> ${placeholder('table')}
+        or coalesce(live_waits.xmin::text <> writer, age(live_waits.xmin) <= age(${placeholder('since')}::xid))`,
   );
-  return async (from, storeIds) => (await read({ table: '', since: '0', ...from, storeIds }))[0]!;
+  return async (from, held) => (await read({ table: '', since: '0', ...from, ...held }))[0]!;
 }
+
+const WRITER = sql`xid(pg_current_xact_id())::text as writer`;
 
 export type StandingCount = Count & { typedMs: number };
 
@@ -92,12 +100,14 @@ export interface DeskEntry extends Omit<Sample, 'isFed'> {
   sequence: number | null;
 }
 
+type DeskWrite = DeskState & { count: Count; writer: string };
+
 /** One statement, since every desk in the chain calls it all day. An overtaken or repeated entry gives no row. */
-export function deskWriter(db: Database): (entry: DeskEntry) => Promise<DeskState | undefined> {
+export function deskWriter(db: Database): (entry: DeskEntry) => Promise<DeskWrite | undefined> {
   const value = (name: keyof DeskEntry, type: string): SQL => sql`${sql.placeholder(name)}::${sql.raw(type)}`;
   const [storeId, desk] = [value('storeId', 'uuid'), value('desk', 'uuid')];
   const at = sql`to_timestamp(${value('atMs', 'int8')} / 1000.0)`;
-  const write = prepareRows<DeskState>(
+  const write = prepareRows<DeskWrite>(
     db,
     'record_count',
     sql`
@@ -128,18 +138,25 @@ export function deskWriter(db: Database): (entry: DeskEntry) => Promise<DeskStat
         on conflict (store_id, day, slot) do update
         set waiting = excluded.waiting, at = excluded.at, is_fed = false, renewals = kept.renewals | excluded.renewals
       )
-      select ${COUNT} as count, ${heardMsOf(storeId)} from live`,
+      select ${COUNT} as count, ${heardMsOf(storeId)}, ${WRITER} from live`,
   );
   return async (entry) => (await write({ ...entry }))[0];
 }
 
-export async function saveCounts(tx: Database, counts: Count[]): Promise<void> {
-  await tx.execute(sql`
-    insert into live_waits (store_id, waiting, updated_at, cutting, minutes, history_revision)
-    select "storeId", waiting, ${AT}, cutting, minutes, history from json_to_recordset(${asJson(counts)})
-      as given ("storeId" uuid, waiting int, "atMs" int8, cutting int, minutes int[], history int)
-    on conflict (store_id) do update set waiting = excluded.waiting, updated_at = excluded.updated_at,
-      cutting = excluded.cutting, minutes = excluded.minutes, history_revision = excluded.history_revision`);
+/** Gives the transaction's number. */
+export async function saveCounts(tx: Database, counts: Count[]): Promise<string> {
+  const [saved] = await queryRows<{ writer: string }>(
+    tx,
+    sql`with saved as (
+      insert into live_waits (store_id, waiting, updated_at, cutting, minutes, history_revision, today_revision)
+      select "storeId", waiting, ${AT}, cutting, minutes, history, today from json_to_recordset(${asJson(counts)})
+        as given ("storeId" uuid, waiting int, "atMs" int8, cutting int, minutes int[], history int, today int)
+      on conflict (store_id) do update set waiting = excluded.waiting, updated_at = excluded.updated_at,
+        cutting = excluded.cutting, minutes = excluded.minutes, history_revision = excluded.history_revision,
+        today_revision = excluded.today_revision
+    ) select ${WRITER}`,
+  );
+  return saved!.writer;
 }
 
 const givenSamples = (samples: object[]): SQL => sql`json_to_recordset(${asJson(samples)})

@@ -21,15 +21,26 @@ export type { Correction, Count, Sample, StandingCount };
 
 const NO_COUNT: LiveCount = { waiting: null, updatedAt: null, cutting: null, minutes: null };
 
+/** What holds for a whole minute, and costs too much to work out for each of thousands of stores at each request. */
+interface Minute {
+  known: KnownStores;
+  number: number;
+  isOpen: Map<StoreRow, boolean>;
+  /** By store, until its count changes. */
+  json: Map<string, string>;
+}
+
+const minuteAt = (ms: number): number => Math.floor(ms / MINUTE_MS);
+
 export class LiveService {
   readonly board: LiveBoard;
   private readonly directory: StoreDirectory;
   private readonly writeDeskEntry: ReturnType<typeof queries.deskWriter>;
-  private open?: { known: KnownStores; minute: number; byStore: Map<StoreRow, boolean> };
+  private minute?: Minute;
 
   constructor(private readonly context: Context) {
     this.directory = context.use(StoreDirectory);
-    this.board = new LiveBoard(context.clock, queries.countReader(context.db));
+    this.board = new LiveBoard(context.clock, queries.countReader(context.db), (id) => this.minute?.json.delete(id));
     this.writeDeskEntry = queries.deskWriter(context.db);
   }
 
@@ -48,10 +59,19 @@ export class LiveService {
     return { key: '', version: [known.revision, atOnce], lagging, build };
   }
 
-  async at(storeId: string): Promise<LiveCount> {
+  /** A `LiveCount`. */
+  async jsonAt(storeId: string): Promise<string> {
     const known = await this.directory.get();
+    const counts = await this.board.counts();
+    const minute = this.thisMinute(known);
+    const kept = minute.json.get(storeId);
+    if (kept) return kept;
     const store = activeStore(known, storeId);
-    return this.view(known, store, (await this.board.counts()).get(store.id));
+    const count = counts.get(store.id);
+    const json = JSON.stringify(this.view(known, store, count));
+    const turnsStale = count && minuteAt(count.atMs + LIVE_WAIT_FRESH_MS) === minute.number;
+    if (!turnsStale) minute.json.set(store.id, json);
+    return json;
   }
 
   async desk(storeId: string): Promise<DeskView> {
@@ -71,7 +91,7 @@ export class LiveService {
       desk: entry?.desk ?? null,
       sequence: entry?.sequence ?? null,
     });
-    if (written?.count) this.board.show([written.count]);
+    if (written) this.board.show([written.count], written.writer);
     return this.deskView(known, store, written ?? (await queries.deskState(this.context.db, store.id)));
   }
 
@@ -80,42 +100,43 @@ export class LiveService {
     return new Map((await queries.lockCounts(tx, storeIds)).map((count) => [count.storeId, count]));
   }
 
-  /** For counts that were not typed. Once they are committed, show them on the board. */
-  async save(tx: Database, counts: Count[], samples: Sample[], corrections: Correction[] = []): Promise<void> {
-    if (counts.length > 0) await queries.saveCounts(tx, counts);
+  /** For counts that were not typed. Call what it gives once they are committed, to show them. */
+  async save(tx: Database, counts: Count[], samples: Sample[], corrections: Correction[]): Promise<() => void> {
+    const writer = counts.length > 0 && (await queries.saveCounts(tx, counts));
     if (samples.length > 0) await queries.saveSamples(tx, samples);
     if (corrections.length > 0) await queries.correctSamples(tx, corrections);
+    return () => writer && this.board.show(counts, writer);
   }
 
   view(known: KnownStores, store: StoreRow, count: Count | undefined): LiveCount {
     return count ? this.shown(known, store, count) : NO_COUNT;
   }
 
-  /** Whether a count says anything of the wait now: it is fresh, and the store takes customers. */
-  isCurrent(known: KnownStores, store: StoreRow, { atMs }: Count): boolean {
-    return atMs >= this.currentFromMs(known, store);
-  }
-
+  /** A count from before this says nothing of the wait now. None does while the store takes no customers. */
   currentFromMs(known: KnownStores, store: StoreRow): number {
     return this.isOpen(known, store) ? this.context.clock.now() - LIVE_WAIT_FRESH_MS : Infinity;
   }
 
-  /** Working out opening hours for thousands of stores at each rebuild of the list would cost more than the rest. */
-  private isOpen(known: KnownStores, store: StoreRow): boolean {
-    const nowMs = this.context.clock.now();
-    const minute = Math.floor(nowMs / MINUTE_MS);
-    if (this.open?.known !== known || this.open.minute !== minute) this.open = { known, minute, byStore: new Map() };
-    let isOpen = this.open.byStore.get(store);
+  private thisMinute(known: KnownStores): Minute {
+    const number = minuteAt(this.context.clock.now());
+    if (this.minute?.known !== known || this.minute.number !== number)
+      this.minute = { known, number, isOpen: new Map(), json: new Map() };
+    return this.minute;
+  }
+
+  isOpen(known: KnownStores, store: StoreRow): boolean {
+    const minute = this.thisMinute(known);
+    let isOpen = minute.isOpen.get(store);
     if (isOpen === undefined) {
-      isOpen = isOpenAt(store.openHours, wallClockIn(store.timeZone, nowMs), known.holidays);
-      this.open.byStore.set(store, isOpen);
+      isOpen = isOpenAt(store.openHours, wallClockIn(store.timeZone, minute.number * MINUTE_MS), known.holidays);
+      minute.isOpen.set(store, isOpen);
     }
     return isOpen;
   }
 
   private shown(known: KnownStores, store: StoreRow, count: Count): Omit<LiveList['live'][number], 'storeId'> {
     const { waiting, cutting, atMs } = count;
-    const isCurrent = this.isCurrent(known, store, count);
+    const isCurrent = atMs >= this.currentFromMs(known, store);
     const [expected = 0, low = 0, high = 0] = count.minutes ?? [];
     const minutes = count.minutes
       ? { expected, low, high }

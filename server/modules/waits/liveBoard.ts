@@ -10,10 +10,12 @@ const LISTED_IN_A_BURST = 60_000;
 
 /** Every store's count, in memory: this process's writes at once, and those of others within a second. */
 export class LiveBoard {
+  /** How often the feed has changed a half hour that is over, at any store. */
+  pastChanges = 0;
   private readonly stored: Fresh<ReadonlyMap<string, Count>>;
   private readonly byStore = new Map<string, Count>();
-  /** When each was written here. Another process may have overtaken it, so it is read back by the next load. */
-  private readonly unconfirmed = new Map<string, number>();
+  /** Written here. Another process may have overtaken them, so the next load checks that they stand. */
+  private readonly unconfirmed = new Map<string, { serial: number; writer: string }>();
   private bookmark?: Bookmark;
   /** Puts loads and writes in order. */
   private serial = 0;
@@ -25,6 +27,7 @@ export class LiveBoard {
   constructor(
     clock: Clock,
     private readonly read: CountReader,
+    private readonly onChange?: (storeId: string) => void,
   ) {
     this.stored = new Fresh(clock, FRESHNESS_MS, () => this.load().then(() => this.byStore));
   }
@@ -33,12 +36,12 @@ export class LiveBoard {
     return this.stored.get();
   }
 
-  /** Call it once the counts are committed. */
-  show(counts: Count[]): void {
-    this.lastWrite = ++this.serial;
+  /** Call it once the transaction `writer` has committed the counts. */
+  show(counts: Count[], writer: string): void {
+    const write = { serial: (this.lastWrite = ++this.serial), writer };
     for (const count of counts) {
-      this.byStore.set(count.storeId, count);
-      this.unconfirmed.set(count.storeId, this.lastWrite);
+      this.put(count.storeId, count);
+      this.unconfirmed.set(count.storeId, write);
     }
   }
 
@@ -62,17 +65,26 @@ export class LiveBoard {
     return this.listed;
   }
 
+  private put(storeId: string, count: Count | undefined): void {
+    const before = this.byStore.get(storeId);
+    if (before?.history !== count?.history || before?.today !== count?.today) this.pastChanges += 1;
+    if (count) this.byStore.set(storeId, count);
+    else this.byStore.delete(storeId);
+    this.onChange?.(storeId);
+  }
+
   private async load(): Promise<void> {
     const { byStore, unconfirmed } = this;
     const serial = ++this.serial;
-    const { counts, ...bookmark } = await this.read(this.bookmark, [...unconfirmed.keys()]);
+    const held = { storeIds: [...unconfirmed.keys()], writers: Array.from(unconfirmed.values(), (it) => it.writer) };
+    const { counts, ...bookmark } = await this.read(this.bookmark, held);
     if (serial < this.lastLoad) return;
     // What is left was written after the load began, and is newer than what it saw.
-    for (const [storeId, written] of unconfirmed) if (written < serial) unconfirmed.delete(storeId);
+    for (const [storeId, write] of unconfirmed) if (write.serial < serial) unconfirmed.delete(storeId);
     const isWhole = bookmark.table !== this.bookmark?.table;
-    if (isWhole) for (const storeId of byStore.keys()) if (!unconfirmed.has(storeId)) byStore.delete(storeId);
-    for (const count of counts) if (!unconfirmed.has(count.storeId)) byStore.set(count.storeId, count);
-    if (isWhole || counts.length > 0) this.lastLoadedChange = serial;
+    if (isWhole) for (const storeId of byStore.keys()) if (!unconfirmed.has(storeId)) this.put(storeId, undefined);
+    for (const count of counts) if (!unconfirmed.has(count.storeId)) this.put(count.storeId, count);
+    if (isWhole || counts.length + held.storeIds.length > 0) this.lastLoadedChange = serial;
     [this.bookmark, this.lastLoad] = [bookmark, serial];
   }
 }

@@ -2,13 +2,15 @@ import { IdParams } from '#domain/api/common';
 import { DeskView, Forecast, ForecastQuery, LiveCount, LiveInput, LiveList, Outlook } from '#domain/api/waits';
 import { cached } from '../../cache/replies.ts';
 import type { Module } from '../../context.ts';
+import { writtenReply } from '../../http/longReplies.ts';
 import { ForecastService } from './forecast.service.ts';
 import { LiveService } from './live.service.ts';
+import { OutlookService } from './outlook.service.ts';
 
 type AtStore = { id: string };
 
 export const waitRoutes: Module = (app, { use }) => {
-  const [live, forecasts] = [use(LiveService), use(ForecastService)];
+  const [live, forecasts, outlooks] = [use(LiveService), use(ForecastService), use(OutlookService)];
 
   app.get(
     '/live',
@@ -25,7 +27,7 @@ export const waitRoutes: Module = (app, { use }) => {
       config: { access: 'public' },
       schema: { summary: "A store's latest count", params: IdParams, response: { 200: LiveCount } },
     },
-    ({ params }) => live.at(params.id),
+    async ({ params }, reply) => writtenReply<LiveCount>(reply, await live.jsonAt(params.id)),
   );
 
   app.get(
@@ -52,7 +54,7 @@ export const waitRoutes: Module = (app, { use }) => {
         response: { 200: Outlook },
       },
     },
-    cached<AtStore, unknown>(({ params }) => forecasts.outlook(params.id)),
+    cached<AtStore, unknown>(({ params }) => outlooks.outlook(params.id)),
   );
 
   app.get(

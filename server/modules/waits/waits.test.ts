@@ -1,10 +1,14 @@
+import fc from 'fast-check';
+import range from 'lodash/range.js';
 import { randomUUID } from 'node:crypto';
 import { expect, it } from 'vitest';
+import type { EventType } from '#domain/api/feed';
 import { sameHoursEveryDay } from '#domain/openHours';
 import { addDays, DAY_MS, MINUTE_MS, SECOND_MS } from '#domain/time';
 import type { StoreRow } from '../../db/schema/stores.ts';
 import { waitSamples } from '../../db/schema/waits.ts';
 import { describeApi } from '../../testing/describeApi.ts';
+import { feedEvent, machineFor } from '../../testing/feed.ts';
 import { START_TIME, storeInput } from '../../testing/fixtures.ts';
 import { saveSamples } from './live.queries.ts';
 import { storeTimeAt } from './rules/slots.ts';
@@ -94,6 +98,41 @@ describeApi('live counts', (api) => {
     await api.admin.post('/operator/holidays', { holidays: [{ date: '2027-01-16', name: 'Holiday' }] });
     api.clock.set('2027-01-16T12:00:00+09:00');
     expect((await enter(store, 2)).body.minutes).toBeNull();
+  });
+
+  it('has no minutes from the moment that a count turns stale, and is gone with its store', async () => {
+    const store = await api.addStore();
+    api.clock.advance(20 * SECOND_MS);
+    await enter(store, 2);
+    api.clock.advance(15 * MINUTE_MS);
+    expect((await liveAt(store)).minutes).not.toBeNull();
+    api.clock.advance(1);
+    expect((await liveAt(store)).minutes).toBeNull();
+    api.clock.advance(MINUTE_MS);
+    expect((await liveAt(store)).waiting).toBe(2);
+    await api.admin.put(`/operator/stores/${store.id}`, storeInput({ active: false }));
+    expect((await liveAt(store)).error.code).toBe('not_found');
+  });
+
+  it('gives what the database holds, whatever was asked and entered before', async () => {
+    const other = await api.secondProcess();
+    const step = fc.record({
+      waiting: fc.option(fc.nat(9), { freq: 2 }),
+      isElsewhere: fc.boolean(),
+      seconds: fc.constantFrom(1, 1, 20, 59, 14 * 60),
+    });
+    const property = fc.asyncProperty(fc.array(step, { minLength: 8 }), async (steps) => {
+      const { id } = await api.addStore();
+      api.clock.set('2027-01-15T19:20:00+09:00');
+      for (const { waiting, isElsewhere, seconds } of steps) {
+        if (waiting !== null) await (isElsewhere ? other : api).admin.put(`/operator/stores/${id}/live`, { waiting });
+        api.clock.advance(seconds * SECOND_MS);
+        const { body: stored } = await api.admin.get(`/operator/stores/${id}/live`);
+        for (const asked of [id, id.toUpperCase()])
+          expect({ ...(await api.anonymous.get(`/stores/${asked}/live`)).body, feed: null }).toEqual(stored);
+      }
+    });
+    await fc.assert(property, { seed: 12, numRuns: 10, endOnFailure: true });
   });
 
   it('sums up last week: the peak, and the share of open time with a fresh count', async () => {
@@ -193,6 +232,18 @@ describeApi('forecast', (api) => {
     expect(await slotsOf(store, FRIDAY, other)).toHaveLength(1);
   });
 
+  it('takes in late events at once, and is gone with its store', async () => {
+    const store = await api.addStore();
+    const machine = await machineFor(api, store);
+    await addWeeks(store, '12:00', [null, null, 1, 1]);
+    await machine.post('/feed/events', { events: [feedEvent(store, 1, 'issued', api.clock.now())] });
+    expect(await slotsOf(store)).toEqual([]);
+    await machine.post('/feed/events', { events: [feedEvent(store, 1, 'issued', api.clock.now() - 7 * DAY_MS)] });
+    expect(await slotsOf(store)).toMatchObject([{ time: '12:00', waiting: 1 }]);
+    await api.admin.put(`/operator/stores/${store.id}`, storeInput({ active: false }));
+    expect((await api.anonymous.get(`/stores/${store.id}/forecast?weekday=${FRIDAY}`)).status).toBe(404);
+  });
+
   it('says how many past such weekdays it rests on', async () => {
     const store = await api.addStore();
     await addWeeks(store, '12:00', [9, 1, null, 1, 1]);
@@ -209,7 +260,8 @@ describeApi('forecast', (api) => {
 });
 
 describeApi('outlook', (api) => {
-  const outlookAt = async (store: StoreRow) => (await api.anonymous.get(`/stores/${store.id}/outlook`)).body.slots;
+  const outlookAt = async (store: StoreRow, from = api) =>
+    (await from.anonymous.get(`/stores/${store.id}/outlook`)).body.slots;
   const enter = (store: StoreRow, waiting: number) => api.admin.put(`/operator/stores/${store.id}/live`, { waiting });
   /** Each day is busy or quiet throughout. */
   async function storeWithHistory(days: number, hours: [string, string] = ['10:00', '20:00']): Promise<StoreRow> {
@@ -236,6 +288,36 @@ describeApi('outlook', (api) => {
     api.clock.set('2027-01-15T19:10:00+09:00');
     await enter(store, 4);
     expect(await outlookAt(store)).toMatchObject([{ time: '19:30' }]);
+  });
+
+  it('takes in late events of the same day that leave the count as it was', async () => {
+    const store = await storeWithHistory(56);
+    const machine = await machineFor(api, store);
+    const send = (type: EventType, numbers: number[], minutesAgo: number) =>
+      machine.post('/feed/events', {
+        events: numbers.map((number) => feedEvent(store, number, type, api.clock.now() - minutesAgo * MINUTE_MS)),
+      });
+    await send('issued', [100, 101], 0);
+    const before = await outlookAt(store);
+    await send('issued', range(60), 10);
+    await send('cancelled', range(60), 0);
+    const afresh = await outlookAt(store, await api.secondProcess());
+    expect(afresh).not.toEqual(before);
+    expect(await outlookAt(store)).toEqual(afresh);
+  });
+
+  it('is empty from the minute that the store closes', async () => {
+    const store = await storeWithHistory(56);
+    const weekly = sameHoursEveryDay([
+      ['10:00', '12:10'],
+      ['13:00', '20:00'],
+    ]);
+    await api.admin.put(`/operator/stores/${store.id}`, storeInput({ openHours: { weekly, closed: [] } }));
+    await enter(store, 4);
+    api.clock.advance(10 * MINUTE_MS - 1);
+    expect(await outlookAt(store)).toHaveLength(3);
+    api.clock.advance(1);
+    expect(await outlookAt(store)).toEqual([]);
   });
 
   it('runs on past midnight, and is empty while history is short', async () => {

@@ -44,7 +44,7 @@ function stillStands({ store, standing }: Heard, { day, changed }: FedDay, nowMs
   return typedOn > day || (typedOn === day && !(changed && changed[1] >= standing.typedMs - CLOCK_SLACK_MS));
 }
 
-export function countOf(heard: Heard, nowMs: number): Omit<Count, 'history'> {
+export function countOf(heard: Heard, nowMs: number): Omit<Count, 'history' | 'today'> {
   const { store, atMs, standing } = heard;
   const { day } = storeTimeAt(store, atMs);
   const today = heard.days.find((each) => each.day === day)!;
@@ -66,7 +66,7 @@ export function countOf(heard: Heard, nowMs: number): Omit<Count, 'history'> {
  */
 export function samplesOf(
   { store, days }: Heard,
-  current: Count | undefined,
+  current: ReturnType<typeof countOf> | undefined,
   nowMs: number,
 ): { samples: Sample[]; corrections: Correction[] } {
   const [samples, corrections]: [Sample[], Correction[]] = [[], []];

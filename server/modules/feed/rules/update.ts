@@ -72,9 +72,12 @@ function addEvents(events: DatedEvent[], day: number, tickets: Tickets, outcomes
   return fromMs < Infinity ? [fromMs, toMs] : undefined;
 }
 
+const revised = (revision = 0, hasChanged: boolean): number => (hasChanged ? randomInt(2 ** 31) : revision);
+
 function apply(report: Report, stored: StoredDay[], { minutesPerCut, nowMs }: Batch, effects: Effects): void {
   const { store, events, state, standing } = report;
-  const [storeId, heardMs, today] = [store.id, heardMsOf(report, nowMs), storeTimeAt(store, nowMs).day];
+  const [storeId, heardMs] = [store.id, heardMsOf(report, nowMs)];
+  const { day: today, slot: thisSlot } = storeTimeAt(store, nowMs);
   const outcomes: Outcome[] = [];
   const days = stored.map((one) => {
     const [{ day }, tickets] = [one, unpack(one)];
@@ -94,10 +97,15 @@ function apply(report: Report, stored: StoredDay[], { minutesPerCut, nowMs }: Ba
   // A pace that was stored in an older form waits for the night's learning.
   const pace = learnt?.shape ? learnt : firstPace(store.seats, minutesPerCut);
   const heard = { store, atMs: heardMs, pace, days, standing };
-  const count = { ...countOf(heard, nowMs), history: isLate ? randomInt(2 ** 31) : (standing?.history ?? 0) };
+  const count = countOf(heard, nowMs);
   // A machine that is left on all night says nothing about waits.
   const { samples, corrections } = samplesOf(heard, count.atMs >= report.currentFromMs ? count : undefined, nowMs);
-  effects.counts.push(count);
+  const altersToday = [...samples, ...corrections].some(({ day, slot }) => day === today && slot < thisSlot);
+  effects.counts.push({
+    ...count,
+    history: revised(standing?.history, isLate),
+    today: revised(standing?.today, altersToday),
+  });
   effects.samples.push(...samples);
   effects.corrections.push(...corrections);
 }

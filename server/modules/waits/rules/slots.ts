@@ -1,7 +1,8 @@
+import type { ForecastSlot } from '#domain/api/waits';
 import { SLOT_MINUTES } from '#domain/openHours';
-import { addDays, MINUTE_MS, MINUTES_PER_DAY } from '#domain/time';
+import { addDays, MINUTE_MS, MINUTES_PER_DAY, toClockTime } from '#domain/time';
 import { utcOffsetIn } from '../../../zones.ts';
-import { SLOTS_PER_DAY } from './forecast.ts';
+import { SLOTS_PER_DAY, type SlotForecast } from './forecast.ts';
 
 /** A time by a store's own calendar. */
 export interface StoreTime {
@@ -20,6 +21,10 @@ export function storeTimeAt({ timeZone }: { timeZone: string }, atMs: number): S
     minute: minutes % SLOT_MINUTES,
   };
 }
+
+export const timeOfSlot = (slot: number): string => toClockTime((slot % SLOTS_PER_DAY) * SLOT_MINUTES);
+
+export const withTime = ({ slot, ...bar }: SlotForecast): ForecastSlot => ({ time: timeOfSlot(slot), ...bar });
 
 export const dateOfDay = (day: number): string => addDays('1970-01-01', day);
 

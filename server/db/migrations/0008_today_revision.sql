@@ -1,0 +1,1 @@
+ALTER TABLE "live_waits" ADD COLUMN "today_revision" integer DEFAULT 0 NOT NULL;

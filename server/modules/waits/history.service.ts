@@ -1,0 +1,74 @@
+import { MINUTE_MS } from '#domain/time';
+import { isSame, keepingLatest, type Version } from '../../cache/versions.ts';
+import type { Context } from '../../context.ts';
+import type { StoreRow } from '../../db/schema/stores.ts';
+import { activeStore, StoreDirectory, type KnownStores } from '../stores/directory.ts';
+import { historyReader } from './history.queries.ts';
+import { LiveService, type Count } from './live.service.ts';
+import { HISTORY_DAYS, type WaitHistory } from './rules/forecast.ts';
+import { storeTimeAt } from './rules/slots.ts';
+
+/** The chain as it stands now. `version` changes each minute, and with any store or any half hour that is over. */
+export interface ChainNow {
+  known: KnownStores;
+  counts: ReadonlyMap<string, Count>;
+  samples?: string;
+  nowMs: number;
+  version: Version;
+}
+
+/** A store as it stands now. `version` changes with anything that its past days' figures depend on. */
+export interface StoreNow {
+  store: StoreRow;
+  day: number;
+  slot: number;
+  version: Version;
+}
+
+/** The stores' past samples, and when what was worked out from them is out of date. */
+export class HistoryService {
+  private readonly read: ReturnType<typeof historyReader>;
+  /** The same list for as long as it holds, which is the quickest to compare. */
+  private version: Version = [];
+
+  constructor(private readonly context: Context) {
+    this.read = historyReader(context.db);
+  }
+
+  async chainNow(): Promise<ChainNow> {
+    const { use, changes, clock } = this.context;
+    const known = await use(StoreDirectory).get();
+    const { samples } = await changes.revisions();
+    const { board } = use(LiveService);
+    const [counts, nowMs] = [await board.counts(), clock.now()];
+    // Live counts only touch today, which is not history, unless the clock has been set back.
+    const version = [Math.floor(nowMs / MINUTE_MS), known.revision, samples, board.pastChanges, clock.jumps];
+    if (!isSame(version, this.version)) this.version = version;
+    return { known, counts, samples, nowMs, version: this.version };
+  }
+
+  storeNow({ known, counts, samples, nowMs }: ChainNow, storeId: string): StoreNow {
+    const store = activeStore(known, storeId);
+    const { day, slot } = storeTimeAt(store, nowMs);
+    const history = counts.get(store.id)?.history ?? 0;
+    const version = [day, store.version, store.updatedAt.getTime(), samples, history, this.context.clock.jumps];
+    return { store, day, slot, version };
+  }
+
+  /** Today's samples, by half hour, up to and without this one. */
+  async earlierToday({ store, day, slot }: StoreNow): Promise<(number | undefined)[]> {
+    return (await this.read(store.id, day, day + 1)).get(day)?.slice(0, slot) ?? [];
+  }
+
+  /** Works something out from a store's days before today, and keeps it for up to `max` stores. */
+  fromPastDays<Result>(
+    max: number,
+    derive: (history: WaitHistory, now: StoreNow) => Result | Promise<Result>,
+  ): (now: StoreNow) => Promise<Result> {
+    const latest = keepingLatest<Result>(max);
+    return (now) =>
+      latest(now.store.id, now.version, async () =>
+        derive(await this.read(now.store.id, now.day - HISTORY_DAYS, now.day), now),
+      );
+  }
+}
