@@ -24,6 +24,7 @@ export interface Versioned<Body> {
   exactly?(): Version;
   /** Like a part of the version, for changes that have a second to show. Nobody waits while they are built in. */
   lagging?: string;
+  /** Gives an object, or a buffer of its JSON. */
   build(): Body | Promise<Body>;
 }
 
@@ -87,6 +88,8 @@ type Handler<Params, Query> = (
   reply: FastifyReply,
 ) => Promise<never>;
 
+const jsonOf = (body: object): Buffer | Promise<Buffer> => (Buffer.isBuffer(body) ? body : toJsonSharingTime(body));
+
 let routes = 0;
 
 /**
@@ -104,7 +107,7 @@ export function cached<Params, Query>(
     const found = await locate(request);
     const { key, build } = found;
     let encoded = await replies.get(`${route} ${key}`, found, () =>
-      inTurn(async () => encode(await toJsonSharingTime(await build()))),
+      inTurn(async () => encode(await jsonOf(await build()))),
     );
     const { etag } = encoded;
     reply.header('cache-control', 'no-cache').header('etag', etag);

@@ -1,5 +1,5 @@
 import compact from 'lodash/compact.js';
-import type { DeskView, LiveCount, LiveInput, LiveList } from '#domain/api/waits';
+import type { DeskView, LiveCount, LiveInput } from '#domain/api/waits';
 import { LIVE_WAIT_FRESH_MS } from '#domain/liveWait';
 import { isOpenAt } from '#domain/openHours';
 import { MINUTE_MS, SECOND_MS } from '#domain/time';
@@ -44,34 +44,25 @@ export class LiveService {
     this.writeDeskEntry = queries.deskWriter(context.db);
   }
 
-  async list(): Promise<Versioned<LiveList>> {
+  /** A `LiveList`, as JSON. */
+  async list(): Promise<Versioned<Buffer>> {
     const known = await this.directory.get();
     const counts = await this.board.counts();
     // Minutes go when a count turns stale or its store closes.
     const { atOnce, lagging } = this.board.listVersion(Math.ceil(this.context.clock.now() / SECOND_MS));
-    const build = async (): Promise<LiveList> => {
-      const rows = await mapSharingTime(known.active, (store) => {
-        const count = counts.get(store.id);
-        return count && { storeId: store.id, ...this.shown(known, store, count) };
-      });
-      return { live: compact(rows) };
+    const build = async (): Promise<Buffer> => {
+      const rows = await mapSharingTime(
+        known.active,
+        ({ id }) => counts.has(id) && `{"storeId":"${id}",${this.jsonOf(known, counts, id).slice(1)}`,
+      );
+      return Buffer.from(`{"live":[${compact(rows).join()}]}`);
     };
     return { key: '', version: [known.revision, atOnce], lagging, build };
   }
 
-  /** A `LiveCount`. */
-  async jsonAt(storeId: string): Promise<string> {
-    const known = await this.directory.get();
-    const counts = await this.board.counts();
-    const minute = this.thisMinute(known);
-    const kept = minute.json.get(storeId);
-    if (kept) return kept;
-    const store = activeStore(known, storeId);
-    const count = counts.get(store.id);
-    const json = JSON.stringify(this.view(known, store, count));
-    const turnsStale = count && minuteAt(count.atMs + LIVE_WAIT_FRESH_MS) === minute.number;
-    if (!turnsStale) minute.json.set(store.id, json);
-    return json;
+  /** A `LiveCount`, as JSON. */
+  async at(storeId: string): Promise<string> {
+    return this.jsonOf(await this.directory.get(), await this.board.counts(), storeId);
   }
 
   async desk(storeId: string): Promise<DeskView> {
@@ -108,20 +99,9 @@ export class LiveService {
     return () => writer && this.board.show(counts, writer);
   }
 
-  view(known: KnownStores, store: StoreRow, count: Count | undefined): LiveCount {
-    return count ? this.shown(known, store, count) : NO_COUNT;
-  }
-
   /** A count from before this says nothing of the wait now. None does while the store takes no customers. */
   currentFromMs(known: KnownStores, store: StoreRow): number {
     return this.isOpen(known, store) ? this.context.clock.now() - LIVE_WAIT_FRESH_MS : Infinity;
-  }
-
-  private thisMinute(known: KnownStores): Minute {
-    const number = minuteAt(this.context.clock.now());
-    if (this.minute?.known !== known || this.minute.number !== number)
-      this.minute = { known, number, isOpen: new Map(), json: new Map() };
-    return this.minute;
   }
 
   isOpen(known: KnownStores, store: StoreRow): boolean {
@@ -134,7 +114,8 @@ export class LiveService {
     return isOpen;
   }
 
-  private shown(known: KnownStores, store: StoreRow, count: Count): Omit<LiveList['live'][number], 'storeId'> {
+  view(known: KnownStores, store: StoreRow, count: Count | undefined): LiveCount {
+    if (!count) return NO_COUNT;
     const { waiting, cutting, atMs } = count;
     const isCurrent = atMs >= this.currentFromMs(known, store);
     const [expected = 0, low = 0, high = 0] = count.minutes ?? [];
@@ -142,6 +123,25 @@ export class LiveService {
       ? { expected, low, high }
       : deskMinutes(waiting, cutting ?? store.seats, known.chain.minutesPerCut);
     return { waiting, updatedAt: new Date(atMs).toISOString(), cutting, minutes: isCurrent ? minutes : null };
+  }
+
+  private thisMinute(known: KnownStores): Minute {
+    const number = minuteAt(this.context.clock.now());
+    if (this.minute?.known !== known || this.minute.number !== number)
+      this.minute = { known, number, isOpen: new Map(), json: new Map() };
+    return this.minute;
+  }
+
+  private jsonOf(known: KnownStores, counts: ReadonlyMap<string, Count>, storeId: string): string {
+    const minute = this.thisMinute(known);
+    const kept = minute.json.get(storeId);
+    if (kept) return kept;
+    const store = activeStore(known, storeId);
+    const count = counts.get(store.id);
+    const json = JSON.stringify(this.view(known, store, count));
+    const turnsStale = count && minuteAt(count.atMs + LIVE_WAIT_FRESH_MS) === minute.number;
+    if (!turnsStale) minute.json.set(store.id, json);
+    return json;
   }
 
   private deskView(known: KnownStores, store: StoreRow, { count, heardMs }: queries.DeskState): DeskView {

@@ -27,7 +27,7 @@ export const waitRoutes: Module = (app, { use }) => {
       config: { access: 'public' },
       schema: { summary: "A store's latest count", params: IdParams, response: { 200: LiveCount } },
     },
-    async ({ params }, reply) => writtenReply<LiveCount>(reply, await live.jsonAt(params.id)),
+    async ({ params }, reply) => writtenReply<LiveCount>(reply, await live.at(params.id)),
   );
 
   app.get(
