@@ -9,7 +9,7 @@ import { FRESHNESS_MS, type Changes, type Topic } from './changes.ts';
 import { encode, unpack, type Encoded } from './encoded.ts';
 import { isSame, type Version } from './versions.ts';
 
-const MAX_BYTES = 96 * 2 ** 20;
+const MAX_BYTES = 80 * 2 ** 20;
 const ENTRY_OVERHEAD_BYTES = 400;
 const ACCEPTS_GZIP = /\bgzip\b(?!\s*;\s*q=0(\.0*)?\s*(,|$))/i;
 

@@ -8,7 +8,7 @@ import { HistoryService, type StoreNow } from './history.service.ts';
 import { forecastWeek, type WeekdayForecast } from './rules/forecast.ts';
 import { withTime } from './rules/slots.ts';
 
-const WEEKS_KEPT = 1000;
+const WEEKS_KEPT = 300;
 
 export class ForecastService {
   private readonly history: HistoryService;
