@@ -6,14 +6,14 @@ import type { ImageStore } from './adapters/imageStore.ts';
 import type { Geocoder } from './adapters/nominatim.ts';
 import { Changes } from './cache/changes.ts';
 import type { Clock } from './clock.ts';
-import type { Database } from './db/database.ts';
+import type { OpenDatabase } from './db/database.ts';
 import { mayOperate } from './http/access.ts';
 import type { CrashReporter } from './http/errors.ts';
 import { Writes, type Actor } from './writes.ts';
 
 /** Everything outside the process. Production, the demo and the tests each supply their own. */
 export interface Dependencies {
-  db: Database;
+  db: OpenDatabase;
   clock: Clock;
   identity: IdentityProvider;
   images: ImageStore;

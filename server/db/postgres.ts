@@ -1,7 +1,7 @@
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import pg from 'pg';
-import { DRIZZLE_OPTIONS, MIGRATIONS, type Connection } from './database.ts';
+import { DRIZZLE_OPTIONS, MIGRATIONS, type Connection, type OpenDatabase } from './database.ts';
 import { isDatabaseOutage } from './errors.ts';
 
 const CONNECT_TIMEOUT_MS = 5000;
@@ -18,8 +18,14 @@ const TIMEOUTS_MS = {
 // A broken connection also fails its query, which is where it is handled. An unheard event would end the process.
 const ignore = (): void => {};
 
-async function migrateAlone(config: pg.ClientConfig): Promise<void> {
-  const client = new pg.Client(config).on('error', ignore);
+const configFor = (url: string): pg.ClientConfig => ({
+  connectionString: url,
+  connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+  keepAlive: true,
+});
+
+async function migrateAlone(url: string): Promise<void> {
+  const client = new pg.Client(configFor(url)).on('error', ignore);
   await client.connect();
   try {
     await client.query(`select pg_advisory_lock(hashtextextended('migrations', 0))`);
@@ -29,7 +35,9 @@ async function migrateAlone(config: pg.ClientConfig): Promise<void> {
   }
 }
 
-function drizzleOver(pool: pg.Pool): NodePgDatabase {
+type Pooled = NodePgDatabase & { $client: pg.Pool };
+
+function drizzleOver(pool: pg.Pool): Pooled {
   const db = drizzle(pool, DRIZZLE_OPTIONS);
   const sessions = new WeakMap<pg.PoolClient, NodePgDatabase>();
   // Drizzle 0.45 never returns a client whose BEGIN fails, so each restart of PostgreSQL would shrink the pool.
@@ -51,16 +59,17 @@ function drizzleOver(pool: pg.Pool): NodePgDatabase {
   return db;
 }
 
-/** Connects and migrates. Any number of processes may do so at once. */
-export async function openPostgres(
-  url: string,
-  { poolSize = 10, timeoutsMs }: { poolSize?: number; timeoutsMs?: Partial<typeof TIMEOUTS_MS> } = {},
-): Promise<Connection> {
-  const config = { connectionString: url, connectionTimeoutMillis: CONNECT_TIMEOUT_MS, keepAlive: true };
-  await migrateAlone(config);
+export interface PoolSettings {
+  url: string;
+  poolSize?: number;
+  timeoutsMs?: Partial<typeof TIMEOUTS_MS>;
+}
+
+/** Connects on first use. */
+export function poolFor({ url, poolSize = 10, timeoutsMs }: PoolSettings): Pooled {
   const { lock, idleTransaction, statement, reply } = { ...TIMEOUTS_MS, ...timeoutsMs };
   const pool = new pg.Pool({
-    ...config,
+    ...configFor(url),
     max: poolSize,
     query_timeout: reply,
     // Not start-up parameters, which a pooler would refuse.
@@ -68,6 +77,14 @@ export async function openPostgres(
       client.on('error', ignore).query(`set lock_timeout = ${lock}; set statement_timeout = ${statement};
         set idle_in_transaction_session_timeout = ${idleTransaction}`),
   });
-  pool.on('error', ignore);
-  return { db: drizzleOver(pool), close: () => pool.end() };
+  return drizzleOver(pool.on('error', ignore));
+}
+
+/** Connects and migrates. Any number of processes may do so at once. */
+export async function openPostgres(url: string, options: Omit<PoolSettings, 'url'> = {}): Promise<Connection> {
+  await migrateAlone(url);
+  const postgres = { url, ...options };
+  const db = poolFor(postgres);
+  const lend: OpenDatabase['lend'] = (use) => use({ postgres });
+  return { db: Object.assign(db, { lend }), close: () => db.$client.end() };
 }

@@ -46,7 +46,7 @@ export class ChainService {
     });
   }
 
-  holidays(db = this.context.db): Promise<Holiday[]> {
+  holidays(db: Database = this.context.db): Promise<Holiday[]> {
     return queries.allHolidays(db);
   }
 

@@ -1,24 +1,15 @@
-import { recordAudit } from '../../audit.ts';
 import type { Context } from '../../context.ts';
-import type { Database } from '../../db/database.ts';
 import type { StoreRow } from '../../db/schema/stores.ts';
 import { oneAtATime } from '../../oneAtATime.ts';
-import { StoreDirectory, type KnownStores } from '../stores/directory.ts';
+import { StoreDirectory } from '../stores/directory.ts';
 import { LiveService } from '../waits/live.service.ts';
-import { inWorker } from '../worker/pool.ts';
-import * as queries from './queries.ts';
+import { transactionInWorker } from '../worker/pool.ts';
 import type { StoreEvent } from './rules/events.ts';
-import { daysNeeded, type Outcome, type Report } from './rules/update.ts';
+import type { Outcome } from './rules/update.ts';
 
 const STORES_PER_TRANSACTION = 500;
 
 type Outcomes = Map<StoreEvent, Outcome>;
-
-interface Recorded {
-  /** For each arrival's events. */
-  outcomes: Outcome[][];
-  show(): void;
-}
 
 /** What has come for a store since its last write began. */
 interface Arrival {
@@ -79,38 +70,18 @@ export class FeedIntake {
     const { use, db, clock } = this.context;
     if (this.filling?.arrivals === arrivals) this.filling = undefined;
     for (const { store } of arrivals) this.waiting.delete(store.id);
-    const known = await use(StoreDirectory).get();
-    const { outcomes, show } = await db.transaction((tx) => this.record(tx, arrivals, known, clock.now()));
-    show();
+    const [known, live] = [await use(StoreDirectory).get(), use(LiveService)];
+    const { outcomes, written } = await transactionInWorker(db, 'recordReports', {
+      arrived: arrivals.map(({ store, events, aliveMs }) => ({
+        store: { id: store.id, code: store.code, timeZone: store.timeZone, seats: store.seats },
+        events: events.map(({ event }) => event),
+        aliveMs,
+        currentFromMs: live.currentFromMs(known, store),
+      })),
+      minutesPerCut: known.chain.minutesPerCut,
+      nowMs: clock.now(),
+    });
+    if (written) live.board.show(written.counts, written.writer);
     return new Map(arrivals.flatMap(({ events }, at) => events.map((event, index) => [event, outcomes[at]![index]!])));
-  }
-
-  private async record(tx: Database, arrivals: Arrival[], known: KnownStores, nowMs: number): Promise<Recorded> {
-    const live = this.context.use(LiveService);
-    const storeIds = arrivals.map(({ store }) => store.id);
-    const states = new Map((await queries.lockStores(tx, storeIds)).map((state) => [state.storeId, state]));
-    const standing = await live.lock(tx, storeIds);
-    const reports = arrivals.map(({ store, events, aliveMs }): Report => ({
-      store: { id: store.id, timeZone: store.timeZone, seats: store.seats },
-      events: events.map(({ event }) => event),
-      aliveMs,
-      state: states.get(store.id)!,
-      standing: standing.get(store.id),
-      currentFromMs: live.currentFromMs(known, store),
-    }));
-    const wanted = reports.map((report) => ({ storeId: report.store.id, days: daysNeeded(report, nowMs) }));
-    const days = await queries.readDays(tx, wanted);
-    const effects = await inWorker('applyReports', { reports, days, minutesPerCut: known.chain.minutesPerCut, nowMs });
-
-    for (const [index, { store }] of arrivals.entries()) {
-      if (effects.states[index]!.isConnected && !states.get(store.id)!.isConnected)
-        await recordAudit(tx, { by: 'feed', at: new Date(nowMs) }, 'feed_connected', { store: store.code });
-    }
-    await queries.saveStates(tx, effects.states);
-    if (effects.days.length > 0) await queries.saveDays(tx, effects.days);
-    return {
-      outcomes: effects.outcomes,
-      show: await live.save(tx, effects.counts, effects.samples, effects.corrections),
-    };
   }
 }

@@ -5,19 +5,18 @@ import { isOpenAt } from '#domain/openHours';
 import { MINUTE_MS, SECOND_MS } from '#domain/time';
 import type { Versioned } from '../../cache/replies.ts';
 import type { Context } from '../../context.ts';
-import type { Database } from '../../db/database.ts';
 import type { StoreRow } from '../../db/schema/stores.ts';
 import { mapSharingTime } from '../../pacing.ts';
 import { wallClockIn } from '../../zones.ts';
 import { activeStore, StoreDirectory, type KnownStores } from '../stores/directory.ts';
 import { findStore } from '../stores/service.ts';
 import * as queries from './live.queries.ts';
-import type { Correction, Count, Sample, StandingCount } from './live.queries.ts';
+import type { Count } from './live.queries.ts';
 import { LiveBoard } from './liveBoard.ts';
 import { deskMinutes } from './rules/deskMinutes.ts';
 import { midnightOf, storeTimeAt } from './rules/slots.ts';
 
-export type { Correction, Count, Sample, StandingCount };
+export type { Count };
 
 const NO_COUNT: LiveCount = { waiting: null, updatedAt: null, cutting: null, minutes: null };
 
@@ -84,19 +83,6 @@ export class LiveService {
     });
     if (written) this.board.show([written.count], written.writer);
     return this.deskView(known, store, written ?? (await queries.deskState(this.context.db, store.id)));
-  }
-
-  /** The standing counts, held against desks until the transaction ends. */
-  async lock(tx: Database, storeIds: string[]): Promise<Map<string, StandingCount>> {
-    return new Map((await queries.lockCounts(tx, storeIds)).map((count) => [count.storeId, count]));
-  }
-
-  /** For counts that were not typed. Call what it gives once they are committed, to show them. */
-  async save(tx: Database, counts: Count[], samples: Sample[], corrections: Correction[]): Promise<() => void> {
-    const writer = counts.length > 0 && (await queries.saveCounts(tx, counts));
-    if (samples.length > 0) await queries.saveSamples(tx, samples);
-    if (corrections.length > 0) await queries.correctSamples(tx, corrections);
-    return () => writer && this.board.show(counts, writer);
   }
 
   /** A count from before this says nothing of the wait now. None does while the store takes no customers. */

@@ -1,7 +1,7 @@
 import { SLOT_MINUTES } from '#domain/openHours';
 import { MINUTE_MS } from '#domain/time';
 import type { StoreRow } from '../../../db/schema/stores.ts';
-import type { Correction, Count, Sample, StandingCount } from '../../waits/live.service.ts';
+import type { Correction, Count, Sample, StandingCount } from '../../waits/counts.service.ts';
 import { SLOTS_PER_DAY } from '../../waits/rules/forecast.ts';
 import { midnightOf, storeTimeAt } from '../../waits/rules/slots.ts';
 import { CLOCK_SLACK_MS } from './events.ts';

@@ -1,6 +1,6 @@
 import { randomInt } from 'node:crypto';
 import { shareTime } from '../../../pacing.ts';
-import type { Correction, Count, Sample, StandingCount } from '../../waits/live.service.ts';
+import type { Correction, Count, Sample, StandingCount } from '../../waits/counts.service.ts';
 import { midnightOf, storeTimeAt } from '../../waits/rules/slots.ts';
 import type { FeedState, NewState } from '../queries.ts';
 import { countOf, minuteStartOf, queueDayOf, samplesOf, type FedDay, type FedStore } from './counts.ts';
@@ -14,20 +14,24 @@ export const MAX_TICKETS_A_DAY = 3000;
 
 export type Outcome = 'new' | 'repeated' | 'day_full';
 
-/** What has come for a store, and what is stored of it. */
+/** What has come for a store. */
 export interface Report {
-  store: FedStore;
+  store: FedStore & { code: string };
   events: DatedEvent[];
   /** The latest sign of life, or 0. */
   aliveMs: number;
-  state: FeedState;
-  standing?: StandingCount;
   /** A count from before this says nothing of the wait now. */
   currentFromMs: number;
 }
 
+/** A report, and what is stored of its store, which is locked. */
+interface HeldReport extends Report {
+  state: FeedState;
+  standing?: StandingCount;
+}
+
 export interface Batch {
-  reports: Report[];
+  reports: HeldReport[];
   /** For each report, the days that it needs. */
   days: StoredDay[][];
   minutesPerCut: number;
@@ -46,13 +50,13 @@ export interface Effects {
   corrections: Correction[];
 }
 
-function heardMsOf({ events, aliveMs, state }: Report, nowMs: number): number {
+function heardMsOf({ events, aliveMs, state }: HeldReport, nowMs: number): number {
   const latestMs = events.reduce((latest, { atMs }) => Math.max(latest, atMs), Math.max(aliveMs, state.heardMs ?? 0));
   return Math.min(nowMs, latestMs);
 }
 
 /** None for a sign of life that only renews a count of the same minute. */
-export function daysNeeded(report: Report, nowMs: number): number[] {
+export function daysNeeded(report: HeldReport, nowMs: number): number[] {
   const { store, events, standing } = report;
   const heardMs = heardMsOf(report, nowMs);
   if (events.length === 0 && standing && minuteStartOf(standing.atMs) === minuteStartOf(heardMs)) return [];
@@ -74,7 +78,7 @@ function addEvents(events: DatedEvent[], day: number, tickets: Tickets, outcomes
 
 const revised = (revision = 0, hasChanged: boolean): number => (hasChanged ? randomInt(2 ** 31) : revision);
 
-function apply(report: Report, stored: StoredDay[], { minutesPerCut, nowMs }: Batch, effects: Effects): void {
+function apply(report: HeldReport, stored: StoredDay[], { minutesPerCut, nowMs }: Batch, effects: Effects): void {
   const { store, events, state, standing } = report;
   const [storeId, heardMs] = [store.id, heardMsOf(report, nowMs)];
   const { day: today, slot: thisSlot } = storeTimeAt(store, nowMs);
