@@ -10,7 +10,7 @@ import { HistoryService, type StoreNow } from './history.service.ts';
 import { LiveService } from './live.service.ts';
 import { SLOTS_PER_DAY } from './rules/forecast.ts';
 import { HORIZONS, outlookAfter, type OutlookModel } from './rules/outlook.ts';
-import { dateOfDay, timeOfSlot, withTime } from './rules/slots.ts';
+import { dateOfDay, storeTimeAt, timeOfSlot, withTime } from './rules/slots.ts';
 
 const STORES_KEPT = 10_000;
 
@@ -44,7 +44,10 @@ export class OutlookService {
     const count = latest && chain.nowMs - latest.atMs <= LIVE_WAIT_FRESH_MS ? latest : undefined;
     const exactly = (): Version => {
       const { store, slot, version } = this.history.storeNow(chain, id);
-      return [...version, chain.known.revision, slot, count?.today, this.live.isOpen(chain.known, store)];
+      // A count can be stored just after its half hour has ended, so the next one may follow a new sample.
+      const fromLastHalfHour = count && storeTimeAt(store, count.atMs).slot !== slot && count.waiting;
+      const isOpen = this.live.isOpen(chain.known, store);
+      return [...version, chain.known.revision, slot, count?.today, fromLastHalfHour, isOpen];
     };
     const build = async (): Promise<Outlook> => {
       const now = this.history.storeNow(chain, id);

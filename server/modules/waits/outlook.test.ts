@@ -1,0 +1,114 @@
+import { sql } from 'drizzle-orm';
+import range from 'lodash/range.js';
+import { expect, it } from 'vitest';
+import type { EventType } from '#domain/api/feed';
+import { sameHoursEveryDay } from '#domain/openHours';
+import { MINUTE_MS } from '#domain/time';
+import type { StoreRow } from '../../db/schema/stores.ts';
+import { describeApi, describeOnPostgres } from '../../testing/describeApi.ts';
+import { feedEvent, machineFor } from '../../testing/feed.ts';
+import { storeInput } from '../../testing/fixtures.ts';
+import { untilBlocked } from '../../testing/postgresSessions.ts';
+import { sampleOf } from '../../testing/samples.ts';
+import type { TestApi } from '../../testing/testApi.ts';
+import { saveSamples } from './live.queries.ts';
+
+function helpersFor(api: TestApi) {
+  const outlookAt = async (store: StoreRow, from = api) =>
+    (await from.anonymous.get(`/stores/${store.id}/outlook`)).body.slots;
+  const enter = (store: StoreRow, waiting: number) => api.admin.put(`/operator/stores/${store.id}/live`, { waiting });
+  /** Each day is busy or quiet throughout. */
+  async function storeWithHistory(days: number, hours: [string, string] = ['10:00', '20:00']): Promise<StoreRow> {
+    const store = await api.addStore({ openHours: { weekly: sameHoursEveryDay([hours]), closed: [] } });
+    const midnight = Date.parse('2027-01-15T00:00+09:00');
+    const samples = Array.from({ length: days * 48 }, (_, back) =>
+      sampleOf(store, midnight - (back + 1) * 30 * MINUTE_MS, [2, 8, 5, 3, 6][Math.floor(back / 48) % 5]!),
+    );
+    await api.context.changes.commit(['samples'], (tx) => saveSamples(tx, samples));
+    return store;
+  }
+
+  return { outlookAt, enter, storeWithHistory };
+}
+
+describeApi('outlook', (api) => {
+  const { outlookAt, enter, storeWithHistory } = helpersFor(api);
+
+  it("follows today's count through the open half hours ahead, and is empty when that is stale", async () => {
+    const store = await storeWithHistory(56);
+    expect(await outlookAt(store)).toEqual([]);
+    for (const waiting of [9, 1]) {
+      await enter(store, waiting);
+      expect(await outlookAt(store)).toMatchObject(
+        ['12:30', '13:00', '13:30', '14:00'].map((time) => ({ time, waiting })),
+      );
+    }
+    api.clock.advance(15 * MINUTE_MS + 1);
+    expect(await outlookAt(store)).toEqual([]);
+    api.clock.set('2027-01-15T19:10:00+09:00');
+    await enter(store, 4);
+    expect(await outlookAt(store)).toMatchObject([{ time: '19:30' }]);
+  });
+
+  it('takes in late events of the same day that leave the count as it was', async () => {
+    const store = await storeWithHistory(56);
+    const machine = await machineFor(api, store);
+    const send = (type: EventType, numbers: number[], minutesAgo: number) =>
+      machine.post('/feed/events', {
+        events: numbers.map((number) => feedEvent(store, number, type, api.clock.now() - minutesAgo * MINUTE_MS)),
+      });
+    await send('issued', [100, 101], 0);
+    const before = await outlookAt(store);
+    await send('issued', range(60), 10);
+    await send('cancelled', range(60), 0);
+    const afresh = await outlookAt(store, await api.secondProcess());
+    expect(afresh).not.toEqual(before);
+    expect(await outlookAt(store)).toEqual(afresh);
+  });
+
+  it('is empty from the minute that the store closes', async () => {
+    const store = await storeWithHistory(56);
+    const weekly = sameHoursEveryDay([
+      ['10:00', '12:10'],
+      ['13:00', '20:00'],
+    ]);
+    await api.admin.put(`/operator/stores/${store.id}`, storeInput({ openHours: { weekly, closed: [] } }));
+    await enter(store, 4);
+    api.clock.advance(10 * MINUTE_MS - 1);
+    expect(await outlookAt(store)).toHaveLength(3);
+    api.clock.advance(1);
+    expect(await outlookAt(store)).toEqual([]);
+  });
+
+  it('runs on past midnight, and is empty while history is short', async () => {
+    const [allHours, young] = [
+      await storeWithHistory(56, ['00:00', '24:00']),
+      await storeWithHistory(20, ['00:00', '24:00']),
+    ];
+    api.clock.set('2027-01-15T23:10:00+09:00');
+    await Promise.all([enter(allHours, 4), enter(young, 4)]);
+    expect(await outlookAt(allHours)).toMatchObject(['23:30', '00:00', '00:30', '01:00'].map((time) => ({ time })));
+    expect(await outlookAt(young)).toEqual([]);
+  });
+});
+
+describeOnPostgres('outlook', (api) => {
+  const { outlookAt, enter, storeWithHistory } = helpersFor(api);
+
+  it('takes in a count that is stored only after its half hour has ended', async () => {
+    const store = await storeWithHistory(56);
+    api.clock.advance(30 * MINUTE_MS - 1);
+    await enter(store, 1);
+    const { heldUp, before } = await api.db.transaction(async (tx) => {
+      await tx.execute(sql`select from live_waits for update`);
+      const heldUp = enter(store, 60);
+      await untilBlocked(api.db);
+      api.clock.advance(1);
+      return { heldUp, before: await outlookAt(store) };
+    });
+    await heldUp;
+    await enter(store, 2);
+    expect(before).toHaveLength(4);
+    expect(await outlookAt(store)).toEqual(await outlookAt(store, await api.secondProcess()));
+  });
+});
