@@ -4,6 +4,7 @@ import { toMinutes } from '#domain/time';
 import { WEEKDAYS } from '#domain/vocabulary';
 import type { Versioned } from '../../cache/replies.ts';
 import type { Context } from '../../context.ts';
+import { activeStore } from '../stores/directory.ts';
 import { HistoryService, type StoreNow } from './history.service.ts';
 import { forecastWeek, type WeekdayForecast } from './rules/forecast.ts';
 import { withTime } from './rules/slots.ts';
@@ -27,7 +28,7 @@ export class ForecastService {
 
   async forecast(storeId: string, weekday: number): Promise<Versioned<Forecast>> {
     const chain = await this.history.chainNow();
-    const now = (): StoreNow => this.history.storeNow(chain, storeId);
+    const now = (): StoreNow => this.history.storeNow(chain, activeStore(chain.known, storeId));
     const build = async (): Promise<Forecast> => {
       const { bars, weeks } = (await this.weekOf(now()))[weekday]!;
       return { slots: bars.map(withTime), weeks };

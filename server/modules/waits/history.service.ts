@@ -2,7 +2,7 @@ import { MINUTE_MS } from '#domain/time';
 import { isSame, keepingLatest, type Version } from '../../cache/versions.ts';
 import type { Context } from '../../context.ts';
 import type { StoreRow } from '../../db/schema/stores.ts';
-import { activeStore, StoreDirectory, type KnownStores } from '../stores/directory.ts';
+import { StoreDirectory, type KnownStores } from '../stores/directory.ts';
 import { historyReader } from './history.queries.ts';
 import { LiveService, type Count } from './live.service.ts';
 import { HISTORY_DAYS, type WaitHistory } from './rules/forecast.ts';
@@ -23,6 +23,8 @@ export interface StoreNow {
   day: number;
   slot: number;
   version: Version;
+  /** The same for today's half hours that are over. */
+  todayVersion: Version;
 }
 
 /** The stores' past samples, and when what was worked out from them is out of date. */
@@ -47,12 +49,14 @@ export class HistoryService {
     return { known, counts, samples, nowMs, version: this.version };
   }
 
-  storeNow({ known, counts, samples, nowMs }: ChainNow, storeId: string): StoreNow {
-    const store = activeStore(known, storeId);
+  storeNow({ counts, samples, nowMs }: ChainNow, store: StoreRow): StoreNow {
     const { day, slot } = storeTimeAt(store, nowMs);
-    const history = counts.get(store.id)?.history ?? 0;
-    const version = [day, store.version, store.updatedAt.getTime(), samples, history, this.context.clock.jumps];
-    return { store, day, slot, version };
+    const { history = 0, today = 0, atMs = 0 } = counts.get(store.id) ?? {};
+    // A count can be stored a moment after its half hour or day has ended, so those are settled only by a later one.
+    const counted = storeTimeAt(store, atMs);
+    const edits = [store.version, store.updatedAt.getTime(), samples, history, this.context.clock.jumps];
+    const version = [day, counted.day !== day && atMs, ...edits];
+    return { store, day, slot, version, todayVersion: [slot, counted.slot !== slot && atMs, today] };
   }
 
   /** Today's samples, by half hour, up to and without this one. */

@@ -5,12 +5,13 @@ import type { Versioned } from '../../cache/replies.ts';
 import { keepingLatest, type Version } from '../../cache/versions.ts';
 import type { Context } from '../../context.ts';
 import { oneAtATime } from '../../oneAtATime.ts';
+import { activeStore } from '../stores/directory.ts';
 import { inWorker } from '../worker/pool.ts';
 import { HistoryService, type StoreNow } from './history.service.ts';
 import { LiveService } from './live.service.ts';
 import { SLOTS_PER_DAY } from './rules/forecast.ts';
 import { HORIZONS, outlookAfter, type OutlookModel } from './rules/outlook.ts';
-import { dateOfDay, storeTimeAt, timeOfSlot, withTime } from './rules/slots.ts';
+import { dateOfDay, timeOfSlot, withTime } from './rules/slots.ts';
 
 const STORES_KEPT = 10_000;
 
@@ -42,15 +43,13 @@ export class OutlookService {
     const [chain, id] = [await this.history.chainNow(), storeId.toLowerCase()];
     const latest = chain.counts.get(id);
     const count = latest && chain.nowMs - latest.atMs <= LIVE_WAIT_FRESH_MS ? latest : undefined;
+    const storeNow = (): StoreNow => this.history.storeNow(chain, activeStore(chain.known, id));
     const exactly = (): Version => {
-      const { store, slot, version } = this.history.storeNow(chain, id);
-      // A count can be stored just after its half hour has ended, so the next one may follow a new sample.
-      const fromLastHalfHour = count && storeTimeAt(store, count.atMs).slot !== slot && count.waiting;
-      const isOpen = this.live.isOpen(chain.known, store);
-      return [...version, chain.known.revision, slot, count?.today, fromLastHalfHour, isOpen];
+      const { store, version, todayVersion } = storeNow();
+      return [...version, ...todayVersion, chain.known.revision, this.live.isOpen(chain.known, store)];
     };
     const build = async (): Promise<Outlook> => {
-      const now = this.history.storeNow(chain, id);
+      const now = storeNow();
       if (!count || !this.live.isOpen(chain.known, now.store)) return { slots: [] };
       const { model, earlier, open } = await this.halfHours(id, exactly(), () =>
         this.halfHourOf(now, chain.known.holidays),

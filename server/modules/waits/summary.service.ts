@@ -4,14 +4,15 @@ import type { LiveCount } from '#domain/api/waits';
 import { LIVE_WAIT_FRESH_MS } from '#domain/liveWait';
 import { entrySpans, SLOT_MINUTES, type Holidays } from '#domain/openHours';
 import { MINUTE_MS, MINUTES_PER_DAY } from '#domain/time';
+import { isSame, type Version } from '../../cache/versions.ts';
 import type { Context } from '../../context.ts';
 import type { StoreRow } from '../../db/schema/stores.ts';
 import { shareTime } from '../../pacing.ts';
-import { StoreDirectory } from '../stores/directory.ts';
 import { weeksOfSamples, type WeekOfSamples } from './history.queries.ts';
+import { HistoryService } from './history.service.ts';
 import { lastHeard } from './live.queries.ts';
 import { LiveService } from './live.service.ts';
-import { dateOfDay, storeTimeAt } from './rules/slots.ts';
+import { dateOfDay } from './rules/slots.ts';
 
 const STORES_PER_QUERY = 200;
 const DAYS = 7;
@@ -45,22 +46,21 @@ function freshShare(store: StoreRow, from: number, holidays: Holidays, week: Wee
 
 /** Each store's waits at a glance, for head office. */
 export class WaitSummaries {
-  private readonly weeks = new Map<string, { version: string; lastWeek: WaitSummary['lastWeek'] }>();
+  private readonly weeks = new Map<string, { version: Version; lastWeek: WaitSummary['lastWeek'] }>();
 
   constructor(private readonly context: Context) {}
 
   async of(stores: StoreRow[]): Promise<Map<string, WaitSummary>> {
-    const { db, use, changes, clock } = this.context;
-    const [known, { samples }] = [await use(StoreDirectory).get(), await changes.revisions()];
-    const shared = hash('md5', [samples, clock.jumps, ...known.holidays].join());
-    const live = use(LiveService);
-    const [counts, heard] = await Promise.all([live.board.counts(), lastHeard(db)]);
+    const { db, use } = this.context;
+    const [history, live] = [use(HistoryService), use(LiveService)];
+    const [chain, heard] = await Promise.all([history.chainNow(), lastHeard(db)]);
+    const { known, counts } = chain;
+    const holidays = hash('md5', [...known.holidays].join());
     const wanted = stores.map((store) => {
-      const from = storeTimeAt(store, clock.now()).day - DAYS;
-      const history = counts.get(store.id)?.history ?? 0;
-      return { store, from, version: `${from} ${store.updatedAt.getTime()} ${store.version} ${history} ${shared}` };
+      const { day, version } = history.storeNow(chain, store);
+      return { store, from: day - DAYS, version: [...version, holidays] };
     });
-    const outdated = wanted.filter(({ store, version }) => this.weeks.get(store.id)?.version !== version);
+    const outdated = wanted.filter(({ store, version }) => !isSame(this.weeks.get(store.id)?.version ?? [], version));
     for (const batch of chunk(outdated, STORES_PER_QUERY)) {
       const found = await weeksOfSamples(
         db,
