@@ -41,6 +41,7 @@ export async function lockUntilCommit(tx: Database, name: string, { shared = fal
 }
 
 const { DATE, TIMESTAMP, TIMESTAMPTZ } = pg.types.builtins;
+/** Times and dates stay text, as Drizzle expects them. */
 export const parsers = Object.fromEntries([DATE, TIMESTAMP, TIMESTAMPTZ].map((type) => [type, String]));
 const types = { getTypeParser: (type: number) => parsers[type] ?? pg.types.getTypeParser(type) };
 

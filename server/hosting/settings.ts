@@ -88,7 +88,9 @@ const Settings = z.object({
   )
     .prefault('loopback,linklocal,uniquelocal')
     .describe('Whose X-Forwarded-For is believed'),
-  DATABASE_POOL_SIZE: wholeNumber(2, 500).prefault('10').describe('Connections for each process'),
+  DATABASE_POOL_SIZE: wholeNumber(2, 500)
+    .prefault('10')
+    .describe('Connections for each process, one of them for the feed. 2 is taken as 3'),
   RATE_LIMIT_PER_ACCOUNT: wholeNumber(1, 1e9).prefault('600').describe('Signed-in requests a minute'),
   RATE_LIMIT_PER_ADDRESS: wholeNumber(1, 1e9).prefault('12000').describe('Public requests a minute'),
   NOMINATIM_URL: webAddress().prefault('https://nominatim.openstreetmap.org').describe('The station search service'),
