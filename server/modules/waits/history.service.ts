@@ -1,4 +1,5 @@
 import { MINUTE_MS } from '#domain/time';
+import { sharedInStep } from '../../cache/sharedInStep.ts';
 import { isSame, keepingLatest, type Version } from '../../cache/versions.ts';
 import type { Context } from '../../context.ts';
 import type { StoreRow } from '../../db/schema/stores.ts';
@@ -29,24 +30,13 @@ export interface StoreNow {
 
 /** The stores' past samples, and when what was worked out from them is out of date. */
 export class HistoryService {
+  readonly chainNow = sharedInStep(() => this.readChain());
   private readonly read: ReturnType<typeof historyReader>;
   /** The same list for as long as it holds, which is the quickest to compare. */
   private version: Version = [];
 
   constructor(private readonly context: Context) {
     this.read = historyReader(context.db);
-  }
-
-  async chainNow(): Promise<ChainNow> {
-    const { use, changes, clock } = this.context;
-    const known = await use(StoreDirectory).get();
-    const { samples } = await changes.revisions();
-    const { board } = use(LiveService);
-    const [counts, nowMs] = [await board.counts(), clock.now()];
-    // Live counts only touch today, which is not history, unless the clock has been set back.
-    const version = [Math.floor(nowMs / MINUTE_MS), known.revision, samples, board.pastChanges, clock.jumps];
-    if (!isSame(version, this.version)) this.version = version;
-    return { known, counts, samples, nowMs, version: this.version };
   }
 
   storeNow({ counts, samples, nowMs }: ChainNow, store: StoreRow): StoreNow {
@@ -74,5 +64,17 @@ export class HistoryService {
       latest(now.store.id, now.version, async () =>
         derive(await this.read(now.store.id, now.day - HISTORY_DAYS, now.day), now),
       );
+  }
+
+  private async readChain(): Promise<ChainNow> {
+    const { use, changes, clock } = this.context;
+    const known = await use(StoreDirectory).get();
+    const { samples } = await changes.revisions();
+    const { board } = use(LiveService);
+    const [counts, nowMs] = [await board.counts(), clock.now()];
+    // Live counts only touch today, which is not history, unless the clock has been set back.
+    const version = [Math.floor(nowMs / MINUTE_MS), known.revision, samples, board.pastChanges, clock.jumps];
+    if (!isSame(version, this.version)) this.version = version;
+    return { known, counts, samples, nowMs, version: this.version };
   }
 }

@@ -1,3 +1,4 @@
+import { z } from 'zod';
 import { FeedEvent, type RejectionCode } from '#domain/api/feed';
 import { parseBarcode } from '#domain/barcode';
 import { DAY_MS, MINUTE_MS } from '#domain/time';
@@ -22,8 +23,11 @@ export interface StoreEvent {
 
 export type StoreFinder = (code: string) => StoreRow | 'unknown_store' | 'wrong_store';
 
+/** Checked apart from the body, and so not compiled with it. */
+const CompiledEvent = z.compile(FeedEvent);
+
 export function checkEvent(given: unknown, findStore: StoreFinder, nowMs: number): StoreEvent | RejectionCode {
-  const { data } = FeedEvent.safeParse(given);
+  const { data } = CompiledEvent.safeParse(given);
   if (!data) return 'invalid_event';
   const barcode = parseBarcode(data.barcode);
   if (!barcode) return 'bad_barcode';
