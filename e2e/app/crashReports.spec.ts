@@ -22,5 +22,7 @@ test('errors reach Bugsnag without the address, the token or the sign-in code', 
     const reports = received.join();
     for (const kept of ['TypeError', 'Never caught', 'ModelPicker']) expect(reports).toContain(kept);
     for (const secret of ['mika', token.split('.')[1]!, 'PLANTED123']) expect(reports).not.toContain(secret);
+    // The report can arrive before the browser has told the test of the error.
+    await expect.poll(() => pageFaults).not.toEqual([]);
     expect(pageFaults.splice(0)).toEqual([expect.stringContaining('Never caught')]);
   }));

@@ -39,6 +39,8 @@ test('a crash reaches Bugsnag without the address, the token or the sign-in code
     for (const secret of [ADMIN_EMAIL, encodeURIComponent(ADMIN_EMAIL), token.split('.')[1]!, oobCode]) {
       expect(reports).not.toContain(secret);
     }
+    // The report can arrive before the browser has told the test of the error.
+    await expect.poll(() => pageFaults).not.toEqual([]);
     expect(pageFaults.splice(0)).toEqual([expect.stringContaining('Never caught')]);
   });
 });
