@@ -5,7 +5,8 @@ import type { Context } from '../../context.ts';
 import type { StoreRow } from '../../db/schema/stores.ts';
 import { StoreDirectory, type KnownStores } from '../stores/directory.ts';
 import { historyReader } from './history.queries.ts';
-import { LiveService, type Count } from './live.service.ts';
+import type { Count } from './live.queries.ts';
+import { LiveService } from './live.service.ts';
 import { HISTORY_DAYS, type WaitHistory } from './rules/forecast.ts';
 import { storeTimeAt } from './rules/slots.ts';
 

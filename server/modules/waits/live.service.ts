@@ -16,8 +16,6 @@ import { LiveBoard } from './liveBoard.ts';
 import { deskMinutes } from './rules/deskMinutes.ts';
 import { midnightOf, storeTimeAt } from './rules/slots.ts';
 
-export type { Count };
-
 const NO_COUNT: LiveCount = { waiting: null, updatedAt: null, cutting: null, minutes: null };
 
 /** What holds for a whole minute, and costs too much to work out for each of thousands of stores at each request. */
