@@ -1,5 +1,5 @@
 import { SLOTS_PER_DAY, type WaitHistory } from '../../server/modules/waits/rules/forecast.ts';
-import { fitOutlook, outlookAfter, type Lessons } from '../../server/modules/waits/rules/outlook.ts';
+import { fitOutlook, foresee, linesAfter, type Lessons } from '../../server/modules/waits/rules/outlook.ts';
 
 /** Totals over the counts that were foreseen at one horizon. Errors are absolute. */
 export interface OutlookScore {
@@ -21,7 +21,8 @@ export async function scoreOutlook(history: WaitHistory): Promise<(horizon: numb
     const model = await fitOutlook({ history, today: day, lessons });
     counts.forEach((live, now) => {
       if (live === undefined) return;
-      for (const { slot, waiting, low, high } of outlookAfter(model, counts.slice(0, now + 1))) {
+      for (const line of linesAfter(model, counts, now)) {
+        const { slot, waiting, low, high } = foresee(line, live);
         const actual = counts[slot] ?? history.get(day + 1)?.[slot - SLOTS_PER_DAY];
         if (actual === undefined) continue;
         const score = scoreAt(slot - now);

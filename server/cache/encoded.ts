@@ -30,10 +30,13 @@ function ownCopyOf(slice: Buffer): Buffer {
   return bytes;
 }
 
-const etagOf = (bytes: Buffer): string => `W/"${hash('sha1', bytes, 'base64url')}"`;
+const etagOf = (body: Buffer | string): string => `W/"${hash('sha1', body, 'base64url')}"`;
+
+/** For a reply that fits in a packet. */
+export const encodeShort = (json: string): Encoded => ({ body: json, etag: etagOf(json), isCompressed: false });
 
 export async function encode(json: Buffer): Promise<Encoded> {
-  if (json.length < MIN_BYTES_TO_COMPRESS) return { body: json.toString(), etag: etagOf(json), isCompressed: false };
+  if (json.length < MIN_BYTES_TO_COMPRESS) return encodeShort(json.toString());
   const packed = json.length < MIN_BYTES_FOR_A_THREAD ? gzipSync(json, GZIP) : await compress(json, GZIP);
   return { body: ownCopyOf(packed), etag: etagOf(packed), isCompressed: true };
 }

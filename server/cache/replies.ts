@@ -90,6 +90,15 @@ type Handler<Params, Query> = (
 
 const jsonOf = (body: object): Buffer | Promise<Buffer> => (Buffer.isBuffer(body) ? body : toJsonSharingTime(body));
 
+const callerHas = ({ request }: FastifyReply, { etag }: Encoded): boolean =>
+  request.headers['if-none-match']?.includes(etag) ?? false;
+
+/** `writtenReply` with an ETag, or 304. */
+export function taggedReply<Body>(reply: FastifyReply, encoded: Encoded): Body {
+  reply.header('cache-control', 'no-cache').header('etag', encoded.etag);
+  return callerHas(reply, encoded) ? (reply.code(304).send() as Body) : writtenReply(reply, encoded.body);
+}
+
 let routes = 0;
 
 /**
@@ -102,24 +111,19 @@ export function cached<Params, Query>(
 ): Handler<Params, Query> {
   const route = ++routes;
   return async (request, reply) => {
-    const { headers } = request;
     const { replies } = reply.server;
     const found = await locate(request);
     const { key, build } = found;
     let encoded = await replies.get(`${route} ${key}`, found, () =>
       inTurn(async () => encode(await jsonOf(await build()))),
     );
-    const { etag } = encoded;
-    reply.header('cache-control', 'no-cache').header('etag', etag);
     if (encoded.isCompressed) reply.header('vary', 'accept-encoding');
-    if (headers['if-none-match']?.includes(etag)) return reply.code(304).send() as never;
-
-    if (encoded.isCompressed) {
+    if (encoded.isCompressed && !callerHas(reply, encoded)) {
       const packed = encoded;
-      if (ACCEPTS_GZIP.test(headers['accept-encoding'] ?? '')) reply.header('content-encoding', 'gzip');
-      else encoded = await replies.get(`${route}/plain ${key}`, { version: [etag] }, () => unpack(packed));
+      if (ACCEPTS_GZIP.test(request.headers['accept-encoding'] ?? '')) reply.header('content-encoding', 'gzip');
+      else encoded = await replies.get(`${route}/plain ${key}`, { version: [packed.etag] }, () => unpack(packed));
     }
-    return writtenReply<never>(reply, encoded.body);
+    return taggedReply<never>(reply, encoded);
   };
 }
 

@@ -1,4 +1,3 @@
-import { MINUTE_MS } from '#domain/time';
 import { sharedInStep } from '../../cache/sharedInStep.ts';
 import { isSame, keepingLatest, type Version } from '../../cache/versions.ts';
 import type { Context } from '../../context.ts';
@@ -8,7 +7,7 @@ import { historyReader } from './history.queries.ts';
 import type { Count } from './live.queries.ts';
 import { LiveService } from './live.service.ts';
 import { HISTORY_DAYS, type WaitHistory } from './rules/forecast.ts';
-import { storeTimeAt } from './rules/slots.ts';
+import { minuteAt, storeTimeAt } from './rules/slots.ts';
 
 /** The chain as it stands now. `version` changes each minute, and with any store or any half hour that is over. */
 export interface ChainNow {
@@ -50,9 +49,9 @@ export class HistoryService {
     return { store, day, slot, version, todayVersion: [slot, counted.slot !== slot && atMs, today] };
   }
 
-  /** Today's samples, by half hour, up to and without this one. */
-  async earlierToday({ store, day, slot }: StoreNow): Promise<(number | undefined)[]> {
-    return (await this.read(store.id, day, day + 1)).get(day)?.slice(0, slot) ?? [];
+  /** Today's samples, by half hour. */
+  async today({ store, day }: StoreNow): Promise<(number | undefined)[]> {
+    return (await this.read(store.id, day, day + 1)).get(day) ?? [];
   }
 
   /** Works something out from a store's days before today, and keeps it for up to `max` stores. */
@@ -74,7 +73,7 @@ export class HistoryService {
     const { board } = use(LiveService);
     const [counts, nowMs] = [await board.counts(), clock.now()];
     // Live counts only touch today, which is not history, unless the clock has been set back.
-    const version = [Math.floor(nowMs / MINUTE_MS), known.revision, samples, board.pastChanges, clock.jumps];
+    const version = [minuteAt(nowMs), known.revision, samples, board.pastChanges, clock.jumps];
     if (!isSame(version, this.version)) this.version = version;
     return { known, counts, samples, nowMs, version: this.version };
   }

@@ -10,11 +10,12 @@ import { mapSharingTime } from '../../pacing.ts';
 import { wallClockIn } from '../../zones.ts';
 import { activeStore, StoreDirectory, type KnownStores } from '../stores/directory.ts';
 import { findStore } from '../stores/service.ts';
+import { CountMemo } from './countMemo.ts';
 import * as queries from './live.queries.ts';
 import type { Count } from './live.queries.ts';
 import { LiveBoard } from './liveBoard.ts';
 import { deskMinutes } from './rules/deskMinutes.ts';
-import { midnightOf, storeTimeAt } from './rules/slots.ts';
+import { midnightOf, minuteAt, storeTimeAt } from './rules/slots.ts';
 
 const NO_COUNT: LiveCount = { waiting: null, updatedAt: null, cutting: null, minutes: null };
 
@@ -23,21 +24,19 @@ interface Minute {
   known: KnownStores;
   number: number;
   isOpen: Map<StoreRow, boolean>;
-  /** By store, until its count changes. */
-  json: Map<string, string>;
 }
-
-const minuteAt = (ms: number): number => Math.floor(ms / MINUTE_MS);
 
 export class LiveService {
   readonly board: LiveBoard;
   private readonly directory: StoreDirectory;
   private readonly writeDeskEntry: ReturnType<typeof queries.deskWriter>;
+  private readonly json: CountMemo<string>;
   private minute?: Minute;
 
   constructor(private readonly context: Context) {
     this.directory = context.use(StoreDirectory);
-    this.board = new LiveBoard(context.clock, queries.countReader(context.db), (id) => this.minute?.json.delete(id));
+    this.board = new LiveBoard(context.clock, queries.countReader(context.db));
+    this.json = new CountMemo(context.clock, this.board);
     this.writeDeskEntry = queries.deskWriter(context.db);
   }
 
@@ -112,20 +111,18 @@ export class LiveService {
   private thisMinute(known: KnownStores): Minute {
     const number = minuteAt(this.context.clock.now());
     if (this.minute?.known !== known || this.minute.number !== number)
-      this.minute = { known, number, isOpen: new Map(), json: new Map() };
+      this.minute = { known, number, isOpen: new Map() };
     return this.minute;
   }
 
   private jsonOf(known: KnownStores, counts: ReadonlyMap<string, Count>, storeId: string): string {
     const minute = this.thisMinute(known);
-    const kept = minute.json.get(storeId);
+    const kept = this.json.find(minute, storeId);
     if (kept) return kept;
     const store = activeStore(known, storeId);
     const count = counts.get(store.id);
     const json = JSON.stringify(this.view(known, store, count));
-    const turnsStale = count && minuteAt(count.atMs + LIVE_WAIT_FRESH_MS) === minute.number;
-    if (!turnsStale) minute.json.set(store.id, json);
-    return json;
+    return count ? this.json.keep(minute, count, json) : json;
   }
 
   private deskView(known: KnownStores, store: StoreRow, { count, heardMs }: queries.DeskState): DeskView {

@@ -8,6 +8,8 @@ import type { Bookmark, Count, CountReader } from './live.queries.ts';
 const LISTED_PER_SECOND = 15_000;
 const LISTED_IN_A_BURST = 60_000;
 
+type Listener = (before: Count, after: Count | undefined) => void;
+
 /** Every store's count, in memory: this process's writes at once, and those of others within a second. */
 export class LiveBoard {
   /** How often the feed has changed a half hour that is over, at any store. */
@@ -16,6 +18,7 @@ export class LiveBoard {
   private readonly byStore = new Map<string, Count>();
   /** Written here. Another process may have overtaken them, so the next load checks that they stand. */
   private readonly unconfirmed = new Map<string, { serial: number; writer: string }>();
+  private readonly listeners: Listener[] = [];
   private bookmark?: Bookmark;
   /** Puts loads and writes in order. */
   private serial = 0;
@@ -27,13 +30,20 @@ export class LiveBoard {
   constructor(
     clock: Clock,
     private readonly read: CountReader,
-    private readonly onChange?: (storeId: string) => void,
   ) {
     this.stored = new Fresh(clock, FRESHNESS_MS, () => this.load().then(() => this.byStore));
   }
 
   counts(): Promise<ReadonlyMap<string, Count>> {
     return this.stored.get();
+  }
+
+  holds(count: Count): boolean {
+    return this.byStore.get(count.storeId) === count;
+  }
+
+  onReplaced(listener: Listener): void {
+    this.listeners.push(listener);
   }
 
   /** Call it once the transaction `writer` has committed the counts. */
@@ -70,7 +80,7 @@ export class LiveBoard {
     if (before?.history !== count?.history || before?.today !== count?.today) this.pastChanges += 1;
     if (count) this.byStore.set(storeId, count);
     else this.byStore.delete(storeId);
-    this.onChange?.(storeId);
+    if (before) for (const listener of this.listeners) listener(before, count);
   }
 
   private async load(): Promise<void> {

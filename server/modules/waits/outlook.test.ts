@@ -1,9 +1,10 @@
 import { sql } from 'drizzle-orm';
+import fc from 'fast-check';
 import range from 'lodash/range.js';
 import { expect, it } from 'vitest';
 import type { EventType } from '#domain/api/feed';
 import { sameHoursEveryDay } from '#domain/openHours';
-import { MINUTE_MS } from '#domain/time';
+import { MINUTE_MS, SECOND_MS } from '#domain/time';
 import type { StoreRow } from '../../db/schema/stores.ts';
 import { describeApi, describeOnPostgres } from '../../testing/describeApi.ts';
 import { feedEvent, machineFor } from '../../testing/feed.ts';
@@ -37,13 +38,16 @@ describeApi('outlook', (api) => {
   it("follows today's count through the open half hours ahead, and is empty when that is stale", async () => {
     const store = await storeWithHistory(56);
     expect(await outlookAt(store)).toEqual([]);
+    api.clock.advance(20 * SECOND_MS);
     for (const waiting of [9, 1]) {
       await enter(store, waiting);
       expect(await outlookAt(store)).toMatchObject(
         ['12:30', '13:00', '13:30', '14:00'].map((time) => ({ time, waiting })),
       );
     }
-    api.clock.advance(15 * MINUTE_MS + 1);
+    api.clock.advance(15 * MINUTE_MS);
+    expect(await outlookAt(store)).toHaveLength(4);
+    api.clock.advance(1);
     expect(await outlookAt(store)).toEqual([]);
     api.clock.set('2027-01-15T19:10:00+09:00');
     await enter(store, 4);
@@ -80,6 +84,43 @@ describeApi('outlook', (api) => {
     expect(await outlookAt(store)).toEqual([]);
   });
 
+  it('answers 304 until the count changes, in either case of the id, and is gone with its store', async () => {
+    const store = await storeWithHistory(56);
+    await enter(store, 4);
+    const known = { 'if-none-match': String((await api.anonymous.get(`/stores/${store.id}/outlook`)).headers.etag) };
+    const statuses = () =>
+      Promise.all(
+        [store.id, store.id.toUpperCase()].map(
+          async (id) => (await api.anonymous.get(`/stores/${id}/outlook`, known)).status,
+        ),
+      );
+    expect(await statuses()).toEqual([304, 304]);
+    await enter(store, 5);
+    expect(await statuses()).toEqual([200, 200]);
+    await api.admin.put(`/operator/stores/${store.id}`, storeInput({ active: false }));
+    expect(await statuses()).toEqual([404, 404]);
+  });
+
+  it('gives what a new process does, whatever was asked, typed and reported before', async () => {
+    const store = await storeWithHistory(56, ['00:00', '24:00']);
+    const machine = await machineFor(api, store);
+    let ticket = 0;
+    const send = (events: object[]) => machine.post('/feed/events', { events, alive: [store.code] });
+    const actions = {
+      wait: () => {},
+      type: (waiting: number) => enter(store, waiting),
+      signOfLife: () => send([]),
+      issue: (size: number) => send([feedEvent(store, ++ticket, 'issued', api.clock.now() - size * 5 * MINUTE_MS)]),
+    };
+    const step = fc.tuple(fc.constantFrom(...Object.keys(actions)), fc.nat(3), fc.constantFrom(0, 1, 20, 14 * 60 + 50));
+    for (const [action, size, seconds] of fc.sample(step, { seed: 12, numRuns: 40 })) {
+      await actions[action](size);
+      await outlookAt(store);
+      api.clock.advance(seconds * SECOND_MS);
+      expect(await outlookAt(store)).toEqual(await outlookAt(store, await api.secondProcess()));
+    }
+  });
+
   it('runs on past midnight, and is empty while history is short', async () => {
     const [allHours, young] = [
       await storeWithHistory(56, ['00:00', '24:00']),
@@ -95,7 +136,7 @@ describeApi('outlook', (api) => {
 describeOnPostgres('a count that is stored only after its time', (api) => {
   const { outlookAt, enter, storeWithHistory } = helpersFor(api);
 
-  /** Reads as the next minute begins, while a count of 60 from the last one is held up. Then someone counts 2. */
+  /** Reads as the next minute begins, while a count of 60 from the last one is held up. Then someone counts 1 again. */
   async function readTooSoon<Read>(store: StoreRow, minute: string, read: () => Promise<Read>): Promise<Read> {
     api.clock.set(`2027-01-15T${minute}:59.999+09:00`);
     await enter(store, 1);
@@ -107,7 +148,7 @@ describeOnPostgres('a count that is stored only after its time', (api) => {
       return { heldUp, early: await read() };
     });
     await heldUp;
-    await enter(store, 2);
+    await enter(store, 1);
     return early;
   }
 
@@ -115,6 +156,15 @@ describeOnPostgres('a count that is stored only after its time', (api) => {
     const store = await storeWithHistory(56);
     expect(await readTooSoon(store, '12:29', () => outlookAt(store))).toHaveLength(4);
     expect(await outlookAt(store)).toEqual(await outlookAt(store, await api.secondProcess()));
+  });
+
+  it('is in the outlook of a process that only sees the same count again', async () => {
+    const [store, other] = [await storeWithHistory(56), await api.secondProcess()];
+    const early = await readTooSoon(store, '12:29', () => outlookAt(store, other));
+    api.clock.advance(SECOND_MS);
+    const afresh = await outlookAt(store, await api.secondProcess());
+    expect(afresh).not.toEqual(early);
+    expect(await outlookAt(store, other)).toEqual(afresh);
   });
 
   it("is in the next day's history", async () => {

@@ -1,13 +1,11 @@
 import { IdParams } from '#domain/api/common';
 import { DeskView, Forecast, ForecastQuery, LiveCount, LiveInput, LiveList, Outlook } from '#domain/api/waits';
-import { cached } from '../../cache/replies.ts';
+import { cached, taggedReply } from '../../cache/replies.ts';
 import type { Module } from '../../context.ts';
 import { writtenReply } from '../../http/longReplies.ts';
 import { ForecastService } from './forecast.service.ts';
 import { LiveService } from './live.service.ts';
 import { OutlookService } from './outlook.service.ts';
-
-type AtStore = { id: string };
 
 export const waitRoutes: Module = (app, { use }) => {
   const [live, forecasts, outlooks] = [use(LiveService), use(ForecastService), use(OutlookService)];
@@ -41,7 +39,9 @@ export const waitRoutes: Module = (app, { use }) => {
         response: { 200: Forecast },
       },
     },
-    cached<AtStore, { weekday: string }>(({ params, query }) => forecasts.forecast(params.id, Number(query.weekday))),
+    cached<{ id: string }, { weekday: string }>(({ params, query }) =>
+      forecasts.forecast(params.id, Number(query.weekday)),
+    ),
   );
 
   app.get(
@@ -54,7 +54,7 @@ export const waitRoutes: Module = (app, { use }) => {
         response: { 200: Outlook },
       },
     },
-    cached<AtStore, unknown>(({ params }) => outlooks.outlook(params.id)),
+    async ({ params }, reply) => taggedReply<Outlook>(reply, await outlooks.at(params.id)),
   );
 
   app.get(

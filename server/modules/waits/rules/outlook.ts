@@ -77,7 +77,7 @@ function morningOf(history: WaitHistory, day: number, usualBefore = usualOn(hist
 }
 
 /** What may correct the median of a later half hour, from a day's counts that end with the present one. */
-function inputsAhead({ usual, yesterday }: Morning, counts: Counts): (ahead: Usual) => number[] {
+export function inputsAhead({ usual, yesterday }: Morning, counts: Counts): (ahead: Usual) => number[] {
   const [count, here] = [counts.at(-1)!, usual[counts.length - 1]];
   const today = departures(usual, counts);
   const [now, soFar] = [today.at(-1) ?? 0, mean(today) || 0];
@@ -129,9 +129,6 @@ function lessonsOn(history: WaitHistory, day: number, morning: Morning): Lesson[
   return byHorizon;
 }
 
-const corrected = (median: number, inputs: number[], weights: number[]): number =>
-  Math.max(0, median + dot(inputs, weights));
-
 interface Past {
   history: WaitHistory;
   today: number;
@@ -161,7 +158,7 @@ export async function fitOutlook({ history, today, lessons = new Map() }: Past):
     const weights = await fitLeastAbsolute(past, PRIOR, PULL * unit, Math.max(0.5, SMALLEST_ERROR * unit));
     const reach = await fitReach(
       past.map(({ median, inputs, outcome }) => {
-        const value = corrected(median, inputs, weights);
+        const value = Math.max(0, median + dot(inputs, weights));
         return { value, spread: spreadAt(value), outcome: median + outcome };
       }),
       new Set(past.map(({ day }) => day)).size,
@@ -171,15 +168,31 @@ export async function fitOutlook({ history, today, lessons = new Map() }: Past):
   return { ...morningOf(history, today, lessons.get(today - 1)?.morning.usual), fits };
 }
 
-/** The half hours after the last of today's counts. A slot of 48 or more is tomorrow's. */
-export function outlookAfter(model: OutlookModel, counts: Counts): SlotForecast[] {
-  const inputsFor = inputsAhead(model, counts);
+/** Every input is linear in the count now, so a later half hour is `base + slope × count`. */
+export interface Line {
+  /** 48 or more is tomorrow's. */
+  slot: number;
+  base: number;
+  slope: number;
+  reach: Reach;
+}
+
+/** The half hours after `now`, from today's counts before it. */
+export function linesAfter(model: OutlookModel, today: Counts, now: number): Line[] {
+  const inputsAt = (count: number): ReturnType<typeof inputsAhead> =>
+    inputsAhead(model, Object.assign(today.slice(0, now), { [now]: count }));
+  const [atNone, atOne] = [inputsAt(0), inputsAt(1)];
   return model.fits.flatMap(({ horizon, weights, reach }) => {
-    const slot = counts.length - 1 + horizon;
+    const slot = now + horizon;
     const ahead = model.usual[slot];
     if (!ahead) return [];
-    const value = corrected(ahead.median, inputsFor(ahead), weights);
-    const { expected, low, high } = rangeOf({ value, spread: spreadAt(value) }, reach);
-    return { slot, waiting: expected, low, high };
+    const correction = dot(atNone(ahead), weights);
+    return { slot, base: ahead.median + correction, slope: dot(atOne(ahead), weights) - correction, reach };
   });
+}
+
+export function foresee({ slot, base, slope, reach }: Line, count: number): SlotForecast {
+  const value = Math.max(0, base + slope * count);
+  const { expected, low, high } = rangeOf({ value, spread: spreadAt(value) }, reach);
+  return { slot, waiting: expected, low, high };
 }

@@ -13,8 +13,11 @@ export interface StoreTime {
   minute: number;
 }
 
+/** Minutes since 1970. */
+export const minuteAt = (atMs: number): number => Math.floor(atMs / MINUTE_MS);
+
 export function storeTimeAt({ timeZone }: { timeZone: string }, atMs: number): StoreTime {
-  const minutes = Math.floor(atMs / MINUTE_MS) + utcOffsetIn(timeZone, atMs);
+  const minutes = minuteAt(atMs) + utcOffsetIn(timeZone, atMs);
   return {
     day: Math.floor(minutes / MINUTES_PER_DAY),
     slot: Math.floor(minutes / SLOT_MINUTES) % SLOTS_PER_DAY,
