@@ -1,7 +1,7 @@
 import { and, eq, lt, sql } from 'drizzle-orm';
 import { queryRows, type Database } from '../../db/database.ts';
 import { asJson } from '../../db/json.ts';
-import { feedDays, feedStores } from '../../db/schema/feed.ts';
+import { feedDays, feedStores, type PackedTickets } from '../../db/schema/feed.ts';
 import { dayNumberOf } from '../waits/rules/forecast.ts';
 import { dateOfDay } from '../waits/rules/slots.ts';
 import type { Pace } from './rules/minutes.ts';
@@ -52,11 +52,17 @@ export async function readDays(db: Database, wanted: { storeId: string; days: nu
   return found;
 }
 
-export async function saveDays(tx: Database, packedDays: string[]): Promise<void> {
+export interface ChangedDay {
+  storeId: string;
+  day: number;
+  tickets: PackedTickets;
+}
+
+export async function saveDays(tx: Database, days: ChangedDay[]): Promise<void> {
   await tx.execute(sql`
     insert into feed_days (store_id, day, tickets)
     select "storeId", date '1970-01-01' + day, tickets
-    from json_to_recordset(${`[${packedDays.join()}]`}::text::json) as given ("storeId" uuid, day int, tickets json)
+    from json_to_recordset(${asJson(days)}) as given ("storeId" uuid, day int, tickets json)
     on conflict (store_id, day) do update set tickets = excluded.tickets`);
 }
 

@@ -2,7 +2,7 @@ import { randomInt } from 'node:crypto';
 import { shareTime } from '../../../pacing.ts';
 import type { Correction, Count, Sample, StandingCount } from '../../waits/counts.service.ts';
 import { midnightOf, storeTimeAt } from '../../waits/rules/slots.ts';
-import type { FeedState, NewState } from '../queries.ts';
+import type { ChangedDay, FeedState, NewState } from '../queries.ts';
 import { countOf, minuteStartOf, queueDayOf, samplesOf, type FedDay, type FedStore } from './counts.ts';
 import type { DatedEvent } from './events.ts';
 import { firstPace, type Pace } from './minutes.ts';
@@ -43,8 +43,7 @@ export interface Effects {
   /** For each report's events. */
   outcomes: Outcome[][];
   states: NewState[];
-  /** As JSON: the store, day and tickets of each day that changed. */
-  days: string[];
+  days: ChangedDay[];
   counts: Count[];
   samples: Sample[];
   corrections: Correction[];
@@ -86,7 +85,7 @@ function apply(report: HeldReport, stored: StoredDay[], { minutesPerCut, nowMs }
   const days = stored.map((one) => {
     const [{ day }, tickets] = [one, unpack(one)];
     const changed = addEvents(events, day, tickets, outcomes);
-    if (changed) effects.days.push(JSON.stringify({ storeId, day, tickets: pack(day, tickets) }));
+    if (changed) effects.days.push({ storeId, day, tickets: pack(day, tickets) });
     return { day, tickets, changed, queue: queueDayOf(store, day, tickets) };
   });
   const isConnected = state.isConnected || days.some(({ changed }) => changed);
