@@ -43,7 +43,7 @@ interface SatisfactionFilter {
   style?: Style | '';
 }
 
-const FILTER_COUNT = (GENDERS.length + 1) * (AGE_BANDS.length + 1) * (STYLES.length + 1);
+export const FILTER_COUNT = (GENDERS.length + 1) * (AGE_BANDS.length + 1) * (STYLES.length + 1);
 
 /** The place of a filter's grade in what `gradeEveryFilter` returns. */
 export function filterIndex({ gender, ageBand, style }: SatisfactionFilter): number {

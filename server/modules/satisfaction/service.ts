@@ -16,7 +16,8 @@ import { shareTime } from '../../pacing.ts';
 import { monthIn } from '../../zones.ts';
 import { FeedbackService, monthAt } from '../feedback/service.ts';
 import { StoreDirectory } from '../stores/directory.ts';
-import { filterIndex, gradeEveryFilter, LAYOUT, NOT_ENOUGH, verdictOf } from './grades.ts';
+import { filterIndex, gradeEveryFilter, LAYOUT, verdictOf } from './grades.ts';
+import { gradeAt, tableAfter, type GradeTable } from './gradeTable.ts';
 import * as queries from './queries.ts';
 
 /** A new answer is promised to show within a minute. */
@@ -24,18 +25,13 @@ const MAX_AGE_MS = 50 * SECOND_MS;
 /** A store's answers are slow to take in. Without any, as after an import, the cost is in the number of statements. */
 const STORES_AT_A_TIME = { usually: 10, withoutAnswers: 100 };
 
-interface GradeTable {
-  byStore: Map<string, queries.Graded>;
-  serial: number;
-}
-
 /** Storing grades only saves work, so a database that takes no writes still gives faces. */
 const ifWritable = (write: Promise<void>): Promise<void> =>
   write.catch((error) => (isDatabaseOutage(error) ? undefined : Promise.reject(error)));
 
 export class SatisfactionService {
   private readonly table: Fresh<GradeTable>;
-  private loads = 0;
+  private lastLoaded?: GradeTable;
 
   constructor(private readonly context: Context) {
     this.table = new Fresh(context.clock, MAX_AGE_MS, () => this.load());
@@ -43,16 +39,12 @@ export class SatisfactionService {
 
   async faces(query: SatisfactionQuery): Promise<Versioned<Satisfaction>> {
     const { revision, active } = await this.context.use(StoreDirectory).get();
-    const { byStore, serial } = await this.table.get();
+    const { byStore, versions } = await this.table.get();
     const filter = filterIndex(query);
-    const gradeOf = ({ id }: StoreRow): string => byStore.get(id)?.grades[filter] ?? NOT_ENOUGH;
-    return {
-      key: String(filter),
-      version: [revision, serial],
-      // Rebuilt only when one of its faces has changed.
-      exactly: () => [revision, active.map(gradeOf).join('')],
-      build: () => ({ stores: active.map((store) => ({ storeId: store.id, ...verdictOf(gradeOf(store)) })) }),
-    };
+    const build = (): Satisfaction => ({
+      stores: active.map(({ id }) => ({ storeId: id, ...verdictOf(gradeAt(byStore.get(id), filter)) })),
+    });
+    return { key: String(filter), version: [revision, versions[filter]], build };
   }
 
   /** A store added in the last minute may be missing. The mean is of shown scores only, so it gives none away. */
@@ -76,7 +68,7 @@ export class SatisfactionService {
     const [usual, empty] = partition(due, ({ id }) => answered.has(id));
     const batches = [...chunk(usual, STORES_AT_A_TIME.usually), ...chunk(empty, STORES_AT_A_TIME.withoutAnswers)];
     for (const stores of batches) for (const row of await this.grade(stores)) byStore.set(row.storeId, row);
-    return { byStore, serial: ++this.loads };
+    return (this.lastLoaded = tableAfter(this.lastLoaded, byStore));
   }
 
   private async grade(stores: StoreRow[]): Promise<queries.Graded[]> {

@@ -16,7 +16,7 @@ import {
 } from './forecast.ts';
 
 /** In half hours. */
-export const HORIZONS = [1, 2, 3, 4];
+const HORIZONS = [1, 2, 3, 4];
 const RECENT_DAYS = 28;
 const HALF_LIFE_DAYS = 14;
 /** For the inputs of `inputsAhead`, until history says otherwise. */
