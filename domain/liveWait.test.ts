@@ -29,7 +29,13 @@ describe('a live count', () => {
     ['that was never taken', TEN_TO_EIGHT, null, '05 12:00', 'uncounted'],
     ['after closing', TEN_TO_EIGHT, '05 19:58', '05 20:00', 'closed'],
     ['after the last entry', { ...TEN_TO_EIGHT, lastEntryMinutes: 20 }, '05 19:39', '05 19:40', 'closed'],
-    ['before a holiday’s later opening', { ...TEN_TO_EIGHT, holiday: [['12:00', '18:00']] }, null, '11 11:00', 'closed'],
+    [
+      'before a holiday’s later opening',
+      { ...TEN_TO_EIGHT, holiday: [['12:00', '18:00']] },
+      null,
+      '11 11:00',
+      'closed',
+    ],
   ])('%s', (_, openHours, counted, now, standing) => {
     const store = { openHours, utcOffsetMinutes: 540, nextOffset: null };
     const holidays = new Set(['2027-01-11']);

@@ -30,7 +30,13 @@ async function vite(config: string, outDir: string): Promise<void> {
   const child = spawn(process.execPath, [binOf('vite'), ...args], { cwd: ROOT, stdio: 'inherit', env });
   const [status] = await once(child, 'exit');
   if (status !== 0) throw new Error(`Vite could not build ${config}`);
-  await Promise.all(filesIn(join(outDir, 'assets')).flatMap((file) => TWINS.filter(({ of }) => of.test(file)).map(async ({ extension, pack }) => writeFileSync(`${file}.${extension}`, await pack(readFileSync(file))))));
+  await Promise.all(
+    filesIn(join(outDir, 'assets')).flatMap((file) =>
+      TWINS.filter(({ of }) => of.test(file)).map(async ({ extension, pack }) =>
+        writeFileSync(`${file}.${extension}`, await pack(readFileSync(file))),
+      ),
+    ),
+  );
 }
 
 const SHARED_SOURCES = ['domain', 'package-lock.json'];

@@ -14,6 +14,7 @@ test('names the methods, Intl parts and globals that Hermes lacks', () => {
 });
 
 test('lets through what Hermes has, and what React Native installs', () => {
-  const bundle = "a.at(-1).splice(1).join(); JSON.parse(a); new Intl.NumberFormat(); polyfillGlobal('Blob', load); new Blob()";
+  const bundle =
+    "a.at(-1).splice(1).join(); JSON.parse(a); new Intl.NumberFormat(); polyfillGlobal('Blob', load); new Blob()";
   expect(hermesGaps(bundle, undeclared('Blob'))).toEqual([]);
 });

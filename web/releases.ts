@@ -13,7 +13,9 @@ for (const touch of ['pointerdown', 'keydown']) addEventListener(touch, () => (i
  */
 export async function followReleases(): Promise<void> {
   // Browsers offer service workers only over HTTPS and on loopback.
-  const registration = await navigator.serviceWorker?.register(`${import.meta.env.BASE_URL}sw.js`).catch(() => undefined);
+  const registration = await navigator.serviceWorker
+    ?.register(`${import.meta.env.BASE_URL}sw.js`)
+    .catch(() => undefined);
   if (!registration) return;
 
   let leftAt = 0;

@@ -12,7 +12,11 @@ describeApi('the overview', (api) => {
   const answer = (store, month: string, people: number, total: number) =>
     insertAnswers(
       api.db,
-      range(people).map(() => ({ storeId: store.id, scores: scoresAddingUpTo(total), createdAt: new Date(`${month}-10`) })),
+      range(people).map(() => ({
+        storeId: store.id,
+        scores: scoresAddingUpTo(total),
+        createdAt: new Date(`${month}-10`),
+      })),
     );
 
   it('gives the wait now, the feed and last week, and no count from before opening', async () => {
@@ -22,7 +26,11 @@ describeApi('the overview', (api) => {
     await (await machineFor(api, fed)).post('/feed/events', { events: [feedEvent(fed, 1, 'issued', api.clock.now())] });
     const [first, second] = (await overview()).stores;
     expect(first).toMatchObject({ isOpen: true, live: null, feedHeardAt: null, peak: 9, freshShare: 15 / (7 * 600) });
-    expect(second).toMatchObject({ live: { waiting: 1 }, feedHeardAt: new Date(api.clock.now()).toISOString(), peak: null });
+    expect(second).toMatchObject({
+      live: { waiting: 1 },
+      feedHeardAt: new Date(api.clock.now()).toISOString(),
+      peak: null,
+    });
     api.clock.advance(8 * 60 * MINUTE_MS);
     expect((await overview()).stores[1]).toMatchObject({ isOpen: false, live: null });
   });
@@ -45,6 +53,9 @@ describeApi('the overview', (api) => {
     await api.addStore();
     await count(mine, 3);
     const { body } = await (await api.staffOf([mine.id])).get('/operator/exports/overview?format=csv');
-    expect(body.trim().split('\r\n')).toEqual([expect.stringMatching(/^code,name,open,waiting,/), expect.stringMatching(/^A1,'=1\+1,yes,3,/)]);
+    expect(body.trim().split('\r\n')).toEqual([
+      expect.stringMatching(/^code,name,open,waiting,/),
+      expect.stringMatching(/^A1,'=1\+1,yes,3,/),
+    ]);
   });
 });

@@ -5,7 +5,9 @@ let loaded: typeof Sdk | undefined;
 
 async function load(): Promise<typeof Sdk> {
   return (loaded ??= await import('../firebaseSdk.web').catch((cause: unknown) => {
-    throw Object.assign(new Error('The sign-in code could not be fetched', { cause }), { code: 'auth/network-request-failed' });
+    throw Object.assign(new Error('The sign-in code could not be fetched', { cause }), {
+      code: 'auth/network-request-failed',
+    });
   }));
 }
 
@@ -15,7 +17,10 @@ export const authSdk: AuthSdk = {
   currentUser: () => loaded?.auth.currentUser ?? null,
   onAuthStateChanged(listener) {
     // Without the SDK it stays unknown who is signed in, which is not the same as nobody.
-    const watching = load().then((sdk) => sdk.onAuthStateChanged(sdk.auth, listener), () => undefined);
+    const watching = load().then(
+      (sdk) => sdk.onAuthStateChanged(sdk.auth, listener),
+      () => undefined,
+    );
     return () => void watching.then((stop) => stop?.());
   },
   async sendSignInLinkToEmail(email, language) {
