@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 import { expect, test } from '../support/index.ts';
 import { chartPhoto, newChart, saveAs, slider } from './chartControls.ts';
 import { button } from './controls.ts';
-import { centreOf, doubleTap, drag, swipe, tap, type Spot } from './touch.ts';
+import { centreOf, doubleTap, drag, swipe, tap, type Spot } from '../support/touch.ts';
 
 test.use({ hasTouch: true, sampleChain: true });
 

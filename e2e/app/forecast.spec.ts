@@ -4,7 +4,7 @@ import * as places from '../../test/demo/places.ts';
 import { expect, skipSharedData, test } from '../support/index.ts';
 import { button, choose, openTab, untilAt } from './controls.ts';
 import { review } from './review.ts';
-import { tap } from './touch.ts';
+import { tap } from '../support/touch.ts';
 
 const { NEAR_SHIBUYA, USUAL_DAY, slotTime } = places;
 

@@ -5,7 +5,7 @@ import { createStore, expect, test } from '../support/index.ts';
 import { button, choose, openTab } from './controls.ts';
 import { review } from './review.ts';
 import { storedRow } from './storage.ts';
-import { centreOf, doubleTap, swipe, tap } from './touch.ts';
+import { centreOf, doubleTap, swipe, tap } from '../support/touch.ts';
 
 const HERE = { latitude: places.NEAR_SHIBUYA.lat, longitude: places.NEAR_SHIBUYA.lon };
 

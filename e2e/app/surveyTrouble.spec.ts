@@ -6,7 +6,7 @@ import { button, choose } from './controls.ts';
 import { askForLink, seen, signIn } from './customer.ts';
 import { review } from './review.ts';
 import { storedRow } from './storage.ts';
-import { doubleTap, tap } from './touch.ts';
+import { doubleTap, tap } from '../support/touch.ts';
 
 let store: OperatorStore;
 
@@ -105,7 +105,7 @@ test('a second person’s link offers to switch, and an account deleted elsewher
   demo,
 }) => {
   const link = await askForLink(page, demo, 'second@example.com');
-  await button(page, 'Use another address').tap();
+  await tap(page, button(page, 'Use another address'));
   await expect.poll(() => storedRow(page, 'session.1')).not.toContain('second@example.com');
   await signIn(page, demo, 'first@example.com');
   await page.goto(link);

@@ -2,6 +2,7 @@ import type { Page, Route } from '@playwright/test';
 import { sameHoursEveryDay } from '#domain/openHours';
 import { MINUTE_MS } from '#domain/time';
 import { createStore, expect, expectAccessible, setLiveCount, test, type Demo } from '../support/index.ts';
+import { tap } from '../support/touch.ts';
 import { review } from './review.ts';
 import { button, choose, field, makeStaff, signIn, SIZES, tab, typeAndConvert } from './console.ts';
 
@@ -31,8 +32,8 @@ test('the buttons, the shortcuts and a typed number each reach customers', async
   await expect(page.getByText('No count yet')).toBeVisible();
   await expect(button(page, 'Still correct')).toBeDisabled();
 
-  await button(page, 'Set to 7').tap();
-  await button(page, 'One fewer').tap();
+  await tap(page, button(page, 'Set to 7'));
+  await tap(page, button(page, 'One fewer'));
   await expect.poll(served).toBe(6);
 
   for (const [typed, message] of [
@@ -50,9 +51,9 @@ test('the buttons, the shortcuts and a typed number each reach customers', async
   await count.press('Enter');
   await expect(page.getByText('Customers see 23 waiting')).toBeVisible();
   await count.fill('30');
-  await button(page, 'One more').tap();
+  await tap(page, button(page, 'One more'));
   await expect.poll(served).toBe(31);
-  await button(page, 'Set to 0').tap();
+  await tap(page, button(page, 'Set to 0'));
   await expect(button(page, 'One fewer')).toBeDisabled();
 });
 
@@ -73,7 +74,7 @@ test("the count ages by the server's clock, and Still correct renews it", async 
   await expect(button(page, 'Remove a stylist')).toBeDisabled();
   await review(page, 'desk-stale');
 
-  await button(page, 'Still correct').tap();
+  await tap(page, button(page, 'Still correct'));
   await expect(page.getByText('Updated just now.')).toBeVisible();
   expect(await panelColour()).not.toBe(amber);
   await expect(field(page, 'People waiting')).toHaveValue('3');
@@ -83,7 +84,7 @@ test('quick taps on a slow line go out in order, and the last one stands', async
   const { served } = await openDesk(page, demo, 0);
   const held = await holdEntries(page);
   await button(page, 'One more').click({ clickCount: 9 });
-  await button(page, 'One fewer').tap();
+  await tap(page, button(page, 'One fewer'));
   await expect(field(page, 'People waiting')).toHaveValue('8');
   await expect.poll(() => held).toHaveLength(1);
 
@@ -98,9 +99,9 @@ test('quick taps on a slow line go out in order, and the last one stands', async
 test('an entry that was given up on, and arrives after a later one, changes nothing', async ({ page, demo }) => {
   const { served } = await openDesk(page, demo, 0);
   const stuck = await holdEntries(page, 1);
-  await button(page, 'Set to 2').tap();
+  await tap(page, button(page, 'Set to 2'));
   await expect(page.getByRole('alert')).toContainText('Your count of 2 did not arrive');
-  await button(page, 'Set to 9').tap();
+  await tap(page, button(page, 'Set to 9'));
   await expect(page.getByText('Customers see 9 waiting')).toBeVisible();
 
   const late = await page.request.fetch(stuck[0]!.request());
@@ -120,7 +121,7 @@ test('a slow poll does not undo a newer entry', async ({ page, demo }) => {
     void page.route(LIVE, hold, { times: 1 }).then(() => page.clock.fastForward(11_000));
   });
   const deliver = await polled;
-  await button(page, 'One more').tap();
+  await tap(page, button(page, 'One more'));
   await expect(page.getByText('Customers see 5 waiting')).toBeVisible();
   await deliver();
   await page.waitForTimeout(500);
@@ -139,16 +140,16 @@ test('an entry that did not arrive is said plainly, moves no button, and can be 
   const before = await controls();
 
   await context.setOffline(true);
-  await button(page, 'One more').tap();
+  await tap(page, button(page, 'One more'));
   await expect(page.getByRole('alert')).toContainText('Your count of 4 did not arrive Customers see 3 waiting.');
   expect(await controls()).toEqual(before);
   await expectAccessible(page);
 
   await context.setOffline(false);
-  await tab(page, 'Vouchers').tap();
-  await tab(page, 'Desk').tap();
+  await tap(page, tab(page, 'Vouchers'));
+  await tap(page, tab(page, 'Desk'));
   expect(await served()).toBe(3);
-  await button(page, 'Send again').tap();
+  await tap(page, button(page, 'Send again'));
   await expect(page.getByText('Customers see 4 waiting')).toBeVisible();
   await expect(page.getByRole('alert')).toBeHidden();
 });
@@ -159,16 +160,16 @@ test('an entry lost after leaving the desk is reported on the other page, until 
 }) => {
   const { store } = await openDesk(page, demo, 3);
   const held = await holdEntries(page);
-  await button(page, 'One more').tap();
-  await tab(page, 'Vouchers').tap();
+  await tap(page, button(page, 'One more'));
+  await tap(page, tab(page, 'Vouchers'));
   await expect(field(page, 'Voucher code')).toBeVisible();
   await expect.poll(() => held).toHaveLength(1);
   await held[0]!.abort();
   await expect(page.getByRole('alert')).toContainText(`Your count of 4 for ${store.name} did not arrive`);
 
   await page.unroute(LIVE);
-  await tab(page, 'Desk').tap();
-  await button(page, 'Send again').tap();
+  await tap(page, tab(page, 'Desk'));
+  await tap(page, button(page, 'Send again'));
   await expect(page.getByText('Customers see 4 waiting')).toBeVisible();
   await expect(page.getByRole('alert')).toBeHidden();
 });
@@ -179,7 +180,7 @@ test('staff of several stores choose among their own, and the tablet remembers',
   await setLiveCount(demo, own[1]!, 11);
   await signIn(page, demo, 'desk', await makeStaff(demo, 'both@example.com', own));
   await expect(page.getByText('Choose a store')).toBeVisible();
-  await page.getByRole('combobox', { name: 'Store' }).tap();
+  await tap(page, page.getByRole('combobox', { name: 'Store' }));
   await expect(page.getByRole('listbox').getByRole('option')).toHaveText([/Ebisu/, /Meguro/]);
   await expectAccessible(page);
   await choose(page, 'Store', 'meg');
@@ -196,9 +197,9 @@ test('a desk whose store is taken away says so and stops, and an added store app
   await expect(page.getByText('No count yet')).toBeVisible();
 
   await makeStaff(demo, 'moved@example.com', [kept]);
-  await button(page, 'Set to 5').tap();
+  await tap(page, button(page, 'Set to 5'));
   await expect(page.getByRole('alert')).toContainText('This store is no longer one of yours');
-  await tab(page, 'Desk').tap();
+  await tap(page, tab(page, 'Desk'));
   await expect(page.getByRole('alert')).toContainText('This store is no longer one of yours');
   await expect(field(page, 'People waiting')).toBeHidden();
   await review(page, 'desk-taken-away');
@@ -244,7 +245,7 @@ test('the screen stays awake at the desk, and only there', async ({ page, demo }
     navigator.wakeLock.request = async () => (locks++, { release: async () => void locks-- });`);
   await openDesk(page, demo, 1);
   await expect.poll(() => page.evaluate('locks')).toBe(1);
-  await tab(page, 'Vouchers').tap();
+  await tap(page, tab(page, 'Vouchers'));
   await expect.poll(() => page.evaluate('locks')).toBe(0);
 });
 
@@ -258,7 +259,7 @@ test('a store box lists codes in order, takes an exact one first, and waits for 
     own.push(await createStore(demo, { code, name: code === '2' ? '市ヶ谷' : 'Branch', address: '' }));
   await signIn(page, demo, 'desk', await makeStaff(demo, 'codes@example.com', own));
   const box = page.getByRole('combobox', { name: 'Store' });
-  await box.tap();
+  await tap(page, box);
   await expect(page.getByRole('listbox').getByRole('option')).toHaveText([/ 2$/, / 9$/, / 10$/, / 14$/, / 114$/]);
   await box.fill('14');
   await box.press('Enter');

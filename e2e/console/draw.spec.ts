@@ -1,4 +1,5 @@
 import { answerVisits, createStore, expect, holdRequests, test } from '../support/index.ts';
+import { tap } from '../support/touch.ts';
 import {
   button,
   field,
@@ -170,7 +171,7 @@ test.describe('by touch', () => {
     await doubleTap(button(page, 'Remove prize 1'));
     await expect(field(page, 'Prize 1')).toHaveValue('Wax');
     await loseNextReply(page, '/operator/draws/2027-03');
-    await button(page, 'Save prizes').tap();
+    await tap(page, button(page, 'Save prizes'));
     await expect(page.getByRole('alert')).toContainText('The server cannot be reached');
     await button(page, 'Save prizes').click();
     await expect(page.getByText('Prizes saved')).toBeVisible();
@@ -181,7 +182,7 @@ test.describe('by touch', () => {
 
     // The question waits for the prizes as they now stand, and is not asked without them.
     await page.route('**/operator/draws', (route) => route.abort());
-    await button(page, 'Run draw').tap();
+    await tap(page, button(page, 'Run draw'));
     await expect(page.getByText('Could not refresh')).toBeVisible();
     await expect(button(page, 'Run draw')).toBeEnabled();
     await expect(dialog).toBeHidden();

@@ -14,7 +14,7 @@ const REST_MS = 400;
 
 const wait = (ms: number) => new Promise((resolve) => setTimeout(resolve, ms));
 
-/** The app ignores a tap that closely follows any click at the same place, so each waits until it is one of its own. */
+/** A tap that closely follows any click at the same place is ignored, so each waits until it is one of its own. */
 async function restAfterLastClick(page: Page) {
   const sinceMs = await page.evaluate(() => {
     const noted = window as { lastClickAt?: number };
