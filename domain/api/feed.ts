@@ -59,6 +59,11 @@ export const RejectionCode = z.enum([
 ]);
 export type RejectionCode = z.infer<typeof RejectionCode>;
 
+/** Why a store's ticket machine cannot be believed. */
+export const FEED_PROBLEMS = ['clock', 'no_starts', 'numbers_reused', 'rejected'] as const;
+export const FeedProblem = z.enum(FEED_PROBLEMS);
+export type FeedProblem = z.infer<typeof FeedProblem>;
+
 const Rejections = z.array(z.object({ index: z.int(), code: RejectionCode }));
 
 export const FeedReceipt = z.object({

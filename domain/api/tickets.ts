@@ -3,6 +3,7 @@ import { LIMITS } from '../limits.ts';
 import { CHILD_AGE_BANDS, QUESTIONS, TICKET_STATES } from '../vocabulary.ts';
 import { Id, Instant, Month, text } from './common.ts';
 import { Translations } from './stores.ts';
+import { Minutes } from './waits.ts';
 
 /**
  * Body of `POST /tickets`. Refusals: 422 `bad_barcode`, `unknown_store`, `inactive_store`, `not_today`,
@@ -20,6 +21,16 @@ export const ScanInput = z
     message: "Give the child's age band",
   });
 export type ScanInput = z.infer<typeof ScanInput>;
+
+/** A ticket's place in the line. `passed` is one that the line moved on without. */
+export const Turn = z.object({
+  state: z.enum(['waiting', 'passed', 'cutting', 'done']),
+  /** The people before it, while it is waiting. */
+  ahead: z.int().nullable(),
+  /** From now to its start, while it is waiting. `low` is what to come back by. */
+  minutes: Minutes.nullable(),
+});
+export type Turn = z.infer<typeof Turn>;
 
 export const Ticket = z.object({
   id: Id,
@@ -39,6 +50,8 @@ export const Ticket = z.object({
   scannedAt: Instant,
   opensAt: Instant,
   expiresAt: Instant,
+  /** Null at an unconnected store, and while its count is stale or its machine has a problem. */
+  turn: Turn.nullable(),
 });
 export type Ticket = z.infer<typeof Ticket>;
 

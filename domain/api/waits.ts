@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits.ts';
 import { Id, Instant } from './common.ts';
+import { FeedProblem } from './feed.ts';
 
 export const Waiting = z.int().min(0).max(LIMITS.waiting);
 const Cutting = z.int().min(0).max(LIMITS.seats.max);
@@ -31,6 +32,8 @@ export const DeskView = LiveCount.extend({
       lastHeardAt: Instant,
       /** The count was typed, and stands until the next event. */
       isOverridden: z.boolean(),
+      /** While there is one, the feed renews no count, and what is typed stands. */
+      problem: FeedProblem.nullable(),
     })
     .nullable(),
 });

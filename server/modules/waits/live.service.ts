@@ -127,7 +127,7 @@ export class LiveService {
 
   private deskView(known: KnownStores, store: StoreRow, { count, heardMs }: queries.DeskState): DeskView {
     const feed = heardMs
-      ? { lastHeardAt: new Date(heardMs).toISOString(), isOverridden: count?.minutes === null }
+      ? { lastHeardAt: new Date(heardMs).toISOString(), isOverridden: count?.minutes === null, problem: null }
       : null;
     return { ...this.view(known, store, count ?? undefined), feed };
   }
