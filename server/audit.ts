@@ -1,4 +1,4 @@
-import type { AuditCode, AuditEntry, AuditEvent, AuditValues } from '#domain/api/audit';
+import type { AuditChange, AuditCode, AuditEntry, AuditEvent, AuditValues } from '#domain/api/audit';
 import type { Database } from './db/database.ts';
 import { auditLog } from './db/schema/audit.ts';
 import type { Actor } from './writes.ts';
@@ -87,14 +87,23 @@ const EVENTS: { [Code in AuditCode]: Wording<Code> } = {
   model_reactivated: ['model', modelEdit('Reactivated')],
 };
 
+interface AuditDetails {
+  /** From `changesBetween`. */
+  changes?: AuditChange[];
+  /** The stores under which Activity lists the entry. */
+  storeIds?: string[];
+  imageKey?: string;
+}
+
 /** Call it inside the change's own transaction, so that neither is stored without the other. */
 export async function recordAudit<Code extends AuditCode>(
   tx: Database,
   { by, at }: Pick<Actor, 'by' | 'at'>,
   code: Code,
   values: AuditValues[Code],
+  details: AuditDetails = {},
 ): Promise<void> {
   const [subject, summarise]: Wording<Code> = EVENTS[code];
   const event = { code, values } as AuditEvent;
-  await tx.insert(auditLog).values({ by, at, subject, summary: summarise(values), event });
+  await tx.insert(auditLog).values({ by, at, subject, summary: summarise(values), event, ...details });
 }

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { Gender, HairLength, Role } from '../vocabulary.ts';
-import { Instant } from './common.ts';
+import { Id, Instant } from './common.ts';
 import type { Prize } from './draws.ts';
 import type { StoreInput } from './stores.ts';
 
@@ -55,6 +55,18 @@ export interface AuditValues {
 
 export type AuditCode = keyof AuditValues;
 export type AuditEvent = { [Code in AuditCode]: { code: Code; values: AuditValues[Code] } }[AuditCode];
+
+/** One value that a write changed. Null is no value. */
+export const AuditChange = z.object({
+  /** Which of several things it belongs to, such as a store's code or a holiday's date. */
+  item: z.string().optional(),
+  storeId: Id.optional(),
+  /** The way to the value in the API's own record, such as `openHours.weekly.mon`. */
+  field: z.string(),
+  from: z.unknown(),
+  to: z.unknown(),
+});
+export type AuditChange = z.infer<typeof AuditChange>;
 
 export const AuditQuery = z.object({ before: z.coerce.number().int().min(1).optional() });
 

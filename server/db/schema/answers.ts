@@ -22,6 +22,8 @@ export const answers = pgTable(
     personKey: uuid().notNull(),
     scores: smallint().array().notNull(),
     comment: text(),
+    /** From the store's staff, by an admin. */
+    commentHidden: boolean().notNull().default(false),
     gender: text().$type<Gender>().notNull(),
     ageBand: text().$type<AgeBand>(),
     style: text().$type<Style>().notNull(),

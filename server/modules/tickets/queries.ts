@@ -82,7 +82,10 @@ export async function countRefusal(db: Database, userId: string, at: Date): Prom
   return rows[0]?.counted;
 }
 
-type NewAnswer = Omit<typeof answers.$inferSelect, 'id' | 'personKey' | 'counted'> & { userId: string; month: string };
+type NewAnswer = Omit<typeof answers.$inferSelect, 'id' | 'personKey' | 'counted' | 'commentHidden'> & {
+  userId: string;
+  month: string;
+};
 
 /** The stamp's id, unless the ticket already has one or the account is deleted. */
 export async function insertAnswer(tx: Database, answer: NewAnswer): Promise<string | undefined> {
