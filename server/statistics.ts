@@ -72,6 +72,12 @@ export interface Estimate {
   spread: number;
 }
 
+/** A longer wait is less certain, though by less than in proportion. */
+export const estimateOf = (minutes: number): Estimate => ({
+  value: minutes,
+  spread: (Math.max(0, minutes) + 1) ** 0.6,
+});
+
 /** Rounding keeps order, so a reach that spans 0 gives a range that holds the estimate. */
 const edge = ({ value, spread }: Estimate, reach: number): number => Math.max(0, Math.round(value + reach * spread));
 

@@ -2,7 +2,7 @@ import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { afterAll, expect, it } from 'vitest';
-import { dayNumberOf } from '../../server/modules/waits/rules/forecast.ts';
+import { dayNumberOf } from '../../server/storeTime.ts';
 import { sharedData, skipSharedData } from '../../test/demo/sharedData.ts';
 import { sumOf } from './cli.ts';
 import { madeUpStore, samplesOf, workedDays } from './family.ts';

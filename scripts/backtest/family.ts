@@ -3,13 +3,8 @@ import { SLOT_MINUTES } from '#domain/openHours';
 import { MINUTE_MS, MINUTES_PER_DAY } from '#domain/time';
 import { seeded } from '../../server/demo/sample/chance.ts';
 import { workDay, type Break, type Salon, type SalonDay } from '../../server/demo/sample/salon.ts';
-import {
-  dayNumberOf,
-  SLOTS_PER_DAY,
-  weekdayOfDay,
-  type WaitHistory,
-} from '../../server/modules/waits/rules/forecast.ts';
-import { midnightOf } from '../../server/modules/waits/rules/slots.ts';
+import { weekdayOfDay, type WaitHistory } from '../../server/modules/waits/rules/forecast.ts';
+import { dayNumberOf, midnightOf, SLOTS_PER_DAY } from '../../server/storeTime.ts';
 import type { EventLog } from './events.ts';
 
 const FIRST_DAY = dayNumberOf('2026-02-23');

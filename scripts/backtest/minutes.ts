@@ -1,4 +1,4 @@
-import { midnightOf } from '../../server/modules/waits/rules/slots.ts';
+import { midnightOf } from '../../server/storeTime.ts';
 import { canonicalZoneName } from '../../server/zones.ts';
 import { coverageLine, decimal, fail, percent, readArguments, sumOf, table, verdict } from './cli.ts';
 import { midnightsSeen, readEvents, seatsSeen } from './events.ts';

@@ -2,7 +2,7 @@ import mean from 'lodash/mean.js';
 import range from 'lodash/range.js';
 import { seeded } from '../../server/demo/sample/chance.ts';
 import { MIN_SAMPLES } from '../../server/modules/waits/rules/forecast.ts';
-import { midnightOf } from '../../server/modules/waits/rules/slots.ts';
+import { midnightOf } from '../../server/storeTime.ts';
 import { decimal, fail, percent, table } from './cli.ts';
 import { feedOf, madeUpStore, samplesOf, workedDays } from './family.ts';
 import { minutesFloor, outlookFloor } from './floor.ts';

@@ -1,10 +1,6 @@
 import { WEEKDAYS } from '#domain/vocabulary';
-import {
-  forecastWeek,
-  SLOTS_PER_DAY,
-  weekdayOfDay,
-  type WaitHistory,
-} from '../../server/modules/waits/rules/forecast.ts';
+import { forecastWeek, weekdayOfDay, type WaitHistory } from '../../server/modules/waits/rules/forecast.ts';
+import { SLOTS_PER_DAY } from '../../server/storeTime.ts';
 
 /** Totals over the counts that were forecast. */
 export interface Score {

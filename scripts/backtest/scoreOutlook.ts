@@ -1,5 +1,6 @@
-import { SLOTS_PER_DAY, type WaitHistory } from '../../server/modules/waits/rules/forecast.ts';
+import type { WaitHistory } from '../../server/modules/waits/rules/forecast.ts';
 import { fitOutlook, foresee, linesAfter, type Lessons } from '../../server/modules/waits/rules/outlook.ts';
+import { SLOTS_PER_DAY } from '../../server/storeTime.ts';
 
 /** Totals over the counts that were foreseen at one horizon. Errors are absolute. */
 export interface OutlookScore {

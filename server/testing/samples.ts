@@ -1,6 +1,6 @@
 import type { StoreRow } from '../db/schema/stores.ts';
 import type { Sample } from '../modules/waits/live.queries.ts';
-import { storeTimeAt } from '../modules/waits/rules/slots.ts';
+import { storeTimeAt } from '../storeTime.ts';
 
 /** The sample that a typed count would leave. */
 export const sampleOf = (store: StoreRow, atMs: number, waiting: number): Sample => ({

@@ -1,9 +1,9 @@
 import range from 'lodash/range.js';
 import { MINUTE_MS, SECOND_MS } from '#domain/time';
 import type { Context } from '../../context.ts';
+import { midnightOf, storeTimeAt } from '../../storeTime.ts';
 import { StoreDirectory } from '../stores/directory.ts';
 import { findStore } from '../stores/service.ts';
-import { midnightOf, storeTimeAt } from '../waits/rules/slots.ts';
 import { inWorker } from '../worker/pool.ts';
 import * as queries from './queries.ts';
 import { KEEP_DAYS } from './rules/events.ts';

@@ -1,8 +1,8 @@
 import { LIVE_WAIT_FRESH_MS } from '#domain/liveWait';
 import type { Clock } from '../../clock.ts';
+import { minuteAt } from '../../storeTime.ts';
 import type { Count } from './live.queries.ts';
 import type { LiveBoard } from './liveBoard.ts';
-import { minuteAt } from './rules/slots.ts';
 
 /**
  * What was worked out from each store's count, until that changes or turns stale. The board says when, so that a read

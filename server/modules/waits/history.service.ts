@@ -2,12 +2,12 @@ import { sharedInStep } from '../../cache/sharedInStep.ts';
 import { isSame, keepingLatest, type Version } from '../../cache/versions.ts';
 import type { Context } from '../../context.ts';
 import type { StoreRow } from '../../db/schema/stores.ts';
+import { minuteAt, storeTimeAt } from '../../storeTime.ts';
 import { StoreDirectory, type KnownStores } from '../stores/directory.ts';
 import { historyReader } from './history.queries.ts';
 import type { Count } from './live.queries.ts';
 import { LiveService } from './live.service.ts';
 import { HISTORY_DAYS, type WaitHistory } from './rules/forecast.ts';
-import { minuteAt, storeTimeAt } from './rules/slots.ts';
 
 /** The chain as it stands now. `version` changes each minute, and with any store or any half hour that is over. */
 export interface ChainNow {

@@ -7,6 +7,7 @@ import type { Versioned } from '../../cache/replies.ts';
 import type { Context } from '../../context.ts';
 import type { StoreRow } from '../../db/schema/stores.ts';
 import { mapSharingTime } from '../../pacing.ts';
+import { midnightOf, minuteAt, storeTimeAt } from '../../storeTime.ts';
 import { wallClockIn } from '../../zones.ts';
 import { activeStore, StoreDirectory, type KnownStores } from '../stores/directory.ts';
 import { findStore } from '../stores/service.ts';
@@ -15,7 +16,6 @@ import * as queries from './live.queries.ts';
 import type { Count } from './live.queries.ts';
 import { LiveBoard } from './liveBoard.ts';
 import { deskMinutes } from './rules/deskMinutes.ts';
-import { midnightOf, minuteAt, storeTimeAt } from './rules/slots.ts';
 
 const NO_COUNT: LiveCount = { waiting: null, updatedAt: null, cutting: null, minutes: null };
 

@@ -4,15 +4,15 @@ import { encodeShort, type Encoded } from '../../cache/encoded.ts';
 import { keepingLatest } from '../../cache/versions.ts';
 import type { Context } from '../../context.ts';
 import { oneAtATime } from '../../oneAtATime.ts';
+import { dateOfDay, minuteAt, SLOTS_PER_DAY } from '../../storeTime.ts';
 import { activeStore } from '../stores/directory.ts';
 import { inWorker } from '../worker/pool.ts';
 import { CountMemo } from './countMemo.ts';
 import { HistoryService, type ChainNow, type StoreNow } from './history.service.ts';
 import type { Count } from './live.queries.ts';
 import { LiveService } from './live.service.ts';
-import { SLOTS_PER_DAY } from './rules/forecast.ts';
 import { foresee, linesAfter, type Line, type OutlookModel } from './rules/outlook.ts';
-import { dateOfDay, minuteAt, timeOfSlot, withTime } from './rules/slots.ts';
+import { timeOfSlot, withTime } from './rules/slots.ts';
 
 const STORES_KEPT = 10_000;
 

@@ -8,11 +8,11 @@ import { isSame, type Version } from '../../cache/versions.ts';
 import type { Context } from '../../context.ts';
 import type { StoreRow } from '../../db/schema/stores.ts';
 import { shareTime } from '../../pacing.ts';
+import { dateOfDay } from '../../storeTime.ts';
 import { weeksOfSamples, type WeekOfSamples } from './history.queries.ts';
 import { HistoryService } from './history.service.ts';
 import { lastHeard } from './live.queries.ts';
 import { LiveService } from './live.service.ts';
-import { dateOfDay } from './rules/slots.ts';
 
 const STORES_PER_QUERY = 200;
 const DAYS = 7;

@@ -1,9 +1,8 @@
 import { SLOT_MINUTES } from '#domain/openHours';
 import { MINUTE_MS } from '#domain/time';
 import type { StoreRow } from '../../../db/schema/stores.ts';
+import { midnightOf, SLOTS_PER_DAY, storeTimeAt } from '../../../storeTime.ts';
 import type { Correction, Count, Sample, StandingCount } from '../../waits/counts.service.ts';
-import { SLOTS_PER_DAY } from '../../waits/rules/forecast.ts';
-import { midnightOf, storeTimeAt } from '../../waits/rules/slots.ts';
 import { CLOCK_SLACK_MS } from './events.ts';
 import { readQueue, type Pace } from './minutes.ts';
 import type { QueueDay } from './chairs.ts';

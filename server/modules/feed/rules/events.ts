@@ -3,8 +3,7 @@ import { FeedEvent, type RejectionCode } from '#domain/api/feed';
 import { parseBarcode } from '#domain/barcode';
 import { DAY_MS, MINUTE_MS } from '#domain/time';
 import type { StoreRow } from '../../../db/schema/stores.ts';
-import { dayNumberOf } from '../../waits/rules/forecast.ts';
-import { storeTimeAt } from '../../waits/rules/slots.ts';
+import { dayNumberOf, storeTimeAt } from '../../../storeTime.ts';
 import type { TicketEvent } from './queue.ts';
 
 export const KEEP_DAYS = 56;

@@ -1,8 +1,7 @@
 import type { Minutes } from '#domain/api/waits';
 import { LIMITS } from '#domain/limits';
 import { MINUTE_MS } from '#domain/time';
-import { dot, rangeOf, type Reach } from '../../../statistics.ts';
-import { estimateOf } from '../../waits/rules/deskMinutes.ts';
+import { dot, estimateOf, rangeOf, type Reach } from '../../../statistics.ts';
 import { minuteOf, staffingUntil, TICK_MINUTES, turnsUntil, type Cutting, type QueueDay, type Turn } from './chairs.ts';
 import { waitingAt } from './queue.ts';
 import { crewOf, usualAt, type Rhythm } from './rhythm.ts';

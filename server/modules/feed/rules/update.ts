@@ -1,7 +1,7 @@
 import { randomInt } from 'node:crypto';
 import { shareTime } from '../../../pacing.ts';
+import { midnightOf, storeTimeAt } from '../../../storeTime.ts';
 import type { Correction, Count, Sample, StandingCount } from '../../waits/counts.service.ts';
-import { midnightOf, storeTimeAt } from '../../waits/rules/slots.ts';
 import type { ChangedDay, FeedState, NewState } from '../queries.ts';
 import { countOf, minuteStartOf, queueDayOf, samplesOf, type FedDay, type FedStore } from './counts.ts';
 import type { DatedEvent } from './events.ts';

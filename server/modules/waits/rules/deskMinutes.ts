@@ -1,14 +1,8 @@
 import type { Minutes } from '#domain/api/waits';
-import { rangeOf, type Estimate, type Reach } from '../../../statistics.ts';
+import { estimateOf, rangeOf, type Reach } from '../../../statistics.ts';
 
 /** Lopsided, because breaks and sweeping up only ever add to a wait. */
 const DESK_REACH: Reach = [-1.1, 2.6];
-
-/** A longer wait is less certain, though by less than in proportion. */
-export const estimateOf = (minutes: number): Estimate => ({
-  value: minutes,
-  spread: (Math.max(0, minutes) + 1) ** 0.6,
-});
 
 /** The wait that a typed count implies. With nobody in line, a chair is free about half of the time. */
 export function deskMinutes(waiting: number, stylists: number, minutesPerCut: number): Minutes | null {

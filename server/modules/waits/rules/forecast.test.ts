@@ -1,7 +1,8 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { addDays, weekdayOf } from '#domain/time';
-import { dayNumberOf, forecastWeek, weekdayOfDay, type WaitHistory } from './forecast.ts';
+import { dayNumberOf } from '../../../storeTime.ts';
+import { forecastWeek, weekdayOfDay, type WaitHistory } from './forecast.ts';
 
 const TODAY = dayNumberOf('2027-01-15');
 const openEveryDay = (slots: number[]) => Array.from({ length: 7 }, () => slots);

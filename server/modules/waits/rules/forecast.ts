@@ -1,7 +1,3 @@
-import { SLOT_MINUTES } from '#domain/openHours';
-import { DAY_MS, MINUTES_PER_DAY } from '#domain/time';
-
-export const SLOTS_PER_DAY = MINUTES_PER_DAY / SLOT_MINUTES;
 export const WINDOW_DAYS = 56;
 export const MIN_SAMPLES = 3;
 /** The bars use the last 56 days. The range also needs the 56 before, from which those days were forecast. */
@@ -25,9 +21,6 @@ export interface WeekdayForecast {
   /** How many past such weekdays gave a sample to the bars. */
   weeks: number;
 }
-
-/** Days since 1970-01-01, for a "YYYY-MM-DD" date. */
-export const dayNumberOf = (date: string): number => Date.parse(date) / DAY_MS;
 
 /** 0 is Sunday. Day 0 was a Thursday. */
 export const weekdayOfDay = (day: number): number => (((day + 4) % 7) + 7) % 7;

@@ -2,12 +2,12 @@ import mean from 'lodash/mean.js';
 import sumBy from 'lodash/sumBy.js';
 import { shareTime } from '../../../pacing.ts';
 import { dot, fitLeastAbsolute, fitReach, rangeOf, type Example, type Reach } from '../../../statistics.ts';
+import { SLOTS_PER_DAY } from '../../../storeTime.ts';
 import {
   MIN_ERRORS,
   MIN_SAMPLES,
   roundedMedian,
   samplesBefore,
-  SLOTS_PER_DAY,
   spreadAt,
   weekdayOfDay,
   WINDOW_DAYS,
