@@ -28,6 +28,8 @@ function someStores({ count, codes }: AuditValues['stores_imported']['added'], v
   return `${counted(count, 'store')} ${verb}${named}`;
 }
 
+const withReason = (summary: string, reason: string | null): string => (reason ? `${summary}: ${reason}` : summary);
+
 type Wording<Code extends AuditCode> = [subject: AuditEntry['subject'], summary: (values: AuditValues[Code]) => string];
 
 const EVENTS: { [Code in AuditCode]: Wording<Code> } = {
@@ -36,6 +38,14 @@ const EVENTS: { [Code in AuditCode]: Wording<Code> } = {
   store_edited: ['store', storeEdit('Edited')],
   store_deactivated: ['store', storeEdit('Deactivated')],
   store_reactivated: ['store', storeEdit('Reactivated')],
+
+  // Today's entry
+  entry_paused: [
+    'store',
+    ({ stores, minutes, reason }) => withReason(someStores(stores, `paused entry for ${minutes} minutes`), reason),
+  ],
+  entry_ended: ['store', ({ stores, reason }) => withReason(someStores(stores, 'ended entry for the day'), reason)],
+  entry_reopened: ['store', ({ stores }) => someStores(stores, 'reopened entry')],
 
   // The chain
   chain_changed: ['chain', () => "Changed the chain's settings"],

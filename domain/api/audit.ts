@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import type { StopReason } from '../entry.ts';
 import type { Gender, HairLength, Role } from '../vocabulary.ts';
 import { Id, Instant } from './common.ts';
 import type { Prize } from './draws.ts';
@@ -17,6 +18,11 @@ export interface AuditValues {
   store_edited: StoreEdit;
   store_deactivated: StoreEdit;
   store_reactivated: StoreEdit;
+
+  // Today's entry
+  entry_paused: { stores: SomeStores; minutes: number; reason: StopReason | null };
+  entry_ended: { stores: SomeStores; reason: StopReason | null };
+  entry_reopened: { stores: SomeStores };
 
   // The chain
   chain_changed: Record<string, never>;

@@ -19,6 +19,15 @@ export function describeEvent({ code, values }: AuditEvent): string | undefined 
       const fields = formatList(values.fields.map((field) => t(`activity.storeFields.${field}`)));
       return t(`activity.events.${code}`, { ...values, fields });
     }
+    case 'entry_paused':
+    case 'entry_ended': {
+      const event = t(`activity.events.${code}`, { ...values, stores: someStores(values.stores) });
+      return values.reason
+        ? t('entry.withReason', { text: event, reason: t(`entry.reasons.${values.reason}`) })
+        : event;
+    }
+    case 'entry_reopened':
+      return t(`activity.events.${code}`, { stores: someStores(values.stores) });
     case 'holidays_saved': {
       const [from, to] = [formatDate(values.from), formatDate(values.to)];
       if (values.count === 1) return t('activity.events.holiday_saved', { date: from });

@@ -11,6 +11,8 @@ export const liveWaits = pgTable('live_waits', {
   /** When the Desk last entered a count. Signs of life move `updatedAt` on from it. */
   typedAt: instant(),
   cutting: smallint(),
+  /** When the Desk last changed the stylists alone, which leaves `updatedAt` as it is. */
+  cuttingAt: instant(),
   /** Expected, low and high, as the feed worked them out. Null for a typed count. */
   minutes: integer().array(),
   /** Changes when late events alter the store's past days, so that only its own forecasts are worked out again. */

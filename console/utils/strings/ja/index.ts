@@ -3,6 +3,7 @@ export { chain } from './chain';
 export { common } from './common';
 export { desk } from './desk';
 export { draw } from './draw';
+export { entry } from './entry';
 export { errors } from './errors';
 export { feedback } from './feedback';
 export { feedKeys } from './feedKeys';
