@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import type { StopReason } from '../entry.ts';
 import type { Gender, HairLength, Role } from '../vocabulary.ts';
-import { Id, Instant } from './common.ts';
+import { Id, Instant, text } from './common.ts';
 import type { Prize } from './draws.ts';
 import type { StoreInput } from './stores.ts';
 
@@ -74,7 +74,12 @@ export const AuditChange = z.object({
 });
 export type AuditChange = z.infer<typeof AuditChange>;
 
-export const AuditQuery = z.object({ before: z.coerce.number().int().min(1).optional() });
+/** From `since` up to, but not including, `until`. */
+export const AuditFilter = z.object({ by: text(254), storeId: Id, since: Instant, until: Instant }).partial();
+export type AuditFilter = z.infer<typeof AuditFilter>;
+
+export const AuditQuery = AuditFilter.extend({ before: z.coerce.number().int().min(1).optional() });
+export type AuditQuery = z.infer<typeof AuditQuery>;
 
 export const AuditEntry = z.object({
   id: z.int(),
@@ -85,9 +90,17 @@ export const AuditEntry = z.object({
   summary: z.string(),
   /** Null for an entry that version 1.0.0 stored, which has only its summary. */
   event: (z.object({ code: z.string(), values: z.looseObject({}) }) as z.ZodType as z.ZodType<AuditEvent>).nullable(),
+  /** The first 50. With `storeId`, other stores' changes are left out. Entries from before version 1.2.0 have none. */
+  changes: z.array(AuditChange),
+  changeCount: z.int(),
+  imageUrl: z.string().nullable(),
 });
 export type AuditEntry = z.infer<typeof AuditEntry>;
 
 /** `GET /operator/audit`, newest first. Pass `next` as `before` for the following page. */
 export const AuditLog = z.object({ entries: z.array(AuditEntry), next: z.int().nullable() });
 export type AuditLog = z.infer<typeof AuditLog>;
+
+/** `GET /operator/audit/people`: every `by` in the log, those who have since lost their role too. */
+export const AuditPeople = z.object({ people: z.array(z.string()) });
+export type AuditPeople = z.infer<typeof AuditPeople>;

@@ -1,4 +1,5 @@
 import type { Module } from '../context.ts';
+import { activityRoutes } from './activity/routes.ts';
 import { chainRoutes } from './chain/routes.ts';
 import { drawRoutes } from './draws/routes.ts';
 import { feedRoutes } from './feed/routes.ts';
@@ -32,6 +33,7 @@ export const MODULES: Module[] = [
   drawRoutes,
   feedbackRoutes,
   operatorRoutes,
+  activityRoutes,
   importRoutes,
   overviewRoutes,
   pageRoutes,

@@ -213,7 +213,19 @@ export const ROUTES: Record<string, [Access, Example]> = {
       return { params: { email: 'leaver@example.com' } };
     },
   ],
-  'GET /operator/audit': ['admin', () => ({ query: { before: '100' } })],
+  'GET /operator/audit': [
+    'admin',
+    ({ store }) => ({
+      query: {
+        before: '100',
+        by: 'feed',
+        storeId: store.id,
+        since: '2027-01-01T00:00:00Z',
+        until: '2027-02-01T00:00:00Z',
+      },
+    }),
+  ],
+  'GET /operator/audit/people': ['admin', bare],
 };
 
 export async function newScene(api: TestApi): Promise<Scene> {

@@ -1,8 +1,7 @@
-import { desc, eq, inArray, lt, sql } from 'drizzle-orm';
+import { eq, inArray, sql } from 'drizzle-orm';
 import type { Operator } from '#domain/api/operators';
 import { batchedRows } from '../../db/batchedRows.ts';
 import type { Database } from '../../db/database.ts';
-import { auditLog } from '../../db/schema/audit.ts';
 import { operators } from '../../db/schema/operators.ts';
 import { stores } from '../../db/schema/stores.ts';
 
@@ -33,13 +32,4 @@ export async function deleteOperator(tx: Database, email: string): Promise<Opera
 export async function codesOfStores(db: Database, ids: string[]): Promise<string[]> {
   const found = await db.select({ code: stores.code }).from(stores).where(inArray(stores.id, ids)).orderBy(stores.code);
   return found.map(({ code }) => code);
-}
-
-export function auditEntries(db: Database, limit: number, before?: number): Promise<(typeof auditLog.$inferSelect)[]> {
-  return db
-    .select()
-    .from(auditLog)
-    .where(before === undefined ? undefined : lt(auditLog.id, before))
-    .orderBy(desc(auditLog.id))
-    .limit(limit);
 }

@@ -1,5 +1,4 @@
 import { z } from 'zod';
-import { AuditLog, AuditQuery } from '#domain/api/audit';
 import { EmailParams, Operator, OperatorList, RoleInput } from '#domain/api/operators';
 import type { Module } from '../../context.ts';
 import { OperatorService } from './service.ts';
@@ -38,14 +37,5 @@ export const operatorRoutes: Module = (app, { use, actorOf }) => {
       await operators.revoke(actorOf(request), request.params.email);
       return reply.code(204).send();
     },
-  );
-
-  app.get(
-    '/operator/audit',
-    {
-      config: { access: 'admin' },
-      schema: { summary: 'Who changed what, newest first', querystring: AuditQuery, response: { 200: AuditLog } },
-    },
-    ({ query }) => operators.activity(query.before),
   );
 };

@@ -1,4 +1,3 @@
-import type { AuditLog } from '#domain/api/audit';
 import type { Operator, OperatorList, RoleInput } from '#domain/api/operators';
 import { recordAudit } from '../../audit.ts';
 import type { Context } from '../../context.ts';
@@ -6,8 +5,6 @@ import { lockUntilCommit, type Database } from '../../db/database.ts';
 import { invalidField, Refusal } from '../../refusals.ts';
 import { confirmRole, type Actor } from '../../writes.ts';
 import * as queries from './queries.ts';
-
-const PAGE_SIZE = 50;
 
 export class OperatorService {
   private readonly byEmail: (email: string) => Promise<Operator[]>;
@@ -55,12 +52,6 @@ export class OperatorService {
       if (!revoked) throw new Refusal('not_found', { what: 'operator' });
       await recordAudit(tx, actor, 'role_revoked', { email, role: revoked.role });
     });
-  }
-
-  async activity(before?: number): Promise<AuditLog> {
-    const rows = await queries.auditEntries(this.context.db, PAGE_SIZE + 1, before);
-    const entries = rows.slice(0, PAGE_SIZE).map((row) => ({ ...row, at: row.at.toISOString() }));
-    return { entries, next: (rows.length > PAGE_SIZE && entries.at(-1)?.id) || null };
   }
 
   /**
