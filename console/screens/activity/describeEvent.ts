@@ -1,4 +1,5 @@
 import type { AuditEvent, AuditValues } from '#domain/api/audit';
+import { withReason } from '../../utils/entryWords';
 import { formatDate, formatList, formatMonth, textOrder } from '../../utils/format';
 import { t } from '../../utils/strings';
 
@@ -20,12 +21,12 @@ export function describeEvent({ code, values }: AuditEvent): string | undefined 
       return t(`activity.events.${code}`, { ...values, fields });
     }
     case 'entry_paused':
-    case 'entry_ended': {
-      const event = t(`activity.events.${code}`, { ...values, stores: someStores(values.stores) });
-      return values.reason
-        ? t('entry.withReason', { text: event, reason: t(`entry.reasons.${values.reason}`) })
-        : event;
-    }
+      return withReason(
+        t(`activity.events.${code}`, { stores: someStores(values.stores), minutes: values.minutes }),
+        values.reason,
+      );
+    case 'entry_ended':
+      return withReason(t(`activity.events.${code}`, { stores: someStores(values.stores) }), values.reason);
     case 'entry_reopened':
       return t(`activity.events.${code}`, { stores: someStores(values.stores) });
     case 'holidays_saved': {
