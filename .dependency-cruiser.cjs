@@ -41,7 +41,7 @@ module.exports = {
     forbid('adapters-know-no-http', '^server/(adapters|db)/', '^server/(http/|refusals)|node_modules/fastify/'),
 
     forbid('domain-is-pure', '^domain/', '.', {
-      pathNot: '^domain/|node_modules/(zod|lodash|moment|moment-timezone)/',
+      pathNot: '^domain/|node_modules/(zod|lodash|moment|moment-timezone|wanakana)/',
     }),
     forbid('programs-share-only-domain', '^(src|server|console)/', '^(src|server|console|web|test|e2e|bench)/', {
       pathNot: '^$1/',

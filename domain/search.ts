@@ -1,53 +1,117 @@
-import deburr from 'lodash/deburr.js';
+import memoize from 'lodash/memoize.js';
+import { plainForm, spokenForm, writtenForm } from './searchForms.ts';
 
-const KATAKANA = /[ァ-ヶ]/g;
-const KATAKANA_TO_HIRAGANA = -0x60;
-/** Variation selectors, characters of no width, and what people put in or leave out at will. */
-const UNSPOKEN = /[\ufe00-\ufe0f]|[\u{e0100}-\u{e01ef}]|[\u00ad\u200b-\u200f\u2060'‘’ʼ`.・]/gu;
-/** A Japanese keyboard types the long vowel mark for a hyphen. */
-const DASHES = /[‐-―−ー]/g;
-/** The "ga" of place names, which is written ヶ, ケ or が, as in 自由が丘. */
-const PLACE_NAME_GA = /([一-鿿])[けが](?=[一-鿿])/g;
+/** What people add to the name of a place, and a store's own name may lack. */
+const KIND_OF_PLACE = /駅前?|支?店舗?|(?:えき|てん)$|^(?:station|sta|stn|store|shop|branch|eki|ten)$/;
+const HAS_A_SOUND = /^[a-zぁ-ゖ-]+$/;
+/** Fewer letters are found all over, once the gaps between words are gone. */
+const SHORTEST_SOUND = 3;
 
-/** Folds case, width, accents, kana and punctuation. */
-function fold(text: string): string {
-  const unaccented = text
-    .normalize('NFKD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .normalize('NFC');
-  return deburr(unaccented)
-    .toLowerCase()
-    .replace(UNSPOKEN, '')
-    .replace(DASHES, '-')
-    .replace(KATAKANA, (kana) => String.fromCharCode(kana.charCodeAt(0) + KATAKANA_TO_HIRAGANA))
-    .replace(/ゖ/g, 'け');
+/** A near match holds at least this much of one word, and is not far behind the nearest. */
+const LEAST_SHARE = 0.5;
+const SHARE_OF_NEAREST = 0.8;
+const MOST_NEAREST = 5;
+
+interface Forms {
+  written: string;
+  plain: string;
+  spoken: string;
 }
 
-function spellingsOf(text: string): string {
-  const folded = fold(text);
-  return [...new Set([folded, folded.replace(PLACE_NAME_GA, '$1け'), folded.replace(PLACE_NAME_GA, '$1が')])].join(' ');
+function formsOf(text: string): Forms {
+  const written = writtenForm(text);
+  return { written, plain: plainForm(written), spoken: spokenForm(written) };
+}
+
+// A list is sorted and fetched again far more often than its names change.
+const formsOfText = memoize(formsOf);
+
+/** The words of a query that name a place, in every form. */
+function placeWords(words: string[]): Forms[] {
+  return words
+    .flatMap((word) => word.split(KIND_OF_PLACE))
+    .map(formsOf)
+    .filter(({ plain }) => plain !== '');
+}
+
+function finderOf({ written, plain, spoken }: Forms): (text: Forms) => boolean {
+  const isHeard = HAS_A_SOUND.test(written) && spoken.length >= SHORTEST_SOUND;
+  return (text) => text.plain.includes(plain) || (isHeard && text.spoken.includes(spoken));
+}
+
+/** Japanese has no spaces, so a change of script stands in for one. */
+const RUNS = /[一-鿿]+|[a-z\d]{3,}/g;
+
+/** Each kanji, or each three letters in a row: a slip of the finger spoils only some of them. */
+function piecesOf(run: string): string[] {
+  return /^[a-z\d]/.test(run) ? Array.from(run.slice(2), (_, at) => run.slice(at, at + 3)) : [...run];
+}
+
+function nearnessTo(words: Forms[]): (text: Forms) => number {
+  const pieceLists = words.flatMap(({ plain }) => spokenForm(plain).match(RUNS) ?? []).map(piecesOf);
+  return ({ plain, spoken }) => {
+    const isHeld = (piece: string): boolean => (piece.length === 1 ? plain : spoken).includes(piece);
+    const shares = pieceLists.map((pieces) => pieces.filter(isHeld).length / pieces.length);
+    return shares.reduce((sum, share) => (share >= LEAST_SHARE ? sum + share : sum), 0);
+  };
+}
+
+interface Entry<Item> extends Forms {
+  item: Item;
+}
+
+function wholeMatches<Item>(entries: Entry<Item>[], words: string[]): Item[] {
+  const finders = placeWords(words).map(finderOf);
+  const asTyped: Item[] = [];
+  const spelledOtherwise: Item[] = [];
+  for (const entry of entries) {
+    if (words.every((word) => entry.written.includes(word))) asTyped.push(entry.item);
+    else if (finders.length > 0 && finders.every((finds) => finds(entry))) spelledOtherwise.push(entry.item);
+  }
+  return [...asTyped, ...spelledOtherwise];
+}
+
+function nearestMatches<Item>(entries: Entry<Item>[], words: string[]): Item[] {
+  const nearnessOf = nearnessTo(placeWords(words));
+  const near = entries.map((entry) => ({ item: entry.item, nearness: nearnessOf(entry) }));
+  const best = near.reduce((most, { nearness }) => Math.max(most, nearness), LEAST_SHARE);
+  return near
+    .filter(({ nearness }) => nearness >= best * SHARE_OF_NEAREST)
+    .sort((a, b) => b.nearness - a.nearness)
+    .slice(0, MOST_NEAREST)
+    .map(({ item }) => item);
+}
+
+export interface Found<Item> {
+  items: Item[];
+  /** Nothing matched wholly, and these come closest. Whatever shows them says so. */
+  areNearest: boolean;
 }
 
 /**
- * Finds the items whose text holds every word of a query, in any order. They keep their own order, except that an item
- * whose code is the whole query leads. Each text is folded once, at the first query.
+ * Finds the items whose text holds every word of a query, in any order. An item whose code is the whole query leads,
+ * then those that hold the words as typed, then those that spell them otherwise, each in their own order.
  */
 export function createSearch<Item>(
   items: readonly Item[],
   textOf: (item: Item) => string,
   codeOf?: (item: Item) => string | undefined,
-): (query: string) => Item[] {
-  let texts: string[] | undefined;
+): (query: string) => Found<Item> {
+  let entries: Entry<Item>[] | undefined;
   return (query) => {
-    const words = fold(query)
+    const words = writtenForm(query)
       .split(/[\s,、]+/)
       .filter(Boolean);
-    if (words.length === 0) return [...items];
-    const known = (texts ??= items.map((item) => spellingsOf(textOf(item))));
-    const found = items.filter((_, index) => words.every((word) => known[index]?.includes(word)));
+    if (words.length === 0) return { items: [...items], areNearest: false };
+    entries ??= items.map((item) => ({ item, ...formsOfText(textOf(item)) }));
+    const found = wholeMatches(entries, words);
+    if (found.length === 0) {
+      const nearest = nearestMatches(entries, words);
+      return { items: nearest, areNearest: nearest.length > 0 };
+    }
     const whole = words.join(' ');
     const exact = found.findIndex((item) => codeOf?.(item)?.toLowerCase() === whole);
     if (exact > 0) found.unshift(...found.splice(exact, 1));
-    return found;
+    return { items: found, areNearest: false };
   };
 }

@@ -54,10 +54,10 @@ export function SearchSelect({ options, value, onChange, placeholder, ref, ...fi
   const { t } = useWords();
   const [query, setQuery] = useState<string | null>(null);
   const search = useMemo(() => createSearch(options, textOf, codeOf), [options]);
-  const [named, matches] = useMemo(() => {
-    const found = search(query ?? '');
-    const sure = namedBy(query ?? '', found);
-    return [sure, sure ? [sure, ...found.filter((option) => option !== sure)] : found];
+  const [named, matches, areNearest] = useMemo(() => {
+    const { items, areNearest } = search(query ?? '');
+    const sure = areNearest ? undefined : namedBy(query ?? '', items);
+    return [sure, sure ? [sure, ...items.filter((option) => option !== sure)] : items, areNearest];
   }, [search, query]);
   const shown = matches.slice(0, MOST_OPTIONS_SHOWN);
   const chosen = options.find((option) => option.value === value) ?? null;
@@ -71,8 +71,9 @@ export function SearchSelect({ options, value, onChange, placeholder, ref, ...fi
     onSelectedItemChange: ({ selectedItem }) => selectedItem && beforeNextEvent(() => onChange(selectedItem.value)),
     onIsOpenChange: ({ isOpen }) => !isOpen && beforeNextEvent(() => setQuery(null)),
     stateReducer: (state, { type, changes }) => {
-      // Enter takes the best match, and leaving the box takes only one that was typed beyond doubt.
-      if (type === useCombobox.stateChangeTypes.InputChange) return { ...changes, highlightedIndex: 0 };
+      // Enter takes the best whole match, and leaving the box takes only one that was typed beyond doubt.
+      if (type === useCombobox.stateChangeTypes.InputChange)
+        return { ...changes, highlightedIndex: search(changes.inputValue ?? '').areNearest ? -1 : 0 };
       if (type === useCombobox.stateChangeTypes.InputBlur)
         return { ...changes, selectedItem: named ?? state.selectedItem };
       return changes;
@@ -95,6 +96,11 @@ export function SearchSelect({ options, value, onChange, placeholder, ref, ...fi
           />
           <IconButton {...box.getToggleButtonProps()} icon={ChevronDown} label={t('common.select.showOptions')} />
           <div className={styles.menu} hidden={!box.isOpen}>
+            {areNearest && (
+              <p className="caption" role="status">
+                {t('common.select.nearest')}
+              </p>
+            )}
             <ul {...box.getMenuProps({ 'aria-label': t('common.select.options') })}>
               {box.isOpen &&
                 shown.map((option, index) => (

@@ -6,6 +6,7 @@ import { storeSearchText } from '#domain/storeNames';
 import { MINUTE_MS } from '#domain/time';
 import { ExportButton } from '../../components/ExportButton';
 import { SearchField } from '../../components/Field';
+import { Notice } from '../../components/Notice';
 import { EmptyState, Page } from '../../components/Page';
 import { Remote } from '../../components/Remote';
 import { Table } from '../../components/Table';
@@ -30,7 +31,7 @@ function OverviewTable({ stores, chainMean }: Overview): ReactElement {
       ),
     [stores],
   );
-  const rows = useMemo(() => search(query), [search, query]);
+  const { items: rows, areNearest } = useMemo(() => search(query), [search, query]);
   const columns = useMemo(() => overviewColumns(t, language), [t, language]);
 
   return (
@@ -45,6 +46,7 @@ function OverviewTable({ stores, chainMean }: Overview): ReactElement {
         />
         {chainMean !== null && <p>{t('overview.chainMean', { score: formatDecimal(chainMean) })}</p>}
       </div>
+      {areNearest && <Notice>{t('common.select.nearest')}</Notice>}
       {rows.length > 0 ? (
         <Table label={t('common.nav.overview')} columns={columns} rows={rows} rowKey={({ id }) => id} />
       ) : (

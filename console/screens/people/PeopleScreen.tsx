@@ -52,7 +52,9 @@ function PeopleTable({ operators, stores, onStart }: TableProps): ReactElement {
       (person) => [person.email, t(`common.roles.${person.role}`), ...person.stores.map(storeSearchText)].join(' '),
     );
   }, [operators, stores, t]);
-  const people = search(query);
+  const found = search(query);
+  // Addresses at one firm are all alike, so the nearest would be anybody's.
+  const people = found.areNearest ? [] : found.items;
 
   const columns: Column<Person>[] = [
     {

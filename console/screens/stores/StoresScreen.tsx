@@ -12,7 +12,7 @@ import { MINUTE_MS } from '#domain/time';
 import { Button, LinkButton } from '../../components/Button';
 import { ExportButton } from '../../components/ExportButton';
 import { SearchField, SelectField } from '../../components/Field';
-import { Badge } from '../../components/Notice';
+import { Badge, Notice } from '../../components/Notice';
 import { EmptyState, Page } from '../../components/Page';
 import { Remote } from '../../components/Remote';
 import { Table, type Column } from '../../components/Table';
@@ -87,9 +87,10 @@ function StoreTable({ stores }: { stores: OperatorStore[] }): ReactElement {
     return createSearch(rows, storeSearchText, ({ code }) => code);
   }, [stores, counts]);
   const query = useDeferredValue(view.query);
+  const { items, areNearest } = useMemo(() => search(query), [search, query]);
   const rows = useMemo(
-    () => search(query).filter((store) => view.status === 'all' || view.status === statusOf(store)),
-    [search, query, view.status],
+    () => items.filter((store) => view.status === 'all' || view.status === statusOf(store)),
+    [items, view.status],
   );
 
   return (
@@ -110,9 +111,10 @@ function StoreTable({ stores }: { stores: OperatorStore[] }): ReactElement {
           onChange={(event) => change({ status: event.target.value as StoreListView['status'] })}
         />
         <p className="caption" role="status">
-          {rows.length < stores.length && t('stores.found', { count: rows.length })}
+          {!areNearest && rows.length < stores.length && t('stores.found', { count: rows.length })}
         </p>
       </div>
+      {areNearest && rows.length > 0 && <Notice>{t('common.select.nearest')}</Notice>}
       {rows.length > 0 ? (
         <Table
           label={t('common.nav.stores')}

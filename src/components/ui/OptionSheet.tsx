@@ -4,6 +4,7 @@ import { createSearch } from '#domain/search';
 import { useWords } from '../../utils/strings';
 import { makeStyles, size, space } from '../theme';
 import { Icon, type IconName } from './Icon';
+import { Notice } from './Notice';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
 import { TextField } from './TextField';
@@ -42,7 +43,7 @@ export function OptionSheet<Value>(props: OptionSheetProps<Value>): ReactElement
   const [query, setQuery] = useState('');
   const { t } = useWords();
   const search = useMemo(() => createSearch(options, searchTextOf, (option) => option.code), [options]);
-  const matches = useMemo(() => search(query), [search, query]);
+  const { items, areNearest } = useMemo(() => search(query), [search, query]);
 
   const list = useRef<FlatList>(null);
   const revealed = useRef(false);
@@ -68,11 +69,16 @@ export function OptionSheet<Value>(props: OptionSheetProps<Value>): ReactElement
           style={styles.search}
         />
       )}
+      {areNearest && (
+        <View style={styles.search}>
+          <Notice icon="magnify" message={t('common.nearestMatches')} />
+        </View>
+      )}
       <FlatList
         ref={list}
         role="radiogroup"
         aria-label={title}
-        data={matches}
+        data={items}
         keyExtractor={(option) => String(option.value)}
         initialNumToRender={DRAWN_AT_FIRST}
         onContentSizeChange={revealChosen}

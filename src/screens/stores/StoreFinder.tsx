@@ -5,7 +5,7 @@ import type { Store } from '#domain/api/stores';
 import type { Pin } from '../../components/device/map/pins';
 import { canShowMap } from '../../components/device/map/StoreMap';
 import { makeStyles, radius, space, useTheme } from '../../components/theme';
-import { Button, EmptyState, Freshness, IconButton, RemoteView, Sheet, Text } from '../../components/ui';
+import { Button, EmptyState, Freshness, IconButton, Notice, RemoteView, Sheet, Text } from '../../components/ui';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectPosition } from '../../store/location/slice';
 import { useNearbyStores } from '../../store/location/useNearbyStores';
@@ -72,7 +72,7 @@ function MapAndList({ overlay, stores, nearest }: MapAndListProps): ReactElement
   const inFront = useIsFocused();
   const { chosenStoreId, query, starts } = useAppSelector(selectMap);
   const isLocated = useAppSelector((state) => Boolean(selectPosition(state)));
-  const { listed, order } = useListedStores(nearest, overlay.sortBySoonest);
+  const { listed, order, areNearest } = useListedStores(nearest, overlay.sortBySoonest);
   const starredId = useAppSelector(selectStarredId);
   const hasProfile = useAppSelector(selectOwnFilters) !== null;
   const isGoodForYou = useGoodForYou(inFront);
@@ -116,7 +116,11 @@ function MapAndList({ overlay, stores, nearest }: MapAndListProps): ReactElement
         {overlay.controls}
         {order !== 'found' && overlay.legend}
         {largeText && soonestChip}
-        <OriginLine order={order === 'soonest' ? order : 'nearest'} />
+        {areNearest ? (
+          <Notice icon="magnify" message={t('common.nearestMatches')} />
+        ) : (
+          <OriginLine order={order === 'soonest' ? order : 'nearest'} />
+        )}
       </View>
     </>
   );

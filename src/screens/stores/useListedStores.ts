@@ -11,6 +11,8 @@ export type SortBySoonest = (nearest: ListedStore[]) => ListedStore[];
 interface Listing {
   listed: ListedStore[];
   order: 'found' | 'soonest' | 'nearest';
+  /** Nothing matched the search wholly, and these come closest. */
+  areNearest: boolean;
 }
 
 /** The rows of the store list. A search looks through every store, and the plain list leaves the chosen one to its card. */
@@ -28,9 +30,10 @@ export function useListedStores(nearest: ListedStore[], sortBySoonest: SortBySoo
   );
   const order = query.trim() ? 'found' : isSoonestFirst && sortBySoonest ? 'soonest' : 'nearest';
   const sort = order === 'soonest' ? sortBySoonest : undefined;
+  const found = useMemo(() => search(query), [search, query]);
   const listed = useMemo(() => {
     if (sort) return starredFirst(sort(nearest), starredId);
-    return search(query).filter(({ store }) => order === 'found' || store.id !== chosenStoreId);
-  }, [sort, nearest, starredId, search, query, order, chosenStoreId]);
-  return { listed, order };
+    return found.items.filter(({ store }) => order === 'found' || store.id !== chosenStoreId);
+  }, [sort, nearest, starredId, found, order, chosenStoreId]);
+  return { listed, order, areNearest: found.areNearest };
 }

@@ -39,6 +39,7 @@ export const common = {
   select: {
     showOptions: 'Show options',
     options: 'Options',
+    nearest: 'No exact match. These come closest.',
     noMatch: 'Nothing matches',
     more: '{{hidden}} more. Type to narrow the list.',
   },

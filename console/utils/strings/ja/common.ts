@@ -34,6 +34,7 @@ export const common: Translation<typeof en> = {
   select: {
     showOptions: '候補を表示',
     options: '候補',
+    nearest: '一致するものがないため、近い候補を表示しています。',
     noMatch: '該当する候補がありません',
     more: 'ほか{{hidden}}件。入力すると絞り込めます。',
   },

@@ -11,6 +11,7 @@ export const common = {
   all: 'All',
   choose: 'Choose',
   search: 'Search',
+  nearestMatches: 'No exact match. These come closest.',
   noMatches: 'Nothing matches. Try fewer letters.',
   characters: '{{used}} / {{limit}}',
   settings: {

@@ -14,6 +14,7 @@ export const common: Translation<typeof source> = {
   all: 'すべて',
   choose: '選択',
   search: '検索',
+  nearestMatches: '一致するものがないため、近い候補を表示しています。',
   noMatches: '見つかりませんでした。短い言葉でお試しください。',
   characters: '{{used}} / {{limit}}',
   settings: {
