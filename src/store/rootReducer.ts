@@ -3,6 +3,7 @@ import { alertsSlice } from './alerts/slice';
 import { api } from './api/api';
 import { storedChain } from './chain/slice';
 import { storedChartDraft } from './charts/draftSlice';
+import { storedChartsShown } from './charts/shownSlice';
 import { storedCharts } from './charts/slice';
 import { storedClock } from './clock/slice';
 import { storedLanguage } from './language/slice';
@@ -34,6 +35,7 @@ export function createRootReducer(vault: Vault) {
     star: vault.keep('star', storedStar),
     charts: vault.keep('charts', storedCharts),
     chartDraft: vault.keep('chartDraft', storedChartDraft),
+    chartsShown: vault.keep('chartsShown', storedChartsShown),
     session: vault.keep('session', storedSession),
     visits: vault.keep('visits', storedVisits),
     visitDrafts: vault.keep('visitDrafts', storedVisitDrafts),
