@@ -35,5 +35,12 @@ export default defineConfig(({ mode }) => ({
     ],
   },
   optimizeDeps: { rolldownOptions: { resolve: { extensions } } },
-  build: { outDir: here('../dist/app'), emptyOutDir: true, chunkSizeWarningLimit: 2500, assetsInlineLimit: 0 },
+  build: {
+    outDir: here('../dist/app'),
+    emptyOutDir: true,
+    chunkSizeWarningLimit: 2500,
+    assetsInlineLimit: 0,
+    // Otherwise their index brings every control onto the first screen, and with the select box all of searching.
+    rolldownOptions: { treeshake: { moduleSideEffects: [{ test: /\/src\/components\/ui\//, sideEffects: false }] } },
+  },
 }));
