@@ -1,12 +1,16 @@
-import type { AuditLog } from '#domain/api/audit';
+import type { AuditFilter, AuditLog, AuditPeople } from '#domain/api/audit';
 import { api } from './api';
 
-export const { useActivityInfiniteQuery } = api.injectEndpoints({
+export const { useActivityInfiniteQuery, useActivityPeopleQuery } = api.injectEndpoints({
   endpoints: (build) => ({
-    activity: build.infiniteQuery<AuditLog, void, number | null>({
+    activity: build.infiniteQuery<AuditLog, AuditFilter, number | null>({
       infiniteQueryOptions: { initialPageParam: null, getNextPageParam: ({ next }) => next },
-      query: ({ pageParam }) => ({ url: 'operator/audit', params: { before: pageParam ?? undefined } }),
+      query: ({ queryArg, pageParam }) => ({
+        url: 'operator/audit',
+        params: { ...queryArg, before: pageParam ?? undefined },
+      }),
       keepUnusedDataFor: 0,
     }),
+    activityPeople: build.query<AuditPeople, void>({ query: () => 'operator/audit/people', keepUnusedDataFor: 0 }),
   }),
 });

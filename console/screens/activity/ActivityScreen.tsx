@@ -1,4 +1,4 @@
-import { History } from 'lucide-react';
+import { History, SearchX } from 'lucide-react';
 import type { ReactElement } from 'react';
 import type { AuditEntry } from '#domain/api/audit';
 import { Button } from '../../components/Button';
@@ -8,18 +8,11 @@ import { Remote } from '../../components/Remote';
 import { Table, type Column } from '../../components/Table';
 import { useActivityInfiniteQuery } from '../../store/activity';
 import { formatMoment } from '../../utils/format';
+import { useAddressState } from '../../utils/hooks/useAddressState';
 import { useWords, type T } from '../../utils/strings';
-import { describeEvent } from './describeEvent';
-
-/** An entry that was stored without an event has only its English summary. */
-function Change({ event, summary }: AuditEntry): ReactElement {
-  const sentence = event && describeEvent(event);
-  return (
-    <p className="cellText" lang={sentence ? undefined : 'en'}>
-      {sentence ?? summary}
-    </p>
-  );
-}
+import { describePerson } from './describeEvent';
+import { Entry } from './Entry';
+import { filterOf, Filters, type FilterKey } from './Filters';
 
 const columnsOf = (t: T): Column<AuditEntry>[] => [
   { header: t('activity.when'), cell: ({ at }) => <time dateTime={at}>{formatMoment(at)}</time>, nowrap: true },
@@ -28,27 +21,38 @@ const columnsOf = (t: T): Column<AuditEntry>[] => [
     cell: ({ subject }) => <Badge>{t(`activity.subjects.${subject}`)}</Badge>,
     wideOnly: true,
   },
-  { header: t('activity.what'), cell: (entry) => <Change {...entry} /> },
+  { header: t('activity.what'), cell: (entry) => <Entry {...entry} /> },
   {
     header: t('activity.who'),
-    cell: ({ by }) => <p className="cellText soft">{by === 'feed' ? t('desk.feed.title') : by}</p>,
+    cell: ({ by }) => <p className="cellText soft">{describePerson(by)}</p>,
   },
 ];
 
 export function ActivityScreen(): ReactElement {
   const { t } = useWords();
-  const query = useActivityInfiniteQuery();
+  const [chosen, choose] = useAddressState<FilterKey>();
+  const isFiltered = Boolean(chosen.by ?? chosen.store ?? chosen.from ?? chosen.to);
+  const query = useActivityInfiniteQuery(filterOf(chosen));
   const olderFailed = query.isFetchNextPageError;
   return (
-    <Page title={t('common.nav.activity')} description={t('activity.description')}>
+    <Page
+      title={t('common.nav.activity')}
+      description={t('activity.description')}
+      actions={
+        isFiltered && (
+          <Button onClick={() => choose({ by: '', store: '', from: '', to: '' })}>{t('activity.filters.clear')}</Button>
+        )
+      }
+    >
+      <Filters chosen={chosen} onChange={choose} />
       <Remote
         query={olderFailed ? { ...query, error: undefined } : query}
         empty={({ pages }) =>
           pages[0]?.entries.length === 0 && (
             <EmptyState
-              icon={History}
-              title={t('activity.empty.title')}
-              description={t('activity.empty.description')}
+              icon={isFiltered ? SearchX : History}
+              title={t(`activity.${isFiltered ? 'noMatch' : 'empty'}.title`)}
+              description={t(`activity.${isFiltered ? 'noMatch' : 'empty'}.description`)}
             />
           )
         }

@@ -2,6 +2,9 @@ import type { AuditEvent, AuditValues } from '#domain/api/audit';
 import { withReason } from '../../utils/entryWords';
 import { formatDate, formatList, formatMonth, textOrder } from '../../utils/format';
 import { t } from '../../utils/strings';
+import { formatPrizes } from './describeChange';
+
+export const describePerson = (by: string): string => (by === 'feed' ? t('desk.feed.title') : by);
 
 function someStores({ count, codes }: AuditValues['stores_imported']['added']): string {
   const stores = t('activity.stores', { count });
@@ -43,7 +46,7 @@ export function describeEvent({ code, values }: AuditEvent): string | undefined 
     case 'role_revoked':
       return t(`activity.events.${values.role}_revoked`, values);
     case 'prizes_set': {
-      const prizes = formatList(values.prizes.map(({ name, count }) => t('activity.prize', { name, number: count })));
+      const prizes = formatPrizes(values.prizes);
       return t(`activity.events.${prizes ? code : 'prizes_cleared'}`, { month: formatMonth(values.month), prizes });
     }
     case 'rules_changed':
