@@ -14,6 +14,7 @@ export const LIMITS = {
   feedKeyNameLength: 100,
   rangesPerDay: 6,
   closedDates: 400,
+  datesWithHours: 60,
   lastEntryMinutes: 240,
   holidays: 3000,
   holidayNameLength: 100,

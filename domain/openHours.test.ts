@@ -1,11 +1,14 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import {
+  daysOffWithHolidayHours,
+  isLastEntryTooEarly,
   isOpenAt,
   isPastLastEntry,
   nextOpenChange,
   openSlotsOnDate,
   overlappingDays,
+  rangesOnDate,
   sameHoursEveryDay,
   type HoursRange,
   type OpenHours,
@@ -29,6 +32,47 @@ it('keeps holiday hours on the calendar’s dates only, and the weekday’s wher
   expect(openSlotsOnDate(usual, HOLIDAY, holidays)).toHaveLength(20);
   expect(openSlotsOnDate({ ...usual, holiday: [] }, HOLIDAY, holidays)).toEqual([]);
   expect(openSlotsOnDate({ ...early, closed: [HOLIDAY] }, HOLIDAY, holidays)).toEqual([]);
+});
+
+it('closes on monthly days off, by the weekday’s place in its month', () => {
+  const hours = daily([['10:00', '20:00']], { monthlyDaysOff: { tue: [2, 3], sun: [-1], mon: [5] } });
+  const quarter = Array.from({ length: 90 }, (_, day) => addDays('2027-01-01', day));
+  const closed = quarter.filter((date) => rangesOnDate(hours, date, holidays).length === 0);
+  expect(closed.map((date) => date.slice(5)).join(' ')).toBe(
+    '01-12 01-19 01-31 02-09 02-16 02-28 03-09 03-16 03-28 03-29',
+  );
+});
+
+it('puts a date’s closing or hours first, then monthly days off, then holiday hours, then the weekday’s', () => {
+  const rules: [Partial<OpenHours>, HoursRange[]][] = [
+    [{ holiday: [['09:00', '18:00']] }, [['09:00', '18:00']]],
+    [{ monthlyDaysOff: { mon: [2] } }, []],
+    [{ dates: { [HOLIDAY]: [['11:00', '15:00']] } }, [['11:00', '15:00']]],
+    [{ closed: [HOLIDAY] }, []],
+  ];
+  const hours = daily([['10:00', '20:00']]);
+  for (const [rule, ranges] of rules)
+    expect(rangesOnDate(Object.assign(hours, rule), HOLIDAY, holidays)).toEqual(ranges);
+});
+
+it('opens a weekly day off on a holiday, unless the store keeps its days off', () => {
+  const open = daily([['10:00', '20:00']], { holiday: [['09:00', '18:00']] });
+  const hours = { ...open, weekly: { ...open.weekly, mon: [] } };
+  expect([open, hours, { ...hours, holiday: [] }].map(daysOffWithHolidayHours)).toEqual([[], ['mon'], []]);
+  expect(rangesOnDate(hours, HOLIDAY, holidays)).toEqual(hours.holiday);
+  expect(rangesOnDate({ ...hours, keepDaysOff: true }, HOLIDAY, holidays)).toEqual([]);
+  expect(rangesOnDate({ ...open, keepDaysOff: true }, HOLIDAY, holidays)).toEqual(hours.holiday);
+});
+
+it('finds a last entry that leaves a period no time, but not where the period runs on', () => {
+  const hour: HoursRange[] = [['10:00', '11:00']];
+  const tooEarly = (ranges: HoursRange[], rest: Partial<OpenHours> = {}) =>
+    isLastEntryTooEarly(daily(ranges, { lastEntryMinutes: 60, ...rest }));
+  expect(tooEarly(hour)).toBe(true);
+  expect(tooEarly(hour, { lastEntryMinutes: 59 })).toBe(false);
+  expect(tooEarly([...hour, ['11:00', '12:00']])).toBe(false);
+  expect(tooEarly([], { holiday: hour })).toBe(true);
+  expect(tooEarly([], { dates: { [HOLIDAY]: hour } })).toBe(true);
 });
 
 it('takes customers up to the last entry before each closing', () => {

@@ -6,11 +6,23 @@ export const SLOT_MINUTES = 30;
 /** Opening and closing time. A closing time of "25:00" is 01:00 the next day. */
 export type HoursRange = [opens: string, closes: string];
 
+/** In a list of a weekday's places in the month, the last one, whether that is the fourth or the fifth. */
+export const LAST_WEEK = -1;
+export const WEEKS_OF_MONTH = [1, 2, 3, 4, 5, LAST_WEEK] as const;
+
+/** `{ tue: [2, 3] }` is each second and third Tuesday. */
+export type MonthlyDaysOff = Partial<Record<Weekday, number[]>>;
+
 export interface OpenHours {
   weekly: Record<Weekday, HoursRange[]>;
   closed: string[];
   /** On the chain's public holidays. Without it the weekday's hours apply, and an empty list means closed. */
   holiday?: HoursRange[];
+  /** A weekly day off stays closed when it is a holiday, which `holiday` would otherwise open. */
+  keepDaysOff?: boolean;
+  /** Hours for single dates. */
+  dates?: Record<string, HoursRange[]>;
+  monthlyDaysOff?: MonthlyDaysOff;
   /** How long before each closing the last customer is taken. */
   lastEntryMinutes?: number;
 }
@@ -23,10 +35,27 @@ type Span = [from: number, to: number];
 const rangesOnWeekday = (hours: OpenHours, weekday: number): HoursRange[] =>
   hours.weekly[WEEKDAYS[weekday % 7] as Weekday];
 
-/** The periods that start on a date. */
+function isMonthlyDayOff({ monthlyDaysOff }: OpenHours, date: string): boolean {
+  const weeks = monthlyDaysOff?.[WEEKDAYS[weekdayOf(date)] as Weekday];
+  if (!weeks) return false;
+  const isLast = addDays(date, WEEKDAYS.length).slice(0, 7) !== date.slice(0, 7);
+  return weeks.includes(Math.ceil(Number(date.slice(8)) / WEEKDAYS.length)) || (isLast && weeks.includes(LAST_WEEK));
+}
+
+/** The periods that start on a date. The first of these rules that applies decides. */
 export function rangesOnDate(hours: OpenHours, date: string, holidays: Holidays): HoursRange[] {
   if (hours.closed.includes(date)) return [];
-  return hours.holiday && holidays.has(date) ? hours.holiday : rangesOnWeekday(hours, weekdayOf(date));
+  const own = hours.dates?.[date];
+  if (own) return own;
+  if (isMonthlyDayOff(hours, date)) return [];
+  const usual = rangesOnWeekday(hours, weekdayOf(date));
+  const staysClosed = hours.keepDaysOff && usual.length === 0;
+  return hours.holiday && holidays.has(date) && !staysClosed ? hours.holiday : usual;
+}
+
+/** The weekly days off that the holiday hours open, unless `keepDaysOff` is set. */
+export function daysOffWithHolidayHours({ weekly, holiday }: OpenHours): Weekday[] {
+  return holiday?.length ? WEEKDAYS.filter((day) => weekly[day].length === 0) : [];
 }
 
 function spansOf(ranges: HoursRange[], daysLater: number): Span[] {
@@ -112,12 +141,37 @@ export function nextOpenChange(hours: OpenHours, now: WallClock, holidays: Holid
   return null;
 }
 
-/** The days with a period that starts before another has ended, which may be the night before's. */
-export function overlappingDays(hours: OpenHours): (Weekday | 'holiday')[] {
-  const overlap = (own: HoursRange[], nightBefore: HoursRange[] = []): boolean =>
-    [...joined(spansOf(nightBefore, -1)), ...spansOf(own, 0).sort(byStart)].some(
+/** A weekday, "holiday" or a date, with the periods that it is given and those of the days on either side. */
+type DayInContext = [day: string, before: HoursRange[], own: HoursRange[], after: HoursRange[]];
+
+function daysOf(hours: OpenHours): DayInContext[] {
+  const on = (weekday: number): HoursRange[] => rangesOnWeekday(hours, weekday);
+  const near = (date: string, days: number): HoursRange[] => rangesOnDate(hours, addDays(date, days), new Set());
+  return [
+    ...WEEKDAYS.map((day, weekday): DayInContext => [day, on(weekday + 6), on(weekday), on(weekday + 1)]),
+    ['holiday', [], hours.holiday ?? [], []],
+    ...Object.entries(hours.dates ?? {}).map(([date, own]): DayInContext => [date, near(date, -1), own, near(date, 1)]),
+  ];
+}
+
+/** The weekdays, "holiday" and dates with a period that starts before another has ended, which may be the night before's. */
+export function overlappingDays(hours: OpenHours): string[] {
+  const overlap = ([, before, own]: DayInContext): boolean =>
+    [...joined(spansOf(before, -1)), ...spansOf(own, 0).sort(byStart)].some(
       ([from], index, spans) => index > 0 && from < spans[index - 1]![1],
     );
-  const days = WEEKDAYS.filter((day, weekday) => overlap(hours.weekly[day], rangesOnWeekday(hours, weekday + 6)));
-  return overlap(hours.holiday ?? []) ? [...days, 'holiday'] : days;
+  return daysOf(hours)
+    .filter(overlap)
+    .map(([day]) => day);
+}
+
+/** Whether some period's last entry comes no later than its opening, so that it would take nobody. */
+export function isLastEntryTooEarly(hours: OpenHours): boolean {
+  const { lastEntryMinutes } = hours;
+  if (!lastEntryMinutes) return false;
+  return daysOf(hours).some(([, before, own, after]) =>
+    joined([...spansOf(before, -1), ...spansOf(own, 0), ...spansOf(after, 1)]).some(
+      ([from, to]) => from >= 0 && from < MINUTES_PER_DAY && to - from <= lastEntryMinutes,
+    ),
+  );
 }

@@ -1,7 +1,9 @@
 import { z } from 'zod';
 import { LANGUAGES } from '../languages.ts';
 import { LIMITS } from '../limits.ts';
+import { WEEKS_OF_MONTH, type OpenHours } from '../openHours.ts';
 import { MINUTES_PER_DAY, toMinutes } from '../time.ts';
+import { WEEKDAYS } from '../vocabulary.ts';
 import { Holiday } from './chain.ts';
 import { Id, Instant, Latitude, Longitude, requiredText, text } from './common.ts';
 
@@ -23,7 +25,7 @@ const DayRanges = z
   .max(LIMITS.rangesPerDay);
 const WeekdayRanges = DayRanges.default([]);
 
-export const OpenHoursSchema = z.object({
+const UsualHours = z.object({
   weekly: z.strictObject({
     mon: WeekdayRanges,
     tue: WeekdayRanges,
@@ -34,10 +36,33 @@ export const OpenHoursSchema = z.object({
     sun: WeekdayRanges,
   }),
   closed: z.array(z.iso.date()).max(LIMITS.closedDates).default([]),
-  /** On the chain's public holidays. Without it the weekday's hours apply, and an empty list means closed. */
-  holiday: DayRanges.optional(),
-  lastEntryMinutes: z.int().min(1).max(LIMITS.lastEntryMinutes).optional(),
 });
+
+const OTHER_HOURS = {
+  holiday: DayRanges.describe("On the chain's public holidays, instead of the weekday's. An empty list means closed."),
+  keepDaysOff: z.boolean().describe('A weekly day off stays closed on a holiday'),
+  dates: z
+    .record(z.iso.date(), DayRanges.min(1))
+    .check(({ value: input, issues }) => {
+      const maximum = LIMITS.datesWithHours;
+      if (Object.keys(input).length > maximum) issues.push({ code: 'too_big', origin: 'array', maximum, input });
+    })
+    .describe('Hours for single dates. They come before everything but `closed`.'),
+  monthlyDaysOff: z
+    .partialRecord(z.enum(WEEKDAYS), z.array(z.literal<number[]>([...WEEKS_OF_MONTH])).max(WEEKS_OF_MONTH.length))
+    .describe('`{"tue": [2, 3]}` closes each second and third Tuesday, holiday or not. -1 is the last of the month.'),
+  lastEntryMinutes: z.int().min(1).max(LIMITS.lastEntryMinutes),
+};
+
+const OpenHoursSchema = UsualHours.extend(z.object(OTHER_HOURS).partial().shape);
+
+const OpenHoursInput = UsualHours.extend({
+  holiday: OTHER_HOURS.holiday.nullish(),
+  keepDaysOff: OTHER_HOURS.keepDaysOff.nullish(),
+  dates: OTHER_HOURS.dates.nullish(),
+  monthlyDaysOff: OTHER_HOURS.monthlyDaysOff.nullish(),
+  lastEntryMinutes: OTHER_HOURS.lastEntryMinutes.nullish(),
+}).describe('Apart from `weekly` and `closed`, what a change leaves out stays as it is, and null removes it.');
 
 export const Translations = z.partialRecord(
   z.enum(LANGUAGES),
@@ -55,10 +80,12 @@ export const StoreInput = z.object({
   lon: Longitude,
   timeZone: requiredText(64),
   seats: z.int().min(LIMITS.seats.min).max(LIMITS.seats.max),
-  openHours: OpenHoursSchema,
+  openHours: OpenHoursInput,
   active: z.boolean().optional(),
 });
-export type StoreInput = z.infer<typeof StoreInput>;
+export type StoreChange = z.infer<typeof StoreInput>;
+/** A change that removes nothing, and so is a store as it stands. */
+export type StoreInput = Omit<StoreChange, 'openHours'> & { openHours: OpenHours };
 
 /** Body of `PUT /operator/stores/{id}`. A `version` that is no longer current gets 409 `store_changed`. */
 export const StoreUpdate = StoreInput.extend({ version: z.int32().optional() });
@@ -66,6 +93,7 @@ export type StoreUpdate = z.infer<typeof StoreUpdate>;
 
 export const Store = StoreInput.omit({ active: true }).extend({
   id: Id,
+  openHours: OpenHoursSchema,
   utcOffsetMinutes: z.int(),
   nextOffset: z.object({ from: Instant, utcOffsetMinutes: z.int() }).nullable(),
 });

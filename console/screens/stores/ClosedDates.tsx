@@ -1,6 +1,6 @@
 import { useState, type KeyboardEvent, type ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
-import type { StoreInput } from '#domain/api/stores';
+import type { StoreChange } from '#domain/api/stores';
 import { LIMITS } from '#domain/limits';
 import { addDays, DAY_MS } from '#domain/time';
 import { Button } from '../../components/Button';
@@ -14,7 +14,7 @@ import styles from './Stores.module.css';
 
 const DATE_FIELD = { type: 'date', min: '2000-01-01', max: '9999-12-31' };
 
-export function ClosedDates({ control }: { control: Control<StoreValues, unknown, StoreInput> }): ReactElement {
+export function ClosedDates({ control }: { control: Control<StoreValues, unknown, StoreChange> }): ReactElement {
   const { t } = useWords();
   const { field, fieldState } = useController({ control, name: 'closed' });
   const closing = useController({ control, name: 'closing' });

@@ -1,7 +1,7 @@
 import { Copy, Plus, X } from 'lucide-react';
 import { useId, type ReactElement } from 'react';
 import { useController, type Control, type UseFormReturn } from 'react-hook-form';
-import type { StoreInput } from '#domain/api/stores';
+import type { StoreChange } from '#domain/api/stores';
 import { LIMITS } from '#domain/limits';
 import type { HoursRange } from '#domain/openHours';
 import type { Weekday } from '#domain/vocabulary';
@@ -18,7 +18,7 @@ function Day({
   control,
 }: {
   day: Weekday | 'holiday';
-  control: Control<StoreValues, unknown, StoreInput>;
+  control: Control<StoreValues, unknown, StoreChange>;
 }): ReactElement {
   const { field, fieldState } = useController({ control, name: day });
   const { t } = useWords();
@@ -76,7 +76,7 @@ function Day({
   );
 }
 
-export function OpeningHours({ form }: { form: UseFormReturn<StoreValues, unknown, StoreInput> }): ReactElement {
+export function OpeningHours({ form }: { form: UseFormReturn<StoreValues, unknown, StoreChange> }): ReactElement {
   const { t } = useWords();
   const hasHolidayHours = form.watch('holiday') !== null;
   const copyMonday = (): void => {

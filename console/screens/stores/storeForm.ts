@@ -1,6 +1,7 @@
 import type { z } from 'zod';
 import type { FieldErrors, Resolver } from 'react-hook-form';
-import { StoreInput } from '#domain/api/stores';
+import { StoreInput, type StoreChange } from '#domain/api/stores';
+import { changedHours } from '#domain/changedHours';
 import { LANGUAGES, type Language } from '#domain/languages';
 import { overlappingDays, type HoursRange } from '#domain/openHours';
 import { placeProblem } from '#domain/storePlace';
@@ -36,7 +37,7 @@ export const NO_CLOSING: StoreValues['closing'] = { from: '', to: '' };
 
 export type StoreField = Exclude<keyof StoreValues, 'closing'>;
 
-export function toStoreValues(store: StoreInput): StoreValues {
+export function toStoreValues(store: StoreChange): StoreValues {
   const { name, code, seats, address, translations, lat, lon, timeZone, openHours } = store;
   const translated = TRANSLATED.map(({ field, part, language }) => [field, translations?.[language]?.[part] ?? '']);
   return {
@@ -84,9 +85,9 @@ function parseStoreValues(values: StoreValues): ReturnType<typeof StoreInput.saf
     ),
     openHours: {
       weekly: Object.fromEntries(WEEKDAYS.map((day) => [day, tidied(values[day])])),
-      holiday: tidied(values.holiday),
+      holiday: tidied(values.holiday) ?? null,
       // Blank and 0 both mean up to closing.
-      lastEntryMinutes: /^[\s0０]*$/.test(values.lastEntry) ? undefined : parseNumber(values.lastEntry),
+      lastEntryMinutes: /^[\s0０]*$/.test(values.lastEntry) ? null : parseNumber(values.lastEntry),
       closed: values.closed,
     },
   });
@@ -103,13 +104,16 @@ function problemOf(issue: z.core.$ZodIssue, values: StoreValues): Problem {
 }
 
 /** Slips that only show in the store as a whole. The importer refuses the same. */
-function slipsIn(store: StoreInput): Problem[] {
+function slipsIn(store: StoreChange): Problem[] {
   const place = placeProblem(store, store.timeZone);
-  const overlaps = overlappingDays(store.openHours).map((day): Problem => [day, t('stores.hours.overlap')]);
+  const overlaps = overlappingDays(changedHours(store.openHours)).map((day): Problem => [
+    day as StoreField,
+    t('stores.hours.overlap'),
+  ]);
   return place ? [['lon', t(`stores.place.${place}`)], ...overlaps] : overlaps;
 }
 
-export const storeResolver: Resolver<StoreValues, unknown, StoreInput> = (values) => {
+export const storeResolver: Resolver<StoreValues, unknown, StoreChange> = (values) => {
   const { data, error } = parseStoreValues(values);
   const problems = data ? slipsIn(data) : error.issues.map((issue) => problemOf(issue, values));
   if (values.closing.from || values.closing.to) problems.push(['closing', t('stores.closedDates.notAdded')]);

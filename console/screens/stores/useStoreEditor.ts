@@ -1,7 +1,8 @@
 import { useState } from 'react';
 import { useNavigate } from 'react-router';
 import { refusalOf } from '#domain/api/failure';
-import type { OperatorStore, StoreInput } from '#domain/api/stores';
+import type { OperatorStore, StoreChange } from '#domain/api/stores';
+import { changedHours } from '#domain/changedHours';
 import { sameHoursEveryDay } from '#domain/openHours';
 import { useAppDispatch, useToast } from '../../store/hooks';
 import { storesApi, useCreateStoreMutation, useUpdateStoreMutation } from '../../store/stores';
@@ -28,7 +29,7 @@ export interface Conflict extends StoreMerge {
   activeChanged: boolean;
 }
 
-export interface StoreEditor extends Editor<OperatorStore | null, StoreValues, StoreInput> {
+export interface StoreEditor extends Editor<OperatorStore | null, StoreValues, StoreChange> {
   error: unknown;
   conflict: Conflict | null;
   save: () => Promise<void>;
@@ -64,7 +65,7 @@ export function useStoreEditor(saved: OperatorStore | null, usualTimeZone: strin
   const loadLatest = (id: string): Promise<OperatorStore> =>
     dispatch(storesApi.endpoints.store.initiate(id, { subscribe: false, forceRefetch: true })).unwrap();
 
-  async function saveOver(over: OperatorStore, input: StoreInput): Promise<void> {
+  async function saveOver(over: OperatorStore, input: StoreChange): Promise<void> {
     const sent = form.getValues();
     const { data, error: failure } = await update({
       ...input,
@@ -87,8 +88,8 @@ export function useStoreEditor(saved: OperatorStore | null, usualTimeZone: strin
     setConflict({ ...merge, theirs, activeChanged });
   }
 
-  async function saveNew(input: StoreInput): Promise<void> {
-    const created = await create(input).unwrap();
+  async function saveNew(input: StoreChange): Promise<void> {
+    const created = await create({ ...input, openHours: changedHours(input.openHours) }).unwrap();
     rebase(null);
     toast(t('stores.editor.saved', { name: created.name }));
     await navigate(`/stores/${created.id}`, { replace: true });

@@ -1,11 +1,11 @@
-import type { StoreInput } from '#domain/api/stores';
+import type { StoreChange } from '#domain/api/stores';
 import { TRANSLATED_FIELDS, type TranslatedField } from '#domain/importFields';
 import { LANGUAGES } from '#domain/languages';
 import type { HoursRange } from '#domain/openHours';
 import { withoutBlanks } from '#domain/storeNames';
 import { formatDayHours, type WeekHours } from './hours.ts';
 
-export type StoreValues = Required<StoreInput>;
+export type StoreValues = Required<StoreChange>;
 
 /** A store with one value to a column. Null is a value that it does not have. */
 export interface FlatStore
@@ -43,7 +43,7 @@ export function nest(flat: Pick<FlatStore, StoreColumn>): StoreValues {
   return {
     ...rest,
     translations: withoutBlanks(Object.fromEntries(translated)),
-    openHours: { weekly, closed, ...(holiday && { holiday }), ...(lastEntry && { lastEntryMinutes: lastEntry }) },
+    openHours: { weekly, closed, holiday, lastEntryMinutes: lastEntry },
   };
 }
 

@@ -3,6 +3,7 @@ import { note, problem, type ImportProblem } from '#domain/api/importProblems';
 import type { ImportValue } from '#domain/api/imports';
 import { reasonOf } from '#domain/api/inputProblems';
 import { StoreInput } from '#domain/api/stores';
+import { changedHours } from '#domain/changedHours';
 import { STORE_FIELDS, TRANSLATED_FIELDS, type StoreField } from '#domain/importFields';
 import { LANGUAGES } from '#domain/languages';
 import { LIMITS } from '#domain/limits';
@@ -104,8 +105,8 @@ class StorePlanner {
     const shown = this.show(facts as FlatStore, stored, given);
     const changesHours = shown.some(({ field }) => (WEEKDAYS as readonly string[]).includes(field));
     if (changesHours || shown.some(({ field }) => field === 'holiday')) {
-      const [day] = overlappingDays(values.openHours);
-      if (day) complain(day, problem('overlapping_hours'));
+      const [day] = overlappingDays(changedHours(values.openHours));
+      if (day) complain(day as StoreField, problem('overlapping_hours'));
     }
     if (changesHours && stored?.holiday?.length && given.holiday === undefined) this.keptHolidayHours += 1;
     return { values, existing, shown };

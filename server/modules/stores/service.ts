@@ -5,9 +5,12 @@ import {
   StoreInput,
   type OperatorStore,
   type OperatorStoreList,
+  type StoreChange,
   type StoreList,
   type StoreUpdate,
 } from '#domain/api/stores';
+import { changedHours } from '#domain/changedHours';
+import { isLastEntryTooEarly } from '#domain/openHours';
 import { withoutBlanks } from '#domain/storeNames';
 import { recordAudit } from '../../audit.ts';
 import type { Context } from '../../context.ts';
@@ -15,7 +18,7 @@ import type { Database } from '../../db/database.ts';
 import { violates } from '../../db/errors.ts';
 import type { StoreRow } from '../../db/schema/stores.ts';
 import { mapSharingTime } from '../../pacing.ts';
-import { Refusal } from '../../refusals.ts';
+import { invalidField, Refusal } from '../../refusals.ts';
 import type { Actor } from '../../writes.ts';
 import { canonicalZoneName } from '../../zones.ts';
 import { StoreDirectory, storesOf } from './directory.ts';
@@ -25,13 +28,20 @@ import { operatorStore, publicStore } from './views.ts';
 const FIELDS = Object.keys(StoreInput.shape) as (keyof StoreInput)[];
 
 /** A store as it would be stored. What the input leaves out keeps its value. */
-function nextRow(input: StoreInput, existing: StoreRow | undefined, { by, at }: Actor): StoreRow {
+function nextRow(input: StoreChange, existing: StoreRow | undefined, { by, at }: Actor): StoreRow {
   const timeZone = canonicalZoneName(input.timeZone);
   if (!timeZone) throw new Refusal('unknown_time_zone');
+  const openHours = changedHours(input.openHours, existing?.openHours);
+  // Earlier releases stored such hours, and those stores can still be renamed or deactivated.
+  if (isLastEntryTooEarly(openHours) && !isEqual(openHours, existing?.openHours)) {
+    throw invalidField('openHours.lastEntryMinutes', 'Must be shorter than every period', {
+      reason: 'last_entry_too_early',
+    });
+  }
   return {
     ...input,
     timeZone,
-    openHours: { ...input.openHours, closed: [...new Set(input.openHours.closed)].sort() },
+    openHours,
     translations: withoutBlanks(input.translations ?? existing?.translations ?? {}),
     active: input.active ?? existing?.active ?? true,
     id: existing?.id ?? randomUUID(),
@@ -76,7 +86,7 @@ export class StoreService {
     return operatorStore(await findStore(this.context.db, id), this.context.clock.now());
   }
 
-  create(actor: Actor, input: StoreInput): Promise<OperatorStore> {
+  create(actor: Actor, input: StoreChange): Promise<OperatorStore> {
     return this.context.writes.once(actor, ['stores'], input, async (tx) => {
       const store = nextRow(input, undefined, actor);
       if (!(await saveRows(tx, [store]))) throw new Refusal('code_taken', { code: store.code });
@@ -108,7 +118,7 @@ export class StoreService {
   }
 
   /** Saves stores over the versions that they were planned against, inside a commit on the `stores` topic. */
-  async saveMany(tx: Database, planned: { values: StoreInput; existing?: StoreRow }[], actor: Actor): Promise<void> {
+  async saveMany(tx: Database, planned: { values: StoreChange; existing?: StoreRow }[], actor: Actor): Promise<void> {
     const rows = planned.map(({ values, existing }) => nextRow(values, existing, actor));
     if (!(await saveRows(tx, rows))) throw new Refusal('store_changed', { by: null });
   }

@@ -1,9 +1,11 @@
+import mapValues from 'lodash/mapValues.js';
 import { randomUUID } from 'node:crypto';
 import { expect, it } from 'vitest';
 import { StoreList } from '#domain/api/stores';
 import { sameHoursEveryDay } from '#domain/openHours';
 import { SECOND_MS } from '#domain/time';
 import { auditLog } from '../../db/schema/audit.ts';
+import { stores } from '../../db/schema/stores.ts';
 import { describeApi } from '../../testing/describeApi.ts';
 import { ADMIN_EMAIL, START_TIME, storeInput } from '../../testing/fixtures.ts';
 
@@ -67,6 +69,31 @@ describeApi('stores', (api) => {
     expect((await listed())[0].translations).toEqual({ ja: { name: '渋谷店' } });
     await update(id, { translations: {} });
     expect((await listed())[0]).not.toHaveProperty('translations');
+  });
+
+  it('keeps the other hours through a change that leaves them out, and removes those that are null', async () => {
+    const usual = storeInput().openHours;
+    const other = {
+      holiday: [['09:00', '18:00']],
+      keepDaysOff: true,
+      dates: { '2027-12-31': [['10:00', '15:00']] },
+      monthlyDaysOff: { tue: [2, 3] },
+      lastEntryMinutes: 30,
+    };
+    const { id } = (await create({ openHours: { ...usual, ...other, monthlyDaysOff: { tue: [3, 2], fri: [] } } })).body;
+    await update(id, { seats: 5 });
+    expect((await listed())[0].openHours).toEqual({ ...usual, ...other });
+    await update(id, { openHours: { ...usual, ...mapValues(other, () => null) } });
+    expect((await listed())[0].openHours).toEqual(usual);
+  });
+
+  it('refuses a last entry as long as its period, but still edits a store that has one', async () => {
+    const openHours = { weekly: sameHoursEveryDay([['10:00', '11:00']]), closed: [], lastEntryMinutes: 60 };
+    const refused = await create({ openHours });
+    expect([refused.status, refused.body.error.message]).toEqual([422, expect.stringContaining('lastEntryMinutes')]);
+    const { id } = (await create()).body;
+    await api.db.update(stores).set({ openHours });
+    expect((await update(id, { openHours, active: false })).body).toMatchObject({ openHours, active: false });
   });
 
   it('gives the first store to a retry with the same key', async () => {

@@ -7,8 +7,8 @@ import { storesApi } from './endpoints';
 import { PagedCopy } from './PagedCopy';
 import { copiesRestored, selectHolidayCopy, selectLiveCopy, selectStoreCopy } from './slice';
 
-// The largest store that the API accepts is under 18 kB, a holiday is under 500 bytes, and a count under 200.
-const STORES_PER_PAGE = 100;
+// The largest store that the API accepts is under 26 kB, a holiday is under 500 bytes, and a count under 200.
+const STORES_PER_PAGE = 70;
 const HOLIDAYS_PER_PAGE = 2000;
 const COUNTS_PER_PAGE = 5000;
 

@@ -14,6 +14,7 @@ export const invalid = {
     unknown_id: 'This no longer exists',
     opens_too_late: 'Opening time must be before 24:00',
     closes_too_early: 'Closing must be after opening; write 01:00 the next day as 25:00',
+    last_entry_too_early: 'The last entry must come after opening, in the shortest period too',
     too_long: 'Use at most {{limit}} characters',
     too_short: 'Use at least {{limit}} characters',
     too_big: 'Must be {{limit}} or less',

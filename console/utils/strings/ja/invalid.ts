@@ -17,6 +17,7 @@ export const invalid: Translation<typeof en> = {
     unknown_id: '対象が見つかりません',
     opens_too_late: '開店時刻は24:00より前にしてください',
     closes_too_early: '閉店時刻は開店時刻より後にしてください（翌日の1:00は25:00と入力します）',
+    last_entry_too_early: '最終受付は、最も短い時間帯でも開店より後になるようにしてください',
     too_long: '{{limit}}文字以内で入力してください',
     too_short: '{{limit}}文字以上で入力してください',
     too_big: '{{limit}}以下で入力してください',
