@@ -16,7 +16,7 @@ export type TabRoutes = {
 
 export type RootRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
-  SignIn: { then: 'Scan' | 'Survey' } | undefined;
+  SignIn: { then: 'Survey' } | undefined;
   Scan: { barcode: string } | undefined;
   SurveyGame: { ticketId: string };
   Stamps: { earned: string; score?: 'low' } | undefined;

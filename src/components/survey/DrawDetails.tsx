@@ -1,13 +1,15 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import type { CurrentDraw } from '#domain/api/draws';
 import { useWords } from '../../utils/strings';
 import { makeStyles, space } from '../theme';
-import { Card, Icon, PoleStripe, Text } from '../ui';
+import { Card, Icon, PoleStripe, Text, Touchable } from '../ui';
 
-export function DrawDetails({ draw }: { draw: CurrentDraw }): ReactElement {
+/** `entry` says how this customer enters. */
+export function DrawDetails({ draw, entry }: { draw: CurrentDraw; entry: string }): ReactElement {
   const { t, format } = useWords();
   const styles = useStyles();
+  const [showsRules, setShowsRules] = useState(false);
   const { month, prizes, winners, rules } = draw;
   const terms = [
     [t('survey.draw.sponsor'), rules?.sponsor],
@@ -36,26 +38,32 @@ export function DrawDetails({ draw }: { draw: CurrentDraw }): ReactElement {
           </View>
         ))}
         <Text variant="caption" color="inkSoft">
-          {t('survey.draw.summary')}
+          {entry}
         </Text>
       </Card>
       <View style={styles.rules}>
-        <Text variant="label" role="heading">
-          {t('survey.draw.rules')}
-        </Text>
-        {terms.map(([term, value]) => (
-          <View key={term} style={styles.term}>
-            <Text variant="caption" color="inkSoft" style={styles.termName}>
-              {term}
-            </Text>
-            <Text variant="caption" style={styles.termValue}>
-              {value}
-            </Text>
-          </View>
-        ))}
-        <Text variant="caption" color="inkSoft" style={styles.term}>
-          {t('survey.draw.disclaimer')}
-        </Text>
+        <Touchable aria-expanded={showsRules} onPress={() => setShowsRules(!showsRules)} style={styles.fold}>
+          <Text variant="label" color="pole" style={styles.termValue}>
+            {t('survey.draw.rules')}
+          </Text>
+          <Icon name={showsRules ? 'chevron-up' : 'chevron-down'} color="pole" />
+        </Touchable>
+        {showsRules &&
+          terms.map(([term, value]) => (
+            <View key={term} style={styles.term}>
+              <Text variant="caption" color="inkSoft" style={styles.termName}>
+                {term}
+              </Text>
+              <Text variant="caption" style={styles.termValue}>
+                {value}
+              </Text>
+            </View>
+          ))}
+        {showsRules && (
+          <Text variant="caption" color="inkSoft" style={styles.term}>
+            {t('survey.draw.disclaimer')}
+          </Text>
+        )}
       </View>
     </>
   );
@@ -66,7 +74,8 @@ const useStyles = makeStyles(({ colors, largeText }) => ({
   stripe: { marginTop: -space.lg, marginHorizontal: -space.lg },
   prize: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   prizeWords: { flex: 1 },
-  rules: { gap: space.sm },
+  rules: { gap: space.sm, marginTop: -space.md },
+  fold: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
   term: {
     flexDirection: largeText ? 'column' : 'row',
     paddingTop: space.sm,

@@ -81,16 +81,14 @@ test('a link also leads there if it has signed in before its first screen is dra
   expect(await seeSignedIn()).toBeOnTheScreen();
 });
 
-test('Scan ticket asks for sign-in first, and then goes on to the scanner', async () => {
-  const email = newEmail();
+test('Survey home has one way to sign in, and Sign in names the chain', async () => {
+  await demo().asAdmin('PUT', '/operator/chain', { body: { name: 'Quick Cuts' } });
   await launchApp();
   await openTab('Survey');
-  await press('Scan ticket');
-  await type('Email address', email);
-  await press('Email me a link');
-  await screen.findByText('Check your email');
-  await system.openLink(await linkFor(email));
-  expect(await screen.findByLabelText('Ticket code')).toBeOnTheScreen();
+  await screen.findByText('Sign in to earn stamps');
+  expect(screen.queryByRole('button', { name: 'Scan ticket' })).toBeNull();
+  await press('Sign in');
+  expect(await screen.findByText('Quick Cuts')).toBeOnTheScreen();
 });
 
 test('on another device the address is asked for, and never taken from the link', async () => {

@@ -5,6 +5,7 @@ import { PageLinks } from '../../components/account/PageLinks';
 import { space } from '../../components/theme';
 import { Button, Notice, PoleStripe, Screen, Text, useToast } from '../../components/ui';
 import type { RootScreenProps } from '../../navigators/routes';
+import { selectChain } from '../../store/chain/slice';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import {
   problemOutdated,
@@ -31,6 +32,7 @@ export function SignInScreen({ navigation, route }: RootScreenProps<'SignIn'>): 
   const toast = useToast();
   const session = useAppSelector(selectSession);
   const { account, linkSentTo, link, verifying, problem, expired } = session;
+  const chainName = useAppSelector(selectChain)?.name;
   const step = stepOf(session);
   const text = useAppSelector(selectTypedEmail) ?? linkSentTo ?? '';
   const [sending, setSending] = useState(false);
@@ -50,8 +52,7 @@ export function SignInScreen({ navigation, route }: RootScreenProps<'SignIn'>): 
   useAnnouncement(finished ? t('me.signIn.done') : undefined);
   useEffect(() => {
     if (!finished) return;
-    if (then === 'Scan') navigation.replace('Scan');
-    else if (then === 'Survey') navigation.popTo('Tabs', { screen: 'Survey' });
+    if (then === 'Survey') navigation.popTo('Tabs', { screen: 'Survey' });
     else navigation.goBack();
   }, [finished, then, navigation]);
 
@@ -74,7 +75,14 @@ export function SignInScreen({ navigation, route }: RootScreenProps<'SignIn'>): 
 
   return (
     <Screen title={t('me.signIn.title')} onBack={navigation.goBack}>
-      <PoleStripe />
+      <View style={styles.intro}>
+        {!!chainName && (
+          <Text variant="heading" color="accent">
+            {chainName}
+          </Text>
+        )}
+        <PoleStripe />
+      </View>
       <View aria-live="polite" style={styles.intro}>
         <Text variant="title" role="heading">
           {step === 'done' || verifying ? t('me.signIn.verifying') : t(`me.signIn.${step}Title`)}

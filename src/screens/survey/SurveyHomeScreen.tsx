@@ -17,19 +17,22 @@ export function SurveyHomeScreen({ navigation }: TabScreenProps<'Survey'>): Reac
   const account = useAppSelector(selectAccount);
   const draw = useRemote(useCurrentDrawQuery());
   const tickets = useActiveTickets();
-  const scanKind = tickets.open.length > 0 ? 'secondary' : 'primary';
-  const scan = (): void => (account ? navigation.navigate('Scan') : navigation.navigate('SignIn', { then: 'Scan' }));
+  const footer = account ? (
+    <Button
+      kind={tickets.open.length > 0 ? 'secondary' : 'primary'}
+      icon="barcode-scan"
+      label={t('survey.home.scan')}
+      onPress={() => navigation.navigate('Scan')}
+    />
+  ) : (
+    account === null && (
+      <Button kind="primary" label={t('me.signIn.title')} onPress={() => navigation.navigate('SignIn')} />
+    )
+  );
   return (
-    <Screen
-      title={t('survey.title')}
-      footer={<Button kind={scanKind} icon="barcode-scan" label={t('survey.home.scan')} onPress={scan} />}
-    >
+    <Screen title={t('survey.title')} footer={footer}>
       {account === undefined && <Loading />}
-      {account === null && (
-        <HowItWorks title={t('survey.locked.title')}>
-          <Button icon="lock-outline" label={t('me.signIn.title')} onPress={() => navigation.navigate('SignIn')} />
-        </HowItWorks>
-      )}
+      {account === null && <HowItWorks title={t('survey.locked.title')} />}
       {account && (
         <>
           <ActiveTickets {...tickets} />
@@ -37,7 +40,7 @@ export function SurveyHomeScreen({ navigation }: TabScreenProps<'Survey'>): Reac
         </>
       )}
       <RemoteView remote={draw} offlineTitle={t('survey.draw.offline')} hideAge>
-        {(current) => <DrawDetails draw={current} />}
+        {(current) => <DrawDetails draw={current} entry={t('survey.draw.summary')} />}
       </RemoteView>
     </Screen>
   );

@@ -7,6 +7,7 @@ import { selectAlertsBlocked } from '../../../store/alerts/slice';
 import { askToNotify } from '../../../store/alerts/thunks';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { selectSurveyDrafts, type SurveyDraft } from '../../../store/visits/draftsSlice';
+import { selectSheetCopy } from '../../../store/visits/slice';
 import { useWords } from '../../../utils/strings';
 import { ClosedTickets } from './ClosedTickets';
 import { HowItWorks } from './HowItWorks';
@@ -19,6 +20,7 @@ export function ActiveTickets({ remote, now, open, waiting }: ActiveTicketsState
   const navigation = useNavigation();
   const drafts = useAppSelector(selectSurveyDrafts);
   const alertsBlocked = useAppSelector(selectAlertsBlocked);
+  const hasNoStamp = useAppSelector(selectSheetCopy)?.data.stamps.length === 0;
   const active = [...open, ...waiting];
 
   const warningOf = (draft: SurveyDraft | undefined): string | undefined =>
@@ -31,7 +33,10 @@ export function ActiveTickets({ remote, now, open, waiting }: ActiveTicketsState
       <RemoteView
         remote={remote}
         hideAge={!remote.failure}
-        empty={{ when: () => active.length === 0, show: <HowItWorks title={t('survey.home.howItWorks')} /> }}
+        empty={{
+          when: () => active.length === 0 && hasNoStamp,
+          show: <HowItWorks title={t('survey.home.howItWorks')} />,
+        }}
       >
         {() =>
           active.map((ticket) => (

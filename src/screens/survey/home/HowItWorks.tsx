@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../../components/theme';
 import { Card, Text } from '../../../components/ui';
@@ -6,7 +6,7 @@ import { useWords } from '../../../utils/strings';
 
 const STEPS = ['scan', 'answer', 'draw'] as const;
 
-export function HowItWorks({ title, children }: { title: string; children?: ReactNode }): ReactElement {
+export function HowItWorks({ title }: { title: string }): ReactElement {
   const { t } = useWords();
   return (
     <Card>
@@ -21,7 +21,6 @@ export function HowItWorks({ title, children }: { title: string; children?: Reac
           <Text style={styles.words}>{t(`survey.home.steps.${step}`)}</Text>
         </View>
       ))}
-      {children}
     </Card>
   );
 }

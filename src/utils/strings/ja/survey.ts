@@ -1,11 +1,13 @@
 import type { Translation } from '#domain/catalogue';
 import type { survey as source } from '../en/survey';
 
+const SATISFACTION = ['不満', 'やや不満', 'ふつう', 'やや満足', '満足'] as const;
+
 export const survey: Translation<typeof source> = {
   title: 'アンケート',
   dismiss: '通知を閉じる',
   locked: {
-    title: 'ログインしてスタンプを集めよう',
+    title: 'ログインするとスタンプが貯まります',
     message: 'チケットを読み取ってアンケートに答えると、毎月の抽選に参加できます。',
   },
   home: {
@@ -14,7 +16,7 @@ export const survey: Translation<typeof source> = {
     stampCount_other: '今月のスタンプ{{count}}個',
     newResult: '抽選結果が届いています',
     unusedVoucher: '未使用の賞品があります：{{prize}}',
-    waitingResult: '{{month}}の抽選は結果待ちです。スタンプをもらうと結果が見られます。',
+    waitingResult: '{{month}}の抽選は結果待ちです。スタンプを獲得すると結果をご覧いただけます。',
     undrawnResult: '{{month}}の結果は、抽選が終わりしだい表示されます。',
     howItWorks: '参加方法',
     steps: {
@@ -89,21 +91,21 @@ export const survey: Translation<typeof source> = {
     title: 'いかがでしたか？',
     progress: '質問{{number}}/{{total}}',
     questions: {
-      result: { topic: '仕上がり', ask: '仕上がりは？', words: ['不満', 'いまいち', 'ふつう', '満足', '大満足'] },
-      speed: { topic: 'スピード', ask: 'スピードは？', words: ['遅い', '遅め', 'ふつう', '早め', '早い'] },
-      manner: { topic: '接客', ask: '接客は？', words: ['不満', 'いまいち', 'ふつう', '丁寧', '最高'] },
-      cleanliness: {
-        topic: '清潔感',
-        ask: '店内の清潔感は？',
-        words: ['汚い', 'いまいち', 'ふつう', 'きれい', 'ピカピカ'],
+      result: { topic: '仕上がり', ask: '仕上がりはいかがでしたか？', words: SATISFACTION },
+      speed: { topic: '所要時間', ask: '所要時間はいかがでしたか？', words: SATISFACTION },
+      manner: { topic: '接客', ask: '接客はいかがでしたか？', words: SATISFACTION },
+      cleanliness: { topic: '清潔感', ask: '店内の清潔感はいかがでしたか？', words: SATISFACTION },
+      return: {
+        topic: '再来店',
+        ask: 'また利用したいですか？',
+        words: ['いいえ', 'あまり', 'ふつう', 'できれば', 'ぜひ'],
       },
-      return: { topic: '再来店', ask: 'また来たい？', words: ['いいえ', 'あまり', 'ふつう', 'たぶん', 'ぜひ'] },
     },
     face: '{{word}}、5段階中{{score}}',
     answer: '{{topic}}：{{word}}',
     unanswered: '{{topic}}：未回答',
     previous: '前の質問へ',
-    last: '最後にひとこと',
+    last: 'ご意見をお聞かせください',
     comment: 'コメント（任意）',
     commentHint: '店舗には匿名で届きます',
     submit: '送信してスタンプをもらう',
@@ -122,18 +124,18 @@ export const survey: Translation<typeof source> = {
   stamps: {
     title: 'スタンプカード',
     count_other: 'スタンプ{{count}}個',
-    earned: 'スタンプ獲得！ありがとうございます',
+    earned: 'ご回答ありがとうございました。スタンプを押しました。',
     lateEdits: '最初の回答がすでに届いていたため、その後の変更は反映されていません。スタンプは押されています。',
     nextSurvey: '次のアンケートに答える',
     entered: '今月の抽選に参加しています。スタンプの数にかかわらず、当選確率は同じです。',
     notEntered: 'アンケートに答えると、今月の抽選に参加できます。',
     past: 'これまでの結果',
-    outcome: { pending: '結果待ち', won: '当選', lost: 'はずれ' },
-    revealedByStamp: '今月スタンプをもらうと、結果が見られます。',
+    outcome: { pending: '結果待ち', won: '当選', lost: '落選' },
+    revealedByStamp: '今月スタンプを獲得すると、結果をご覧いただけます。',
     revealedByDraw: '抽選が終わりしだい、結果が表示されます。',
     opening: '開封中…',
-    won: '当選しました！',
-    lost: '今回ははずれでした',
+    won: 'ご当選おめでとうございます！',
+    lost: '残念ながら今回は落選となりました',
     voucher: '引換コード',
     redeem: 'お近くの店舗で、このコードをスタッフにお見せください。',
     redeemed: '{{day}}に引き換え済み',
