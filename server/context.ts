@@ -69,6 +69,7 @@ export function createContext(dependencies: Dependencies, reportCrash?: CrashRep
       at: new Date(context.clock.now()),
       isAllowed: (operator) => mayOperate(operator, request),
       idempotencyKey: request.headers['idempotency-key'] as string | undefined,
+      asked: request.routeOptions.schema?.consumes ? undefined : [request.method, request.url, request.body],
     }),
   };
   return context;

@@ -33,6 +33,7 @@ const REFUSALS: { [Code in ErrorCode]: Wording<Code> } = {
   not_found: [404, ({ what }) => `${what.charAt(0).toUpperCase()}${what.slice(1)} not found`],
   rate_limited: [429, ({ seconds }) => `Too many requests. Try again in ${seconds} s.`],
   idempotency_key_reused: [409, 'This Idempotency-Key was used for another request'],
+  record_changed: [409, 'Nothing was changed: someone else changed this after you read it'],
   unavailable: [503, ({ service }) => `${SERVICES[service]} cannot be reached. Try again shortly.`],
   internal: [500, 'Something went wrong on our side'],
 
@@ -76,7 +77,8 @@ const REFUSALS: { [Code in ErrorCode]: Wording<Code> } = {
   store_changed: [409, ({ by }) => `${by ?? 'Someone'} changed this store after you opened it`],
   chain_changed: [409, ({ by }) => `${by ?? 'Someone'} changed these settings after you opened them`],
 
-  // Roles, stations and models
+  // Roles, keys, stations and models
+  key_already_made: [409, ({ id }) => `An earlier try made the key ${id}. Revoke it, and make another.`],
   last_admin: [409, 'This is the last admin. Make someone else an admin first.'],
   search_busy: [429, 'Station search is busy. Try again in a moment.'],
   bad_picture: [422, describePicture],

@@ -17,6 +17,8 @@ export interface Actor {
   /** Whether someone with this role may do what was asked. */
   isAllowed(operator: Operator): boolean;
   idempotencyKey?: string;
+  /** The request, by which a repeat is known. An upload has none, since only its service reads the file. */
+  asked?: unknown;
 }
 
 type Work<Result> = (tx: Database) => Promise<Result>;
@@ -29,7 +31,7 @@ export async function confirmRole(tx: Database, { by, isAllowed }: Actor): Promi
 
 const fingerprintOf = (input: unknown): string => hash('sha256', JSON.stringify(input), 'base64url');
 
-/** What `Writes.once` gave for this actor's key, if it has been used. */
+/** What `doOnce` gave for this actor's key, if it has been used. */
 export async function earlierResult<Result>(db: Database, actor: Actor, input: unknown): Promise<Result | undefined> {
   if (!actor.idempotencyKey) return undefined;
   const [earlier] = await db
@@ -40,33 +42,36 @@ export async function earlierResult<Result>(db: Database, actor: Actor, input: u
   return earlier?.result as Result | undefined;
 }
 
-/** The transactions in which operators change things. */
+/**
+ * Sent again with the same Idempotency-Key and `input`, a write gives its first result. That is stored as JSON for at
+ * least a day: so no dates in it, and no secrets.
+ */
+export async function doOnce<Result>(tx: Database, actor: Actor, input: unknown, work: Work<Result>): Promise<Result> {
+  const { by, at, idempotencyKey: key } = actor;
+  if (!key || input === undefined) return work(tx);
+  await lockUntilCommit(tx, `reply ${by} ${key}`);
+  const earlier = await earlierResult<Result>(tx, actor, input);
+  if (earlier !== undefined) return earlier;
+  const result = await work(tx);
+  await tx.delete(replies).where(and(eq(replies.by, by), lt(replies.at, new Date(at.getTime() - KEEP_REPLIES_MS))));
+  await tx.insert(replies).values({ by, key, at, fingerprint: fingerprintOf(input), result: result ?? {} });
+  return result;
+}
+
+/** The transactions in which operators change things. Each is safe to send again: see `doOnce`. */
 export class Writes {
   constructor(private readonly changes: Changes) {}
 
-  /** The role is checked last, so that a long job neither outlives a revocation nor holds one up. */
   commit<Result>(actor: Actor, topics: Topic[], work: Work<Result>): Promise<Result> {
-    return this.changes.commit(topics, async (tx) => {
-      const result = await work(tx);
-      await confirmRole(tx, actor);
-      return result;
-    });
+    return this.once(actor, topics, actor.asked, work);
   }
 
-  /**
-   * `commit`, for a write that must not happen twice. Sent again with the same Idempotency-Key and `input`, it gives
-   * the first result, which is stored as JSON for at least a day: so no dates in it, and no secrets.
-   */
-  once<Result extends object>(actor: Actor, topics: Topic[], input: unknown, work: Work<Result>): Promise<Result> {
-    const { by, at, idempotencyKey: key } = actor;
-    if (!key) return this.commit(actor, topics, work);
-    return this.commit(actor, topics, async (tx) => {
-      await lockUntilCommit(tx, `reply ${by} ${key}`);
-      const earlier = await earlierResult<Result>(tx, actor, input);
-      if (earlier) return earlier;
-      const result = await work(tx);
-      await tx.delete(replies).where(and(eq(replies.by, by), lt(replies.at, new Date(at.getTime() - KEEP_REPLIES_MS))));
-      await tx.insert(replies).values({ by, key, at, fingerprint: fingerprintOf(input), result });
+  /** `commit`, where a repeat is known by `input` and not by the request. */
+  once<Result>(actor: Actor, topics: Topic[], input: unknown, work: Work<Result>): Promise<Result> {
+    return this.changes.commit(topics, async (tx) => {
+      const result = await doOnce(tx, actor, input, work);
+      // Last, so that a long job neither outlives a revocation nor holds one up.
+      await confirmRole(tx, actor);
       return result;
     });
   }

@@ -1,7 +1,7 @@
 import { CircleAlert, CircleCheck, Info, TriangleAlert, X } from 'lucide-react';
 import { useEffect, useEffectEvent, type ReactElement, type ReactNode } from 'react';
 import { SECOND_MS } from '#domain/time';
-import { failureMessage } from '../utils/failure';
+import { failureMessage, isUnconfirmed } from '../utils/failure';
 import { useWords } from '../utils/strings';
 import { IconButton } from './Button';
 import styles from './Notice.module.css';
@@ -36,6 +36,7 @@ export function Notice({ tone = 'plain', title, action, children }: NoticeProps)
 /** Says why a request failed, and draws nothing when none did. */
 export function FailureNotice({ error, title }: { error: unknown; title?: string }): ReactElement | null {
   if (!error) return null;
+  if (isUnconfirmed(error)) return <Notice tone="warn">{failureMessage(error)}</Notice>;
   return (
     <Notice tone="bad" title={title}>
       {failureMessage(error)}

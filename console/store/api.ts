@@ -8,16 +8,14 @@ import {
 } from '@reduxjs/toolkit/query/react';
 import { failureOfReply, refusalOf, type Failure } from '#domain/api/failure';
 import { SERVER_TIME_HEADER } from '#domain/time';
-import { REQUEST_TIMEOUT_MS } from '../utils/failure';
+import { REQUEST_TIMEOUT_MS, type Outcome } from '../utils/failure';
 import type { Auth } from '../utils/services/auth';
-import { writeKeys } from '../utils/writeKeys';
+import { deliver } from './deliver';
 import { clockRead, sessionExpired } from './session';
 
 export interface Services {
   auth: Auth;
 }
-
-export type Outcome<Data> = { data: Data; error?: undefined } | { error: Failure; data?: undefined };
 
 const refreshes = new WeakMap<Auth, Promise<string | null>>();
 
@@ -60,25 +58,44 @@ function failureOfFetch(error: FetchBaseQueryError): Failure {
 
 const request = fetchBaseQuery({ baseUrl: '/', timeout: REQUEST_TIMEOUT_MS, cache: 'no-cache' });
 
-interface Request extends Omit<FetchArgs, 'headers'> {
-  /**
-   * For a write that must not happen twice. Until it succeeds, every try carries the same Idempotency-Key. Tries are
-   * the same when their address and JSON body are, or else when they give the same name here.
-   */
-  once?: true | string;
+type Args = Omit<FetchArgs, 'headers'>;
+
+/** A POST that changes nothing says so with `readOnly`. */
+type Read = Args & ({ method?: undefined } | { method: 'POST'; readOnly: true });
+
+interface Write extends Args {
+  method: 'POST' | 'PUT' | 'PATCH' | 'DELETE';
+  /** Of the record as the operator saw it. Null only where the server's route is declared `unversioned`. */
+  version: number | null;
+  /** The Idempotency-Key of an upload, which cannot be told from others by its body. */
+  key?: string;
 }
 
-const baseQuery: BaseQueryFn<string | Request, unknown, Failure> = (args, queryApi) =>
-  authorized(queryApi, async (credentials) => {
-    const { once, ...fetchArgs }: Request = typeof args === 'string' ? { url: args } : args;
-    const write = once === true ? JSON.stringify([fetchArgs.url, fetchArgs.body]) : once;
-    const headers = { ...credentials, 'idempotency-key': write && writeKeys.of(write) };
-    const { data, error, meta } = await request({ ...fetchArgs, headers }, queryApi, {});
-    if (write && !error) writeKeys.settle(write);
+/** What an endpoint takes for a write over a record. */
+export type Versioned<Input = unknown> = Input & { version: number };
+
+function send(args: Args, queryApi: BaseQueryApi, key?: string): Promise<Outcome<unknown>> {
+  return authorized(queryApi, async (credentials) => {
+    const headers = { ...credentials, 'idempotency-key': key };
+    const { data, error, meta } = await request({ ...args, headers }, queryApi, {});
     const serverTime = meta?.response?.headers.get(SERVER_TIME_HEADER);
     if (serverTime) queryApi.dispatch(clockRead(Date.parse(serverTime) - Date.now()));
     return error ? { error: failureOfFetch(error) } : { data };
   });
+}
+
+function withVersion({ version, key: _, ...args }: Write): Args {
+  if (version === null) return args;
+  const part = args.method === 'DELETE' ? 'params' : 'body';
+  return { ...args, [part]: { ...args[part], version } };
+}
+
+const baseQuery: BaseQueryFn<string | Read | Write, unknown, Failure> = (args, queryApi) => {
+  if (typeof args === 'string') return send({ url: args }, queryApi);
+  if (!('version' in args)) return send(args, queryApi);
+  const write = withVersion(args);
+  return deliver(JSON.stringify(write), (key) => send(write, queryApi, key), args.key);
+};
 
 /** The one API. Each feature adds its endpoints with `injectEndpoints`. */
 export const api = createApi({

@@ -2,13 +2,13 @@ import { useMemo } from 'react';
 import type { ChainSettings, ChainUpdate, Holiday, HolidayList } from '#domain/api/chain';
 import type { Holidays } from '#domain/openHours';
 import { HOUR_MS } from '#domain/time';
-import { api } from './api';
+import { api, type Versioned } from './api';
 
 export const chainApi = api.injectEndpoints({
   endpoints: (build) => ({
     chain: build.query<ChainSettings, void>({ query: () => 'operator/chain', keepUnusedDataFor: 0 }),
-    saveChain: build.mutation<ChainSettings, ChainUpdate>({
-      query: (body) => ({ url: 'operator/chain', method: 'PUT', body }),
+    saveChain: build.mutation<ChainSettings, Versioned<ChainUpdate>>({
+      query: ({ version, ...body }) => ({ url: 'operator/chain', method: 'PUT', body, version }),
     }),
     holidays: build.query<Holiday[], void>({
       query: () => 'operator/holidays',
@@ -16,11 +16,11 @@ export const chainApi = api.injectEndpoints({
       providesTags: ['Stores'],
     }),
     addHoliday: build.mutation<unknown, Holiday>({
-      query: (holiday) => ({ url: 'operator/holidays', method: 'POST', body: { holidays: [holiday] } }),
+      query: (holiday) => ({ url: 'operator/holidays', method: 'POST', body: { holidays: [holiday] }, version: null }),
       invalidatesTags: ['Stores'],
     }),
     removeHoliday: build.mutation<void, string>({
-      query: (date) => ({ url: `operator/holidays/${date}`, method: 'DELETE' }),
+      query: (date) => ({ url: `operator/holidays/${date}`, method: 'DELETE', version: null }),
       invalidatesTags: ['Stores'],
     }),
   }),

@@ -27,7 +27,7 @@ export const deskApi = api.injectEndpoints({
       keepUnusedDataFor: 0,
     }),
     disconnectStore: build.mutation<void, string>({
-      query: (storeId) => ({ url: `operator/stores/${storeId}/feed`, method: 'DELETE' }),
+      query: (storeId) => ({ url: `operator/stores/${storeId}/feed`, method: 'DELETE', version: null }),
       invalidatesTags: ['Desk'],
     }),
     sendCount: build.mutation<DeskView, LiveInput & { storeId: string }>({
@@ -35,6 +35,7 @@ export const deskApi = api.injectEndpoints({
         url: `operator/stores/${storeId}/live`,
         method: 'PUT',
         body,
+        version: null,
         timeout: ENTRY_TIMEOUT_MS,
       }),
     }),

@@ -7,7 +7,7 @@ import type {
   RulesInput,
   Voucher,
 } from '#domain/api/draws';
-import { api } from './api';
+import { api, type Versioned } from './api';
 
 export const {
   useDrawsQuery,
@@ -23,23 +23,23 @@ export const {
       providesTags: ['Draws'],
       keepUnusedDataFor: 1,
     }),
-    savePrizes: build.mutation<OperatorDraw, PrizesInput & { month: string }>({
-      query: ({ month, ...body }) => ({ url: `operator/draws/${month}`, method: 'PUT', body }),
+    savePrizes: build.mutation<OperatorDraw, Versioned<PrizesInput & { month: string }>>({
+      query: ({ month, version, ...body }) => ({ url: `operator/draws/${month}`, method: 'PUT', body, version }),
       invalidatesTags: ['Draws'],
     }),
-    saveRules: build.mutation<OperatorRules, RulesInput>({
-      query: (body) => ({ url: 'operator/draw-rules', method: 'PUT', body }),
+    saveRules: build.mutation<OperatorRules, Versioned<RulesInput>>({
+      query: ({ version, ...body }) => ({ url: 'operator/draw-rules', method: 'PUT', body, version }),
       invalidatesTags: ['Draws'],
     }),
-    runDraw: build.mutation<DrawRun, string>({
-      query: (month) => ({ url: `operator/draws/${month}/run`, method: 'POST' }),
+    runDraw: build.mutation<DrawRun, Versioned<{ month: string }>>({
+      query: ({ month, version }) => ({ url: `operator/draws/${month}/run`, method: 'POST', version }),
       invalidatesTags: ['Draws'],
     }),
     checkVoucher: build.mutation<Voucher, string>({
-      query: (code) => ({ url: 'operator/vouchers/check', method: 'POST', body: { code } }),
+      query: (code) => ({ url: 'operator/vouchers/check', method: 'POST', body: { code }, readOnly: true }),
     }),
     redeemVoucher: build.mutation<Voucher, string>({
-      query: (code) => ({ url: 'operator/vouchers/redeem', method: 'POST', body: { code }, once: true }),
+      query: (code) => ({ url: 'operator/vouchers/redeem', method: 'POST', body: { code }, version: null }),
     }),
   }),
 });

@@ -9,11 +9,11 @@ export const { useFeedKeysQuery, useCreateFeedKeyMutation, useRevokeFeedKeyMutat
       providesTags: ['FeedKeys'],
     }),
     createFeedKey: build.mutation<NewFeedKey, FeedKeyInput>({
-      query: (body) => ({ url: 'operator/feed-keys', method: 'POST', body }),
+      query: (body) => ({ url: 'operator/feed-keys', method: 'POST', body, version: null }),
       invalidatesTags: ['FeedKeys'],
     }),
     revokeFeedKey: build.mutation<void, string>({
-      query: (id) => ({ url: `operator/feed-keys/${id}`, method: 'DELETE' }),
+      query: (id) => ({ url: `operator/feed-keys/${id}`, method: 'DELETE', version: null }),
       invalidatesTags: ['FeedKeys'],
     }),
   }),

@@ -13,7 +13,8 @@ import type {
   WaitImportList,
 } from '#domain/api/imports';
 import type { ImportKind } from '#domain/importFields';
-import { api, authorized, type Outcome, type Services } from './api';
+import type { Outcome } from '../utils/failure';
+import { api, authorized, type Services } from './api';
 import type { AppDispatch } from './createStore';
 
 export type StoreDays = SampleRange & { storeId: string };
@@ -26,7 +27,7 @@ const importsApi = api.enhanceEndpoints({ addTagTypes: ['Samples'] }).injectEndp
       providesTags: ['Samples'],
     }),
     undoImport: build.mutation<WaitImport, number>({
-      query: (id) => ({ url: `operator/imports/waits/${id}`, method: 'DELETE' }),
+      query: (id) => ({ url: `operator/imports/waits/${id}`, method: 'DELETE', version: null }),
       invalidatesTags: ['Samples'],
     }),
     samples: build.query<SampleSummary, StoreDays>({
@@ -34,7 +35,12 @@ const importsApi = api.enhanceEndpoints({ addTagTypes: ['Samples'] }).injectEndp
       providesTags: ['Samples'],
     }),
     removeSamples: build.mutation<SampleSummary, StoreDays & { previewed: number }>({
-      query: ({ storeId, ...params }) => ({ url: `operator/stores/${storeId}/samples`, method: 'DELETE', params }),
+      query: ({ storeId, ...params }) => ({
+        url: `operator/stores/${storeId}/samples`,
+        method: 'DELETE',
+        params,
+        version: null,
+      }),
       invalidatesTags: ['Samples'],
     }),
   }),

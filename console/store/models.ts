@@ -1,6 +1,6 @@
 import type { ModelTags, ModelUpdate, OperatorModel, OperatorModelList } from '#domain/api/models';
 import { MINUTE_MS } from '#domain/time';
-import { api } from './api';
+import { api, type Versioned } from './api';
 
 const UPLOAD_TIMEOUT_MS = 3 * MINUTE_MS;
 
@@ -20,20 +20,20 @@ const modelsApi = listApi.injectEndpoints({
       query: ({ key, ...fields }) => {
         const body = new FormData();
         for (const [name, value] of Object.entries(fields)) body.set(name, value);
-        return { url: 'operator/models', method: 'POST', body, once: key, timeout: UPLOAD_TIMEOUT_MS };
+        return { url: 'operator/models', method: 'POST', body, key, version: null, timeout: UPLOAD_TIMEOUT_MS };
       },
       invalidatesTags: ['Models'],
     }),
-    updateModel: build.mutation<OperatorModel, ModelUpdate & { id: string }>({
-      query: ({ id, ...body }) => ({ url: `operator/models/${id}`, method: 'PATCH', body }),
-      // A select box must show its new value at once.
-      onQueryStarted(update, { dispatch, queryFulfilled }) {
-        const { undo } = dispatch(
+    updateModel: build.mutation<OperatorModel, Versioned<ModelUpdate & { id: string }>>({
+      query: ({ id, version, ...body }) => ({ url: `operator/models/${id}`, method: 'PATCH', body, version }),
+      invalidatesTags: (_model, failure) => (failure ? ['Models'] : []),
+      async onQueryStarted({ id }, { dispatch, queryFulfilled }) {
+        const { data } = await queryFulfilled.catch(() => ({ data: undefined }));
+        dispatch(
           listApi.util.updateQueryData('models', undefined, (models) => {
-            Object.assign(models.find(({ id }) => id === update.id) ?? {}, update);
+            Object.assign(models.find((model) => model.id === id) ?? {}, data);
           }),
         );
-        queryFulfilled.catch(undo);
       },
     }),
   }),

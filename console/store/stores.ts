@@ -1,7 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { ExportFormat } from '#domain/api/imports';
 import type { OperatorStore, OperatorStoreList, StoreInput, StoreUpdate } from '#domain/api/stores';
-import { api } from './api';
+import { api, type Versioned } from './api';
 
 export const storesApi = api.injectEndpoints({
   endpoints: (build) => ({
@@ -16,11 +16,11 @@ export const storesApi = api.injectEndpoints({
       keepUnusedDataFor: 0,
     }),
     createStore: build.mutation<OperatorStore, StoreInput>({
-      query: (body) => ({ url: 'operator/stores', method: 'POST', body, once: true }),
+      query: (body) => ({ url: 'operator/stores', method: 'POST', body, version: null }),
       invalidatesTags: ['Stores'],
     }),
-    updateStore: build.mutation<OperatorStore, StoreUpdate & { id: string }>({
-      query: ({ id, ...body }) => ({ url: `operator/stores/${id}`, method: 'PUT', body }),
+    updateStore: build.mutation<OperatorStore, Versioned<StoreUpdate & { id: string }>>({
+      query: ({ id, version, ...body }) => ({ url: `operator/stores/${id}`, method: 'PUT', body, version }),
       invalidatesTags: ['Stores'],
     }),
     /** Gives an object URL, since a file cannot be kept in the store. */

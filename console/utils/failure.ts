@@ -1,10 +1,21 @@
-import { toFailure, type Refusal } from '#domain/api/failure';
+import { refusalOf, toFailure, type Failure, type Refusal } from '#domain/api/failure';
 import { SECOND_MS } from '#domain/time';
 import { t } from './strings';
 import { errors } from './strings/en';
 import { reasonMessage } from './validation';
 
 export const REQUEST_TIMEOUT_MS = 20 * SECOND_MS;
+
+export type Outcome<Data> = { data: Data; error?: undefined } | { error: Failure; data?: undefined };
+
+export type WriteFailure = Failure & { unconfirmed?: true };
+
+/** The write may have been carried out, and asking again has not told. Nothing may then say that it was not saved. */
+export const isUnconfirmed = (error: unknown): boolean => (toFailure(error) as WriteFailure).unconfirmed === true;
+
+/** Someone else changed the record after the operator read it, so nothing was written. */
+export const isOutdated = (error: unknown): boolean =>
+  Boolean(refusalOf(error, 'record_changed', 'store_changed', 'chain_changed', 'prizes_changed', 'rules_changed'));
 
 type PlainCode = keyof typeof errors.codes;
 
@@ -39,6 +50,7 @@ function refusalMessage(refusal: Refusal): string {
 
 /** Why a request failed, in the operator's language. */
 export function failureMessage(error: unknown): string {
+  if (isUnconfirmed(error)) return t('errors.unconfirmed');
   const failure = toFailure(error);
   if (failure.kind === 'refused') return refusalMessage(failure);
   return t(failure.kind === 'broken' && failure.service ? `errors.down.${failure.service}` : `errors.${failure.kind}`);

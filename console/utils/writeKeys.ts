@@ -1,17 +1,28 @@
 import { drafts } from './drafts';
 
-const slotOf = (write: string): string => `write.${write}`;
+const SLOT = 'unansweredWrite';
+
+interface Unanswered {
+  write: string;
+  key: string;
+}
+
+const unanswered = (): Unanswered | null => drafts.read<Unanswered>(SLOT);
 
 /**
- * The Idempotency-Key of each write that has not succeeded yet. They are kept with the drafts, so that trying again
- * after a lost reply, or after a reload, gets the first try's result.
+ * The Idempotency-Key of the last write, until it is answered. It is kept with the drafts, so that trying again, after
+ * a reload too, gets the first try's result. After any other write, the same one again is meant anew.
  */
 export const writeKeys = {
-  of(write: string): string {
-    const key = drafts.read<string>(slotOf(write)) ?? crypto.randomUUID();
-    drafts.write(slotOf(write), JSON.stringify(key));
-    drafts.setAside(slotOf(write));
-    return key;
+  open(write: string): { key: string; isRepeat: boolean } {
+    const last = unanswered();
+    if (last?.write === write) return { key: last.key, isRepeat: true };
+    const key = crypto.randomUUID();
+    drafts.write(SLOT, JSON.stringify({ write, key }));
+    drafts.setAside(SLOT);
+    return { key, isRepeat: false };
   },
-  settle: (write: string): void => drafts.remove(slotOf(write)),
+  settle(key: string): void {
+    if (unanswered()?.key === key) drafts.remove(SLOT);
+  },
 };

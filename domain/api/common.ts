@@ -1,4 +1,6 @@
 import { z } from 'zod';
+import { LANGUAGES } from '../languages.ts';
+import { withoutBlankTexts, type Localized } from '../localized.ts';
 
 // PostgreSQL cannot store either of these.
 const NUL_OR_LONE_SURROGATE = /[\0\p{Surrogate}]/u;
@@ -16,6 +18,17 @@ export const text = (maxLength: number): z.ZodString =>
 
 export const requiredText = (maxLength: number): z.ZodString => text(maxLength).min(1, 'Required');
 
+/** Text in each language. A blank one is left out. */
+export const localized = (maxLength: number): z.ZodType<Localized, Localized> =>
+  z.partialRecord(z.enum(LANGUAGES), text(maxLength)).overwrite(withoutBlankTexts);
+
+/** Text in at least one language. */
+export const requiredLocalized = (maxLength: number): z.ZodType<Localized, Localized> =>
+  localized(maxLength).refine((texts) => Object.keys(texts).length > 0, {
+    message: 'Required in at least one language',
+    params: { reason: 'required' },
+  });
+
 /** A query filter, where an empty or absent value means all. */
 export const filterOf = <Value extends string>(values: readonly Value[]): z.ZodOptional<z.ZodLiteral<Value | ''>> =>
   z.literal<(Value | '')[]>([...values, '']).optional();
@@ -27,6 +40,12 @@ export const Month = z.string().regex(/^[2-9]\d{3}-(0[1-9]|1[0-2])$/, 'Write the
 export const Latitude = z.number().min(-90).max(90);
 export const Longitude = z.number().min(-180).max(180);
 export const Email = z.email().max(254).toLowerCase();
+
+/** The version that a write was made from, 0 for a record that did not exist. Without it, the write always stands. */
+export const EditedVersion = z.int32().optional();
+
+/** Where a DELETE carries its version. */
+export const VersionQuery = z.object({ version: z.coerce.number().pipe(z.int32()).optional() });
 
 /** For a write that is safe to send again after a lost reply. */
 export const IdempotencyHeaders = z.looseObject({ 'idempotency-key': text(255).optional() });

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits.ts';
 import { DRAW_OUTCOMES } from '../vocabulary.ts';
-import { Instant, Month, requiredText } from './common.ts';
+import { EditedVersion, Instant, Month, requiredText } from './common.ts';
 
 export const MonthParams = z.object({ month: Month });
 
@@ -10,9 +10,6 @@ export const Prize = z.object({
   count: z.int().min(1).max(LIMITS.prizeCount),
 });
 export type Prize = z.infer<typeof Prize>;
-
-/** The version that an edit started from, 0 when nothing was saved yet. Without it, the edit always stands. */
-const EditedVersion = z.int().min(0).optional();
 
 /** Body of `PUT /operator/draws/{month}`: 409 `prizes_changed` when someone else saved first. */
 export const PrizesInput = z.object({ prizes: z.array(Prize).max(LIMITS.prizeKinds), version: EditedVersion });
@@ -75,6 +72,9 @@ export type OperatorDraw = z.infer<typeof OperatorDraw>;
 /** `GET /operator/draws`: next month, this month, last month and any other with stamps or prizes, newest first. */
 export const OperatorDrawList = z.object({ draws: z.array(OperatorDraw), rules: OperatorRules.nullable() });
 export type OperatorDrawList = z.infer<typeof OperatorDrawList>;
+
+/** Body of `POST /operator/draws/{month}/run`: 409 `prizes_changed` unless these are the prizes that were confirmed. */
+export const RunInput = z.object({ version: EditedVersion }).nullish();
 
 /** `POST /operator/draws/{month}/run` */
 export const DrawRun = z.object({ entrants: z.int(), winners: z.int() });

@@ -24,6 +24,7 @@ export interface ErrorValues {
   not_found: { what: Findable };
   rate_limited: { seconds: number };
   idempotency_key_reused: None;
+  record_changed: None;
   unavailable: { service: Service };
   internal: None;
 
@@ -70,7 +71,9 @@ export interface ErrorValues {
   store_changed: { by: string | null };
   chain_changed: { by: string | null };
 
-  // Roles, stations and models
+  // Roles, keys, stations and models
+  /** An earlier try with this Idempotency-Key made the feed key, which cannot be shown again. */
+  key_already_made: { id: string };
   last_admin: None;
   search_busy: None;
   bad_picture: PictureFault;

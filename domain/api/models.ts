@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { GENDERS, HAIR_LENGTHS } from '../vocabulary.ts';
-import { filterOf, Id } from './common.ts';
+import { EditedVersion, filterOf, Id } from './common.ts';
 
 export const ModelQuery = z.object({ gender: filterOf(GENDERS), length: filterOf(HAIR_LENGTHS) });
 export type ModelQuery = z.infer<typeof ModelQuery>;
@@ -16,7 +16,7 @@ export type CutModel = z.infer<typeof CutModel>;
 export const ModelList = z.object({ models: z.array(CutModel) });
 export type ModelList = z.infer<typeof ModelList>;
 
-export const OperatorModel = CutModel.extend({ active: z.boolean(), imageUrl: z.string() });
+export const OperatorModel = CutModel.extend({ active: z.boolean(), imageUrl: z.string(), version: z.int() });
 export type OperatorModel = z.infer<typeof OperatorModel>;
 
 /** `GET /operator/models` */
@@ -24,5 +24,5 @@ export const OperatorModelList = z.object({ models: z.array(OperatorModel) });
 export type OperatorModelList = z.infer<typeof OperatorModelList>;
 
 /** Body of `PATCH /operator/models/{id}`. */
-export const ModelUpdate = ModelTags.extend({ active: z.boolean() }).partial();
+export const ModelUpdate = ModelTags.extend({ active: z.boolean(), version: EditedVersion }).partial();
 export type ModelUpdate = z.infer<typeof ModelUpdate>;

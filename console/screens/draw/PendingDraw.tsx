@@ -24,7 +24,7 @@ function RunDialog({ draw, onClose }: { draw: OperatorDraw; onClose: () => void 
 
   // The dialog goes when the list shows the draw as run, whoever ran it.
   const confirm = async (): Promise<void> => {
-    const { data } = await run(draw.month);
+    const { data } = await run({ month: draw.month, version: draw.version });
     if (data) toast(t('draw.run.done', { count: data.winners }));
   };
 

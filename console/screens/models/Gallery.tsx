@@ -5,26 +5,27 @@ import { Button } from '../../components/Button';
 import { FieldError, SelectField } from '../../components/Field';
 import { Badge } from '../../components/Notice';
 import { EmptyState } from '../../components/Page';
-import { useUpdateModelMutation } from '../../store/models';
-import { failureMessage } from '../../utils/failure';
+import { failureMessage, isUnconfirmed } from '../../utils/failure';
 import { useWords } from '../../utils/strings';
 import styles from './Models.module.css';
 import { Picture } from './Picture';
 import { TagSelects } from './TagSelects';
+import { useModelChanges } from './useModelChanges';
 
 const STATUSES = ['active', 'inactive'] as const;
 const PAGE = 60;
 
-function ModelTile({ model, onChange }: { model: OperatorModel; onChange: () => void }): ReactElement {
+function ModelTile({ saved, onChange }: { saved: OperatorModel; onChange: () => void }): ReactElement {
   const { t } = useWords();
-  const [update, { error }] = useUpdateModelMutation();
-  const { id, active } = model;
+  const { shown: model, error, change: send } = useModelChanges(saved);
+  const { active } = model;
   const [wasActive] = useState(active);
   const change = (changes: ModelUpdate): void => {
     onChange();
-    void update({ id, ...changes });
+    void send(changes);
   };
   const tags = { gender: t(`models.genders.${model.gender}`), length: t(`models.lengths.${model.length}`) };
+  const reason = failureMessage(error);
   const undoes = wasActive && !active;
 
   return (
@@ -36,7 +37,9 @@ function ModelTile({ model, onChange }: { model: OperatorModel; onChange: () => 
       <Button icon={undoes ? Undo2 : undefined} onClick={() => change({ active: !active })}>
         {t(undoes ? 'common.undo' : `models.gallery.${active ? 'deactivate' : 'reactivate'}`)}
       </Button>
-      <FieldError>{error && t('models.gallery.notSaved', { reason: failureMessage(error) })}</FieldError>
+      <FieldError>
+        {Boolean(error) && (isUnconfirmed(error) ? reason : t('models.gallery.notSaved', { reason }))}
+      </FieldError>
     </li>
   );
 }
@@ -86,7 +89,7 @@ export function Gallery({ models }: { models: OperatorModel[] }): ReactElement {
       )}
       <ul className={styles.tiles}>
         {listed.slice(0, shown).map((model) => (
-          <ModelTile key={model.id} model={model} onChange={() => setChangedIds([...changedIds, model.id])} />
+          <ModelTile key={model.id} saved={model} onChange={() => setChangedIds([...changedIds, model.id])} />
         ))}
       </ul>
       {listed.length > shown && <Button onClick={() => setShown(shown + PAGE)}>{t('models.gallery.more')}</Button>}

@@ -1,6 +1,6 @@
 import { Pencil, SearchX, UserMinus, UserPlus } from 'lucide-react';
 import { useMemo, useState, type ReactElement } from 'react';
-import type { Operator } from '#domain/api/operators';
+import type { RoleHolder } from '#domain/api/operators';
 import type { Store } from '#domain/api/stores';
 import { createSearch } from '#domain/search';
 import { storeName, storeSearchText } from '#domain/storeNames';
@@ -20,8 +20,8 @@ import { RevokeDialog, RoleDialog } from './RoleDialogs';
 
 const STORES_NAMED = 3;
 
-type Person = Operator & { stores: Store[] };
-type Task = { kind: 'add' } | { kind: 'edit' | 'revoke'; operator: Operator };
+type Person = RoleHolder & { stores: Store[] };
+type Task = { kind: 'add' } | { kind: 'edit' | 'revoke'; operator: RoleHolder };
 
 function storesOf({ role, stores }: Person, { t, language }: Words): string {
   if (role === 'admin') return t('people.allStores');
@@ -31,7 +31,7 @@ function storesOf({ role, stores }: Person, { t, language }: Words): string {
 }
 
 interface TableProps {
-  operators: Operator[];
+  operators: RoleHolder[];
   stores: Store[];
   onStart: (task: Task) => void;
 }
@@ -137,12 +137,11 @@ export function PeopleScreen(): ReactElement {
           <>
             <PeopleTable operators={loaded} stores={stores.currentData ?? []} onStart={setTask} />
             {task?.kind === 'revoke' ? (
-              <RevokeDialog email={task.operator.email} onClose={close} />
+              <RevokeDialog operator={task.operator} onClose={close} />
             ) : (
               task && (
                 <RoleDialog
                   operator={task.kind === 'edit' ? task.operator : undefined}
-                  operators={loaded}
                   stores={stores.currentData ?? []}
                   onClose={close}
                 />

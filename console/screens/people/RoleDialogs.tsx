@@ -1,7 +1,7 @@
 import { useMemo, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { Email } from '#domain/api/common';
-import { RoleInput, type Operator } from '#domain/api/operators';
+import { RoleInput, type RoleHolder } from '#domain/api/operators';
 import type { Store } from '#domain/api/stores';
 import { storeName } from '#domain/storeNames';
 import { ROLES } from '#domain/vocabulary';
@@ -12,28 +12,26 @@ import { Notice } from '../../components/Notice';
 import { StoreSelect } from '../../components/StoreSelect';
 import { useToast } from '../../store/hooks';
 import { useGrantRoleMutation, useRevokeRoleMutation } from '../../store/people';
+import { isOutdated } from '../../utils/failure';
 import { useCheckedForm } from '../../utils/hooks/useCheckedForm';
 import { useOperator } from '../../utils/hooks/useOperator';
 import { useWords } from '../../utils/strings';
-import { resolverOf, saying } from '../../utils/validation';
+import { resolverOf } from '../../utils/validation';
 
 interface RoleDialogProps {
   /** Absent when adding someone. */
-  operator?: Operator;
-  operators: Operator[];
+  operator?: RoleHolder;
   stores: Store[];
   onClose: () => void;
 }
 
-export function RoleDialog({ operator, operators, stores, onClose }: RoleDialogProps): ReactElement {
+export function RoleDialog({ operator, stores, onClose }: RoleDialogProps): ReactElement {
   const { t, language } = useWords();
   const toast = useToast();
   const isOwn = useOperator().email === operator?.email;
   const [grant, { isLoading, error }] = useGrantRoleMutation();
-  // Adding someone a second time would replace their stores unseen.
-  const isFree = (email: string): boolean => Boolean(operator) || operators.every((other) => other.email !== email);
   const form = useCheckedForm({
-    resolver: resolverOf(RoleInput.safeExtend({ email: Email.refine(isFree, saying('people.exists')) })),
+    resolver: resolverOf(RoleInput.safeExtend({ email: Email })),
     defaultValues: {
       email: operator?.email ?? '',
       role: operator?.role ?? 'staff',
@@ -49,7 +47,9 @@ export function RoleDialog({ operator, operators, stores, onClose }: RoleDialogP
   const isStaff = form.watch('role') === 'staff';
 
   const submit = form.handleSubmit(async (role) => {
-    const { data } = await grant(role);
+    const { data, error: failure } = await grant({ ...role, version: operator?.version ?? 0 });
+    if (!operator && isOutdated(failure))
+      form.setError('email', { message: t('people.exists') }, { shouldFocus: true });
     if (!data) return;
     toast(t('people.saved', data));
     onClose();
@@ -60,7 +60,7 @@ export function RoleDialog({ operator, operators, stores, onClose }: RoleDialogP
       title={operator ? t('people.edit', operator) : t('people.add')}
       confirmLabel={t('common.save')}
       busy={isLoading}
-      error={error}
+      error={(operator || !isOutdated(error)) && error}
       onConfirm={submit}
       onCancel={onClose}
     >
@@ -107,14 +107,15 @@ export function RoleDialog({ operator, operators, stores, onClose }: RoleDialogP
   );
 }
 
-export function RevokeDialog({ email, onClose }: { email: string; onClose: () => void }): ReactElement {
+export function RevokeDialog({ operator, onClose }: { operator: RoleHolder; onClose: () => void }): ReactElement {
+  const { email, version } = operator;
   const { t } = useWords();
   const toast = useToast();
   const isOwn = useOperator().email === email;
   const [revoke, { isLoading, error }] = useRevokeRoleMutation();
 
   const confirm = async (): Promise<void> => {
-    if ((await revoke(email)).error) return;
+    if ((await revoke({ email, version })).error) return;
     toast(t('people.revoked', { email }));
     onClose();
   };

@@ -5,6 +5,7 @@ import { recordAudit } from '../../audit.ts';
 import type { Context } from '../../context.ts';
 import { lockUntilCommit, type Database } from '../../db/database.ts';
 import { invalidField, Refusal } from '../../refusals.ts';
+import { requireVersion } from '../../versions.ts';
 import type { Actor } from '../../writes.ts';
 import * as queries from './queries.ts';
 
@@ -35,10 +36,9 @@ export class ChainService {
       await lockUntilCommit(tx, 'chain');
       const current = (await queries.readSettings(tx)) ?? UNSET;
       const next = { ...current, ...changes };
-      // Before the version, so that a save whose reply was lost can be sent again.
+      // What is already stored is no conflict.
       if (isEqual(next, current)) return current;
-      if (version !== undefined && version !== current.version)
-        throw new Refusal('chain_changed', { by: current.updatedBy });
+      requireVersion(version, current.version, new Refusal('chain_changed', { by: current.updatedBy }));
       const saved = { ...next, version: current.version + 1, updatedBy: actor.by };
       await queries.saveSettings(tx, saved);
       await recordAudit(tx, actor, 'chain_changed', {});

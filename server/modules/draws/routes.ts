@@ -9,12 +9,14 @@ import {
   OperatorRules,
   PrizesInput,
   RulesInput,
+  RunInput,
   Voucher,
   VoucherInput,
 } from '#domain/api/draws';
 import { StampList } from '#domain/api/tickets';
 import { prebuilt } from '../../cache/replies.ts';
 import type { Module } from '../../context.ts';
+import { unversioned } from '../../versions.ts';
 import { ResultService } from './results.service.ts';
 import { DrawService } from './service.ts';
 
@@ -77,9 +79,14 @@ export const drawRoutes: Module = (app, context) => {
     '/operator/draws/:month/run',
     {
       config: { access: 'admin' },
-      schema: { summary: "Run a past month's draw, once", params: MonthParams, response: { 200: DrawRun } },
+      schema: {
+        summary: "Run a past month's draw, once",
+        params: MonthParams,
+        body: RunInput,
+        response: { 200: DrawRun },
+      },
     },
-    (request) => draws.run(actorOf(request), request.params.month),
+    (request) => draws.run(actorOf(request), request.params.month, request.body?.version),
   );
 
   app.put(
@@ -96,7 +103,12 @@ export const drawRoutes: Module = (app, context) => {
     '/operator/vouchers/check',
     {
       config: { access: 'operator' },
-      schema: { summary: 'Look up a voucher', body: VoucherInput, response: { 200: Voucher } },
+      schema: {
+        summary: 'Look up a voucher',
+        ...unversioned('It only reads'),
+        body: VoucherInput,
+        response: { 200: Voucher },
+      },
     },
     ({ body }) => results.findVoucher(body.code),
   );
@@ -107,6 +119,7 @@ export const drawRoutes: Module = (app, context) => {
       config: { access: 'operator' },
       schema: {
         summary: 'Mark a voucher as handed over, once',
+        ...unversioned('A voucher that has been redeemed is refused'),
         headers: IdempotencyHeaders,
         body: VoucherInput,
         response: { 200: Voucher },

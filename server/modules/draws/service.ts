@@ -10,6 +10,7 @@ import type { Context } from '../../context.ts';
 import { lockUntilCommit, type Database } from '../../db/database.ts';
 import type { DrawRow } from '../../db/schema/draws.ts';
 import { Refusal } from '../../refusals.ts';
+import { requireVersion } from '../../versions.ts';
 import type { Actor } from '../../writes.ts';
 import { monthIn } from '../../zones.ts';
 import { StoreDirectory } from '../stores/directory.ts';
@@ -45,6 +46,15 @@ async function awardPrizes(tx: Database, month: string, prizes: Prize[]): Promis
   return winners;
 }
 
+const requirePrizes = (version: number | undefined, draw?: DrawRow): void =>
+  requireVersion(version, draw?.version ?? 0, new Refusal('prizes_changed', { by: draw?.updatedBy ?? null }));
+
+async function describeDraw(db: Database, month: string, ended: boolean, draw?: DrawRow): Promise<OperatorDraw> {
+  const planned = { month, prizes: [], version: 0, ...draw, ended };
+  if (!draw?.runAt) return { ...planned, ...(await queries.countEntrants(db, month)), run: null };
+  return { ...planned, ...draw, run: { ...draw, at: draw.runAt.toISOString(), by: draw.runBy ?? '' } };
+}
+
 export class DrawService {
   constructor(private readonly context: Context) {}
 
@@ -64,24 +74,30 @@ export class DrawService {
     const nearby = [-1, 0, 1].map((months) => addMonths(current, months));
     const months = new Set([...nearby, ...(await queries.monthsWithStamps(db)), ...byMonth.keys()]);
     const draws = [];
-    for (const month of [...months].sort().reverse()) draws.push(await this.describe(month, byMonth.get(month)));
+    for (const month of [...months].sort().reverse())
+      draws.push(await describeDraw(db, month, await this.hasEnded(month), byMonth.get(month)));
     return { draws, rules: (await queries.findRules(db)) ?? null };
   }
 
-  // In both saves, what is already stored is no conflict: it may be a retry after a lost reply.
+  // In both saves, what is already stored is no conflict.
 
   async savePrizes(actor: Actor, month: string, { prizes, version }: PrizesInput): Promise<OperatorDraw> {
-    const saved = await this.context.writes.commit(actor, ['draws'], async (tx) => {
+    const ended = await this.hasEnded(month);
+    return this.context.writes.commit(actor, ['draws'], async (tx) => {
       await lockUntilCommit(tx, `prizes ${month}`);
       const draw = await lockDraw(tx, month, { shared: true });
       if (draw?.runAt) throw new Refusal('draw_already_run', { month });
-      if (isEqual(draw?.prizes, prizes)) return draw;
-      const { version: latest = 0, updatedBy: by = null } = draw ?? {};
-      if ((version ?? latest) !== latest) throw new Refusal('prizes_changed', { by });
+      if (isEqual(draw?.prizes, prizes)) return describeDraw(tx, month, ended, draw);
+      requirePrizes(version, draw);
       await recordAudit(tx, actor, 'prizes_set', { month, prizes });
-      return queries.saveDraw(tx, { month, prizes, version: latest + 1, updatedBy: actor.by });
+      const saved = await queries.saveDraw(tx, {
+        month,
+        prizes,
+        version: (draw?.version ?? 0) + 1,
+        updatedBy: actor.by,
+      });
+      return describeDraw(tx, month, ended, saved);
     });
-    return this.describe(month, saved);
   }
 
   saveRules(actor: Actor, { version, ...wording }: RulesInput): Promise<OperatorRules> {
@@ -90,7 +106,7 @@ export class DrawService {
       const saved = await queries.findRules(tx);
       if (saved && isMatch(saved, wording)) return saved;
       const { version: latest = 0, updatedBy: by = null } = saved ?? {};
-      if ((version ?? latest) !== latest) throw new Refusal('rules_changed', { by });
+      requireVersion(version, latest, new Refusal('rules_changed', { by }));
       const rules = { ...wording, version: latest + 1, updatedBy: actor.by };
       await queries.saveRules(tx, rules);
       await recordAudit(tx, actor, 'rules_changed', {});
@@ -99,13 +115,14 @@ export class DrawService {
   }
 
   /** One transaction, so a process that dies midway leaves the draw as if it had never been started. */
-  async run(actor: Actor, month: string): Promise<DrawRun> {
+  async run(actor: Actor, month: string, version?: number): Promise<DrawRun> {
     const ended = await this.hasEnded(month);
     return this.context.writes.commit(actor, [], async (tx) => {
       // A month that is still taking stamps is not locked against them.
       const draw = await lockDraw(tx, month, { shared: !ended });
       if (draw?.runAt) throw new Refusal('draw_already_run', { month });
       if (!ended) throw new Refusal('month_not_over', { month });
+      requirePrizes(version, draw);
       if (!draw?.prizes.length) throw new Refusal('no_prizes', { month });
 
       await queries.holdEntrants(tx, month);
@@ -123,11 +140,5 @@ export class DrawService {
 
   private async hasEnded(month: string): Promise<boolean> {
     return hasEndedEverywhere(month, await this.context.use(StoreDirectory).get(), this.context.clock.now());
-  }
-
-  private async describe(month: string, draw?: DrawRow): Promise<OperatorDraw> {
-    const planned = { month, prizes: [], version: 0, ...draw, ended: await this.hasEnded(month) };
-    if (!draw?.runAt) return { ...planned, ...(await queries.countEntrants(this.context.db, month)), run: null };
-    return { ...planned, ...draw, run: { ...draw, at: draw.runAt.toISOString(), by: draw.runBy ?? '' } };
   }
 }

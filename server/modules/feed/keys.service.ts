@@ -1,4 +1,4 @@
-import { hash, randomBytes } from 'node:crypto';
+import { hash, randomBytes, randomUUID } from 'node:crypto';
 import type { FeedKeyInput, FeedKeyList, NewFeedKey } from '#domain/api/feed';
 import { HOUR_MS } from '#domain/time';
 import { recordAudit } from '../../audit.ts';
@@ -50,15 +50,18 @@ export class FeedKeyService {
     };
   }
 
-  create(actor: Actor, { name, storeId }: FeedKeyInput): Promise<NewFeedKey> {
-    const key = newKey();
-    return this.context.writes.commit(actor, [], async (tx) => {
+  async create(actor: Actor, { name, storeId }: FeedKeyInput): Promise<NewFeedKey> {
+    const [id, key] = [randomUUID(), newKey()];
+    // The result is stored for a repeat, so the key stays out of it.
+    const made = await this.context.writes.commit(actor, [], async (tx) => {
       const store = storeId && (await findStore(tx, storeId).catch(refuseStore));
-      const row = { name, storeId, hash: hashOfKey(key), createdAt: actor.at, createdBy: actor.by };
-      const { id } = await queries.insertKey(tx, row);
+      const row = { id, name, storeId, hash: hashOfKey(key), createdAt: actor.at, createdBy: actor.by };
+      await queries.insertKey(tx, row);
       await recordAudit(tx, actor, 'feed_key_created', { name, store: store ? store.code : null });
-      return { id, key };
+      return { id };
     });
+    if (made.id !== id) throw new Refusal('key_already_made', made);
+    return { id, key };
   }
 
   revoke(actor: Actor, id: string): Promise<void> {

@@ -3,6 +3,7 @@ import { IdParams } from '#domain/api/common';
 import { FeedBatch, FeedKeyInput, FeedKeyList, FeedReceipt, NewFeedKey } from '#domain/api/feed';
 import { repeatWhileOpen } from '../../background.ts';
 import type { Module } from '../../context.ts';
+import { unversioned } from '../../versions.ts';
 import { FeedKeyService } from './keys.service.ts';
 import { FeedService } from './service.ts';
 import { FeedUpkeep, UPKEEP_EVERY_MS } from './upkeep.service.ts';
@@ -41,6 +42,7 @@ export const feedRoutes: Module = (app, { use, actorOf }) => {
       config: { access: 'admin' },
       schema: {
         summary: 'Make a feed key, which is shown only here',
+        ...unversioned('It replaces nothing'),
         body: FeedKeyInput,
         response: { 201: NewFeedKey },
       },
@@ -55,7 +57,12 @@ export const feedRoutes: Module = (app, { use, actorOf }) => {
     '/operator/feed-keys/:id',
     {
       config: { access: 'admin' },
-      schema: { summary: 'Revoke a feed key', params: IdParams, response: { 204: z.undefined() } },
+      schema: {
+        summary: 'Revoke a feed key',
+        ...unversioned('A key never changes, and cannot come back'),
+        params: IdParams,
+        response: { 204: z.undefined() },
+      },
     },
     async (request, reply) => {
       await keys.revoke(actorOf(request), request.params.id);
@@ -69,6 +76,7 @@ export const feedRoutes: Module = (app, { use, actorOf }) => {
       config: { access: 'admin' },
       schema: {
         summary: 'Disconnect a store until it next reports a ticket',
+        ...unversioned('It sets no value, and the next ticket ends it'),
         params: IdParams,
         response: { 204: z.undefined() },
       },

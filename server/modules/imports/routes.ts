@@ -24,6 +24,7 @@ import { receiveUpload, UploadedFile, withUploads } from '../../http/uploads.ts'
 import { oneAtATime } from '../../oneAtATime.ts';
 import { Refusal } from '../../refusals.ts';
 import { sendTable } from '../../tables/write.ts';
+import { unversioned } from '../../versions.ts';
 import { HolidayImportService } from './holidays.service.ts';
 import { StoreImportService } from './stores.service.ts';
 import { WaitImportService } from './waits.service.ts';
@@ -87,6 +88,7 @@ export const importRoutes: Module = withUploads((app, context) => {
         preValidation: receiveUpload(IMPORT_LIMITS[kind].fileBytes),
         schema: {
           summary: SUMMARIES[kind],
+          ...unversioned('It is held to its preview instead, with 409 `preview_outdated`'),
           description: 'All or nothing. `options` is a field that holds JSON.',
           consumes: ['multipart/form-data'],
           querystring: ImportQuery,
@@ -133,6 +135,7 @@ export const importRoutes: Module = withUploads((app, context) => {
       config,
       schema: {
         summary: 'Undo an import, restoring what it replaced',
+        ...unversioned('It takes away only what that import added'),
         params: WaitImportParams,
         response: { 200: WaitImport },
       },
@@ -149,7 +152,15 @@ export const importRoutes: Module = withUploads((app, context) => {
 
   app.delete(
     '/operator/stores/:id/samples',
-    { config, schema: { ...samples, summary: 'Remove those samples for good', querystring: SampleRemoval } },
+    {
+      config,
+      schema: {
+        ...samples,
+        summary: 'Remove those samples for good',
+        ...unversioned('It is held to `previewed` instead'),
+        querystring: SampleRemoval,
+      },
+    },
     (request) => services.waits.remove(context.actorOf(request), request.params.id, request.query),
   );
 });

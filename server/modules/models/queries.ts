@@ -29,6 +29,6 @@ export async function lockModel(tx: Database, id: string): Promise<CutModelRow |
   return (await tx.select().from(cutModels).where(eq(cutModels.id, id)).for('update'))[0];
 }
 
-export async function updateModel(tx: Database, id: string, update: ModelUpdate): Promise<void> {
+export async function updateModel(tx: Database, id: string, update: Omit<ModelUpdate, 'version'>): Promise<void> {
   await tx.update(cutModels).set(update).where(eq(cutModels.id, id));
 }

@@ -4,6 +4,7 @@ import { MODEL_PICTURE_LIMITS } from '#domain/importFields';
 import { prebuilt } from '../../cache/replies.ts';
 import type { Module } from '../../context.ts';
 import { receiveUpload, UploadedFile, withUploads } from '../../http/uploads.ts';
+import { unversioned } from '../../versions.ts';
 import { ModelService } from './service.ts';
 
 export const modelRoutes: Module = (app, context) => {
@@ -54,6 +55,7 @@ export const modelUploadRoutes: Module = withUploads((app, { use, actorOf }) => 
       preValidation: receiveUpload(MODEL_PICTURE_LIMITS.fileBytes),
       schema: {
         summary: 'Upload a cut model',
+        ...unversioned('It replaces nothing'),
         description: 'Sent again with the same `Idempotency-Key`, it gives the first result.',
         headers: IdempotencyHeaders,
         consumes: ['multipart/form-data'],

@@ -14,6 +14,7 @@ import type { Context } from '../../context.ts';
 import type { CutModelRow } from '../../db/schema/models.ts';
 import { oneAtATime } from '../../oneAtATime.ts';
 import { Refusal } from '../../refusals.ts';
+import { requireVersion, versionOf } from '../../versions.ts';
 import { earlierResult, type Actor } from '../../writes.ts';
 import { preparePicture } from './picture.ts';
 import { findModels, insertModel, lockModel, updateModel } from './queries.ts';
@@ -51,12 +52,13 @@ export class ModelService {
   }
 
   /** Asking for what already holds changes nothing, and leaves no record. */
-  update(actor: Actor, id: string, update: ModelUpdate): Promise<OperatorModel> {
+  update(actor: Actor, id: string, { version, ...update }: ModelUpdate): Promise<OperatorModel> {
     return this.context.writes.commit(actor, ['models'], async (tx) => {
       const current = await lockModel(tx, id);
       if (!current) throw new Refusal('not_found', { what: 'model' });
       const next = { ...current, ...update };
       if (!isMatch(current, update)) {
+        requireVersion(version, this.forOperator(current).version);
         await updateModel(tx, id, update);
         const event = next.active === current.active ? 'retagged' : next.active ? 'reactivated' : 'deactivated';
         await recordAudit(tx, actor, `model_${event}`, { gender: next.gender, length: next.length });
@@ -66,6 +68,7 @@ export class ModelService {
   }
 
   private forOperator({ id, imageKey, gender, length, active }: CutModelRow): OperatorModel {
-    return { id, imageKey, gender, length, active, imageUrl: this.context.images.urlOf(imageKey) };
+    const editable = { gender, length, active };
+    return { id, imageKey, ...editable, imageUrl: this.context.images.urlOf(imageKey), version: versionOf(editable) };
   }
 }

@@ -17,6 +17,10 @@ export function allOperators(db: Database): Promise<Operator[]> {
   return db.select().from(operators).orderBy(operators.email);
 }
 
+export async function findOperator(db: Database, email: string): Promise<Operator | undefined> {
+  return (await db.select().from(operators).where(eq(operators.email, email)))[0];
+}
+
 export async function hasAdmin(db: Database): Promise<boolean> {
   return (await db.$count(operators, eq(operators.role, 'admin'))) > 0;
 }

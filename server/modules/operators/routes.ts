@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { EmailParams, Operator, OperatorList, RoleInput } from '#domain/api/operators';
+import { VersionQuery } from '#domain/api/common';
+import { EmailParams, Operator, OperatorList, RoleHolder, RoleInput } from '#domain/api/operators';
 import type { Module } from '../../context.ts';
 import { OperatorService } from './service.ts';
 
@@ -22,7 +23,12 @@ export const operatorRoutes: Module = (app, { use, actorOf }) => {
     '/operator/roles/:email',
     {
       config: { access: 'admin' },
-      schema: { summary: 'Grant or change a role', params: EmailParams, body: RoleInput, response: { 200: Operator } },
+      schema: {
+        summary: 'Grant or change a role',
+        params: EmailParams,
+        body: RoleInput,
+        response: { 200: RoleHolder },
+      },
     },
     (request) => operators.grant(actorOf(request), request.params.email, request.body),
   );
@@ -31,10 +37,15 @@ export const operatorRoutes: Module = (app, { use, actorOf }) => {
     '/operator/roles/:email',
     {
       config: { access: 'admin' },
-      schema: { summary: 'Revoke a role', params: EmailParams, response: { 204: z.undefined() } },
+      schema: {
+        summary: 'Revoke a role',
+        params: EmailParams,
+        querystring: VersionQuery,
+        response: { 204: z.undefined() },
+      },
     },
     async (request, reply) => {
-      await operators.revoke(actorOf(request), request.params.email);
+      await operators.revoke(actorOf(request), request.params.email, request.query.version);
       return reply.code(204).send();
     },
   );

@@ -1,10 +1,13 @@
-import type { Operator, OperatorList, RoleInput } from '#domain/api/operators';
+import type { Operator, OperatorList, RoleHolder, RoleInput } from '#domain/api/operators';
 import { recordAudit } from '../../audit.ts';
 import type { Context } from '../../context.ts';
 import { lockUntilCommit, type Database } from '../../db/database.ts';
 import { invalidField, Refusal } from '../../refusals.ts';
-import { confirmRole, type Actor } from '../../writes.ts';
+import { requireVersion, versionOf } from '../../versions.ts';
+import { confirmRole, doOnce, type Actor } from '../../writes.ts';
 import * as queries from './queries.ts';
+
+const holderOf = (operator: Operator): RoleHolder => ({ ...operator, version: versionOf(operator) });
 
 export class OperatorService {
   private readonly byEmail: (email: string) => Promise<Operator[]>;
@@ -19,7 +22,7 @@ export class OperatorService {
   }
 
   async list(): Promise<OperatorList> {
-    return { operators: await queries.allOperators(this.context.db) };
+    return { operators: (await queries.allOperators(this.context.db)).map(holderOf) };
   }
 
   /** Makes the addresses of the settings admins while there is none. From then on admins grant and revoke roles. */
@@ -31,10 +34,11 @@ export class OperatorService {
     }
   }
 
-  grant(actor: Actor, email: string, input: RoleInput): Promise<Operator> {
-    const { role } = input;
+  grant(actor: Actor, email: string, input: RoleInput): Promise<RoleHolder> {
+    const { role, version } = input;
     const storeIds = role === 'staff' ? [...new Set(input.storeIds.map((id) => id.toLowerCase()))] : [];
     return this.changeRoles(actor, async (tx) => {
+      requireVersion(version, versionOf(await queries.findOperator(tx, email)));
       const storeCodes = await queries.codesOfStores(tx, storeIds);
       if (storeCodes.length < storeIds.length) {
         throw invalidField('storeIds', 'One of these stores does not exist', { reason: 'unknown_id' });
@@ -42,14 +46,15 @@ export class OperatorService {
       await queries.saveOperator(tx, { email, role, storeIds });
       if (role === 'admin') await recordAudit(tx, actor, 'admin_granted', { email });
       else await recordAudit(tx, actor, 'staff_granted', { email, storeCodes });
-      return { email, role, storeIds };
+      return holderOf({ email, role, storeIds });
     });
   }
 
-  revoke(actor: Actor, email: string): Promise<void> {
+  revoke(actor: Actor, email: string, version?: number): Promise<void> {
     return this.changeRoles(actor, async (tx) => {
       const revoked = await queries.deleteOperator(tx, email);
       if (!revoked) throw new Refusal('not_found', { what: 'operator' });
+      requireVersion(version, versionOf(revoked));
       await recordAudit(tx, actor, 'role_revoked', { email, role: revoked.role });
     });
   }
@@ -62,7 +67,7 @@ export class OperatorService {
     return this.context.db.transaction(async (tx) => {
       await lockUntilCommit(tx, 'roles');
       await confirmRole(tx, actor);
-      const result = await change(tx);
+      const result = await doOnce(tx, actor, actor.asked, change);
       if (!(await queries.hasAdmin(tx))) throw new Refusal('last_admin');
       return result;
     });

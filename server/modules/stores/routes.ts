@@ -3,6 +3,7 @@ import { OperatorStore, OperatorStoreList, StoreInput, StoreList, StoreUpdate } 
 import { prebuilt } from '../../cache/replies.ts';
 import type { Module } from '../../context.ts';
 import { longReply } from '../../http/longReplies.ts';
+import { unversioned } from '../../versions.ts';
 import { StoreService } from './service.ts';
 
 export const storeRoutes: Module = (app, context) => {
@@ -36,6 +37,7 @@ export const storeRoutes: Module = (app, context) => {
       config: { access: 'admin' },
       schema: {
         summary: 'Add a store',
+        ...unversioned('A code that is taken is refused'),
         description: 'Refusals: 409 `code_taken`; 422 `unknown_time_zone`.',
         headers: IdempotencyHeaders,
         body: StoreInput,

@@ -19,6 +19,7 @@ import { violates } from '../../db/errors.ts';
 import type { StoreRow } from '../../db/schema/stores.ts';
 import { mapSharingTime } from '../../pacing.ts';
 import { invalidField, Refusal } from '../../refusals.ts';
+import { requireVersion } from '../../versions.ts';
 import type { Actor } from '../../writes.ts';
 import { canonicalZoneName } from '../../zones.ts';
 import { StoreDirectory, storesOf } from './directory.ts';
@@ -95,14 +96,13 @@ export class StoreService {
     });
   }
 
-  async update(actor: Actor, id: string, { version, ...input }: StoreUpdate): Promise<OperatorStore> {
-    const saved = await this.context.writes.commit(actor, ['stores'], async (tx) => {
+  update(actor: Actor, id: string, { version, ...input }: StoreUpdate): Promise<OperatorStore> {
+    return this.context.writes.commit(actor, ['stores'], async (tx) => {
       const current = await findStore(tx, id, 'no key update');
-      if (version !== undefined && version !== current.version)
-        throw new Refusal('store_changed', { by: current.updatedBy });
+      requireVersion(version, current.version, new Refusal('store_changed', { by: current.updatedBy }));
       const store = nextRow(input, current, actor);
       const fields = FIELDS.filter((field) => !isEqual(store[field], current[field]));
-      if (fields.length === 0) return current;
+      if (fields.length === 0) return operatorStore(current, actor.at.getTime());
 
       const { code, name, active } = store;
       if (code.toUpperCase() !== current.code.toUpperCase()) {
@@ -112,9 +112,8 @@ export class StoreService {
       if (!(await saveRows(tx, [store]))) throw new Refusal('code_taken', { code });
       const event = active === current.active ? 'store_edited' : active ? 'store_reactivated' : 'store_deactivated';
       await recordAudit(tx, actor, event, { code, name, fields });
-      return store;
+      return operatorStore(store, actor.at.getTime());
     });
-    return operatorStore(saved, this.context.clock.now());
   }
 
   /** Saves stores over the versions that they were planned against, inside a commit on the `stores` topic. */

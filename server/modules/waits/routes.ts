@@ -3,6 +3,7 @@ import { DeskView, Forecast, ForecastQuery, LiveCount, LiveInput, LiveList, Outl
 import { cached, taggedReply } from '../../cache/replies.ts';
 import type { Module } from '../../context.ts';
 import { writtenReply } from '../../http/longReplies.ts';
+import { unversioned } from '../../versions.ts';
 import { ForecastService } from './forecast.service.ts';
 import { LiveService } from './live.service.ts';
 import { OutlookService } from './outlook.service.ts';
@@ -74,7 +75,13 @@ export const waitRoutes: Module = (app, { use }) => {
     '/operator/stores/:id/live',
     {
       config: { access: 'storeStaff' },
-      schema: { summary: 'Enter the count', params: IdParams, body: LiveInput, response: { 200: DeskView } },
+      schema: {
+        summary: 'Enter the count',
+        ...unversioned('A count says what is so now, whatever was there before'),
+        params: IdParams,
+        body: LiveInput,
+        response: { 200: DeskView },
+      },
     },
     ({ params, body }) => live.enter(params.id, body),
   );

@@ -24,6 +24,7 @@ export const common = {
   notSaved: 'Not saved',
   unsaved: 'Unsaved changes',
   fixErrors: 'Not saved. Correct the marked fields and save again.',
+  inLanguage: '{{label}} in {{language}}',
   remove: 'Remove {{item}}',
   store: {
     label: 'Store',

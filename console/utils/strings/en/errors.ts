@@ -3,6 +3,7 @@ export const errors = {
   timeout: 'The server took too long to answer. Try again.',
   broken: 'The server gave an unexpected answer. Try again in a moment.',
   refused: 'The server refused this. Reload the page and try again.',
+  unconfirmed: 'No answer came, so we do not know yet whether this went through. Try again: it will not happen twice.',
   down: {
     database: 'The server cannot reach its database. Try again in a moment.',
     disk: 'The server has run out of space. Tell whoever runs it.',
@@ -40,6 +41,8 @@ export const errors = {
     email_unverified: 'Your email address is not verified. Sign in again by the emailed link.',
     forbidden: 'Your role does not allow this.',
     idempotency_key_reused: 'An earlier try went through, with other values. Reload the page to see it.',
+    record_changed: 'Someone else changed this meanwhile, so nothing was done. Check it and try again.',
+    key_already_made: 'An earlier try made this key, and it cannot be shown. Revoke it and make another.',
     bad_request: 'The server could not read the request. Reload the page and try again.',
     request_timeout: 'The connection was too slow. Try again.',
     payload_too_large: 'That is more than the server takes at once.',

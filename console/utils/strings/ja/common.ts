@@ -19,6 +19,7 @@ export const common: Translation<typeof en> = {
   notSaved: '保存できませんでした',
   unsaved: '未保存の変更があります',
   fixErrors: '保存できませんでした。エラーの項目を修正して、もう一度保存してください。',
+  inLanguage: '{{label}}（{{language}}）',
   remove: '{{item}}を削除',
   store: {
     label: '店舗',
