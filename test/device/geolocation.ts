@@ -7,9 +7,22 @@ const ERROR_CODES = { denied: 1, unavailable: 2, timedOut: 3 };
 export const gps = {
   answer: 'denied' as Point | keyof typeof ERROR_CODES | 'silent',
   requests: [] as object[],
+  /** Android's library asks for the precise location at every call, unless it is told not to. */
+  asksByItself: true,
+  /** iOS's question, which is open until this settles. */
+  question: Promise.resolve(),
 };
 
+let hasReportedPermission = false;
+
 NativeModules.RNCGeolocation = {
+  setConfiguration: (config: { skipPermissionRequests: boolean }) =>
+    void (gps.asksByItself = !config.skipPermissionRequests),
+  /** As on iOS, where only the first request of a process hears of a permission that has not changed. */
+  requestAuthorization(answered: () => void) {
+    if (!hasReportedPermission) void gps.question.then(answered);
+    hasReportedPermission = true;
+  },
   addListener: () => undefined,
   removeListeners: () => undefined,
   getCurrentPosition(options: object, found: (position: object) => void, failed: (error: object) => void) {
@@ -25,6 +38,5 @@ NativeModules.RNCGeolocation = {
 };
 
 beforeEach(() => {
-  gps.answer = 'denied';
-  gps.requests = [];
+  Object.assign(gps, { answer: 'denied', requests: [], asksByItself: true, question: Promise.resolve() });
 });
