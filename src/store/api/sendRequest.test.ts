@@ -61,6 +61,20 @@ describe('the server’s clock', () => {
     expect(offset()).toBe(MINUTE_MS);
   });
 
+  test('is never set by a reply that may come from the phone’s cache, only by the check that it prompts', async () => {
+    const asked: string[] = [];
+    const fetch = jest.spyOn(globalThis, 'fetch').mockImplementation(async (request) => {
+      const path = new URL((request as Request).url).pathname;
+      asked.push(path);
+      const isKept = path === '/stores';
+      const time = new Date(Date.now() + (isKept ? -HOUR_MS : MINUTE_MS)).toISOString();
+      return Response.json({}, { headers: { [SERVER_TIME_HEADER]: time, ...(isKept && { etag: 'W/"a"' }) } });
+    });
+    await send().finally(() => fetch.mockRestore());
+    expect(asked).toEqual(['/stores', '/healthz']);
+    expect(offset()).toBe(MINUTE_MS);
+  });
+
   test('is not set back by a reply that a later one has overtaken', async () => {
     await replyWith(0, 0, async () => void (await replyWith(HOUR_MS)));
     expect(offset()).toBe(HOUR_MS);

@@ -3,7 +3,7 @@ import queryString from 'query-string';
 import { failureOfReply, type Failure } from '#domain/api/failure';
 import { SERVER_TIME_HEADER } from '#domain/time';
 import { appConfig } from '../../utils/services/config';
-import { selectClockOffset, serverClockHeard } from '../clock/slice';
+import { clockOffsetFound, hasDrifted, selectClockOffset } from '../clock/slice';
 
 const TIMEOUT_MS = 12_000;
 
@@ -15,6 +15,8 @@ export interface ApiRequest {
   body?: unknown;
   headers?: Record<string, string>;
 }
+
+export const CLOCK_CHECK: ApiRequest = { url: '/healthz' };
 
 export type ApiResult = { data: unknown; error?: undefined } | { error: Failure; data?: undefined };
 
@@ -35,11 +37,15 @@ export async function sendRequest(request: ApiRequest, context: BaseQueryApi): P
   const clockOffset = (): number => selectClockOffset(context.getState() as Parameters<typeof selectClockOffset>[0]);
   const [sentAt, offsetAtSending] = [Date.now(), clockOffset()];
   const { data, error, meta } = await fetchJson({ ...request, url: appConfig().apiUrl + request.url }, context, {});
-  const serverTime = Date.parse(meta?.response?.headers.get(SERVER_TIME_HEADER) ?? '');
+  const headers = meta?.response?.headers;
+  const serverTime = Date.parse(headers?.get(SERVER_TIME_HEADER) ?? '');
+  const heard = { leastMs: serverTime - Date.now(), mostMs: serverTime - sentAt };
   // A reply tells a time that is past if it waited while the app was suspended, or if another has overtaken it.
   const isNews = Date.now() - sentAt <= TIMEOUT_MS && clockOffset() === offsetAtSending;
-  if (serverTime && isNews) {
-    context.dispatch(serverClockHeard({ leastMs: serverTime - Date.now(), mostMs: serverTime - sentAt }));
+  if (serverTime && isNews && hasDrifted(offsetAtSending, heard)) {
+    // For a 304, iOS hands over the reply that it kept, perhaps with its old time. So ask a route that is never kept.
+    if (headers?.has('etag') && request !== CLOCK_CHECK) await sendRequest(CLOCK_CHECK, context);
+    else context.dispatch(clockOffsetFound(heard.leastMs));
   }
   return error ? { error: failureOf(error, meta?.request.signal.aborted === true) } : { data };
 }

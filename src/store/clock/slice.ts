@@ -3,21 +3,21 @@ import { storedSlice } from '../persistence/storedSlice';
 
 const DRIFT_WORTH_NOTING_MS = 2000;
 
+/** A reply was stamped at some point of its round trip, so it only bounds the offset. A slow one shows no drift. */
+export const hasDrifted = (offsetMs: number, { leastMs, mostMs }: { leastMs: number; mostMs: number }): boolean =>
+  Math.max(leastMs - offsetMs, offsetMs - mostMs) > DRIFT_WORTH_NOTING_MS;
+
 const clockSlice = createSlice({
   name: 'clock',
   /** The server's clock less the phone's. */
   initialState: { offsetMs: 0 },
   reducers: {
-    /** A reply was stamped at some point of its round trip, so it only bounds the offset. A slow one moves nothing. */
-    serverClockHeard(state, { payload: { leastMs, mostMs } }: PayloadAction<{ leastMs: number; mostMs: number }>) {
-      const driftMs = Math.max(leastMs - state.offsetMs, state.offsetMs - mostMs);
-      if (driftMs > DRIFT_WORTH_NOTING_MS) state.offsetMs = leastMs;
-    },
+    clockOffsetFound: (_state, { payload: offsetMs }: PayloadAction<number>) => ({ offsetMs }),
   },
   selectors: { selectClockOffset: (state) => state.offsetMs },
 });
 
-export const { serverClockHeard } = clockSlice.actions;
+export const { clockOffsetFound } = clockSlice.actions;
 export const { selectClockOffset } = clockSlice.selectors;
 
 export const storedClock = storedSlice(clockSlice.reducer, {
