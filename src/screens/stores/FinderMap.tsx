@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useMemo, type ReactElement } from 'react';
 import type { Store } from '#domain/api/stores';
 import type { Pin } from '../../components/device/map/pins';
@@ -25,6 +26,7 @@ interface FinderMapProps {
 /** The map, looking where the customer left it or else around where they are. */
 export function FinderMap({ nearest, onOpenStore, ...props }: FinderMapProps): ReactElement {
   const dispatch = useAppDispatch();
+  const isInFront = useIsFocused();
   const camera = useAppSelector((state) => selectMap(state).camera);
   const stores = useAppSelector(selectStoreCopy)!.data;
   const origin = useAppSelector(selectOrigin);
@@ -50,6 +52,7 @@ export function FinderMap({ nearest, onOpenStore, ...props }: FinderMapProps): R
       origin={origin}
       nearest={firstInView}
       camera={camera}
+      isInFront={isInFront}
       onCameraChange={moveCamera}
       onOpenStore={openPin}
       onLocate={locateOnTap}

@@ -27,6 +27,7 @@ interface StoreMapProps {
   /** Null for the first view. */
   camera: Camera | null;
   chosen: Store | undefined;
+  isInFront: boolean;
   pinOf(store: Store, isChosen: boolean): Pin;
   onCameraChange(camera: Camera): void;
   onOpenStore(store: Store): void;
@@ -79,7 +80,14 @@ function MeasuredMap(props: StoreMapProps & { size: Size }): ReactElement {
   return (
     <>
       <View style={styles.canvas}>
-        <mapKit.Canvas camera={camera} size={size} origin={origin} label={t('map.canvas')} onGesture={onCameraChange}>
+        <mapKit.Canvas
+          camera={camera}
+          size={size}
+          origin={origin}
+          label={t('map.canvas')}
+          isInFront={props.isInFront}
+          onGesture={onCameraChange}
+        >
           {origin && <OriginMarker {...origin} />}
           {clusters.map((cluster) => (
             <ClusterMarker key={cluster.id} cluster={cluster} onPress={openCluster} />

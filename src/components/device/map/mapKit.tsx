@@ -117,6 +117,7 @@ function GoogleMarker({ id, lat, lon, label, box, look, layer, onPress, children
 export const mapKit: MapKit = {
   // Google's map crashes the app when it is mounted without a key.
   isAvailable: () => appConfig().hasMapsKey,
-  Canvas: GoogleCanvas,
+  // Android's map loses its markers if it is hidden before it is ready, and any move that is made while it is hidden.
+  Canvas: (props) => props.isInFront && <GoogleCanvas {...props} />,
   Marker: GoogleMarker,
 };

@@ -9,6 +9,7 @@ export interface MapCanvasProps {
   /** Where distances are measured from. */
   origin: Point | null;
   label: string;
+  isInFront: boolean;
   /** The customer panned or zoomed, and the map has come to rest. */
   onGesture(camera: Camera): void;
   children: ReactNode;
