@@ -1,6 +1,6 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Camera, useCameraDevice, type CameraDevice } from 'react-native-vision-camera';
+import { Camera, getDefaultCameraDevice, type CameraDevice } from 'react-native-vision-camera';
 import { useBarcodeScannerOutput, type TargetBarcodeFormat } from 'react-native-vision-camera-barcode-scanner';
 import type { BarcodeScannerProps } from './BarcodeScanner.types';
 
@@ -42,6 +42,14 @@ function Scanner({
  * use, so a simulator build, which leaves its native side out, never does.
  */
 export function BarcodeScanner(props: BarcodeScannerProps): ReactElement {
-  const device = useCameraDevice('back');
+  // The library's hook cannot tell having no camera from still looking for one.
+  const [device, setDevice] = useState<CameraDevice | null>();
+  useEffect(() => {
+    getDefaultCameraDevice('back').then(
+      (found) => setDevice(found ?? null),
+      () => setDevice(null),
+    );
+  }, []);
+  if (device === undefined) return props.children(<></>);
   return device ? <Scanner {...props} device={device} /> : props.fallback;
 }
