@@ -15,6 +15,7 @@ const defaults = () => ({
   promptAnswer: 'granted' as 'granted' | 'denied',
   /** Android's "Alarms and reminders" permission. */
   exactAlarms: true,
+  alarmSettingsOpened: 0,
   channels: new Map<string, any>(),
   scheduled: new Map<string, Scheduled>(),
   showing: new Map<string, any>(),
@@ -64,6 +65,7 @@ NativeModules.NotifeeApiModule = {
     if (tray.permission === 'undetermined') tray.permission = tray.promptAnswer;
     return settings();
   },
+  openAlarmPermissionSettings: async () => void tray.alarmSettingsOpened++,
   createChannel: async (channel: any) => void tray.channels.set(channel.id, channel),
   displayNotification: async (notification: any) => void tray.showing.set(notification.id, notification),
   async createTriggerNotification(notification: any, trigger: Scheduled['trigger']) {

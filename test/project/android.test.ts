@@ -103,3 +103,9 @@ test.each([
   const colors = parse(`res/${folder}/colors.xml`).resources.color.map((color) => [color.name, color['#text']]);
   expect(Object.fromEntries(colors)).toMatchObject({ paper, accent });
 });
+
+test('the handler for notifications is set in a start that mounts nothing', () => {
+  // Metro defers every import that binds a name, so only a bare one runs at once.
+  const loadedAtOnce = [...read('index.js').matchAll(/^import '\.\/(.+)';$/gm)].map(([, path]) => read(`${path}.ts`));
+  expect(loadedAtOnce.join('\n')).toMatch(/^notifee\.onBackgroundEvent\(/m);
+});

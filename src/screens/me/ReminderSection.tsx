@@ -12,6 +12,7 @@ import { selectPlannedReminder, selectSettings } from '../../store/settings/slic
 import { useWords } from '../../utils/strings';
 import { parseInterval, type MeValues } from './formValues';
 import { LastCutFields } from './LastCutFields';
+import { LateAlertsNotice } from './LateAlertsNotice';
 import { Section } from './Section';
 
 interface ReminderSectionProps {
@@ -65,6 +66,7 @@ export function ReminderSection({ control, onToggle }: ReminderSectionProps): Re
         {reminderOn && blocked && (
           <NotificationNotice message={t('me.reminder.permissionNeeded')} ask={() => dispatch(askToNotify())} />
         )}
+        {!blocked && <LateAlertsNotice />}
       </Card>
     </Section>
   );

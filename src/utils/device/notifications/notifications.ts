@@ -28,7 +28,7 @@ async function handleEvent({ type, detail }: Event): Promise<void> {
   if (type === EventType.PRESS) reportTap(detail.notification?.id);
 }
 
-// Android runs the background handler without mounting the app, so it has to be set while modules load.
+// Android runs the background handler without mounting the app, so index.js loads this file at once.
 notifee.onBackgroundEvent(handleEvent);
 notifee.onForegroundEvent(handleEvent);
 
@@ -37,8 +37,14 @@ function permissionOf({ authorizationStatus }: NotificationSettings): Notificati
   return authorizationStatus === AuthorizationStatus.DENIED ? 'denied' : 'granted';
 }
 
+async function arePunctual(): Promise<boolean> {
+  return (await notifee.getNotificationSettings()).android.alarm !== AndroidNotificationSetting.DISABLED;
+}
+
 export const notifications: Notifications = {
   alignClock: () => 0,
+  arePunctual,
+  openAlarmSettings: () => notifee.openAlarmPermissionSettings(),
   permission: () => notifee.getNotificationSettings().then(permissionOf),
   requestPermission: () => notifee.requestPermission({ badge: false, carPlay: false }).then(permissionOf),
 
@@ -49,7 +55,8 @@ export const notifications: Notifications = {
   },
 
   async schedule({ id, channel, title, body, at }) {
-    const settings = await notifee.getNotificationSettings();
+    // Without Android's permission an exact alarm is dropped, and no error says so.
+    const exact = await arePunctual();
     const notification = {
       id,
       title,
@@ -69,8 +76,6 @@ export const notifications: Notifications = {
       await notifee.displayNotification(notification);
       return;
     }
-    // Without Android's permission an exact alarm is dropped, and no error says so.
-    const exact = settings.android.alarm !== AndroidNotificationSetting.DISABLED;
     await notifee.createTriggerNotification(notification, {
       type: TriggerType.TIMESTAMP,
       timestamp: at,

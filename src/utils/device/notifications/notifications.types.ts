@@ -23,6 +23,9 @@ export interface Notifications {
   nameChannels(names: Record<Channel, string>): Promise<void>;
   permission(): Promise<NotificationPermission>;
   requestPermission(): Promise<NotificationPermission>;
+  /** False while Android withholds exact alarms. It then delivers up to an hour late, or later when it saves battery. */
+  arePunctual(): Promise<boolean>;
+  openAlarmSettings(): Promise<void>;
   /** Replaces any with the same id. One that is already due shows at once. */
   schedule(notification: LocalNotification): Promise<void>;
   ids(): Promise<{ scheduled: string[]; showing: string[] }>;

@@ -48,6 +48,7 @@ export const me = {
     needsLastCut: 'Save your last cut date, or scan a ticket, to start it.',
     permissionNeeded: 'Notification permission is needed for the reminder.',
     allow: 'Allow',
+    mayBeLate: 'Alerts can come about an hour late. To get them on time, allow Alarms and reminders.',
     channel: 'Cut reminders',
     title: 'It’s time for a cut',
     body: 'Your usual interval has passed. See when your store is quiet.',

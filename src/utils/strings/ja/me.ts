@@ -49,6 +49,8 @@ export const me: Translation<typeof source> = {
     needsLastCut: '前回のカット日を保存するか、チケットを読み取ると始まります。',
     permissionNeeded: 'お知らせを受け取るには、通知の許可が必要です。',
     allow: '許可する',
+    mayBeLate:
+      '通知が1時間ほど遅れることがあります。時間どおりに受け取るには「アラームとリマインダー」を許可してください。',
     channel: 'カット時期のお知らせ',
     title: 'そろそろカットの時期です',
     body: 'いつもの周期になりました。空いている時間をチェックしましょう。',
