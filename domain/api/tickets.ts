@@ -50,6 +50,8 @@ export const Ticket = z.object({
   scannedAt: Instant,
   opensAt: Instant,
   expiresAt: Instant,
+  /** The first month that its stamp can be for: the store's, when the survey opens. */
+  stampMonth: Month,
   /** Null at an unconnected store, and while its count is stale or its machine has a problem. */
   turn: Turn.nullable(),
 });

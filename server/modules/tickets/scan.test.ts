@@ -34,6 +34,7 @@ describeApi('scanning a ticket', (api) => {
       scannedAt: START_TIME,
       opensAt: '2027-01-15T04:00:00.000Z',
       expiresAt: '2027-01-22T03:00:00.000Z',
+      stampMonth: '2027-01',
       turn: null,
     });
     const [own, others] = await Promise.all([kim.get('/tickets'), api.as('lee@example.com').get('/tickets')]);

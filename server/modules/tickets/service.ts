@@ -34,6 +34,7 @@ function ticketAt(record: TicketRecord, nowMs: number): Ticket {
     scannedAt: record.scannedAt.toISOString(),
     opensAt: window.opensAt,
     expiresAt: window.expiresAt,
+    stampMonth: monthIn(record.timeZone, Date.parse(window.opensAt)),
     turn: null,
   };
 }
