@@ -27,7 +27,7 @@ export async function bundleServer(outdir: string): Promise<void> {
   const forNode: BuildOptions = { absWorkingDir: ROOT, outdir, bundle: true, platform: 'node', target: 'node20.19' };
   await build({
     ...forNode,
-    entryPoints: { cli: 'server/cli/main.ts', jobs: 'server/modules/worker/jobs.ts' },
+    entryPoints: { cli: 'server/cli/main.ts' },
     format: 'esm',
     splitting: true,
     packages: 'external',

@@ -6,14 +6,14 @@ import type { ImageStore } from './adapters/imageStore.ts';
 import type { Geocoder } from './adapters/nominatim.ts';
 import { Changes } from './cache/changes.ts';
 import type { Clock } from './clock.ts';
-import type { OpenDatabase } from './db/database.ts';
+import type { Database } from './db/database.ts';
 import { mayOperate } from './http/access.ts';
 import type { CrashReporter } from './http/errors.ts';
 import { Writes, type Actor } from './writes.ts';
 
 /** Everything outside the process. Production, the demo and the tests each supply their own. */
 export interface Dependencies {
-  db: OpenDatabase;
+  db: Database;
   clock: Clock;
   identity: IdentityProvider;
   images: ImageStore;
@@ -27,7 +27,7 @@ export interface Context extends Dependencies {
   writes: Writes;
   /** For a reply that is already under way, and so cannot reach the error handler. */
   reportCrash?: CrashReporter;
-  /** The app's one instance of a service, made on first use. */
+  /** The app's one instance of a service, made on first use. Ask for it in a constructor, or as routes are declared. */
   use<Service>(service: new (context: Context) => Service): Service;
   actorOf(request: FastifyRequest): Actor;
 }

@@ -5,7 +5,7 @@ interface Waiter<Value> {
 
 /**
  * Turns the look-ups of one turn of the event loop into a single query. Nothing is cached: each answer comes from
- * a query that began after it was asked for.
+ * a query that began after it was asked for. With a query each, signed-in reads would be the slowest by far.
  */
 export function batched<Value>(
   load: (keys: string[]) => Promise<Map<string, Value>>,

@@ -1,7 +1,7 @@
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import pg from 'pg';
-import { DRIZZLE_OPTIONS, MIGRATIONS, type Connection, type OpenDatabase } from './database.ts';
+import { DRIZZLE_OPTIONS, MIGRATIONS, type Connection } from './database.ts';
 import { isDatabaseOutage } from './errors.ts';
 
 const CONNECT_TIMEOUT_MS = 5000;
@@ -59,14 +59,14 @@ function drizzleOver(pool: pg.Pool): Pooled {
   return db;
 }
 
-export interface PoolSettings {
-  url: string;
+interface PoolSettings {
   poolSize?: number;
   timeoutsMs?: Partial<typeof TIMEOUTS_MS>;
 }
 
-/** Connects on first use. */
-export function poolFor({ url, poolSize = 10, timeoutsMs }: PoolSettings): Pooled {
+/** Connects and migrates. Any number of processes may do so at once. */
+export async function openPostgres(url: string, { poolSize = 10, timeoutsMs }: PoolSettings = {}): Promise<Connection> {
+  await migrateAlone(url);
   const { lock, idleTransaction, statement, reply } = { ...TIMEOUTS_MS, ...timeoutsMs };
   const pool = new pg.Pool({
     ...configFor(url),
@@ -77,14 +77,5 @@ export function poolFor({ url, poolSize = 10, timeoutsMs }: PoolSettings): Poole
       client.on('error', ignore).query(`set lock_timeout = ${lock}; set statement_timeout = ${statement};
         set idle_in_transaction_session_timeout = ${idleTransaction}`),
   });
-  return drizzleOver(pool.on('error', ignore));
-}
-
-/** Connects and migrates. Any number of processes may do so at once. */
-export async function openPostgres(url: string, options: Omit<PoolSettings, 'url'> = {}): Promise<Connection> {
-  await migrateAlone(url);
-  const postgres = { url, ...options };
-  const db = poolFor(postgres);
-  const lend: OpenDatabase['lend'] = (use) => use({ postgres });
-  return { db: Object.assign(db, { lend }), close: () => db.$client.end() };
+  return { db: drizzleOver(pool.on('error', ignore)), close: () => pool.end() };
 }

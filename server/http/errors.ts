@@ -5,7 +5,8 @@ import { reasonOf } from '#domain/api/inputProblems';
 import { Outage } from '../adapters/outage.ts';
 import { isDatabaseOutage, withoutQueryValues } from '../db/errors.ts';
 import { Refusal } from '../refusals.ts';
-import { JSON_TYPE } from './longReplies.ts';
+
+export const JSON_TYPE = 'application/json; charset=utf-8';
 
 const MAX_PROBLEMS_NAMED = 5;
 const MAX_MESSAGE_LENGTH = 500;

@@ -2,8 +2,8 @@ import swagger from '@fastify/swagger';
 import type { FastifyInstance } from 'fastify';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import { ErrorReply } from '#domain/api/common';
-import { cached } from '../cache/replies.ts';
 import { ACCESS_DESCRIPTIONS } from './access.ts';
+import { sharedReply } from './sharedReplies.ts';
 
 /** Serves /openapi.json, in which each operation states who may call it, in words and as `x-access`. */
 export async function describeRoutes(app: FastifyInstance): Promise<void> {
@@ -35,6 +35,6 @@ export async function describeRoutes(app: FastifyInstance): Promise<void> {
   app.get(
     '/openapi.json',
     { config: { access: 'public' }, schema: { summary: 'This document' } },
-    cached(async () => ({ key: '', version: [], build: () => app.swagger() })),
+    sharedReply({ revisionOf: async () => '', build: async () => app.swagger() }),
   );
 }

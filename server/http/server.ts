@@ -5,12 +5,12 @@ import { validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-z
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { z } from 'zod';
 import { MINUTE_MS, SECOND_MS, SERVER_TIME_HEADER } from '#domain/time';
-import { ReplyCache } from '../cache/replies.ts';
 import type { Clock } from '../clock.ts';
 import type { Api } from '../context.ts';
 import { Refusal } from '../refusals.ts';
 import { errorHandler, refuseMalformedRequest, type CrashReporter } from './errors.ts';
 import { logRequests } from './logging.ts';
+import { SharedReplies } from './sharedReplies.ts';
 
 /** For JSON. Uploads have limits of their own. */
 export const BODY_LIMIT_BYTES = 64 * 1024;
@@ -88,7 +88,8 @@ function acceptEmptyJson(app: Api): void {
 
 /**
  * Has the requests of one turn of the event loop take each step together. The processor then finds the step's code
- * in its cache, which it does not when each request goes the whole way alone.
+ * in its cache, which it does not when each request goes the whole way alone. Without this and `tuneHeap`, a busy
+ * process answers a third as many reads.
  */
 function takeInStep(app: Api): void {
   let turnEnd: Promise<void> | undefined;
@@ -123,7 +124,7 @@ export async function createServer(clock: Clock, options: ServerOptions): Promis
   app.setErrorHandler(handleError);
   app.setNotFoundHandler((_request, reply) => reply.send(new Refusal('not_found', { what: 'route' })));
   acceptEmptyJson(app);
-  app.decorate('replies', new ReplyCache(clock)).decorate('rates', { ...DEFAULT_RATES, ...options.rates });
+  app.decorate('sharedReplies', new SharedReplies()).decorate('rates', { ...DEFAULT_RATES, ...options.rates });
   app.addHook('onSend', (_request, reply, _payload, done) => {
     reply.header(SERVER_TIME_HEADER, serverTime());
     if (!reply.hasHeader('cache-control')) reply.header('cache-control', 'no-store');

@@ -9,7 +9,7 @@ import { firebaseIdentity } from '../adapters/identity.ts';
 import { buildApp, type AppOptions } from '../app.ts';
 import { AdjustableClock } from '../clock.ts';
 import type { Api, Context, Dependencies } from '../context.ts';
-import { queryRows, type Database, type OpenDatabase } from '../db/database.ts';
+import { queryRows, type Database } from '../db/database.ts';
 import { operators } from '../db/schema/operators.ts';
 import { stores, type StoreRow } from '../db/schema/stores.ts';
 import { TestClient } from './client.ts';
@@ -33,7 +33,7 @@ async function emptyTables(db: Database): Promise<void> {
 export class TestApi {
   app!: Api;
   context!: Context;
-  db!: OpenDatabase;
+  db!: Database;
   keys!: KeyServer;
   clock!: AdjustableClock;
   readonly anonymous = new TestClient(() => this.app);

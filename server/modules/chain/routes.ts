@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { Chain, ChainSettings, ChainUpdate, HolidayList, HolidayParams } from '#domain/api/chain';
-import { prebuilt } from '../../cache/replies.ts';
 import type { Module } from '../../context.ts';
+import { sharedUntilChanged } from '../../http/sharedReplies.ts';
 import { ChainService } from './service.ts';
 
 /** Room for both policies in every language, or a whole calendar. */
@@ -18,7 +18,7 @@ export const chainRoutes: Module = (app, context) => {
       config: { access: 'public' },
       schema: { summary: "The chain's name, contact and habits", response: { 200: Chain } },
     },
-    prebuilt(context, { topics: ['stores'], build: () => chain.publicSettings() }),
+    sharedUntilChanged(context, { topics: ['stores'], build: () => chain.publicSettings() }),
   );
 
   app.get(

@@ -14,8 +14,8 @@ import {
   VoucherInput,
 } from '#domain/api/draws';
 import { StampList } from '#domain/api/tickets';
-import { prebuilt } from '../../cache/replies.ts';
 import type { Module } from '../../context.ts';
+import { sharedUntilChanged } from '../../http/sharedReplies.ts';
 import { unversioned } from '../../versions.ts';
 import { ResultService } from './results.service.ts';
 import { DrawService } from './service.ts';
@@ -40,7 +40,7 @@ export const drawRoutes: Module = (app, context) => {
       config: { access: 'public' },
       schema: { summary: "This month's prizes and rules", response: { 200: CurrentDraw } },
     },
-    prebuilt(context, { topics: ['draws', 'stores'], followsCalendar: true, build: () => draws.current() }),
+    sharedUntilChanged(context, { topics: ['draws', 'stores'], followsCalendar: true, build: () => draws.current() }),
   );
 
   app.get(

@@ -61,9 +61,11 @@ describeOnPostgres("the feed's connection", (api) => {
   });
 
   it('costs no batch when it is cut while idle', async () => {
-    const { issue } = await connectable(api);
+    const { db, close } = await openPostgres(`${await urlOf(api.db)}?application_name=cut`);
+    onTestFinished(close);
+    const { issue } = await connectable(api, await api.secondProcess({ dependencies: () => ({ db }) }));
     await issue(1);
-    await cutOff(`query = 'commit'`);
+    await cutOff(`application_name = 'cut'`);
     expect((await issue(2)).body).toEqual(TAKEN);
   });
 

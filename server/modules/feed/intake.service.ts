@@ -3,7 +3,7 @@ import type { StoreRow } from '../../db/schema/stores.ts';
 import { oneAtATime } from '../../oneAtATime.ts';
 import { StoreDirectory } from '../stores/directory.ts';
 import { LiveService } from '../waits/live.service.ts';
-import { transactionInWorker } from '../worker/pool.ts';
+import { recordReports } from './record.service.ts';
 import type { StoreEvent } from './rules/events.ts';
 import type { Outcome } from './rules/update.ts';
 
@@ -35,7 +35,13 @@ export class FeedIntake {
   /** The last in line, until its write begins. */
   private filling?: Group;
 
-  constructor(private readonly context: Context) {}
+  private readonly directory: StoreDirectory;
+  private readonly live: LiveService;
+
+  constructor(private readonly context: Context) {
+    this.directory = context.use(StoreDirectory);
+    this.live = context.use(LiveService);
+  }
 
   /** Resolves once all is committed, with what became of each event. */
   async take(given: {
@@ -67,21 +73,19 @@ export class FeedIntake {
   }
 
   private async write(arrivals: Arrival[]): Promise<Outcomes> {
-    const { use, db, clock } = this.context;
+    const { db, clock } = this.context;
     if (this.filling?.arrivals === arrivals) this.filling = undefined;
     for (const { store } of arrivals) this.waiting.delete(store.id);
-    const [known, live] = [await use(StoreDirectory).get(), use(LiveService)];
-    const { outcomes, written } = await transactionInWorker(db, 'recordReports', {
-      arrived: arrivals.map(({ store, events, aliveMs }) => ({
-        store: { id: store.id, code: store.code, timeZone: store.timeZone, seats: store.seats },
-        events: events.map(({ event }) => event),
-        aliveMs,
-        currentFromMs: live.currentFromMs(known, store),
-      })),
-      minutesPerCut: known.chain.minutesPerCut,
-      nowMs: clock.now(),
-    });
-    if (written) live.board.show(written.counts, written.writer);
+    const known = await this.directory.get();
+    const arrived = arrivals.map(({ store, events, aliveMs }) => ({
+      store,
+      events: events.map(({ event }) => event),
+      aliveMs,
+      currentFromMs: this.live.currentFromMs(known, store),
+    }));
+    const { minutesPerCut } = known.chain;
+    const outcomes = await db.transaction((tx) => recordReports(tx, { arrived, minutesPerCut, nowMs: clock.now() }));
+    await this.live.reread(arrivals.map(({ store }) => store.id));
     return new Map(arrivals.flatMap(({ events }, at) => events.map((event, index) => [event, outcomes[at]![index]!])));
   }
 }

@@ -1,19 +1,16 @@
 import { z } from 'zod';
 import { IdParams } from '#domain/api/common';
 import { FeedBatch, FeedKeyInput, FeedKeyList, FeedReceipt, NewFeedKey } from '#domain/api/feed';
-import { repeatWhileOpen } from '../../background.ts';
 import type { Module } from '../../context.ts';
 import { unversioned } from '../../versions.ts';
 import { FeedKeyService } from './keys.service.ts';
 import { FeedService } from './service.ts';
-import { FeedUpkeep, UPKEEP_EVERY_MS } from './upkeep.service.ts';
 
 /** Room for the most events, and the codes of a whole chain. */
 const BATCH_LIMIT_BYTES = 512 * 1024;
 
 export const feedRoutes: Module = (app, { use, actorOf }) => {
   const [feed, keys] = [use(FeedService), use(FeedKeyService)];
-  repeatWhileOpen(app, UPKEEP_EVERY_MS, () => use(FeedUpkeep).run());
 
   app.post(
     '/feed/events',

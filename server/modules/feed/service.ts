@@ -17,11 +17,17 @@ const rejectionsIn = (outcomes: (object | string)[]): FeedReceipt['rejected'] =>
   outcomes.flatMap((code, index) => (typeof code === 'string' ? { index, code: code as RejectionCode } : []));
 
 export class FeedService {
-  constructor(private readonly context: Context) {}
+  private readonly directory: StoreDirectory;
+  private readonly intake: FeedIntake;
+
+  constructor(private readonly context: Context) {
+    this.directory = context.use(StoreDirectory);
+    this.intake = context.use(FeedIntake);
+  }
 
   /** Resolves once the events are committed. */
   async receive({ storeId }: FeedCaller, batch: FeedBatch): Promise<FeedReceipt> {
-    const { byCode, byId } = await this.context.use(StoreDirectory).get();
+    const { byCode, byId } = await this.directory.get();
     // A store that another process has only just added is not in the directory yet.
     const own = storeId === null ? undefined : (byId.get(storeId) ?? (await findStore(this.context.db, storeId)));
     const find: StoreFinder = (code) => {
@@ -33,7 +39,7 @@ export class FeedService {
     const checked = batch.events?.map((event) => checkEvent(event, find, nowMs)) ?? [];
     const alive = batch.alive?.map((code) => (typeof code === 'string' ? find(code) : 'invalid_event')) ?? [];
     const events = checked.filter(isTaken);
-    const outcomeOf = await this.context.use(FeedIntake).take({ events, alive: alive.filter(isTaken), nowMs });
+    const outcomeOf = await this.intake.take({ events, alive: alive.filter(isTaken), nowMs });
 
     const rejectedAlive = rejectionsIn(alive);
     return {
@@ -59,7 +65,8 @@ export class FeedService {
   disconnect(actor: Actor, storeId: string): Promise<void> {
     return this.context.writes.commit(actor, [], async (tx) => {
       const { id, code } = await findStore(tx, storeId);
-      if (await queries.disconnect(tx, id)) await recordAudit(tx, actor, 'feed_disconnected', { store: code });
+      if (await queries.disconnect(tx, id))
+        await recordAudit(tx, actor, 'feed_disconnected', { store: code }, { storeIds: [id] });
     });
   }
 }

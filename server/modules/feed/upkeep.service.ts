@@ -1,22 +1,24 @@
 import range from 'lodash/range.js';
-import { MINUTE_MS, SECOND_MS } from '#domain/time';
+import { MINUTE_MS } from '#domain/time';
 import type { Context } from '../../context.ts';
 import { midnightOf, storeTimeAt } from '../../storeTime.ts';
 import { StoreDirectory } from '../stores/directory.ts';
 import { findStore } from '../stores/service.ts';
-import { inWorker } from '../worker/pool.ts';
 import * as queries from './queries.ts';
 import { KEEP_DAYS } from './rules/events.ts';
-import { LEARNING_DAYS } from './rules/learning.ts';
+import { learnFromStored, LEARNING_DAYS } from './rules/learning.ts';
 
-export const UPKEEP_EVERY_MS = 2 * SECOND_MS;
-/** With the rest between runs, upkeep takes at most a fifth of the worker thread. */
+/** With the rest between runs, upkeep takes at most a fifth of a process's time. */
 const RUN_MS = 500;
 const RETRY_MS = 10 * MINUTE_MS;
 
 /** After each store's midnight, and after late events: learns its pace again, and drops events past their keeping. */
 export class FeedUpkeep {
-  constructor(private readonly context: Context) {}
+  private readonly directory: StoreDirectory;
+
+  constructor(private readonly context: Context) {
+    this.directory = context.use(StoreDirectory);
+  }
 
   async run(): Promise<void> {
     const { db, clock } = this.context;
@@ -29,13 +31,13 @@ export class FeedUpkeep {
   }
 
   private async keepUp(storeId: string, claimedUntil: Date): Promise<void> {
-    const { db, clock, use } = this.context;
-    const [store, { chain }] = [await findStore(db, storeId), await use(StoreDirectory).get()];
+    const { db, clock } = this.context;
+    const [store, { chain }] = [await findStore(db, storeId), await this.directory.get()];
     const today = storeTimeAt(store, clock.now()).day;
     await queries.deleteDaysBefore(db, storeId, today - KEEP_DAYS);
 
     const [days = []] = await queries.readDays(db, [{ storeId, days: range(today - LEARNING_DAYS, today) }]);
-    const pace = await inWorker('learnFromStored', { store, days, minutesPerCut: chain.minutesPerCut });
+    const pace = await learnFromStored({ store, days, minutesPerCut: chain.minutesPerCut });
     await queries.finishUpkeep(db, storeId, pace, claimedUntil, new Date(midnightOf(store, today + 1)));
   }
 }

@@ -1,12 +1,10 @@
 import { z } from 'zod';
 import { Profile, ProfileUpdate } from '#domain/api/me';
-import { repeatWhileOpen } from '../../background.ts';
 import type { Module } from '../../context.ts';
-import { AccountService, FORGET_EVERY_MS, profileOf } from './service.ts';
+import { AccountService, profileOf } from './service.ts';
 
 export const meRoutes: Module = (app, { use }) => {
   const accounts = use(AccountService);
-  repeatWhileOpen(app, FORGET_EVERY_MS, () => accounts.forgetMarks());
 
   app.get(
     '/me',

@@ -1,8 +1,8 @@
 import { IdempotencyHeaders, IdParams } from '#domain/api/common';
 import { ModelList, ModelQuery, ModelTags, ModelUpdate, OperatorModel, OperatorModelList } from '#domain/api/models';
 import { MODEL_PICTURE_LIMITS } from '#domain/importFields';
-import { prebuilt } from '../../cache/replies.ts';
 import type { Module } from '../../context.ts';
+import { sharedUntilChanged } from '../../http/sharedReplies.ts';
 import { receiveUpload, UploadedFile, withUploads } from '../../http/uploads.ts';
 import { unversioned } from '../../versions.ts';
 import { ModelService } from './service.ts';
@@ -17,7 +17,7 @@ export const modelRoutes: Module = (app, context) => {
       config: { access: 'public' },
       schema: { summary: 'Active cut models, newest first', querystring: ModelQuery, response: { 200: ModelList } },
     },
-    prebuilt(context, {
+    sharedUntilChanged(context, {
       topics: ['models'],
       keyOf: ({ gender = '', length = '' }) => `${gender} ${length}`,
       build: (query: ModelQuery) => models.listActive(query),

@@ -1,7 +1,6 @@
 import { ExportQuery } from '#domain/api/imports';
 import { Overview } from '#domain/api/overview';
 import type { Module } from '../../context.ts';
-import { longReply } from '../../http/longReplies.ts';
 import { sendTable } from '../../tables/write.ts';
 import { OverviewService } from './service.ts';
 
@@ -16,7 +15,7 @@ export const overviewRoutes: Module = (app, context) => {
       config,
       schema: { summary: "Each of the operator's stores at a glance", response: { 200: Overview } },
     },
-    async ({ operator }, reply) => longReply(reply, await overview.of(operator)),
+    ({ operator }) => overview.of(operator),
   );
 
   app.get(

@@ -7,11 +7,11 @@ const STORES = ['a', 'b'];
 const grades = fc.dictionary(fc.constantFrom(...STORES), fc.stringMatching(/^[01]{3}$/));
 const rowsOf = (given) => new Map(Object.entries(given).map(([id, grades]) => [id, { grades }]));
 
-it('gives a filter a new version exactly when a grade under it changes, a missing store being grey', () => {
+it('gives a filter a new revision exactly when a grade under it changes, a missing store being grey', () => {
   const property = fc.property(grades, grades, (before, after) => {
     const earlier = tableAfter(undefined, rowsOf(before));
-    const { versions } = tableAfter(earlier, rowsOf(after));
-    expect(FILTERS.map((filter) => versions[filter] === earlier.versions[filter])).toEqual(
+    const { revisions } = tableAfter(earlier, rowsOf(after));
+    expect(FILTERS.map((filter) => revisions[filter] === earlier.revisions[filter])).toEqual(
       FILTERS.map((filter) => STORES.every((id) => (before[id] ?? '000')[filter] === (after[id] ?? '000')[filter])),
     );
   });

@@ -1,17 +1,11 @@
 import { Satisfaction, SatisfactionQuery } from '#domain/api/satisfaction';
-import { MINUTE_MS } from '#domain/time';
-import { repeatWhileOpen } from '../../background.ts';
-import { cached } from '../../cache/replies.ts';
 import type { Module } from '../../context.ts';
-import { oneAtATime } from '../../oneAtATime.ts';
+import { sharedReply } from '../../http/sharedReplies.ts';
+import { filterIndex } from './grades.ts';
 import { SatisfactionService } from './service.ts';
-
-/** Grading otherwise waits for a request, and the first one after a quiet night would wait for the whole backlog. */
-const CATCH_UP_MS = 10 * MINUTE_MS;
 
 export const satisfactionRoutes: Module = (app, { use }) => {
   const satisfaction = use(SatisfactionService);
-  repeatWhileOpen(app, CATCH_UP_MS, () => satisfaction.faces({}));
 
   app.get(
     '/satisfaction',
@@ -28,7 +22,10 @@ export const satisfactionRoutes: Module = (app, { use }) => {
         done();
       },
     },
-    // A change to a store outdates hundreds of lists, and each takes megabytes while it is built.
-    cached<unknown, SatisfactionQuery>(({ query }) => satisfaction.faces(query), oneAtATime()),
+    sharedReply<SatisfactionQuery>({
+      keyOf: (query) => String(filterIndex(query)),
+      revisionOf: (query) => satisfaction.facesRevision(query),
+      build: (query) => satisfaction.faces(query),
+    }),
   );
 };

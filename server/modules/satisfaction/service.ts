@@ -7,7 +7,6 @@ import type { Satisfaction, SatisfactionQuery } from '#domain/api/satisfaction';
 import { SATISFACTION_WINDOW_MS } from '#domain/satisfaction';
 import { SECOND_MS } from '#domain/time';
 import { Fresh } from '../../cache/fresh.ts';
-import type { Versioned } from '../../cache/replies.ts';
 import type { Context } from '../../context.ts';
 import { isDatabaseOutage } from '../../db/errors.ts';
 import type { MonthScore } from '../../db/schema/satisfaction.ts';
@@ -30,26 +29,37 @@ const ifWritable = (write: Promise<void>): Promise<void> =>
   write.catch((error) => (isDatabaseOutage(error) ? undefined : Promise.reject(error)));
 
 export class SatisfactionService {
+  private readonly directory: StoreDirectory;
+  private readonly feedback: FeedbackService;
   private readonly table: Fresh<GradeTable>;
   private lastLoaded?: GradeTable;
 
   constructor(private readonly context: Context) {
+    this.directory = context.use(StoreDirectory);
+    this.feedback = context.use(FeedbackService);
     this.table = new Fresh(context.clock, MAX_AGE_MS, () => this.load());
   }
 
-  async faces(query: SatisfactionQuery): Promise<Versioned<Satisfaction>> {
-    const { revision, active } = await this.context.use(StoreDirectory).get();
-    const { byStore, versions } = await this.table.get();
+  async faces(query: SatisfactionQuery): Promise<Satisfaction> {
+    const [{ active }, { byStore }] = [await this.directory.get(), await this.table.get()];
     const filter = filterIndex(query);
-    const build = (): Satisfaction => ({
-      stores: active.map(({ id }) => ({ storeId: id, ...verdictOf(gradeAt(byStore.get(id), filter)) })),
-    });
-    return { key: String(filter), version: [revision, versions[filter]], build };
+    return { stores: active.map(({ id }) => ({ storeId: id, ...verdictOf(gradeAt(byStore.get(id), filter)) })) };
+  }
+
+  /** Differs whenever `faces` may. */
+  async facesRevision(query: SatisfactionQuery): Promise<string> {
+    const [known, { revisions }] = [await this.directory.get(), await this.table.get()];
+    return `${known.revision} ${revisions[filterIndex(query)]}`;
+  }
+
+  /** Grades the stores that have new answers. */
+  async catchUp(): Promise<void> {
+    await this.table.get();
   }
 
   /** A store added in the last minute may be missing. The mean is of shown scores only, so it gives none away. */
   async lastMonthScores(): Promise<{ byStore: Map<string, MonthScore>; chainMean: number | null }> {
-    const { active } = await this.context.use(StoreDirectory).get();
+    const { active } = await this.directory.get();
     const graded = (await this.table.get()).byStore;
     const byStore = new Map([...graded].map(([id, { lastMonth }]) => [id, lastMonth]));
     const shown = active.flatMap(({ id }) => byStore.get(id)?.score ?? []);
@@ -58,8 +68,8 @@ export class SatisfactionService {
 
   /** Works out again only the stores whose stored grades no longer stand. */
   private async load(): Promise<GradeTable> {
-    const { db, clock, use } = this.context;
-    const { all } = await use(StoreDirectory).get();
+    const { db, clock } = this.context;
+    const { all } = await this.directory.get();
     const standing = await queries.standingGrades(db, LAYOUT, new Date(clock.now()));
     const byStore = new Map(standing.map((row) => [row.storeId, row]));
     const due = all.filter(({ id }) => !byStore.has(id));
@@ -72,7 +82,7 @@ export class SatisfactionService {
   }
 
   private async grade(stores: StoreRow[]): Promise<queries.Graded[]> {
-    const { db, clock, use } = this.context;
+    const { db, clock } = this.context;
     const claim = randomUUID();
     const ids = stores.map(({ id }) => id);
     await ifWritable(queries.claimStores(db, ids, claim, new Date(clock.now())));
@@ -81,7 +91,7 @@ export class SatisfactionService {
     const window = { since: new Date(now - SATISFACTION_WINDOW_MS + 1), until: new Date(now + 1) };
     const spans = ids.map((storeId) => ({ storeId, ...window }));
     const answers = await queries.groupAnswers(db, spans);
-    const lastMonths = await use(FeedbackService).lastMonthOf(stores, now);
+    const lastMonths = await this.feedback.lastMonthOf(stores, now);
     const rows = [];
     for (const [index, store] of stores.entries()) {
       const { groups, oldestMs, nextMs } = answers[index]!;

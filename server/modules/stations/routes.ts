@@ -1,8 +1,8 @@
 import attempt from 'lodash/attempt.js';
 import isError from 'lodash/isError.js';
 import { StationList, StationQuery } from '#domain/api/stations';
-import { cached } from '../../cache/replies.ts';
 import type { Module } from '../../context.ts';
+import { withEtag } from '../../http/etags.ts';
 import { invalidField } from '../../refusals.ts';
 import { StationService } from './service.ts';
 
@@ -20,6 +20,7 @@ export const stationRoutes: Module = (app, { use }) => {
         if (isError(attempt(decodeURIComponent, url)))
           throw invalidField('q', 'Is not percent-encoded UTF-8', { reason: 'not_text' });
       },
+      onSend: withEtag,
       schema: {
         summary: 'Find a station by name',
         description: 'Railway stations come first. Call it when a search is submitted, never as the user types.',
@@ -27,6 +28,6 @@ export const stationRoutes: Module = (app, { use }) => {
         response: { 200: StationList },
       },
     },
-    cached<unknown, { q: string }>(({ query }) => stations.search(query.q)),
+    ({ query }) => stations.search(query.q),
   );
 };

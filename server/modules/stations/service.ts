@@ -3,7 +3,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import type { Station, StationList } from '#domain/api/stations';
 import { DAY_MS, HOUR_MS } from '#domain/time';
 import { Outage } from '../../adapters/outage.ts';
-import type { Versioned } from '../../cache/replies.ts';
+import { Derived } from '../../cache/derived.ts';
 import type { Context } from '../../context.ts';
 import { Refusal } from '../../refusals.ts';
 import { claimTurn, findSearch, saveSearch } from './queries.ts';
@@ -17,19 +17,18 @@ const LONGEST_WAIT_MS = 4000;
 const MAX_WAITING = 4;
 
 export class StationService {
+  private readonly searches = new Derived<{ hour: number }, Station[]>();
   private waiting = 0;
 
   constructor(private readonly context: Context) {}
 
-  async search(query: string): Promise<Versioned<StationList>> {
+  async search(query: string): Promise<StationList> {
     const { clock, geocoder } = this.context;
     const words = query.normalize('NFKC').toLowerCase().replace(/\s+/g, ' ');
     const key = hash('sha256', `${geocoder.scope} ${words}`, 'base64url');
-    return {
-      key,
-      version: [Math.floor(clock.now() / HOUR_MS)],
-      build: async () => ({ stations: await this.find(key, query), attribution: geocoder.attribution }),
-    };
+    const hour = Math.floor(clock.now() / HOUR_MS);
+    const stations = await this.searches.get(key, { hour }, () => this.find(key, query));
+    return { stations, attribution: geocoder.attribution };
   }
 
   /** Looks in the database that all processes share, and only then asks the geocoder. */

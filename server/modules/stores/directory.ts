@@ -1,3 +1,4 @@
+import isEqual from 'lodash/isEqual.js';
 import type { Chain, Holiday } from '#domain/api/chain';
 import type { Operator } from '#domain/api/operators';
 import type { Holidays } from '#domain/openHours';
@@ -20,6 +21,7 @@ export interface KnownStores {
   byCode: Map<string, StoreRow>;
   chain: Chain;
   calendar: Holiday[];
+  /** The same object until the calendar changes. */
   holidays: Holidays;
 }
 
@@ -34,9 +36,11 @@ async function keyedSharingTime(
 
 /** The stores, in memory, at most a second behind other processes. Read it before a transaction, never inside one. */
 export class StoreDirectory {
+  private readonly chain: ChainService;
   private kept?: { revision?: string; rows: StoresAsRead; known: KnownStores };
 
   constructor(private readonly context: Context) {
+    this.chain = context.use(ChainService);
     const inTurn = oneAtATime();
     context.changes.follow(({ stores }) => inTurn(() => this.catchUp(stores)));
   }
@@ -61,15 +65,15 @@ export class StoreDirectory {
 
   private async catchUp(revision: string | undefined): Promise<void> {
     if (this.kept && this.kept.revision === revision) return;
-    const { db, use } = this.context;
-    const rows = await readStores(db, this.kept?.rows);
+    const rows = await readStores(this.context.db, this.kept?.rows);
     const all = [...rows.values()];
-    const calendar = await use(ChainService).holidays();
+    const calendar = await this.chain.holidays();
+    const last = this.kept?.known;
     const known: KnownStores = {
-      revision: (this.kept?.known.revision ?? 0) + 1,
-      chain: await use(ChainService).publicSettings(),
+      revision: (last?.revision ?? 0) + 1,
+      chain: await this.chain.publicSettings(),
       calendar,
-      holidays: new Set(calendar.map(({ date }) => date)),
+      holidays: last && isEqual(last.calendar, calendar) ? last.holidays : new Set(calendar.map(({ date }) => date)),
       all,
       active: all.filter(({ active }) => active),
       byId: await keyedSharingTime(all, ({ id }) => id),

@@ -5,6 +5,7 @@ import mapKeys from 'lodash/mapKeys.js';
 import mapValues from 'lodash/mapValues.js';
 import snakeCase from 'lodash/snakeCase.js';
 import type { Database } from '../../db/database.ts';
+import { fingerprintOf } from '../../db/fingerprint.ts';
 import { asJson } from '../../db/json.ts';
 import { stores, type StoreRow } from '../../db/schema/stores.ts';
 import { tickets } from '../../db/schema/tickets.ts';
@@ -14,15 +15,15 @@ import { shareTime } from '../../pacing.ts';
 const CODE_ORDER = sql`upper(substring(${stores.code} from '^[^0-9]*')),
   substring(${stores.code} from '[0-9]+')::numeric nulls first, ${stores.code}`;
 
-/** In order of code, each under its id and the transaction that wrote it. */
+/** In order of code, each under its id and fingerprint. */
 export type StoresAsRead = Map<string, StoreRow>;
 
-const STAMP = sql<string>`concat(${stores.id}, xmin)`;
+const STAMP = sql<string>`concat(${stores.id}, ${fingerprintOf(stores)})`;
 const ID_LENGTH = 36;
 /** Taking in a statement's rows holds the process, so they are few. */
 const STORES_PER_READ = 250;
 
-/** Reads only the stores that have been written since `earlier`. */
+/** Reads only the stores that have changed since `earlier`. The others stay the same objects. */
 export async function readStores(db: Database, earlier?: StoresAsRead): Promise<StoresAsRead> {
   const listed = sql<string | null>`string_agg(${STAMP}, ',' order by ${CODE_ORDER})`;
   const stamps = (await db.select({ listed }).from(stores))[0]!.listed?.split(',') ?? [];

@@ -1,8 +1,7 @@
 import { IdempotencyHeaders, IdParams } from '#domain/api/common';
 import { OperatorStore, OperatorStoreList, StoreInput, StoreList, StoreUpdate } from '#domain/api/stores';
-import { prebuilt } from '../../cache/replies.ts';
 import type { Module } from '../../context.ts';
-import { longReply } from '../../http/longReplies.ts';
+import { sharedUntilChanged } from '../../http/sharedReplies.ts';
 import { unversioned } from '../../versions.ts';
 import { StoreService } from './service.ts';
 
@@ -13,7 +12,7 @@ export const storeRoutes: Module = (app, context) => {
   app.get(
     '/stores',
     { config: { access: 'public' }, schema: { summary: 'Every active store', response: { 200: StoreList } } },
-    prebuilt(context, { topics: ['stores'], followsCalendar: true, build: () => stores.listActive() }),
+    sharedUntilChanged(context, { topics: ['stores'], followsCalendar: true, build: () => stores.listActive() }),
   );
 
   app.get(
@@ -22,7 +21,7 @@ export const storeRoutes: Module = (app, context) => {
       config: { access: 'operator' },
       schema: { summary: 'Every store for an admin, and their own for staff', response: { 200: OperatorStoreList } },
     },
-    async ({ operator }, reply) => longReply(reply, await stores.listFor(operator)),
+    ({ operator }) => stores.listFor(operator),
   );
 
   app.get(

@@ -2,37 +2,35 @@ import type { Forecast } from '#domain/api/waits';
 import { openSlotsOnWeekday, SLOT_MINUTES } from '#domain/openHours';
 import { toMinutes } from '#domain/time';
 import { WEEKDAYS } from '#domain/vocabulary';
-import type { Versioned } from '../../cache/replies.ts';
+import { Derived } from '../../cache/derived.ts';
 import type { Context } from '../../context.ts';
-import { activeStore } from '../stores/directory.ts';
-import { HistoryService, type StoreNow } from './history.service.ts';
-import { forecastWeek, type WeekdayForecast } from './rules/forecast.ts';
+import { HistoryService, type PastDays } from './history.service.ts';
+import { LiveService } from './live.service.ts';
+import { forecastWeek } from './rules/forecast.ts';
 import { withTime } from './rules/slots.ts';
-
-const WEEKS_KEPT = 300;
 
 export class ForecastService {
   private readonly history: HistoryService;
-  /** One query gives a whole week, which is kept for the other weekdays that are about to be asked. */
-  private readonly weekOf: (now: StoreNow) => Promise<WeekdayForecast[]>;
+  private readonly live: LiveService;
+  /** One query gives every weekday. */
+  private readonly weeks = new Derived<PastDays, Forecast[]>();
 
   constructor({ use }: Context) {
     this.history = use(HistoryService);
-    this.weekOf = this.history.fromPastDays(WEEKS_KEPT, (history, { store, day }) => {
-      const open = WEEKDAYS.map((_, weekday) =>
-        openSlotsOnWeekday(store.openHours, weekday).map((time) => toMinutes(time) / SLOT_MINUTES),
-      );
-      return forecastWeek(history, day, open);
-    });
+    this.live = use(LiveService);
   }
 
-  async forecast(storeId: string, weekday: number): Promise<Versioned<Forecast>> {
-    const chain = await this.history.chainNow();
-    const now = (): StoreNow => this.history.storeNow(chain, activeStore(chain.known, storeId));
-    const build = async (): Promise<Forecast> => {
-      const { bars, weeks } = (await this.weekOf(now()))[weekday]!;
-      return { slots: bars.map(withTime), weeks };
-    };
-    return { key: storeId.toLowerCase() + weekday, version: chain.version, exactly: () => now().version, build };
+  async forecast(storeId: string, weekday: number): Promise<Forecast> {
+    const { store, count, nowMs } = await this.live.reading(storeId);
+    const past = await this.history.pastDays(store, count, nowMs);
+    return (await this.weeks.get(store.id, past, () => this.weekAfter(past)))[weekday]!;
+  }
+
+  private async weekAfter(past: PastDays): Promise<Forecast[]> {
+    const open = WEEKDAYS.map((_, weekday) =>
+      openSlotsOnWeekday(past.store.openHours, weekday).map((time) => toMinutes(time) / SLOT_MINUTES),
+    );
+    const week = forecastWeek(await this.history.samplesBefore(past), past.today, open);
+    return week.map(({ bars, weeks }) => ({ slots: bars.map(withTime), weeks }));
   }
 }

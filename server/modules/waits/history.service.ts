@@ -1,80 +1,50 @@
-import { sharedInStep } from '../../cache/sharedInStep.ts';
-import { isSame, keepingLatest, type Version } from '../../cache/versions.ts';
 import type { Context } from '../../context.ts';
 import type { StoreRow } from '../../db/schema/stores.ts';
-import { minuteAt, storeTimeAt } from '../../storeTime.ts';
-import { StoreDirectory, type KnownStores } from '../stores/directory.ts';
+import { storeTimeAt } from '../../storeTime.ts';
 import { historyReader } from './history.queries.ts';
 import type { Count } from './live.queries.ts';
-import { LiveService } from './live.service.ts';
 import { HISTORY_DAYS, type WaitHistory } from './rules/forecast.ts';
 
-/** The chain as it stands now. `version` changes each minute, and with any store or any half hour that is over. */
-export interface ChainNow {
-  known: KnownStores;
-  counts: ReadonlyMap<string, Count>;
-  samples?: string;
-  nowMs: number;
-  version: Version;
-}
-
-/** A store as it stands now. `version` changes with anything that its past days' figures depend on. */
-export interface StoreNow {
+/** All that figures from a store's days before `today` rest on. They are stale when any of it differs. */
+export interface PastDays {
   store: StoreRow;
-  day: number;
-  slot: number;
-  version: Version;
-  /** The same for today's half hours that are over. */
-  todayVersion: Version;
+  today: number;
+  /** The revisions that an import or a removal gives the chain's samples, and that late events give the store's. */
+  edits: string | undefined;
+  lateEvents: number;
+  /** A count can be stored a moment after its day has ended, so that day is settled only by a later one. */
+  unsettledMs: number | null;
+  /** Live counts touch only today, unless the clock has been set back. */
+  clockJumps: number;
 }
 
-/** The stores' past samples, and when what was worked out from them is out of date. */
+/** The stores' past samples, and what tells that they have changed. */
 export class HistoryService {
-  readonly chainNow = sharedInStep(() => this.readChain());
   private readonly read: ReturnType<typeof historyReader>;
-  /** The same list for as long as it holds, which is the quickest to compare. */
-  private version: Version = [];
 
   constructor(private readonly context: Context) {
     this.read = historyReader(context.db);
   }
 
-  storeNow({ counts, samples, nowMs }: ChainNow, store: StoreRow): StoreNow {
-    const { day, slot } = storeTimeAt(store, nowMs);
-    const { history = 0, today = 0, atMs = 0 } = counts.get(store.id) ?? {};
-    // A count can be stored a moment after its half hour or day has ended, so those are settled only by a later one.
-    const counted = storeTimeAt(store, atMs);
-    const edits = [store.version, store.updatedAt.getTime(), samples, history, this.context.clock.jumps];
-    const version = [day, counted.day !== day && atMs, ...edits];
-    return { store, day, slot, version, todayVersion: [slot, counted.slot !== slot && atMs, today] };
+  async pastDays(store: StoreRow, count: Count | undefined, nowMs: number): Promise<PastDays> {
+    const { changes, clock } = this.context;
+    const today = storeTimeAt(store, nowMs).day;
+    return {
+      store,
+      today,
+      edits: (await changes.revisions()).samples,
+      lateEvents: count?.history ?? 0,
+      unsettledMs: count && storeTimeAt(store, count.atMs).day !== today ? count.atMs : null,
+      clockJumps: clock.jumps,
+    };
   }
 
-  /** Today's samples, by half hour. */
-  async today({ store, day }: StoreNow): Promise<(number | undefined)[]> {
-    return (await this.read(store.id, day, day + 1)).get(day) ?? [];
+  samplesBefore({ store, today }: PastDays): Promise<WaitHistory> {
+    return this.read(store.id, today - HISTORY_DAYS, today);
   }
 
-  /** Works something out from a store's days before today, and keeps it for up to `max` stores. */
-  fromPastDays<Result>(
-    max: number,
-    derive: (history: WaitHistory, now: StoreNow) => Result | Promise<Result>,
-  ): (now: StoreNow) => Promise<Result> {
-    const latest = keepingLatest<Result>(max);
-    return (now) =>
-      latest(now.store.id, now.version, async () =>
-        derive(await this.read(now.store.id, now.day - HISTORY_DAYS, now.day), now),
-      );
-  }
-
-  private async readChain(): Promise<ChainNow> {
-    const { use, changes, clock } = this.context;
-    const known = await use(StoreDirectory).get();
-    const { samples } = await changes.revisions();
-    const { board } = use(LiveService);
-    const [counts, nowMs] = [await board.counts(), clock.now()];
-    // Live counts only touch today, which is not history, unless the clock has been set back.
-    const version = [minuteAt(nowMs), known.revision, samples, board.pastChanges, clock.jumps];
-    if (!isSame(version, this.version)) this.version = version;
-    return { known, counts, samples, nowMs, version: this.version };
+  /** By half hour. */
+  async samplesToday({ store, today }: PastDays): Promise<(number | undefined)[]> {
+    return (await this.read(store.id, today, today + 1)).get(today) ?? [];
   }
 }

@@ -1,7 +1,9 @@
 import { eq, sql, type SQL } from 'drizzle-orm';
-import { asJson } from '../../db/json.ts';
 import { prepareRows, queryRows, type Database } from '../../db/database.ts';
+import { fingerprintOf } from '../../db/fingerprint.ts';
+import { asJson } from '../../db/json.ts';
 import { feedStores } from '../../db/schema/feed.ts';
+import { liveWaits } from '../../db/schema/waits.ts';
 
 /** A store's latest count. `minutes` is expected, low and high from the feed, and null for a typed count. */
 export interface Count {
@@ -29,36 +31,42 @@ const COUNT = sql`json_build_object('storeId', store_id, 'waiting', waiting, 'cu
   'history', history_revision, 'today', today_revision, 'atMs', (extract(epoch from updated_at) * 1000)::int8)`;
 const AT = sql`to_timestamp("atMs" / 1000.0)`;
 
-/** How far a reading got. */
-export interface Bookmark {
-  /** Changes with a restore or a failover, after which transaction numbers start again. */
-  table: string;
-  /** The oldest transaction that was still open. */
-  since: string;
+export interface StoredCount {
+  count: Count;
+  fingerprint: string;
 }
 
-/** For each store, the transaction that wrote the count that the reader already has. */
-export type Held = Record<'storeIds' | 'writers', string[]>;
-export type CountReader = (from: Bookmark | undefined, held: Held) => Promise<Bookmark & { counts: Count[] }>;
+export interface CountReader {
+  ofStores(storeIds: string[]): Promise<StoredCount[]>;
+  /** The counts whose fingerprints are not among these, and those among these that no count has any more. */
+  differingFrom(fingerprints: string[]): Promise<{ changed: StoredCount[]; gone: Set<string> }>;
+}
 
-/** Reads the counts that are not the ones held, and others written since the bookmark; or all if it is of another table. */
 export function countReader(db: Database): CountReader {
-  const { placeholder } = sql;
-  const table = sql`concat(pg_relation_filenode('live_waits'), ' ', extract(epoch from pg_postmaster_start_time()))`;
-  const read = prepareRows<Bookmark & { counts: Count[] }>(
+  const stored = sql`(select *, ${fingerprintOf(liveWaits)} as fingerprint from live_waits) as stored`;
+  const ofStores = prepareRows<StoredCount>(
     db,
-    'live_counts',
-    sql`select ${table} as table, xid(pg_snapshot_xmin(pg_current_snapshot()))::text as since,
-        coalesce(json_agg(${COUNT}), '[]') as counts
-      from live_waits left join unnest(${placeholder('storeIds')}::uuid[], ${placeholder('writers')}::text[])
-        as held (store_id, writer) using (store_id)
-      where (select ${table}) <> ${placeholder('table')}
-        or coalesce(live_waits.xmin::text <> writer, age(live_waits.xmin) <= age(${placeholder('since')}::xid))`,
+    'counts_of_stores',
+    sql`select ${COUNT} as count, fingerprint from ${stored} where store_id = any(${sql.placeholder('storeIds')}::uuid[])`,
   );
-  return async (from, held) => (await read({ table: '', since: '0', ...from, ...held }))[0]!;
+  const differing = prepareRows<{ count: Count | null; fingerprint: string }>(
+    db,
+    'counts_differing',
+    sql`select case when store_id is not null then ${COUNT} end as count, fingerprint
+      from ${stored} full join string_to_table(${sql.placeholder('held')}, ',') as held (fingerprint) using (fingerprint)
+      where store_id is null or held.fingerprint is null`,
+  );
+  return {
+    ofStores: (storeIds) => ofStores({ storeIds }),
+    async differingFrom(fingerprints) {
+      const rows = await differing({ held: fingerprints.join() });
+      return {
+        changed: rows.filter((row): row is StoredCount => row.count !== null),
+        gone: new Set(rows.flatMap(({ count, fingerprint }) => (count ? [] : fingerprint))),
+      };
+    },
+  };
 }
-
-const WRITER = sql`xid(pg_current_xact_id())::text as writer`;
 
 export type StandingCount = Count & { typedMs: number };
 
@@ -100,14 +108,12 @@ export interface DeskEntry extends Omit<Sample, 'isFed'> {
   sequence: number | null;
 }
 
-type DeskWrite = DeskState & { count: Count; writer: string };
-
 /** One statement, since every desk in the chain calls it all day. An overtaken or repeated entry gives no row. */
-export function deskWriter(db: Database): (entry: DeskEntry) => Promise<DeskWrite | undefined> {
+export function deskWriter(db: Database): (entry: DeskEntry) => Promise<DeskState | undefined> {
   const value = (name: keyof DeskEntry, type: string): SQL => sql`${sql.placeholder(name)}::${sql.raw(type)}`;
   const [storeId, desk] = [value('storeId', 'uuid'), value('desk', 'uuid')];
   const at = sql`to_timestamp(${value('atMs', 'int8')} / 1000.0)`;
-  const write = prepareRows<DeskWrite>(
+  const write = prepareRows<DeskState>(
     db,
     'record_count',
     sql`
@@ -138,25 +144,19 @@ export function deskWriter(db: Database): (entry: DeskEntry) => Promise<DeskWrit
         on conflict (store_id, day, slot) do update
         set waiting = excluded.waiting, at = excluded.at, is_fed = false, renewals = kept.renewals | excluded.renewals
       )
-      select ${COUNT} as count, ${heardMsOf(storeId)}, ${WRITER} from live`,
+      select ${COUNT} as count, ${heardMsOf(storeId)} from live`,
   );
   return async (entry) => (await write({ ...entry }))[0];
 }
 
-/** Gives the transaction's number. */
-export async function saveCounts(tx: Database, counts: Count[]): Promise<string> {
-  const [saved] = await queryRows<{ writer: string }>(
-    tx,
-    sql`with saved as (
-      insert into live_waits (store_id, waiting, updated_at, cutting, minutes, history_revision, today_revision)
-      select "storeId", waiting, ${AT}, cutting, minutes, history, today from json_to_recordset(${asJson(counts)})
-        as given ("storeId" uuid, waiting int, "atMs" int8, cutting int, minutes int[], history int, today int)
-      on conflict (store_id) do update set waiting = excluded.waiting, updated_at = excluded.updated_at,
-        cutting = excluded.cutting, minutes = excluded.minutes, history_revision = excluded.history_revision,
-        today_revision = excluded.today_revision
-    ) select ${WRITER}`,
-  );
-  return saved!.writer;
+export async function saveCounts(tx: Database, counts: Count[]): Promise<void> {
+  await tx.execute(sql`
+    insert into live_waits (store_id, waiting, updated_at, cutting, minutes, history_revision, today_revision)
+    select "storeId", waiting, ${AT}, cutting, minutes, history, today from json_to_recordset(${asJson(counts)})
+      as given ("storeId" uuid, waiting int, "atMs" int8, cutting int, minutes int[], history int, today int)
+    on conflict (store_id) do update set waiting = excluded.waiting, updated_at = excluded.updated_at,
+      cutting = excluded.cutting, minutes = excluded.minutes, history_revision = excluded.history_revision,
+      today_revision = excluded.today_revision`);
 }
 
 const givenSamples = (samples: object[]): SQL => sql`json_to_recordset(${asJson(samples)})

@@ -1,64 +1,74 @@
-import compact from 'lodash/compact.js';
-import type { DeskView, LiveCount, LiveInput } from '#domain/api/waits';
+import type { DeskView, LiveCount, LiveInput, LiveList } from '#domain/api/waits';
 import { LIVE_WAIT_FRESH_MS } from '#domain/liveWait';
 import { isOpenAt } from '#domain/openHours';
-import { MINUTE_MS, SECOND_MS } from '#domain/time';
-import type { Versioned } from '../../cache/replies.ts';
+import { SECOND_MS } from '#domain/time';
 import type { Context } from '../../context.ts';
 import type { StoreRow } from '../../db/schema/stores.ts';
 import { mapSharingTime } from '../../pacing.ts';
-import { midnightOf, minuteAt, storeTimeAt } from '../../storeTime.ts';
+import { midnightOf, storeTimeAt } from '../../storeTime.ts';
 import { wallClockIn } from '../../zones.ts';
 import { activeStore, StoreDirectory, type KnownStores } from '../stores/directory.ts';
 import { findStore } from '../stores/service.ts';
-import { CountMemo } from './countMemo.ts';
 import * as queries from './live.queries.ts';
 import type { Count } from './live.queries.ts';
-import { LiveBoard } from './liveBoard.ts';
+import { LiveBoard, type Counts } from './liveBoard.ts';
 import { deskMinutes } from './rules/deskMinutes.ts';
 
 const NO_COUNT: LiveCount = { waiting: null, updatedAt: null, cutting: null, minutes: null };
 
-/** What holds for a whole minute, and costs too much to work out for each of thousands of stores at each request. */
-interface Minute {
+/** An active store and its count at one moment. All that one reply says of the wait comes from one reading. */
+export interface Reading {
   known: KnownStores;
-  number: number;
-  isOpen: Map<StoreRow, boolean>;
+  store: StoreRow;
+  count: Count | undefined;
+  nowMs: number;
 }
 
 export class LiveService {
-  readonly board: LiveBoard;
   private readonly directory: StoreDirectory;
+  private readonly board: LiveBoard;
   private readonly writeDeskEntry: ReturnType<typeof queries.deskWriter>;
-  private readonly json: CountMemo<string>;
-  private minute?: Minute;
 
   constructor(private readonly context: Context) {
     this.directory = context.use(StoreDirectory);
     this.board = new LiveBoard(context.clock, queries.countReader(context.db));
-    this.json = new CountMemo(context.clock, this.board);
     this.writeDeskEntry = queries.deskWriter(context.db);
   }
 
-  /** A `LiveList`, as JSON. */
-  async list(): Promise<Versioned<Buffer>> {
-    const known = await this.directory.get();
-    const counts = await this.board.counts();
-    // Minutes go when a count turns stale or its store closes.
-    const { atOnce, lagging } = this.board.listVersion(Math.ceil(this.context.clock.now() / SECOND_MS));
-    const build = async (): Promise<Buffer> => {
-      const rows = await mapSharingTime(
-        known.active,
-        ({ id }) => counts.has(id) && `{"storeId":"${id}",${this.jsonOf(known, counts, id).slice(1)}`,
-      );
-      return Buffer.from(`{"live":[${compact(rows).join()}]}`);
-    };
-    return { key: '', version: [known.revision, atOnce], lagging, build };
+  counts(): Promise<Counts> {
+    return this.board.counts();
   }
 
-  /** A `LiveCount`, as JSON. */
-  async at(storeId: string): Promise<string> {
-    return this.jsonOf(await this.directory.get(), await this.board.counts(), storeId);
+  /** Await this after a commit that changed these stores' counts. */
+  reread(storeIds: string[]): Promise<void> {
+    return this.board.reread(storeIds);
+  }
+
+  async reading(storeId: string): Promise<Reading> {
+    const known = await this.directory.get();
+    const store = activeStore(known, storeId);
+    const count = (await this.counts()).of(store.id);
+    return { known, store, count, nowMs: this.context.clock.now() };
+  }
+
+  async at(storeId: string): Promise<LiveCount> {
+    const { known, store, count } = await this.reading(storeId);
+    return this.view(known, store, count);
+  }
+
+  async list(): Promise<LiveList> {
+    const [known, counts] = [await this.directory.get(), await this.counts()];
+    const rows = await mapSharingTime(known.active, (store) => {
+      const count = counts.of(store.id);
+      return count ? { storeId: store.id, ...this.viewOfCount(known, store, count) } : [];
+    });
+    return { live: rows.flat() };
+  }
+
+  /** Differs whenever `list` may. The second is in it because minutes go when a count turns stale or a store closes. */
+  async listRevision(): Promise<string> {
+    const [known, counts] = [await this.directory.get(), await this.counts()];
+    return `${known.revision} ${counts.revision} ${Math.ceil(this.context.clock.now() / SECOND_MS)}`;
   }
 
   async desk(storeId: string): Promise<DeskView> {
@@ -78,7 +88,7 @@ export class LiveService {
       desk: entry?.desk ?? null,
       sequence: entry?.sequence ?? null,
     });
-    if (written) this.board.show([written.count], written.writer);
+    if (written) await this.reread([store.id]);
     return this.deskView(known, store, written ?? (await queries.deskState(this.context.db, store.id)));
   }
 
@@ -88,17 +98,14 @@ export class LiveService {
   }
 
   isOpen(known: KnownStores, store: StoreRow): boolean {
-    const minute = this.thisMinute(known);
-    let isOpen = minute.isOpen.get(store);
-    if (isOpen === undefined) {
-      isOpen = isOpenAt(store.openHours, wallClockIn(store.timeZone, minute.number * MINUTE_MS), known.holidays);
-      minute.isOpen.set(store, isOpen);
-    }
-    return isOpen;
+    return isOpenAt(store.openHours, wallClockIn(store.timeZone, this.context.clock.now()), known.holidays);
   }
 
   view(known: KnownStores, store: StoreRow, count: Count | undefined): LiveCount {
-    if (!count) return NO_COUNT;
+    return count ? this.viewOfCount(known, store, count) : NO_COUNT;
+  }
+
+  private viewOfCount(known: KnownStores, store: StoreRow, count: Count): Omit<LiveList['live'][number], 'storeId'> {
     const { waiting, cutting, atMs } = count;
     const isCurrent = atMs >= this.currentFromMs(known, store);
     const [expected = 0, low = 0, high = 0] = count.minutes ?? [];
@@ -106,23 +113,6 @@ export class LiveService {
       ? { expected, low, high }
       : deskMinutes(waiting, cutting ?? store.seats, known.chain.minutesPerCut);
     return { waiting, updatedAt: new Date(atMs).toISOString(), cutting, minutes: isCurrent ? minutes : null };
-  }
-
-  private thisMinute(known: KnownStores): Minute {
-    const number = minuteAt(this.context.clock.now());
-    if (this.minute?.known !== known || this.minute.number !== number)
-      this.minute = { known, number, isOpen: new Map() };
-    return this.minute;
-  }
-
-  private jsonOf(known: KnownStores, counts: ReadonlyMap<string, Count>, storeId: string): string {
-    const minute = this.thisMinute(known);
-    const kept = this.json.find(minute, storeId);
-    if (kept) return kept;
-    const store = activeStore(known, storeId);
-    const count = counts.get(store.id);
-    const json = JSON.stringify(this.view(known, store, count));
-    return count ? this.json.keep(minute, count, json) : json;
   }
 
   private deskView(known: KnownStores, store: StoreRow, { count, heardMs }: queries.DeskState): DeskView {

@@ -1,100 +1,71 @@
-import { SECOND_MS } from '#domain/time';
 import { FRESHNESS_MS } from '../../cache/changes.ts';
 import { Fresh } from '../../cache/fresh.ts';
 import type { Clock } from '../../clock.ts';
-import type { Bookmark, Count, CountReader } from './live.queries.ts';
+import type { Count, CountReader, StoredCount } from './live.queries.ts';
 
-/** How many stores a process may list and compress for its own writes: what a chain of 600 needs at its peak. */
-const LISTED_PER_SECOND = 15_000;
-const LISTED_IN_A_BURST = 60_000;
+/** The latest count of each store that has one. */
+export interface Counts {
+  /** Goes up whenever a count changes. */
+  readonly revision: number;
+  of(storeId: string): Count | undefined;
+}
 
-type Listener = (before: Count, after: Count | undefined) => void;
-
-/** Every store's count, in memory: this process's writes at once, and those of others within a second. */
-export class LiveBoard {
-  /** How often the feed has changed a half hour that is over, at any store. */
-  pastChanges = 0;
-  private readonly stored: Fresh<ReadonlyMap<string, Count>>;
-  private readonly byStore = new Map<string, Count>();
-  /** Written here. Another process may have overtaken them, so the next load checks that they stand. */
-  private readonly unconfirmed = new Map<string, { serial: number; writer: string }>();
-  private readonly listeners: Listener[] = [];
-  private bookmark?: Bookmark;
-  /** Puts loads and writes in order. */
-  private serial = 0;
-  private lastLoad = 0;
-  private lastLoadedChange = 0;
-  private lastWrite = 0;
-  private listed = { atOnce: 0, lagging: '', write: 0, allowance: LISTED_IN_A_BURST, atMs: 0 };
+/**
+ * A copy of `live_waits` in memory, which only ever holds what it has read from there. It looks for changes at least
+ * once a second, and reads only those: taking in every row each time would hold up requests.
+ */
+export class LiveBoard implements Counts {
+  revision = 0;
+  private readonly rows = new Map<string, StoredCount & { reading: number }>();
+  private readonly checked: Fresh<Counts>;
+  /** Numbers the readings as they begin, so that a slow one cannot undo a later one. */
+  private readings = 0;
 
   constructor(
     clock: Clock,
-    private readonly read: CountReader,
+    private readonly reader: CountReader,
   ) {
-    this.stored = new Fresh(clock, FRESHNESS_MS, () => this.load().then(() => this.byStore));
+    this.checked = new Fresh(clock, FRESHNESS_MS, () => this.readChanges().then(() => this));
   }
 
-  counts(): Promise<ReadonlyMap<string, Count>> {
-    return this.stored.get();
+  /** At most a second behind the database. */
+  counts(): Promise<Counts> {
+    return this.checked.get();
   }
 
-  holds(count: Count): boolean {
-    return this.byStore.get(count.storeId) === count;
+  of(storeId: string): Count | undefined {
+    return this.rows.get(storeId)?.count;
   }
 
-  onReplaced(listener: Listener): void {
-    this.listeners.push(listener);
-  }
-
-  /** Call it once the transaction `writer` has committed the counts. */
-  show(counts: Count[], writer: string): void {
-    const write = { serial: (this.lastWrite = ++this.serial), writer };
-    for (const count of counts) {
-      this.put(count.storeId, count);
-      this.unconfirmed.set(count.storeId, write);
+  /** Await this after a commit that changed these stores' counts, and this process shows them at once. */
+  async reread(storeIds: string[]): Promise<void> {
+    const reading = ++this.readings;
+    try {
+      this.put(await this.reader.ofStores(storeIds), reading);
+    } catch {
+      // The write stands all the same. The next reader looks again, and gets the error if it lasts.
+      this.checked.expire();
     }
   }
 
-  /**
-   * When the whole list must be rebuilt: at once for this process's writes, and otherwise within a second. Rebuilding
-   * for each of thousands of writes a second would take all of a process, so past the allowance a write waits for the
-   * next load, like one from another process.
-   */
-  listVersion(second: number): { atOnce: number; lagging: string } {
-    const { listed, byStore, lastLoadedChange, lastWrite } = this;
-    const lagging = `${second} ${lastLoadedChange}`;
-    if (lagging !== listed.lagging || lastWrite !== listed.write) {
-      const atMs = performance.now();
-      const earned = ((atMs - listed.atMs) / SECOND_MS) * LISTED_PER_SECOND;
-      const allowance = Math.min(LISTED_IN_A_BURST, listed.allowance + earned) - byStore.size;
-      if (allowance >= 0 || lagging !== listed.lagging) {
-        const atOnce = allowance >= 0 ? lastWrite : listed.atOnce;
-        this.listed = { atOnce, lagging, write: lastWrite, allowance: Math.max(0, allowance), atMs };
-      }
+  private async readChanges(): Promise<void> {
+    const reading = ++this.readings;
+    const held = Array.from(this.rows.values(), ({ fingerprint }) => fingerprint);
+    const { changed, gone } = await this.reader.differingFrom(held);
+    this.put(changed, reading);
+    for (const [storeId, row] of this.rows) {
+      if (row.reading > reading || !gone.has(row.fingerprint)) continue;
+      this.rows.delete(storeId);
+      this.revision += 1;
     }
-    return this.listed;
   }
 
-  private put(storeId: string, count: Count | undefined): void {
-    const before = this.byStore.get(storeId);
-    if (before?.history !== count?.history || before?.today !== count?.today) this.pastChanges += 1;
-    if (count) this.byStore.set(storeId, count);
-    else this.byStore.delete(storeId);
-    if (before) for (const listener of this.listeners) listener(before, count);
-  }
-
-  private async load(): Promise<void> {
-    const { byStore, unconfirmed } = this;
-    const serial = ++this.serial;
-    const held = { storeIds: [...unconfirmed.keys()], writers: Array.from(unconfirmed.values(), (it) => it.writer) };
-    const { counts, ...bookmark } = await this.read(this.bookmark, held);
-    if (serial < this.lastLoad) return;
-    // What is left was written after the load began, and is newer than what it saw.
-    for (const [storeId, write] of unconfirmed) if (write.serial < serial) unconfirmed.delete(storeId);
-    const isWhole = bookmark.table !== this.bookmark?.table;
-    if (isWhole) for (const storeId of byStore.keys()) if (!unconfirmed.has(storeId)) this.put(storeId, undefined);
-    for (const count of counts) if (!unconfirmed.has(count.storeId)) this.put(count.storeId, count);
-    if (isWhole || counts.length + held.storeIds.length > 0) this.lastLoadedChange = serial;
-    [this.bookmark, this.lastLoad] = [bookmark, serial];
+  private put(found: StoredCount[], reading: number): void {
+    for (const { count, fingerprint } of found) {
+      const kept = this.rows.get(count.storeId);
+      if (kept && kept.reading > reading) continue;
+      this.rows.set(count.storeId, { count, fingerprint, reading });
+      if (kept?.fingerprint !== fingerprint) this.revision += 1;
+    }
   }
 }

@@ -1,71 +1,64 @@
 import type { Outlook } from '#domain/api/waits';
 import { openSlotsOnDate, type Holidays } from '#domain/openHours';
-import { encodeShort, type Encoded } from '../../cache/encoded.ts';
-import { keepingLatest } from '../../cache/versions.ts';
+import { Derived } from '../../cache/derived.ts';
 import type { Context } from '../../context.ts';
 import { oneAtATime } from '../../oneAtATime.ts';
-import { dateOfDay, minuteAt, SLOTS_PER_DAY } from '../../storeTime.ts';
-import { activeStore } from '../stores/directory.ts';
-import { inWorker } from '../worker/pool.ts';
-import { CountMemo } from './countMemo.ts';
-import { HistoryService, type ChainNow, type StoreNow } from './history.service.ts';
-import type { Count } from './live.queries.ts';
+import { dateOfDay, SLOTS_PER_DAY, storeTimeAt } from '../../storeTime.ts';
+import { HistoryService, type PastDays } from './history.service.ts';
 import { LiveService } from './live.service.ts';
-import { foresee, linesAfter, type Line, type OutlookModel } from './rules/outlook.ts';
+import { fitOutlook, foresee, linesAfter, type Line, type OutlookModel } from './rules/outlook.ts';
 import { timeOfSlot, withTime } from './rules/slots.ts';
 
-const STORES_KEPT = 10_000;
-
-const replyOf = (slots: Outlook['slots']): Encoded => encodeShort(JSON.stringify({ slots }));
-const EMPTY = replyOf([]);
-
-/** Counts of one minute are of one half hour, and turn stale in one minute. */
-const giveTheSame = (a: Count, b: Count): boolean => a.waiting === b.waiting && minuteAt(a.atMs) === minuteAt(b.atMs);
+/** All that the half hours after `slot` rest on, but for the count now. */
+interface DaySoFar {
+  model: OutlookModel;
+  holidays: Holidays;
+  slot: number;
+  /** As in `PastDays`, for today's half hours that are over. */
+  lateEvents: number;
+  unsettledMs: number | null;
+}
 
 export class OutlookService {
   private readonly history: HistoryService;
   private readonly live: LiveService;
-  private readonly modelOf: (now: StoreNow) => Promise<OutlookModel>;
-  private readonly lines = keepingLatest<Line[]>(STORES_KEPT);
-  private readonly replies: CountMemo<Encoded>;
+  private readonly models = new Derived<PastDays, OutlookModel>();
+  private readonly lines = new Derived<DaySoFar, Line[]>();
+  /** A fit shares time with requests, but many fits at once would each take a share. */
+  private readonly inTurn = oneAtATime();
 
-  constructor({ use, clock }: Context) {
+  constructor({ use }: Context) {
     this.history = use(HistoryService);
     this.live = use(LiveService);
-    this.replies = new CountMemo(clock, this.live.board, giveTheSame);
-    // A fit shares time with the feed, but many fits at once would each take a share.
-    const inTurn = oneAtATime();
-    this.modelOf = this.history.fromPastDays(STORES_KEPT, (history, { day }) =>
-      inTurn(() => inWorker('fitOutlook', { history, today: day })),
-    );
   }
 
-  /** An `Outlook`, as it is sent. */
-  async at(storeId: string): Promise<Encoded> {
-    const chain = await this.history.chainNow();
-    return this.replies.find(chain.version, storeId) ?? this.build(chain, storeId);
+  async at(storeId: string): Promise<Outlook> {
+    const { known, store, count, nowMs } = await this.live.reading(storeId);
+    if (!count || count.atMs < this.live.currentFromMs(known, store)) return { slots: [] };
+
+    const past = await this.history.pastDays(store, count, nowMs);
+    const { slot } = storeTimeAt(store, nowMs);
+    const soFar: DaySoFar = {
+      model: await this.models.get(store.id, past, () => this.fit(past)),
+      holidays: known.holidays,
+      slot,
+      lateEvents: count.today,
+      unsettledMs: storeTimeAt(store, count.atMs).slot === slot ? null : count.atMs,
+    };
+    const lines = await this.lines.get(store.id, soFar, () => this.openLines(past, soFar));
+    return { slots: lines.map((line) => withTime(foresee(line, count.waiting))) };
   }
 
-  private async build(chain: ChainNow, storeId: string): Promise<Encoded> {
-    const { known, counts } = chain;
-    const store = activeStore(known, storeId);
-    const count = counts.get(store.id);
-    if (!count || count.atMs < this.live.currentFromMs(known, store)) return EMPTY;
-    const now = this.history.storeNow(chain, store);
-    const version = [...now.version, ...now.todayVersion, known.revision];
-    const lines = await this.lines(store.id, version, () => this.openLines(now, known.holidays));
-    return this.replies.keep(
-      chain.version,
-      count,
-      replyOf(lines.map((line) => withTime(foresee(line, count.waiting)))),
-    );
+  private async fit(past: PastDays): Promise<OutlookModel> {
+    const history = await this.history.samplesBefore(past);
+    return this.inTurn(() => fitOutlook({ history, today: past.today }));
   }
 
   /** For the half hours ahead in which the store is open. */
-  private async openLines(now: StoreNow, holidays: Holidays): Promise<Line[]> {
-    const times = [now.day, now.day + 1].map((day) => openSlotsOnDate(now.store.openHours, dateOfDay(day), holidays));
-    const today = await this.history.today(now);
-    return linesAfter(await this.modelOf(now), today, now.slot).filter(({ slot }) =>
+  private async openLines(past: PastDays, { model, holidays, slot: now }: DaySoFar): Promise<Line[]> {
+    const { store, today } = past;
+    const times = [today, today + 1].map((day) => openSlotsOnDate(store.openHours, dateOfDay(day), holidays));
+    return linesAfter(model, await this.history.samplesToday(past), now).filter(({ slot }) =>
       times[Math.floor(slot / SLOTS_PER_DAY)]!.includes(timeOfSlot(slot)),
     );
   }

@@ -1,8 +1,8 @@
 import { IdParams } from '#domain/api/common';
 import { DeskView, Forecast, ForecastQuery, LiveCount, LiveInput, LiveList, Outlook } from '#domain/api/waits';
-import { cached, taggedReply } from '../../cache/replies.ts';
 import type { Module } from '../../context.ts';
-import { writtenReply } from '../../http/longReplies.ts';
+import { withEtag } from '../../http/etags.ts';
+import { sharedReply } from '../../http/sharedReplies.ts';
 import { unversioned } from '../../versions.ts';
 import { ForecastService } from './forecast.service.ts';
 import { LiveService } from './live.service.ts';
@@ -17,7 +17,7 @@ export const waitRoutes: Module = (app, { use }) => {
       config: { access: 'public' },
       schema: { summary: 'The latest count of every active store that has one', response: { 200: LiveList } },
     },
-    cached(() => live.list()),
+    sharedReply({ revisionOf: () => live.listRevision(), build: () => live.list() }),
   );
 
   app.get(
@@ -26,13 +26,14 @@ export const waitRoutes: Module = (app, { use }) => {
       config: { access: 'public' },
       schema: { summary: "A store's latest count", params: IdParams, response: { 200: LiveCount } },
     },
-    async ({ params }, reply) => writtenReply<LiveCount>(reply, await live.at(params.id)),
+    ({ params }) => live.at(params.id),
   );
 
   app.get(
     '/stores/:id/forecast',
     {
       config: { access: 'public' },
+      onSend: withEtag,
       schema: {
         summary: 'Expected people waiting in each open half hour of a weekday',
         params: IdParams,
@@ -40,22 +41,21 @@ export const waitRoutes: Module = (app, { use }) => {
         response: { 200: Forecast },
       },
     },
-    cached<{ id: string }, { weekday: string }>(({ params, query }) =>
-      forecasts.forecast(params.id, Number(query.weekday)),
-    ),
+    ({ params, query }) => forecasts.forecast(params.id, Number(query.weekday)),
   );
 
   app.get(
     '/stores/:id/outlook',
     {
       config: { access: 'public' },
+      onSend: withEtag,
       schema: {
         summary: 'Expected people waiting in the next two hours',
         params: IdParams,
         response: { 200: Outlook },
       },
     },
-    async ({ params }, reply) => taggedReply<Outlook>(reply, await outlooks.at(params.id)),
+    ({ params }) => outlooks.at(params.id),
   );
 
   app.get(

@@ -1,16 +1,16 @@
 import chunk from 'lodash/chunk.js';
-import { hash } from 'node:crypto';
 import type { LiveCount } from '#domain/api/waits';
 import { LIVE_WAIT_FRESH_MS } from '#domain/liveWait';
 import { entrySpans, SLOT_MINUTES, type Holidays } from '#domain/openHours';
 import { MINUTE_MS, MINUTES_PER_DAY } from '#domain/time';
-import { isSame, type Version } from '../../cache/versions.ts';
+import { isSameBasis } from '../../cache/derived.ts';
 import type { Context } from '../../context.ts';
 import type { StoreRow } from '../../db/schema/stores.ts';
 import { shareTime } from '../../pacing.ts';
 import { dateOfDay } from '../../storeTime.ts';
+import { StoreDirectory } from '../stores/directory.ts';
 import { weeksOfSamples, type WeekOfSamples } from './history.queries.ts';
-import { HistoryService } from './history.service.ts';
+import { HistoryService, type PastDays } from './history.service.ts';
 import { lastHeard } from './live.queries.ts';
 import { LiveService } from './live.service.ts';
 
@@ -44,44 +44,53 @@ function freshShare(store: StoreRow, from: number, holidays: Holidays, week: Wee
   return open === 0 ? null : fresh / open;
 }
 
+/** All that a store's last week rests on. */
+type WeekBasis = PastDays & { holidays: Holidays };
+
 /** Each store's waits at a glance, for head office. */
 export class WaitSummaries {
-  private readonly weeks = new Map<string, { version: Version; lastWeek: WaitSummary['lastWeek'] }>();
+  private readonly directory: StoreDirectory;
+  private readonly history: HistoryService;
+  private readonly live: LiveService;
+  /** As `Derived` keeps them, but worked out for many stores in one query. */
+  private readonly weeks = new Map<string, { basis: WeekBasis; lastWeek: WaitSummary['lastWeek'] }>();
 
-  constructor(private readonly context: Context) {}
+  constructor(private readonly context: Context) {
+    this.directory = context.use(StoreDirectory);
+    this.history = context.use(HistoryService);
+    this.live = context.use(LiveService);
+  }
 
   async of(stores: StoreRow[]): Promise<Map<string, WaitSummary>> {
-    const { db, use } = this.context;
-    const [history, live] = [use(HistoryService), use(LiveService)];
-    const [chain, heard] = await Promise.all([history.chainNow(), lastHeard(db)]);
-    const { known, counts } = chain;
-    const holidays = hash('md5', [...known.holidays].join());
-    const wanted = stores.map((store) => {
-      const { day, version } = history.storeNow(chain, store);
-      return { store, from: day - DAYS, version: [...version, holidays] };
-    });
-    const outdated = wanted.filter(({ store, version }) => !isSame(this.weeks.get(store.id)?.version ?? [], version));
-    for (const batch of chunk(outdated, STORES_PER_QUERY)) {
-      const found = await weeksOfSamples(
-        db,
-        batch.map(({ store, from }) => ({ storeId: store.id, from })),
-      );
-      const byStore = new Map(found.map((week) => [week.storeId, week]));
-      for (const { store, from, version } of batch) {
-        await shareTime();
-        const week = byStore.get(store.id)!;
-        const lastWeek = { peak: week.peak, freshShare: freshShare(store, from, known.holidays, week) };
-        this.weeks.set(store.id, { version, lastWeek });
-      }
+    const { db, clock } = this.context;
+    const [known, counts, heard] = await Promise.all([this.directory.get(), this.live.counts(), lastHeard(db)]);
+    const outdated: WeekBasis[] = [];
+    for (const store of stores) {
+      const past = await this.history.pastDays(store, counts.of(store.id), clock.now());
+      const [basis, kept] = [{ ...past, holidays: known.holidays }, this.weeks.get(store.id)];
+      if (!kept || !isSameBasis(basis, kept.basis)) outdated.push(basis);
     }
+    for (const some of chunk(outdated, STORES_PER_QUERY)) await this.sumUp(some);
 
     return new Map(
       stores.map((store) => {
         const lastHeardAt = heard.get(store.id)?.toISOString();
         const { lastWeek } = this.weeks.get(store.id)!;
         const feed = lastHeardAt ? { lastHeardAt } : null;
-        return [store.id, { live: live.view(known, store, counts.get(store.id)), feed, lastWeek }];
+        return [store.id, { live: this.live.view(known, store, counts.of(store.id)), feed, lastWeek }];
       }),
     );
+  }
+
+  private async sumUp(bases: WeekBasis[]): Promise<void> {
+    const wanted = bases.map(({ store, today }) => ({ storeId: store.id, from: today - DAYS }));
+    const byStore = new Map((await weeksOfSamples(this.context.db, wanted)).map((week) => [week.storeId, week]));
+    for (const basis of bases) {
+      await shareTime();
+      const { store, today, holidays } = basis;
+      const week = byStore.get(store.id)!;
+      const lastWeek = { peak: week.peak, freshShare: freshShare(store, today - DAYS, holidays, week) };
+      this.weeks.set(store.id, { basis, lastWeek });
+    }
   }
 }
