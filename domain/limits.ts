@@ -26,4 +26,7 @@ export const LIMITS = {
   prizeNameLength: 100,
   prizeCount: 100_000,
   ruleLength: 1000,
+  undoReasonLength: 200,
+  noticeLength: 200,
+  storeUrlLength: 500,
 } as const;

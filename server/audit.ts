@@ -66,6 +66,20 @@ const EVENTS: { [Code in AuditCode]: Wording<Code> } = {
   rules_changed: ['rules', () => 'Changed the draw rules'],
   draw_run: ['draw', (run) => `Ran the draw for ${run.month}: ${run.entrants} entered, ${run.winners} won`],
   voucher_redeemed: ['voucher', ({ code, month, prize }) => `Redeemed ${code} from ${month}: ${prize}`],
+  redemption_undone: [
+    'voucher',
+    ({ code, month, reason }) => `Undid the redemption of ${code} from ${month}: ${reason}`,
+  ],
+
+  // Feedback
+  comment_hidden: ['feedback', ({ store, month }) => `Hid a comment of ${month} from the staff of store ${store}`],
+  comment_restored: ['feedback', ({ store, month }) => `Restored a comment of ${month} at store ${store}`],
+
+  // The app
+  least_version_set: ['chain', ({ platform }) => `Set the least version of the ${platform} app`],
+  least_version_removed: ['chain', ({ platform }) => `Removed the least version of the ${platform} app`],
+  notice_set: ['chain', () => "Set the app's notice"],
+  notice_removed: ['chain', () => "Removed the app's notice"],
 
   // Imports
   stores_imported: [

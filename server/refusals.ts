@@ -34,6 +34,7 @@ const REFUSALS: { [Code in ErrorCode]: Wording<Code> } = {
   rate_limited: [429, ({ seconds }) => `Too many requests. Try again in ${seconds} s.`],
   idempotency_key_reused: [409, 'This Idempotency-Key was used for another request'],
   record_changed: [409, 'Nothing was changed: someone else changed this after you read it'],
+  update_required: [426, ({ least }) => `Update the app to version ${least} or later`],
   unavailable: [503, ({ service }) => `${SERVICES[service]} cannot be reached. Try again shortly.`],
   internal: [500, 'Something went wrong on our side'],
 
@@ -66,6 +67,7 @@ const REFUSALS: { [Code in ErrorCode]: Wording<Code> } = {
   draw_already_run: [409, ({ month }) => `The draw for ${month} has already been run`],
   month_not_over: [422, ({ month }) => `${month} has not yet ended at every store`],
   no_prizes: [422, ({ month }) => `Set the prizes for ${month} first`],
+  voucher_not_redeemed: [409, 'This voucher is not marked as redeemed'],
   voucher_redeemed: [409, 'This voucher has already been redeemed'],
   prizes_changed: [409, ({ by }) => `${by ?? 'Someone'} changed the prizes after you opened them`],
   rules_changed: [409, ({ by }) => `${by ?? 'Someone'} changed the rules after you opened them`],

@@ -100,7 +100,7 @@ const baseQuery: BaseQueryFn<string | Read | Write, unknown, Failure> = (args, q
 /** The one API. Each feature adds its endpoints with `injectEndpoints`. */
 export const api = createApi({
   baseQuery,
-  tagTypes: ['Me', 'Stores', 'Models', 'Draws', 'Roles', 'FeedKeys', 'Desk'],
+  tagTypes: ['Me', 'Stores', 'Models', 'Draws', 'Roles', 'FeedKeys', 'Desk', 'Feedback', 'AppStatus'],
   refetchOnReconnect: true,
   refetchOnMountOrArgChange: 30,
   endpoints: () => ({}),

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import type { StopReason } from '../entry.ts';
+import type { Platform } from '../appVersion.ts';
 import type { Gender, HairLength, Role } from '../vocabulary.ts';
 import { Id, Instant, text } from './common.ts';
 import type { Prize } from './draws.ts';
@@ -39,6 +40,17 @@ export interface AuditValues {
   rules_changed: Record<string, never>;
   draw_run: { month: string; entrants: number; winners: number };
   voucher_redeemed: { code: string; month: string; prize: string };
+  redemption_undone: { code: string; month: string; prize: string; reason: string };
+
+  // Feedback. The comment itself is not kept here, since it must go when its writer's account does.
+  comment_hidden: { store: string; month: string };
+  comment_restored: { store: string; month: string };
+
+  // The app
+  least_version_set: { platform: Platform };
+  least_version_removed: { platform: Platform };
+  notice_set: Record<string, never>;
+  notice_removed: Record<string, never>;
 
   // Imports
   stores_imported: { added: SomeStores; changed: SomeStores };
@@ -85,7 +97,19 @@ export const AuditEntry = z.object({
   id: z.int(),
   at: Instant,
   by: z.string(),
-  subject: z.enum(['store', 'role', 'prizes', 'rules', 'draw', 'voucher', 'import', 'model', 'feed', 'chain']),
+  subject: z.enum([
+    'store',
+    'role',
+    'prizes',
+    'rules',
+    'draw',
+    'voucher',
+    'import',
+    'model',
+    'feed',
+    'chain',
+    'feedback',
+  ]),
   /** In English, for programs. */
   summary: z.string(),
   /** Null for an entry that version 1.0.0 stored, which has only its summary. */

@@ -7,7 +7,7 @@ type None = Record<string, never>;
 /** What the server depends on. */
 export type Service = 'database' | 'disk' | 'signIn' | 'pictures' | 'stations';
 
-export type Findable = 'route' | 'file' | 'store' | 'ticket' | 'voucher' | 'model' | 'operator' | 'key';
+export type Findable = 'route' | 'file' | 'store' | 'ticket' | 'voucher' | 'model' | 'operator' | 'key' | 'comment';
 
 export type PictureFault =
   | { reason: 'empty' | 'not_a_picture' | 'heic' | 'damaged' }
@@ -25,6 +25,7 @@ export interface ErrorValues {
   rate_limited: { seconds: number };
   idempotency_key_reused: None;
   record_changed: None;
+  update_required: { least: string; storeUrl: string };
   unavailable: { service: Service };
   internal: None;
 
@@ -60,6 +61,7 @@ export interface ErrorValues {
   month_not_over: { month: string };
   no_prizes: { month: string };
   voucher_redeemed: None;
+  voucher_not_redeemed: None;
   prizes_changed: { by: string | null };
   rules_changed: { by: string | null };
 

@@ -4,7 +4,7 @@ import type { Prize } from '#domain/api/draws';
 import { LANGUAGES } from '#domain/languages';
 import type { HoursRange } from '#domain/openHours';
 import { WEEKDAYS, type Gender, type HairLength, type Role } from '#domain/vocabulary';
-import { formatDate, formatLanguage, formatList } from '../../utils/format';
+import { formatDate, formatLanguage, formatList, formatMoment } from '../../utils/format';
 import { t } from '../../utils/strings';
 import type { activity } from '../../utils/strings/en/activity';
 
@@ -49,6 +49,13 @@ const WRITERS: Record<Field, ((value: never) => string) | null> = {
   selectionMethod: null,
   entryDeadline: null,
   awardDate: null,
+  redeemedBy: null,
+  redeemedAt: formatMoment,
+  least: null,
+  storeUrl: null,
+  text: null,
+  startsAt: formatMoment,
+  endsAt: formatMoment,
   gender: (gender: Gender) => t(`models.genders.${gender}`),
   length: (length: HairLength) => t(`models.lengths.${length}`),
 };

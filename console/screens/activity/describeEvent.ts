@@ -51,11 +51,21 @@ export function describeEvent({ code, values }: AuditEvent): string | undefined 
     }
     case 'rules_changed':
     case 'chain_changed':
+    case 'notice_set':
+    case 'notice_removed':
       return t(`activity.events.${code}`);
     case 'draw_run':
       return t(`activity.events.${code}`, { ...values, month: formatMonth(values.month) });
     case 'voucher_redeemed':
       return t(`activity.events.${code}`, { ...values, month: formatMonth(values.month) });
+    case 'redemption_undone':
+      return t(`activity.events.${code}`, { ...values, month: formatMonth(values.month) });
+    case 'comment_hidden':
+    case 'comment_restored':
+      return t(`activity.events.${code}`, { ...values, month: formatMonth(values.month) });
+    case 'least_version_set':
+    case 'least_version_removed':
+      return t(`activity.events.${code}`, { platform: t(`appStatus.platforms.${values.platform}`) });
     case 'stores_imported':
       return t(`activity.events.${code}`, { added: someStores(values.added), changed: someStores(values.changed) });
     case 'waits_imported':

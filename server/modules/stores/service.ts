@@ -47,6 +47,7 @@ function nextRow(input: StoreChange, existing: StoreRow | undefined, { by, at }:
     active: input.active ?? existing?.active ?? true,
     id: existing?.id ?? randomUUID(),
     version: (existing?.version ?? 0) + 1,
+    createdAt: existing ? existing.createdAt : at,
     updatedAt: at,
     updatedBy: by,
   };

@@ -1,4 +1,5 @@
 export { activity } from './activity';
+export { appStatus } from './appStatus';
 export { chain } from './chain';
 export { common } from './common';
 export { desk } from './desk';
