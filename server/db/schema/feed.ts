@@ -24,6 +24,8 @@ export const feedStores = pgTable('feed_stores', {
   heardAt: instant(),
   /** What the estimator of minutes has learnt. */
   pace: json(),
+  /** The latest signs that its machine is wrong. */
+  watch: json(),
   /** When to learn the pace again, and drop old days. */
   upkeepAt: instant(),
 });

@@ -1,4 +1,5 @@
-import { boolean, date, integer, pgTable, primaryKey, smallint, uuid } from 'drizzle-orm/pg-core';
+import { boolean, date, integer, pgTable, primaryKey, smallint, text, uuid } from 'drizzle-orm/pg-core';
+import type { FeedProblem } from '#domain/api/feed';
 import { instant } from './columns.ts';
 import { stores } from './stores.ts';
 
@@ -15,6 +16,10 @@ export const liveWaits = pgTable('live_waits', {
   cuttingAt: instant(),
   /** Expected, low and high, as the feed worked them out. Null for a typed count. */
   minutes: integer().array(),
+  /** While the store's machine has one, its feed leaves the count alone. */
+  problem: text().$type<FeedProblem>(),
+  /** Changes with the tickets behind the count, so that turns are worked out again. Null at an unconnected store. */
+  lineRevision: integer(),
   /** Changes when late events alter the store's past days, so that only its own forecasts are worked out again. */
   historyRevision: integer().notNull().default(0),
   /** The same for today's half hours that are over, which only the outlook rests on. */
