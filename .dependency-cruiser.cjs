@@ -11,6 +11,7 @@ const valuesOnly = { dependencyTypesNot: ['type-only'] };
 // A module's file is named for its layer, alone or after its use case: routes.ts, keys.queries.ts.
 const layer = (names) => `[./](${names})\\.ts$`;
 const MODULE = '^server/modules/';
+const STORE_DIRECTORY = `${MODULE}stores/directory\\.ts$`;
 
 module.exports = {
   forbidden: [
@@ -34,9 +35,12 @@ module.exports = {
     }),
     forbid('routes-call-services', `${MODULE}.*${layer('routes')}`, `^server/db/|${layer('queries')}`, valuesOnly),
     forbid('layers-point-down', `${MODULE}.*${layer('queries')}`, layer('routes|service'), valuesOnly),
-    forbid('modules-meet-through-services', `${MODULE}([^/]+)/`, layer('routes|queries'), {
+    forbid('modules-meet-through-services', `${MODULE}([^/]+)/`, MODULE, {
+      pathNot: `${MODULE}$1/|${layer('service')}|${STORE_DIRECTORY}`,
+    }),
+    forbid('jobs-start-in-one-place', '^server/', '^server/background\\.ts$', {
       ...valuesOnly,
-      pathNot: `${MODULE}$1/`,
+      except: '^server/app\\.ts',
     }),
     forbid('adapters-know-no-http', '^server/(adapters|db)/', '^server/(http/|refusals)|node_modules/fastify/'),
 

@@ -1,7 +1,7 @@
 import { sql, type SQL } from 'drizzle-orm';
 import { boolean, index, pgTable, smallint, text, uuid } from 'drizzle-orm/pg-core';
 import { ANSWERS_PER_PERSON } from '#domain/satisfaction';
-import type { AgeBand, Gender, Style } from '#domain/vocabulary';
+import { QUESTIONS, type AgeBand, type Gender, type Style } from '#domain/vocabulary';
 import { instant } from './columns.ts';
 import { stores } from './stores.ts';
 import { asJson } from '../json.ts';
@@ -47,11 +47,13 @@ export const spanOf = (spans: Span[]): SQL => sql`
   rows from (json_to_recordset(${asJson(spans)}) as ("storeId" uuid, since timestamptz, until timestamptz))
   with ordinality as span ("storeId", since, until, place)`;
 
+const SCORE_TOTAL = sql.raw(QUESTIONS.map((_, index) => `scores[${index + 1}]`).join(' + '));
+
 /** Each person's latest answers in a row of `span`. Comments stay out, so that sorting need not carry them. */
 export const answersThatCount: SQL = sql`(
   select * from (
     select id, person_key, gender, age_band, style, scores, comment is not null as commented,
-      scores[1] + scores[2] + scores[3] + scores[4] + scores[5] as total,
+      ${SCORE_TOTAL} as total,
       row_number() over (partition by person_key order by created_at desc, id) as nth
     from answers where store_id = span."storeId" and created_at >= span.since and created_at < span.until
   ) as ranked where nth <= ${ANSWERS_PER_PERSON}) as counting`;

@@ -14,7 +14,7 @@ import { attempt, CellError } from '../../tables/errors.ts';
 import type { Row } from '../../tables/sheet.ts';
 import type { Table } from '../../tables/table.ts';
 import { utcOffsetIn, wallClockIn } from '../../zones.ts';
-import { WINDOW_DAYS } from '../waits/rules/forecast.ts';
+import { WINDOW_DAYS } from '../waits/history.service.ts';
 import { notAStoreRow, withoutLeadingZeros } from './codes.ts';
 import { refuseUnknownFields, someOf, type ImportSource } from './source.ts';
 

@@ -5,8 +5,7 @@ import type { Context } from '../../context.ts';
 import { shareTime } from '../../pacing.ts';
 import type { Cell, OutputTable } from '../../tables/write.ts';
 import { SatisfactionService } from '../satisfaction/service.ts';
-import { StoreDirectory, storesOf } from '../stores/directory.ts';
-import { publicStore } from '../stores/views.ts';
+import { publicStore, StoreDirectory, storesOf } from '../stores/directory.ts';
 import { WaitSummaries } from '../waits/summary.service.ts';
 
 const COLUMNS: Record<string, (row: OverviewRow, overview: Overview) => Cell | undefined> = {

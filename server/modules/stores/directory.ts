@@ -10,6 +10,8 @@ import { Refusal } from '../../refusals.ts';
 import { ChainService } from '../chain/service.ts';
 import { readStores, type StoresAsRead } from './queries.ts';
 
+export { publicStore } from './views.ts';
+
 export interface KnownStores {
   /** Changes whenever any of this does. */
   revision: number;

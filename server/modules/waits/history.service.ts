@@ -5,6 +5,8 @@ import { historyReader } from './history.queries.ts';
 import type { Count } from './live.queries.ts';
 import { HISTORY_DAYS, type WaitHistory } from './rules/forecast.ts';
 
+export { WINDOW_DAYS } from './rules/forecast.ts';
+
 /** All that figures from a store's days before `today` rest on. They are stale when any of it differs. */
 export interface PastDays {
   store: StoreRow;
