@@ -19,16 +19,23 @@ import {
 const SHADES = [0.1, 0.3, 0.52, 0.76, 1];
 const LAST_STEP = STEPS.length - 1;
 
-/** More cut is drawn both shorter and in a stronger shade. A zone that is left alone has none, and a clipped one stubble. */
+/**
+ * More cut is drawn both shorter and in a stronger shade. A zone that is left alone has none, a clipped one has stubble,
+ * and one that is left to the stylist is blank.
+ */
 export function HeadZone({ zone, look }: { zone: Zone; look: ZoneLook }): ReactElement {
   const { colors } = useTheme();
-  const step = { kept: 0, clipped: LAST_STEP }[look as string] ?? (look as number);
+  const step = { kept: 0, open: LAST_STEP / 2, clipped: LAST_STEP }[look as string] ?? (look as number);
   const outline = ZONE_SHAPES[zone](1 - step / LAST_STEP);
   const shade = look === 'kept' ? { fill: colors.line } : { fill: colors.accent, fillOpacity: SHADES[step] };
   return (
     <G>
       <Path d={outline} fill={colors.card} />
-      <Path d={outline} {...shade} stroke={colors.ink} />
+      {look === 'open' ? (
+        <Path d={outline} fill="none" stroke={colors.pole} strokeDasharray="4 5" />
+      ) : (
+        <Path d={outline} {...shade} stroke={colors.ink} />
+      )}
       {look === 'clipped' && <Path d={STUBBLE[zone]} stroke={colors.card} strokeWidth={3} />}
     </G>
   );

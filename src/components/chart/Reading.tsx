@@ -6,7 +6,7 @@ import { useWords } from '../../utils/strings';
 import { space } from '../theme';
 import { Text } from '../ui';
 
-/** "Sides … A lot off 65". The slider below it speaks for it. */
+/** "Sides … A lot off 65". The control below it speaks for it. */
 export function Reading({ zone, amount, cut }: { zone: Zone; amount: number; cut: Cut | null }): ReactElement {
   const words = useWords();
   return (

@@ -6,17 +6,16 @@ import { useWords } from '../../utils/strings';
 import { space } from '../theme';
 import { Text } from '../ui';
 
-/** The words at the two ends of a scale. `isBlank` keeps their place. */
-export function ScaleEnds({ measure, isBlank }: { measure: Measure; isBlank?: boolean }): ReactElement {
+/** The words at the two ends of a scale. */
+export function ScaleEnds({ measure }: { measure: Measure }): ReactElement {
   const words = useWords();
-  const wordAt = (amount: number): string => (isBlank ? '\u00a0' : amountWords(words, measure, amount));
   return (
     <View aria-hidden style={styles.ends}>
       <Text variant="caption" color="inkSoft" style={styles.end}>
-        {wordAt(0)}
+        {amountWords(words, measure, 0)}
       </Text>
       <Text variant="caption" color="inkSoft" style={[styles.end, styles.last]}>
-        {wordAt(MAX_AMOUNT)}
+        {amountWords(words, measure, MAX_AMOUNT)}
       </Text>
     </View>
   );

@@ -2,7 +2,7 @@ import { useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { MAX_AMOUNT, toAmount } from '../../utils/chart/chart';
-import type { Cut, Zone } from '../../utils/chart/specifics';
+import type { Zone } from '../../utils/chart/specifics';
 import { spokenAmount } from '../../utils/chart/wording';
 import { useWords } from '../../utils/strings';
 import { Slider } from '../device/Slider';
@@ -14,7 +14,7 @@ import { ScaleEnds } from './ScaleEnds';
 import { useAmountDrag } from './useAmountDrag';
 import { useLiveAmount, type AmountProps } from './useLiveAmount';
 
-export function ZoneSlider({ zone, cut, ...props }: AmountProps & { zone: Zone; cut: Cut | null }): ReactElement {
+export function ZoneSlider({ zone, ...props }: AmountProps & { zone: Zone }): ReactElement {
   const words = useWords();
   const live = useLiveAmount(props);
   const travel = useRef(1);
@@ -29,31 +29,29 @@ export function ZoneSlider({ zone, cut, ...props }: AmountProps & { zone: Zone; 
       return ({ x }) => toAmount(amountAt(x) + (isOnThumb ? offset : 0));
     },
   });
-  const isKept = cut === 'keep';
 
   return (
     <View>
-      <Reading zone={zone} amount={live.value} cut={cut} />
+      <Reading zone={zone} amount={live.value} cut={null} />
       <GestureDetector gesture={gesture} touchAction="pan-y">
         <TapArea
           onPress={onTap}
           onLayout={({ nativeEvent }) => (travel.current = Math.max(1, nativeEvent.layout.width - THUMB_SIZE))}
-          style={[styles.slider, isKept && styles.resting]}
+          style={styles.slider}
         >
           <Slider
             label={words.t(`charts.measure.${zone}`)}
             value={live.value}
-            spokenValue={spokenAmount(words, zone, live.value, cut)}
+            spokenValue={spokenAmount(words, zone, live.value)}
             onSettle={live.onSettle}
           />
         </TapArea>
       </GestureDetector>
-      <ScaleEnds measure={zone} isBlank={isKept} />
+      <ScaleEnds measure={zone} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   slider: { marginTop: -space.xs, marginBottom: -space.sm },
-  resting: { opacity: 0.3 },
 });

@@ -73,6 +73,8 @@ const THINNED = ['M118 36l-4 14M134 38l-3 14', 'M103 42l-3 11M150 44l-4 14', 'M1
 
 /** A closed path is hair, and an open one a line of cutting. A choice to do nothing has no mark. */
 export const FINISH_MARKS: { [Of in Finish]: Partial<Record<FinishChoice<Of>, string>> } = {
+  // A profile cannot tell left from right.
+  parting: {},
   ears: {
     out: 'M113 112C112 88 142 88 141 114',
     half: 'M115 98Q127 88 140 98V114l-6 -3l-4 4l-5 -4l-4 4l-6 -3Z',

@@ -9,6 +9,7 @@ import { DialSection, ZonesSection } from './editor/AmountSections';
 import { DetailsSection } from './editor/DetailsSection';
 import { LeaveGuard } from './editor/LeaveGuard';
 import { PhotoSection } from './editor/PhotoSection';
+import { RequestsSection } from './editor/RequestsSection';
 import { useChartActions } from './editor/useChartActions';
 import { usePhotoErrand } from './usePhotoErrand';
 
@@ -56,6 +57,7 @@ export function ChartEditorScreen({ navigation }: RootScreenProps<'ChartEditor'>
       <PhotoSection libraryErrand={libraryErrand} />
       <DialSection />
       <ZonesSection />
+      <RequestsSection />
       <DetailsSection />
       {isSaved && (
         <View style={styles.more}>

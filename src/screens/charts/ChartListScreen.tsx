@@ -3,12 +3,13 @@ import { FlashList } from '@shopify/flash-list';
 import { useCallback, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Chart } from '../../utils/chart/chart';
+import { askToDiscard } from '../../components/chart/askToDiscard';
 import { ListCell } from '../../components/list/ListCell';
 import { space } from '../../components/theme';
 import { Button, Notice, Screen, useConfirm } from '../../components/ui';
 import type { TabScreenProps } from '../../navigators/routes';
 import { selectDraft, selectHasUnsavedEdits } from '../../store/charts/draftSlice';
-import { selectCharts } from '../../store/charts/slice';
+import { selectLastShown, selectListedCharts } from '../../store/charts/shownSlice';
 import { openDraft } from '../../store/charts/thunks';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { chartTitle } from '../../utils/chart/wording';
@@ -21,21 +22,15 @@ export function ChartListScreen({ navigation }: TabScreenProps<'Chart'>): ReactE
   const confirm = useConfirm();
   const { t } = useWords();
   const isFocused = useIsFocused();
-  const charts = useAppSelector(selectCharts);
+  const charts = useAppSelector(selectListedCharts);
+  const lastShown = useAppSelector(selectLastShown);
   // Edits are only left over here when the app was ended, or crashed, with the editor open.
   const leftOver = useAppSelector((state) => (isFocused && selectHasUnsavedEdits(state) ? selectDraft(state) : null));
 
   const edit = useCallback(
     async (chart?: Chart) => {
       if (leftOver && leftOver.id === chart?.id) return navigation.navigate('ChartEditor');
-      if (leftOver) {
-        const discards = await confirm((t) => ({
-          title: t('common.unsaved.title'),
-          message: t('charts.list.unsaved', { title: chartTitle(t, leftOver.content) }),
-          confirmLabel: t('common.unsaved.discard'),
-        }));
-        if (!discards) return;
-      }
+      if (leftOver && !(await confirm(askToDiscard(leftOver.content)))) return;
       dispatch(openDraft(chart));
       navigation.navigate('ChartEditor');
     },
@@ -67,7 +62,14 @@ export function ChartListScreen({ navigation }: TabScreenProps<'Chart'>): ReactE
         data={charts}
         CellRendererComponent={ListCell}
         keyExtractor={(chart) => chart.id}
-        renderItem={({ item }) => <ChartRow chart={item} onEdit={edit} onShow={show} />}
+        renderItem={({ item }) => (
+          <ChartRow
+            chart={item}
+            shownAt={item === lastShown?.chart ? lastShown.at : undefined}
+            onEdit={edit}
+            onShow={show}
+          />
+        )}
         ListHeaderComponent={notice && <View style={styles.notice}>{notice}</View>}
         // A chart that has just been saved goes to the top, and must not be held out of sight above it.
         maintainVisibleContentPosition={{ disabled: true }}

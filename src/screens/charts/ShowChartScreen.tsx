@@ -1,14 +1,16 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useEffect, type ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { useTheme } from '../../components/theme';
+import { shallowEqual } from 'react-redux';
 import { useToast } from '../../components/ui';
 import type { RootScreenProps } from '../../navigators/routes';
-import { selectStylistLanguage } from '../../store/chain/slice';
-import { selectDraftContent } from '../../store/charts/draftSlice';
+import { selectDraft, selectDraftContent } from '../../store/charts/draftSlice';
+import { chartShown } from '../../store/charts/shownSlice';
 import { selectChart } from '../../store/charts/slice';
-import { useAppSelector } from '../../store/hooks';
+import { selectStylistLanguages } from '../../store/charts/stylistLanguages';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { keepAwake } from '../../utils/device/keepAwake';
+import { useTextScale } from '../../utils/device/textScale';
 import { useWords, wordsIn } from '../../utils/strings';
 import { RequestPage } from './show/RequestPage';
 
@@ -17,10 +19,14 @@ export function ShowChartScreen({ navigation, route }: RootScreenProps<'ShowChar
   const chartId = route.params?.chartId;
   const chart = useAppSelector((state) => (chartId ? selectChart(state, chartId) : selectDraftContent(state)));
   const own = useWords();
-  const stylist = wordsIn(useAppSelector(selectStylistLanguage) ?? own.language);
-  const { width, height, fontScale } = useWindowDimensions();
-  const { typeScale } = useTheme();
+  const languages = useAppSelector((state) => selectStylistLanguages(state, own.language), shallowEqual);
+  const { width, height } = useWindowDimensions();
+  const textScale = useTextScale().wanted;
   useFocusEffect(keepAwake);
+
+  const dispatch = useAppDispatch();
+  const shownId = useAppSelector((state) => chartId ?? selectDraft(state).id);
+  useEffect(() => void dispatch(chartShown({ chartId: shownId, at: new Date().toISOString() })), [dispatch, shownId]);
 
   // Showing often follows saving at once, and "Chart saved" would cover an instruction.
   const toast = useToast();
@@ -35,9 +41,10 @@ export function ShowChartScreen({ navigation, route }: RootScreenProps<'ShowChar
   return (
     <RequestPage
       // Any of these changes what fits, so the fitting starts again.
-      key={[width, height, fontScale, typeScale, stylist.language, own.language].join()}
+      key={[width, height, textScale, own.language, ...languages].join()}
       chart={chart}
-      readers={{ stylist, own }}
+      readers={{ stylist: languages.map(wordsIn), own }}
+      textScale={textScale}
       // A tap while the screen fades must not close the editor below it too.
       onClose={() => navigation.isFocused() && navigation.goBack()}
     />

@@ -1,6 +1,5 @@
 import { createSlice } from '@reduxjs/toolkit';
 import type { Chain } from '#domain/api/chain';
-import { LANGUAGES } from '#domain/languages';
 import { storedSlice } from '../persistence/storedSlice';
 import { chainApi } from './endpoints';
 
@@ -15,12 +14,10 @@ const chainSlice = createSlice({
     }),
   selectors: {
     selectChain: (state) => state.known,
-    /** Null until it is known, and where the chain has chosen a language that this release lacks. */
-    selectStylistLanguage: (state) => LANGUAGES.find((language) => language === state.known?.stylistLanguage) ?? null,
   },
 });
 
-export const { selectChain, selectStylistLanguage } = chainSlice.selectors;
+export const { selectChain } = chainSlice.selectors;
 
 export const storedChain = storedSlice(chainSlice.reducer, {
   fields: ['known'],

@@ -2,7 +2,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { BLANK_CHART, isChartContent, isSameContent, lookOf, type ChartContent } from '../../utils/chart/chart';
 import { withSpecifics, type Zone } from '../../utils/chart/specifics';
 import { newId } from '../../utils/newId';
-import { storedSlice } from '../persistence/storedSlice';
+import { storedSlice, type StoredData } from '../persistence/storedSlice';
 
 /**
  * The chart in the editor. It is stored, because a phone may end the app while the photo picker is in front, and iOS
@@ -40,11 +40,6 @@ const draftSlice = createSlice({
     zonePreviewed(state, { payload }: PayloadAction<ZoneAmount | null>) {
       state.preview = payload;
     },
-    /** Moving the slider of a zone that was to be left alone asks for it to be cut after all. */
-    zoneSet({ content }, { payload: { zone, amount } }: PayloadAction<ZoneAmount>) {
-      content[zone] = amount;
-      if (content[`${zone}Cut`] === 'keep') content[`${zone}Cut`] = null;
-    },
     draftSaved(state, { payload: { id, content } }: PayloadAction<{ id: string; content: ChartContent }>) {
       if (state.id === id) state.base = content;
     },
@@ -61,12 +56,18 @@ const draftSlice = createSlice({
   },
 });
 
-export const { draftOpened, draftEdited, zonePreviewed, zoneSet, draftSaved, draftReverted } = draftSlice.actions;
+export const { draftOpened, draftEdited, zonePreviewed, draftSaved, draftReverted } = draftSlice.actions;
 export const { selectDraft, selectDraftContent, selectZoneLook, selectHasUnsavedEdits } = draftSlice.selectors;
+
+const addSpecifics = ({ id, content, base }: StoredData): StoredData => ({
+  id,
+  content: withSpecifics(content),
+  base: withSpecifics(base),
+});
 
 export const storedChartDraft = storedSlice(draftSlice.reducer, {
   fields: ['id', 'content', 'base'],
-  migrations: [({ id, content, base }) => ({ id, content: withSpecifics(content), base: withSpecifics(base) })],
+  migrations: [addSpecifics, addSpecifics],
   isValid: ({ id, content, base }) => typeof id === 'string' && isChartContent(content) && isChartContent(base),
   // An unreadable draft must not keep anyone from their saved charts.
   disposable: true,

@@ -1,7 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { isChart, type Chart } from '../../utils/chart/chart';
 import { withSpecifics } from '../../utils/chart/specifics';
-import { storedSlice } from '../persistence/storedSlice';
+import { storedSlice, type StoredData } from '../persistence/storedSlice';
 
 interface ChartsState {
   /** The latest save comes first. */
@@ -31,9 +31,12 @@ const chartsSlice = createSlice({
 export const { chartPut, chartRemoved } = chartsSlice.actions;
 export const { selectCharts, selectChart } = chartsSlice.selectors;
 
+const addSpecifics = ({ items }: StoredData): StoredData => ({ items: (items as unknown[]).map(withSpecifics) });
+
 export const storedCharts = storedSlice(chartsSlice.reducer, {
   fields: ['items'],
-  migrations: [({ items }) => ({ items: (items as unknown[]).map(withSpecifics) })],
+  // Exact lengths and finishes came first, then the parting and requests.
+  migrations: [addSpecifics, addSpecifics],
   isValid: ({ items }) => Array.isArray(items) && items.every(isChart),
   disposable: false,
 });

@@ -3,13 +3,13 @@ import { Platform } from 'react-native';
 import { BLANK_CHART } from '../../utils/chart/chart';
 import { launchApp, press, quitApp, restartApp, startPhone } from '../../../test/app';
 import { storage } from '../../../test/device/asyncStorage';
-import { chartPut } from '../charts/slice';
-import { decode } from './storedSlice';
+import { chartPut, storedCharts } from '../charts/slice';
+import { decode, encode } from './storedSlice';
 import { storeNow } from './thunks';
 
 const savedAt = '2027-01-01T00:00:00.000Z';
 const chartTitled = (title: string) => ({ ...BLANK_CHART, id: title, title, createdAt: savedAt, updatedAt: savedAt });
-const GOOD = JSON.stringify({ version: 2, data: { items: [chartTitled('My usual')] } });
+const GOOD = encode(storedCharts, { items: [chartTitled('My usual')] });
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -17,7 +17,7 @@ test.each([
   ['cut short', GOOD.slice(0, 60)],
   ['empty', ''],
   ['in another shape', JSON.stringify({ version: 1, data: { items: [{ title: 7 }] } })],
-  ['from a later release', GOOD.replace('"version":2', '"version":99')],
+  ['from a later release', GOOD.replace(/"version":\d+/, '"version":99')],
 ])('charts that are %s are left as they are, and the app says so', async (_fault, row) => {
   storage.rows.set('charts.1', row);
   await startPhone();

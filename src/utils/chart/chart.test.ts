@@ -1,5 +1,6 @@
 import fc from 'fast-check';
-import { BLANK_CHART, isChart, lookOf, stepOf, storedPhotoSize } from './chart';
+import { barOf, BLANK_CHART, isChart, lookOf, stepOf, storedPhotoSize } from './chart';
+import { CUTS } from './specifics';
 
 test('each of the five words covers twenty amounts, and the last takes 100 too', () => {
   expect([0, 19, 20, 39, 40, 59, 60, 79, 80, 100].map(stepOf)).toEqual([0, 0, 1, 1, 2, 2, 3, 3, 4, 4]);
@@ -24,6 +25,14 @@ test('the diagram follows an exact cut, whatever the slider says', () => {
   expect(cuts.map((cut) => lookOf(90, cut))).toEqual([4, 'kept', 0, 1, 2, 3, 4, 'clipped']);
 });
 
+test('the bar of an exact cut ends in the step that the diagram draws, whatever the slider says', () => {
+  for (const cut of CUTS.filter((each) => each !== 'stylist')) {
+    const look = lookOf(0, cut);
+    expect(barOf(0, cut)).toBe(barOf(100, cut));
+    expect(stepOf(barOf(0, cut)!)).toBe({ kept: 0, clipped: 4 }[look as string] ?? look);
+  }
+});
+
 describe('a stored chart', () => {
   const chart = { ...BLANK_CHART, id: 'a', createdAt: '2027-01-05T00:00:00Z', updatedAt: '2027-01-05T00:00:00Z' };
 
@@ -31,6 +40,10 @@ describe('a stored chart', () => {
 
   test.each(Object.keys(chart))('is refused without its %s', (key) => {
     expect(isChart({ ...chart, [key]: undefined })).toBe(false);
+  });
+
+  test('is refused with a request that it does not know', () => {
+    expect(isChart({ ...chart, requests: ['perm'] })).toBe(false);
   });
 
   test.each([101, -1, 2.5, '50', null])('is refused with a dial of %j', (dial) => {

@@ -52,7 +52,7 @@ export function contentOf({ id, createdAt, updatedAt, ...content }: Chart): Char
 }
 
 export function isSameContent(a: ChartContent, b: ChartContent): boolean {
-  return CONTENT_KEYS.every((key) => a[key] === b[key]);
+  return CONTENT_KEYS.every((key) => (key === 'requests' ? a[key].join() === b[key].join() : a[key] === b[key]));
 }
 
 /** The nearest whole amount from 0 to 100. */
@@ -68,7 +68,7 @@ export function stepOf(amount: number): Step {
   return Math.min(STEPS.length - 1, Math.floor((amount * STEPS.length) / MAX_AMOUNT)) as Step;
 }
 
-export type ZoneLook = Step | 'kept' | 'clipped';
+export type ZoneLook = Step | 'kept' | 'clipped' | 'open';
 
 /** The centimetres off from which each step after the first is drawn. */
 const CENTIMETRE_STEPS = [1, 2, 4, 7];
@@ -78,7 +78,16 @@ export function lookOf(amount: number, cut: Cut | null): ZoneLook {
   if (!cut) return stepOf(amount);
   const { kind, length } = readCut(cut);
   if (kind === 'off') return CENTIMETRE_STEPS.filter((from) => length >= from).length as Step;
-  return kind === 'keep' ? 'kept' : 'clipped';
+  return ({ keep: 'kept', clipper: 'clipped', stylist: 'open' } as const)[kind];
+}
+
+/** How much of a zone's bar is filled: an exact cut fills it to the step that the diagram draws. Null is no amount. */
+export function barOf(amount: number, cut: Cut | null): number | null {
+  if (!cut) return amount;
+  const look = lookOf(amount, cut);
+  if (typeof look === 'number') return ((look + 0.5) * MAX_AMOUNT) / STEPS.length;
+  // A clipper leaves a length, so the shorter it is the more comes off.
+  return { kept: 0, open: null, clipped: MAX_AMOUNT + 1 - readCut(cut).length }[look];
 }
 
 export interface Size {

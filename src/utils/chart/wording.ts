@@ -8,7 +8,7 @@ export function chartTitle(t: T, { title }: { title: string }): string {
 
 export function cutWords({ t, format }: Words, zone: Zone, cut: Cut): string {
   const { kind, length } = readCut(cut);
-  if (kind === 'keep') return t('charts.cut.keep');
+  if (kind === 'keep' || kind === 'stylist') return t(`charts.cut.${kind}`);
   // Some languages have a word of their own for clipping up the sides and back.
   const key = kind === 'clipper' && (zone === 'sides' || zone === 'back') ? 'clipperBelow' : kind;
   return t(`charts.cut.${key}`, { length: format.number(length) });
@@ -22,7 +22,7 @@ export function amountWords(words: Words, measure: Measure, amount: number, cut?
 
 export function spokenAmount(words: Words, measure: Measure, amount: number, cut?: Cut | null): string {
   const asked = amountWords(words, measure, amount, cut);
-  return cut === 'keep' ? asked : words.t('charts.spokenAmount', { amount, words: asked });
+  return cut ? asked : words.t('charts.spokenAmount', { amount, words: asked });
 }
 
 type FinishKey = { [Of in Finish]: `${Of}.${FinishChoice<Of>}` }[Finish];

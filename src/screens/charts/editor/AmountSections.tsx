@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { Dial } from '../../../components/chart/Dial';
+import { ExactCut } from '../../../components/chart/ExactCut';
 import { Head, HeadFinish, HeadZone } from '../../../components/chart/HeadDiagram';
 import { ZoneSlider } from '../../../components/chart/ZoneSlider';
 import { Card, Text } from '../../../components/ui';
-import { selectZoneLook, zonePreviewed, zoneSet } from '../../../store/charts/draftSlice';
+import { selectZoneLook, zonePreviewed } from '../../../store/charts/draftSlice';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { ZONES, type Finish, type Zone } from '../../../utils/chart/specifics';
 import { useWords } from '../../../utils/strings';
@@ -17,14 +18,14 @@ function DraftDial(): ReactElement {
 
 function DraftSlider({ zone }: { zone: Zone }): ReactElement {
   const dispatch = useAppDispatch();
-  const [amount] = useDraftField(zone);
-  const [cut] = useDraftField(`${zone}Cut`);
+  const [amount, setAmount] = useDraftField(zone);
+  const [cut, setCut] = useDraftField(`${zone}Cut`);
+  if (cut) return <ExactCut zone={zone} amount={amount} cut={cut} onClear={() => setCut(null)} />;
   return (
     <ZoneSlider
       zone={zone}
       amount={amount}
-      cut={cut}
-      onCommit={(next) => dispatch(zoneSet({ zone, amount: next }))}
+      onCommit={setAmount}
       onPreview={(next) => dispatch(zonePreviewed(next === null ? null : { zone, amount: next }))}
     />
   );

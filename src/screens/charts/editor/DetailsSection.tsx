@@ -1,14 +1,16 @@
 import type { ReactElement } from 'react';
 import { NOTE_LENGTH, TITLE_LENGTH } from '../../../utils/chart/chart';
 import { TextField } from '../../../components/ui';
-import { selectStylistLanguage } from '../../../store/chain/slice';
+import { selectStylistLanguages } from '../../../store/charts/stylistLanguages';
 import { useAppSelector } from '../../../store/hooks';
 import { useWords } from '../../../utils/strings';
 import { useDraftField } from './useDraftField';
 
 export function DetailsSection(): ReactElement {
   const { t, language } = useWords();
-  const isForeign = useAppSelector((state) => (selectStylistLanguage(state) ?? language) !== language);
+  const isForeign = useAppSelector((state) =>
+    selectStylistLanguages(state, language).some((each) => each !== language),
+  );
   const [title, setTitle] = useDraftField('title');
   const [note, setNote] = useDraftField('note');
   return (

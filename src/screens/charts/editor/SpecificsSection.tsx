@@ -5,10 +5,11 @@ import { Card, Icon, Select, Text, Touchable } from '../../../components/ui';
 import { selectDraftContent } from '../../../store/charts/draftSlice';
 import { useAppSelector } from '../../../store/hooks';
 import {
-  countSpecifics,
+  countSelected,
   CUTS,
   FINISH_CHOICES,
   FINISHES,
+  isClipperCut,
   ZONES,
   type Finish,
   type Zone,
@@ -20,7 +21,9 @@ import { useDraftField } from './useDraftField';
 function CutSelect({ zone }: { zone: Zone }): ReactElement {
   const words = useWords();
   const [cut, setCut] = useDraftField(`${zone}Cut`);
-  const options = CUTS.map((value) => ({ value, label: cutWords(words, zone, value) }));
+  const refusesClippers = useDraftField('requests')[0].includes('noClippers');
+  const cuts = CUTS.filter((value) => !(refusesClippers && isClipperCut(value)));
+  const options = cuts.map((value) => ({ value, label: cutWords(words, zone, value) }));
   return (
     <Select
       label={words.t(`charts.measure.${zone}`)}
@@ -52,7 +55,7 @@ function FinishSelect({ finish }: { finish: Finish }): ReactElement {
 export function SpecificsSection({ diagram }: { diagram: ReactNode }): ReactElement {
   const styles = useStyles();
   const { t } = useWords();
-  const count = useAppSelector((state) => countSpecifics(selectDraftContent(state)));
+  const count = useAppSelector((state) => countSelected(selectDraftContent(state)));
   const [isOpen, setOpen] = useState(count > 0);
   return (
     <Card style={styles.card}>

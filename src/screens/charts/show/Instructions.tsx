@@ -1,108 +1,127 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { View, type ViewProps } from 'react-native';
 import { AmountBar } from '../../../components/chart/AmountBar';
-import { makeStyles, space } from '../../../components/theme';
-import { Text } from '../../../components/ui';
-import type { ChartContent } from '../../../utils/chart/chart';
-import { FINISHES, ZONES, type Finish, type FinishChoice, type Zone } from '../../../utils/chart/specifics';
+import { makeStyles, radius, space } from '../../../components/theme';
+import type { TextProps } from '../../../components/ui/Text';
+import { MEASURES, type ChartContent, type Measure } from '../../../utils/chart/chart';
+import { WISHES } from '../../../utils/chart/requests';
+import { FINISHES, type Finish, type FinishChoice } from '../../../utils/chart/specifics';
 import { amountWords, finishWords, spokenAmount } from '../../../utils/chart/wording';
 import type { Words } from '../../../utils/strings';
-import { ForCustomer, ForStylist } from './InBoth';
-import type { Density, Readers } from './layout';
+import { useShowing } from './layout';
+import { ForCustomer, ForStylist, InEach, Lettering } from './Lettering';
 
-interface Shown {
-  readers: Readers;
-  density: Density;
+interface Instruction {
+  name(words: Words): string;
+  asked(words: Words): string;
 }
 
-function ZoneLine({ zone, chart, readers, density }: Shown & { zone: Zone; chart: ChartContent }): ReactElement {
-  const styles = useStyles();
-  const [amount, cut] = [chart[zone], chart[`${zone}Cut`]];
-  const name = ({ t }: Words): string => t(`charts.measure.${zone}`);
-  const asked = (words: Words): string => amountWords(words, zone, amount, cut);
-  const { own } = readers;
-  const spoken = own.t('charts.line', { name: name(own), words: spokenAmount(own, zone, amount, cut) });
+const asLine = (words: Words, { name, asked }: Instruction): string =>
+  words.t('charts.line', { name: name(words), words: asked(words) });
+
+function NameAndWords({
+  name,
+  asked,
+  color,
+  style,
+}: Instruction & Pick<TextProps, 'color'> & Pick<ViewProps, 'style'>): ReactElement {
+  const { sizes } = useShowing();
   return (
-    <View accessible role="img" aria-label={spoken} style={[styles.ruled, { paddingBottom: density.gap }]}>
-      <View style={[styles.line, styles.apart]}>
-        <ForStylist readers={readers} variant={density.name} say={name} />
-        <ForStylist
-          readers={readers}
-          variant={density.instruction}
-          color={cut === 'keep' ? 'pole' : 'ink'}
-          say={asked}
-        />
-      </View>
-      <View style={[styles.line, styles.apart]}>
-        <View style={[styles.bar, own === readers.stylist && styles.wideBar]}>
-          <AmountBar amount={cut === 'keep' ? 0 : amount} isFaint={cut !== null} />
-          {/* Small, with its scale, and never beside a length: a bare 80 could be taken for millimetres. */}
-          <Text variant="caption" color="inkSoft" style={styles.amount}>
-            {cut ? ' ' : own.t('charts.show.outOf', { amount })}
-          </Text>
+    <ForStylist>
+      {(words) => (
+        <View style={style}>
+          <Lettering language={words.language} size={sizes.name} color="inkSoft">
+            {name(words)}
+          </Lettering>
+          <Lettering language={words.language} size={sizes.instruction} color={color}>
+            {asked(words)}
+          </Lettering>
         </View>
-        <ForCustomer
-          readers={readers}
-          say={(words) => words.t('charts.line', { name: name(words), words: asked(words) })}
-        />
+      )}
+    </ForStylist>
+  );
+}
+
+function MeasureRow({ measure, chart }: { measure: Measure; chart: ChartContent }): ReactElement {
+  const styles = useStyles();
+  const { own, sizes } = useShowing();
+  const [amount, cut] = [chart[measure], measure === 'dial' ? null : chart[`${measure}Cut`]];
+  const name = ({ t }: Words): string => t(`charts.measure.${measure}`);
+  const asked = (words: Words): string => amountWords(words, measure, amount, cut);
+  const spoken = asLine(own, { name, asked: (words) => spokenAmount(words, measure, amount, cut) });
+  return (
+    <View accessible role="img" aria-label={spoken} style={[styles.ruled, { paddingBottom: sizes.gap + 1 }]}>
+      <NameAndWords name={name} asked={asked} color={cut ? 'pole' : 'ink'} style={styles.line} />
+      <View style={styles.under}>
+        {measure !== 'dial' && <AmountBar amount={amount} cut={cut} />}
+        <ForCustomer style={[styles.aside, measure !== 'dial' && styles.besideBar]}>
+          {asLine(own, { name, asked })}
+        </ForCustomer>
       </View>
     </View>
   );
 }
 
-function FinishLine({
-  finish,
-  choice,
-  readers,
-  density,
-}: Shown & { finish: Finish; choice: FinishChoice }): ReactElement {
-  const styles = useStyles();
-  const name = ({ t }: Words): string => t(`charts.finish.${finish}`);
-  const asked = (words: Words): string => finishWords(words, finish, choice);
-  const whole = (words: Words): string => words.t('charts.line', { name: name(words), words: asked(words) });
+function FinishTile({ finish, choice }: { finish: Finish; choice: FinishChoice }): ReactElement {
+  const { own } = useShowing();
+  const instruction: Instruction = {
+    name: ({ t }) => t(`charts.finish.${finish}`),
+    asked: (words) => finishWords(words, finish, choice),
+  };
   return (
-    <View accessible role="img" aria-label={whole(readers.own)} style={styles.finish}>
-      <View style={styles.line}>
-        <ForStylist readers={readers} variant="label" color="inkSoft" say={name} />
-        <ForStylist readers={readers} variant={density.finish} say={asked} />
-      </View>
-      <ForCustomer readers={readers} say={whole} />
+    <View accessible role="img" aria-label={asLine(own, instruction)} style={useStyles().tile}>
+      <NameAndWords {...instruction} />
+      <ForCustomer>{asLine(own, instruction)}</ForCustomer>
     </View>
   );
 }
 
-/** The four zones, then whatever was chosen of the finish. A screen reader hears them in the customer's language. */
-export function Instructions({ chart, ...shown }: Shown & { chart: ChartContent }): ReactElement {
+/** The overall request and the four zones, then whatever else was chosen. A screen reader hears the customer's language. */
+export function Instructions({ chart }: { chart: ChartContent }): ReactElement {
   const styles = useStyles();
-  const { gap } = shown.density;
+  const { own, sizes } = useShowing();
   return (
-    <View style={{ gap }}>
-      {ZONES.map((zone) => (
-        <ZoneLine key={zone} zone={zone} chart={chart} {...shown} />
+    <View style={{ gap: sizes.gap }}>
+      {MEASURES.map((measure) => (
+        <MeasureRow key={measure} measure={measure} chart={chart} />
       ))}
-      <View style={[styles.finishes, { rowGap: gap }]}>
+      <View style={[styles.tiles, { gap: sizes.gap + 1 }]}>
         {FINISHES.map((finish) => {
           const choice = chart[finish];
-          return choice && <FinishLine key={finish} finish={finish} choice={choice} {...shown} />;
+          return choice && <FinishTile key={finish} finish={finish} choice={choice} />;
         })}
+        {WISHES.filter((wish) => chart.requests.includes(wish)).map((wish) => (
+          <View key={wish} accessible role="img" aria-label={own.t(`charts.requests.${wish}`)} style={styles.tile}>
+            <InEach size={sizes.instruction} say={({ t }) => t(`charts.requests.${wish}`)} />
+          </View>
+        ))}
       </View>
     </View>
   );
 }
 
-const useStyles = makeStyles(({ colors, largeText }) => ({
+const useStyles = makeStyles(({ colors }) => ({
   ruled: { borderBottomWidth: 1, borderBottomColor: colors.line },
-  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: space.sm },
-  apart: { justifyContent: 'space-between' },
-  bar: {
-    width: largeText ? '100%' : '46%',
-    alignSelf: 'center',
+  line: {
     flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.xs,
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: space.sm,
   },
-  wideBar: { width: '100%' },
-  amount: { minWidth: largeText ? 100 : 50, textAlign: 'right' },
-  finishes: { flexDirection: 'row', flexWrap: 'wrap' },
-  finish: { width: largeText ? '100%' : '50%' },
+  under: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end', gap: space.sm },
+  aside: { textAlign: 'right' },
+  // One width for all, so that the four bars share a scale.
+  besideBar: { width: '64%' },
+  tiles: { flexDirection: 'row', flexWrap: 'wrap' },
+  tile: {
+    flexGrow: 1,
+    maxWidth: '100%',
+    paddingHorizontal: space.sm,
+    paddingVertical: 2,
+    borderWidth: 1,
+    borderColor: colors.line,
+    borderRadius: radius.control,
+    backgroundColor: colors.card,
+  },
 }));
