@@ -82,6 +82,8 @@ const REFUSALS: { [Code in ErrorCode]: Wording<Code> } = {
   // Roles, keys, stations and models
   key_already_made: [409, ({ id }) => `An earlier try made the key ${id}. Revoke it, and make another.`],
   last_admin: [409, 'This is the last admin. Make someone else an admin first.'],
+  // Not 429: machines are told to send a batch again after any 5xx.
+  feed_busy: [503, 'Too many events are waiting to be stored. Send the batch again shortly.'],
   search_busy: [429, 'Station search is busy. Try again in a moment.'],
   bad_picture: [422, describePicture],
 

@@ -77,6 +77,7 @@ export interface ErrorValues {
   /** An earlier try with this Idempotency-Key made the feed key, which cannot be shown again. */
   key_already_made: { id: string };
   last_admin: None;
+  feed_busy: None;
   search_busy: None;
   bad_picture: PictureFault;
 

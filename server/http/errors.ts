@@ -54,7 +54,7 @@ export type CrashReporter = (error: Error, request: FastifyRequest) => void;
 /** What to tell the caller. An error that is not theirs to read is logged and reported instead. */
 export function refusalFor(error: FastifyError, request: FastifyRequest, reportCrash?: CrashReporter): Refusal {
   const refusal = asRefusal(error);
-  if (refusal?.status === 503) request.log.warn({ err: withoutQueryValues(error) }, 'A service is unreachable');
+  if (refusal?.code === 'unavailable') request.log.warn({ err: withoutQueryValues(error) }, 'A service is unreachable');
   if (refusal) return refusal;
   const scrubbed = withoutQueryValues(error);
   request.log.error({ err: scrubbed }, 'Request failed');

@@ -77,6 +77,7 @@ export const errors = {
     store_changed: 'Someone else changed this store meanwhile.',
     chain_changed: 'Someone else changed these settings meanwhile.',
     last_admin: 'This is the last admin. Make someone else an admin first.',
+    feed_busy: 'The server is busy with ticket machines. Try again in a moment.',
     search_busy: 'The station search is busy. Try again in a moment.',
     file_too_large: 'The file is too large.',
     unreadable_file: 'The file cannot be read.',

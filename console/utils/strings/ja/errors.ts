@@ -79,6 +79,7 @@ export const errors: Translation<typeof en> = {
     store_changed: 'この店舗は、ほかのユーザーが先に変更しています。',
     chain_changed: 'この設定は、ほかのユーザーが先に変更しています。',
     last_admin: '管理者がいなくなるため変更できません。先にほかのユーザーを管理者にしてください。',
+    feed_busy: '発券機からの受信が混み合っています。しばらくしてからお試しください。',
     search_busy: '駅の検索が混み合っています。しばらくしてからお試しください。',
     file_too_large: 'ファイルが大きすぎます。',
     unreadable_file: 'ファイルを読み込めません。',
