@@ -1,5 +1,6 @@
 import type { Module } from '../context.ts';
 import { activityRoutes } from './activity/routes.ts';
+import { appStatusRoutes } from './appStatus/routes.ts';
 import { chainRoutes } from './chain/routes.ts';
 import { drawRoutes } from './draws/routes.ts';
 import { feedRoutes } from './feed/routes.ts';
@@ -22,6 +23,7 @@ export const MODULES: Module[] = [
   healthRoutes,
   storeRoutes,
   chainRoutes,
+  appStatusRoutes,
   waitRoutes,
   feedRoutes,
   satisfactionRoutes,

@@ -15,7 +15,7 @@ export const chainRoutes: Module = (app, context) => {
   app.get(
     '/chain',
     {
-      config: { access: 'public' },
+      config: { access: 'public', servesOldApps: true },
       schema: { summary: "The chain's name, contact and habits", response: { 200: Chain } },
     },
     sharedUntilChanged(context, { topics: ['stores'], build: () => chain.publicSettings() }),

@@ -24,7 +24,7 @@ export const meRoutes: Module = (app, { use }) => {
   app.delete(
     '/me',
     {
-      config: { access: 'customer', allowDeleted: true },
+      config: { access: 'customer', allowDeleted: true, servesOldApps: true },
       schema: { summary: 'Delete the account; safe to repeat', response: { 204: z.undefined() } },
     },
     async ({ user }, reply) => {

@@ -14,7 +14,7 @@ export const modelRoutes: Module = (app, context) => {
   app.get(
     '/models',
     {
-      config: { access: 'public' },
+      config: { access: 'public', servesOldApps: true },
       schema: { summary: 'Active cut models, newest first', querystring: ModelQuery, response: { 200: ModelList } },
     },
     sharedUntilChanged(context, {
