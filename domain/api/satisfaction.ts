@@ -1,6 +1,7 @@
 import { z } from 'zod';
+import { LIMITS } from '../limits.ts';
 import { AGE_BANDS, FACES, GENDERS, QUESTIONS, STYLES } from '../vocabulary.ts';
-import { filterOf, Id, Month } from './common.ts';
+import { filterOf, Id, Month, requiredText } from './common.ts';
 
 export const SatisfactionQuery = z.object({
   gender: filterOf(GENDERS),
@@ -21,9 +22,12 @@ const FeedbackMonth = z.object({
   means: z.array(z.number()).length(QUESTIONS.length),
   /** Since the month before: 0 when under a tenth of a point, and null when that month is hidden. */
   changes: z.array(z.number()).length(QUESTIONS.length).nullable(),
+  /** Without those that an admin has hidden. */
   commentCount: z.int(),
   /** The first page. */
   comments: z.array(z.string()),
+  /** Only for admins. */
+  hiddenComments: z.array(z.string()).optional(),
 });
 
 /** `GET /operator/stores/{id}/feedback`: finished months, newest first. */
@@ -40,3 +44,7 @@ export const CommentsQuery = z.object({ page: z.coerce.number().int().min(1).max
 /** `GET /operator/stores/{id}/feedback/{month}/comments`. A month that is hidden or not over has none. */
 export const CommentPage = z.object({ comments: z.array(z.string()), nextPage: z.int().nullable() });
 export type CommentPage = z.infer<typeof CommentPage>;
+
+/** Body of `PUT /operator/stores/{id}/feedback/{month}/hidden`. A comment is known by its words, and has no id. */
+export const CommentHiding = z.object({ comment: requiredText(LIMITS.commentLength), hidden: z.boolean() });
+export type CommentHiding = z.infer<typeof CommentHiding>;

@@ -52,7 +52,7 @@ const SCORE_TOTAL = sql.raw(QUESTIONS.map((_, index) => `scores[${index + 1}]`).
 /** Each person's latest answers in a row of `span`. Comments stay out, so that sorting need not carry them. */
 export const answersThatCount: SQL = sql`(
   select * from (
-    select id, person_key, gender, age_band, style, scores, comment is not null as commented,
+    select id, person_key, gender, age_band, style, scores, comment is not null and not comment_hidden as commented,
       ${SCORE_TOTAL} as total,
       row_number() over (partition by person_key order by created_at desc, id) as nth
     from answers where store_id = span."storeId" and created_at >= span.since and created_at < span.until

@@ -34,7 +34,14 @@ describeApi("a store's feedback", (api) => {
     expect(await months()).toEqual([]);
     api.clock.advance(1);
     expect(await months()).toEqual([
-      { month: '2027-01', means: [4.3, 3.5, 2.7, 1.8, 1], changes: null, commentCount: 1, comments: ['=1+1'] },
+      {
+        month: '2027-01',
+        means: [4.3, 3.5, 2.7, 1.8, 1],
+        changes: null,
+        commentCount: 1,
+        comments: ['=1+1'],
+        hiddenComments: [],
+      },
     ]);
   });
 

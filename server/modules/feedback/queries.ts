@@ -1,7 +1,7 @@
-import { sql } from 'drizzle-orm';
+import { and, eq, gte, isNotNull, lt, sql, type SQL } from 'drizzle-orm';
 import { QUESTIONS } from '#domain/vocabulary';
 import { queryRows, type Database } from '../../db/database.ts';
-import { answersThatCount, NO_PERSON, spanOf, type Span } from '../../db/schema/answers.ts';
+import { answers, answersThatCount, NO_PERSON, spanOf, type Span } from '../../db/schema/answers.ts';
 
 /** The means are not rounded. */
 export type Totals = { people: number; commentCount: number; means: number[]; overall: number };
@@ -29,4 +29,30 @@ export async function commentsOf(db: Database, span: Span, offset: number, limit
       ) as page order by shuffled`,
   );
   return rows.map(({ comment }) => comment);
+}
+
+const within = ({ storeId, since, until }: Span): SQL | undefined =>
+  and(eq(answers.storeId, storeId), gte(answers.createdAt, since), lt(answers.createdAt, until));
+
+/** Each text once, in an order that says nothing of when it was written. */
+export async function hiddenCommentsOf(db: Database, span: Span): Promise<string[]> {
+  const rows = await db
+    .selectDistinct({ comment: answers.comment })
+    .from(answers)
+    .where(and(within(span), eq(answers.commentHidden, true), isNotNull(answers.comment)))
+    .orderBy(answers.comment);
+  return rows.map(({ comment }) => comment!);
+}
+
+/** Marks every comment with these words. Gives what each was marked before. */
+export async function markComments(
+  tx: Database,
+  span: Span,
+  comment: string,
+  commentHidden: boolean,
+): Promise<boolean[]> {
+  const isMeant = and(within(span), eq(answers.comment, comment));
+  const before = await tx.select({ wasHidden: answers.commentHidden }).from(answers).where(isMeant).for('update');
+  await tx.update(answers).set({ commentHidden }).where(isMeant);
+  return before.map(({ wasHidden }) => wasHidden);
 }

@@ -1,9 +1,11 @@
+import { z } from 'zod';
 import { IdParams } from '#domain/api/common';
-import { CommentPage, CommentsParams, CommentsQuery, Feedback } from '#domain/api/satisfaction';
+import { CommentHiding, CommentPage, CommentsParams, CommentsQuery, Feedback } from '#domain/api/satisfaction';
 import type { Module } from '../../context.ts';
+import { unversioned } from '../../versions.ts';
 import { FeedbackService } from './service.ts';
 
-export const feedbackRoutes: Module = (app, { use }) => {
+export const feedbackRoutes: Module = (app, { use, actorOf }) => {
   const feedback = use(FeedbackService);
 
   app.get(
@@ -16,7 +18,7 @@ export const feedbackRoutes: Module = (app, { use }) => {
         response: { 200: Feedback },
       },
     },
-    ({ params }) => feedback.ofStore(params.id),
+    ({ params, operator }) => feedback.ofStore(params.id, operator),
   );
 
   app.get(
@@ -31,5 +33,23 @@ export const feedbackRoutes: Module = (app, { use }) => {
       },
     },
     ({ params, query }) => feedback.comments(params.id, params.month, query.page),
+  );
+
+  app.put(
+    '/operator/stores/:id/feedback/:month/hidden',
+    {
+      config: { access: 'admin' },
+      schema: {
+        summary: "Hide a comment from the store's staff, or restore it. Its scores still count.",
+        ...unversioned('A comment is hidden or not, and the request says which it is to be'),
+        params: CommentsParams,
+        body: CommentHiding,
+        response: { 204: z.undefined() },
+      },
+    },
+    async (request, reply) => {
+      await feedback.setHidden(actorOf(request), request.params.id, request.params.month, request.body);
+      return reply.code(204).send();
+    },
   );
 };
