@@ -84,10 +84,16 @@ export type DrawRun = z.infer<typeof DrawRun>;
 export const VoucherInput = z.object({ code: requiredText(40) });
 export type VoucherInput = z.infer<typeof VoucherInput>;
 
+/** Body of `POST /operator/vouchers/undo`: 409 unless it is redeemed. */
+export const UndoInput = VoucherInput.extend({ reason: requiredText(LIMITS.undoReasonLength), version: EditedVersion });
+export type UndoInput = z.infer<typeof UndoInput>;
+
 export const Voucher = z.object({
   code: z.string(),
   month: Month,
   prize: z.string(),
   redeemed: z.object({ at: Instant, by: z.string() }).nullable(),
+  /** Of the redemption. */
+  version: z.int(),
 });
 export type Voucher = z.infer<typeof Voucher>;

@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import sharp from 'sharp';
+import { MIN_PEOPLE } from '#domain/satisfaction';
 import { HOUR_MS } from '#domain/time';
 import type { StoreRow } from '../db/schema/stores.ts';
 import type { Access } from '../http/access.ts';
+import { insertAnswers } from './answers.ts';
 import type { TestClient, TestReply } from './client.ts';
 import { newFeedKey } from './feed.ts';
 import { storeInput } from './fixtures.ts';
@@ -52,6 +54,8 @@ export const PROFILE = {
 };
 
 const PRIZES = [{ name: 'Free cut', count: 1 }];
+const LEAST_VERSION = { least: '1.2.0', storeUrl: 'https://apps.example.com/salon' };
+const NOTICE = { text: { en: 'Maintenance' }, startsAt: '2027-01-01T00:00:00Z', endsAt: '2099-01-01T00:00:00Z' };
 const MODEL_TAGS = { gender: 'female', length: 'short' };
 const HOURS = { weekly: storeInput().openHours.weekly, closed: ['2027-01-01'] };
 
@@ -73,6 +77,7 @@ export const ROUTES: Record<string, [Access, Example]> = {
   'GET /openapi.json': ['public', bare],
   'GET /stores': ['public', bare],
   'GET /chain': ['public', bare],
+  'GET /app-status': ['public', bare],
   'GET /privacy': ['public', bare],
   'GET /terms': ['public', bare],
   'GET /support': ['public', bare],
@@ -141,6 +146,39 @@ export const ROUTES: Record<string, [Access, Example]> = {
   'PUT /operator/chain': [
     'admin',
     () => ({ body: { name: 'Cuts', supportContact: 'help@example.com', minutesPerCut: 12 } }),
+  ],
+  'GET /operator/app-status': ['admin', bare],
+  'PUT /operator/app-versions/{platform}': ['admin', () => ({ params: { platform: 'ios' }, body: LEAST_VERSION })],
+  'DELETE /operator/app-versions/{platform}': [
+    'admin',
+    async ({ api }) => {
+      await api.admin.put('/operator/app-versions/android', LEAST_VERSION);
+      return { params: { platform: 'android' } };
+    },
+  ],
+  'PUT /operator/notice': ['admin', () => ({ body: NOTICE })],
+  'DELETE /operator/notice': [
+    'admin',
+    async ({ api }) => {
+      await api.admin.put('/operator/notice', NOTICE);
+      return {};
+    },
+  ],
+  'PUT /operator/stores/{id}/feedback/{month}/hidden': [
+    'admin',
+    async ({ api, store }) => {
+      const answer = { storeId: store.id, scores: SCORES, comment: 'Rude', createdAt: new Date('2026-12-10') };
+      await insertAnswers(api.db, Array(MIN_PEOPLE).fill(answer));
+      return { params: { id: store.id, month: '2026-12' }, body: { comment: 'Rude', hidden: true } };
+    },
+  ],
+  'POST /operator/vouchers/undo': [
+    'admin',
+    async ({ api, store, customer }) => {
+      const code = await winVoucher(api, store, customer);
+      await api.admin.post('/operator/vouchers/redeem', { code });
+      return { body: { code, reason: 'Pressed by mistake' } };
+    },
   ],
   'GET /operator/holidays': ['operator', bare],
   'POST /operator/holidays': ['admin', () => ({ body: { holidays: [{ date: '2027-01-11', name: '成人の日' }] } })],

@@ -231,7 +231,7 @@ describeApi(
         const code = await winVoucher(api, store, kim);
         const staff = await api.staffOf([(await api.addStore()).id]);
         const typed = { code: code.toLowerCase().replaceAll('-', ' ') };
-        const voucher = { code, month: '2027-01', prize: 'Free cut' };
+        const voucher = { code, month: '2027-01', prize: 'Free cut', version: expect.any(Number) };
         expect((await staff.post('/operator/vouchers/check', typed)).body).toEqual({ ...voucher, redeemed: null });
 
         const redeemed = { at: '2027-02-10T04:00:00.000Z', by: 'staff@example.com' };

@@ -1,4 +1,4 @@
-import { and, eq, isNull, sql, type SQL } from 'drizzle-orm';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
 import { batchedRows } from '../../db/batchedRows.ts';
 import { queryRows, type Database } from '../../db/database.ts';
 import { drawResults, drawRules, draws, type DrawRow } from '../../db/schema/draws.ts';
@@ -83,17 +83,18 @@ export async function recordLosses(tx: Database, month: string): Promise<void> {
     select user_id, month from stamps where month = ${month} on conflict (user_id, month) do nothing`);
 }
 
-export async function findVoucher(db: Database, code: string): Promise<ResultRow | undefined> {
-  return (await db.select().from(drawResults).where(eq(drawResults.voucherCode, code)))[0];
+export async function findVoucher(db: Database, code: string, lock?: 'update'): Promise<ResultRow | undefined> {
+  const query = db.select().from(drawResults).where(eq(drawResults.voucherCode, code));
+  return (await (lock ? query.for(lock) : query))[0];
 }
 
-/** False when it had been redeemed already. */
-export async function redeemVoucher(tx: Database, code: string, by: string, at: Date): Promise<boolean> {
-  const isUnused = and(eq(drawResults.voucherCode, code), isNull(drawResults.redeemedAt));
-  const [result] = await tx.update(drawResults).set({ redeemedAt: at, redeemedBy: by }).where(isUnused).returning();
-  const redeemed: SQL = sql`${draws.redeemed} + 1`;
-  if (result) await tx.update(draws).set({ redeemed }).where(eq(draws.month, result.month));
-  return result !== undefined;
+type Redemption = Pick<ResultRow, 'redeemedAt' | 'redeemedBy'>;
+
+/** Redeems an unused voucher, or with nulls makes a redeemed one unused. Its draw's total follows. */
+export async function setRedemption(tx: Database, code: string, month: string, redemption: Redemption): Promise<void> {
+  await tx.update(drawResults).set(redemption).where(eq(drawResults.voucherCode, code));
+  const redeemed: SQL = sql`${draws.redeemed} + ${redemption.redeemedAt ? 1 : -1}`;
+  await tx.update(draws).set({ redeemed }).where(eq(draws.month, month));
 }
 
 /** A stamp, with what became of its month. */

@@ -10,6 +10,7 @@ import {
   PrizesInput,
   RulesInput,
   RunInput,
+  UndoInput,
   Voucher,
   VoucherInput,
 } from '#domain/api/draws';
@@ -19,11 +20,13 @@ import { sharedUntilChanged } from '../../http/sharedReplies.ts';
 import { unversioned } from '../../versions.ts';
 import { ResultService } from './results.service.ts';
 import { DrawService } from './service.ts';
+import { VoucherService } from './vouchers.service.ts';
 
 export const drawRoutes: Module = (app, context) => {
   const { use, actorOf } = context;
   const draws = use(DrawService);
   const results = use(ResultService);
+  const vouchers = use(VoucherService);
 
   app.get(
     '/stamps',
@@ -110,7 +113,7 @@ export const drawRoutes: Module = (app, context) => {
         response: { 200: Voucher },
       },
     },
-    ({ body }) => results.findVoucher(body.code),
+    ({ body }) => vouchers.find(body.code),
   );
 
   app.post(
@@ -125,6 +128,15 @@ export const drawRoutes: Module = (app, context) => {
         response: { 200: Voucher },
       },
     },
-    (request) => results.redeem(actorOf(request), request.body.code),
+    (request) => vouchers.redeem(actorOf(request), request.body.code),
+  );
+
+  app.post(
+    '/operator/vouchers/undo',
+    {
+      config: { access: 'admin' },
+      schema: { summary: 'Undo a redemption that was made by mistake', body: UndoInput, response: { 200: Voucher } },
+    },
+    (request) => vouchers.undo(actorOf(request), request.body),
   );
 };
