@@ -29,5 +29,10 @@ export type ProfileFields = z.infer<typeof ProfileFields>;
 export const ProfileUpdate = ProfileFields.partial();
 export type ProfileUpdate = z.infer<typeof ProfileUpdate>;
 
+/** `GET /deleted-accounts`, for a device that still holds the unsent work of an account that it cannot sign in to. */
+export const DeletionQuery = z.object({ uid: requiredText(128) });
+export const Deletion = z.object({ deleted: z.boolean() });
+export type Deletion = z.infer<typeof Deletion>;
+
 export const Profile = ProfileFields.extend({ id: Id, isNew: z.boolean() });
 export type Profile = z.infer<typeof Profile>;

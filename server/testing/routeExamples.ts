@@ -91,6 +91,7 @@ export const ROUTES: Record<string, [Access, Example]> = {
   'GET /models': ['public', () => ({ query: MODEL_TAGS })],
   'GET /stations': ['public', () => ({ query: { q: 'Shibuya' } })],
   'GET /draws/current': ['public', bare],
+  'GET /deleted-accounts': ['public', () => ({ query: { uid: 'unknown' } })],
 
   'GET /me': ['customer', bare],
   'PUT /me': ['customer', () => ({ body: PROFILE })],

@@ -182,6 +182,16 @@ describeApi('the account', (api) => {
       expect((await kim.delete('/me')).status).toBe(204);
     });
 
+    it('is told to a device that asks by the user ID, and asking makes no account', async () => {
+      const isDeleted = async (uid: string) =>
+        (await api.anonymous.get(`/deleted-accounts?uid=${encodeURIComponent(uid)}`)).body.deleted;
+      await kim.get('/me');
+      expect([await isDeleted(KIM_UID), await isDeleted('nobody')]).toEqual([false, false]);
+      await kim.delete('/me');
+      expect([await isDeleted(KIM_UID), await isDeleted('nobody')]).toEqual([true, false]);
+      expect(await api.db.$count(users, eq(users.authId, 'nobody'))).toBe(0);
+    });
+
     it('lets the address start an empty account', async () => {
       await kim.put('/me', PROFILE);
       await visit(api, store, [kim]);

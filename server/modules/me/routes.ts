@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { Profile, ProfileUpdate } from '#domain/api/me';
+import { Deletion, DeletionQuery, Profile, ProfileUpdate } from '#domain/api/me';
 import type { Module } from '../../context.ts';
 import { AccountService, profileOf } from './service.ts';
 
@@ -10,6 +10,19 @@ export const meRoutes: Module = (app, { use }) => {
     '/me',
     { config: { access: 'customer' }, schema: { summary: "The customer's profile", response: { 200: Profile } } },
     async ({ user }) => profileOf(user),
+  );
+
+  app.get(
+    '/deleted-accounts',
+    {
+      config: { access: 'public' },
+      schema: {
+        summary: 'Whether the account with this Firebase user ID has been deleted',
+        querystring: DeletionQuery,
+        response: { 200: Deletion },
+      },
+    },
+    async ({ query }) => ({ deleted: await accounts.isDeleted(query.uid) }),
   );
 
   app.put(
