@@ -31,8 +31,9 @@ export function describeOnPostgres(name: string, suite: Suite, setup?: TestSetup
   );
 }
 
-/** Runs a suite on both databases. Each test starts with empty tables and a new app. */
+/** Runs a suite on both databases, or on the best one that there is for `test:quick`. Each test starts with empty tables and a new app. */
 export function describeApi(name: string, suite: Suite, setup?: TestSetup): void {
-  describe(`${name} (PGlite)`, () => defineSuite(() => openPglite(), suite, setup));
+  if (!process.env.ONE_DATABASE || !inject('postgresUrl'))
+    describe(`${name} (PGlite)`, () => defineSuite(() => openPglite(), suite, setup));
   describeOnPostgres(name, suite, setup);
 }
