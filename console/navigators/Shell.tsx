@@ -15,19 +15,20 @@ import styles from './Shell.module.css';
 
 function DiscardDialog({ onDiscard, onStay }: { onDiscard: () => void; onStay: () => void }): ReactElement {
   const { t } = useWords();
+  const question = drafts.isOnScreen('feedKey') ? 'feedKeys.leave' : 'common.leave';
   const discard = (): void => {
     drafts.clear();
     onDiscard();
   };
   return (
     <ConfirmDialog
-      title={t('common.leave.title')}
-      confirmLabel={t('common.leave.discard')}
-      cancelLabel={t('common.leave.stay')}
+      title={t(`${question}.title`)}
+      confirmLabel={t(`${question}.discard`)}
+      cancelLabel={t(`${question}.stay`)}
       onConfirm={discard}
       onCancel={onStay}
     >
-      <p>{t('common.leave.body')}</p>
+      <p>{t(`${question}.body`)}</p>
     </ConfirmDialog>
   );
 }

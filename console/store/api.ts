@@ -63,7 +63,7 @@ type Args = Omit<FetchArgs, 'headers'>;
 /** A POST that changes nothing says so with `readOnly`. */
 type Read = Args & ({ method?: undefined } | { method: 'POST'; readOnly: true });
 
-interface Write extends Args {
+export interface Write extends Args {
   method: 'POST' | 'PUT' | 'PATCH' | 'DELETE';
   /** Of the record as the operator saw it. Null only where the server's route is declared `unversioned`. */
   version: number | null;

@@ -6,9 +6,14 @@ import { api, type Versioned } from './api';
 
 export const chainApi = api.injectEndpoints({
   endpoints: (build) => ({
-    chain: build.query<ChainSettings, void>({ query: () => 'operator/chain', keepUnusedDataFor: 0 }),
+    chain: build.query<ChainSettings, void>({
+      query: () => 'operator/chain',
+      providesTags: ['Stores'],
+      keepUnusedDataFor: 0,
+    }),
     saveChain: build.mutation<ChainSettings, Versioned<ChainUpdate>>({
       query: ({ version, ...body }) => ({ url: 'operator/chain', method: 'PUT', body, version }),
+      invalidatesTags: ['Stores'],
     }),
     holidays: build.query<Holiday[], void>({
       query: () => 'operator/holidays',

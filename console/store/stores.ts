@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { ExportFormat } from '#domain/api/imports';
-import type { OperatorStore, OperatorStoreList, StoreInput, StoreUpdate } from '#domain/api/stores';
+import type { OperatorStore, OperatorStoreList, StoreChange, StoreUpdate } from '#domain/api/stores';
 import { api, type Versioned } from './api';
 
 export const storesApi = api.injectEndpoints({
@@ -12,10 +12,11 @@ export const storesApi = api.injectEndpoints({
     }),
     store: build.query<OperatorStore, string>({
       query: (id) => `operator/stores/${encodeURIComponent(id)}`,
+      providesTags: ['Stores'],
       // An editor always starts from the current version.
       keepUnusedDataFor: 0,
     }),
-    createStore: build.mutation<OperatorStore, StoreInput>({
+    createStore: build.mutation<OperatorStore, StoreChange>({
       query: (body) => ({ url: 'operator/stores', method: 'POST', body, version: null }),
       invalidatesTags: ['Stores'],
     }),

@@ -28,5 +28,6 @@ export const drafts = {
     if ((sessionStorage.getItem(OWNER_KEY) ?? email) !== email) drafts.clear();
     sessionStorage.setItem(OWNER_KEY, email);
   },
+  isOnScreen: (key: string): boolean => onScreen.has(key),
   isEditing: (): boolean => onScreen.size > 0,
 };

@@ -13,9 +13,15 @@ export interface Merge<Values, Field = string> {
 }
 
 /** For a field whose edits never clash, the way to join them. */
-type Joins<Values> = {
+export type Joins<Values> = {
   [Field in keyof Values]?: (base: Values[Field], mine: Values[Field], theirs: Values[Field]) => Values[Field];
 };
+
+/** Joins two edits of a set: what either added is in, and what either removed is out. */
+export function joinSets(base: string[], mine: string[], theirs: string[]): string[] {
+  const removed = (item: string): boolean => base.includes(item) && !(mine.includes(item) && theirs.includes(item));
+  return [...new Set([...mine, ...theirs])].filter((item) => !removed(item)).sort();
+}
 
 const fieldsOf = (values: object): string[] =>
   Object.entries(values).flatMap(([key, value]) =>

@@ -5,7 +5,7 @@ import { WEEKS_OF_MONTH, type OpenHours } from '../openHours.ts';
 import { MINUTES_PER_DAY, toMinutes } from '../time.ts';
 import { WEEKDAYS } from '../vocabulary.ts';
 import { Holiday } from './chain.ts';
-import { Id, Instant, Latitude, Longitude, requiredText, text } from './common.ts';
+import { EditedVersion, Id, Instant, Latitude, Longitude, requiredText, text } from './common.ts';
 
 const ClockTime = z.string().regex(/^([0-3]\d|4[0-7]):[0-5]\d$/, 'Write the time as HH:MM');
 
@@ -87,8 +87,8 @@ export type StoreChange = z.infer<typeof StoreInput>;
 /** A change that removes nothing, and so is a store as it stands. */
 export type StoreInput = Omit<StoreChange, 'openHours'> & { openHours: OpenHours };
 
-/** Body of `PUT /operator/stores/{id}`. A `version` that is no longer current gets 409 `store_changed`. */
-export const StoreUpdate = StoreInput.extend({ version: z.int32().optional() });
+/** Body of `PUT /operator/stores/{id}`. What is left out keeps its value. A `version` that is no longer current gets 409 `store_changed`. */
+export const StoreUpdate = StoreInput.partial().extend({ version: EditedVersion });
 export type StoreUpdate = z.infer<typeof StoreUpdate>;
 
 export const Store = StoreInput.omit({ active: true }).extend({

@@ -44,19 +44,29 @@ export async function voucherOf(demo: Demo, email: string): Promise<string> {
   return draws[0].voucherCode;
 }
 
-/** The next write to a path reaches the server, and its reply is lost. Done in the page, which has any file's bytes. */
-export async function loseNextReply(page: Page, path: string): Promise<void> {
-  await page.evaluate((wanted) => {
-    const send = globalThis.fetch;
-    globalThis.fetch = async (...args: Parameters<typeof send>) => {
-      const [request] = args;
-      const reply = await send(...args);
-      if (!(request instanceof Request) || request.method === 'GET' || !request.url.endsWith(wanted)) return reply;
-      globalThis.fetch = send;
-      throw new TypeError('Failed to fetch');
-    };
-  }, path);
+/**
+ * Writes to a path reach the server, and their replies are lost: so many of them, or all until the function that it
+ * gives is called. Done in the page, which has any file's bytes.
+ */
+export async function loseReplies(page: Page, path: string, times = Infinity): Promise<() => Promise<void>> {
+  const line = await page.evaluateHandle(
+    (loss) => {
+      const send = globalThis.fetch;
+      globalThis.fetch = async (...args: Parameters<typeof send>) => {
+        const [request] = args;
+        const reply = await send(...args);
+        const isWrite = request instanceof Request && request.method !== 'GET';
+        if (!isWrite || !new URL(request.url).pathname.endsWith(loss.path) || loss.times-- <= 0) return reply;
+        throw new TypeError('Failed to fetch');
+      };
+      return loss;
+    },
+    { path, times },
+  );
+  return () => line.evaluate((loss) => void (loss.times = 0));
 }
+
+export const loseNextReply = (page: Page, path: string): Promise<unknown> => loseReplies(page, path, 1);
 
 /** Types by a Japanese input method, and confirms the conversion with Enter, as both Chrome and Safari report it. */
 export async function typeAndConvert(page: Page, text: string): Promise<void> {

@@ -64,7 +64,16 @@ test('a key is shown once and connects its store, which is then disconnected, an
   await dialog.getByRole('radio', { name: /^All stores/ }).check();
   await loseNextReply(page, '/operator/feed-keys');
   await button(dialog, 'Create key').click();
-  await expect(dialog).toContainText('The key may have been made');
-  await button(dialog, 'Cancel').click();
-  await expect(page.getByRole('row', { name: 'Head office' })).toContainText('All stores');
+  const shown = await field(page, 'Key').inputValue();
+  await expect(page.getByRole('row', { name: 'Head office' })).toHaveText([/All stores/]);
+  expect((await send(`${demo.url}/feed/events`, 'POST', { token: shown, body: { events: [] } })).status).toBe(200);
+
+  await tab(page, 'People').click();
+  await expect(dialog).toContainText('it cannot be shown again');
+  await review(page, 'feed-key-leaving');
+  await button(dialog, 'Back to the key').click();
+  await expect(field(page, 'Key')).toHaveValue(shown);
+  await button(page, 'I have saved it').click();
+  await tab(page, 'People').click();
+  await expect(heading(page, 'People')).toBeVisible();
 });

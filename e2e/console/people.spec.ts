@@ -22,6 +22,7 @@ test('an admin grants, changes and revokes a role, and Activity records each ste
 
   await button(page, 'Add person').click();
   await field(dialog, 'Email address').fill(email);
+  await dialog.getByRole('radio', { name: /^Admin/ }).check();
   await button(dialog, 'Save').click();
   await expect(field(dialog, 'Email address')).toHaveAccessibleDescription(/already has a role/);
   await button(dialog, 'Cancel').click();

@@ -1,9 +1,11 @@
 import mapValues from 'lodash/mapValues';
 import { z } from 'zod';
 import { Chain, Policies, type ChainSettings } from '#domain/api/chain';
-import { LANGUAGES, type Language } from '#domain/languages';
+import { LANGUAGES } from '#domain/languages';
+import { inEveryLanguage } from '#domain/localized';
 import { contactLink } from '#domain/supportContact';
-import { parseNumber } from '../../utils/format';
+import { formatLanguage, parseNumber } from '../../utils/format';
+import { t, type PlainKey } from '../../utils/strings';
 import { saying } from '../../utils/validation';
 
 export const ChainForm = z.object({
@@ -26,8 +28,6 @@ export function toChainValues({
   minutesPerCut,
   policies,
 }: ChainSettings): ChainValues {
-  const inEveryLanguage = (texts: Policies['terms']): Partial<Record<Language, string>> =>
-    Object.fromEntries(LANGUAGES.map((language) => [language, texts[language] ?? '']));
   return {
     name,
     supportContact,
@@ -35,4 +35,10 @@ export function toChainValues({
     minutesPerCut: String(minutesPerCut),
     policies: mapValues(policies, inEveryLanguage),
   };
+}
+
+export function chainLabel(field: string): string {
+  const [, policy, language] = field.split('.');
+  if (!language) return t(`chain.${field}` as PlainKey);
+  return t(`chain.own.${policy as keyof Policies}`, { language: formatLanguage(language) });
 }

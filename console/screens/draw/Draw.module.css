@@ -102,18 +102,3 @@
   grid-template-columns: repeat(auto-fit, minmax(min(26rem, 100%), 1fr));
   gap: 24px;
 }
-
-.theirRule {
-  display: flex;
-  flex-wrap: wrap;
-  align-items: center;
-  gap: 4px 12px;
-  padding-top: 12px;
-  border-top: 1px solid var(--line);
-
-  & p {
-    flex-basis: 100%;
-    white-space: pre-line;
-    overflow-wrap: anywhere;
-  }
-}

@@ -81,7 +81,7 @@ export function PendingDraw({ draw, earlier }: { draw: OperatorDraw; earlier?: O
         />
         <Unverified draw={draw} />
       </Card>
-      <PrizeForm draw={draw} editor={editor} earlier={earlier} />
+      <PrizeForm editor={editor} earlier={earlier} />
       {step === 'confirming' && <RunDialog draw={draw} onClose={() => setStep(undefined)} />}
     </div>
   );

@@ -2,63 +2,62 @@ import { Copy, Plus, X } from 'lucide-react';
 import type { ReactElement } from 'react';
 import { useFieldArray } from 'react-hook-form';
 import { z } from 'zod';
-import { Prize, type OperatorDraw, type PrizesInput } from '#domain/api/draws';
-import { refusalOf } from '#domain/api/failure';
+import { Prize, type OperatorDraw } from '#domain/api/draws';
 import { LIMITS } from '#domain/limits';
 import { Button, IconButton } from '../../components/Button';
+import { ConflictDialog } from '../../components/ConflictDialog';
 import { TextField } from '../../components/Field';
 import { FailureNotice } from '../../components/Notice';
 import { Card } from '../../components/Page';
-import { useSavePrizesMutation } from '../../store/draws';
+import { useDrawsQuery, useSavePrizesMutation } from '../../store/draws';
 import { useToast } from '../../store/hooks';
-import { formatMonth, parseNumber } from '../../utils/format';
-import { useEditor, type Editor } from '../../utils/hooks/useEditor';
+import { formatList, formatMonth, parseNumber } from '../../utils/format';
+import { useSavedForm, type SavedForm } from '../../utils/hooks/useSavedForm';
 import { useWords } from '../../utils/strings';
 import { resolverOf } from '../../utils/validation';
-import { ConflictDialog } from './ConflictDialog';
 import styles from './Draw.module.css';
-import { PrizeList } from './DrawRecord';
 
 const TypedPrizes = z.object({
   prizes: z.array(Prize.extend({ count: z.string().transform(parseNumber).pipe(Prize.shape.count) })),
 });
-type PrizeEditor = Editor<OperatorDraw, z.input<typeof TypedPrizes>, PrizesInput>;
+type PrizeEditor = SavedForm<OperatorDraw, z.input<typeof TypedPrizes>, z.output<typeof TypedPrizes>>;
 
 const toValues = ({ prizes }: OperatorDraw): z.input<typeof TypedPrizes> => ({
   prizes: prizes.map(({ name, count }) => ({ name, count: String(count) })),
 });
 
 export function usePrizeEditor(draw: OperatorDraw): PrizeEditor {
-  return useEditor({ draftKey: `draw.${draw.month}`, saved: draw, toValues, resolver: resolverOf(TypedPrizes) });
+  const { t } = useWords();
+  const toast = useToast();
+  const [save] = useSavePrizesMutation();
+  const { refetch } = useDrawsQuery();
+  const { month } = draw;
+  return useSavedForm({
+    draftKey: `prizes.${month}`,
+    saved: draw,
+    toValues,
+    resolver: resolverOf(TypedPrizes),
+    send: ({ whole, version }) => save({ month, ...whole, version }).unwrap(),
+    loadLatest: async () => (await refetch().unwrap()).draws.find((latest) => latest.month === month),
+    onSaved: () => toast(t('draw.prizes.saved')),
+  });
 }
 
 interface Props {
-  /** As last loaded. */
-  draw: OperatorDraw;
   editor: PrizeEditor;
   /** The nearest earlier month with prizes. */
   earlier?: OperatorDraw;
 }
 
-export function PrizeForm({ draw, editor: { form, dirty, base, rebase }, earlier }: Props): ReactElement {
+export function PrizeForm({ editor, earlier }: Props): ReactElement {
   const { t } = useWords();
-  const toast = useToast();
-  const [save, { isLoading, error, reset }] = useSavePrizesMutation();
+  const { form, dirty, busy, error, conflict } = editor;
   const { fields, append, remove, replace } = useFieldArray({ control: form.control, name: 'prizes' });
   const errors = form.formState.errors.prizes;
-  const conflict = refusalOf(error, 'prizes_changed');
-
-  const saveOver = ({ month, version }: OperatorDraw): ReturnType<typeof form.handleSubmit> =>
-    form.handleSubmit(async ({ prizes }) => {
-      const { data } = await save({ month, prizes, version });
-      if (!data) return;
-      rebase(data);
-      toast(t('draw.prizes.saved'));
-    });
 
   return (
     <Card title={t('draw.prizes.title')} description={t('draw.prizes.hint')}>
-      <form className="stack" noValidate onSubmit={saveOver(base)}>
+      <form className="stack" noValidate onSubmit={editor.save}>
         {fields.length === 0 ? (
           <p className="soft">{t('draw.prizes.none')}</p>
         ) : (
@@ -71,14 +70,12 @@ export function PrizeForm({ draw, editor: { form, dirty, base, rebase }, earlier
                 <TextField
                   label={t('draw.prizes.nameOf', { position: index + 1 })}
                   hideLabel
-                  readOnly={isLoading}
                   error={errors?.[index]?.name?.message}
                   {...form.register(`prizes.${index}.name`)}
                 />
                 <TextField
                   label={t('draw.prizes.countOf', { position: index + 1 })}
                   hideLabel
-                  readOnly={isLoading}
                   inputMode="numeric"
                   error={errors?.[index]?.count?.message}
                   {...form.register(`prizes.${index}.count`)}
@@ -92,7 +89,7 @@ export function PrizeForm({ draw, editor: { form, dirty, base, rebase }, earlier
             ))}
           </div>
         )}
-        <FailureNotice title={t('common.notSaved')} error={dirty && !conflict && error} />
+        <FailureNotice title={t('common.notSaved')} error={error} />
         <div className="row">
           <Button
             icon={Plus}
@@ -108,10 +105,10 @@ export function PrizeForm({ draw, editor: { form, dirty, base, rebase }, earlier
           )}
           {dirty && (
             <div className={styles.saveActions}>
-              <Button variant="quiet" onClick={() => rebase(draw)}>
+              <Button variant="quiet" onClick={editor.discard}>
                 {t('common.leave.discard')}
               </Button>
-              <Button type="submit" variant="primary" busy={isLoading}>
+              <Button type="submit" variant="primary" busy={busy}>
                 {t('draw.prizes.save')}
               </Button>
             </div>
@@ -121,13 +118,12 @@ export function PrizeForm({ draw, editor: { form, dirty, base, rebase }, earlier
       {conflict && (
         <ConflictDialog
           title={t('draw.prizes.changed')}
-          confirmLabel={t('draw.prizes.replace')}
-          by={conflict.values.by}
-          onConfirm={saveOver(draw)}
-          onCancel={reset}
-        >
-          {draw.version !== base.version && <PrizeList prizes={draw.prizes} />}
-        </ConflictDialog>
+          conflict={conflict}
+          labelOf={() => t('draw.prizes.title')}
+          describe={({ prizes }) =>
+            formatList(prizes.map(({ name, count }) => t('draw.prizes.line', { name, winners: count })))
+          }
+        />
       )}
     </Card>
   );

@@ -1,19 +1,17 @@
 import pick from 'lodash/pick';
 import type { ReactElement } from 'react';
 import { DrawRules, type OperatorRules } from '#domain/api/draws';
-import { refusalOf } from '#domain/api/failure';
+import { ConflictDialog } from '../../components/ConflictDialog';
 import { TextArea } from '../../components/Field';
-import { Badge, Notice } from '../../components/Notice';
+import { Notice } from '../../components/Notice';
 import { Page } from '../../components/Page';
 import { Remote } from '../../components/Remote';
 import { SaveBar } from '../../components/SaveBar';
 import { useDrawsQuery, useSaveRulesMutation } from '../../store/draws';
 import { useToast } from '../../store/hooks';
-import { useEditor } from '../../utils/hooks/useEditor';
-import { mergeEdits } from '../../utils/mergeEdits';
+import { useSavedForm } from '../../utils/hooks/useSavedForm';
 import { useWords } from '../../utils/strings';
 import { resolverOf } from '../../utils/validation';
-import { ConflictDialog } from './ConflictDialog';
 import styles from './Draw.module.css';
 
 const RULES = DrawRules.keyof().options;
@@ -21,75 +19,48 @@ const NO_RULES: OperatorRules = { sponsor: '', selectionMethod: '', entryDeadlin
 
 const toValues = (rules: OperatorRules): DrawRules => pick(rules, RULES);
 
+const resolver = resolverOf(DrawRules);
+
 function RulesForm({ saved }: { saved: OperatorRules }): ReactElement {
   const { t } = useWords();
   const toast = useToast();
-  const [save, { isLoading, error, reset }] = useSaveRulesMutation();
-  const { form, base, dirty, rebase } = useEditor({
-    draftKey: 'rules',
+  const [save] = useSaveRulesMutation();
+  const { refetch } = useDrawsQuery();
+  const editor = useSavedForm({
+    draftKey: 'drawRules',
     saved,
     toValues,
-    resolver: resolverOf(DrawRules),
+    resolver,
+    send: ({ whole, version }) => save({ ...whole, version }).unwrap(),
+    loadLatest: async () => (await refetch().unwrap()).rules ?? NO_RULES,
+    onSaved: () => toast(t('draw.rules.saved')),
   });
+  const { form, conflict } = editor;
   const { errors } = form.formState;
-  const conflict = refusalOf(error, 'rules_changed');
-  const { clashes } = mergeEdits(toValues(base), form.getValues(), toValues(saved));
-
-  const saveOver = (latest: OperatorRules): ReturnType<typeof form.handleSubmit> =>
-    form.handleSubmit(async (rules) => {
-      const { values } = mergeEdits(toValues(base), rules, toValues(latest));
-      const { data } = await save({ ...values, version: latest.version });
-      if (!data) return;
-      rebase(data);
-      toast(t('draw.rules.saved'));
-    });
 
   return (
     <>
-      <form className="stack" noValidate onSubmit={saveOver(base)}>
+      <form className="stack" noValidate onSubmit={editor.save}>
         <div className={styles.rules}>
           {RULES.map((rule) => (
             <TextArea
               key={rule}
               label={t(`draw.rules.fields.${rule}.label`)}
               hint={t(`draw.rules.fields.${rule}.hint`)}
-              readOnly={isLoading}
               error={errors[rule]?.message}
               {...form.register(rule)}
             />
           ))}
         </div>
         <Notice title={t('draw.rules.added')}>{t('draw.rules.disclaimer')}</Notice>
-        <SaveBar
-          label={t('draw.rules.save')}
-          dirty={dirty}
-          busy={isLoading}
-          invalid={Object.keys(errors).length > 0}
-          error={dirty && !conflict && error}
-          onDiscard={() => rebase(saved)}
-        />
+        <SaveBar label={t('draw.rules.save')} editor={editor} />
       </form>
       {conflict && (
         <ConflictDialog
           title={t('draw.rules.changed')}
-          confirmLabel={t('draw.rules.merge')}
-          by={conflict.values.by}
-          onConfirm={saveOver(saved)}
-          onCancel={reset}
-        >
-          {saved.version !== base.version &&
-            RULES.filter((rule) => saved[rule] !== base[rule]).map((rule) => (
-              <div key={rule} className={styles.theirRule}>
-                <strong>{t(`draw.rules.fields.${rule}.label`)}</strong>
-                {clashes.includes(rule) ? (
-                  <Badge tone="warn">{t('draw.rules.replaced')}</Badge>
-                ) : (
-                  <Badge>{t('draw.rules.kept')}</Badge>
-                )}
-                <p>{saved[rule]}</p>
-              </div>
-            ))}
-        </ConflictDialog>
+          conflict={conflict}
+          labelOf={(rule) => t(`draw.rules.fields.${rule as keyof DrawRules}.label`)}
+        />
       )}
     </>
   );

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { z } from 'zod';
-import { refusalOf } from '#domain/api/failure';
 import { FeedKeyInput, type FeedKey } from '#domain/api/feed';
 import type { Store } from '#domain/api/stores';
 import { ConfirmDialog } from '../../components/Dialog';
@@ -82,7 +81,6 @@ export function NewKeyDialog({ stores, onMade, onClose }: NewKeyProps): ReactEle
           onChange={field.onChange}
         />
       )}
-      {error && !refusalOf(error) && <Notice tone="warn">{t('feedKeys.mayExist')}</Notice>}
     </ConfirmDialog>
   );
 }

@@ -5,6 +5,7 @@ import { TextField } from '../../components/Field';
 import { Notice } from '../../components/Notice';
 import { Card } from '../../components/Page';
 import { useToast } from '../../store/hooks';
+import { useAskBeforeLeaving } from '../../utils/hooks/useAskBeforeLeaving';
 import { useWords } from '../../utils/strings';
 
 export interface MadeKey {
@@ -15,6 +16,7 @@ export interface MadeKey {
 export function KeyShownOnce({ made, onDone }: { made: MadeKey; onDone: () => void }): ReactElement {
   const { t } = useWords();
   const toast = useToast();
+  useAskBeforeLeaving('feedKey');
   const copy = (): Promise<void> =>
     navigator.clipboard.writeText(made.key).then(
       () => toast(t('feedKeys.shown.copied')),

@@ -4,11 +4,10 @@ import type { ModelTags } from '#domain/api/models';
 import { inMegabytes, MODEL_PICTURE_LIMITS } from '#domain/importFields';
 import { useToast } from '../../store/hooks';
 import { useUploadModelMutation } from '../../store/models';
-import { drafts } from '../../utils/drafts';
 import { failureMessage } from '../../utils/failure';
+import { useAskBeforeLeaving } from '../../utils/hooks/useAskBeforeLeaving';
 import { t } from '../../utils/strings';
 
-const DRAFT_KEY = 'models';
 const { fileBytes } = MODEL_PICTURE_LIMITS;
 
 /** Worded when it is shown, so that it follows a change of language. */
@@ -48,13 +47,7 @@ export function useUploadQueue(): UploadQueue {
   // Leaving the page discards the queue, so the rest must not go live.
   useEffect(() => () => run.current?.abort(), []);
 
-  // Files cannot be kept as a draft, but an empty one still makes the console ask before they are left behind.
-  const isWaiting = pictures.length > 0;
-  useEffect(() => {
-    if (!isWaiting) return undefined;
-    drafts.write(DRAFT_KEY, 'null');
-    return () => drafts.remove(DRAFT_KEY);
-  }, [isWaiting]);
+  useAskBeforeLeaving('pictures', pictures.length > 0);
 
   const amend = (change: Partial<QueuedPicture>, key?: string): void =>
     setPictures((all) => all.map((picture) => (!key || picture.key === key ? { ...picture, ...change } : picture)));

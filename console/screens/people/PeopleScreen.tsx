@@ -137,7 +137,10 @@ export function PeopleScreen(): ReactElement {
           <>
             <PeopleTable operators={loaded} stores={stores.currentData ?? []} onStart={setTask} />
             {task?.kind === 'revoke' ? (
-              <RevokeDialog operator={task.operator} onClose={close} />
+              <RevokeDialog
+                operator={loaded.find(({ email }) => email === task.operator.email) ?? task.operator}
+                onClose={close}
+              />
             ) : (
               task && (
                 <RoleDialog

@@ -18,10 +18,10 @@ import { useWords, type T } from '../../utils/strings';
 import { DEVICE_TIME_ZONE, TIME_ZONE_OPTIONS, timeZoneOption } from '../../utils/timeZones';
 import { ActivationButton } from './ActivationButton';
 import { ClosedDates } from './ClosedDates';
-import { ConflictDialog } from './ConflictDialog';
 import { fieldLabel } from './fieldLabel';
 import { MapPreview } from './MapPreview';
 import { OpeningHours } from './OpeningHours';
+import { StoreConflict } from './StoreConflict';
 import { splitCoordinates, TRANSLATED, type StoreField } from './storeForm';
 import styles from './Stores.module.css';
 import { useStoreEditor } from './useStoreEditor';
@@ -41,7 +41,7 @@ function StoreForm({ saved }: { saved: OperatorStore | null }): ReactElement {
     useMemo(() => usualTimeZone(others), [others]),
   );
   const { form, base, conflict } = editor;
-  const { errors, isSubmitting, isSubmitted } = form.formState;
+  const { errors, isSubmitted } = form.formState;
   const [lat, lon, timeZone] = form.watch(['lat', 'lon', 'timeZone']);
   // The store may hold an older name of its zone.
   const zones = useMemo(
@@ -89,14 +89,7 @@ function StoreForm({ saved }: { saved: OperatorStore | null }): ReactElement {
       }
     >
       {base?.active === false && <Notice tone="warn">{t('stores.activation.inactive')}</Notice>}
-      <form
-        className="stack"
-        noValidate
-        onSubmit={(event) => {
-          event.preventDefault();
-          void editor.save();
-        }}
-      >
+      <form className="stack" noValidate onSubmit={editor.save}>
         <div className={styles.columns}>
           <div className="stack">
             <Card title={t('stores.editor.details')}>
@@ -137,16 +130,9 @@ function StoreForm({ saved }: { saved: OperatorStore | null }): ReactElement {
             <ClosedDates control={form.control} />
           </div>
         </div>
-        <SaveBar
-          label={base ? t('stores.editor.save') : t('stores.editor.create')}
-          dirty={editor.dirty}
-          busy={isSubmitting}
-          invalid={Object.keys(errors).length > 0}
-          error={editor.error}
-          onDiscard={editor.discard}
-        />
+        <SaveBar label={base ? t('stores.editor.save') : t('stores.editor.create')} editor={editor} />
       </form>
-      {conflict && <ConflictDialog conflict={conflict} onSettle={editor.settleConflict} />}
+      {conflict && <StoreConflict conflict={conflict} />}
     </Page>
   );
 }

@@ -92,15 +92,6 @@
   }
 }
 
-.conflict {
-  display: grid;
-  gap: 4px;
-  padding: 12px 16px;
-  border-radius: var(--controlRadius);
-  background: var(--paper);
-  overflow-wrap: anywhere;
-}
-
 .map {
   display: grid;
   place-items: center;

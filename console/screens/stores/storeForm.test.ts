@@ -1,7 +1,11 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { sameHoursEveryDay } from '#domain/openHours';
-import { mergeStoreEdits, splitCoordinates, tidyTime, toStoreValues, type StoreValues } from './storeForm';
+import { mergeEdits } from '../../utils/mergeEdits';
+import { splitCoordinates, STORE_JOINS, tidyTime, toStoreValues, type StoreValues } from './storeForm';
+
+const mergeStoreEdits = (base: StoreValues, mine: StoreValues, theirs: StoreValues) =>
+  mergeEdits(base, mine, theirs, STORE_JOINS);
 
 const BASE = toStoreValues({
   code: 'A1',

@@ -7,7 +7,7 @@ import { overlappingDays, type HoursRange } from '#domain/openHours';
 import { placeProblem } from '#domain/storePlace';
 import { WEEKDAYS, type Weekday } from '#domain/vocabulary';
 import { parseNumber } from '../../utils/format';
-import { mergeEdits, type Merge } from '../../utils/mergeEdits';
+import { joinSets, type Joins } from '../../utils/mergeEdits';
 import { t } from '../../utils/strings';
 import { issueMessage } from '../../utils/validation';
 
@@ -29,6 +29,8 @@ export interface StoreValues extends Record<Weekday, HoursRange[]>, TranslatedVa
   holiday: HoursRange[] | null;
   lastEntry: string;
   closed: string[];
+  /** It has no field, and is here so that someone else's change of it is shown with their others. */
+  active: boolean;
   /** Closed dates that are typed but not yet added. */
   closing: { from: string; to: string };
 }
@@ -53,6 +55,7 @@ export function toStoreValues(store: StoreChange): StoreValues {
     holiday: openHours.holiday ?? null,
     lastEntry: String(openHours.lastEntryMinutes ?? ''),
     closed: openHours.closed,
+    active: store.active ?? true,
     closing: NO_CLOSING,
   };
 }
@@ -123,12 +126,4 @@ export const storeResolver: Resolver<StoreValues, unknown, StoreChange> = (value
   return { values: {}, errors: errors as FieldErrors<StoreValues> };
 };
 
-export type StoreMerge = Merge<StoreValues, StoreField>;
-
-function mergeDates(base: string[], mine: string[], theirs: string[]): string[] {
-  const removed = (date: string): boolean => base.includes(date) && !(mine.includes(date) && theirs.includes(date));
-  return [...new Set([...mine, ...theirs])].filter((date) => !removed(date)).sort();
-}
-
-export const mergeStoreEdits = (base: StoreValues, mine: StoreValues, theirs: StoreValues): StoreMerge =>
-  mergeEdits(base, mine, theirs, { closed: mergeDates }) as StoreMerge;
+export const STORE_JOINS: Joins<StoreValues> = { closed: joinSets };

@@ -4,11 +4,17 @@ import type { DefaultValues, FieldValues, Resolver, UseFormReturn } from 'react-
 import { drafts } from '../drafts';
 import { useCheckedForm } from './useCheckedForm';
 
-interface Options<Saved, Values extends FieldValues, Output> {
-  draftKey: string;
+export interface EditorOptions<Saved, Values extends FieldValues, Output> {
+  /** A dialog has none, since it does not come back after a reload. */
+  draftKey?: string;
   saved: Saved;
   toValues: (saved: Saved) => Values;
   resolver: Resolver<Values, unknown, Output>;
+}
+
+export interface Draft<Saved, Values> {
+  base: Saved;
+  values: Values;
 }
 
 export interface Editor<Saved, Values extends FieldValues, Output> {
@@ -26,9 +32,9 @@ export function useEditor<Saved, Values extends FieldValues, Output>({
   saved,
   toValues,
   resolver,
-}: Options<Saved, Values, Output>): Editor<Saved, Values, Output> {
+}: EditorOptions<Saved, Values, Output>): Editor<Saved, Values, Output> {
   const [start] = useState(
-    () => drafts.read<{ base: Saved; values: Values }>(draftKey) ?? { base: saved, values: toValues(saved) },
+    () => (draftKey && drafts.read<Draft<Saved, Values>>(draftKey)) || { base: saved, values: toValues(saved) },
   );
   const [base, setBase] = useState(start.base);
   const form = useCheckedForm({ defaultValues: start.values as DefaultValues<Values>, resolver });
@@ -37,16 +43,21 @@ export function useEditor<Saved, Values extends FieldValues, Output>({
 
   const rebase = (next: Saved, nextValues = toValues(next)): void => {
     // At once, since the caller may leave the page before the next render.
-    if (isEqual(nextValues, toValues(next))) drafts.remove(draftKey);
+    if (draftKey && isEqual(nextValues, toValues(next))) drafts.remove(draftKey);
     setBase(next);
     form.reset(nextValues);
   };
 
-  const follow = useEffectEvent((latest: Saved) => !dirty && !isEqual(latest, base) && rebase(latest));
-  useEffect(() => void follow(saved), [saved]);
+  const follow = useEffectEvent((latest: Saved) => {
+    // Edits that the newer record holds too are edits no longer, as when a save's reply was lost.
+    const isTakenIn = !dirty || isEqual(values, toValues(latest));
+    if (isTakenIn && !isEqual(latest, base)) rebase(latest);
+  });
+  useEffect(() => follow(saved), [saved]);
 
   const draft = dirty ? JSON.stringify({ base, values }) : null;
   useEffect(() => {
+    if (!draftKey) return undefined;
     if (draft) drafts.write(draftKey, draft);
     else drafts.remove(draftKey);
     return () => drafts.setAside(draftKey);

@@ -1,4 +1,5 @@
 import isEqual from 'lodash/isEqual.js';
+import pick from 'lodash/pick.js';
 import { randomUUID } from 'node:crypto';
 import type { Operator } from '#domain/api/operators';
 import {
@@ -101,7 +102,7 @@ export class StoreService {
     return this.context.writes.commit(actor, ['stores'], async (tx) => {
       const current = await findStore(tx, id, 'no key update');
       requireVersion(version, current.version, new Refusal('store_changed', { by: current.updatedBy }));
-      const store = nextRow(input, current, actor);
+      const store = nextRow({ ...pick(current, FIELDS), ...input }, current, actor);
       const fields = FIELDS.filter((field) => !isEqual(store[field], current[field]));
       if (fields.length === 0) return operatorStore(current, actor.at.getTime());
 

@@ -19,6 +19,5 @@ export const chain = {
   ownHint: 'Plain text. Leave an empty line between paragraphs, and start a heading with #.',
   save: 'Save settings',
   saved: 'Settings saved',
-  merged:
-    'Someone else saved these settings meanwhile. Their changes are now shown with yours: check them, and save again.',
+  changed: 'Someone else changed the settings',
 } as const;

@@ -20,10 +20,6 @@ export const draw = {
   allVerified: 'Every entrant holds a ticket that a store’s machine reported.',
   record: 'Run by {{by}} on {{moment}}.',
   revealHint: 'Each entrant learns their result when they next earn a stamp.',
-  conflict: {
-    body: '{{by}} saved this while you were editing. Your changes are still here, and not saved yet.',
-    someone: 'Someone',
-  },
   run: {
     action: 'Run draw',
     notEnded: 'It can be run once the month has ended at every store.',
@@ -54,7 +50,6 @@ export const draw = {
     save: 'Save prizes',
     saved: 'Prizes saved',
     changed: 'Someone else changed the prizes',
-    replace: 'Replace with mine',
   },
   rules: {
     title: 'Draw rules',
@@ -72,8 +67,5 @@ export const draw = {
     save: 'Save rules',
     saved: 'Rules saved',
     changed: 'Someone else changed the rules',
-    kept: 'Will be kept',
-    replaced: 'Yours will replace it',
-    merge: 'Merge and save',
   },
 } as const;

@@ -10,8 +10,12 @@ export const feedKeys = {
   wholeChainHint: 'For a central system that reports for the whole chain.',
   noStore: 'Choose a store',
   create: 'Create key',
-  mayExist:
-    'The key may have been made without reaching you. If it is in the list, revoke it, since it cannot be shown.',
+  leave: {
+    title: 'Leave without the key?',
+    body: 'The new key is shown only here. Once you leave, it cannot be shown again.',
+    stay: 'Back to the key',
+    discard: 'Leave',
+  },
   created: 'Created',
   lastUsed: 'Last used',
   neverUsed: 'Not used yet',

@@ -2,6 +2,7 @@ export { activity } from './activity';
 export { appStatus } from './appStatus';
 export { chain } from './chain';
 export { common } from './common';
+export { conflict } from './conflict';
 export { desk } from './desk';
 export { draw } from './draw';
 export { entry } from './entry';

@@ -21,6 +21,8 @@ export const people = {
   actions: 'Actions',
   edit: 'Edit {{email}}',
   saved: 'Role saved for {{email}}',
+  changed: 'Someone else changed this role',
+  gone: 'Someone else revoked this person’s access meanwhile. To give it back, add them again.',
   ownRole: 'This is your own role. You will lose the admin pages as soon as you confirm.',
   revoke: 'Revoke {{email}}',
   revokeTitle: 'Revoke access?',

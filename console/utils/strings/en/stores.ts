@@ -121,17 +121,5 @@ export const stores = {
     },
     inactive: 'This store is inactive. Customers cannot see it, and its tickets are refused.',
   },
-  conflict: {
-    title: 'Someone else changed this store',
-    body: '{{by}} saved it on {{moment}}, while you were editing. Your changes are still here, and not saved yet.',
-    someone: 'Someone',
-    taken: 'Their changes, which will be kept',
-    line: '{{field}}: {{value}}',
-    clash: 'You both changed {{field}}. Which should stay?',
-    unanswered: 'Choose one',
-    yours: 'Yours: {{value}}',
-    theirs: 'Theirs: {{value}}',
-    blank: '(blank)',
-    confirm: 'Merge and save',
-  },
+  conflict: 'Someone else changed this store',
 } as const;

@@ -27,5 +27,5 @@ export const chain: Translation<typeof en> = {
   ownHint: '段落の間は1行空け、見出しは#で始めます。',
   save: '保存',
   saved: '設定を保存しました',
-  merged: 'ほかのユーザーが先に保存していたため、その変更を反映しました。内容を確認して、もう一度保存してください。',
+  changed: 'ほかのユーザーが設定を変更しました',
 };

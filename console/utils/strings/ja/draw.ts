@@ -21,10 +21,6 @@ export const draw: Translation<typeof en> = {
   allVerified: '応募者全員について、券売機での発券を確認できています。',
   record: '{{moment}}に {{by}} が抽選を実施しました。',
   revealHint: '抽選結果は、応募者が次にスタンプを獲得したときに表示されます。',
-  conflict: {
-    body: '編集中に {{by}} が次の内容で保存しました。あなたの入力は残っていますが、まだ保存されていません。',
-    someone: 'ほかのユーザー',
-  },
   run: {
     action: '抽選する',
     notEnded: 'すべての店舗で月が替わると、抽選できるようになります。',
@@ -51,7 +47,6 @@ export const draw: Translation<typeof en> = {
     save: '賞品を保存',
     saved: '賞品を保存しました',
     changed: 'ほかのユーザーが賞品を変更しました',
-    replace: '自分の内容で上書き',
   },
   rules: {
     title: '応募規約',
@@ -69,8 +64,5 @@ export const draw: Translation<typeof en> = {
     save: '応募規約を保存',
     saved: '応募規約を保存しました',
     changed: 'ほかのユーザーが応募規約を変更しました',
-    kept: 'この変更は残ります',
-    replaced: 'あなたの内容で上書きされます',
-    merge: '統合して保存',
   },
 };

@@ -13,7 +13,12 @@ export const feedKeys: Translation<typeof en> = {
   wholeChainHint: '全店舗分をまとめて送信するシステムで使います。',
   noStore: '店舗を選択してください',
   create: '発行する',
-  mayExist: 'キーの発行だけが完了している場合があります。再表示はできないため、一覧にあれば無効にしてください。',
+  leave: {
+    title: 'キーを控えずに移動しますか？',
+    body: '新しいキーはこの画面にしか表示されません。移動すると、二度と表示できません。',
+    stay: 'キーに戻る',
+    discard: '移動する',
+  },
   created: '発行日時',
   lastUsed: '最終使用',
   neverUsed: '未使用',

@@ -27,6 +27,8 @@ export const people: Translation<typeof en> = {
   actions: '操作',
   edit: '{{email}} を編集',
   saved: '{{email}} の権限を保存しました',
+  changed: 'ほかのユーザーがこの権限を変更しました',
+  gone: 'この方の権限は、ほかのユーザーが先に解除しています。戻す場合は、あらためて追加してください。',
   ownRole: 'ご自身の権限です。確定すると、管理者用のページはすぐに使えなくなります。',
   revoke: '{{email}} の権限を解除',
   revokeTitle: '権限を解除しますか？',

@@ -121,17 +121,5 @@ export const stores: Translation<typeof en> = {
     },
     inactive: 'この店舗は非公開です。お客様には表示されず、チケットも読み取れません。',
   },
-  conflict: {
-    title: 'ほかのユーザーがこの店舗を変更しました',
-    body: '編集中の{{moment}}に、{{by}}が保存しました。入力した内容は残っていますが、まだ保存されていません。',
-    someone: 'ほかのユーザー',
-    taken: 'そのまま残る相手の変更',
-    line: '{{field}}：{{value}}',
-    clash: '「{{field}}」は両方が変更しています。どちらを残しますか？',
-    unanswered: 'どちらかを選んでください',
-    yours: '自分の変更：{{value}}',
-    theirs: '相手の変更：{{value}}',
-    blank: '（空欄）',
-    confirm: 'まとめて保存',
-  },
+  conflict: 'ほかのユーザーがこの店舗を変更しました',
 };

@@ -4,7 +4,7 @@ import type { vouchers as en } from '../en/vouchers';
 export const vouchers: Translation<typeof en> = {
   description: '当選されたお客様の引換コードを確認し、賞品をお渡しするときに引き換えてください。',
   code: '引換コード',
-  codeHint: 'お客様のスタンプシートに表示されています。ハイフンの有無や大文字・小文字は問いません。',
+  codeHint: 'お客様のスタンプカードに表示されています。ハイフンの有無や大文字・小文字は問いません。',
   check: '確認',
   unknown: 'この引換コードは見つかりません。お客様の画面と見比べてください。',
   voucher: '引換券',
