@@ -2,6 +2,7 @@ import { sql } from 'drizzle-orm';
 import { boolean, check, integer, jsonb, pgTable, text } from 'drizzle-orm/pg-core';
 import type { Policies } from '#domain/api/chain';
 import type { Language } from '#domain/languages';
+import type { Localized } from '#domain/localized';
 
 export const chain = pgTable(
   'chain',
@@ -22,4 +23,6 @@ export const holidays = pgTable('holidays', {
   /** YYYY-MM-DD, in each store's own zone. */
   date: text().primaryKey(),
   name: text().notNull(),
+  /** Null while it has only a plain name. */
+  names: jsonb().$type<Localized>(),
 });

@@ -1,6 +1,7 @@
 import { sql } from 'drizzle-orm';
 import { boolean, check, integer, jsonb, pgTable, primaryKey, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import type { Prize } from '#domain/api/draws';
+import type { Localized } from '#domain/localized';
 import { instant } from './columns.ts';
 import { users } from './users.ts';
 
@@ -32,6 +33,7 @@ export const drawResults = pgTable(
     month: text().notNull(),
     /** Null for a loss. */
     prize: text(),
+    prizeNames: jsonb().$type<Localized>(),
     voucherCode: text(),
     redeemedAt: instant(),
     redeemedBy: text(),
@@ -52,6 +54,8 @@ export const drawRules = pgTable(
     selectionMethod: text().notNull(),
     entryDeadline: text().notNull(),
     awardDate: text().notNull(),
+    /** The same four in each language, where they have been given so. */
+    texts: jsonb().$type<Partial<Record<string, Localized>>>(),
     version: integer().notNull().default(1),
     updatedBy: text(),
   },
