@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { PLATFORMS, VERSION_PATTERN } from '../appVersion.ts';
 import { LIMITS } from '../limits.ts';
-import { EditedVersion, Instant, requiredLocalized, requiredText } from './common.ts';
+import { EditedVersion, GivenInstant, Instant, requiredLocalized, requiredText } from './common.ts';
 
 export const PlatformParams = z.object({ platform: z.enum(PLATFORMS) });
 
@@ -19,14 +19,14 @@ export type LeastVersion = z.infer<typeof LeastVersion>;
 /** Body of `PUT /operator/notice`. It shows from `startsAt` up to `endsAt`. */
 export const NoticeInput = z.object({
   text: requiredLocalized(LIMITS.noticeLength),
-  startsAt: Instant,
-  endsAt: Instant,
+  startsAt: GivenInstant,
+  endsAt: GivenInstant,
   version: EditedVersion,
 });
 export type NoticeInput = z.infer<typeof NoticeInput>;
 
 /** A changed notice has another `version`, so it shows again to those who dismissed the last. */
-export const ChainNotice = NoticeInput.extend({ version: z.int() });
+export const ChainNotice = NoticeInput.extend({ startsAt: Instant, endsAt: Instant, version: z.int() });
 export type ChainNotice = z.infer<typeof ChainNotice>;
 
 /** `GET /app-status`. The notice comes whatever its dates, so that the app can show it while the server is down. */

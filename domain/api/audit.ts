@@ -2,7 +2,7 @@ import { z } from 'zod';
 import type { StopReason } from '../entry.ts';
 import type { Platform } from '../appVersion.ts';
 import type { Gender, HairLength, Role } from '../vocabulary.ts';
-import { Id, Instant, text } from './common.ts';
+import { Email, GivenInstant, Id, Instant } from './common.ts';
 import type { Prize } from './draws.ts';
 import type { StoreInput } from './stores.ts';
 
@@ -87,7 +87,9 @@ export const AuditChange = z.object({
 export type AuditChange = z.infer<typeof AuditChange>;
 
 /** From `since` up to, but not including, `until`. */
-export const AuditFilter = z.object({ by: text(254), storeId: Id, since: Instant, until: Instant }).partial();
+export const AuditFilter = z
+  .object({ by: z.union([Email, z.literal('feed')]), storeId: Id, since: GivenInstant, until: GivenInstant })
+  .partial();
 export type AuditFilter = z.infer<typeof AuditFilter>;
 
 export const AuditQuery = AuditFilter.extend({ before: z.coerce.number().int().min(1).optional() });

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { LANGUAGES } from '../languages.ts';
 import { withoutBlankTexts, type Localized } from '../localized.ts';
+import { DAY_MS } from '../time.ts';
 
 // PostgreSQL cannot store either of these.
 const NUL_OR_LONE_SURROGATE = /[\0\p{Surrogate}]/u;
@@ -36,6 +37,11 @@ export const filterOf = <Value extends string>(values: readonly Value[]): z.ZodO
 export const Id = z.uuid();
 export const IdParams = z.object({ id: Id });
 export const Instant = z.iso.datetime({ offset: true });
+/** An instant that a caller gives. A day is added at each end, so that the years may be those of any zone. */
+export const GivenInstant = Instant.refine(
+  (time) => Date.parse(time) > -DAY_MS && Date.parse(time) < Date.UTC(3000, 0, 2),
+  'Give a time in the years 1970 to 2999',
+);
 export const Month = z.string().regex(/^[2-9]\d{3}-(0[1-9]|1[0-2])$/, 'Write the month as YYYY-MM');
 export const Latitude = z.number().min(-90).max(90);
 export const Longitude = z.number().min(-180).max(180);

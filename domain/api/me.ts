@@ -1,13 +1,7 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits.ts';
-import { DAY_MS } from '../time.ts';
 import { AGE_BANDS, GENDERS, STYLES } from '../vocabulary.ts';
-import { Id, Instant, Latitude, Longitude, requiredText, text } from './common.ts';
-
-/** A day is added at each end, so that the years may be those of any zone. */
-function isFrom1970To2999(time: string): boolean {
-  return Date.parse(time) > -DAY_MS && Date.parse(time) < Date.UTC(3000, 0, 2);
-}
+import { GivenInstant, Id, Latitude, Longitude, requiredText, text } from './common.ts';
 
 export const ProfileFields = z.object({
   nickname: text(LIMITS.nicknameLength),
@@ -20,7 +14,7 @@ export const ProfileFields = z.object({
   stationLon: Longitude.nullable(),
   cutIntervalDays: z.int().min(LIMITS.cutIntervalDays.min).max(LIMITS.cutIntervalDays.max),
   reminderOn: z.boolean(),
-  lastCutAt: Instant.refine(isFrom1970To2999, 'Give a time in the years 1970 to 2999').nullable(),
+  lastCutAt: GivenInstant.nullable(),
   pushToken: requiredText(4096).nullable(),
 });
 export type ProfileFields = z.infer<typeof ProfileFields>;

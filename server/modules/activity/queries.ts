@@ -25,7 +25,7 @@ export function entries(db: Database, query: AuditQuery, limit: number): Promise
     .where(
       and(
         query.before ? lt(id, query.before) : undefined,
-        query.by ? eq(by, query.by.toLowerCase()) : undefined,
+        query.by ? eq(by, query.by) : undefined,
         storeId ? arrayContains(auditLog.storeIds, [storeId]) : undefined,
         query.since ? gte(at, new Date(query.since)) : undefined,
         query.until ? lt(at, new Date(query.until)) : undefined,
