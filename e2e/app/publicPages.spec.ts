@@ -1,22 +1,57 @@
-import { expect, expectAccessible, test } from '../support/index.ts';
-import { button, openTab } from './controls.ts';
-import { sentLink } from './customer.ts';
+import type { Page } from '@playwright/test';
+import { expect, expectAccessible, test, type Demo } from '../support/index.ts';
+import { doubleTap, tap } from '../support/touch.ts';
+import { button } from './controls.ts';
+import { seen, sentLink } from './customer.ts';
+import { review } from './review.ts';
 
-const EMAIL = 'leaving@example.com';
+test.use({ hasTouch: true });
 
-test('an account is deleted from the public page, with no app installed', async ({ page, demo }) => {
-  const token = await demo.signIn(EMAIL);
-  await demo.call('PUT', '/me', { token, body: { nickname: 'Leaving' } });
-  await page.goto('/delete-account');
-  await expectAccessible(page);
-  await page.getByRole('link', { name: 'Sign in and delete in this browser' }).click();
-  await button(page, 'Sign in').click();
-  await page.getByLabel('Email address').fill(EMAIL);
+async function askToDelete(page: Page, demo: Demo, email: string) {
+  await page.getByLabel('Email address').fill(email);
   await page.keyboard.press('Enter');
-  await page.goto(await sentLink(page, demo, EMAIL));
-  await expect(button(page, /Stamp sheet\s*\d/)).toBeVisible();
-  await openTab(page, 'Me');
-  await button(page, 'Delete account').click();
-  await button(page, 'Delete for good').click();
-  await expect.poll(async () => (await demo.request('GET', '/me', { token })).status).toBe(401);
+  await page.goto(await sentLink(page, demo, email));
+}
+
+test('an account is deleted from the public page, in the page’s language, with no app installed', async ({
+  page,
+  demo,
+}) => {
+  const email = 'leaving@example.com';
+  const token = await demo.signIn(email);
+  await page.goto('/delete-account?lang=ja');
+  await expectAccessible(page);
+  await page.getByRole('link', { name: 'このブラウザでログインして削除する' }).click();
+  await tap(page, button(page, 'メールアドレスを入力する'));
+  await page.getByLabel('メールアドレス').fill(email);
+  await page.keyboard.press('Enter');
+
+  // As from a mail app.
+  const other = await page.context().newPage();
+  await expect(button(page, 'もう一度送信する')).not.toHaveAttribute('aria-busy', 'true');
+  await other.goto(await demo.signInLinkFor(email));
+  await expect(seen(other, email)).toBeVisible();
+  await doubleTap(other, button(other, 'アカウントを削除'));
+  await tap(other, button(other, '完全に削除する'));
+  await expect(seen(other, 'アカウントを削除しました')).toBeVisible();
+  expect((await demo.request('GET', '/me', { token })).status).toBe(401);
+});
+
+test('an address that has no account is told so, and is left with none', async ({ page, demo }) => {
+  await demo.signIn('member@example.com');
+  await page.goto('/app/DeleteAccount');
+  await expect(button(page, 'Enter my address')).toBeVisible();
+  await review(page, 'delete-start');
+  await tap(page, button(page, 'Enter my address'));
+  await review(page, 'delete-address');
+
+  // The second time would find the account of the first, had one been left.
+  for (let time = 0; time < 2; time++) {
+    await askToDelete(page, demo, 'stranger@example.com');
+    await expect(seen(page, 'That address has no account')).toBeVisible();
+    await expect(seen(page, 'Account deleted')).toHaveCount(0);
+    await tap(page, button(page, 'Use another address'));
+  }
+  await askToDelete(page, demo, 'member@example.com');
+  await expect(button(page, 'Delete account')).toBeVisible();
 });

@@ -2,7 +2,7 @@ import { useEffect, type ReactElement } from 'react';
 import { NotificationBanners } from '../components/device/NotificationBanners';
 import { REMINDER_ID, ticketIdOf } from '../store/alerts/ids';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
-import { linkShown, selectSession } from '../store/session/slice';
+import { linkShown, selectSignIn } from '../store/session/signInSlice';
 import { notifications } from '../utils/device/notifications/notifications';
 import { navigationRef } from './stack';
 
@@ -26,8 +26,8 @@ function openSignInForLink(): void {
 /** Leads to the right screen after a notification's tap, a sign-in link or the end of a session. */
 export function VisitLinks(): ReactElement {
   const dispatch = useAppDispatch();
-  const linkUnshown = useAppSelector((state) => selectSession(state).linkUnshown);
-  const expired = useAppSelector((state) => selectSession(state).expired);
+  const linkUnshown = useAppSelector((state) => selectSignIn(state).linkUnshown);
+  const expired = useAppSelector((state) => selectSignIn(state).expired);
 
   useEffect(() => notifications.onTap(openAlert), []);
   useEffect(() => {

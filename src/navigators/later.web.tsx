@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import memoize from 'lodash/memoize';
 import { useEffect, useState, type ComponentType, type ReactElement } from 'react';
 import { FullScreenMessage } from '../components/startup/FullScreenMessage';
@@ -13,12 +14,20 @@ export async function loadLaterScreens(): Promise<LaterScreens | null> {
   return (loaded = await import('./laterScreens').catch(() => null));
 }
 
+const reload = (): void => location.reload();
+
 /** A browser remembers a failed import until the page is loaded again. */
 function NotFetched(): ReactElement {
   const { t } = useWords();
+  const inFront = useIsFocused();
+  useEffect(() => {
+    if (!inFront) return;
+    addEventListener('online', reload);
+    return () => removeEventListener('online', reload);
+  }, [inFront]);
   return (
     <FullScreenMessage picture="wifi-off" title={t('common.failure.offline')}>
-      <Button label={t('common.retry')} onPress={() => location.reload()} />
+      <Button label={t('common.retry')} onPress={reload} />
     </FullScreenMessage>
   );
 }

@@ -3,6 +3,7 @@ export { ChartCameraScreen } from '../screens/charts/ChartCameraScreen';
 export { ChartEditorScreen } from '../screens/charts/ChartEditorScreen';
 export { ModelPickerScreen } from '../screens/charts/ModelPickerScreen';
 export { ForecastScreen } from '../screens/forecast/ForecastScreen';
+export { DeleteAccountScreen } from '../screens/me/DeleteAccountScreen';
 export { MeScreen } from '../screens/me/MeScreen';
 export { SignInScreen } from '../screens/signIn/SignInScreen';
 export { StoreDetailScreen } from '../screens/stores/StoreDetailScreen';

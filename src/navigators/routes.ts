@@ -16,7 +16,8 @@ export type TabRoutes = {
 
 export type RootRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
-  SignIn: { then: 'Survey' } | undefined;
+  SignIn: { then: 'Survey' | 'DeleteAccount' } | undefined;
+  DeleteAccount: undefined;
   Scan: { barcode: string } | undefined;
   SurveyGame: { ticketId: string };
   Stamps: { earned: string; score?: 'low' } | undefined;

@@ -6,6 +6,7 @@ import { followStation } from './map/followStation';
 import { followDevice } from './network/followDevice';
 import { followOtherTabs, storeOnLeaving } from './persistence/keepStorageCurrent';
 import { followAuth } from './session/followAuth';
+import { forgetDeletedAccounts } from './session/forgetDeletedAccounts';
 import { syncProfile } from './settings/syncProfile';
 import { keepCopies } from './stores/keepCopies';
 import type { BackgroundTask } from './types';
@@ -20,6 +21,7 @@ export const BACKGROUND_TASKS: BackgroundTask[] = [
   followStation,
   followChain,
   followAuth,
+  forgetDeletedAccounts,
   followTickets,
   followMonth,
   syncProfile,

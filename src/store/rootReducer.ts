@@ -11,14 +11,17 @@ import { locationSlice } from './location/slice';
 import { mapSlice } from './map/slice';
 import { networkSlice } from './network/slice';
 import type { Vault } from './persistence/Vault';
-import { storedSession } from './session/slice';
+import { deletionSlice } from './session/deletionSlice';
+import { storedSession } from './session/stored';
 import { typingSlice } from './session/typingSlice';
 import { storedSettings } from './settings/slice';
 import { lastRepliesSlice } from './stores/lastRepliesSlice';
 import { storesSlice } from './stores/slice';
 import { storedStar } from './stores/starSlice';
+import { storedChildren } from './visits/childrenSlice';
 import { storedVisitDrafts } from './visits/draftsSlice';
 import { storedVisits } from './visits/slice';
+import { turnsSlice } from './visits/turnsSlice';
 
 // eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- RootState is inferred from this
 export function createRootReducer(vault: Vault) {
@@ -37,8 +40,11 @@ export function createRootReducer(vault: Vault) {
     chartDraft: vault.keep('chartDraft', storedChartDraft),
     chartsShown: vault.keep('chartsShown', storedChartsShown),
     session: vault.keep('session', storedSession),
+    deletion: deletionSlice.reducer,
     visits: vault.keep('visits', storedVisits),
     visitDrafts: vault.keep('visitDrafts', storedVisitDrafts),
+    children: vault.keep('children', storedChildren),
+    turns: turnsSlice.reducer,
     alerts: alertsSlice.reducer,
     typing: typingSlice.reducer,
     settings: vault.keep('settings', storedSettings),

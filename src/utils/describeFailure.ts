@@ -32,6 +32,8 @@ function describeRefusal({ code, values }: Refusal, t: T): string {
   }
 }
 
-export function describeFailure(failure: Failure, t: T): string {
+/** Empty for a cause that has passed. */
+export function describeFailure(failure: Failure | null, t: T): string {
+  if (!failure) return '';
   return failure.kind === 'refused' ? describeRefusal(failure, t) : t(`common.failure.${failure.kind}`);
 }

@@ -1,7 +1,7 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { startApp } from '../../App';
 import type { AppStore } from '../../src/store/createAppStore';
-import { finishSignIn, sendSignInLink } from '../../src/store/session/thunks';
+import { finishSignIn, sendSignInLink } from '../../src/store/session/signInThunks';
 import { configFromNative } from '../../src/utils/services/nativeSettings';
 import type { Demo } from '../demo';
 import { storage } from '../device/asyncStorage';

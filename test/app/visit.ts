@@ -87,10 +87,10 @@ export const requestsTo = (request: string) => network.requests.filter((sent) =>
 const realSetTimeout = globalThis.setTimeout;
 
 /**
- * The server gets the next such request, and the app never hears its reply. The wait after which the app asks by itself
- * ends only through the function that this gives, however slowly the test runs.
+ * The app never hears a reply to the next such request. The wait after which the app asks by itself ends only through
+ * the function that this gives, however slowly the test runs.
  */
-export function loseNextReply(method: string, path: RegExp) {
+function lose(method: string, path: RegExp, arrives: boolean) {
   let findOut = () => {};
   // Not a spy, which the library would take for fake timers.
   globalThis.setTimeout = ((callback: () => void, delay: number, ...rest: unknown[]) => {
@@ -99,13 +99,16 @@ export function loseNextReply(method: string, path: RegExp) {
     return realSetTimeout(() => undefined, delay);
   }) as typeof setTimeout;
   network.intercept = async (request, send) => {
-    const reply = await send();
-    if (request.method !== method || !path.test(request.url)) return reply;
+    if (request.method !== method || !path.test(request.url)) return send();
+    if (arrives) await send();
     network.intercept = undefined;
     throw new TypeError('Network request failed');
   };
   return () => act(async () => findOut());
 }
+
+export const loseNextReply = (method: string, path: RegExp) => lose(method, path, true);
+export const loseNextRequest = (method: string, path: RegExp) => lose(method, path, false);
 
 export const refusal = (status: number, code: string, message = code) =>
   Response.json({ error: { code, message } }, { status });

@@ -53,6 +53,18 @@ export async function newBarcode(demo: Demo, { code, timeZone }: TicketStore): P
   return formatBarcode({ storeCode: code, date, number: 9000 + ++serial });
 }
 
+/** A store's ticket machine, which connects it with its first report. Each event happens now, by the demo's clock. */
+export async function ticketMachine(demo: Demo, store: { id: string }) {
+  const { key } = await demo.asAdmin('POST', '/operator/feed-keys', { body: { name: 'Machine', storeId: store.id } });
+  return async (type: 'issued' | 'started' | 'finished' | 'cancelled', ...barcodes: string[]) => {
+    const at = (await demo.now()).toISOString();
+    await demo.call('POST', '/feed/events', {
+      token: key,
+      body: { events: barcodes.map((barcode) => ({ barcode, type, at })) },
+    });
+  };
+}
+
 export interface Visit extends Partial<AnswerInput> {
   store: TicketStore;
   /** A new customer, unless given. */

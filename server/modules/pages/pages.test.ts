@@ -1,5 +1,6 @@
 import { expect, it } from 'vitest';
 import { describeApi } from '../../testing/describeApi.ts';
+import { KEEP_DAYS } from '../feed/rules/events.ts';
 import { PAGE_NAMES } from './service.ts';
 
 describeApi('the public pages', (api) => {
@@ -36,6 +37,11 @@ describeApi('the public pages', (api) => {
     expect(await read('/privacy?lang=ja')).toContain(own);
     expect(await read('/privacy?lang=en')).toContain(own);
     expect(await read('/terms')).toContain('You can scan up to 3 a day');
+  });
+
+  it('say how long the ticket machines’ records are kept', async () => {
+    expect(await read('/privacy?lang=en')).toMatch(new RegExp(`ticket machines.*deleted after ${KEEP_DAYS / 7} weeks`));
+    expect(await read('/privacy?lang=ja')).toMatch(new RegExp(`券売機の記録.*${KEEP_DAYS / 7}週間後に削除`));
   });
 
   it('keep the code of a sign-in link that missed the app to themselves', async () => {

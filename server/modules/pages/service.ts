@@ -1,4 +1,5 @@
 import type { Translation } from '#domain/catalogue';
+import { deletionAddress } from '#domain/deletionAddress';
 import type { Language } from '#domain/languages';
 import { SATISFACTION_WINDOW_MS } from '#domain/satisfaction';
 import { contactLink } from '#domain/supportContact';
@@ -39,7 +40,7 @@ export class PageService {
       chain,
       title: texts.titles[page],
       text: own[language] || Object.values(own).find(Boolean) || builtIn,
-      action: page === 'delete-account' ? { label: texts.openInBrowser, href: '/app/me' } : undefined,
+      action: page === 'delete-account' ? { label: texts.openInBrowser, href: deletionAddress(language) } : undefined,
       contact: { heading: texts.contact, label: supportContact || texts.noContact, href: contactLink(supportContact) },
       others: PAGE_NAMES.filter((other) => other !== page && other !== 'sign-in-help').map((other) => ({
         label: texts.titles[other],

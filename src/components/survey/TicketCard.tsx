@@ -1,30 +1,43 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import type { Ticket } from '#domain/api/tickets';
 import { SURVEY_OPENS_AFTER_MS } from '#domain/ticketState';
-import { describeTicket, storeOf, ticketNumber, whoseCut } from '../../utils/format/ticket';
+import {
+  describeTicket,
+  storeOf,
+  ticketNumber,
+  whoseCut,
+  type KnownTurn,
+  type ShownTicket,
+} from '../../utils/format/ticket';
 import { useWords } from '../../utils/strings';
-import { makeStyles, radius, space } from '../theme';
+import { makeStyles, space } from '../theme';
 import { Button, Card, Icon, Notice, Text } from '../ui';
 import { Perforation } from './Perforation';
+import { SurveyCountdown } from './SurveyCountdown';
+import { TurnReading } from './TurnReading';
 
 interface TicketCardProps {
   /** Waiting or open. */
-  ticket: Ticket;
+  ticket: ShownTicket;
+  turn: KnownTurn | undefined;
   /** By the server's clock. */
   now: number;
   halfAnswered: boolean;
   warning?: string;
   onOpen(): void;
+  /** Left out while there is no chart to show. */
+  onShowChart?(): void;
 }
 
-export function TicketCard({ ticket, now, halfAnswered, warning, onOpen }: TicketCardProps): ReactElement {
+export function TicketCard(props: TicketCardProps): ReactElement {
+  const { ticket, turn, now, halfAnswered, warning, onOpen, onShowChart } = props;
   const words = useWords();
   const { t, format } = words;
   const styles = useStyles();
   // The app's idea of the server's clock may lag by a second or two.
   const untilOpen = Math.min(Date.parse(ticket.opensAt) - now, SURVEY_OPENS_AFTER_MS);
   const { place, rest } = ticketNumber(ticket, words);
+  const isBeforeCut = turn ? turn.state !== 'done' : untilOpen > 0;
   const action = halfAnswered ? t('survey.ticket.resume') : t('survey.ticket.start');
   return (
     <Card>
@@ -42,7 +55,7 @@ export function TicketCard({ ticket, now, halfAnswered, warning, onOpen }: Ticke
           </Text>
         </View>
         <View style={styles.number}>
-          <Text variant="heading" color="accent">
+          <Text variant="title" color="accent">
             {place}
           </Text>
           {!!rest && (
@@ -52,31 +65,26 @@ export function TicketCard({ ticket, now, halfAnswered, warning, onOpen }: Ticke
           )}
         </View>
       </View>
+      {turn && <TurnReading turn={turn} />}
+      {isBeforeCut && onShowChart && (
+        <Button icon="arrow-expand" label={t('charts.editor.show')} onPress={onShowChart} />
+      )}
       <Perforation />
       {untilOpen > 0 ? (
-        <View
-          accessible
-          role="timer"
-          aria-label={t('survey.ticket.opensInSpoken', { left: format.timeLeft(untilOpen) })}
-          style={styles.timer}
-        >
-          <View style={styles.countdown}>
-            <Text variant="label" color="inkSoft">
-              {t('survey.ticket.opensIn')}
-            </Text>
-            <Text variant="hero" style={styles.digits}>
-              {format.countdown(untilOpen)}
-            </Text>
-          </View>
-          <View style={styles.track}>
-            <View style={[styles.elapsed, { width: `${100 * (1 - untilOpen / SURVEY_OPENS_AFTER_MS)}%` }]} />
-          </View>
-        </View>
+        <>
+          <SurveyCountdown leftMs={untilOpen} />
+          {!ticket.date.startsWith(ticket.stampMonth) && (
+            <Notice
+              icon="calendar-star"
+              message={t('survey.ticket.nextMonth', { month: format.month(ticket.stampMonth) })}
+            />
+          )}
+        </>
       ) : (
         <>
           {!!warning && <Notice tone="warn" message={warning} />}
           <Button
-            kind="primary"
+            kind={isBeforeCut ? 'secondary' : 'primary'}
             label={action}
             spokenLabel={`${action}, ${describeTicket(ticket, words)}`}
             onPress={onOpen}
@@ -90,15 +98,10 @@ export function TicketCard({ ticket, now, halfAnswered, warning, onOpen }: Ticke
   );
 }
 
-const useStyles = makeStyles(({ colors, largeText }) => ({
+const useStyles = makeStyles(({ largeText }) => ({
   head: { flexDirection: largeText ? 'column-reverse' : 'row', justifyContent: 'space-between', gap: space.sm },
   names: { flexShrink: 1, gap: 2 },
   whose: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
   shrink: { flexShrink: 1 },
   number: { maxWidth: largeText ? '100%' : '45%', flexShrink: 0, alignItems: largeText ? 'flex-start' : 'flex-end' },
-  timer: { gap: space.sm },
-  countdown: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between' },
-  digits: { fontVariant: ['tabular-nums'] },
-  track: { height: 6, borderRadius: radius.round, overflow: 'hidden', backgroundColor: colors.sunken },
-  elapsed: { height: 6, backgroundColor: colors.pole },
 }));

@@ -1,10 +1,11 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import type { OperatorStore } from '#domain/api/stores';
 import { launchApp, openTab, press, quitApp, type, untilAnswered, withDemo } from '../../../test/app';
 import {
   comeBackToApp,
   launchSignedIn,
   loseNextReply,
+  loseNextRequest,
   newEmail,
   openSurvey,
   refusal,
@@ -80,7 +81,8 @@ test('a reply that comes after signing out puts nothing back', async () => {
   await press('Sign out');
   await press('Yes, sign out');
   await screen.findByRole('button', { name: 'Sign in' });
-  await act(() => new Promise((resume) => setTimeout(resume, 300, release())));
+  release();
+  await untilAnswered();
   expect(app.getState().visits.tickets).toBeNull();
   await expectCleanDevice();
 });
@@ -125,6 +127,34 @@ test('with no signal nothing is deleted, and the failure shows', async () => {
   await press('Delete account');
   await screen.findByText(/^Your account was not deleted\. No connection/);
   expect(nativeAuth.session).not.toBeNull();
+  await network.setOnline(true);
+  await screen.findByText('Your account was not deleted.');
+});
+
+test('a deletion that never arrived is said not to have happened once the app has checked', async () => {
+  await launchSignedIn();
+  await openTab('Me');
+  const findOut = loseNextRequest('DELETE', /me$/);
+  await press('Delete account');
+  await press('Delete for good');
+  await screen.findByText(/^We do not know yet whether your account was deleted/);
+  await findOut();
+  await screen.findByText('Your account was not deleted.');
+});
+
+test.each([
+  ['while the app runs', comeBackToApp],
+  ['between two launches', () => quitApp().then(() => launchApp(void setNativeSession(null)))],
+])('an account deleted elsewhere %s leaves no unsent comment on the phone', async (_when, findOut) => {
+  const { api } = await launchSignedIn();
+  await openSurvey(store);
+  await tapFaces([5, 5, 5, 5, 5]);
+  await type('Comment (optional)', 'Sore ear');
+  const stored = () => [...storage.rows.values()].join();
+  await waitFor(() => expect(stored()).toContain('Sore ear'));
+  await api('DELETE', '/me');
+  await findOut();
+  await waitFor(() => expect(stored()).not.toContain('Sore ear'));
 });
 
 test('a deletion whose reply was lost is finished on the next contact', async () => {

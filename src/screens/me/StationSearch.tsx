@@ -1,12 +1,14 @@
 import throttle from 'lodash/throttle';
-import { useEffect, useMemo, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useMemo, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
-import { toFailure } from '#domain/api/failure';
+import { isUnreachable, toFailure } from '#domain/api/failure';
 import type { Station } from '#domain/api/stations';
 import { LIMITS } from '#domain/limits';
 import { SECOND_MS } from '#domain/time';
 import { makeStyles, radius, size, space } from '../../components/theme';
 import { EmptyState, IconButton, Loading, Sheet, Text, TextField, Touchable } from '../../components/ui';
+import { useAppSelector } from '../../store/hooks';
+import { selectOnline } from '../../store/network/slice';
 import { useLazySearchStationsQuery } from '../../store/settings/endpoints';
 import { describeFailure } from '../../utils/describeFailure';
 import { useAnnouncement } from '../../utils/hooks/useAnnouncement';
@@ -30,6 +32,9 @@ export function StationSearch({ query, onQuery, onChoose, onClose }: StationSear
   const searchSparingly = useMemo(() => throttle((name: string) => void search(name, true), SECOND_MS), [search]);
   useEffect(() => searchSparingly.cancel, [searchSparingly]);
   const submit = (): void => (query.trim() ? searchSparingly(query.trim()) : undefined);
+  const isOnline = useAppSelector(selectOnline);
+  const resume = useEffectEvent(() => isUnreachable(error) && submit());
+  useEffect(() => void (isOnline && resume()), [isOnline]);
   const nothingFound = !isFetching && (!!error || currentData?.stations.length === 0);
   useAnnouncement(nothingFound ? t('me.station.none') : undefined);
 

@@ -9,19 +9,22 @@ import { selectChain } from '../../store/chain/slice';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import {
   problemOutdated,
-  selectSession,
+  selectSignIn,
   signInLeft,
   signInRestarted,
-  type SessionState,
-} from '../../store/session/slice';
-import { finishSignIn, sendSignInLink } from '../../store/session/thunks';
+  type SignInState,
+} from '../../store/session/signInSlice';
+import { finishSignIn, sendSignInLink } from '../../store/session/signInThunks';
+import { selectAccount } from '../../store/session/slice';
 import { selectTypedEmail, typed } from '../../store/session/typingSlice';
 import { useAnnouncement } from '../../utils/hooks/useAnnouncement';
 import { useWords } from '../../utils/strings';
 import { EmailForm } from './EmailForm';
 
-function stepOf({ account, link, linkSentTo, problem }: SessionState): 'ask' | 'sent' | 'confirm' | 'switch' | 'done' {
-  if (account) return link || problem ? 'switch' : 'done';
+type Step = 'ask' | 'sent' | 'confirm' | 'switch' | 'done';
+
+function stepOf(isSignedIn: boolean, { link, linkSentTo, problem }: SignInState): Step {
+  if (isSignedIn) return link || problem ? 'switch' : 'done';
   if (link) return 'confirm';
   return linkSentTo && problem !== 'badLink' ? 'sent' : 'ask';
 }
@@ -30,10 +33,13 @@ export function SignInScreen({ navigation, route }: RootScreenProps<'SignIn'>): 
   const { t } = useWords();
   const dispatch = useAppDispatch();
   const toast = useToast();
-  const session = useAppSelector(selectSession);
-  const { account, linkSentTo, link, verifying, problem, expired } = session;
+  const account = useAppSelector(selectAccount);
+  const signIn = useAppSelector(selectSignIn);
+  const { linkSentTo, link, verifying, problem, expired } = signIn;
   const chainName = useAppSelector(selectChain)?.name;
-  const step = stepOf(session);
+  const step = stepOf(!!account, signIn);
+  const purpose = route.params?.then === 'DeleteAccount' ? 'deletion' : 'signIn';
+  const wording = step === 'ask' && purpose === 'deletion' ? 'prove' : step;
   const text = useAppSelector(selectTypedEmail) ?? linkSentTo ?? '';
   const [sending, setSending] = useState(false);
 
@@ -64,7 +70,7 @@ export function SignInScreen({ navigation, route }: RootScreenProps<'SignIn'>): 
 
   async function send(email: string): Promise<void> {
     setSending(true);
-    const sent = await dispatch(sendSignInLink(email));
+    const sent = await dispatch(sendSignInLink(email, purpose));
     setSending(false);
     if (sent && step === 'sent') toast((t) => t('me.signIn.resent'));
   }
@@ -85,10 +91,10 @@ export function SignInScreen({ navigation, route }: RootScreenProps<'SignIn'>): 
       </View>
       <View aria-live="polite" style={styles.intro}>
         <Text variant="title" role="heading">
-          {step === 'done' || verifying ? t('me.signIn.verifying') : t(`me.signIn.${step}Title`)}
+          {wording === 'done' || verifying ? t('me.signIn.verifying') : t(`me.signIn.${wording}Title`)}
         </Text>
-        {step !== 'done' && !verifying && (
-          <Text color="inkSoft">{t(`me.signIn.${step}`, { email: account?.email ?? linkSentTo ?? '' })}</Text>
+        {wording !== 'done' && !verifying && (
+          <Text color="inkSoft">{t(`me.signIn.${wording}`, { email: account?.email ?? linkSentTo ?? '' })}</Text>
         )}
       </View>
       {expired && <Notice tone="warn" message={t('errors.unauthenticated')} />}

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import partition from 'lodash/partition';
 import { useEffect, useState, type ReactElement } from 'react';
 import { ResultReveal } from '../../components/survey/ResultReveal';
@@ -7,11 +8,12 @@ import type { RootScreenProps } from '../../navigators/routes';
 import { selectChain } from '../../store/chain/slice';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { lateEditsSeen, selectLateEdits } from '../../store/visits/draftsSlice';
-import { useStampSheet, useUnseenResults } from '../../store/visits/hooks';
+import { useFollowVouchers, useStampSheet, useUnseenResults } from '../../store/visits/hooks';
 import { resultsSeen } from '../../store/visits/slice';
 import { describeTicket } from '../../utils/format/ticket';
 import { useAnnouncement } from '../../utils/hooks/useAnnouncement';
 import { useWords } from '../../utils/strings';
+import { nextMonthNote } from './home/nextMonthNote';
 import { useActiveTickets } from './home/useActiveTickets';
 import { PastMonth } from './stamps/PastMonth';
 import { hasUnusedVoucher } from './stamps/sheet';
@@ -23,6 +25,7 @@ function StampSheet({ navigation, route }: RootScreenProps<'Stamps'>): ReactElem
   const { t } = words;
   const dispatch = useAppDispatch();
   const remote = useStampSheet();
+  useFollowVouchers(useIsFocused());
   const contact = useAppSelector((state) => selectChain(state)?.supportContact);
   const tickets = useActiveTickets();
   // The route outlasts a change of account, and the ticket does not.
@@ -66,7 +69,7 @@ function StampSheet({ navigation, route }: RootScreenProps<'Stamps'>): ReactElem
               {toUse.map((result) => (
                 <PastMonth key={result.month} result={result} sheet={sheet} />
               ))}
-              <ThisMonth sheet={sheet} lastLands={!!earned} />
+              <ThisMonth sheet={sheet} lastLands={!!earned} entry={nextMonthNote(sheet.currentMonth, tickets, words)} />
               {!!earned && route.params?.score === 'low' && <SupportOffer contact={contact} />}
               {past.length > 0 && (
                 <Text variant="heading" role="heading">

@@ -147,6 +147,7 @@ test('Survey home shows the prizes and the rules without an account', async () =
   await demo().asAdmin('PUT', '/operator/draws/2031-06', { body: { prizes: [{ name: 'Free cut', count: 12 }] } });
   await launchApp();
   await openTab('Survey');
+  await press('Draw rules');
   for (const text of [
     'June 2031 draw',
     'Free cut',

@@ -29,6 +29,32 @@ test('the month turns at the stores’ midnight with the screen open, and last m
   expect(screen.getByText('0 stamps this month')).toBeOnTheScreen();
 });
 
+test('a scan in the month’s last hour is said to count for the next', async () => {
+  await demo().setClock('2031-06-30T23:20:00+09:00');
+  await launchSignedIn();
+  await screen.findByText(/^One stamp this month enters you/);
+  await scan('SB01-20310630-1');
+  await screen.findByText('This survey opens after midnight, so its stamp counts for July 2031.');
+  const note = 'Your ticket’s stamp will count for the July 2031 draw, not for this one.';
+  expect(screen.getByText(note)).toBeOnTheScreen();
+  expect(screen.queryByText(/^One stamp this month enters you/)).toBeNull();
+  await press('Stamp sheet');
+  await screen.findByText('0 stamps');
+  expect(screen.getByText(note)).toBeOnTheScreen();
+});
+
+test('the rules are folded away, and "How it works" goes after a first stamp', async () => {
+  const { email } = await launchSignedIn();
+  await screen.findByText('How it works');
+  expect(screen.queryByText(/^Apple and Google/)).toBeNull();
+  await press('Draw rules');
+  expect(screen.getByText(/^Apple and Google are not sponsors/)).toBeOnTheScreen();
+  await answerVisits(demo(), [{ store, email }]);
+  await comeBackToApp();
+  await screen.findByText('1 stamp this month');
+  expect(screen.queryByText('How it works')).toBeNull();
+});
+
 test('an expired ticket is told of until that is acknowledged', async () => {
   await launchSignedIn();
   await scan('SB01-20310610-7');
@@ -64,7 +90,7 @@ test('a low score offers the support contact, and the stamp leads on to the next
   expect(await screen.findByText('Question 1 of 5')).toBeOnTheScreen();
 });
 
-test('a win comes first on the stamp sheet, and Survey home recalls its voucher', async () => {
+test('a win comes first on the stamp sheet, and its voucher follows what staff do', async () => {
   const email = newEmail();
   await demo().setClock('2031-01-10T01:00:00Z');
   await answerVisits(demo(), [{ store, email }]);
@@ -73,7 +99,7 @@ test('a win comes first on the stamp sheet, and Survey home recalls its voucher'
   await demo().asAdmin('POST', '/operator/draws/2031-01/run');
   await answerVisits(demo(), [{ store, email }]);
   system.reduceMotion = true;
-  await launchSignedIn(email);
+  const { api } = await launchSignedIn(email);
   await screen.findByText('Your draw result is in');
   expect(screen.queryByText(/Free cut/)).toBeNull();
 
@@ -84,6 +110,15 @@ test('a win comes first on the stamp sheet, and Survey home recalls its voucher'
   await screen.findByText('Won');
   const months = screen.getAllByText(/^(January|February) 2031$/);
   expect(months.map(({ props }) => props.children)).toEqual(['January 2031', 'February 2031']);
+
+  const { draws } = await api('GET', '/draws');
+  const body = { code: draws[0].voucherCode };
+  await demo().asAdmin('POST', '/operator/vouchers/redeem', { body });
+  await screen.findByText(/^Redeemed on /);
+  expect(screen.queryByText(/^Show this code/)).toBeNull();
+  await press('Back');
+  await screen.findByText('1 stamp this month');
+  expect(screen.queryByText(/voucher to use/)).toBeNull();
 });
 
 test('a change of language rewords the planned notifications, the store’s name and the links at once', async () => {

@@ -9,11 +9,13 @@ import { useCurrentDrawQuery } from '../../store/visits/endpoints';
 import { useWords } from '../../utils/strings';
 import { ActiveTickets } from './home/ActiveTickets';
 import { HowItWorks } from './home/HowItWorks';
+import { nextMonthNote } from './home/nextMonthNote';
 import { StampSheetLink } from './home/StampSheetLink';
 import { useActiveTickets } from './home/useActiveTickets';
 
 export function SurveyHomeScreen({ navigation }: TabScreenProps<'Survey'>): ReactElement {
-  const { t } = useWords();
+  const words = useWords();
+  const { t } = words;
   const account = useAppSelector(selectAccount);
   const draw = useRemote(useCurrentDrawQuery());
   const tickets = useActiveTickets();
@@ -40,7 +42,12 @@ export function SurveyHomeScreen({ navigation }: TabScreenProps<'Survey'>): Reac
         </>
       )}
       <RemoteView remote={draw} offlineTitle={t('survey.draw.offline')} hideAge>
-        {(current) => <DrawDetails draw={current} entry={t('survey.draw.summary')} />}
+        {(current) => (
+          <DrawDetails
+            draw={current}
+            entry={nextMonthNote(current.month, tickets, words) ?? t('survey.draw.summary')}
+          />
+        )}
       </RemoteView>
     </Screen>
   );

@@ -10,7 +10,7 @@ import { selectClockOffset } from '../clock/slice';
 import { languageApplied } from '../language/followLanguage';
 import { selectSettings } from '../settings/slice';
 import type { AppThunk, BackgroundTask, RootState } from '../types';
-import { selectTicketsCopy } from '../visits/slice';
+import { selectTickets } from '../visits/selectTickets';
 import { surveyAlertId, ticketIdOf } from './ids';
 import { setReminder } from './setReminder';
 import { permissionFound, selectAlertPermission, selectAlertsBlocked } from './slice';
@@ -20,9 +20,7 @@ function setSurveyAlerts(clockLeadMs: number): AppThunk<Promise<void>> {
     const { scheduled, showing } = await notifications.ids();
     const state = getState();
     const now = serverNow(state);
-    const active = (selectTicketsCopy(state)?.data ?? []).filter((ticket) =>
-      ['waiting', 'open'].includes(ticketStateAt(ticket, now)),
-    );
+    const active = selectTickets(state).filter((ticket) => ['waiting', 'open'].includes(ticketStateAt(ticket, now)));
     const wanted = active.map(({ id }) => surveyAlertId(id));
     await notifications.cancel([...scheduled, ...showing].filter((id) => ticketIdOf(id) && !wanted.includes(id)));
     if (selectAlertsBlocked(state)) return;
@@ -44,7 +42,7 @@ function setSurveyAlerts(clockLeadMs: number): AppThunk<Promise<void>> {
 }
 
 const INPUTS: ((state: RootState) => unknown)[] = [
-  selectTicketsCopy,
+  selectTickets,
   selectSettings,
   selectClockOffset,
   selectAlertPermission,

@@ -11,7 +11,7 @@ const SIGNED_OUT: ApiResult = { error: { kind: 'refused', status: 401, code: 'un
 
 const latestRefreshes = new Map<string, Promise<string>>();
 
-export const isUnauthorized = (failure: Failure | undefined): boolean => !!refusalOf(failure, 'unauthenticated');
+export const isUnauthorized = (failure: Failure | null | undefined): boolean => !!refusalOf(failure, 'unauthenticated');
 
 function send(request: ApiRequest, context: BaseQueryApi, token: string | undefined): Promise<ApiResult> {
   const headers = token ? { ...request.headers, authorization: `Bearer ${token}` } : request.headers;

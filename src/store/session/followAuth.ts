@@ -3,28 +3,21 @@ import { push } from '../../utils/services/push/push';
 import { api } from '../api/api';
 import { isUnauthorized } from '../api/baseQuery';
 import type { BackgroundTask } from '../types';
-import {
-  accountEntered,
-  accountLeft,
-  foundSignedOut,
-  linkArrived,
-  problemOutdated,
-  selectSession,
-  signedIn,
-  tokenRefused,
-} from './slice';
-import { clearAccount, deleteAccount, finishSignIn } from './thunks';
+import { linkArrived, problemOutdated, selectSignIn } from './signInSlice';
+import { finishSignIn } from './signInThunks';
+import { accountEntered, accountLeft, foundSignedOut, selectSession, signedIn, tokenRefused } from './slice';
+import { clearAccount, deleteAccount } from './thunks';
 
 export const followAuth: BackgroundTask = ({ dispatch, getState, listen }) => {
   const session = (): ReturnType<typeof selectSession> => selectSession(getState());
   let stopLinks: (() => void) | undefined;
 
   function onLink(link: string): void {
-    const { account, verifying, linkSentTo, usedLink } = session();
+    const { verifying, linkSentTo, usedLink } = selectSignIn(getState());
     // A link often arrives twice, and its second use would be refused.
     if (verifying || link === usedLink) return;
     dispatch(linkArrived(link));
-    if (linkSentTo && !account) void dispatch(finishSignIn(linkSentTo));
+    if (linkSentTo && !session().account) void dispatch(finishSignIn(linkSentTo));
   }
 
   function onAccount(account: Account | null): void {
@@ -58,7 +51,7 @@ export const followAuth: BackgroundTask = ({ dispatch, getState, listen }) => {
   listen({ actionCreator: accountLeft, effect: () => push.revokeToken() });
   listen({
     actionCreator: api.internalActions.onOnline,
-    effect: () => void (session().problem === 'offline' && dispatch(problemOutdated())),
+    effect: () => void (selectSignIn(getState()).problem === 'offline' && dispatch(problemOutdated())),
   });
 
   const stopAuth = auth.watch(onAccount);

@@ -1,57 +1,21 @@
-import { auth, authProblemOf } from '../../utils/services/auth';
+import { auth } from '../../utils/services/auth';
 import { push } from '../../utils/services/push/push';
-import { currentWords } from '../../utils/strings';
 import { noteGivenReminder } from '../alerts/setReminder';
 import { UNTRACKED } from '../api/baseQuery';
 import { deliver, NO_REPLY, type Setback } from '../api/deliver';
-import { storeNow } from '../persistence/thunks';
 import { profileApi } from '../settings/endpoints';
 import type { AppThunk } from '../types';
+import { deletionSetBack } from './deletionSlice';
 import {
   accountLeft,
   deletionStarted,
-  linkSent,
-  linkUsed,
-  problemOutdated,
   selectOwnerUid,
   selectSession,
-  signInFailed,
   signingOutChanged,
-  verifyingStarted,
   type Departure,
 } from './slice';
 
 const PUSH_CLEAR_WAIT_MS = 2000;
-
-/** Resolves to whether the link was sent. */
-export function sendSignInLink(email: string): AppThunk<Promise<boolean>> {
-  return async (dispatch) => {
-    dispatch(problemOutdated());
-    try {
-      await auth.sendLink(email, currentWords().language);
-      dispatch(linkSent(email));
-      // The next step is to leave for the mail app. Without the address, the link only has to ask for it.
-      await dispatch(storeNow('session')).catch(() => undefined);
-      return true;
-    } catch (error) {
-      dispatch(signInFailed(authProblemOf(error)));
-      return false;
-    }
-  };
-}
-
-/** Uses the link that has arrived. Whoever is signed in stays so unless it works, which Firebase's listener reports. */
-export function finishSignIn(email: string): AppThunk<Promise<void>> {
-  return async (dispatch, getState) => {
-    const { link, verifying } = selectSession(getState());
-    if (!link || verifying) return;
-    dispatch(verifyingStarted());
-    await auth.signIn(email, link).then(
-      () => dispatch(linkUsed(link)),
-      (error: unknown) => dispatch(signInFailed(authProblemOf(error))),
-    );
-  };
-}
 
 /** Takes the account's data off the device, unless the device has already passed on. */
 export function clearAccount(departure: Departure): AppThunk {
@@ -102,7 +66,10 @@ export function deleteAccount(uid: string): AppThunk<Promise<Setback | null>> {
       return dispatch(profileApi.endpoints.deleteAccount.initiate(undefined, UNTRACKED)).unwrap();
     };
     const setback = await dispatch(deliver(send, deleting ? NO_REPLY : undefined));
-    if (setback) return setback;
+    if (setback) {
+      if (selectOwnerUid(getState()) === uid) dispatch(deletionSetBack({ setback }));
+      return setback;
+    }
     dispatch(clearAccount({ uid, reason: 'deleted' }));
     await auth.deleteUser(uid);
     return null;

@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { setBy, type SetBy } from './setBy';
-import { accountEntered, accountLeft, signedIn } from './slice';
+import { accountEntered, accountErased, accountLeft, signedIn } from './slice';
 
 interface Typing {
   email: string | null;
@@ -29,6 +29,7 @@ export const typingSlice = createSlice({
         state.settings = { ...state.setBy[uid]?.settings, ...state.settings };
         delete state.setBy[uid];
       })
+      .addCase(accountErased, (state, { payload: uid }) => void delete state.setBy[uid])
       .addCase(accountLeft, (state, { payload }) => ({
         ...initialState,
         setBy: setBy(state.setBy, payload, { settings: state.settings }),

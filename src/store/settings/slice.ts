@@ -8,7 +8,7 @@ import { DEFAULT_PROFILE } from '#domain/profile';
 import { cycleOf, type CutHabit, type PlannedReminder } from '../../utils/reminder';
 import { storedSlice, type StoredData } from '../persistence/storedSlice';
 import { setBy, type SetBy } from '../session/setBy';
-import { accountEntered, accountLeft } from '../session/slice';
+import { accountEntered, accountErased, accountLeft } from '../session/slice';
 import { visitsApi } from '../visits/endpoints';
 
 export type Settings = Omit<ProfileFields, 'pushToken'>;
@@ -97,6 +97,10 @@ const settingsSlice = createSlice({
         setBy: setBy(state.setBy, payload, { unsent, offered }),
         reminded: omit(state.reminded, payload.reason === 'deleted' ? [NO_ACCOUNT, payload.uid] : [NO_ACCOUNT]),
       }))
+      .addCase(accountErased, (state, { payload: uid }) => {
+        delete state.setBy[uid];
+        delete state.reminded[uid];
+      })
       .addMatcher(visitsApi.endpoints.scanTicket.matchFulfilled, (state, { payload: ticket }) => {
         if (ticket.forChild) return;
         state.profile.lastCutAt = ticket.scannedAt;

@@ -5,11 +5,13 @@ import pickBy from 'lodash/pickBy';
 import without from 'lodash/without';
 import type { AnswerInput, ScanInput, Ticket } from '#domain/api/tickets';
 import { DAY_MS } from '#domain/time';
-import { NO_REPLY, type Setback } from '../api/deliver';
+import type { KeptTicket } from '../../utils/format/ticket';
+import { forgetBadLine, lineIsBack, NEVER_ARRIVED, NO_REPLY, type Setback } from '../api/deliver';
 import { storedSlice, type StoredData } from '../persistence/storedSlice';
 import { setBy, type SetBy } from '../session/setBy';
-import { accountEntered, accountLeft } from '../session/slice';
+import { accountEntered, accountErased, accountLeft } from '../session/slice';
 import { visitsApi } from './endpoints';
+import { wasMistyped } from './wasMistyped';
 
 export interface SurveyDraft {
   /** The answers so far, in the questions' order. */
@@ -41,9 +43,13 @@ interface DraftsState extends Drafts {
   setBy: SetBy<Drafts>;
   /** The barcodes and ticket ids whose requests are under way. */
   sending: string[];
+  /** Those in doubt since before the latest read of the tickets set out, which that read therefore settles. */
+  checking: string[];
 }
 
-const initialState: DraftsState = { surveys: {}, scans: {}, lateEdits: [], setBy: {}, sending: [] };
+const initialState: DraftsState = { surveys: {}, scans: {}, lateEdits: [], setBy: {}, sending: [], checking: [] };
+// Long enough for someone who opens the app only at the next monthly cut.
+export const NEWS_FOR_MS = 35 * DAY_MS;
 const NO_DRAFT: SurveyDraft = { scores: [], comment: '' };
 
 export const answerIn = ({ scores, comment }: SurveyDraft): AnswerInput => ({
@@ -52,9 +58,45 @@ export const answerIn = ({ scores, comment }: SurveyDraft): AnswerInput => ({
 });
 
 /** What the server would say to a scan whose barcode was added for someone else by an earlier try. */
-export function addedAs({ id: ticketId, barcode, forChild, childAgeBand }: Ticket): Setback {
+export function addedAs({ id: ticketId, barcode, forChild, childAgeBand }: KeptTicket): Setback {
   const values = { ticketId, barcode, forChild, childAgeBand };
   return { fate: 'refused', failure: { kind: 'refused', status: 409, code: 'key_reused', values } };
+}
+
+/** The barcodes and ticket ids of the writes that may or may not have arrived. */
+const doubtsIn = ({ scans, surveys, sending }: DraftsState): string[] =>
+  without(Object.keys(pickBy({ ...scans, ...surveys }, ({ setback }) => setback?.fate === 'unconfirmed')), ...sending);
+
+function startSending(state: DraftsState, barcodeOrTicketId: string): void {
+  state.sending.push(barcodeOrTicketId);
+  state.checking = without(state.checking, barcodeOrTicketId);
+}
+
+function settleSurveys(state: DraftsState, tickets: Ticket[]): void {
+  for (const [id, draft] of Object.entries(state.surveys)) {
+    const ticketState = tickets.find((ticket) => ticket.id === id)?.state;
+    // Only the server can say whether those were the answers that it took, so `followTickets` asks.
+    if (ticketState === 'answered' && draft.setback && draft.setback.fate !== 'refused') continue;
+    if (ticketState !== 'open' && ticketState !== 'waiting') delete state.surveys[id];
+    else if (state.checking.includes(id)) draft.setback = NEVER_ARRIVED;
+  }
+}
+
+function settleScans(state: DraftsState, tickets: Ticket[]): void {
+  for (const [barcode, pending] of Object.entries(state.scans)) {
+    const ticket = tickets.find((added) => added.barcode === barcode);
+    if (!ticket) {
+      if (state.checking.includes(barcode)) pending.setback = NEVER_ARRIVED;
+    } else if (pending.setback.fate === 'unconfirmed') {
+      forgetMistyped(state, ticket, pending.at);
+      if (ticket.childAgeBand !== (pending.scan.childAgeBand ?? null)) pending.setback = addedAs(ticket);
+    }
+  }
+}
+
+/** `at` is when the ticket was sent. A slip that was made after that still needs its warning. */
+function forgetMistyped(state: DraftsState, ticket: Ticket, at: number): void {
+  state.scans = pickBy(state.scans, (pending) => pending.at > at || !wasMistyped(pending, ticket));
 }
 
 const { tickets, scanTicket, answerSurvey } = visitsApi.endpoints;
@@ -70,7 +112,7 @@ const draftsSlice = createSlice({
       state.surveys[ticketId] = { ...NO_DRAFT, ...state.surveys[ticketId], ...edit };
     },
     surveySent(state, { payload: ticketId }: PayloadAction<string>) {
-      state.sending.push(ticketId);
+      startSending(state, ticketId);
       state.surveys[ticketId]!.setback = NO_REPLY;
     },
     surveySetBack(state, { payload: { ticketId, setback } }: PayloadAction<{ ticketId: string; setback: Setback }>) {
@@ -82,8 +124,8 @@ const draftsSlice = createSlice({
       state.lateEdits = without(state.lateEdits, ticketId);
     },
     scanSent(state, { payload }: PayloadAction<Omit<PendingScan, 'setback'>>) {
-      state.sending.push(payload.scan.barcode);
-      state.scans = pickBy(state.scans, ({ at }) => payload.at - at < DAY_MS);
+      startSending(state, payload.scan.barcode);
+      state.scans = pickBy(state.scans, ({ at }) => payload.at - at < NEWS_FOR_MS);
       state.scans[payload.scan.barcode] = { ...payload, setback: NO_REPLY };
     },
     scanSetBack(state, { payload }: PayloadAction<PendingScan>) {
@@ -108,21 +150,15 @@ const draftsSlice = createSlice({
         Object.assign(state, state.setBy[uid]);
         delete state.setBy[uid];
       })
+      .addCase(accountErased, (state, { payload: uid }) => void delete state.setBy[uid])
+      .addMatcher(tickets.matchPending, (state) => void (state.checking = doubtsIn(state)))
       .addMatcher(tickets.matchFulfilled, (state, { payload }) => {
-        for (const [id, { setback }] of Object.entries(state.surveys)) {
-          const ticketState = payload.find((ticket) => ticket.id === id)?.state;
-          // Only the server can say whether those were the answers that it took, so `followTickets` asks.
-          const awaitsWord = ticketState === 'answered' && setback?.fate === 'unconfirmed';
-          if (ticketState !== 'open' && ticketState !== 'waiting' && !awaitsWord) delete state.surveys[id];
-        }
-        for (const ticket of payload) {
-          const pending = state.scans[ticket.barcode];
-          const isOther = ticket.childAgeBand !== (pending?.scan.childAgeBand ?? null);
-          if (pending?.setback.fate === 'unconfirmed' && isOther) pending.setback = addedAs(ticket);
-        }
+        settleSurveys(state, payload);
+        settleScans(state, payload);
       })
-      .addMatcher(scanTicket.matchFulfilled, (state, { meta }) => {
+      .addMatcher(scanTicket.matchFulfilled, (state, { payload: ticket, meta }) => {
         const { barcode } = meta.arg.originalArgs.scan;
+        forgetMistyped(state, ticket, Infinity);
         state.sending = without(state.sending, barcode);
         delete state.scans[barcode];
       })
@@ -132,20 +168,30 @@ const draftsSlice = createSlice({
         if (!payload.sameAnswers || (draft && !isEqual(answerIn(draft), answer))) state.lateEdits.push(ticketId);
         state.sending = without(state.sending, ticketId);
         delete state.surveys[ticketId];
+      })
+      .addMatcher(lineIsBack, ({ scans, surveys }) => {
+        for (const { setback } of Object.values({ ...scans, ...surveys })) forgetBadLine(setback);
       }),
   selectors: {
     selectSurveyDraft: (state, ticketId: string) => state.surveys[ticketId] ?? NO_DRAFT,
     selectSurveyDrafts: (state) => state.surveys,
     selectLateEdits: (state) => state.lateEdits,
     selectPendingScans: (state) => state.scans,
+    selectHasDoubts: (state) => doubtsIn(state).length > 0,
     selectIsSending: (state, barcodeOrTicketId: string) => state.sending.includes(barcodeOrTicketId),
   },
 });
 
 export const { surveyEdited, surveySent, surveySetBack, lateEditsSeen, scanSent, scanSetBack, scanRemoved } =
   draftsSlice.actions;
-export const { selectSurveyDraft, selectSurveyDrafts, selectLateEdits, selectPendingScans, selectIsSending } =
-  draftsSlice.selectors;
+export const {
+  selectSurveyDraft,
+  selectSurveyDrafts,
+  selectLateEdits,
+  selectPendingScans,
+  selectHasDoubts,
+  selectIsSending,
+} = draftsSlice.selectors;
 
 const fromVersion1 = (data: StoredData): StoredData => ({
   ...data,

@@ -1,13 +1,17 @@
 import { isAnyOf } from '@reduxjs/toolkit';
 import { SECOND_MS } from '#domain/time';
-import { selectAccount } from '../session/slice';
+import { selectOnline } from '../network/slice';
+import { deletionSetBack } from '../session/deletionSlice';
+import { selectAccount, selectSession } from '../session/slice';
 import { syncRequested } from '../settings/syncProfile';
-import type { BackgroundTask } from '../types';
-import { scanSetBack, selectSurveyDrafts, surveySetBack } from './draftsSlice';
+import type { BackgroundTask, RootState } from '../types';
+import { scanSetBack, selectHasDoubts, selectSurveyDrafts, surveySetBack } from './draftsSlice';
 import { visitsApi } from './endpoints';
 import { submitSurvey } from './thunks';
 
 export const FIND_OUT_AFTER_MS = 10 * SECOND_MS;
+
+const isInDoubt = (state: RootState): boolean => selectHasDoubts(state) || selectSession(state).deleting;
 
 /** Keeps the tickets current on every screen, because the survey alerts are set from them. */
 export const followTickets: BackgroundTask = ({ dispatch, getState, listen }) => {
@@ -22,9 +26,12 @@ export const followTickets: BackgroundTask = ({ dispatch, getState, listen }) =>
     },
   });
 
-  // A ticket whose reply was lost needs its alert even if the customer never tries again.
+  // A doubt is settled, and a ticket whose reply was lost gets its alert, even if the customer never tries again.
   listen({
-    predicate: (action) => isAnyOf(scanSetBack, surveySetBack)(action) && action.payload.setback.fate === 'unconfirmed',
+    predicate: (action, state) =>
+      isAnyOf(scanSetBack, surveySetBack, deletionSetBack)(action)
+        ? action.payload.setback.fate === 'unconfirmed'
+        : visitsApi.endpoints.tickets.matchRejected(action) && selectOnline(state) && isInDoubt(state),
     effect: async (_action, { cancelActiveListeners, delay }) => {
       cancelActiveListeners();
       await delay(FIND_OUT_AFTER_MS);

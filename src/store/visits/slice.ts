@@ -1,6 +1,8 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
+import isEqual from 'lodash/isEqual';
 import type { Ticket } from '#domain/api/tickets';
 import { parseBarcode } from '#domain/barcode';
+import type { KeptTicket } from '../../utils/format/ticket';
 import { storedSlice, type StoredData } from '../persistence/storedSlice';
 import { accountLeft } from '../session/slice';
 import { visitsApi, type StampSheet } from './endpoints';
@@ -12,7 +14,7 @@ interface Copy<Data> {
 
 /** The last that the server said, so that a countdown or a voucher shows in a shop with no signal. */
 interface VisitsState {
-  tickets: Copy<Ticket[]> | null;
+  tickets: Copy<KeptTicket[]> | null;
   sheet: Copy<StampSheet> | null;
   /** Whether the latest read set out before a write was accepted. Its reply would undo that write on screen. */
   overtaken: { tickets: boolean; sheet: boolean };
@@ -29,6 +31,8 @@ const initialState: VisitsState = {
   seenResults: [],
   seenExpiries: [],
 };
+
+const withoutTurn = ({ turn, ...ticket }: Ticket): KeptTicket => ticket;
 
 const { tickets, stampSheet, scanTicket, answerSurvey } = visitsApi.endpoints;
 
@@ -49,14 +53,17 @@ const visitsSlice = createSlice({
       .addMatcher(tickets.matchPending, (state) => void (state.overtaken.tickets = false))
       .addMatcher(stampSheet.matchPending, (state) => void (state.overtaken.sheet = false))
       .addMatcher(tickets.matchFulfilled, (state, { payload, meta }) => {
-        if (!state.overtaken.tickets) state.tickets = { data: payload, loadedAt: meta.fulfilledTimeStamp };
+        if (state.overtaken.tickets) return;
+        const [known, data] = [original(state)?.tickets?.data, payload.map(withoutTurn)];
+        // The list is read every few seconds during a wait, and the alerts are set again whenever it is another.
+        state.tickets = { data: known && isEqual(known, data) ? known : data, loadedAt: meta.fulfilledTimeStamp };
       })
       .addMatcher(stampSheet.matchFulfilled, (state, { payload, meta }) => {
         if (!state.overtaken.sheet) state.sheet = { data: payload, loadedAt: meta.fulfilledTimeStamp };
       })
       .addMatcher(scanTicket.matchFulfilled, (state, { payload: ticket, meta }) => {
         const others = state.tickets?.data.filter(({ id }) => id !== ticket.id) ?? [];
-        state.tickets = { data: [ticket, ...others], loadedAt: meta.fulfilledTimeStamp };
+        state.tickets = { data: [withoutTurn(ticket), ...others], loadedAt: meta.fulfilledTimeStamp };
         state.overtaken.tickets = true;
       })
       .addMatcher(answerSurvey.matchFulfilled, (state, { payload: { stamp }, meta }) => {
@@ -79,18 +86,24 @@ const visitsSlice = createSlice({
 export const { resultsSeen, expirySeen } = visitsSlice.actions;
 export const { selectTicketsCopy, selectSheetCopy, selectSeenResults, selectSeenExpiries } = visitsSlice.selectors;
 
-function fromVersion1(data: StoredData): StoredData {
+function withTickets(data: StoredData, added: (ticket: KeptTicket) => Partial<KeptTicket>): StoredData {
   const copy = data.tickets as VisitsState['tickets'];
-  const withParts = (ticket: Ticket): Ticket => {
-    const { date, number } = parseBarcode(ticket.barcode)!;
-    return { ...ticket, date, number, verified: false, storeTranslations: {} };
-  };
-  return { ...data, tickets: copy && { ...copy, data: copy.data.map(withParts) }, seenExpiries: [] };
+  return { ...data, tickets: copy && { ...copy, data: copy.data.map((ticket) => ({ ...ticket, ...added(ticket) })) } };
 }
+
+function fromVersion1(data: StoredData): StoredData {
+  return withTickets({ ...data, seenExpiries: [] }, ({ barcode }) => {
+    const { date, number } = parseBarcode(barcode)!;
+    return { date, number, verified: false, storeTranslations: {} };
+  });
+}
+
+const fromVersion2 = (data: StoredData): StoredData =>
+  withTickets(data, ({ date }) => ({ stampMonth: date.slice(0, 7) }));
 
 export const storedVisits = storedSlice(visitsSlice.reducer, {
   fields: ['tickets', 'sheet', 'seenResults', 'seenExpiries'],
-  migrations: [fromVersion1],
+  migrations: [fromVersion1, fromVersion2],
   isValid(data) {
     const { tickets, sheet, seenResults, seenExpiries } = data as unknown as VisitsState;
     const sheetLists = sheet ? [sheet.data.stamps, sheet.data.draws] : [];

@@ -1,11 +1,20 @@
-import { BarcodeDetector, prepareZXingModule } from 'barcode-detector/ponyfill';
+import { BarcodeDetector, prepareZXingModule, purgeZXingModule } from 'barcode-detector/ponyfill';
 import wasmUrl from 'zxing-wasm/reader/zxing_reader.wasm?url';
 
 // Left alone, the reader fetches its WebAssembly from a CDN.
-prepareZXingModule({ overrides: { locateFile: () => wasmUrl } });
+const overrides = { locateFile: () => wasmUrl };
 
-const detector = new BarcodeDetector({ formats: ['code_128', 'qr_code'] });
+export type BarcodeReader = (frame: HTMLVideoElement) => Promise<string[]>;
 
-export async function readBarcodes(frame: HTMLVideoElement): Promise<string[]> {
-  return (await detector.detect(frame)).map((barcode) => barcode.rawValue);
+/** Null when the WebAssembly could not be fetched. The next call tries again. */
+export async function loadBarcodeReader(): Promise<BarcodeReader | null> {
+  try {
+    await prepareZXingModule({ overrides, fireImmediately: true });
+  } catch {
+    // The library would keep the failure.
+    purgeZXingModule();
+    return null;
+  }
+  const detector = new BarcodeDetector({ formats: ['code_128', 'qr_code'] });
+  return async (frame) => (await detector.detect(frame)).map((barcode) => barcode.rawValue);
 }

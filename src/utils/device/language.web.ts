@@ -1,7 +1,10 @@
 import { languageAmong } from '#domain/languages';
 import type { DeviceLanguage, ShowLanguage, WatchDeviceLanguage } from './language.types';
 
-export const deviceLanguage: DeviceLanguage = () => languageAmong(navigator.languages);
+// A public page hands its language on in the address.
+const handedOn = new URLSearchParams(location.search).get('language');
+
+export const deviceLanguage: DeviceLanguage = () => languageAmong([handedOn ?? '', ...navigator.languages]);
 
 export const showLanguage: ShowLanguage = (language, appName) => {
   document.title = appName;

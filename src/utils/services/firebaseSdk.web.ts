@@ -5,7 +5,13 @@ import { browserLocalPersistence, connectAuthEmulator, indexedDBLocalPersistence
 import { connectStorageEmulator, getStorage } from 'firebase/storage';
 import { appConfig } from './config';
 
-export { onAuthStateChanged, sendSignInLinkToEmail, signInWithEmailLink, signOut } from 'firebase/auth';
+export {
+  getAdditionalUserInfo,
+  onAuthStateChanged,
+  sendSignInLinkToEmail,
+  signInWithEmailLink,
+  signOut,
+} from 'firebase/auth';
 export { getDownloadURL, ref } from 'firebase/storage';
 
 const { firebase, emulators } = appConfig();

@@ -16,7 +16,8 @@ export const en = {
 # What stays on your device
 - Your charts and their photos. They are never uploaded, and the phone app keeps them out of backups.
 - Your location. Stores are sorted by distance on the device, and your position is not sent to us.
-- Your settings, until you sign in, and anything that could not be sent before you were signed out, until you sign in again.
+- Your children's nicknames, until you sign out.
+- Your settings, until you sign in, and anything that could not be sent before you were signed out, until you sign in again or the app learns that the account was deleted.
 
 # What we keep while you have an account
 - Your email address, which Google's Firebase Authentication holds for us. Our own database has your Firebase user ID and a digest of the address, so that one mailbox counts as one person.
@@ -25,6 +26,9 @@ export const en = {
 - Each ticket that you scan: its barcode, store and time, and the age band if it is a child's. The times of recently refused scans are kept to limit guessing.
 - Your survey scores and comments, with your gender, age band and style.
 - Your stamps, draw results and vouchers.
+
+# What the stores' ticket machines record
+A store's machine may report each ticket's barcode, and when it was issued, started, finished or cancelled. We use this for waiting times, your turn in the line, and to check that a ticket is genuine. These records name nobody, though a ticket that you scan can be matched to them while you have an account. They are deleted after 8 weeks, whether or not you delete your account.
 
 # Who sees your answers
 Other customers see only a face for each store, from five people or more. The store's staff and head office see monthly means and comments once the month has ended and five people have answered, without your name, your details or the time.
@@ -79,9 +83,8 @@ Only on the device on which you made them. They are not part of your account, an
   'delete-account': `You can delete your {{chain}} account here, without installing the app.
 
 # How
-- Use the button below, then choose Sign in at the foot of the page that opens.
-- Enter your account's email address, and open the link that we send in this browser.
-- Choose Delete account under Me, and confirm.
+- Use the button below, and confirm that the address is yours: we email you a link.
+- Open the link, choose Delete account, and confirm. If the address has no account, the page says so.
 
 # What is deleted
 Your email address, profile, comments, stamps, draw results and vouchers, even unused ones, are deleted at once and for good. Survey scores and used barcodes are kept with no link to you. A keyed hash of your address is kept for {{hashDays}} days at most. The privacy policy has the whole list.

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import type { Ticket } from '#domain/api/tickets';
 import { LIMITS } from '#domain/limits';
 import { QUESTIONS } from '#domain/vocabulary';
 import { FacePicker } from '../../../components/survey/FacePicker';
@@ -14,7 +13,7 @@ import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { selectIsSending } from '../../../store/visits/draftsSlice';
 import { submitSurvey } from '../../../store/visits/thunks';
 import { describeFailure } from '../../../utils/describeFailure';
-import { describeTicket, whoseCut } from '../../../utils/format/ticket';
+import { describeTicket, whoseCut, type ShownTicket } from '../../../utils/format/ticket';
 import { useAnnouncement } from '../../../utils/hooks/useAnnouncement';
 import { useWords } from '../../../utils/strings';
 import { PunchCard } from './PunchCard';
@@ -30,7 +29,7 @@ function SetbackNotice({ fate, failure }: Setback): ReactElement {
 }
 
 interface GameProps {
-  ticket: Ticket;
+  ticket: ShownTicket;
   onBack(): void;
   onSubmit(hasLowScore: boolean): void;
 }

@@ -1,13 +1,16 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import sortBy from 'lodash/sortBy';
 import type { ReactElement } from 'react';
 import { NotificationNotice } from '../../../components/survey/NotificationNotice';
 import { TicketCard } from '../../../components/survey/TicketCard';
 import { RemoteView } from '../../../components/ui';
 import { selectAlertsBlocked } from '../../../store/alerts/slice';
 import { askToNotify } from '../../../store/alerts/thunks';
+import { selectChartToShow } from '../../../store/charts/shownSlice';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { selectSurveyDrafts, type SurveyDraft } from '../../../store/visits/draftsSlice';
 import { selectSheetCopy } from '../../../store/visits/slice';
+import { useTurns } from '../../../store/visits/useTurns';
 import { useWords } from '../../../utils/strings';
 import { ClosedTickets } from './ClosedTickets';
 import { HowItWorks } from './HowItWorks';
@@ -21,7 +24,10 @@ export function ActiveTickets({ remote, now, open, waiting }: ActiveTicketsState
   const drafts = useAppSelector(selectSurveyDrafts);
   const alertsBlocked = useAppSelector(selectAlertsBlocked);
   const hasNoStamp = useAppSelector(selectSheetCopy)?.data.stamps.length === 0;
-  const active = [...open, ...waiting];
+  const chartId = useAppSelector(selectChartToShow)?.id;
+  const turnOf = useTurns(useIsFocused(), now);
+  // A ticket that is in the line matters more than last week's survey.
+  const active = sortBy([...open, ...waiting], (ticket) => (turnOf(ticket)?.state ?? 'done') === 'done');
 
   const warningOf = (draft: SurveyDraft | undefined): string | undefined =>
     draft?.setback && t(draft.setback.fate === 'unconfirmed' ? 'survey.ticket.unconfirmed' : 'survey.ticket.notSent');
@@ -43,10 +49,12 @@ export function ActiveTickets({ remote, now, open, waiting }: ActiveTicketsState
             <TicketCard
               key={ticket.id}
               ticket={ticket}
+              turn={turnOf(ticket)}
               now={now}
               halfAnswered={ticket.id in drafts}
               warning={warningOf(drafts[ticket.id])}
               onOpen={() => navigation.navigate('SurveyGame', { ticketId: ticket.id })}
+              onShowChart={chartId ? () => navigation.navigate('ShowChart', { chartId }) : undefined}
             />
           ))
         }

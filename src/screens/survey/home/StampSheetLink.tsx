@@ -1,9 +1,10 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../../components/theme';
 import { Card, Icon, Text, Touchable } from '../../../components/ui';
 import type { StampSheet } from '../../../store/visits/endpoints';
-import { useStampSheet, useUnseenResults } from '../../../store/visits/hooks';
+import { useFollowVouchers, useStampSheet, useUnseenResults } from '../../../store/visits/hooks';
 import { useWords, type Words } from '../../../utils/strings';
 import { hasStampAfter, hasUnusedVoucher, stampsIn } from '../stamps/sheet';
 
@@ -22,6 +23,7 @@ function remindersOf(sheet: StampSheet, unseenMonths: string[], { t, format }: W
 export function StampSheetLink({ onPress }: { onPress(): void }): ReactElement {
   const words = useWords();
   const sheet = useStampSheet().data;
+  useFollowVouchers(useIsFocused());
   const unseenMonths = useUnseenResults().map(({ month }) => month);
   return (
     <Touchable onPress={onPress}>

@@ -2,19 +2,20 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { refusalOf } from '#domain/api/failure';
-import { CHILD_AGE_BANDS, type ChildAgeBand } from '#domain/vocabulary';
 import { Perforation } from '../../../components/survey/Perforation';
-import { Button, Card, Notice, optionsOf, Screen, Select, Text } from '../../../components/ui';
+import { Button, Card, Notice, Screen, Text } from '../../../components/ui';
 import { askToNotify } from '../../../store/alerts/thunks';
 import type { Setback } from '../../../store/api/deliver';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
+import { selectNicknames, ticketNamed } from '../../../store/visits/childrenSlice';
 import { addedAs, scanRemoved, selectIsSending, selectPendingScans } from '../../../store/visits/draftsSlice';
 import { isWorthRetrying } from '../../../store/visits/scansToSettle';
-import { selectTicketsCopy } from '../../../store/visits/slice';
+import { selectTickets } from '../../../store/visits/selectTickets';
 import { scanTicket } from '../../../store/visits/thunks';
 import { describeFailure } from '../../../utils/describeFailure';
 import { useWords } from '../../../utils/strings';
-import { OwnerChoice } from './OwnerChoice';
+import type { Owner } from './OwnerChoice';
+import { OwnerFields } from './OwnerFields';
 
 interface ConfirmTicketProps {
   barcode: string;
@@ -28,22 +29,32 @@ export function ConfirmTicket({ barcode, onBack, onSend, onAdded, onRescan }: Co
   const { t } = useWords();
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
-  const earlier = useAppSelector(selectPendingScans)[barcode]?.scan;
-  const [forChild, setForChild] = useState(earlier?.forChild ?? false);
-  const [ageBand, setAgeBand] = useState<ChildAgeBand | null>(earlier?.childAgeBand ?? null);
+  const pending = useAppSelector(selectPendingScans)[barcode];
+  const earlierNickname = useAppSelector(selectNicknames)[barcode];
+  const [owner, setOwner] = useState<Owner>({
+    forChild: pending?.scan.forChild ?? false,
+    ageBand: pending?.scan.childAgeBand ?? null,
+    nickname: earlierNickname ?? '',
+  });
   const [ageAsked, setAgeAsked] = useState(false);
-  const [lastSetback, setSetback] = useState<Setback | null>(null);
-  // After a lost reply the app finds out by itself, and is then no longer in doubt.
-  const found = useAppSelector(selectTicketsCopy)?.data.find((ticket) => ticket.barcode === barcode);
-  const setback = found && lastSetback?.fate === 'unconfirmed' ? addedAs(found) : lastSetback;
+  const [outcomeHere, setSetback] = useState<Setback | null>(null);
+  // The app goes on finding out by itself, so the store has the last word while it still holds the scan.
+  const latest = outcomeHere && (pending?.setback ?? outcomeHere);
+  const found = useAppSelector(selectTickets).find((ticket) => ticket.barcode === barcode);
+  const setback = found && latest && latest.fate !== 'refused' ? addedAs(found) : latest;
   const busy = useAppSelector((state) => selectIsSending(state, barcode));
 
   async function send(): Promise<void> {
+    const { forChild, ageBand } = owner;
     if (forChild && !ageBand) return setAgeAsked(true);
     // Two taps can come before the button has been drawn busy.
     if (dispatch((_dispatch, getState) => selectIsSending(getState(), barcode))) return;
     setSetback(null);
     onSend();
+    const nickname = owner.nickname.trim();
+    // Scanning a ticket a second time must not take its nickname away.
+    if (!found)
+      dispatch(ticketNamed({ barcode, child: forChild && ageBand && nickname ? { nickname, ageBand } : null }));
     const outcome = await dispatch(scanTicket({ barcode, forChild, ...(forChild && { childAgeBand: ageBand }) }));
     // Asked now, when the reason for it is plain.
     if (!outcome || refusalOf(outcome.failure, 'key_reused')) void dispatch(askToNotify());
@@ -81,17 +92,7 @@ export function ConfirmTicket({ barcode, onBack, onSend, onAdded, onRescan }: Co
         </View>
         <Perforation />
         {setback?.fate === 'refused' && <Notice tone={isOver && !wasAdded ? 'error' : 'warn'} message={reason!} />}
-        {!isOver && <OwnerChoice forChild={forChild} disabled={busy} onChange={setForChild} />}
-        {!isOver && forChild && (
-          <Select
-            label={t('survey.scan.childAge')}
-            options={optionsOf(CHILD_AGE_BANDS, (band) => t(`common.ageBand.${band}`))}
-            value={ageBand}
-            disabled={busy}
-            onChange={setAgeBand}
-            error={ageAsked && !ageBand ? t('survey.scan.chooseAge') : undefined}
-          />
-        )}
+        {!isOver && <OwnerFields owner={owner} ageAsked={ageAsked} disabled={busy} onChange={setOwner} />}
       </Card>
       {!isOver && <Button kind="quiet" label={t('survey.scan.another')} disabled={busy} onPress={onRescan} />}
     </Screen>

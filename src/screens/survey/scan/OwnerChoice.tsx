@@ -2,61 +2,80 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { makeStyles, radius, space } from '../../../components/theme';
 import { Icon, Text, Touchable } from '../../../components/ui';
+import type { Child } from '../../../store/visits/childrenSlice';
 import { useWords } from '../../../utils/strings';
 
-const OWNERS = [
-  { isChild: false, word: 'survey.scan.forMe', icon: 'account' },
-  { isChild: true, word: 'survey.scan.forChild', icon: 'human-child' },
-] as const;
+/** Whose ticket it is, as far as that has been said. */
+export interface Owner {
+  forChild: boolean;
+  nickname: string;
+  ageBand: Child['ageBand'] | null;
+}
 
 interface OwnerChoiceProps {
   forChild: boolean;
+  known: Child[];
+  /** The known child whose nickname stands in the form. */
+  child: Child | undefined;
   disabled: boolean;
-  onChange(forChild: boolean): void;
+  onChange(owner: Partial<Owner>): void;
 }
 
-export function OwnerChoice({ forChild, disabled, onChange }: OwnerChoiceProps): ReactElement {
+export function OwnerChoice({ forChild, known, child, disabled, onChange }: OwnerChoiceProps): ReactElement {
   const styles = useStyles();
   const { t } = useWords();
+  const choices = [
+    { label: t('survey.scan.forMe'), chosen: !forChild, owner: { forChild: false } },
+    ...known.map((each) => ({
+      label: each.nickname,
+      chosen: forChild && each === child,
+      owner: { forChild: true, ...each },
+    })),
+    {
+      label: t('survey.scan.forChild'),
+      chosen: forChild && !child,
+      owner: { forChild: true, ...(child && { nickname: '', ageBand: null }) },
+    },
+  ];
   return (
     <>
       <Text variant="heading" role="heading">
         {t('survey.scan.whose')}
       </Text>
       <View role="radiogroup" aria-label={t('survey.scan.whose')} style={styles.owners}>
-        {OWNERS.map(({ isChild, word, icon }) => {
-          const chosen = isChild === forChild;
-          return (
-            <Touchable
-              key={word}
-              role="radio"
-              aria-label={t(word)}
-              aria-checked={chosen}
-              disabled={disabled}
-              onPress={() => onChange(isChild)}
-              style={[styles.owner, chosen && styles.chosen]}
-            >
-              <Icon name={icon} size={32} color={chosen ? 'accent' : 'inkSoft'} />
-              <Text variant="strong">{t(word)}</Text>
-              <View style={styles.tick}>{chosen && <Icon name="check-circle" size={18} color="accent" />}</View>
-            </Touchable>
-          );
-        })}
+        {choices.map(({ label, chosen, owner }, index) => (
+          <Touchable
+            key={index}
+            role="radio"
+            aria-label={label}
+            aria-checked={chosen}
+            disabled={disabled}
+            onPress={() => onChange(owner)}
+            style={[styles.owner, chosen && styles.chosen]}
+          >
+            <Icon name={owner.forChild ? 'human-child' : 'account'} size={32} color={chosen ? 'accent' : 'inkSoft'} />
+            <Text variant="strong" center style={styles.label}>
+              {label}
+            </Text>
+            <View style={styles.tick}>{chosen && <Icon name="check-circle" size={18} color="accent" />}</View>
+          </Touchable>
+        ))}
       </View>
     </>
   );
 }
 
 const useStyles = makeStyles(({ colors, largeText }) => ({
-  owners: { flexDirection: largeText ? 'column' : 'row', gap: space.sm },
+  owners: { ...(!largeText && { flexDirection: 'row', flexWrap: 'wrap' }), gap: space.sm },
   owner: {
-    ...(largeText ? { flexDirection: 'row', gap: space.sm } : { flex: 1 }),
+    ...(largeText ? { flexDirection: 'row', gap: space.sm } : { flexGrow: 1, flexBasis: '40%' }),
     alignItems: 'center',
     padding: space.md,
     borderRadius: radius.control,
     borderWidth: 1,
     borderColor: colors.outline,
   },
+  label: { flexShrink: 1, maxWidth: '100%' },
   chosen: { borderColor: colors.accent, backgroundColor: colors.accentSoft },
   tick: { position: 'absolute', top: space.xs, right: space.xs },
 }));

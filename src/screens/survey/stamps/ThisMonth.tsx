@@ -8,7 +8,14 @@ import { Card, Text } from '../../../components/ui';
 import { useWords } from '../../../utils/strings';
 import { stampsIn } from './sheet';
 
-export function ThisMonth({ sheet, lastLands }: { sheet: StampList; lastLands: boolean }): ReactElement {
+interface ThisMonthProps {
+  sheet: StampList;
+  lastLands: boolean;
+  /** In place of the usual word on how to enter. */
+  entry?: string;
+}
+
+export function ThisMonth({ sheet, lastLands, entry }: ThisMonthProps): ReactElement {
   const { t, format } = useWords();
   const count = stampsIn(sheet, sheet.currentMonth);
   return (
@@ -24,7 +31,7 @@ export function ThisMonth({ sheet, lastLands }: { sheet: StampList; lastLands: b
       <StampGrid count={count} lastLands={lastLands} />
       <Perforation />
       <Text variant="caption" color="inkSoft" center>
-        {t(count > 0 ? 'survey.stamps.entered' : 'survey.stamps.notEntered')}
+        {count > 0 ? t('survey.stamps.entered') : (entry ?? t('survey.stamps.notEntered'))}
       </Text>
     </Card>
   );

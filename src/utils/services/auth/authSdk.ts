@@ -1,5 +1,6 @@
 import {
   connectAuthEmulator,
+  getAdditionalUserInfo,
   getAuth,
   isSignInWithEmailLink,
   onAuthStateChanged,
@@ -36,7 +37,10 @@ export const authSdk: AuthSdk = {
     });
   },
   isSignInWithEmailLink: (url) => isSignInWithEmailLink(auth(), url),
-  signInWithEmailLink: (email, link) => signInWithEmailLink(auth(), email, link),
+  async signInWithEmailLink(email, link) {
+    const credential = await signInWithEmailLink(auth(), email, link);
+    return { uid: credential.user.uid, isNew: !!getAdditionalUserInfo(credential)?.isNewUser };
+  },
   signOut: () => signOut(auth()),
   // A phone has no address bar to clear.
   forgetLink: () => undefined,

@@ -1,3 +1,4 @@
+import { deletionAddress } from '#domain/deletionAddress';
 import type * as Sdk from '../firebaseSdk.web';
 import type { AuthSdk } from './authSdk.types';
 
@@ -11,8 +12,6 @@ async function load(): Promise<typeof Sdk> {
   }));
 }
 
-const appUrl = (): string => new URL(import.meta.env.BASE_URL, location.origin).href;
-
 export const authSdk: AuthSdk = {
   currentUser: () => loaded?.auth.currentUser ?? null,
   onAuthStateChanged(listener) {
@@ -23,16 +22,21 @@ export const authSdk: AuthSdk = {
     );
     return () => void watching.then((stop) => stop?.());
   },
-  async sendSignInLinkToEmail(email, language) {
+  async sendSignInLinkToEmail(email, language, purpose) {
     const { auth, sendSignInLinkToEmail } = await load();
     auth.languageCode = language;
-    return sendSignInLinkToEmail(auth, email, { url: appUrl(), handleCodeInApp: true });
+    const path = purpose === 'deletion' ? deletionAddress(language) : import.meta.env.BASE_URL;
+    return sendSignInLinkToEmail(auth, email, { url: new URL(path, location.origin).href, handleCodeInApp: true });
   },
   isSignInWithEmailLink(url) {
     const { searchParams } = new URL(url);
     return searchParams.get('mode') === 'signIn' && searchParams.has('oobCode');
   },
-  signInWithEmailLink: (email, link) => load().then((sdk) => sdk.signInWithEmailLink(sdk.auth, email, link)),
+  async signInWithEmailLink(email, link) {
+    const { auth, getAdditionalUserInfo, signInWithEmailLink } = await load();
+    const credential = await signInWithEmailLink(auth, email, link);
+    return { uid: credential.user.uid, isNew: !!getAdditionalUserInfo(credential)?.isNewUser };
+  },
   signOut: () => load().then((sdk) => sdk.signOut(sdk.auth)),
   forgetLink: () => history.replaceState(history.state, '', location.pathname),
 };

@@ -2,7 +2,9 @@ import { Linking } from 'react-native';
 import type { Language } from '#domain/languages';
 import { SECOND_MS } from '#domain/time';
 import { authSdk } from './authSdk';
-import type { AuthUser } from './authSdk.types';
+import type { AuthSdk, AuthUser, LinkPurpose } from './authSdk.types';
+
+export type { LinkPurpose };
 
 export interface Account {
   uid: string;
@@ -83,12 +85,12 @@ export const auth = {
     return () => subscription.remove();
   },
 
-  sendLink: (email: string, language: Language): Promise<void> =>
-    inTime(authSdk.sendSignInLinkToEmail(email, language)),
+  sendLink: (email: string, language: Language, purpose: LinkPurpose): Promise<void> =>
+    inTime(authSdk.sendSignInLinkToEmail(email, language, purpose)),
 
-  async signIn(email: string, link: string): Promise<void> {
-    await inTime(authSdk.signInWithEmailLink(email, link));
-  },
+  /** Firebase makes a user for an address that has none. */
+  signIn: (email: string, link: string): ReturnType<AuthSdk['signInWithEmailLink']> =>
+    inTime(authSdk.signInWithEmailLink(email, link)),
 
   idToken: (uid: string, timeoutMs?: number): Promise<string> => tokenOf(uid, false, timeoutMs),
 
