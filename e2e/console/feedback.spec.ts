@@ -1,4 +1,4 @@
-import { answerVisits, createStore, expect, holdRequests, test } from '../support/index.ts';
+import { answerVisits, createStore, expect, holdRequests, loseNextReply, test } from '../support/index.ts';
 import { button, choose, field, heading, makeStaff, signIn, SIZES } from './console.ts';
 import { doubleTap } from './doubleTap.ts';
 import { review } from './review.ts';
@@ -38,6 +38,7 @@ test('staff see finished months of five people or more, with comments as plain t
   await page.setViewportSize(SIZES.laptop);
   await expect(page.getByRole('rowheader')).toHaveCount(5);
   await expect(page.getByRole('listitem')).toHaveText(['<img src=x onerror=alert(1)> 最高']);
+  await expect(button(page, 'Hide from staff')).toHaveCount(0);
 
   await expect(field(page, 'Month').getByRole('option')).toHaveText([/April/, /March/, /January/]);
   await field(page, 'Month').selectOption('2027-01');
@@ -75,4 +76,36 @@ test('more comments come a page at a time, and a failed page can be asked for ag
   release();
   await expect(page.getByRole('listitem')).toHaveCount(51);
   await expect(button(page, 'Show more')).toBeHidden();
+});
+
+test('an admin hides a comment from staff, and restores it', async ({ page, demo }) => {
+  const store = await createStore(demo);
+  await demo.setClock('2027-09-10T03:00Z');
+  const comments = ['Tanaka is useless', 'Quick', 'Kind', 'Clean', 'Cheap'];
+  await answerVisits(
+    demo,
+    comments.map((comment) => ({ store, comment })),
+  );
+  await demo.setClock('2027-10-10T03:00Z');
+  const token = await demo.signIn(await makeStaff(demo, 'tanaka@example.com', [store]));
+  const seenByStaff = async () =>
+    (await demo.call('GET', `/operator/stores/${store.id}/feedback`, { token })).months[0].comments;
+  await signIn(page, demo, `feedback?store=${store.id}`);
+  const abuse = page.getByRole('listitem').filter({ hasText: 'useless' });
+  const dialog = page.getByRole('dialog');
+
+  await doubleTap(button(abuse, 'Hide from staff'));
+  await expect(dialog).toContainText('Tanaka is useless');
+  await review(page, 'feedback-hide');
+  await loseNextReply(page, 'PUT', '**/hidden');
+  await button(dialog, 'Hide from staff').click();
+  await expect(abuse).toBeHidden();
+  expect(await seenByStaff()).toHaveLength(4);
+
+  await page.getByText('1 comment is hidden from staff').click();
+  await review(page, 'feedback-with-hidden');
+  await button(abuse, 'Restore').click();
+  await button(dialog, 'Restore').click();
+  await expect(button(abuse, 'Hide from staff')).toBeVisible();
+  expect(await seenByStaff()).toContain('Tanaka is useless');
 });

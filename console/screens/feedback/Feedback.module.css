@@ -77,10 +77,35 @@
   list-style: none;
 
   & li {
-    padding-block: 12px;
+    display: flex;
+    align-items: flex-start;
+    gap: 8px;
     border-top: 1px solid var(--line);
-    white-space: pre-line;
-    overflow-wrap: anywhere;
     break-inside: avoid;
   }
+
+  & p {
+    flex: 1;
+    padding-block: 12px;
+  }
+}
+
+.comments p,
+.quote {
+  white-space: pre-line;
+  overflow-wrap: anywhere;
+}
+
+.quote {
+  margin: 0;
+  padding: 12px 16px;
+  border-radius: var(--controlRadius);
+  background: var(--sunken);
+}
+
+.hidden summary {
+  padding-block: 13px;
+  color: var(--inkSoft);
+  font: var(--label);
+  cursor: pointer;
 }
