@@ -5,6 +5,7 @@ import type {
   OperatorRules,
   PrizesInput,
   RulesInput,
+  UndoInput,
   Voucher,
 } from '#domain/api/draws';
 import { api, type Versioned } from './api';
@@ -16,6 +17,7 @@ export const {
   useRunDrawMutation,
   useCheckVoucherMutation,
   useRedeemVoucherMutation,
+  useUndoRedemptionMutation,
 } = api.injectEndpoints({
   endpoints: (build) => ({
     draws: build.query<OperatorDrawList, void>({
@@ -40,6 +42,9 @@ export const {
     }),
     redeemVoucher: build.mutation<Voucher, string>({
       query: (code) => ({ url: 'operator/vouchers/redeem', method: 'POST', body: { code }, version: null }),
+    }),
+    undoRedemption: build.mutation<Voucher, Versioned<UndoInput>>({
+      query: ({ version, ...body }) => ({ url: 'operator/vouchers/undo', method: 'POST', body, version }),
     }),
   }),
 });

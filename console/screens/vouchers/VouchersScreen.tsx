@@ -7,15 +7,18 @@ import { TextField } from '../../components/Field';
 import { FailureNotice, Notice } from '../../components/Notice';
 import { Page } from '../../components/Page';
 import { useCheckVoucherMutation, useRedeemVoucherMutation } from '../../store/draws';
+import { isUnconfirmed } from '../../utils/failure';
 import { formatMoment, formatMonth } from '../../utils/format';
 import { useCheckedForm } from '../../utils/hooks/useCheckedForm';
+import { useOperator } from '../../utils/hooks/useOperator';
 import { useWords } from '../../utils/strings';
 import { resolverOf } from '../../utils/validation';
+import { UndoDialog } from './UndoDialog';
 import styles from './Vouchers.module.css';
 
 interface TicketProps {
   voucher: Voucher;
-  /** It has been redeemed since it was checked, or may have been. */
+  /** It is no longer as it was checked, or may not be. */
   onOutdated: () => void;
   onDone: () => void;
 }
@@ -23,9 +26,11 @@ interface TicketProps {
 function VoucherTicket({ voucher, onOutdated, onDone }: TicketProps): ReactElement {
   const { t } = useWords();
   const [confirming, setConfirming] = useState(false);
-  const [redeem, { isLoading, isSuccess, error, reset }] = useRedeemVoucherMutation();
+  const [undoing, setUndoing] = useState(false);
+  const isAdmin = useOperator().role === 'admin';
+  const [redeem, { data: justRedeemed, isLoading, isSuccess, error, reset }] = useRedeemVoucherMutation();
   const { code, month, prize, redeemed } = voucher;
-  const isUnsure = Boolean(error) && !refusalOf(error);
+  const isUnsure = isUnconfirmed(error);
 
   const confirm = async (): Promise<void> => {
     const outcome = await redeem(code);
@@ -65,7 +70,15 @@ function VoucherTicket({ voucher, onOutdated, onDone }: TicketProps): ReactEleme
             {t('vouchers.redeem')}
           </Button>
         )}
+        {isAdmin && (redeemed || isSuccess) && (
+          <Button variant="quiet" onClick={() => setUndoing(true)}>
+            {t('vouchers.undo.action')}
+          </Button>
+        )}
       </div>
+      {undoing && (
+        <UndoDialog voucher={justRedeemed ?? voucher} onOutdated={onOutdated} onCancel={() => setUndoing(false)} />
+      )}
       {confirming && (
         <ConfirmDialog
           title={t('vouchers.confirmTitle')}

@@ -15,4 +15,13 @@ export const vouchers = {
   used: 'Already redeemed',
   usedBy: 'By {{by}} on {{moment}}.',
   next: 'Check another',
+  undo: {
+    action: 'Undo redemption',
+    title: 'Undo this redemption?',
+    body: 'The voucher can then be used again, and shows as unused in the winner’s app.',
+    reason: 'Reason',
+    reasonHint: 'Kept in Activity. Leave out the customer’s name.',
+    done: 'Redemption undone',
+    overtaken: 'Someone else changed this voucher first, so nothing was undone. It is shown as it is now.',
+  },
 } as const;

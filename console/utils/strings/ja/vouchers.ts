@@ -19,4 +19,13 @@ export const vouchers: Translation<typeof en> = {
   used: '引き換え済みです',
   usedBy: '{{moment}}に {{by}} が引き換えました。',
   next: '別のコードを確認',
+  undo: {
+    action: '引き換えを取り消す',
+    title: 'この引き換えを取り消しますか？',
+    body: '引換券は未使用に戻り、お客様のアプリでも再び使えるようになります。',
+    reason: '理由',
+    reasonHint: '操作履歴に残ります。お客様のお名前は入力しないでください。',
+    done: '引き換えを取り消しました',
+    overtaken: 'ほかのユーザーが先に操作したため、取り消していません。現在の状態を表示しています。',
+  },
 };
