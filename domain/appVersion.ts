@@ -10,7 +10,7 @@ export const VERSION_PATTERN = /^\d{1,6}\.\d{1,6}\.\d{1,6}$/;
 export function isOlder(version: string, than: string): boolean {
   const [own, other] = [version.split('.'), than.split('.')];
   const difference = own.map((part, index) => Number(part) - Number(other[index])).find(Boolean);
-  return VERSION_PATTERN.test(version) && (difference ?? 0) < 0;
+  return [version, than].every((each) => VERSION_PATTERN.test(each)) && (difference ?? 0) < 0;
 }
 
 /** The least version that this app falls short of, if any. */

@@ -6,7 +6,7 @@ import { SIZES } from './console.ts';
 
 /** Latin letters that a Japanese back office uses too: file formats, units, addresses, zones and codes. */
 const ALSO_IN_JAPANESE =
-  /Apple|Google|JPEG|PNG|WebP|AVIF|HEIC|CSV|XLSX|Excel|Unicode|\.xlsx|UTF-\d+|Shift[_ ]JIS|MB|URL|https?:\S+|\/feed\/events|[A-Z][a-z]+\/[\w /]+|UTC|XXXX|\S+\.(csv|xlsx|jpg)/g;
+  /Apple|Google|iPhone|Android|JPEG|PNG|WebP|AVIF|HEIC|CSV|XLSX|Excel|Unicode|\.xlsx|UTF-\d+|Shift[_ ]JIS|MB|URL|https?:\S+|\/feed\/events|[A-Z][a-z]+\/[\w /]+|UTC|XXXX|\S+\.(csv|xlsx|jpg)/g;
 
 const USUAL_FONT_SIZE = 16;
 

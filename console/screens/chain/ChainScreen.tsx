@@ -12,6 +12,7 @@ import { formatLanguage } from '../../utils/format';
 import { useSavedForm } from '../../utils/hooks/useSavedForm';
 import { useWords } from '../../utils/strings';
 import { resolverOf } from '../../utils/validation';
+import { AppCards } from './app/AppCards';
 import { ChainForm, chainLabel, toChainValues } from './chainForm';
 
 const PAGES = ['privacy', 'terms', 'support', 'delete-account'] as const;
@@ -120,6 +121,7 @@ export function ChainScreen(): ReactElement {
       <Remote query={query}>
         {(saved) => <SettingsForm saved={saved} loadLatest={() => query.refetch().unwrap()} />}
       </Remote>
+      <AppCards />
     </Page>
   );
 }

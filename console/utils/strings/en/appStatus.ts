@@ -1,6 +1,6 @@
 export const appStatus = {
   platforms: { ios: 'iPhone', android: 'Android', web: 'Browser' },
-  changed: 'Someone else changed this meanwhile. Cancel to see their change, or save again to replace it.',
+  remove: 'Remove',
   notice: {
     title: 'Notice in the app',
     description: 'One message, such as planned maintenance. It shows until it ends or the customer dismisses it.',
@@ -17,6 +17,7 @@ export const appStatus = {
     needsTime: 'Choose a date and a time',
     tooEarly: 'Choose a time that is after the start, and still to come',
     again: 'A changed notice shows again to those who dismissed it.',
+    changed: 'Someone else changed the notice',
     saved: 'Notice saved',
     remove: 'Remove the notice',
     removeTitle: 'Remove the notice?',
@@ -41,7 +42,7 @@ export const appStatus = {
     ahead:
       'This is newer than this console ({{version}}). If no such app is out yet, nobody can use the app for waits or surveys.',
     saved: 'Least version saved',
-    remove: 'Remove',
+    changed: 'Someone else changed this version',
     removeFor: 'Remove the least version for {{platform}}',
     removeBody: 'Every version of the app will work again.',
     removed: 'Least version removed',

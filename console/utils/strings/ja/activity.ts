@@ -129,7 +129,7 @@ export const activity: Translation<typeof en> = {
     comment_hidden: '店舗 {{store}} の{{month}}のコメント1件を、スタッフに非表示にしました',
     comment_restored: '店舗 {{store}} の{{month}}のコメント1件を、再表示しました',
     least_version_set: 'アプリの最低バージョン（{{platform}}）を設定しました',
-    least_version_removed: 'アプリの最低バージョン（{{platform}}）を解除しました',
+    least_version_removed: 'アプリの最低バージョン（{{platform}}）を削除しました',
     notice_set: 'アプリのお知らせを設定しました',
     notice_removed: 'アプリのお知らせを削除しました',
     stores_imported: '店舗を取り込みました。追加：{{added}}、変更：{{changed}}',

@@ -3,7 +3,7 @@ import type { appStatus as en } from '../en/appStatus';
 
 export const appStatus: Translation<typeof en> = {
   platforms: { ios: 'iPhone', android: 'Android', web: 'ブラウザ' },
-  changed: 'ほかのユーザーが先に変更しました。キャンセルすると内容を確認でき、もう一度保存すると上書きします。',
+  remove: '削除',
   notice: {
     title: 'アプリのお知らせ',
     description: 'メンテナンスの予定などを1件表示できます。期間が終わるか、お客様が閉じるまで表示されます。',
@@ -20,6 +20,7 @@ export const appStatus: Translation<typeof en> = {
     needsTime: '日付と時刻を指定してください',
     tooEarly: '表示開始と現在時刻より後の日時を指定してください',
     again: '変更すると、一度閉じたお客様にも再び表示されます。',
+    changed: 'ほかのユーザーがお知らせを変更しました',
     saved: 'お知らせを保存しました',
     remove: 'お知らせを削除',
     removeTitle: 'お知らせを削除しますか？',
@@ -43,9 +44,9 @@ export const appStatus: Translation<typeof en> = {
     ahead:
       'この管理画面（{{version}}）より新しいバージョンです。まだ公開されていない場合、すべてのお客様が待ち時間やアンケートを使えなくなります。',
     saved: '最低バージョンを保存しました',
-    remove: '解除',
-    removeFor: '最低バージョンを解除（{{platform}}）',
+    changed: 'ほかのユーザーがこの設定を変更しました',
+    removeFor: '最低バージョンを削除（{{platform}}）',
     removeBody: 'すべてのバージョンのアプリが、再び使えるようになります。',
-    removed: '最低バージョンを解除しました',
+    removed: '最低バージョンを削除しました',
   },
 };
