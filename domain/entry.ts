@@ -1,11 +1,21 @@
 import { isOpenAt, nextOpenChange, rangesOnDate, tradingSpans, type Holidays, type OpenHours } from './openHours.ts';
-import { addDays, MINUTES_PER_DAY, storeWallClock, toMinutes, type WallClock, type ZoneOffsets } from './time.ts';
+import {
+  addDays,
+  MINUTES_PER_DAY,
+  minutesSinceMidnightOf,
+  storeWallClock,
+  toMinutes,
+  type WallClock,
+  type ZoneOffsets,
+} from './time.ts';
 
 export const STOP_STATES = ['paused', 'ended'] as const;
+export const ENTRY_STATES = [...STOP_STATES, 'open'] as const;
 export const STOP_REASONS = ['queue', 'staff', 'weather', 'equipment'] as const;
 export const PAUSE_MINUTES = { min: 15, max: 120 } as const;
 
 export type StopState = (typeof STOP_STATES)[number];
+export type EntryState = (typeof ENTRY_STATES)[number];
 export type StopReason = (typeof STOP_REASONS)[number];
 
 /** A store takes nobody new for a while, whatever its hours say. */
@@ -31,8 +41,6 @@ export function endOfDaysHours(hours: OpenHours, now: WallClock, holidays: Holid
   return now.minutes < lastNightsEnd ? lastNightsEnd : Math.max(...left.map(([, to]) => to));
 }
 
-const isBefore = (a: WallClock, b: WallClock): boolean => (a.date === b.date ? a.minutes < b.minutes : a.date < b.date);
-
 /** The stop, while it takes away some of the store's hours. Otherwise those hours say all that there is to say. */
 export function stopInForce(
   store: ZoneOffsets & { openHours: OpenHours },
@@ -44,7 +52,8 @@ export function stopInForce(
   const now = storeWallClock(store, nowMs);
   if (isOpenAt(store.openHours, now, holidays)) return stopped;
   const opening = nextOpenChange(store.openHours, now, holidays);
-  return opening && isBefore(opening, storeWallClock(store, Date.parse(stopped.until))) ? stopped : null;
+  const until = storeWallClock(store, Date.parse(stopped.until));
+  return opening && opening.minutes < minutesSinceMidnightOf(opening.date, until) ? stopped : null;
 }
 
 /** Whether a cut that starts in so many minutes would start after the store has closed. */

@@ -1,5 +1,5 @@
 import { entrySpans, type Holidays, type OpenHours } from './openHours.ts';
-import { MINUTE_MS, MINUTES_PER_DAY, storeWallClock, type ZoneOffsets } from './time.ts';
+import { MINUTE_MS, MINUTES_PER_DAY, minutesSinceMidnightOf, storeWallClock, type ZoneOffsets } from './time.ts';
 
 export const LIVE_WAIT_FRESH_MS = 15 * MINUTE_MS;
 
@@ -23,8 +23,7 @@ export function standingOf(
   );
   if (!period) return 'closed';
   if (!updatedAt) return 'uncounted';
-  const counted = storeWallClock(store, Date.parse(updatedAt));
-  const countedMinutes = (Date.parse(counted.date) - Date.parse(now.date)) / MINUTE_MS + counted.minutes;
+  const countedMinutes = minutesSinceMidnightOf(now.date, storeWallClock(store, Date.parse(updatedAt)));
   // A store that never closes has no opening, so its count lasts a day.
   if (countedMinutes < Math.max(period[0], now.minutes - MINUTES_PER_DAY)) return 'beforeOpening';
   return isStale(updatedAt, nowMs) ? 'stale' : 'live';

@@ -35,6 +35,11 @@ export interface WallClock {
   minutes: number;
 }
 
+/** Negative before that date, and past 24 hours after it. */
+export function minutesSinceMidnightOf(date: string, time: WallClock): number {
+  return (Date.parse(time.date) - Date.parse(date)) / MINUTE_MS + time.minutes;
+}
+
 export function wallClockAt(atMs: number, utcOffsetMinutes: number): WallClock {
   const shifted = new Date(atMs + utcOffsetMinutes * MINUTE_MS);
   return {

@@ -33,6 +33,12 @@ export function wallClockIn(timeZone: string, atMs: number): WallClock {
   return wallClockAt(atMs, utcOffsetIn(timeZone, atMs));
 }
 
+/** `minutes` may pass 24 hours. */
+export function instantIn(timeZone: string, { date, minutes }: WallClock): Date {
+  const wallTime = moment.utc(date).add(minutes, 'minutes').format('YYYY-MM-DD HH:mm');
+  return moment.tz(wallTime, timeZone).toDate();
+}
+
 /** "YYYY-MM". */
 export function monthIn(timeZone: string, atMs: number): string {
   return wallClockIn(timeZone, atMs).date.slice(0, 7);

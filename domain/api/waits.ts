@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits.ts';
 import { Id, Instant } from './common.ts';
+import { Stopped } from './entry.ts';
 import { FeedProblem } from './feed.ts';
 
 export const Waiting = z.int().min(0).max(LIMITS.waiting);
@@ -10,18 +11,24 @@ const Cutting = z.int().min(0).max(LIMITS.seats.max);
 export const Minutes = z.object({ expected: z.int(), low: z.int(), high: z.int() });
 export type Minutes = z.infer<typeof Minutes>;
 
-/** `GET /stores/{id}/live`. `cutting` is the stylists at work. `minutes` is null when closed or the count is stale. */
+/**
+ * `GET /stores/{id}/live`. `cutting` is the stylists at work today. `minutes` is null when the store is closed, its
+ * entry is stopped or the count is stale.
+ */
 export const LiveCount = z.object({
   waiting: Waiting.nullable(),
   updatedAt: Instant.nullable(),
   cutting: Cutting.nullable(),
   minutes: Minutes.nullable(),
+  stopped: Stopped.nullable(),
 });
 export type LiveCount = z.infer<typeof LiveCount>;
 
 /** `GET /live` */
 export const LiveList = z.object({
   live: z.array(LiveCount.extend({ storeId: Id, waiting: Waiting, updatedAt: Instant })),
+  /** Also the stores that have no count. */
+  stopped: z.array(Stopped.extend({ storeId: Id })),
 });
 export type LiveList = z.infer<typeof LiveList>;
 
@@ -36,17 +43,26 @@ export const DeskView = LiveCount.extend({
       problem: FeedProblem.nullable(),
     })
     .nullable(),
+  /** Of today's entry. */
+  version: z.int(),
 });
 export type DeskView = z.infer<typeof DeskView>;
 
 /** Body of `PUT /operator/stores/{id}/live`. */
-export const LiveInput = z.object({
-  waiting: Waiting,
-  /** Left out, it stays as it was earlier that day. */
-  cutting: Cutting.nullable().optional(),
-  /** Lets the server ignore an entry that a later one from the same desk has overtaken. */
-  entry: z.object({ desk: Id, sequence: z.int32().min(0) }).optional(),
-});
+export const LiveInput = z
+  .object({
+    /** Left out, the count and its age stay as they are. */
+    waiting: Waiting.optional(),
+    /** Left out, it stays as it was earlier that day. */
+    cutting: Cutting.nullable().optional(),
+    /** Lets the server ignore an entry that a later one from the same desk has overtaken. */
+    entry: z.object({ desk: Id, sequence: z.int32().min(0) }).optional(),
+  })
+  .refine(({ waiting, cutting }) => waiting !== undefined || cutting !== undefined, {
+    path: ['waiting'],
+    message: 'Send waiting, cutting or both',
+    params: { reason: 'required' },
+  });
 export type LiveInput = z.infer<typeof LiveInput>;
 
 export const ForecastQuery = z.object({
@@ -65,5 +81,5 @@ export const Forecast = z.object({
 export type Forecast = z.infer<typeof Forecast>;
 
 /** `GET /stores/{id}/outlook`: those of the four half hours after this one in which the store is open. */
-export const Outlook = z.object({ slots: z.array(ForecastSlot) });
+export const Outlook = z.object({ live: LiveCount, slots: z.array(ForecastSlot) });
 export type Outlook = z.infer<typeof Outlook>;

@@ -6,7 +6,7 @@ import { revisions } from '../db/schema/revisions.ts';
 import { Fresh } from './fresh.ts';
 
 /** The kinds of data that processes cache. `samples` is the wait history of days that are over. */
-export type Topic = 'stores' | 'samples' | 'models' | 'draws' | 'appStatus';
+export type Topic = 'stores' | 'entry' | 'samples' | 'models' | 'draws' | 'appStatus';
 /** A revision is only ever compared for equality. */
 export type Revisions = Partial<Record<Topic, string>>;
 type Follower = (revisions: Revisions) => Promise<void>;

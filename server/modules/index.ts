@@ -9,6 +9,7 @@ import { healthRoutes } from './health/routes.ts';
 import { importRoutes } from './imports/routes.ts';
 import { satisfactionRoutes } from './satisfaction/routes.ts';
 import { storeRoutes } from './stores/routes.ts';
+import { deskRoutes } from './waits/desk.routes.ts';
 import { waitRoutes } from './waits/routes.ts';
 import { meRoutes } from './me/routes.ts';
 import { modelRoutes, modelUploadRoutes } from './models/routes.ts';
@@ -25,6 +26,7 @@ export const MODULES: Module[] = [
   chainRoutes,
   appStatusRoutes,
   waitRoutes,
+  deskRoutes,
   feedRoutes,
   satisfactionRoutes,
   modelRoutes,

@@ -135,6 +135,15 @@ export const ROUTES: Record<string, [Access, Example]> = {
       body: { waiting: 3, cutting: 2, entry: { desk: randomUUID(), sequence: 1 } },
     }),
   ],
+  'PUT /operator/stores/{id}/entry': [
+    'storeStaff',
+    ({ store }) => ({ params: { id: store.id }, body: { state: 'paused', minutes: 30, reason: 'queue' } }),
+  ],
+  'GET /operator/entry': ['admin', bare],
+  'PUT /operator/entry': [
+    'admin',
+    ({ store }) => ({ body: { state: 'ended', reason: 'weather', storeIds: [store.id] } }),
+  ],
   'GET /operator/stores/{id}/feedback': ['storeStaff', atStore],
   'GET /operator/stores/{id}/feedback/{month}/comments': [
     'storeStaff',

@@ -1,9 +1,9 @@
 import { index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
-import type { StopReason, StopState } from '#domain/entry';
+import type { EntryState, StopReason } from '#domain/entry';
 import { instant } from './columns.ts';
 import { stores } from './stores.ts';
 
-/** Each time that a store stopped its entry. Past ones stay, so that late events write no samples for them either. */
+/** Each change of a store's entry. Past ones stay, so that late events write no samples for a stop either. */
 export const entryStops = pgTable(
   'entry_stops',
   {
@@ -11,10 +11,10 @@ export const entryStops = pgTable(
     storeId: uuid()
       .notNull()
       .references(() => stores.id),
-    state: text().$type<StopState>().notNull(),
+    state: text().$type<EntryState>().notNull(),
     reason: text().$type<StopReason>(),
     startsAt: instant().notNull(),
-    /** Brought forward when the stop is taken back or replaced. */
+    /** Brought forward by the next change. A reopening ends as it starts. */
     endsAt: instant().notNull(),
   },
   (table) => [index().on(table.storeId, table.endsAt), index().on(table.endsAt)],

@@ -6,6 +6,8 @@ import type { Database } from '../../db/database.ts';
 import type { Actor } from '../../writes.ts';
 import { StoreDirectory } from '../stores/directory.ts';
 import { findStore } from '../stores/service.ts';
+import { dropFedEstimates } from '../waits/counts.service.ts';
+import { LiveService } from '../waits/live.service.ts';
 import { FeedIntake } from './intake.service.ts';
 import type { FeedCaller } from './keys.service.ts';
 import * as queries from './queries.ts';
@@ -19,10 +21,12 @@ const rejectionsIn = (outcomes: (object | string)[]): FeedReceipt['rejected'] =>
 export class FeedService {
   private readonly directory: StoreDirectory;
   private readonly intake: FeedIntake;
+  private readonly live: LiveService;
 
   constructor(private readonly context: Context) {
     this.directory = context.use(StoreDirectory);
     this.intake = context.use(FeedIntake);
+    this.live = context.use(LiveService);
   }
 
   /** Resolves once the events are committed. */
@@ -62,11 +66,13 @@ export class FeedService {
     return ticket?.issued !== undefined && ticket.cancelled === undefined ? 'genuine' : 'unknown';
   }
 
-  disconnect(actor: Actor, storeId: string): Promise<void> {
-    return this.context.writes.commit(actor, [], async (tx) => {
+  async disconnect(actor: Actor, storeId: string): Promise<void> {
+    await this.context.writes.commit(actor, [], async (tx) => {
       const { id, code } = await findStore(tx, storeId);
-      if (await queries.disconnect(tx, id))
-        await recordAudit(tx, actor, 'feed_disconnected', { store: code }, { storeIds: [id] });
+      if (!(await queries.disconnect(tx, id))) return;
+      await dropFedEstimates(tx, id);
+      await recordAudit(tx, actor, 'feed_disconnected', { store: code }, { storeIds: [id] });
     });
+    await this.live.reread([storeId]);
   }
 }

@@ -18,3 +18,6 @@ export async function saveCounts(
   if (samples.length > 0) await queries.saveSamples(tx, samples);
   if (corrections.length > 0) await queries.correctSamples(tx, corrections);
 }
+
+/** For a store that is disconnected. After the commit, await `LiveService.reread`. */
+export const dropFedEstimates = queries.dropFedEstimates;

@@ -1,9 +1,13 @@
-import { eq, sql, type SQL } from 'drizzle-orm';
+import { and, eq, isNotNull, sql, type SQL } from 'drizzle-orm';
 import { prepareRows, queryRows, type Database } from '../../db/database.ts';
 import { fingerprintOf } from '../../db/fingerprint.ts';
 import { asJson } from '../../db/json.ts';
 import { feedStores } from '../../db/schema/feed.ts';
 import { liveWaits } from '../../db/schema/waits.ts';
+import { isEntryOpen } from './entry.queries.ts';
+
+/** The `atMs` of a store whose stylists were entered before its first count. */
+export const NEVER_COUNTED_MS = 0;
 
 /** A store's latest count. `minutes` is expected, low and high from the feed, and null for a typed count. */
 export interface Count {
@@ -11,6 +15,8 @@ export interface Count {
   waiting: number;
   atMs: number;
   cutting: number | null;
+  /** When the Desk last set the stylists. */
+  cuttingMs?: number | null;
   minutes: number[] | null;
   /** Revisions of the samples of past days, and of today's past half hours. */
   history: number;
@@ -27,7 +33,8 @@ export interface Sample {
   renewals: number;
 }
 
-const COUNT = sql`json_build_object('storeId', store_id, 'waiting', waiting, 'cutting', cutting, 'minutes', minutes,
+export const COUNT = sql`json_build_object('storeId', store_id, 'waiting', waiting, 'cutting', cutting,
+  'cuttingMs', (extract(epoch from cutting_at) * 1000)::int8, 'minutes', minutes,
   'history', history_revision, 'today', today_revision, 'atMs', (extract(epoch from updated_at) * 1000)::int8)`;
 const AT = sql`to_timestamp("atMs" / 1000.0)`;
 
@@ -86,67 +93,10 @@ export async function lastHeard(db: Database): Promise<Map<string, Date | null>>
   return new Map(rows.map((row) => [row.storeId, row.heardAt]));
 }
 
-export interface DeskState {
-  count: Count | null;
-  /** Null unless the store is connected. */
-  heardMs: number | null;
-}
-
-const heardMsOf = (storeId: unknown): SQL =>
-  sql`(select (extract(epoch from heard_at) * 1000)::float8 from feed_stores where store_id = ${storeId} and is_connected) as "heardMs"`;
-
-export async function deskState(db: Database, storeId: string): Promise<DeskState> {
-  const query = sql`select (select ${COUNT} from live_waits where store_id = ${storeId}) as count, ${heardMsOf(storeId)}`;
-  return (await queryRows<DeskState>(db, query))[0]!;
-}
-
-export interface DeskEntry extends Omit<Sample, 'isFed'> {
-  cutting: number | null;
-  /** The stylists at work are kept from a count no older than this. Null replaces them. */
-  keepCuttingFrom: Date | null;
-  desk: string | null;
-  sequence: number | null;
-}
-
-/** One statement, since every desk in the chain calls it all day. An overtaken or repeated entry gives no row. */
-export function deskWriter(db: Database): (entry: DeskEntry) => Promise<DeskState | undefined> {
-  const value = (name: keyof DeskEntry, type: string): SQL => sql`${sql.placeholder(name)}::${sql.raw(type)}`;
-  const [storeId, desk] = [value('storeId', 'uuid'), value('desk', 'uuid')];
-  const at = sql`to_timestamp(${value('atMs', 'int8')} / 1000.0)`;
-  const write = prepareRows<DeskState>(
-    db,
-    'record_count',
-    sql`
-      with entry as (
-        insert into desk_entries as kept (store_id, desk, sequence, at)
-        select ${storeId}, ${desk}, ${value('sequence', 'int')}, ${at} where ${desk} is not null
-        on conflict (store_id, desk) do update set sequence = excluded.sequence, at = excluded.at
-        where kept.sequence < excluded.sequence
-        returning 1
-      ), forgotten as (
-        delete from desk_entries where (store_id, desk) in (
-          select store_id, desk from desk_entries
-          where store_id = ${storeId} and desk <> ${desk} and at < ${at} - interval '24 hours' for update skip locked)
-      ), live as (
-        insert into live_waits as kept (store_id, waiting, updated_at, typed_at, cutting)
-        select ${storeId}, ${value('waiting', 'int')}, ${at}, ${at}, ${value('cutting', 'int')}
-        where ${desk} is null or exists (select from entry)
-        on conflict (store_id) do update set waiting = excluded.waiting, updated_at = excluded.updated_at,
-          typed_at = excluded.typed_at, minutes = null,
-          cutting = case when kept.updated_at >= ${value('keepCuttingFrom', 'timestamptz')}
-            then kept.cutting else excluded.cutting end
-        returning *
-      ), sample as (
-        insert into wait_samples as kept (store_id, day, slot, waiting, at, renewals)
-        select store_id, date '1970-01-01' + ${value('day', 'int')}, ${value('slot', 'int')}, waiting, updated_at,
-          ${value('renewals', 'int')}
-        from live
-        on conflict (store_id, day, slot) do update
-        set waiting = excluded.waiting, at = excluded.at, is_fed = false, renewals = kept.renewals | excluded.renewals
-      )
-      select ${COUNT} as count, ${heardMsOf(storeId)} from live`,
-  );
-  return async (entry) => (await write({ ...entry }))[0];
+/** Leaves the machine's count as if it had been typed, without the stylists and minutes that it worked out. */
+export async function dropFedEstimates(tx: Database, storeId: string): Promise<void> {
+  const isFed = and(eq(liveWaits.storeId, storeId), isNotNull(liveWaits.minutes));
+  await tx.update(liveWaits).set({ minutes: null, cutting: null }).where(isFed);
 }
 
 export async function saveCounts(tx: Database, counts: Count[]): Promise<void> {
@@ -167,6 +117,7 @@ export async function saveSamples(tx: Database, samples: Sample[]): Promise<void
   await tx.execute(sql`
     insert into wait_samples as kept (store_id, day, slot, waiting, at, is_fed, renewals)
     select "storeId", date '1970-01-01' + day, slot, waiting, ${AT}, "isFed", renewals from ${givenSamples(samples)}
+    where ${isEntryOpen(sql`"storeId"`, AT)}
     on conflict (store_id, day, slot) do update
     set waiting = excluded.waiting, at = greatest(kept.at, excluded.at), is_fed = excluded.is_fed,
       renewals = kept.renewals | excluded.renewals

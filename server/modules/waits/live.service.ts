@@ -1,20 +1,17 @@
-import type { DeskView, LiveCount, LiveInput, LiveList } from '#domain/api/waits';
+import type { LiveCount, LiveList } from '#domain/api/waits';
 import { LIVE_WAIT_FRESH_MS } from '#domain/liveWait';
-import { isOpenAt } from '#domain/openHours';
-import { SECOND_MS } from '#domain/time';
+import { isOpenAt, tradingSpans } from '#domain/openHours';
+import { MINUTE_MS, SECOND_MS } from '#domain/time';
 import type { Context } from '../../context.ts';
 import type { StoreRow } from '../../db/schema/stores.ts';
 import { mapSharingTime } from '../../pacing.ts';
-import { midnightOf, storeTimeAt } from '../../storeTime.ts';
 import { wallClockIn } from '../../zones.ts';
 import { activeStore, StoreDirectory, type KnownStores } from '../stores/directory.ts';
-import { findStore } from '../stores/service.ts';
+import { EntryService } from './entry.service.ts';
 import * as queries from './live.queries.ts';
 import type { Count } from './live.queries.ts';
 import { LiveBoard, type Counts } from './liveBoard.ts';
 import { deskMinutes } from './rules/deskMinutes.ts';
-
-const NO_COUNT: LiveCount = { waiting: null, updatedAt: null, cutting: null, minutes: null };
 
 /** An active store and its count at one moment. All that one reply says of the wait comes from one reading. */
 export interface Reading {
@@ -27,12 +24,12 @@ export interface Reading {
 export class LiveService {
   private readonly directory: StoreDirectory;
   private readonly board: LiveBoard;
-  private readonly writeDeskEntry: ReturnType<typeof queries.deskWriter>;
+  private readonly entry: EntryService;
 
   constructor(private readonly context: Context) {
     this.directory = context.use(StoreDirectory);
     this.board = new LiveBoard(context.clock, queries.countReader(context.db));
-    this.writeDeskEntry = queries.deskWriter(context.db);
+    this.entry = context.use(EntryService);
   }
 
   counts(): Promise<Counts> {
@@ -58,38 +55,20 @@ export class LiveService {
 
   async list(): Promise<LiveList> {
     const [known, counts] = [await this.directory.get(), await this.counts()];
-    const rows = await mapSharingTime(known.active, (store) => {
-      const count = counts.of(store.id);
-      return count ? { storeId: store.id, ...this.viewOfCount(known, store, count) } : [];
+    const list: LiveList = { live: [], stopped: [] };
+    await mapSharingTime(known.active, (store) => {
+      const view = this.view(known, store, counts.of(store.id));
+      const { waiting, updatedAt, stopped } = view;
+      if (waiting !== null && updatedAt !== null) list.live.push({ storeId: store.id, ...view, waiting, updatedAt });
+      if (stopped) list.stopped.push({ storeId: store.id, ...stopped });
     });
-    return { live: rows.flat() };
+    return list;
   }
 
   /** Differs whenever `list` may. The second is in it because minutes go when a count turns stale or a store closes. */
   async listRevision(): Promise<string> {
     const [known, counts] = [await this.directory.get(), await this.counts()];
-    return `${known.revision} ${counts.revision} ${Math.ceil(this.context.clock.now() / SECOND_MS)}`;
-  }
-
-  async desk(storeId: string): Promise<DeskView> {
-    const { known, store } = await this.anyStore(storeId);
-    return this.deskView(known, store, await queries.deskState(this.context.db, store.id));
-  }
-
-  /** Stores a typed count, which also becomes the sample of its half hour. */
-  async enter(storeId: string, { waiting, cutting, entry }: LiveInput): Promise<DeskView> {
-    const { known, store } = await this.anyStore(storeId);
-    const atMs = this.context.clock.now();
-    const { day, slot, minute } = storeTimeAt(store, atMs);
-    const written = await this.writeDeskEntry({
-      ...{ storeId: store.id, waiting, atMs, day, slot, renewals: 1 << minute },
-      cutting: cutting ?? null,
-      keepCuttingFrom: cutting === undefined ? new Date(midnightOf(store, day)) : null,
-      desk: entry?.desk ?? null,
-      sequence: entry?.sequence ?? null,
-    });
-    if (written) await this.reread([store.id]);
-    return this.deskView(known, store, written ?? (await queries.deskState(this.context.db, store.id)));
+    return `${known.revision} ${counts.revision} ${this.entry.revision} ${Math.ceil(this.context.clock.now() / SECOND_MS)}`;
   }
 
   /** A count from before this says nothing of the wait now. None does while the store takes no customers. */
@@ -101,30 +80,30 @@ export class LiveService {
     return isOpenAt(store.openHours, wallClockIn(store.timeZone, this.context.clock.now()), known.holidays);
   }
 
-  view(known: KnownStores, store: StoreRow, count: Count | undefined): LiveCount {
-    return count ? this.viewOfCount(known, store, count) : NO_COUNT;
+  /** Stylists from before this were another day's. Those of a fresh count hold even as the day turns. */
+  stylistsFromMs(known: KnownStores, store: StoreRow): number {
+    const nowMs = this.context.clock.now();
+    const { date, minutes } = wallClockIn(store.timeZone, nowMs);
+    const lastNight = tradingSpans(store.openHours, date, known.holidays).find(([from, to]) => from < 0 && 0 < to);
+    const dayBegan = lastNight && lastNight[1] <= minutes ? lastNight[1] : 0;
+    return nowMs - Math.max((minutes - dayBegan) * MINUTE_MS, LIVE_WAIT_FRESH_MS);
   }
 
-  private viewOfCount(known: KnownStores, store: StoreRow, count: Count): Omit<LiveList['live'][number], 'storeId'> {
-    const { waiting, cutting, atMs } = count;
+  view(known: KnownStores, store: StoreRow, count: Count | undefined): LiveCount {
+    const stopped = this.entry.stopAt(store.id);
+    const uncounted = { waiting: null, updatedAt: null, cutting: null, minutes: null, stopped };
+    if (!count) return uncounted;
+    const { waiting, atMs } = count;
     const isCurrent = atMs >= this.currentFromMs(known, store);
+    const areStylistsCurrent = isCurrent || Math.max(atMs, count.cuttingMs ?? 0) >= this.stylistsFromMs(known, store);
+    const cutting = areStylistsCurrent ? count.cutting : null;
+    if (atMs === queries.NEVER_COUNTED_MS) return { ...uncounted, cutting };
+
     const [expected = 0, low = 0, high = 0] = count.minutes ?? [];
     const minutes = count.minutes
       ? { expected, low, high }
       : deskMinutes(waiting, cutting ?? store.seats, known.chain.minutesPerCut);
-    return { waiting, updatedAt: new Date(atMs).toISOString(), cutting, minutes: isCurrent ? minutes : null };
-  }
-
-  private deskView(known: KnownStores, store: StoreRow, { count, heardMs }: queries.DeskState): DeskView {
-    const feed = heardMs
-      ? { lastHeardAt: new Date(heardMs).toISOString(), isOverridden: count?.minutes === null, problem: null }
-      : null;
-    return { ...this.view(known, store, count ?? undefined), feed };
-  }
-
-  private async anyStore(id: string): Promise<{ known: KnownStores; store: StoreRow }> {
-    const known = await this.directory.get();
-    // A store that another process has only just added is not in the directory yet.
-    return { known, store: known.byId.get(id) ?? (await findStore(this.context.db, id)) };
+    const updatedAt = new Date(atMs).toISOString();
+    return { waiting, updatedAt, cutting, minutes: isCurrent && !stopped ? minutes : null, stopped };
   }
 }

@@ -34,7 +34,8 @@ export class OutlookService {
 
   async at(storeId: string): Promise<Outlook> {
     const { known, store, count, nowMs } = await this.live.reading(storeId);
-    if (!count || count.atMs < this.live.currentFromMs(known, store)) return { slots: [] };
+    const live = this.live.view(known, store, count);
+    if (!count || !live.minutes) return { live, slots: [] };
 
     const past = await this.history.pastDays(store, count, nowMs);
     const { slot } = storeTimeAt(store, nowMs);
@@ -46,7 +47,7 @@ export class OutlookService {
       unsettledMs: storeTimeAt(store, count.atMs).slot === slot ? null : count.atMs,
     };
     const lines = await this.lines.get(store.id, soFar, () => this.openLines(past, soFar));
-    return { slots: lines.map((line) => withTime(foresee(line, count.waiting))) };
+    return { live, slots: lines.map((line) => withTime(foresee(line, count.waiting))) };
   }
 
   private async fit(past: PastDays): Promise<OutlookModel> {

@@ -1,9 +1,8 @@
 import { IdParams } from '#domain/api/common';
-import { DeskView, Forecast, ForecastQuery, LiveCount, LiveInput, LiveList, Outlook } from '#domain/api/waits';
+import { Forecast, ForecastQuery, LiveCount, LiveList, Outlook } from '#domain/api/waits';
 import type { Module } from '../../context.ts';
 import { withEtag } from '../../http/etags.ts';
 import { sharedReply } from '../../http/sharedReplies.ts';
-import { unversioned } from '../../versions.ts';
 import { ForecastService } from './forecast.service.ts';
 import { LiveService } from './live.service.ts';
 import { OutlookService } from './outlook.service.ts';
@@ -15,7 +14,10 @@ export const waitRoutes: Module = (app, { use }) => {
     '/live',
     {
       config: { access: 'public' },
-      schema: { summary: 'The latest count of every active store that has one', response: { 200: LiveList } },
+      schema: {
+        summary: 'The latest count of every active store, and each stop of entry',
+        response: { 200: LiveList },
+      },
     },
     sharedReply({ revisionOf: () => live.listRevision(), build: () => live.list() }),
   );
@@ -56,33 +58,5 @@ export const waitRoutes: Module = (app, { use }) => {
       },
     },
     ({ params }) => outlooks.at(params.id),
-  );
-
-  app.get(
-    '/operator/stores/:id/live',
-    {
-      config: { access: 'storeStaff' },
-      schema: {
-        summary: 'What customers see, and the state of the feed',
-        params: IdParams,
-        response: { 200: DeskView },
-      },
-    },
-    ({ params }) => live.desk(params.id),
-  );
-
-  app.put(
-    '/operator/stores/:id/live',
-    {
-      config: { access: 'storeStaff' },
-      schema: {
-        summary: 'Enter the count',
-        ...unversioned('A count says what is so now, whatever was there before'),
-        params: IdParams,
-        body: LiveInput,
-        response: { 200: DeskView },
-      },
-    },
-    ({ params, body }) => live.enter(params.id, body),
   );
 };

@@ -19,13 +19,19 @@ describeApi('live counts', (api) => {
 
   it('is null before the first count, and shows each count at once', async () => {
     const [store, closed] = [await api.addStore(), await api.addStore({ active: false })];
-    expect(await liveAt(store)).toEqual({ waiting: null, updatedAt: null, cutting: null, minutes: null });
+    expect(await liveAt(store)).toEqual({
+      waiting: null,
+      updatedAt: null,
+      cutting: null,
+      minutes: null,
+      stopped: null,
+    });
     await enter(closed, 1);
     for (const waiting of [3, 0]) {
-      const count = { waiting, updatedAt: START_TIME, cutting: null, minutes: expect.any(Object) };
-      expect((await enter(store, waiting)).body).toEqual({ ...count, feed: null });
+      const count = { waiting, updatedAt: START_TIME, cutting: null, minutes: expect.any(Object), stopped: null };
+      expect((await enter(store, waiting)).body).toEqual({ ...count, feed: null, version: 0 });
       expect(await liveAt(store)).toEqual(count);
-      expect((await api.anonymous.get('/live')).body).toEqual({ live: [{ storeId: store.id, ...count }] });
+      expect((await api.anonymous.get('/live')).body).toEqual({ live: [{ storeId: store.id, ...count }], stopped: [] });
     }
   });
 
@@ -122,7 +128,9 @@ describeApi('live counts', (api) => {
         api.clock.advance(seconds * SECOND_MS);
         const { body: stored } = await api.admin.get(`/operator/stores/${id}/live`);
         for (const asked of [id, id.toUpperCase()])
-          expect({ ...(await api.anonymous.get(`/stores/${asked}/live`)).body, feed: null }).toEqual(stored);
+          expect({ ...(await api.anonymous.get(`/stores/${asked}/live`)).body, feed: null, version: 0 }).toEqual(
+            stored,
+          );
       }
     });
     await fc.assert(property, { seed: 12, numRuns: 10, endOnFailure: true });
