@@ -190,7 +190,10 @@ test.describe('in a town of five stores', () => {
     const marker = button(page, 'Shibuya, Not enough answers');
     await expect(marker.locator('[aria-hidden]')).toHaveCSS('color', 'rgb(86, 94, 110)');
     await expect(button(page, 'Harajuku, Frown')).toBeVisible();
+    await tap(page, button(page, 'What the faces mean'));
     await expect(page.getByText(/^Grey: not enough answers/)).toBeVisible();
+    await review(page, 'satisfaction-legend');
+    await tap(page, button(page, 'Close'));
     await choose(page, 'Age', 'Under 10');
     await choose(page, 'Style', 'Medium');
     await review(page, 'map-satisfaction-filtered');

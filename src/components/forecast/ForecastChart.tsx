@@ -54,8 +54,15 @@ function countedColumns(columns: Column[], chosenTime: string, columnWidth: numb
   const chosen = columns.find(({ time }) => time === chosenTime);
   const peak = maxBy(columns, ({ estimate }) => estimate?.waiting);
   if (!chosen?.estimate || !peak?.estimate) return new Set([peak]);
-  const hasRoom = Math.abs(columns.indexOf(peak) - columns.indexOf(chosen)) * columnWidth >= COUNT_LABEL_WIDTH / 2;
+  const hasRoom = Math.abs(columns.indexOf(peak) - columns.indexOf(chosen)) * columnWidth >= COUNT_LABEL_WIDTH;
   return new Set(hasRoom && peak.estimate.waiting > chosen.estimate.waiting ? [chosen, peak] : [chosen]);
+}
+
+/** The highest count under a bar's number, which is wider than the bar and has to clear its neighbours too. */
+function highestAround(columns: Column[], index: number, columnWidth: number): number {
+  const reach = Math.round(COUNT_LABEL_WIDTH / 2 / columnWidth);
+  const covered = columns.slice(Math.max(0, index - reach), index + reach + 1);
+  return Math.max(...covered.map(({ estimate }) => estimate?.waiting ?? 0));
 }
 
 // Bars are narrower than a thumb, so tapping one is a shortcut: the Time select does the same.
@@ -96,7 +103,7 @@ export function ForecastChart({ label, columns, chosenTime, onChoose }: Forecast
                 aria-label={isChosen ? t('forecast.chosenBar', { bar: spoken }) : spoken}
                 accessible
                 onPress={() => !hasPassed && onChoose(time)}
-                style={[styles.column, followsBreak && styles.afterBreak]}
+                style={[styles.column, followsBreak && styles.afterBreak, counted.has(column) && styles.inFront]}
               >
                 {isChosen && <View style={styles.spotlight} />}
                 {slot && (
@@ -112,7 +119,12 @@ export function ForecastChart({ label, columns, chosenTime, onChoose }: Forecast
                       <NativeText
                         testID="bar-count"
                         allowFontScaling={false}
-                        style={[styles.figure, styles.count, isChosen && styles.chosenFigure]}
+                        style={[
+                          styles.figure,
+                          styles.count,
+                          isChosen && styles.chosenFigure,
+                          { bottom: heightOf(highestAround(columns, index, columnWidth)) + 2 },
+                        ]}
                       >
                         {slot.waiting}
                       </NativeText>
@@ -164,9 +176,10 @@ const useStyles = makeStyles(({ colors, dark }) => ({
   figure: { fontFamily: DISPLAY_FONT, fontSize: 13, lineHeight: 15, color: colors.inkSoft },
   scale: { position: 'absolute', top: -8, left: -SCALE_WIDTH - 10, width: SCALE_WIDTH + 4, textAlign: 'right' },
   hour: { position: 'absolute', bottom: -AXIS_HEIGHT, width: HOUR_LABEL_WIDTH, textAlign: 'center' },
-  count: { width: COUNT_LABEL_WIDTH, fontSize: 15, lineHeight: 17, textAlign: 'center' },
+  count: { position: 'absolute', width: COUNT_LABEL_WIDTH, fontSize: 15, lineHeight: 17, textAlign: 'center' },
   columns: { flexDirection: 'row', height: PLOT_HEIGHT + HEADROOM },
   column: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
+  inFront: { zIndex: 1 },
   afterBreak: { marginLeft: space.md },
   spotlight: { ...StyleSheet.absoluteFill, borderRadius: 2, backgroundColor: colors.accentSoft },
   range: {

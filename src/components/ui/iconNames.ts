@@ -7,6 +7,7 @@ export const ICON_NAMES = [
   'account-group',
   'account-heart-outline',
   'account-multiple',
+  'account-off-outline',
   'account-outline',
   'account-search-outline',
   'alert-circle-outline',
@@ -70,6 +71,7 @@ export const ICON_NAMES = [
   'minus',
   'near-me',
   'open-in-new',
+  'pause',
   'pencil-outline',
   'plus',
   'sort-variant',
@@ -87,7 +89,9 @@ export const ICON_NAMES = [
   'train',
   'trash-can-outline',
   'walk',
+  'weather-pouring',
   'wifi-off',
+  'wrench-outline',
 ] as const satisfies readonly (keyof typeof glyphs)[];
 
 export type IconName = (typeof ICON_NAMES)[number];

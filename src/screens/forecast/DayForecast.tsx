@@ -22,10 +22,13 @@ interface DayForecastProps {
   date: string;
   slots: VisitSlot[];
   chosen: VisitSlot;
+  /** However quiet this time usually is, it is not so today. */
+  isNobodyCutting: boolean;
   onChoose(time: string): void;
 }
 
-export function DayForecast({ store, today, date, slots, chosen, onChoose }: DayForecastProps): ReactElement {
+export function DayForecast(props: DayForecastProps): ReactElement {
+  const { store, today, date, slots, chosen, isNobodyCutting, onChoose } = props;
   const words = useWords();
   const { t, format } = words;
   const forecast = useForecast({ storeId: store.id, weekday: weekdayOf(date), today });
@@ -51,7 +54,7 @@ export function DayForecast({ store, today, date, slots, chosen, onChoose }: Day
               }
               figure={t('map.wait.people', { count: expected.waiting })}
               color="ink"
-              crowd={crowdOf(expected.waiting, store.seats)}
+              crowd={isNobodyCutting ? null : crowdOf(expected.waiting, store.seats)}
               detail={t('forecast.likely', { range: describeRange(expected, words) })}
             />
           ) : (
@@ -70,7 +73,7 @@ export function DayForecast({ store, today, date, slots, chosen, onChoose }: Day
             {t(weeks < FULL_HISTORY_WEEKS ? 'forecast.basisWithGaps' : 'forecast.basis', { weeks, weekday })}
           </Text>
         </Card>
-        {quietest.length > 0 && (
+        {quietest.length > 0 && !isNobodyCutting && (
           <QuietTimes
             title={t(slots[0]?.state === 'ahead' ? 'forecast.quietest' : 'forecast.quietestLeft')}
             times={quietest.map((slot) => ({ ...slot, crowd: crowdOf(slot.waiting, store.seats) }))}

@@ -44,7 +44,7 @@ export function ForecastScreen(props: TabScreenProps<'Forecast'>): ReactElement 
   const starts = useAppSelector((state) => selectMap(state).starts);
   const listed = useMemo(() => stores.data && starredFirst(stores.data, starredId), [stores.data, starredId]);
   const options = useMemo(() => storeOptions(listed ?? [], starredId, words), [listed, starredId, words]);
-  const { store, choose, keep } = useForecastStore(props, listed, `${starts} ${starredId}`);
+  const { store, choose, keep } = useForecastStore(props, listed);
 
   const showOnMap = (shown: Store): void => {
     keep();
@@ -61,10 +61,18 @@ export function ForecastScreen(props: TabScreenProps<'Forecast'>): ReactElement 
     <Screen title={t('common.tabs.Forecast')} actions={store && <LiveLink onPress={() => showOnMap(store)} />}>
       <RemoteView remote={stores} offlineTitle={t('forecast.offlineTitle')} hideAge>
         {() =>
-          store ? (
+          options.length > 0 ? (
             <View key={starts} onStartShouldSetResponderCapture={noteTouch} style={styles.plan}>
-              <Select label={t('forecast.store')} searchable options={options} value={store.id} onChange={choose} />
-              <Planner store={store} onAct={keep} />
+              <Select label={t('forecast.store')} searchable options={options} value={store?.id} onChange={choose} />
+              {store ? (
+                <Planner store={store} onAct={keep} />
+              ) : (
+                <EmptyState
+                  picture="store-remove-outline"
+                  title={t('forecast.goneTitle')}
+                  message={t('forecast.gone')}
+                />
+              )}
             </View>
           ) : (
             <EmptyState picture="store-outline" title={t('map.noStoresTitle')} message={t('map.noStores')} />

@@ -1,12 +1,13 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import type { Store } from '#domain/api/stores';
-import { MINUTE_MS, storeWallClock, weekdayOf } from '#domain/time';
+import { storeWallClock, weekdayOf } from '#domain/time';
+import { stopIconOf } from '../../components/forecast/stopIcons';
 import { makeStyles, space } from '../../components/theme';
 import { Button, EmptyState, Notice, Select, type Option } from '../../components/ui';
-import { useServerNow } from '../../store/clock/serverNow';
-import { useAppSelector } from '../../store/hooks';
-import { selectHolidayCopy, selectHolidays } from '../../store/stores/slice';
+import { useHolidayName, useQueues } from '../../store/stores/hooks';
+import { openingOf } from '../../utils/places/opening';
 import {
   isStillPossible,
   nextOpenDate,
@@ -16,6 +17,7 @@ import {
   type StoreCalendar,
   type Wish,
 } from '../../utils/places/visitPlan';
+import { waitAt } from '../../utils/places/wait';
 import { useWords, type Words } from '../../utils/strings';
 import { DayForecast } from './DayForecast';
 
@@ -36,18 +38,34 @@ export function Planner({ store, onAct }: { store: Store; onAct(): void }): Reac
   const words = useWords();
   const { t, format } = words;
   const [wish, setWish] = useState<Wish>({});
-  const now = storeWallClock(store, useServerNow(MINUTE_MS));
-  const calendar = { hours: store.openHours, holidays: useAppSelector(selectHolidays), now };
-  const { date, slots, chosen } = planVisit(calendar, wish);
-  const holiday = useAppSelector(selectHolidayCopy)?.data.find((each) => each.date === date);
+  const { queues } = useQueues(useIsFocused());
+  const now = storeWallClock(store, queues.now);
+  const { stop, line } = openingOf(store, queues, words);
+  const stoppedUntil = stop ? storeWallClock(store, Date.parse(stop.until)) : undefined;
+  const calendar = { hours: store.openHours, holidays: queues.holidays, now, stoppedUntil };
+  // A stop is news, so it does not pass on to the next open day unasked.
+  const { date, slots, chosen } = planVisit(calendar, stop ? { date: now.date, ...wish } : wish);
+  const holiday = useHolidayName(date);
+  const wait = waitAt(store, queues);
+  const todaysStop = date === now.date ? stop : null;
+  const isNobodyCutting = date === now.date && wait.standing === 'live' && !wait.crowd;
   const nextOpen = !chosen && nextOpenDate(calendar, date);
 
   const change = (changes: Wish): void => {
     onAct();
     setWish({ ...wish, ...changes });
   };
-  const chooseTime = (time: string): void => change({ date, time });
+  // With no time, the plan follows the clock, so Now stays Now.
+  const chooseTime = (time: string): void =>
+    change({ date, time: slots.find((slot) => slot.time === time)?.state === 'running' ? undefined : time });
   const day = { date: format.day(date), weekday: format.weekday(weekdayOf(date)) };
+  const reason = todaysStop?.reason && t(`map.stop.reason.${todaysStop.reason}`);
+  const closedTitle = (): string => {
+    if (todaysStop) return t(`map.hours.state.${todaysStop.state}`);
+    if (slots.length > 0) return t('forecast.overTitle');
+    if (holiday === undefined) return t('forecast.closedTitle', day);
+    return t('forecast.holidayTitle', { date: day.date, holiday: holiday || t('map.detail.holiday') });
+  };
 
   return (
     <>
@@ -72,22 +90,28 @@ export function Planner({ store, onAct }: { store: Store; onAct(): void }): Reac
           style={styles.time}
         />
       </View>
-      {chosen && holiday && (
+      {chosen && todaysStop && (
+        <Notice
+          tone="error"
+          icon={stopIconOf(todaysStop)}
+          message={reason ? t('forecast.stopped', { line, reason }) : line}
+        />
+      )}
+      {isNobodyCutting && <Notice tone="warn" message={t('map.wait.nobodyCutting')} />}
+      {chosen && holiday !== undefined && (
         <Notice
           tone="warn"
           icon="calendar-star"
-          message={
-            holiday.name ? t('forecast.namedHoliday', { ...day, name: holiday.name }) : t('forecast.holiday', day)
-          }
+          message={holiday ? t('forecast.namedHoliday', { ...day, name: holiday }) : t('forecast.holiday', day)}
         />
       )}
       {chosen ? (
-        <DayForecast store={store} today={now.date} date={date} slots={slots} chosen={chosen} onChoose={chooseTime} />
+        <DayForecast {...{ store, date, slots, chosen, isNobodyCutting }} today={now.date} onChoose={chooseTime} />
       ) : (
         <EmptyState
-          picture="door-closed"
-          title={slots.length > 0 ? t('forecast.overTitle') : t('forecast.closedTitle', { date: day.date })}
-          message={t('forecast.closed')}
+          picture={todaysStop ? stopIconOf(todaysStop) : 'door-closed'}
+          title={closedTitle()}
+          message={reason ? t('forecast.closedBecause', { reason }) : t('forecast.closed')}
         >
           {nextOpen && (
             <Button

@@ -2,24 +2,37 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { Store } from '#domain/api/stores';
 import { isStale } from '#domain/liveWait';
+import { rangesOnDate } from '#domain/openHours';
 import { storeWallClock } from '#domain/time';
 import { QueueCount } from '../../components/forecast/QueueCount';
 import { makeStyles, space } from '../../components/theme';
-import { Badge, Card, Text } from '../../components/ui';
+import { Badge, Card, Notice, Text } from '../../components/ui';
+import { useHolidayName } from '../../store/stores/hooks';
 import type { LiveWait, Queues, StoreCount, Wait } from '../../utils/places/wait';
 import { describeMinutes } from '../../utils/places/waitWords';
 import { useWords } from '../../utils/strings';
-import { openingOf } from './opening';
+import { openingOf } from '../../utils/places/opening';
 
 export function LiveCountCard({ store, wait, queues }: { store: Store; wait: Wait; queues: Queues }): ReactElement {
   const styles = useStyles();
   const words = useWords();
   const { t } = words;
-  const { isOpen, state, next } = openingOf(store, queues, words);
+  const { isOpen, stop, state, next } = openingOf(store, queues, words);
+  const today = storeWallClock(store, queues.now).date;
+  const holiday = useHolidayName(today);
+  const isDayOff = wait.standing === 'closed' && rangesOnDate(store.openHours, today, queues.holidays).length === 0;
+  const why = stop?.reason
+    ? t(`map.stop.reason.${stop.reason}`)
+    : isDayOff && holiday && t('map.detail.closedFor', { holiday });
   return (
     <Card>
       <View style={styles.opening}>
         <Badge tone={isOpen ? 'good' : 'error'} icon={isOpen ? 'door-open' : 'door-closed'} label={state} />
+        {why && (
+          <Text variant="strong" style={styles.wraps}>
+            {why}
+          </Text>
+        )}
         {next && (
           <Text color="inkSoft" style={styles.wraps}>
             {next}
@@ -42,6 +55,7 @@ export function LiveCountCard({ store, wait, queues }: { store: Store; wait: Wai
           {t(queues.counts ? 'map.wait.none' : 'map.wait.unknown')}
         </Text>
       )}
+      {wait.standing === 'live' && wait.mayEndEarly && <Notice tone="warn" message={t('map.detail.mayEndEarly')} />}
       {wait.count && <CountAge store={store} count={wait.count} now={queues.now} />}
     </Card>
   );

@@ -288,7 +288,9 @@ test('acceptance 10: a store with 3 matching answers has a grey marker', async (
   const [face] = within(marker).getAllByText(/./u, { includeHiddenElements: true });
   expect(face).toHaveStyle({ color: PALETTES.light.inkSoft });
   await findMarker('Harajuku, Frown');
+  await press('What the faces mean');
   expect(screen.getByText(/^Grey: not enough answers/)).toBeOnTheScreen();
+  await press('Close');
 });
 
 test('faces that failed to load are not passed off as grey, or as another filter’s', async () => {

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
+import type { Outlook } from '#domain/api/waits';
 import { OutlookBars } from '../../components/forecast/OutlookBars';
 import { Card, Notice, Text } from '../../components/ui';
-import { useOutlook } from '../../store/stores/hooks';
 import { adviceOn, type Advice } from '../../utils/places/outlookAdvice';
 import type { LiveWait } from '../../utils/places/wait';
+import type { Remote } from '../../utils/remote';
 import { useWords, type T } from '../../utils/strings';
 
 function describeAdvice(advice: Advice, now: number, t: T): string {
@@ -15,13 +16,14 @@ function describeAdvice(advice: Advice, now: number, t: T): string {
 
 interface OutlookCardProps {
   wait: LiveWait;
-  inFront: boolean;
+  outlook: Remote<Outlook>;
 }
 
 /** Whether to go now or later. A store with too little history has no such card. */
-export function OutlookCard({ wait: { count, crowd }, inFront }: OutlookCardProps): ReactElement | null {
+export function OutlookCard({ wait: { count, crowd }, outlook }: OutlookCardProps): ReactElement | null {
   const { t } = useWords();
-  const { data: slots, failure, retry } = useOutlook(count.storeId, inFront);
+  const { data, failure, retry } = outlook;
+  const slots = data?.slots;
   if (failure)
     return <Notice message={t('map.outlook.failed')} action={{ label: t('common.retry'), onPress: retry }} />;
   if (!slots?.length) return null;

@@ -3,16 +3,15 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { SatisfactionQuery } from '#domain/api/satisfaction';
 import type { Store } from '#domain/api/stores';
-import { MIN_PEOPLE } from '#domain/satisfaction';
-import { MINUTE_MS } from '#domain/time';
-import { AGE_BANDS, FACES, GENDERS, STYLES, type Face as FaceName } from '#domain/vocabulary';
+import { AGE_BANDS, GENDERS, STYLES, type Face as FaceName } from '#domain/vocabulary';
 import { makeStyles, space } from '../../components/theme';
 import { Face, filterOptionsOf, Select, Text, type Option } from '../../components/ui';
-import { useServerNow } from '../../store/clock/serverNow';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { filtersChanged, selectFilters } from '../../store/map/slice';
 import { useSatisfaction } from '../../store/satisfaction/hooks';
+import { useQueues } from '../../store/stores/hooks';
 import { useWords, type Words } from '../../utils/strings';
+import { FaceLegend } from './FaceLegend';
 import { missingFacesOf } from './missingFaces';
 import { StoreFinder } from './StoreFinder';
 
@@ -30,7 +29,9 @@ export function SatisfactionMapScreen(): ReactElement {
   const { t } = words;
   const dispatch = useAppDispatch();
   const filters = useAppSelector(selectFilters);
-  const verdicts = useSatisfaction(filters, useIsFocused());
+  const inFront = useIsFocused();
+  const verdicts = useSatisfaction(filters, inFront);
+  const { queues } = useQueues(inFront);
 
   const pinOf = (store: Store): { face: FaceName | undefined; says: string } => {
     const face = verdicts.data?.[store.id]?.face;
@@ -41,7 +42,7 @@ export function SatisfactionMapScreen(): ReactElement {
     <StoreFinder
       remote={verdicts}
       missing={missingFacesOf(verdicts, words)}
-      now={useServerNow(MINUTE_MS)}
+      moment={queues}
       pinOf={pinOf}
       readingOf={(store) => {
         const { face, says } = pinOf(store);
@@ -70,25 +71,8 @@ export function SatisfactionMapScreen(): ReactElement {
           ))}
         </View>
       }
-      legend={<Legend />}
+      legend={<FaceLegend />}
     />
-  );
-}
-
-function Legend(): ReactElement {
-  const { t } = useWords();
-  const styles = useStyles();
-  return (
-    <View role="list" aria-label={t('map.legend.title')} style={styles.legend}>
-      {FACES.map((face) => (
-        <View key={face} role="listitem" style={styles.entry}>
-          <Face face={face} size={18} />
-          <Text variant="caption" color="inkSoft" style={styles.words}>
-            {face === 'notEnough' ? t('map.legend.grey', { people: MIN_PEOPLE }) : t(`common.face.${face}`)}
-          </Text>
-        </View>
-      ))}
-    </View>
   );
 }
 
@@ -96,8 +80,6 @@ const useStyles = makeStyles(({ largeText }) => ({
   filters: { flexDirection: largeText ? 'column' : 'row', flexWrap: largeText ? 'nowrap' : 'wrap', gap: space.xs },
   // Each box is as wide as its choice needs, and the row wraps before a choice does.
   filter: largeText ? {} : { flexGrow: 1 },
-  legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.md, rowGap: 2 },
-  entry: { flexDirection: 'row', alignItems: 'center', gap: space.xs, maxWidth: '100%' },
   reading: largeText
     ? { flexDirection: 'row', alignItems: 'center', gap: space.sm, maxWidth: '100%' }
     : { width: 84, alignItems: 'center' },

@@ -11,8 +11,8 @@ import { Button, EmptyState, Icon, RemoteView, Screen, Text, useToast } from '..
 import type { RootScreenProps } from '../../navigators/routes';
 import { useAppSelector } from '../../store/hooks';
 import { selectOrigin, type Origin } from '../../store/location/origin';
-import { useQueues, useStores } from '../../store/stores/hooks';
-import { waitAt } from '../../utils/places/wait';
+import { useOutlook, useQueues, useStores } from '../../store/stores/hooks';
+import { queuesOfReading, waitAt } from '../../utils/places/wait';
 import { useWords, type Words } from '../../utils/strings';
 import { HoursCard } from './HoursCard';
 import { LiveCountCard } from './LiveCountCard';
@@ -42,10 +42,11 @@ export function StoreDetailScreen({ route, navigation }: RootScreenProps<'StoreD
   const toast = useToast();
   const inFront = useIsFocused();
   const stores = useStores(inFront);
-  const { remote: counts, queues } = useQueues(inFront);
+  const { remote: counts, queues: listed } = useQueues(inFront);
   const origin = useAppSelector(selectOrigin);
   // An address typed into a browser may have no params.
   const store = stores.data?.find(({ id }) => id === route.params?.storeId);
+  const outlook = useOutlook(store?.id ?? '', inFront && Boolean(store));
 
   if (!store) {
     return (
@@ -63,6 +64,8 @@ export function StoreDetailScreen({ route, navigation }: RootScreenProps<'StoreD
     );
   }
 
+  // The outlook brings the count that it starts from, so that the two cannot disagree.
+  const queues = outlook.data ? queuesOfReading(store.id, outlook.data.live, listed) : listed;
   const wait = waitAt(store, queues);
   const name = storeName(store, language);
   const fitsTitle = name.length <= (largeText ? TITLE_LETTERS / 2 : TITLE_LETTERS);
@@ -106,7 +109,7 @@ export function StoreDetailScreen({ route, navigation }: RootScreenProps<'StoreD
           style={styles.action}
         />
       </View>
-      {wait.standing === 'live' && queues.areCurrent && <OutlookCard wait={wait} inFront={inFront} />}
+      {wait.standing === 'live' && queues.areCurrent && <OutlookCard wait={wait} outlook={outlook} />}
       <SatisfactionCard storeId={store.id} inFront={inFront} />
       <HoursCard hours={store.openHours} holidays={queues.holidays} today={storeWallClock(store, queues.now).date} />
     </Screen>

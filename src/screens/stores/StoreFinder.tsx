@@ -14,6 +14,7 @@ import { selectOwnFilters, useGoodForYou } from '../../store/satisfaction/hooks'
 import { selectStarredId } from '../../store/stores/starSlice';
 import { useKeyboardOpen } from '../../utils/hooks/useKeyboardOpen';
 import { LONGEST_WALK_HOURS, type ListedStore } from '../../utils/places/storeOrder';
+import type { Moment } from '../../utils/places/wait';
 import type { Remote } from '../../utils/remote';
 import { useWords } from '../../utils/strings';
 import { FinderMap } from './FinderMap';
@@ -29,12 +30,13 @@ interface Overlay {
   remote: Remote<unknown>;
   /** For when `remote` has failed with nothing to show. */
   missing: string;
-  now: number;
+  moment: Moment;
   pinOf(store: Store, isChosen: boolean): Pin;
   readingOf(store: Store): ReactNode;
   /** Given by a tab that knows the waits. It must keep its identity for as long as they stand. */
   sortBySoonest?: SortBySoonest;
   controls?: ReactNode;
+  /** Beside the search box. */
   legend?: ReactNode;
 }
 
@@ -92,7 +94,7 @@ function MapAndList({ overlay, stores, nearest }: MapAndListProps): ReactElement
   const renderRow = (row: ListedStore): ReactElement => (
     <StoreRow
       {...row}
-      now={overlay.now}
+      moment={overlay.moment}
       reading={overlay.readingOf(row.store)}
       isGoodForYou={isGoodForYou(row.store.id)}
       onPress={() => openStore(row.store)}
@@ -114,7 +116,6 @@ function MapAndList({ overlay, stores, nearest }: MapAndListProps): ReactElement
       <View style={styles.header}>
         <RefreshTrouble remote={overlay.remote} missing={overlay.missing} fallback={stores} />
         {overlay.controls}
-        {order !== 'found' && overlay.legend}
         {largeText && soonestChip}
         {areNearest ? (
           <Notice icon="magnify" message={t('common.nearestMatches')} />
@@ -172,7 +173,7 @@ function MapAndList({ overlay, stores, nearest }: MapAndListProps): ReactElement
         stores={listed}
         orderKey={`${order} ${starredId} ${starts} ${isLocated}`}
         topKey={chosenStoreId}
-        tool={!largeText && soonestChip}
+        tool={overlay.legend ?? (!largeText && soonestChip)}
         header={header}
         footer={footer}
         empty={empty}

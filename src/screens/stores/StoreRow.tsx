@@ -1,30 +1,31 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { storeAddress, storeName } from '#domain/storeNames';
+import { stopIconOf } from '../../components/forecast/stopIcons';
 import { makeStyles, space } from '../../components/theme';
 import { Badge, Text, Touchable } from '../../components/ui';
 import { useAppSelector } from '../../store/hooks';
-import { selectHolidays } from '../../store/stores/slice';
 import { selectStarredId } from '../../store/stores/starSlice';
 import type { ListedStore } from '../../utils/places/storeOrder';
+import type { Moment } from '../../utils/places/wait';
 import { useWords } from '../../utils/strings';
-import { openingOf } from './opening';
+import { openingOf } from '../../utils/places/opening';
 
 interface StoreRowProps extends ListedStore {
-  now: number;
+  moment: Moment;
   /** What the tab says about the store. */
   reading: ReactNode;
   isGoodForYou: boolean;
   onPress(): void;
 }
 
-export function StoreRow({ store, metres, trip, now, reading, isGoodForYou, onPress }: StoreRowProps): ReactElement {
+export function StoreRow({ store, metres, trip, moment, reading, isGoodForYou, onPress }: StoreRowProps): ReactElement {
   const styles = useStyles();
   const words = useWords();
   const { t, format, language } = words;
   const isStarred = useAppSelector(selectStarredId) === store.id;
-  const { isOpen, line } = openingOf(store, { now, holidays: useAppSelector(selectHolidays) }, words);
-  const { walkMinutes = null, waitMinutes = null } = trip ?? {};
+  const { isOpen, stop, line } = openingOf(store, moment, words);
+  const { walkMinutes = null, startMinutes = null } = trip ?? {};
   const distance =
     walkMinutes !== null ? t('map.soonest.walk', { minutes: walkMinutes }) : metres !== null && format.distance(metres);
   const address = storeAddress(store, language);
@@ -34,12 +35,12 @@ export function StoreRow({ store, metres, trip, now, reading, isGoodForYou, onPr
         <Text variant="strong" numberOfLines={2}>
           {storeName(store, language)}
         </Text>
-        <Text variant="caption" color={isOpen ? 'good' : 'inkSoft'}>
+        <Text variant="caption" color={isOpen ? 'good' : stop ? 'accent' : 'inkSoft'}>
           {distance && <Text variant="caption">{distance} · </Text>}
           {line}
         </Text>
-        {walkMinutes !== null && waitMinutes !== null ? (
-          <Text variant="label">{t('map.soonest.start', { minutes: walkMinutes + waitMinutes })}</Text>
+        {walkMinutes !== null && startMinutes !== null ? (
+          <Text variant="label">{t('map.soonest.start', { minutes: startMinutes })}</Text>
         ) : (
           !!address && (
             <Text variant="caption" color="inkSoft" numberOfLines={1}>
@@ -47,8 +48,9 @@ export function StoreRow({ store, metres, trip, now, reading, isGoodForYou, onPr
             </Text>
           )
         )}
-        {(isStarred || isGoodForYou) && (
+        {(stop?.reason || isStarred || isGoodForYou) && (
           <View style={styles.badges}>
+            {stop?.reason && <Badge tone="error" icon={stopIconOf(stop)} label={t(`map.stop.reason.${stop.reason}`)} />}
             {isStarred && <Badge icon="star" label={t('map.star.starred')} />}
             {isGoodForYou && <Badge tone="good" icon="thumb-up" label={t('map.goodForYou')} />}
           </View>

@@ -12,18 +12,18 @@ import { WaitReading } from './WaitReading';
 export function StoresMapScreen(): ReactElement {
   const words = useWords();
   const { remote, queues } = useQueues(useIsFocused());
-  const { counts, areCurrent, holidays } = queues;
+  const { counts, areCurrent, holidays, stops } = queues;
   // To the minute, so that the list is not sorted again at every render.
   const now = queues.now - (queues.now % MINUTE_MS);
   const sortBySoonest = useCallback(
-    (nearest: ListedStore[]) => soonestFirst(nearest, { counts, areCurrent, holidays, now }),
-    [counts, areCurrent, holidays, now],
+    (nearest: ListedStore[]) => soonestFirst(nearest, { counts, areCurrent, holidays, stops, now }),
+    [counts, areCurrent, holidays, stops, now],
   );
   return (
     <StoreFinder
       remote={remote}
       missing={words.t('map.countsFailed')}
-      now={queues.now}
+      moment={queues}
       pinOf={(store, isChosen) => waitPinOf(store, isChosen, queues, words)}
       readingOf={(store) => <WaitReading wait={waitAt(store, queues)} now={queues.now} />}
       sortBySoonest={sortBySoonest}

@@ -14,7 +14,7 @@ export function WaitReading({ wait, now }: { wait: Wait; now: number }): ReactEl
   const { t, format } = words;
   const side = useTheme().largeText ? styles.wraps : styles.right;
   // The row's opening hours already say so.
-  if (wait.standing === 'closed') return null;
+  if (wait.standing === 'closed' || wait.standing === 'stopped') return null;
   if (wait.standing !== 'live' && wait.standing !== 'stale') {
     return (
       <Text variant="caption" color="inkSoft">
@@ -40,8 +40,9 @@ export function WaitReading({ wait, now }: { wait: Wait; now: number }): ReactEl
       </>
     );
   }
-  const { color } = CROWD_LOOKS[wait.crowd];
-  const crowd = t(`map.wait.crowd.${wait.crowd}`);
+  const isDoubtful = !wait.crowd || wait.mayEndEarly;
+  const color = wait.crowd && !isDoubtful ? CROWD_LOOKS[wait.crowd].color : 'warn';
+  const crowd = wait.crowd ? t(`map.wait.crowd.${wait.crowd}`) : t('map.wait.nobodyShort');
   return (
     <>
       <Figure size="heading" color={color}>
@@ -52,8 +53,8 @@ export function WaitReading({ wait, now }: { wait: Wait; now: number }): ReactEl
           {count}
         </Text>
       )}
-      <Text variant="caption" color="inkSoft" style={side}>
-        {wait.minutes ? crowd : `${crowd} · ${age}`}
+      <Text variant="caption" color={isDoubtful ? 'warn' : 'inkSoft'} style={side}>
+        {wait.mayEndEarly ? t('map.wait.mayEndEarly') : wait.minutes || !wait.crowd ? crowd : `${crowd} · ${age}`}
       </Text>
     </>
   );

@@ -1,7 +1,7 @@
 import type { Holiday } from '#domain/api/chain';
 import type { Store, StoreList } from '#domain/api/stores';
-import type { ForecastSlot, LiveList, Outlook } from '#domain/api/waits';
-import type { StoreCount } from '../../utils/places/wait';
+import type { LiveList, Outlook } from '#domain/api/waits';
+import type { StoreCount, StoreStop } from '../../utils/places/wait';
 import { api } from '../api/api';
 
 // Freezing the list itself stops Immer from freezing thousands of stores one object at a time, and the slice does the
@@ -14,14 +14,15 @@ export const storesApi = api.injectEndpoints({
       structuralSharing: false,
       keepUnusedDataFor: 600,
     }),
-    live: build.query<readonly StoreCount[], void>({
+    live: build.query<{ live: readonly StoreCount[]; stopped: readonly StoreStop[] }, void>({
       query: () => ({ url: '/live' }),
-      transformResponse: ({ live }: LiveList) => Object.freeze(live),
+      transformResponse: ({ live, stopped }: LiveList) => ({ live: Object.freeze(live), stopped }),
       structuralSharing: false,
     }),
-    outlook: build.query<ForecastSlot[], string>({
+    outlook: build.query<Outlook, string>({
       query: (storeId) => ({ url: `/stores/${storeId}/outlook` }),
-      transformResponse: ({ slots }: Outlook) => slots,
+      // Kept any longer, it would stand in for the newer count that the map has just shown.
+      keepUnusedDataFor: 5,
     }),
   }),
 });

@@ -1,5 +1,5 @@
 import type { Store } from '#domain/api/stores';
-import type { ForecastSlot } from '#domain/api/waits';
+import type { Outlook } from '#domain/api/waits';
 import { MINUTE_MS, SECOND_MS } from '#domain/time';
 import type { CountsByStore, Queues } from '../../utils/places/wait';
 import type { Remote } from '../../utils/remote';
@@ -7,7 +7,14 @@ import { useRemote } from '../api/useRemote';
 import { useServerNow } from '../clock/serverNow';
 import { useAppSelector } from '../hooks';
 import { storesApi } from './endpoints';
-import { selectCountsByStore, selectHolidays, selectLiveCopy, selectStoreCopy } from './slice';
+import {
+  selectCountsByStore,
+  selectHolidayCopy,
+  selectHolidays,
+  selectLiveCopy,
+  selectStopsByStore,
+  selectStoreCopy,
+} from './slice';
 import { usePolling } from './usePolling';
 
 const STORES_POLL_MS = 2 * MINUTE_MS;
@@ -26,21 +33,27 @@ export function useStores(inFront: boolean): Remote<readonly Store[]> {
   return { ...useRemote(query), data: copy?.data, loadedAt: copy?.loadedAt };
 }
 
-/** All live counts, polled in one request. */
+/** All live counts and stops of entry, polled in one request. */
 export function useQueues(inFront: boolean): { remote: Remote<CountsByStore>; queues: Queues } {
   const counts = useAppSelector(selectCountsByStore);
   const loadedAt = useAppSelector(selectLiveCopy)?.loadedAt;
   const holidays = useAppSelector(selectHolidays);
+  const stops = useAppSelector(selectStopsByStore);
   const now = useServerNow(LIVE_POLL_MS);
   const query = storesApi.useLiveQuery(undefined, usePolling(inFront, LIVE_POLL_MS, LIVE_FRESH_MS));
   const remote = { ...useRemote(query), data: counts, loadedAt };
-  return { remote, queues: { counts, areCurrent: isCurrent(remote), holidays, now } };
+  return { remote, queues: { counts, areCurrent: isCurrent(remote), holidays, stops, now } };
 }
 
-/** A store's next two hours. They start from the count now, so there is no last known. */
-export function useOutlook(storeId: string, inFront: boolean): Remote<ForecastSlot[]> {
+/** A store's count now, and the two hours that follow from it. There is no last known. */
+export function useOutlook(storeId: string, inFront: boolean): Remote<Outlook> {
   const { outlook } = storesApi.endpoints;
   const { refetch } = outlook.useQuerySubscription(storeId, usePolling(inFront, LIVE_POLL_MS, LIVE_FRESH_MS));
   const remote = useRemote({ ...outlook.useQueryState(storeId), refetch });
   return isCurrent(remote) ? remote : { ...remote, data: undefined };
+}
+
+/** In the customer's language. Empty for a holiday that has no name, and undefined on any other day. */
+export function useHolidayName(date: string): string | undefined {
+  return useAppSelector(selectHolidayCopy)?.data.find((each) => each.date === date)?.name;
 }

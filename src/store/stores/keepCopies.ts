@@ -1,13 +1,14 @@
 import type { Holiday } from '#domain/api/chain';
 import type { Store } from '#domain/api/stores';
+import { STOP_STATES } from '#domain/entry';
 import { WEEKDAYS } from '#domain/vocabulary';
-import type { StoreCount } from '../../utils/places/wait';
+import type { StoreCount, StoreStop } from '../../utils/places/wait';
 import type { BackgroundTask } from '../types';
 import { storesApi } from './endpoints';
 import { PagedCopy } from './PagedCopy';
-import { copiesRestored, selectHolidayCopy, selectLiveCopy, selectStoreCopy } from './slice';
+import { copiesRestored, selectHolidayCopy, selectLiveCopy, selectStoppedCopy, selectStoreCopy } from './slice';
 
-// The largest store that the API accepts is under 26 kB, a holiday is under 500 bytes, and a count under 200.
+// The largest store that the API accepts is under 26 kB, a holiday is under 500 bytes, and a count under 300.
 const STORES_PER_PAGE = 70;
 const HOLIDAYS_PER_PAGE = 2000;
 const COUNTS_PER_PAGE = 5000;
@@ -22,13 +23,17 @@ const isHoliday = ({ date, name }: Partial<Holiday>): boolean => [date, name].ev
 const isCount = ({ waiting, updatedAt }: Partial<StoreCount>): boolean =>
   Number.isFinite(waiting) && Number.isFinite(Date.parse(updatedAt ?? ''));
 
-/** Keeps stores, holidays and counts on the device for use offline. They do not hold up the first screen. */
+const isStop = ({ state, until }: Partial<StoreStop>): boolean =>
+  STOP_STATES.some((each) => each === state) && Number.isFinite(Date.parse(until ?? ''));
+
+/** Keeps stores, holidays, counts and stops on the device for use offline. They do not hold up the first screen. */
 export const keepCopies: BackgroundTask = ({ dispatch, getState, listen }) => {
   const listCopy = new PagedCopy('stores', STORES_PER_PAGE, isStore);
   const holidayCopy = new PagedCopy('holidays', HOLIDAYS_PER_PAGE, isHoliday);
   const liveCopy = new PagedCopy('live', COUNTS_PER_PAGE, isCount);
-  void Promise.all([listCopy.read(), holidayCopy.read(), liveCopy.read()]).then(([list, holidays, live]) =>
-    dispatch(copiesRestored({ list, holidays, live })),
+  const stoppedCopy = new PagedCopy('stopped', COUNTS_PER_PAGE, isStop);
+  void Promise.all([listCopy.read(), holidayCopy.read(), liveCopy.read(), stoppedCopy.read()]).then(
+    ([list, holidays, live, stopped]) => dispatch(copiesRestored({ list, holidays, live, stopped })),
   );
 
   listen({
@@ -42,6 +47,11 @@ export const keepCopies: BackgroundTask = ({ dispatch, getState, listen }) => {
   });
   listen({
     matcher: storesApi.endpoints.live.matchFulfilled,
-    effect: () => liveCopy.write(selectLiveCopy(getState())!),
+    effect: async () => {
+      await Promise.all([
+        liveCopy.write(selectLiveCopy(getState())!),
+        stoppedCopy.write(selectStoppedCopy(getState())!),
+      ]);
+    },
   });
 };

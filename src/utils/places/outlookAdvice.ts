@@ -6,13 +6,16 @@ const PEOPLE_THAT_MATTER = 2;
 
 export type Advice = { kind: 'betterLater' | 'busierLater'; slot: ForecastSlot } | { kind: 'noBetter' };
 
-/** A later time is clearly better, or worse, only when its whole likely range is on that side of the count now. */
-export function adviceOn(outlook: readonly ForecastSlot[], now: { waiting: number; crowd: Crowd }): Advice {
+/**
+ * A later time is clearly better, or worse, only when its whole likely range is on that side of the count now.
+ * With nobody cutting there is no crowd, and now is never the time to go.
+ */
+export function adviceOn(outlook: readonly ForecastSlot[], now: { waiting: number; crowd: Crowd | null }): Advice {
   const different = outlook.filter(({ waiting }) => Math.abs(waiting - now.waiting) >= PEOPLE_THAT_MATTER);
   const lower = different.filter(({ high }) => high < now.waiting);
   const lowest = Math.min(...lower.map(({ waiting }) => waiting));
   const better = lower.find(({ waiting }) => waiting - lowest < PEOPLE_THAT_MATTER);
   if (better && now.crowd !== 'quiet') return { kind: 'betterLater', slot: better };
   const busier = different.find(({ low }) => low > now.waiting);
-  return busier ? { kind: 'busierLater', slot: busier } : { kind: 'noBetter' };
+  return busier && now.crowd ? { kind: 'busierLater', slot: busier } : { kind: 'noBetter' };
 }

@@ -29,6 +29,7 @@ function soonest(waits: Record<string, number>, origin: typeof HERE | null) {
   ]);
   const queues = {
     counts: Object.fromEntries(counts),
+    stops: {},
     areCurrent: true,
     holidays: new Set<string>(),
     now: Date.parse(NOW),

@@ -1,11 +1,12 @@
 import type { ForecastSlot } from '#domain/api/waits';
 import { crowdOf } from '#domain/liveWait';
 import { entrySpans, openSlotsOnDate, SLOT_MINUTES, type Holidays, type OpenHours } from '#domain/openHours';
-import { addDays, toClockTime, toMinutes, type WallClock } from '#domain/time';
+import { addDays, minutesSinceMidnightOf, toClockTime, toMinutes, type WallClock } from '#domain/time';
 
 const DAYS_OFFERED = 14;
 const QUIET_TIMES_SHOWN = 3;
 const QUIET_TIMES_APART_MINUTES = 90;
+const DAYTIME = { from: '07:00', to: '23:00' };
 
 /** Today and the 13 days after it. */
 export function plannableDates(today: string): string[] {
@@ -17,6 +18,8 @@ export interface StoreCalendar {
   hours: OpenHours;
   holidays: Holidays;
   now: WallClock;
+  /** Entry is stopped until then. */
+  stoppedUntil?: WallClock;
 }
 
 /** A half hour in which a store takes customers. */
@@ -27,12 +30,13 @@ export interface VisitSlot {
   state: 'passed' | 'running' | 'ahead';
 }
 
-export function visitSlotsOn(date: string, { hours, holidays, now }: StoreCalendar): VisitSlot[] {
-  const spans = entrySpans(hours, date, holidays);
+export function visitSlotsOn(date: string, { hours, holidays, now, stoppedUntil }: StoreCalendar): VisitSlot[] {
+  const reopens = stoppedUntil ? minutesSinceMidnightOf(date, stoppedUntil) : -Infinity;
+  const spans = entrySpans(hours, date, holidays).map(([from, to]) => [Math.max(from, reopens), to] as const);
   const elapsed = date === now.date ? now.minutes : -1;
   return openSlotsOnDate(hours, date, holidays).map((time) => {
     const [start, end] = [toMinutes(time), toMinutes(time) + SLOT_MINUTES];
-    const usable = spans.find(([from, to]) => from < end && Math.max(start, elapsed) < Math.min(end, to));
+    const usable = spans.find(([from, to]) => from < end && Math.max(start, from, elapsed) < Math.min(end, to));
     if (!usable) return { time, from: time, state: 'passed' };
     const from = Math.max(start, usable[0]);
     return { time, from: toClockTime(from), state: from <= elapsed ? 'running' : 'ahead' };
@@ -72,18 +76,28 @@ export function planVisit(calendar: StoreCalendar, wish: Wish): VisitPlan {
   return { date, slots, chosen: possible.sort((a, b) => gap(a) - gap(b))[0] };
 }
 
-/**
- * Up to three times worth suggesting, in time order. Each is in the lowest third of the day's span and is not Busy, and
- * they are far enough apart to be real alternatives.
- */
-export function quietestTimes<Slot extends ForecastSlot>(slots: readonly Slot[], seats: number): Slot[] {
+/** The slots in the lowest third of their span that are not Busy, lowest first. */
+function lullsOf<Slot extends ForecastSlot>(slots: readonly Slot[], seats: number): Slot[] {
   const counts = slots.map(({ waiting }) => waiting);
   const ceiling = (2 * Math.min(...counts) + Math.max(...counts)) / 3;
+  return slots
+    .filter(({ waiting }) => waiting <= ceiling && crowdOf(waiting, seats) !== 'busy')
+    .sort((a, b) => a.waiting - b.waiting || a.high - b.high);
+}
+
+const isByDay = ({ time }: ForecastSlot): boolean => DAYTIME.from <= time && time < DAYTIME.to;
+
+/**
+ * Up to three times worth suggesting, in time order, far enough apart to be real alternatives. Few can come at night,
+ * so the day's lulls are judged among themselves, and leave the night one place.
+ */
+export function quietestTimes<Slot extends ForecastSlot>(slots: readonly Slot[], seats: number): Slot[] {
+  const [lulls, byDay] = [lullsOf(slots, seats), lullsOf(slots.filter(isByDay), seats)];
   const chosen: Slot[] = [];
-  for (const slot of [...slots].sort((a, b) => a.waiting - b.waiting || a.high - b.high)) {
+  for (const slot of byDay.length > 0 ? [...lulls.slice(0, 1), ...byDay] : lulls) {
     const isApart = ({ time }: Slot): boolean =>
       Math.abs(toMinutes(time) - toMinutes(slot.time)) >= QUIET_TIMES_APART_MINUTES;
-    if (slot.waiting <= ceiling && crowdOf(slot.waiting, seats) !== 'busy' && chosen.every(isApart)) chosen.push(slot);
+    if (chosen.every(isApart)) chosen.push(slot);
   }
   return chosen.slice(0, QUIET_TIMES_SHOWN).sort((a, b) => toMinutes(a.time) - toMinutes(b.time));
 }

@@ -1,4 +1,5 @@
 import type { ForecastSlot, Minutes } from '#domain/api/waits';
+import type { Stopped } from '#domain/entry';
 import type { Words } from '../strings';
 
 /** "About 15–25 min", or "15–25 min" where there is little room. */
@@ -6,6 +7,12 @@ export function describeMinutes({ low, high }: Minutes, { t }: Words, { isShort 
   if (high === 0) return t('map.wait.noWait');
   if (low === high) return t(isShort ? 'map.wait.short' : 'map.wait.about', { minutes: high });
   return t(isShort ? 'map.wait.shortRange' : 'map.wait.range', { low, high });
+}
+
+/** "Entry paused, Bad weather". */
+export function describeStop({ state, reason }: Stopped, { t, format }: Words): string {
+  const said = t(`map.hours.state.${state}`);
+  return reason ? format.list([said, t(`map.stop.reason.${reason}`)]) : said;
 }
 
 /** "3 to 6". */

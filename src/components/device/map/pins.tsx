@@ -10,11 +10,11 @@ import type { MarkerBox } from './mapKit.types';
 
 // Markers keep their size at any text size, or they would bury the map. The list has the same facts in large type.
 
-export type WaitLook = Crowd | 'stale' | 'closed' | 'unknown';
+export type WaitLook = Crowd | 'stale' | 'doubtful' | 'stopped' | 'closed' | 'unknown';
 
 /** What a store's marker shows, and `says` aloud. A face that has not loaded is undefined. */
 export type Pin = { says: string } & (
-  { look: WaitLook; text: string; minutes?: string } | { face: FaceName | undefined }
+  { look: WaitLook; text: string; icon?: IconName; more?: string } | { face: FaceName | undefined }
 );
 
 export const STORE_BOX: MarkerBox = { width: 100, height: 60, anchorY: 44 };
@@ -29,6 +29,8 @@ const WAIT_LOOKS: Record<WaitLook, { ground: Color; edge: Color; ink: Color; ico
   moderate: { ground: 'ink', edge: 'ink', ink: 'card', icon: 'account-multiple' },
   busy: { ground: 'accent', edge: 'accent', ink: 'onAccent', icon: 'account-group' },
   stale: { ground: 'warnSoft', edge: 'warn', ink: 'warn', icon: 'clock-alert-outline' },
+  doubtful: { ground: 'warnSoft', edge: 'warn', ink: 'warn', icon: 'alert-outline' },
+  stopped: { ground: 'accentSoft', edge: 'accent', ink: 'accent' },
   closed: { ground: 'card', edge: 'outline', ink: 'inkSoft' },
   unknown: { ground: 'card', edge: 'outline', ink: 'inkSoft', icon: 'content-cut' },
 };
@@ -52,7 +54,7 @@ interface StorePinProps {
 export function StorePin({ pin, name, isChosen }: StorePinProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
-  const wait = 'look' in pin ? { ...WAIT_LOOKS[pin.look], text: pin.text, minutes: pin.minutes } : null;
+  const wait = 'look' in pin ? { ...WAIT_LOOKS[pin.look], ...pin } : null;
   const face = 'face' in pin ? pin.face : undefined;
   const edge = colors[wait?.edge ?? (face ? FACE_LOOKS[face].color : 'outline')];
   return (
@@ -60,14 +62,14 @@ export function StorePin({ pin, name, isChosen }: StorePinProps): ReactElement {
       {wait ? (
         <View style={[styles.tag, { backgroundColor: colors[wait.ground], borderColor: edge }]}>
           {wait.icon && <Icon name={wait.icon} size={15} color={wait.ink} />}
-          <Lettering size={wait.icon ? 20 : 15} color={wait.ink}>
+          <Lettering size={wait.look === 'closed' || wait.look === 'stopped' ? 15 : 20} color={wait.ink}>
             {wait.text}
           </Lettering>
-          {wait.minutes && (
+          {wait.more && (
             <>
               <View style={[styles.divider, { backgroundColor: colors[wait.ink] }]} />
               <Lettering size={15} color={wait.ink}>
-                {wait.minutes}
+                {wait.more}
               </Lettering>
             </>
           )}

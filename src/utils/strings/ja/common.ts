@@ -63,7 +63,7 @@ export const common: Translation<typeof source> = {
     resume: '元の画面に戻る',
     restart: 'カルテ一覧へ',
   },
-  gender: { female: '女性', male: '男性', other: 'その他', unstated: '回答しない' },
+  gender: { female: '女性', male: '男性', other: 'その他', unstated: '指定なし' },
   ageBand: {
     child: '10歳未満',
     '10s': '10代',

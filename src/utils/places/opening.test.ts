@@ -1,6 +1,6 @@
 import type { Store } from '#domain/api/stores';
 import { sameHoursEveryDay, type HoursRange, type OpenHours } from '#domain/openHours';
-import { wordsIn } from '../../utils/strings';
+import { wordsIn } from '../strings';
 import { openingOf } from './opening';
 
 const daily = (ranges: HoursRange[], closed: string[] = []): OpenHours => ({
@@ -22,6 +22,6 @@ test.each<[string, OpenHours, string]>([
   ['Closed, opens 12:00 tomorrow', { ...TEN_TO_EIGHT, holiday: [['12:00', '17:00']] }, '21:00'],
 ])('%s', (line, openHours, time) => {
   const store = { openHours, utcOffsetMinutes: 0, nextOffset: null } as Store;
-  const moment = { now: Date.parse(`2027-01-05T${time}Z`), holidays: new Set(['2027-01-06']) };
+  const moment = { now: Date.parse(`2027-01-05T${time}Z`), holidays: new Set(['2027-01-06']), stops: {} };
   expect(openingOf(store, moment, wordsIn('en')).line).toBe(line);
 });
