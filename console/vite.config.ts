@@ -1,5 +1,6 @@
 import { fileURLToPath } from 'node:url';
 import react from '@vitejs/plugin-react';
+import { marked } from 'marked';
 import { defineConfig, type Plugin } from 'vite';
 import { PALETTES, type Palette } from '../domain/palette.ts';
 import { completeCatalogues } from '../scripts/completeCatalogues.ts';
@@ -25,11 +26,25 @@ function paletteStylesheet(): Plugin {
   };
 }
 
+/** Imports a page of `docs/` as HTML, so that the console and the manual have one text. The screen gives the title. */
+const manualPages: Plugin = {
+  name: 'manual-pages',
+  transform: {
+    filter: { id: /\.md$/ },
+    handler: async (page) => `export default ${JSON.stringify(await marked(page.replace(/^# .*/, '')))}`,
+  },
+};
+
 export default defineConfig({
   root: fileURLToPath(new URL('.', import.meta.url)),
   base: '/console/',
   cacheDir: '../node_modules/.cache/vite-console',
   publicDir: false,
-  plugins: [react(), paletteStylesheet(), completeCatalogues(new URL('utils/strings/catalogues.ts', import.meta.url))],
+  plugins: [
+    react(),
+    paletteStylesheet(),
+    manualPages,
+    completeCatalogues(new URL('utils/strings/catalogues.ts', import.meta.url)),
+  ],
   build: { outDir: '../dist/console', emptyOutDir: true, assetsInlineLimit: 0, chunkSizeWarningLimit: 1000 },
 });

@@ -48,7 +48,7 @@ const TARGETS = {
     build: (outDir) => vite('web/vite.config.ts', outDir),
   },
   console: {
-    sources: ['console', 'assets'],
+    sources: ['console', 'assets', 'docs/staff.md', 'docs/staff.ja.md'],
     entry: 'index.html',
     build: (outDir) => vite('console/vite.config.ts', outDir),
   },

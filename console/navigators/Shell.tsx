@@ -1,4 +1,4 @@
-import { LogOut } from 'lucide-react';
+import { BookOpen, LogOut } from 'lucide-react';
 import { useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
 import { NavLink, Outlet, useBlocker, useLocation } from 'react-router';
 import type { Operator } from '#domain/api/operators';
@@ -88,6 +88,10 @@ export function Shell({ operator }: { operator: Operator }): ReactElement {
           <p className="caption">
             <strong>{t(`common.roles.${operator.role}`)}</strong> {operator.email}
           </p>
+          <NavLink to="/guide" className={styles.tab}>
+            <BookOpen />
+            {t('common.nav.guide')}
+          </NavLink>
           <LanguageSelect className={styles.language} />
           <button type="button" className={styles.tab} title={operator.email} onClick={signOut}>
             <LogOut />

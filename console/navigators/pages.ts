@@ -9,6 +9,7 @@ import { DrawScreen } from '../screens/draw/DrawScreen';
 import { RulesScreen } from '../screens/draw/RulesScreen';
 import { FeedbackScreen } from '../screens/feedback/FeedbackScreen';
 import { FeedKeysScreen } from '../screens/feedKeys/FeedKeysScreen';
+import { GuideScreen } from '../screens/guide/GuideScreen';
 import { HolidaysScreen } from '../screens/holidays/HolidaysScreen';
 import { ImportScreen } from '../screens/import/ImportScreen';
 import { ModelsScreen } from '../screens/models/ModelsScreen';
@@ -59,4 +60,5 @@ export const PAGES: ConsolePage[] = [
   { path: 'people', Screen: PeopleScreen, tab: { name: 'people', icon: icons.Users } },
   { path: 'settings', Screen: ChainScreen, tab: { name: 'chain', icon: icons.Settings } },
   { path: 'activity', Screen: ActivityScreen, tab: { name: 'activity', icon: icons.History } },
+  { path: 'guide', Screen: GuideScreen, staff: true },
 ];

@@ -80,6 +80,7 @@ export const common = {
     people: 'People',
     chain: 'Settings',
     activity: 'Activity',
+    guide: 'Staff guide',
   },
   roles: { admin: 'Admin', staff: 'Staff' },
 } as const;

@@ -75,6 +75,7 @@ export const common: Translation<typeof en> = {
     people: 'ユーザー',
     chain: '設定',
     activity: '操作履歴',
+    guide: 'ガイド',
   },
   roles: { admin: '管理者', staff: 'スタッフ' },
 };
