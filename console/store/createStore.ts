@@ -12,7 +12,7 @@ import type { ClientConfig } from '#domain/api/clientConfig';
 import { refusalOf } from '#domain/api/failure';
 import { drafts } from '../utils/drafts';
 import { api, type Services } from './api';
-import { desk } from './desk';
+import { desk } from './deskEntries';
 import { accountChanged, session } from './session';
 import { storeList } from './stores';
 import { toasts } from './toasts';

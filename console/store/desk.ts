@@ -1,10 +1,6 @@
-import { createSlice, type PayloadAction, type ThunkAction, type UnknownAction } from '@reduxjs/toolkit';
-import { toFailure, type Failure } from '#domain/api/failure';
 import type { DeskView, LiveInput, LiveList } from '#domain/api/waits';
 import { SECOND_MS } from '#domain/time';
-import { api, type Services } from './api';
-import type { RootState } from './createStore';
-import { subjectSettled } from './toasts';
+import { api } from './api';
 
 /** Short, so that staff learn of a lost entry while they are still at the desk. */
 const ENTRY_TIMEOUT_MS = 6 * SECOND_MS;
@@ -44,77 +40,6 @@ export const deskApi = api.injectEndpoints({
 
 export const { useAllCountsQuery, useDeskViewQuery, useDisconnectStoreMutation } = deskApi;
 
-export type Count = Pick<LiveInput, 'waiting' | 'cutting'>;
-
-/** A count that the server has not accepted yet. */
-export interface Entry extends Count {
-  sequence: number;
-  /** Why it did not arrive. Absent while it is on its way. */
-  problem?: Failure;
-}
-
-interface Desk {
-  id: string;
-  lastSequence: number;
-  entries: Partial<Record<string, Entry>>;
-}
-
-export const desk = createSlice({
-  name: 'desk',
-  initialState: (): Desk => ({ id: crypto.randomUUID(), lastSequence: 0, entries: {} }),
-  reducers: {
-    entered(state, { payload: { storeId, waiting, cutting } }: PayloadAction<Count & { storeId: string }>) {
-      state.entries[storeId] = {
-        waiting,
-        cutting: cutting ?? state.entries[storeId]?.cutting,
-        sequence: ++state.lastSequence,
-      };
-    },
-    arrived(state, { payload: storeId }: PayloadAction<string>) {
-      delete state.entries[storeId];
-    },
-    lost(state, { payload }: PayloadAction<{ storeId: string; problem: Failure }>) {
-      const entry = state.entries[payload.storeId];
-      if (entry) entry.problem = payload.problem;
-    },
-  },
-});
-
-export const deskSubject = (storeId: string): string => `desk ${storeId}`;
-
-/**
- * Sends one request at a time, and then only the latest of the taps made meanwhile. A request that timed out may
- * still reach the server late, so each carries its sequence, by which the server drops it.
- * Resolves to the entry that was lost, if one was.
- */
-export function enterCount(
-  storeId: string,
-  count: Count,
-): ThunkAction<Promise<Entry | undefined>, RootState, Services, UnknownAction> {
-  return async (dispatch, getState) => {
-    const latest = (): Entry | undefined => getState().desk.entries[storeId];
-    const before = latest();
-    dispatch(desk.actions.entered({ storeId, ...count }));
-    if (before && !before.problem) return undefined;
-
-    for (let entry = latest(); entry && !entry.problem; entry = latest()) {
-      const { data, error } = await dispatch(
-        deskApi.endpoints.sendCount.initiate(
-          {
-            storeId,
-            waiting: entry.waiting,
-            cutting: entry.cutting,
-            entry: { desk: getState().desk.id, sequence: entry.sequence },
-          },
-          { track: false },
-        ),
-      );
-      if (data)
-        dispatch(deskApi.util.updateQueryData('deskView', storeId, () => ({ ...data, asOf: performance.now() })));
-      if (latest()?.sequence !== entry.sequence) continue;
-      dispatch(data ? desk.actions.arrived(storeId) : desk.actions.lost({ storeId, problem: toFailure(error) }));
-      if (data) dispatch(subjectSettled(deskSubject(storeId)));
-    }
-    return latest();
-  };
-}
+/** Shows the view that a write was answered with. */
+export const deskViewReplied = (storeId: string, view: DeskView): ReturnType<typeof deskApi.util.updateQueryData> =>
+  deskApi.util.updateQueryData('deskView', storeId, () => ({ ...view, asOf: performance.now() }));

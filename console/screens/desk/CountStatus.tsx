@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import type { DeskView } from '#domain/api/waits';
 import { Notice, type Tone } from '../../components/Notice';
-import type { Entry } from '../../store/desk';
+import { FIELDS, type Entries } from '../../store/deskEntries';
 import { failureMessage } from '../../utils/failure';
 import { formatAge, formatMinutes } from '../../utils/format';
 import { useWords } from '../../utils/strings';
@@ -13,6 +13,8 @@ const TONES: Record<Seen, Tone> = {
   stale: 'warn',
   beforeOpening: 'warn',
   inactive: 'warn',
+  paused: 'warn',
+  ended: 'warn',
   uncounted: 'plain',
   closed: 'plain',
   entryClosed: 'plain',
@@ -21,35 +23,41 @@ const TONES: Record<Seen, Tone> = {
 interface Props {
   view: DeskView;
   seen: Seen;
-  entry: Entry | undefined;
+  /** A cut would start after closing. */
+  mayEndEarly: boolean;
+  entries: Entries;
   refreshing: boolean;
   now: number;
 }
 
 /** What customers see, how old it is, and whether the last entry got there. */
-export function CountStatus({ view, seen, entry, refreshing, now }: Props): ReactElement {
+export function CountStatus({ view, seen, mayEndEarly, entries, refreshing, now }: Props): ReactElement {
   const { t } = useWords();
   const { waiting, updatedAt, minutes } = view;
   const title =
     seen === 'live' || seen === 'stale' ? t('desk.seen.count', { count: waiting ?? 0 }) : t(`desk.seen.${seen}`);
 
-  if (entry?.problem) {
-    const onlyStylists = entry.cutting !== undefined && entry.waiting === waiting;
+  const field = FIELDS.find((each) => entries[each]?.trouble);
+  const { value: count = 0, trouble } = (field && entries[field]) ?? {};
+  if (field && trouble?.isUnknown) {
     return (
-      <Notice
-        key="lost"
-        tone="bad"
-        title={onlyStylists ? t('desk.lostCutting') : t('desk.lost', { count: entry.waiting })}
-      >
-        {t('desk.lostWhy', { seen: title, reason: failureMessage(entry.problem) })}
+      <Notice key="unknown" tone="warn" title={t(`desk.unknown.${field}`, { count })}>
+        {t('desk.unknownWhy')}
       </Notice>
     );
   }
-  if (entry) return <Notice title={title}>{t('desk.sending')}</Notice>;
+  if (field && trouble) {
+    return (
+      <Notice key="lost" tone="bad" title={t(`desk.lost.${field}`, { count })}>
+        {t('desk.lostWhy', { seen: title, reason: failureMessage(trouble.failure) })}
+      </Notice>
+    );
+  }
+  if (entries.waiting ?? entries.cutting) return <Notice title={title}>{t('desk.sending')}</Notice>;
 
-  const why = refreshing ? seen : 'notRefreshing';
+  const why = !refreshing ? 'notRefreshing' : mayEndEarly ? 'mayEndEarly' : seen;
   return (
-    <Notice tone={refreshing ? TONES[seen] : 'warn'} title={title}>
+    <Notice tone={why === seen ? TONES[seen] : 'warn'} title={title}>
       {seen === 'live' && minutes && <p className={styles.minutes}>{formatMinutes(minutes)}</p>}
       {updatedAt && <p>{t('desk.updated', { age: formatAge(now - Date.parse(updatedAt)) })} </p>}
       {why !== 'live' && <p>{t(`desk.why.${why}`)}</p>}

@@ -1,12 +1,18 @@
 .desk {
   display: grid;
   grid-template:
-    'ticket status' minmax(10rem, auto) 'ticket shortcuts' 1fr 'stylists feed' auto / minmax(0, 3fr)
+    'ticket status' minmax(10rem, auto) 'ticket shortcuts' 1fr 'cards cards' auto / minmax(0, 3fr)
     minmax(0, 2fr);
   gap: 16px 24px;
 
+  /* An upright tablet shows everything at once. */
   @media (width < 60em) {
-    grid-template: 'ticket' 'status' minmax(7.5rem, auto) 'shortcuts' 'stylists' 'feed' / minmax(0, 1fr);
+    grid-template: 'ticket shortcuts' 'status status' minmax(7rem, auto) 'cards cards' / minmax(0, 3fr) minmax(0, 2fr);
+    gap: 12px;
+  }
+
+  @media (width < 40em) {
+    grid-template: 'ticket' 'status' minmax(7.5rem, auto) 'shortcuts' 'cards' / minmax(0, 1fr);
   }
 }
 
@@ -21,6 +27,11 @@
   border-radius: var(--cardRadius);
   background: var(--card);
   container-type: inline-size;
+
+  @media (width < 60em) {
+    gap: 8px;
+    padding-top: 16px;
+  }
 
   [data-stale='true'] > & {
     border-color: var(--warn);
@@ -87,6 +98,10 @@
     width: 100%;
     min-height: 5rem;
     font: var(--title);
+
+    @media (width < 60em) {
+      min-height: 4rem;
+    }
   }
 }
 
@@ -103,14 +118,33 @@
   font: var(--heading);
 }
 
-.desk .stylists {
-  grid-area: stylists;
-  gap: 8px;
-  padding-block: 16px;
+.cards {
+  display: flex;
+  flex-wrap: wrap;
+  grid-area: cards;
+  gap: inherit;
+
+  & > .card {
+    flex: 1 1 16rem;
+    gap: 8px;
+    padding: 16px;
+  }
+
+  & > .feed {
+    flex-basis: 24rem;
+  }
 }
 
-.feed {
-  grid-area: feed;
+.entryButtons {
+  display: flex;
+  flex-wrap: wrap;
+  gap: 8px;
+
+  & button {
+    flex: 1 1 auto;
+    min-height: 3.5rem;
+    padding-inline: 8px;
+  }
 }
 
 .smallStepper {
@@ -138,9 +172,8 @@
   grid-template: auto repeat(3, 1fr) / repeat(4, 1fr);
   gap: 8px;
 
-  /* Two rows, so that an upright tablet shows the stylists too. */
   @media (40em <= width < 60em) {
-    grid-template: auto repeat(2, 1fr) / repeat(6, 1fr);
+    grid-template: auto repeat(4, 1fr) / repeat(3, 1fr);
   }
 
   & p {
@@ -149,7 +182,7 @@
   }
 
   & button {
-    min-height: 4.5rem;
+    min-height: 4rem;
     padding: 0;
     font: 600 2rem var(--sign);
   }

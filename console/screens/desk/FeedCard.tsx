@@ -1,22 +1,19 @@
 import { Unplug } from 'lucide-react';
 import { useState, type ReactElement } from 'react';
 import type { Store } from '#domain/api/stores';
-import type { DeskView } from '#domain/api/waits';
 import { storeName } from '#domain/storeNames';
-import { MINUTE_MS } from '#domain/time';
 import { Button } from '../../components/Button';
 import { ConfirmDialog } from '../../components/Dialog';
 import { Notice } from '../../components/Notice';
 import { Card } from '../../components/Page';
 import { useDisconnectStoreMutation } from '../../store/desk';
 import { useToast } from '../../store/hooks';
+import { classes } from '../../utils/classes';
 import { formatAge } from '../../utils/format';
 import { useOperator } from '../../utils/hooks/useOperator';
 import { useWords } from '../../utils/strings';
 import styles from './Desk.module.css';
-
-/** Machines report every minute. */
-const SILENT_MS = 3 * MINUTE_MS;
+import type { MachineState } from './machineState';
 
 function DisconnectDialog({ store, onClose }: { store: Store; onClose: () => void }): ReactElement {
   const { t, language } = useWords();
@@ -45,23 +42,20 @@ function DisconnectDialog({ store, onClose }: { store: Store; onClose: () => voi
 
 interface Props {
   store: Store;
-  feed: NonNullable<DeskView['feed']>;
-  /** A machine is switched off outside the store's hours. */
-  isOpen: boolean;
-  now: number;
+  state: MachineState;
+  /** Since it was last heard. */
+  silentMs: number;
 }
 
-export function FeedCard({ store, feed, isOpen, now }: Props): ReactElement {
+export function FeedCard({ store, state, silentMs }: Props): ReactElement {
   const { t } = useWords();
   const isAdmin = useOperator().role === 'admin';
   const [isAsking, setAsking] = useState(false);
-  const silentMs = now - Date.parse(feed.lastHeardAt);
-  const isSilent = isOpen && silentMs > SILENT_MS;
 
   return (
     <Card
       title={t('desk.feed.title')}
-      className={styles.feed}
+      className={classes(styles.card, styles.feed)}
       actions={
         isAdmin && (
           <Button icon={Unplug} onClick={() => setAsking(true)}>
@@ -70,9 +64,16 @@ export function FeedCard({ store, feed, isOpen, now }: Props): ReactElement {
         )
       }
     >
-      <Notice tone={isSilent ? 'warn' : 'plain'} title={t('desk.feed.heard', { age: formatAge(silentMs) })}>
-        {t(`desk.feed.${isSilent ? 'silent' : feed.isOverridden ? 'overridden' : 'counts'}`)}
-      </Notice>
+      {state === 'counts' || state === 'overridden' || state === 'silent' || state === 'resting' ? (
+        <Notice tone={state === 'silent' ? 'warn' : 'plain'} title={t('desk.feed.heard', { age: formatAge(silentMs) })}>
+          {t(`desk.feed.${state === 'resting' ? 'counts' : state}`)}
+        </Notice>
+      ) : (
+        <Notice tone="bad" title={t(`desk.feed.problems.${state}.what`)}>
+          <p>{t(`desk.feed.problems.${state}.remedy`)} </p>
+          <p>{t('desk.feed.meanwhile')}</p>
+        </Notice>
+      )}
       {isAsking && <DisconnectDialog store={store} onClose={() => setAsking(false)} />}
     </Card>
   );

@@ -15,6 +15,7 @@ import { useExportTableMutation } from '../../store/stores';
 import { classes } from '../../utils/classes';
 import { formatDecimal } from '../../utils/format';
 import { useWords } from '../../utils/strings';
+import { ChainEntry } from './ChainEntry';
 import { overviewColumns } from './columns';
 import styles from './Overview.module.css';
 
@@ -65,12 +66,15 @@ export function OverviewScreen(): ReactElement {
       title={t('common.nav.overview')}
       description={t('overview.description')}
       actions={
-        <ExportButton
-          name="overview"
-          title={t('overview.export.title')}
-          body={t('overview.export.body')}
-          onExport={exportTable}
-        />
+        <>
+          <ChainEntry />
+          <ExportButton
+            name="overview"
+            title={t('overview.export.title')}
+            body={t('overview.export.body')}
+            onExport={exportTable}
+          />
+        </>
       }
     >
       <Remote
