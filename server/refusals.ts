@@ -36,6 +36,7 @@ const REFUSALS: { [Code in ErrorCode]: Wording<Code> } = {
   record_changed: [409, 'Nothing was changed: someone else changed this after you read it'],
   update_required: [426, ({ least }) => `Update the app to version ${least} or later`],
   unavailable: [503, ({ service }) => `${SERVICES[service]} cannot be reached. Try again shortly.`],
+  database_newer: [503, 'A newer release has upgraded the database. Replace this process.'],
   internal: [500, 'Something went wrong on our side'],
 
   // HTTP itself

@@ -27,6 +27,8 @@ export interface ErrorValues {
   record_changed: None;
   update_required: { least: string; storeUrl: string };
   unavailable: { service: Service };
+  /** Only from `/healthz`. */
+  database_newer: None;
   internal: None;
 
   // HTTP itself

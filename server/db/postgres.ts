@@ -3,6 +3,7 @@ import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import pg from 'pg';
 import { DRIZZLE_OPTIONS, MIGRATIONS, type Connection } from './database.ts';
 import { isDatabaseOutage } from './errors.ts';
+import { unlessNewer } from './newer.ts';
 
 const CONNECT_TIMEOUT_MS = 5000;
 
@@ -77,5 +78,5 @@ export async function openPostgres(url: string, { poolSize = 10, timeoutsMs }: P
       client.on('error', ignore).query(`set lock_timeout = ${lock}; set statement_timeout = ${statement};
         set idle_in_transaction_session_timeout = ${idleTransaction}`),
   });
-  return { db: drizzleOver(pool.on('error', ignore)), close: () => pool.end() };
+  return unlessNewer({ db: drizzleOver(pool.on('error', ignore)), close: () => pool.end() });
 }

@@ -1,5 +1,4 @@
 import { sql } from 'drizzle-orm';
-import { execFileSync } from 'node:child_process';
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
@@ -8,16 +7,13 @@ import { SECOND_MS } from '#domain/time';
 import { describeOnPostgres } from '../testing/describeApi.ts';
 import { ADMIN_EMAIL, storeInput } from '../testing/fixtures.ts';
 import { KeyServer } from '../testing/keyServer.ts';
-import { createDatabase, findPostgres } from '../testing/postgresCluster.ts';
+import { createDatabase, runPostgresProgram as run } from '../testing/postgresCluster.ts';
 import { urlOf } from '../testing/postgresSessions.ts';
 import { RELEASES_FOLDER } from '../testing/releaseFixture.ts';
 import { startServer } from '../testing/serverProcess.ts';
 import { PRODUCT } from './product.ts';
 
 const clusterUrl = inject('postgresUrl');
-
-const run = (program: string, ...args: string[]) =>
-  execFileSync(join(findPostgres()!, program), args, { encoding: 'utf8' });
 
 const everyRow = (url: string) =>
   run('pg_dump', '--data-only', '--inserts', url)

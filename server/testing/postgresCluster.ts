@@ -19,6 +19,9 @@ export function findPostgres(): string | undefined {
   ].find((folder) => existsSync(join(folder, 'initdb')));
 }
 
+export const runPostgresProgram = (program: string, ...args: string[]) =>
+  execFileSync(join(findPostgres()!, program), args, { encoding: 'utf8' });
+
 export async function freePort(): Promise<number> {
   const server = createServer().listen(0, '127.0.0.1');
   await once(server, 'listening');

@@ -1,3 +1,4 @@
+import { join } from 'node:path';
 import { text } from 'node:stream/consumers';
 import { onTestFinished } from 'vitest';
 import {
@@ -12,17 +13,23 @@ import type { KeyServer } from './keyServer.ts';
 import { serveOnLoopback } from './loopback.ts';
 import { productionEnvironment } from './production.ts';
 
+export const SERVE_WITH_TEST_KEYS = 'build/testing/serveWithTestKeys.js';
+
 export interface ServerProcess extends Command {
   url: string;
   request(method: string, path: string, options?: RequestOptions): Promise<Reply>;
 }
 
 /** Starts `serve` for the length of one test. Without a key server it is the very command, and accepts no token. */
-export async function startServer(settings: Record<string, string>, keys?: KeyServer): Promise<ServerProcess> {
+export async function startServer(
+  settings: Record<string, string>,
+  keys?: KeyServer,
+  packageRoot = '.',
+): Promise<ServerProcess> {
   const env = productionEnvironment(settings);
   const command = keys
-    ? runCommand([String(keys.port)], { env, script: 'build/testing/serveWithTestKeys.js' })
-    : runCommand(['serve'], { env, script: BUILT_SERVER });
+    ? runCommand([String(keys.port)], { env, script: join(packageRoot, SERVE_WITH_TEST_KEYS) })
+    : runCommand(['serve'], { env, script: join(packageRoot, BUILT_SERVER) });
   onTestFinished(async () => void (await command.stop('SIGKILL')));
   const url = (await command.waitFor(/listening at (http:[^"]+)/))[1]!;
   return { ...command, url, request: (method, path, options) => send(url + path, method, options) };

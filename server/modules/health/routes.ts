@@ -1,7 +1,9 @@
 import { z } from 'zod';
 import type { Module } from '../../context.ts';
+import { HealthService } from './service.ts';
 
-export const healthRoutes: Module = (app, { changes }) => {
+export const healthRoutes: Module = (app, { use }) => {
+  const health = use(HealthService);
   app.get(
     '/healthz',
     {
@@ -10,8 +12,7 @@ export const healthRoutes: Module = (app, { changes }) => {
       schema: { summary: 'Whether the server can serve', response: { 200: z.object({ status: z.literal('ok') }) } },
     },
     async () => {
-      // Proves that the database answered within the last second, at no cost for each phone that asks.
-      await changes.revisions();
+      await health.requireReady();
       return { status: 'ok' as const };
     },
   );

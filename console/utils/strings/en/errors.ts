@@ -53,6 +53,7 @@ export const errors = {
     range_not_satisfiable: 'The server could not read the request. Reload the page and try again.',
     request_header_fields_too_large: 'The browser sent too much with the request. Clear this site’s cookies.',
     update_required: 'This version of the app is too old.',
+    database_newer: 'The server is being upgraded. Try again shortly.',
     not_built: 'This part is not installed on the server.',
     bad_barcode: 'This is not a ticket’s barcode.',
     unknown_store: 'No store has this code.',

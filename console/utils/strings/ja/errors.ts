@@ -55,6 +55,7 @@ export const errors: Translation<typeof en> = {
     range_not_satisfiable: 'リクエストを処理できませんでした。ページを再読み込みして、もう一度お試しください。',
     request_header_fields_too_large: 'ブラウザーからの送信内容が大きすぎます。このサイトのクッキーを削除してください。',
     update_required: 'アプリのバージョンが古いため、利用できません。',
+    database_newer: 'サーバーを更新しています。しばらくしてからもう一度お試しください。',
     not_built: 'この機能はサーバーに導入されていません。',
     bad_barcode: 'チケットのバーコードではありません。',
     unknown_store: 'この店舗コードの店舗はありません。',
