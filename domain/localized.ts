@@ -25,3 +25,25 @@ export function withPlainText(texts: Localized | null | undefined, plain?: strin
   const written = withoutBlankTexts(texts ?? {});
   return !plain || Object.values(written).includes(plain) ? written : { ...written, [languageOfText(plain)]: plain };
 }
+
+/** `name` is for programs that know nothing of languages. There are no `names` while only it has been given. */
+export interface Named {
+  name: string;
+  names?: Localized;
+}
+
+export const namesOf = (named: Named | undefined): Localized => withPlainText(named?.names, named?.name);
+
+export const nameIn = (named: Named, language: Language): string => inLanguage(namesOf(named), language);
+
+/**
+ * What is stored when a name is given plain, in each language or both. A blank `name` changes nothing. The plain name
+ * stays in the language that it was in, and a new one is in the chain's.
+ */
+export function renamed(was: Named | undefined, given: Partial<Named>, chainLanguage: Language): Named {
+  // A program may send back the plain name that it read, beside the names that it changed.
+  const plain = given.names && given.name === was?.name ? undefined : given.name;
+  if (!given.names && !was?.names) return { name: plain || was?.name || '' };
+  const names = withPlainText(given.names ?? was?.names, plain);
+  return { name: plain || inLanguage(names, was?.name ? languageOfText(was.name) : chainLanguage), names };
+}

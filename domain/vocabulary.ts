@@ -23,3 +23,6 @@ export type Face = (typeof FACES)[number];
 export type Role = (typeof ROLES)[number];
 export type Question = (typeof QUESTIONS)[number];
 export type Weekday = (typeof WEEKDAYS)[number];
+
+export const DRAW_RULES = ['sponsor', 'selectionMethod', 'entryDeadline', 'awardDate'] as const;
+export type DrawRule = (typeof DRAW_RULES)[number];

@@ -111,7 +111,7 @@ const EVENTS: { [Code in AuditCode]: Wording<Code> } = {
   model_reactivated: ['model', modelEdit('Reactivated')],
 };
 
-interface AuditDetails {
+export interface AuditDetails {
   /** From `changesBetween`. */
   changes?: AuditChange[];
   /** The stores under which Activity lists the entry. */

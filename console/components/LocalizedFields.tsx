@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { get, type FieldError, type FieldValues, type Path, type UseFormReturn } from 'react-hook-form';
 import { LANGUAGES } from '#domain/languages';
 import { formatLanguage } from '../utils/format';
-import { useWords } from '../utils/strings';
+import { t } from '../utils/strings';
 import { TextArea, TextField } from './Field';
 
 interface Props<Values extends FieldValues, Output> {
@@ -17,6 +17,10 @@ interface Props<Values extends FieldValues, Output> {
   rows?: number;
 }
 
+/** Names the field whose path ends in a language. */
+export const localizedLabel = (label: string, path: string): string =>
+  t('common.inLanguage', { label, language: formatLanguage(path.split('.').at(-1)!) });
+
 /** One field for each language. Put them in a row, such as a `fields` one. */
 export function LocalizedFields<Values extends FieldValues, Output>({
   form,
@@ -26,11 +30,10 @@ export function LocalizedFields<Values extends FieldValues, Output>({
   hint,
   rows,
 }: Props<Values, Output>): ReactElement[] {
-  const { t } = useWords();
   const errorAt = (path: string): string | undefined => (get(form.formState.errors, path) as FieldError)?.message;
   return LANGUAGES.map((language, index) => {
     const props = {
-      label: t('common.inLanguage', { label, language: formatLanguage(language) }),
+      label: localizedLabel(label, language),
       hideLabel,
       lang: language,
       hint: index === 0 ? hint : undefined,

@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import type { ChainSettings, ChainUpdate, Holiday, HolidayList } from '#domain/api/chain';
+import type { ChainSettings, ChainUpdate, HolidayList, HolidayUpdate, OperatorHoliday } from '#domain/api/chain';
 import type { Holidays } from '#domain/openHours';
 import { HOUR_MS } from '#domain/time';
 import { api, type Versioned } from './api';
@@ -15,17 +15,17 @@ export const chainApi = api.injectEndpoints({
       query: ({ version, ...body }) => ({ url: 'operator/chain', method: 'PUT', body, version }),
       invalidatesTags: ['Stores'],
     }),
-    holidays: build.query<Holiday[], void>({
+    holidays: build.query<OperatorHoliday[], void>({
       query: () => 'operator/holidays',
       transformResponse: ({ holidays }: HolidayList) => holidays,
       providesTags: ['Stores'],
     }),
-    addHoliday: build.mutation<unknown, Holiday>({
-      query: (holiday) => ({ url: 'operator/holidays', method: 'POST', body: { holidays: [holiday] }, version: null }),
+    saveHoliday: build.mutation<OperatorHoliday, Versioned<HolidayUpdate & { date: string }>>({
+      query: ({ date, version, ...body }) => ({ url: `operator/holidays/${date}`, method: 'PUT', body, version }),
       invalidatesTags: ['Stores'],
     }),
-    removeHoliday: build.mutation<void, string>({
-      query: (date) => ({ url: `operator/holidays/${date}`, method: 'DELETE', version: null }),
+    removeHoliday: build.mutation<void, Versioned<{ date: string }>>({
+      query: ({ date, version }) => ({ url: `operator/holidays/${date}`, method: 'DELETE', version }),
       invalidatesTags: ['Stores'],
     }),
   }),
@@ -35,7 +35,7 @@ export const {
   useChainQuery,
   useSaveChainMutation,
   useHolidaysQuery,
-  useAddHolidayMutation,
+  useSaveHolidayMutation,
   useRemoveHolidayMutation,
 } = chainApi;
 

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import type { StopReason } from '../entry.ts';
 import type { Platform } from '../appVersion.ts';
+import type { Localized } from '../localized.ts';
 import type { Gender, HairLength, Role } from '../vocabulary.ts';
 import { Email, GivenInstant, Id, Instant } from './common.ts';
 import type { Prize } from './draws.ts';
@@ -39,8 +40,8 @@ export interface AuditValues {
   prizes_set: { month: string; prizes: Prize[] };
   rules_changed: Record<string, never>;
   draw_run: { month: string; entrants: number; winners: number };
-  voucher_redeemed: { code: string; month: string; prize: string };
-  redemption_undone: { code: string; month: string; prize: string; reason: string };
+  voucher_redeemed: { code: string; month: string; prize: string; prizeNames?: Localized };
+  redemption_undone: { code: string; month: string; prize: string; prizeNames?: Localized; reason: string };
 
   // Feedback. The comment itself is not kept here, since it must go when its writer's account does.
   comment_hidden: { store: string; month: string };

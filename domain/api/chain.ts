@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { LANGUAGES } from '../languages.ts';
 import { LIMITS } from '../limits.ts';
 import { contactLink } from '../supportContact.ts';
-import { text } from './common.ts';
+import { EditedVersion, LikelyDate, localized, text } from './common.ts';
 
 /** `GET /chain`. The name and contact are empty, and the language is null, until an admin has set them. */
 export const Chain = z.object({
@@ -30,11 +30,31 @@ export type ChainSettings = z.infer<typeof ChainSettings>;
 export const ChainUpdate = ChainSettings.partial();
 export type ChainUpdate = z.infer<typeof ChainUpdate>;
 
-export const Holiday = z.object({ date: z.iso.date(), name: text(LIMITS.holidayNameLength) });
+const HolidayName = z.object({
+  name: text(LIMITS.holidayNameLength),
+  names: localized(LIMITS.holidayNameLength).optional(),
+});
+
+export const Holiday = HolidayName.extend({ date: z.iso.date() });
 export type Holiday = z.infer<typeof Holiday>;
 
+/** Any date that is stored can be removed, but only a likely one added. */
 export const HolidayParams = Holiday.pick({ date: true });
+export const NewHolidayParams = z.object({ date: LikelyDate });
 
-/** `GET /operator/holidays`, in date order. `POST` takes the same, and adds or renames those dates. */
-export const HolidayList = z.object({ holidays: z.array(Holiday).max(LIMITS.holidays) });
+/** Body of `PUT /operator/holidays/{date}`. A blank `name` keeps the one that is stored, and `names: {}` removes it. */
+export const HolidayUpdate = HolidayName.partial().extend({ version: EditedVersion });
+export type HolidayUpdate = z.infer<typeof HolidayUpdate>;
+
+/** Body of `POST /operator/holidays`, which adds or renames these dates. */
+export const HolidaysInput = z.object({
+  holidays: z.array(HolidayName.partial().extend({ date: LikelyDate })).max(LIMITS.holidays),
+});
+export type HolidayInput = z.infer<typeof HolidaysInput>['holidays'][number];
+
+export const OperatorHoliday = Holiday.extend({ version: z.int() });
+export type OperatorHoliday = z.infer<typeof OperatorHoliday>;
+
+/** `GET /operator/holidays`, in date order. */
+export const HolidayList = z.object({ holidays: z.array(OperatorHoliday) });
 export type HolidayList = z.infer<typeof HolidayList>;

@@ -43,6 +43,11 @@ export const GivenInstant = Instant.refine(
   'Give a time in the years 1970 to 2999',
 );
 export const Month = z.string().regex(/^[2-9]\d{3}-(0[1-9]|1[0-2])$/, 'Write the month as YYYY-MM');
+/** For input. A date field takes a typed 27 as the year 0027. */
+export const LikelyDate = z.iso.date({ abort: true }).refine((date) => date >= '1900' && date < '2200', {
+  message: 'The year must be from 1900 to 2199',
+  params: { reason: 'unlikely_year' },
+});
 export const Latitude = z.number().min(-90).max(90);
 export const Longitude = z.number().min(-180).max(180);
 export const Email = z.email().max(254).toLowerCase();

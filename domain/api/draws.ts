@@ -1,18 +1,25 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits.ts';
-import { DRAW_OUTCOMES } from '../vocabulary.ts';
-import { EditedVersion, Instant, Month, requiredText } from './common.ts';
+import { DRAW_OUTCOMES, DRAW_RULES } from '../vocabulary.ts';
+import { EditedVersion, Instant, localized, Month, requiredLocalized, requiredText } from './common.ts';
 
 export const MonthParams = z.object({ month: Month });
 
+const PrizeNames = localized(LIMITS.prizeNameLength).optional();
+
 export const Prize = z.object({
   name: requiredText(LIMITS.prizeNameLength),
+  names: PrizeNames,
   count: z.int().min(1).max(LIMITS.prizeCount),
 });
 export type Prize = z.infer<typeof Prize>;
 
+const PrizeInput = Prize.partial({ name: true })
+  .extend({ names: requiredLocalized(LIMITS.prizeNameLength).optional() })
+  .refine(({ name, names }) => name ?? names, { path: ['name'], message: 'Required', params: { reason: 'required' } });
+
 /** Body of `PUT /operator/draws/{month}`: 409 `prizes_changed` when someone else saved first. */
-export const PrizesInput = z.object({ prizes: z.array(Prize).max(LIMITS.prizeKinds), version: EditedVersion });
+export const PrizesInput = z.object({ prizes: z.array(PrizeInput).max(LIMITS.prizeKinds), version: EditedVersion });
 export type PrizesInput = z.infer<typeof PrizesInput>;
 
 export const DrawRules = z.object({
@@ -20,11 +27,15 @@ export const DrawRules = z.object({
   selectionMethod: requiredText(LIMITS.ruleLength),
   entryDeadline: requiredText(LIMITS.ruleLength),
   awardDate: requiredText(LIMITS.ruleLength),
+  texts: z
+    .partialRecord(z.enum(DRAW_RULES), requiredLocalized(LIMITS.ruleLength))
+    .optional()
+    .describe('The same rules in each language'),
 });
 export type DrawRules = z.infer<typeof DrawRules>;
 
-/** Body of `PUT /operator/draw-rules`: 409 `rules_changed` when someone else saved first. */
-export const RulesInput = DrawRules.extend({ version: EditedVersion });
+/** Body of `PUT /operator/draw-rules`. What is left out keeps its value. 409 `rules_changed` when someone else saved first. */
+export const RulesInput = DrawRules.partial().extend({ version: EditedVersion });
 export type RulesInput = z.infer<typeof RulesInput>;
 
 export const OperatorRules = DrawRules.extend({ version: z.int() });
@@ -45,6 +56,7 @@ export const DrawResult = z.object({
   month: Month,
   outcome: z.enum(DRAW_OUTCOMES),
   prize: z.string().nullable(),
+  prizeNames: PrizeNames,
   voucherCode: z.string().nullable(),
   revealedAt: Instant.nullable(),
   redeemedAt: Instant.nullable(),
@@ -92,6 +104,7 @@ export const Voucher = z.object({
   code: z.string(),
   month: Month,
   prize: z.string(),
+  prizeNames: PrizeNames,
   redeemed: z.object({ at: Instant, by: z.string() }).nullable(),
   /** Of the redemption. */
   version: z.int(),

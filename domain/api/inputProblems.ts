@@ -1,7 +1,8 @@
 import type { z } from 'zod';
 
 /** A schema's own rule names one of these as `params: { reason }`. */
-type RuleReason = 'not_text' | 'unknown_id' | 'opens_too_late' | 'closes_too_early' | 'last_entry_too_early';
+type RuleReason =
+  'not_text' | 'unknown_id' | 'unlikely_year' | 'opens_too_late' | 'closes_too_early' | 'last_entry_too_early';
 
 export type InputReason =
   /** `required` is also a value of the wrong type, and `not_allowed` one that is not among the choices. */

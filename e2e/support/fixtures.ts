@@ -94,8 +94,8 @@ export const test = base.extend<Options & TestFixtures, WorkerFixtures>({
   },
 
   pageFaults: ({}, use) => use([]),
-  context: async ({ context, pageFaults }, use) => {
-    await collectGivenText(context);
+  context: async ({ context, pageFaults, sampleChain }, use) => {
+    await collectGivenText(context, sampleChain);
     context.on('weberror', (fault) => pageFaults.push(fault.error().stack || fault.error().message));
     context.on('console', (message) => {
       if (message.type() === 'error' && /Content Security Policy/.test(message.text())) pageFaults.push(message.text());

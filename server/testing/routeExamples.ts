@@ -192,7 +192,17 @@ export const ROUTES: Record<string, [Access, Example]> = {
   ],
   'GET /operator/holidays': ['operator', bare],
   'POST /operator/holidays': ['admin', () => ({ body: { holidays: [{ date: '2027-01-11', name: '成人の日' }] } })],
-  'DELETE /operator/holidays/{date}': ['admin', () => ({ params: { date: '2027-01-11' } })],
+  'PUT /operator/holidays/{date}': [
+    'admin',
+    () => ({ params: { date: '2027-01-11' }, body: { names: { en: 'Coming of Age Day', ja: '成人の日' } } }),
+  ],
+  'DELETE /operator/holidays/{date}': [
+    'admin',
+    async ({ api }) => {
+      await api.admin.put('/operator/holidays/2027-01-11', {});
+      return { params: { date: '2027-01-11' } };
+    },
+  ],
   'GET /operator/stores/{id}': ['admin', atStore],
   'POST /operator/stores': ['admin', () => ({ body: storeInput({ code: 'NEW', openHours: HOURS, active: true }) })],
   'PUT /operator/stores/{id}': [

@@ -65,7 +65,7 @@
 
 .prizes {
   display: grid;
-  grid-template-columns: minmax(0, 1fr) minmax(4rem, 20%) auto;
+  grid-template-columns: repeat(var(--languages), minmax(0, 1fr)) minmax(4rem, 14%) auto;
   gap: 8px;
 
   & > span {
@@ -95,10 +95,4 @@
     padding-block: 8px;
     border-top: 1px solid var(--line);
   }
-}
-
-.rules {
-  display: grid;
-  grid-template-columns: repeat(auto-fit, minmax(min(26rem, 100%), 1fr));
-  gap: 24px;
 }

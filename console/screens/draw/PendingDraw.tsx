@@ -8,22 +8,27 @@ import { Notice } from '../../components/Notice';
 import { Card, Figures } from '../../components/Page';
 import { useDrawsQuery, useRunDrawMutation } from '../../store/draws';
 import { useToast } from '../../store/hooks';
+import { isOutdated } from '../../utils/failure';
 import { formatMonth } from '../../utils/format';
 import { useWords } from '../../utils/strings';
 import { PrizeList } from './DrawRecord';
 import { PrizeForm, usePrizeEditor } from './PrizeForm';
 import { Unverified } from './Unverified';
 
-function RunDialog({ draw, onClose }: { draw: OperatorDraw; onClose: () => void }): ReactElement {
+function RunDialog({ latest, onClose }: { latest: OperatorDraw; onClose: () => void }): ReactElement {
   const { t } = useWords();
   const toast = useToast();
   const { isFetching } = useDrawsQuery();
   const [run, { isLoading, isUninitialized, error }] = useRunDrawMutation();
+  // The question changes only together with the word that it has.
+  const [asked, setAsked] = useState(latest);
+  const draw = isOutdated(error) ? latest : asked;
   const prizes = countPrizes(draw.prizes);
   const entrants = t('draw.entrantCount', { count: draw.entrants });
 
   // The dialog goes when the list shows the draw as run, whoever ran it.
   const confirm = async (): Promise<void> => {
+    setAsked(draw);
     const { data } = await run({ month: draw.month, version: draw.version });
     if (data) toast(t('draw.run.done', { count: data.winners }));
   };
@@ -82,7 +87,7 @@ export function PendingDraw({ draw, earlier }: { draw: OperatorDraw; earlier?: O
         <Unverified draw={draw} />
       </Card>
       <PrizeForm editor={editor} earlier={earlier} />
-      {step === 'confirming' && <RunDialog draw={draw} onClose={() => setStep(undefined)} />}
+      {step === 'confirming' && <RunDialog latest={draw} onClose={() => setStep(undefined)} />}
     </div>
   );
 }

@@ -1,30 +1,27 @@
 import { Copy, Plus, X } from 'lucide-react';
-import type { ReactElement } from 'react';
+import type { CSSProperties, ReactElement } from 'react';
 import { useFieldArray } from 'react-hook-form';
-import { z } from 'zod';
-import { Prize, type OperatorDraw } from '#domain/api/draws';
+import type { z } from 'zod';
+import type { OperatorDraw } from '#domain/api/draws';
+import { LANGUAGES } from '#domain/languages';
 import { LIMITS } from '#domain/limits';
+import { inEveryLanguage } from '#domain/localized';
 import { Button, IconButton } from '../../components/Button';
 import { ConflictDialog } from '../../components/ConflictDialog';
 import { TextField } from '../../components/Field';
+import { LocalizedFields, localizedLabel } from '../../components/LocalizedFields';
 import { FailureNotice } from '../../components/Notice';
 import { Card } from '../../components/Page';
 import { useDrawsQuery, useSavePrizesMutation } from '../../store/draws';
 import { useToast } from '../../store/hooks';
-import { formatList, formatMonth, parseNumber } from '../../utils/format';
+import { formatMonth } from '../../utils/format';
 import { useSavedForm, type SavedForm } from '../../utils/hooks/useSavedForm';
 import { useWords } from '../../utils/strings';
 import { resolverOf } from '../../utils/validation';
 import styles from './Draw.module.css';
+import { describePrizes, draftKeyOf, toPrizeValues, TypedPrizes, type PrizeValues } from './prizeValues';
 
-const TypedPrizes = z.object({
-  prizes: z.array(Prize.extend({ count: z.string().transform(parseNumber).pipe(Prize.shape.count) })),
-});
-type PrizeEditor = SavedForm<OperatorDraw, z.input<typeof TypedPrizes>, z.output<typeof TypedPrizes>>;
-
-const toValues = ({ prizes }: OperatorDraw): z.input<typeof TypedPrizes> => ({
-  prizes: prizes.map(({ name, count }) => ({ name, count: String(count) })),
-});
+type PrizeEditor = SavedForm<OperatorDraw, PrizeValues, z.output<typeof TypedPrizes>>;
 
 export function usePrizeEditor(draw: OperatorDraw): PrizeEditor {
   const { t } = useWords();
@@ -33,9 +30,9 @@ export function usePrizeEditor(draw: OperatorDraw): PrizeEditor {
   const { refetch } = useDrawsQuery();
   const { month } = draw;
   return useSavedForm({
-    draftKey: `prizes.${month}`,
+    draftKey: draftKeyOf(month),
     saved: draw,
-    toValues,
+    toValues: toPrizeValues,
     resolver: resolverOf(TypedPrizes),
     send: ({ whole, version }) => save({ month, ...whole, version }).unwrap(),
     loadLatest: async () => (await refetch().unwrap()).draws.find((latest) => latest.month === month),
@@ -61,17 +58,21 @@ export function PrizeForm({ editor, earlier }: Props): ReactElement {
         {fields.length === 0 ? (
           <p className="soft">{t('draw.prizes.none')}</p>
         ) : (
-          <div className={styles.prizes}>
-            <span aria-hidden>{t('draw.prizes.name')}</span>
+          <div className={styles.prizes} style={{ '--languages': LANGUAGES.length } as CSSProperties}>
+            {LANGUAGES.map((language) => (
+              <span key={language} aria-hidden>
+                {localizedLabel(t('draw.prizes.name'), language)}
+              </span>
+            ))}
             <span aria-hidden>{t('draw.prizes.count')}</span>
             <span />
             {fields.map(({ id }, index) => (
               <div key={id}>
-                <TextField
+                <LocalizedFields
+                  form={form}
+                  name={`prizes.${index}.names`}
                   label={t('draw.prizes.nameOf', { position: index + 1 })}
                   hideLabel
-                  error={errors?.[index]?.name?.message}
-                  {...form.register(`prizes.${index}.name`)}
                 />
                 <TextField
                   label={t('draw.prizes.countOf', { position: index + 1 })}
@@ -94,12 +95,12 @@ export function PrizeForm({ editor, earlier }: Props): ReactElement {
           <Button
             icon={Plus}
             disabled={fields.length >= LIMITS.prizeKinds}
-            onClick={() => append({ name: '', count: '1' })}
+            onClick={() => append({ names: inEveryLanguage(), count: '1' })}
           >
             {t('draw.prizes.add')}
           </Button>
           {fields.length === 0 && earlier && (
-            <Button icon={Copy} onClick={() => replace(toValues(earlier).prizes)}>
+            <Button icon={Copy} onClick={() => replace(toPrizeValues(earlier).prizes)}>
               {t('draw.prizes.copy', { month: formatMonth(earlier.month) })}
             </Button>
           )}
@@ -120,9 +121,7 @@ export function PrizeForm({ editor, earlier }: Props): ReactElement {
           title={t('draw.prizes.changed')}
           conflict={conflict}
           labelOf={() => t('draw.prizes.title')}
-          describe={({ prizes }) =>
-            formatList(prizes.map(({ name, count }) => t('draw.prizes.line', { name, winners: count })))
-          }
+          describe={describePrizes}
         />
       )}
     </Card>

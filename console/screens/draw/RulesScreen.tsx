@@ -1,8 +1,13 @@
-import pick from 'lodash/pick';
 import type { ReactElement } from 'react';
-import { DrawRules, type OperatorRules } from '#domain/api/draws';
+import { z } from 'zod';
+import { requiredLocalized } from '#domain/api/common';
+import type { OperatorRules } from '#domain/api/draws';
+import { ruleOf } from '#domain/draw';
+import { LIMITS } from '#domain/limits';
+import { inEveryLanguage, namesOf, type Localized } from '#domain/localized';
+import { DRAW_RULES, type DrawRule } from '#domain/vocabulary';
 import { ConflictDialog } from '../../components/ConflictDialog';
-import { TextArea } from '../../components/Field';
+import { LocalizedFields, localizedLabel } from '../../components/LocalizedFields';
 import { Notice } from '../../components/Notice';
 import { Page } from '../../components/Page';
 import { Remote } from '../../components/Remote';
@@ -12,16 +17,15 @@ import { useToast } from '../../store/hooks';
 import { useSavedForm } from '../../utils/hooks/useSavedForm';
 import { useWords } from '../../utils/strings';
 import { resolverOf } from '../../utils/validation';
-import styles from './Draw.module.css';
 
-const RULES = DrawRules.keyof().options;
-const NO_RULES: OperatorRules = { sponsor: '', selectionMethod: '', entryDeadline: '', awardDate: '', version: 0 };
+const resolver = resolverOf(z.record(z.enum(DRAW_RULES), requiredLocalized(LIMITS.ruleLength)));
 
-const toValues = (rules: OperatorRules): DrawRules => pick(rules, RULES);
+const toValues = (rules: OperatorRules | null): Record<DrawRule, Localized> =>
+  Object.fromEntries(
+    DRAW_RULES.map((rule) => [rule, inEveryLanguage(rules ? namesOf(ruleOf(rules, rule)) : {})]),
+  ) as Record<DrawRule, Localized>;
 
-const resolver = resolverOf(DrawRules);
-
-function RulesForm({ saved }: { saved: OperatorRules }): ReactElement {
+function RulesForm({ saved }: { saved: OperatorRules | null }): ReactElement {
   const { t } = useWords();
   const toast = useToast();
   const [save] = useSaveRulesMutation();
@@ -31,27 +35,27 @@ function RulesForm({ saved }: { saved: OperatorRules }): ReactElement {
     saved,
     toValues,
     resolver,
-    send: ({ whole, version }) => save({ ...whole, version }).unwrap(),
-    loadLatest: async () => (await refetch().unwrap()).rules ?? NO_RULES,
+    send: ({ changes, version }) => save({ texts: changes, version }).unwrap(),
+    loadLatest: async () => (await refetch().unwrap()).rules,
     onSaved: () => toast(t('draw.rules.saved')),
   });
   const { form, conflict } = editor;
-  const { errors } = form.formState;
+  const labelOf = (rule: DrawRule): string => t(`draw.rules.fields.${rule}.label`);
 
   return (
     <>
       <form className="stack" noValidate onSubmit={editor.save}>
-        <div className={styles.rules}>
-          {RULES.map((rule) => (
-            <TextArea
-              key={rule}
-              label={t(`draw.rules.fields.${rule}.label`)}
+        {DRAW_RULES.map((rule) => (
+          <div key={rule} className="fields">
+            <LocalizedFields
+              form={form}
+              name={rule}
+              label={labelOf(rule)}
               hint={t(`draw.rules.fields.${rule}.hint`)}
-              error={errors[rule]?.message}
-              {...form.register(rule)}
+              rows={2}
             />
-          ))}
-        </div>
+          </div>
+        ))}
         <Notice title={t('draw.rules.added')}>{t('draw.rules.disclaimer')}</Notice>
         <SaveBar label={t('draw.rules.save')} editor={editor} />
       </form>
@@ -59,7 +63,7 @@ function RulesForm({ saved }: { saved: OperatorRules }): ReactElement {
         <ConflictDialog
           title={t('draw.rules.changed')}
           conflict={conflict}
-          labelOf={(rule) => t(`draw.rules.fields.${rule as keyof DrawRules}.label`)}
+          labelOf={(field) => localizedLabel(labelOf(field.split('.')[0] as DrawRule), field)}
         />
       )}
     </>
@@ -75,7 +79,7 @@ export function RulesScreen(): ReactElement {
       description={t('draw.rules.description')}
       back={{ to: '/draw', label: t('common.nav.draw') }}
     >
-      <Remote query={query}>{({ rules }) => <RulesForm saved={rules ?? NO_RULES} />}</Remote>
+      <Remote query={query}>{({ rules }) => <RulesForm saved={rules} />}</Remote>
     </Page>
   );
 }

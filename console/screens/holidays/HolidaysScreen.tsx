@@ -1,109 +1,49 @@
-import { CalendarDays, FileUp } from 'lucide-react';
+import { CalendarDays, FileUp, Pencil, Trash2 } from 'lucide-react';
 import { useState, type ReactElement } from 'react';
-import { Holiday } from '#domain/api/chain';
+import type { OperatorHoliday } from '#domain/api/chain';
+import { nameIn } from '#domain/localized';
 import { DAY_MS } from '#domain/time';
-import { Button, LinkButton } from '../../components/Button';
-import { Choice, TextField } from '../../components/Field';
-import { ConfirmDialog } from '../../components/Dialog';
-import { FailureNotice } from '../../components/Notice';
-import { Card, EmptyState, Page } from '../../components/Page';
+import { IconButton, LinkButton } from '../../components/Button';
+import { Choice } from '../../components/Field';
+import { EmptyState, Page } from '../../components/Page';
 import { Remote } from '../../components/Remote';
 import { Table, type Column } from '../../components/Table';
-import { useAddHolidayMutation, useHolidaysQuery, useRemoveHolidayMutation } from '../../store/chain';
-import { useServerNow, useToast } from '../../store/hooks';
+import { useHolidaysQuery } from '../../store/chain';
+import { useServerNow } from '../../store/hooks';
 import { formatDate } from '../../utils/format';
-import { useCheckedForm } from '../../utils/hooks/useCheckedForm';
 import { useWords } from '../../utils/strings';
-import { resolverOf } from '../../utils/validation';
+import { AddHoliday, RemoveHoliday, RenameHoliday } from './HolidayForms';
 
-function AddHoliday(): ReactElement {
-  const { t } = useWords();
-  const toast = useToast();
-  const [add, { isLoading, error }] = useAddHolidayMutation();
-  const form = useCheckedForm({ defaultValues: { date: '', name: '' }, resolver: resolverOf(Holiday) });
-  const { errors } = form.formState;
-
-  const submit = form.handleSubmit(async (holiday) => {
-    if ((await add(holiday)).error) return;
-    form.reset();
-    toast(t('holidays.added', { date: formatDate(holiday.date) }));
-  });
-
-  return (
-    <Card title={t('holidays.addTitle')}>
-      <form className="stack" noValidate onSubmit={submit}>
-        <div className="fields">
-          <TextField
-            type="date"
-            max="9999-12-31"
-            label={t('holidays.date')}
-            error={errors.date?.message}
-            {...form.register('date')}
-          />
-          <TextField
-            label={t('holidays.name')}
-            hint={t('holidays.nameHint')}
-            error={errors.name?.message}
-            {...form.register('name')}
-          />
-        </div>
-        <FailureNotice title={t('common.notSaved')} error={error} />
-        <div>
-          <Button type="submit" variant="primary" busy={isLoading}>
-            {t('holidays.add')}
-          </Button>
-        </div>
-      </form>
-    </Card>
-  );
-}
-
-function RemoveHoliday({ date, onClose }: { date: string; onClose: () => void }): ReactElement {
-  const { t } = useWords();
-  const toast = useToast();
-  const [remove, { isLoading, error }] = useRemoveHolidayMutation();
-  const confirm = async (): Promise<void> => {
-    if ((await remove(date)).error) return;
-    toast(t('holidays.removed', { date: formatDate(date) }));
-    onClose();
-  };
-  return (
-    <ConfirmDialog
-      title={t('holidays.removeTitle', { date: formatDate(date) })}
-      confirmLabel={t('holidays.remove')}
-      busy={isLoading}
-      error={error}
-      onConfirm={confirm}
-      onCancel={onClose}
-    >
-      <p>{t('holidays.removeBody')}</p>
-    </ConfirmDialog>
-  );
-}
-
-function Calendar({ holidays }: { holidays: Holiday[] }): ReactElement {
-  const { t } = useWords();
+function Calendar({ holidays }: { holidays: OperatorHoliday[] }): ReactElement {
+  const { t, language } = useWords();
   const [showsPast, setShowsPast] = useState(false);
-  const [removing, setRemoving] = useState<string>();
+  const [removing, setRemoving] = useState<OperatorHoliday>();
+  const [renaming, setRenaming] = useState<OperatorHoliday>();
   // Half a day after a date has ended in UTC, it has ended everywhere.
   const cutoff = useServerNow() - 1.5 * DAY_MS;
   const ahead = holidays.filter(({ date }) => Date.parse(date) > cutoff);
   const rows = showsPast ? holidays : ahead;
-  const columns: Column<Holiday>[] = [
+  const columns: Column<OperatorHoliday>[] = [
     { header: t('holidays.date'), cell: ({ date }) => formatDate(date), nowrap: true },
-    { header: t('holidays.name'), cell: ({ name }) => name },
+    { header: t('holidays.name'), cell: (holiday) => nameIn(holiday, language) },
     {
-      header: t('holidays.remove'),
+      header: t('holidays.actions'),
       hideHeader: true,
       align: 'end',
-      cell: ({ date }) => (
-        <Button
-          variant="quiet"
-          aria-label={t('common.remove', { item: formatDate(date) })}
-          onClick={() => setRemoving(date)}
-        >
-          {t('holidays.remove')}
-        </Button>
+      nowrap: true,
+      cell: (holiday) => (
+        <>
+          <IconButton
+            icon={Pencil}
+            label={t('holidays.rename', { date: formatDate(holiday.date) })}
+            onClick={() => setRenaming(holiday)}
+          />
+          <IconButton
+            icon={Trash2}
+            label={t('common.remove', { item: formatDate(holiday.date) })}
+            onClick={() => setRemoving(holiday)}
+          />
+        </>
       ),
     },
   ];
@@ -122,7 +62,13 @@ function Calendar({ holidays }: { holidays: Holiday[] }): ReactElement {
           description={t('holidays.empty.description')}
         />
       )}
-      {removing && <RemoveHoliday date={removing} onClose={() => setRemoving(undefined)} />}
+      {renaming && <RenameHoliday holiday={renaming} onClose={() => setRenaming(undefined)} />}
+      {removing && (
+        <RemoveHoliday
+          holiday={holidays.find(({ date }) => date === removing.date) ?? removing}
+          onClose={() => setRemoving(undefined)}
+        />
+      )}
     </div>
   );
 }

@@ -2,6 +2,7 @@ import { sql } from 'drizzle-orm';
 import { boolean, check, integer, jsonb, pgTable, primaryKey, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import type { Prize } from '#domain/api/draws';
 import type { Localized } from '#domain/localized';
+import type { DrawRule } from '#domain/vocabulary';
 import { instant } from './columns.ts';
 import { users } from './users.ts';
 
@@ -55,7 +56,7 @@ export const drawRules = pgTable(
     entryDeadline: text().notNull(),
     awardDate: text().notNull(),
     /** The same four in each language, where they have been given so. */
-    texts: jsonb().$type<Partial<Record<string, Localized>>>(),
+    texts: jsonb().$type<Partial<Record<DrawRule, Localized>>>(),
     version: integer().notNull().default(1),
     updatedBy: text(),
   },

@@ -14,17 +14,18 @@ export async function saveSettings(tx: Database, settings: StoredSettings): Prom
   await tx.insert(chain).values(settings).onConflictDoUpdate({ target: chain.onlyRow, set: settings });
 }
 
-export const allHolidays = (db: Database): Promise<Holiday[]> => db.select().from(holidays).orderBy(holidays.date);
-
-export const countHolidays = (db: Database): Promise<number> => db.$count(holidays);
+export async function allHolidays(db: Database): Promise<Holiday[]> {
+  const rows = await db.select().from(holidays).orderBy(holidays.date);
+  return rows.map(({ names, ...day }) => (names ? { ...day, names } : day));
+}
 
 export async function saveHolidays(tx: Database, days: Holiday[]): Promise<void> {
   await tx
     .insert(holidays)
     .values(days)
-    .onConflictDoUpdate({ target: holidays.date, set: { name: sql`excluded.name` } });
+    .onConflictDoUpdate({ target: holidays.date, set: { name: sql`excluded.name`, names: sql`excluded.names` } });
 }
 
-export async function deleteHoliday(tx: Database, date: string): Promise<boolean> {
-  return (await tx.delete(holidays).where(eq(holidays.date, date)).returning()).length > 0;
+export async function deleteHoliday(tx: Database, date: string): Promise<void> {
+  await tx.delete(holidays).where(eq(holidays.date, date));
 }

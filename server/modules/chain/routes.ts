@@ -1,7 +1,20 @@
 import { z } from 'zod';
-import { Chain, ChainSettings, ChainUpdate, HolidayList, HolidayParams } from '#domain/api/chain';
+import {
+  Chain,
+  ChainSettings,
+  ChainUpdate,
+  HolidayList,
+  HolidayParams,
+  HolidaysInput,
+  HolidayUpdate,
+  NewHolidayParams,
+  OperatorHoliday,
+} from '#domain/api/chain';
+import { VersionQuery } from '#domain/api/common';
 import type { Module } from '../../context.ts';
 import { sharedUntilChanged } from '../../http/sharedReplies.ts';
+import { unversioned } from '../../versions.ts';
+import { HolidayService } from './holidays.service.ts';
 import { ChainService } from './service.ts';
 
 /** Room for both policies in every language, or a whole calendar. */
@@ -11,6 +24,7 @@ const config = { access: 'admin' } as const;
 export const chainRoutes: Module = (app, context) => {
   const { actorOf } = context;
   const chain = context.use(ChainService);
+  const holidays = context.use(HolidayService);
 
   app.get(
     '/chain',
@@ -45,7 +59,7 @@ export const chainRoutes: Module = (app, context) => {
   app.get(
     '/operator/holidays',
     { config: { access: 'operator' }, schema: { summary: 'The holiday calendar', response: { 200: HolidayList } } },
-    async () => ({ holidays: await chain.holidays() }),
+    () => holidays.list(),
   );
 
   app.post(
@@ -53,16 +67,43 @@ export const chainRoutes: Module = (app, context) => {
     {
       config,
       bodyLimit,
-      schema: { summary: 'Add or rename holidays', body: HolidayList, response: { 200: HolidayList } },
+      schema: {
+        summary: 'Add or rename holidays',
+        ...unversioned('It is for programs that keep the whole calendar, and it erases no name'),
+        body: HolidaysInput,
+        response: { 200: HolidayList },
+      },
     },
-    async (request) => ({ holidays: await chain.addHolidays(actorOf(request), request.body.holidays) }),
+    (request) => holidays.addMany(actorOf(request), request.body.holidays),
+  );
+
+  app.put(
+    '/operator/holidays/:date',
+    {
+      config,
+      schema: {
+        summary: 'Add or rename one holiday',
+        params: NewHolidayParams,
+        body: HolidayUpdate,
+        response: { 200: OperatorHoliday },
+      },
+    },
+    (request) => holidays.save(actorOf(request), request.params.date, request.body),
   );
 
   app.delete(
     '/operator/holidays/:date',
-    { config, schema: { summary: 'Remove a holiday', params: HolidayParams, response: { 204: z.undefined() } } },
+    {
+      config,
+      schema: {
+        summary: 'Remove a holiday',
+        params: HolidayParams,
+        querystring: VersionQuery,
+        response: { 204: z.undefined() },
+      },
+    },
     async (request, reply) => {
-      await chain.removeHoliday(actorOf(request), request.params.date);
+      await holidays.remove(actorOf(request), request.params.date, request.query.version);
       return reply.code(204).send();
     },
   );

@@ -1,10 +1,11 @@
 import { and, eq, sql, type SQL } from 'drizzle-orm';
+import type { OperatorRules, Prize } from '#domain/api/draws';
 import { batchedRows } from '../../db/batchedRows.ts';
 import { queryRows, type Database } from '../../db/database.ts';
 import { drawResults, drawRules, draws, type DrawRow } from '../../db/schema/draws.ts';
 import { stamps, tickets } from '../../db/schema/tickets.ts';
 
-type RulesRow = typeof drawRules.$inferSelect;
+type StoredRules = OperatorRules & { updatedBy: string | null };
 type ResultRow = typeof drawResults.$inferSelect;
 
 export const allDraws = (db: Database): Promise<DrawRow[]> => db.select().from(draws);
@@ -17,7 +18,10 @@ export async function saveDraw(tx: Database, draw: typeof draws.$inferInsert): P
   return (await tx.insert(draws).values(draw).onConflictDoUpdate({ target: draws.month, set: draw }).returning())[0]!;
 }
 
-export const findRules = async (db: Database): Promise<RulesRow | undefined> => (await db.select().from(drawRules))[0];
+export async function findRules(db: Database): Promise<StoredRules | undefined> {
+  const [row] = await db.select().from(drawRules);
+  return row && { ...row, texts: row.texts ?? undefined };
+}
 
 export async function saveRules(tx: Database, rules: typeof drawRules.$inferInsert): Promise<void> {
   await tx.insert(drawRules).values(rules).onConflictDoUpdate({ target: drawRules.onlyRow, set: rules });
@@ -72,9 +76,10 @@ export async function pickEntrants(tx: Database, month: string, count: number): 
   return rows.map(({ id }) => id);
 }
 
-export async function award(tx: Database, month: string, prize: string, ids: string[], codes: string[]): Promise<void> {
-  await tx.execute(sql`insert into draw_results (month, prize, user_id, voucher_code)
-    select ${month}, ${prize}, * from unnest(${sql.param(ids)}::uuid[], ${sql.param(codes)}::text[])`);
+export async function award(tx: Database, month: string, prize: Prize, ids: string[], codes: string[]): Promise<void> {
+  const names = sql.param(prize.names ?? null, drawResults.prizeNames);
+  await tx.execute(sql`insert into draw_results (month, prize, prize_names, user_id, voucher_code)
+    select ${month}, ${prize.name}, ${names}::jsonb, * from unnest(${sql.param(ids)}::uuid[], ${sql.param(codes)}::text[])`);
 }
 
 /** Every account with a stamp and no prize. */
@@ -98,7 +103,7 @@ export async function setRedemption(tx: Database, code: string, month: string, r
 }
 
 /** A stamp, with what became of its month. */
-export interface Entry extends Pick<ResultRow, 'prize' | 'voucherCode' | 'redeemedAt'> {
+export interface Entry extends Pick<ResultRow, 'prize' | 'prizeNames' | 'voucherCode' | 'redeemedAt'> {
   id: string;
   storeId: string;
   month: string;
@@ -109,7 +114,7 @@ export interface Entry extends Pick<ResultRow, 'prize' | 'voucherCode' | 'redeem
 /** Reads an account's entries, oldest first. */
 export function entryReader(db: Database): (userId: string) => Promise<Entry[]> {
   const { id, userId, month, createdAt } = stamps;
-  const { prize, voucherCode, redeemedAt } = drawResults;
+  const { prize, prizeNames, voucherCode, redeemedAt } = drawResults;
   return batchedRows(
     'userId',
     db
@@ -119,6 +124,7 @@ export function entryReader(db: Database): (userId: string) => Promise<Entry[]> 
         month,
         createdAt,
         prize,
+        prizeNames,
         voucherCode,
         redeemedAt,
         storeId: tickets.storeId,

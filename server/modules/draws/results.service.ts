@@ -8,7 +8,7 @@ import * as queries from './queries.ts';
 import type { Entry } from './queries.ts';
 
 /** It shows once the draw has run and the customer holds a stamp of a later month, whichever comes last. */
-function resultOf({ month, runAt, prize, voucherCode, redeemedAt }: Entry, entries: Entry[]): DrawResult {
+function resultOf({ month, runAt, prize, prizeNames, voucherCode, redeemedAt }: Entry, entries: Entry[]): DrawResult {
   const later = entries.find((entry) => entry.month > month)?.createdAt;
   if (!runAt || !later) {
     return { month, outcome: 'pending', prize: null, voucherCode: null, revealedAt: null, redeemedAt: null };
@@ -17,7 +17,14 @@ function resultOf({ month, runAt, prize, voucherCode, redeemedAt }: Entry, entri
     revealedAt: (runAt > later ? runAt : later).toISOString(),
     redeemedAt: redeemedAt?.toISOString() ?? null,
   };
-  return { month, outcome: prize === null ? 'lost' : 'won', prize, voucherCode, ...times };
+  return {
+    month,
+    outcome: prize === null ? 'lost' : 'won',
+    prize,
+    prizeNames: prizeNames ?? undefined,
+    voucherCode,
+    ...times,
+  };
 }
 
 /** Revealing writes nothing, so a stamp and a draw at the same instant cannot miss it. */

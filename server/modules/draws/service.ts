@@ -1,11 +1,11 @@
 import chunk from 'lodash/chunk.js';
 import isEqual from 'lodash/isEqual.js';
-import isMatch from 'lodash/isMatch.js';
 import { randomInt } from 'node:crypto';
 import { DrawRules, type CurrentDraw, type DrawRun, type Prize, type PrizesInput } from '#domain/api/draws';
 import type { OperatorDraw, OperatorDrawList, OperatorRules, RulesInput } from '#domain/api/draws';
 import { addMonths, countPrizes } from '#domain/draw';
 import { recordAudit } from '../../audit.ts';
+import { changesBetween } from '../../changesBetween.ts';
 import type { Context } from '../../context.ts';
 import { lockUntilCommit, type Database } from '../../db/database.ts';
 import type { DrawRow } from '../../db/schema/draws.ts';
@@ -13,10 +13,12 @@ import { Refusal } from '../../refusals.ts';
 import { requireVersion } from '../../versions.ts';
 import type { Actor } from '../../writes.ts';
 import { monthIn } from '../../zones.ts';
+import { ChainService } from '../chain/service.ts';
 import { StoreDirectory } from '../stores/directory.ts';
 import { chainZone, hasEndedEverywhere } from './months.ts';
 import * as queries from './queries.ts';
 import { newVoucherCode } from './voucherCode.ts';
+import { nextPrizes, nextRules, rulesByLanguage } from './wording.ts';
 
 const DISCLAIMER = 'Apple and Google are not sponsors of this draw and are not involved in it.';
 /** Few enough that making their codes keeps no request waiting. */
@@ -36,10 +38,10 @@ export async function enterDraw(tx: Database, month: string): Promise<string> {
 async function awardPrizes(tx: Database, month: string, prizes: Prize[]): Promise<number> {
   const picked = await queries.pickEntrants(tx, month, countPrizes(prizes));
   const winners = picked.length;
-  for (const { name, count } of prizes) {
-    for (const ids of chunk(picked.splice(0, count), WINNERS_AT_A_TIME)) {
+  for (const prize of prizes) {
+    for (const ids of chunk(picked.splice(0, prize.count), WINNERS_AT_A_TIME)) {
       const codes = ids.map(() => newVoucherCode(randomInt));
-      await queries.award(tx, month, name, ids, codes);
+      await queries.award(tx, month, prize, ids, codes);
     }
   }
   await queries.recordLosses(tx, month);
@@ -56,7 +58,13 @@ async function describeDraw(db: Database, month: string, ended: boolean, draw?: 
 }
 
 export class DrawService {
-  constructor(private readonly context: Context) {}
+  private readonly chain: ChainService;
+  private readonly directory: StoreDirectory;
+
+  constructor(private readonly context: Context) {
+    this.chain = context.use(ChainService);
+    this.directory = context.use(StoreDirectory);
+  }
 
   async current(): Promise<CurrentDraw> {
     const { db } = this.context;
@@ -81,15 +89,17 @@ export class DrawService {
 
   // In both saves, what is already stored is no conflict.
 
-  async savePrizes(actor: Actor, month: string, { prizes, version }: PrizesInput): Promise<OperatorDraw> {
+  async savePrizes(actor: Actor, month: string, { prizes: given, version }: PrizesInput): Promise<OperatorDraw> {
     const ended = await this.hasEnded(month);
     return this.context.writes.commit(actor, ['draws'], async (tx) => {
       await lockUntilCommit(tx, `prizes ${month}`);
       const draw = await lockDraw(tx, month, { shared: true });
       if (draw?.runAt) throw new Refusal('draw_already_run', { month });
+      const prizes = nextPrizes(draw?.prizes ?? [], given, await this.chain.language(tx));
       if (isEqual(draw?.prizes, prizes)) return describeDraw(tx, month, ended, draw);
       requirePrizes(version, draw);
-      await recordAudit(tx, actor, 'prizes_set', { month, prizes });
+      const changes = changesBetween({ prizes: draw?.prizes }, { prizes });
+      await recordAudit(tx, actor, 'prizes_set', { month, prizes }, { changes });
       const saved = await queries.saveDraw(tx, {
         month,
         prizes,
@@ -100,16 +110,18 @@ export class DrawService {
     });
   }
 
-  saveRules(actor: Actor, { version, ...wording }: RulesInput): Promise<OperatorRules> {
+  saveRules(actor: Actor, { version, ...given }: RulesInput): Promise<OperatorRules> {
     return this.context.writes.commit(actor, ['draws'], async (tx) => {
       await lockUntilCommit(tx, 'draw rules');
       const saved = await queries.findRules(tx);
-      if (saved && isMatch(saved, wording)) return saved;
+      const wording = nextRules(saved, given, await this.chain.language(tx));
+      const changes = changesBetween(rulesByLanguage(saved), rulesByLanguage(wording));
+      if (saved && changes.length === 0) return saved;
       const { version: latest = 0, updatedBy: by = null } = saved ?? {};
       requireVersion(version, latest, new Refusal('rules_changed', { by }));
       const rules = { ...wording, version: latest + 1, updatedBy: actor.by };
       await queries.saveRules(tx, rules);
-      await recordAudit(tx, actor, 'rules_changed', {});
+      await recordAudit(tx, actor, 'rules_changed', {}, { changes });
       return rules;
     });
   }
@@ -135,10 +147,10 @@ export class DrawService {
   }
 
   private async thisMonth(): Promise<string> {
-    return monthIn(chainZone(await this.context.use(StoreDirectory).get()), this.context.clock.now());
+    return monthIn(chainZone(await this.directory.get()), this.context.clock.now());
   }
 
   private async hasEnded(month: string): Promise<boolean> {
-    return hasEndedEverywhere(month, await this.context.use(StoreDirectory).get(), this.context.clock.now());
+    return hasEndedEverywhere(month, await this.directory.get(), this.context.clock.now());
   }
 }

@@ -1,3 +1,4 @@
+import compact from 'lodash/compact.js';
 import { hash, randomBytes, randomUUID } from 'node:crypto';
 import type { FeedKeyInput, FeedKeyList, NewFeedKey } from '#domain/api/feed';
 import { HOUR_MS } from '#domain/time';
@@ -57,7 +58,13 @@ export class FeedKeyService {
       const store = storeId && (await findStore(tx, storeId).catch(refuseStore));
       const row = { id, name, storeId, hash: hashOfKey(key), createdAt: actor.at, createdBy: actor.by };
       await queries.insertKey(tx, row);
-      await recordAudit(tx, actor, 'feed_key_created', { name, store: store ? store.code : null });
+      await recordAudit(
+        tx,
+        actor,
+        'feed_key_created',
+        { name, store: store ? store.code : null },
+        { storeIds: compact([storeId]) },
+      );
       return { id };
     });
     if (made.id !== id) throw new Refusal('key_already_made', made);
@@ -71,7 +78,7 @@ export class FeedKeyService {
       if (key.revokedAt) return;
       await queries.updateKey(tx, id, { revokedAt: actor.at });
       const store = key.storeId && (await findStore(tx, key.storeId)).code;
-      await recordAudit(tx, actor, 'feed_key_revoked', { name: key.name, store });
+      await recordAudit(tx, actor, 'feed_key_revoked', { name: key.name, store }, { storeIds: compact([key.storeId]) });
     });
   }
 }

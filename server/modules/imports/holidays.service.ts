@@ -1,13 +1,16 @@
-import { Holiday } from '#domain/api/chain';
+import isEqual from 'lodash/isEqual.js';
+import { Holiday, type HolidayInput } from '#domain/api/chain';
+import { LikelyDate } from '#domain/api/common';
 import { note, problem, type ImportProblem } from '#domain/api/importProblems';
 import type { ImportResult } from '#domain/api/imports';
 import type { HolidayField } from '#domain/importFields';
 import { LIMITS } from '#domain/limits';
+import { languageOfText, namesOf, withPlainText } from '#domain/localized';
 import type { Context } from '../../context.ts';
 import { parseText } from '../../tables/cells.ts';
 import { parseDate } from '../../tables/dates.ts';
 import { attempt } from '../../tables/errors.ts';
-import { ChainService } from '../chain/service.ts';
+import { HolidayService } from '../chain/holidays.service.ts';
 import { HOLIDAY_HEADERS } from './headers.ts';
 import { runImport, type Plan } from './job.ts';
 import { refuseUnknownFields, type ImportJob, type ImportSource } from './source.ts';
@@ -28,7 +31,8 @@ async function readHolidays(source: ImportSource<HolidayField>): Promise<Holiday
     const name = attempt(() => parseText(table.cell(row, 'name')), complainOf('name'));
     if (date === undefined || name === undefined) continue;
     const earlier = holidays.get(date);
-    if (date < year) past += 1;
+    if (!LikelyDate.safeParse(date).success) complainOf('date')(problem('not_in_calendar', { cell: date }));
+    else if (date < year) past += 1;
     else if (earlier) complainOf('date')(problem('duplicate_date', { date, row: `${earlier.row}` }));
     else if (Holiday.safeParse({ date, name }).success) holidays.set(date, { date, name, row: row.number });
     else complainOf('name')(problem('too_long', { limit: LIMITS.holidayNameLength }));
@@ -39,15 +43,25 @@ async function readHolidays(source: ImportSource<HolidayField>): Promise<Holiday
 }
 
 export class HolidayImportService {
-  constructor(private readonly context: Context) {}
+  private readonly holidays: HolidayService;
 
+  constructor(context: Context) {
+    this.holidays = context.use(HolidayService);
+  }
+
+  /** A name replaces the one in its own language, so a calendar can be imported once in each. */
   import(job: ImportJob): Promise<ImportResult> {
-    const chain = this.context.use(ChainService);
     return runImport('holidays', HOLIDAY_HEADERS, job, async (source): Promise<Plan> => {
       const given = await readHolidays(source);
-      const stored = new Map((await chain.holidays()).map(({ date, name }) => [date, name]));
-      const changed = given.filter(({ date, name }) => !stored.has(date) || (name && name !== stored.get(date)));
+      const stored = new Map((await this.holidays.all()).map((holiday) => [holiday.date, namesOf(holiday)]));
+      const isNew = ({ date, name }: Holiday): boolean =>
+        !stored.has(date) || !isEqual(withPlainText(stored.get(date), name), stored.get(date));
+      const changed = given.filter(isNew);
       const updated = changed.filter(({ date }) => stored.has(date)).length;
+      const besideOthers = (holiday: Holiday): HolidayInput => {
+        const names = withPlainText(stored.get(holiday.date), holiday.name);
+        return Object.keys(names).length > 1 ? { date: holiday.date, names } : holiday;
+      };
       return {
         created: changed.length - updated,
         updated,
@@ -56,9 +70,9 @@ export class HolidayImportService {
           action: stored.has(date) ? 'update' : 'create',
           code: date,
           name,
-          values: [{ field: 'name', before: stored.get(date), after: name }],
+          values: [{ field: 'name', before: stored.get(date)?.[languageOfText(name)], after: name }],
         })),
-        save: async () => void (await chain.addHolidays(job.actor, changed)),
+        save: async () => void (await this.holidays.addMany(job.actor, changed.map(besideOthers))),
       };
     });
   }

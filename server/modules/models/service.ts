@@ -10,6 +10,7 @@ import type {
 } from '#domain/api/models';
 import { Outage } from '../../adapters/outage.ts';
 import { recordAudit } from '../../audit.ts';
+import { changesBetween } from '../../changesBetween.ts';
 import type { Context } from '../../context.ts';
 import type { CutModelRow } from '../../db/schema/models.ts';
 import { oneAtATime } from '../../oneAtATime.ts';
@@ -46,7 +47,7 @@ export class ModelService {
     const imageKey = `models/${id}.jpg`;
     await images.put(imageKey, jpeg).catch((cause) => Promise.reject(new Outage('pictures', cause)));
     return writes.once(actor, ['models'], asked, async (tx) => {
-      await recordAudit(tx, actor, 'model_added', { gender, length });
+      await recordAudit(tx, actor, 'model_added', { gender, length }, { imageKey });
       return this.forOperator(await insertModel(tx, { id, imageKey, gender, length, createdAt: actor.at }));
     });
   }
@@ -61,7 +62,8 @@ export class ModelService {
         requireVersion(version, this.forOperator(current).version);
         await updateModel(tx, id, update);
         const event = next.active === current.active ? 'retagged' : next.active ? 'reactivated' : 'deactivated';
-        await recordAudit(tx, actor, `model_${event}`, { gender: next.gender, length: next.length });
+        const details = { changes: changesBetween(current, next), imageKey: current.imageKey };
+        await recordAudit(tx, actor, `model_${event}`, { gender: next.gender, length: next.length }, details);
       }
       return this.forOperator(next);
     });

@@ -1,5 +1,7 @@
+import union from 'lodash/union.js';
 import type { Operator, OperatorList, RoleHolder, RoleInput } from '#domain/api/operators';
-import { recordAudit } from '../../audit.ts';
+import { recordAudit, type AuditDetails } from '../../audit.ts';
+import { changesBetween } from '../../changesBetween.ts';
 import type { Context } from '../../context.ts';
 import { lockUntilCommit, type Database } from '../../db/database.ts';
 import { invalidField, Refusal } from '../../refusals.ts';
@@ -8,6 +10,19 @@ import { confirmRole, doOnce, type Actor } from '../../writes.ts';
 import * as queries from './queries.ts';
 
 const holderOf = (operator: Operator): RoleHolder => ({ ...operator, version: versionOf(operator) });
+
+/** What Activity shows of a change of role. */
+async function detailsOf(tx: Database, before?: Operator, after?: Operator): Promise<AuditDetails> {
+  const describe = async (operator?: Operator): Promise<object | undefined> =>
+    operator && {
+      role: operator.role,
+      storeCodes: operator.role === 'staff' ? await queries.codesOfStores(tx, operator.storeIds) : null,
+    };
+  return {
+    changes: changesBetween(await describe(before), await describe(after)),
+    storeIds: union(before?.storeIds, after?.storeIds),
+  };
+}
 
 export class OperatorService {
   private readonly byEmail: (email: string) => Promise<Operator[]>;
@@ -38,15 +53,18 @@ export class OperatorService {
     const { role, version } = input;
     const storeIds = role === 'staff' ? [...new Set(input.storeIds.map((id) => id.toLowerCase()))] : [];
     return this.changeRoles(actor, async (tx) => {
-      requireVersion(version, versionOf(await queries.findOperator(tx, email)));
+      const before = await queries.findOperator(tx, email);
+      const after = { email, role, storeIds };
       const storeCodes = await queries.codesOfStores(tx, storeIds);
       if (storeCodes.length < storeIds.length) {
         throw invalidField('storeIds', 'One of these stores does not exist', { reason: 'unknown_id' });
       }
-      await queries.saveOperator(tx, { email, role, storeIds });
-      if (role === 'admin') await recordAudit(tx, actor, 'admin_granted', { email });
-      else await recordAudit(tx, actor, 'staff_granted', { email, storeCodes });
-      return holderOf({ email, role, storeIds });
+      requireVersion(version, versionOf(before));
+      await queries.saveOperator(tx, after);
+      const details = await detailsOf(tx, before, after);
+      if (role === 'admin') await recordAudit(tx, actor, 'admin_granted', { email }, details);
+      else await recordAudit(tx, actor, 'staff_granted', { email, storeCodes }, details);
+      return holderOf(after);
     });
   }
 
@@ -55,7 +73,7 @@ export class OperatorService {
       const revoked = await queries.deleteOperator(tx, email);
       if (!revoked) throw new Refusal('not_found', { what: 'operator' });
       requireVersion(version, versionOf(revoked));
-      await recordAudit(tx, actor, 'role_revoked', { email, role: revoked.role });
+      await recordAudit(tx, actor, 'role_revoked', { email, role: revoked.role }, await detailsOf(tx, revoked));
     });
   }
 

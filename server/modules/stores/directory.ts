@@ -7,6 +7,7 @@ import type { StoreRow } from '../../db/schema/stores.ts';
 import { oneAtATime } from '../../oneAtATime.ts';
 import { mapSharingTime } from '../../pacing.ts';
 import { Refusal } from '../../refusals.ts';
+import { HolidayService } from '../chain/holidays.service.ts';
 import { ChainService } from '../chain/service.ts';
 import { readStores, type StoresAsRead } from './queries.ts';
 
@@ -39,10 +40,12 @@ async function keyedSharingTime(
 /** The stores, in memory, at most a second behind other processes. Read it before a transaction, never inside one. */
 export class StoreDirectory {
   private readonly chain: ChainService;
+  private readonly holidays: HolidayService;
   private kept?: { revision?: string; rows: StoresAsRead; known: KnownStores };
 
   constructor(private readonly context: Context) {
     this.chain = context.use(ChainService);
+    this.holidays = context.use(HolidayService);
     const inTurn = oneAtATime();
     context.changes.follow(({ stores }) => inTurn(() => this.catchUp(stores)));
   }
@@ -69,7 +72,7 @@ export class StoreDirectory {
     if (this.kept && this.kept.revision === revision) return;
     const rows = await readStores(this.context.db, this.kept?.rows);
     const all = [...rows.values()];
-    const calendar = await this.chain.holidays();
+    const calendar = await this.holidays.all();
     const last = this.kept?.known;
     const known: KnownStores = {
       revision: (last?.revision ?? 0) + 1,

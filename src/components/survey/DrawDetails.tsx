@@ -1,22 +1,26 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import type { CurrentDraw } from '#domain/api/draws';
+import { ruleOf } from '#domain/draw';
+import { nameIn } from '#domain/localized';
+import type { DrawRule } from '#domain/vocabulary';
 import { useWords } from '../../utils/strings';
 import { makeStyles, space } from '../theme';
 import { Card, Icon, PoleStripe, Text, Touchable } from '../ui';
 
 /** `entry` says how this customer enters. */
 export function DrawDetails({ draw, entry }: { draw: CurrentDraw; entry: string }): ReactElement {
-  const { t, format } = useWords();
+  const { t, format, language } = useWords();
   const styles = useStyles();
   const [showsRules, setShowsRules] = useState(false);
   const { month, prizes, winners, rules } = draw;
+  const ruleText = (rule: DrawRule): string | null => rules && nameIn(ruleOf(rules, rule), language);
   const terms = [
-    [t('survey.draw.sponsor'), rules?.sponsor],
+    [t('survey.draw.sponsor'), ruleText('sponsor')],
     [t('survey.draw.numberOfWinners'), winners > 0 ? String(winners) : undefined],
-    [t('survey.draw.selectionMethod'), rules?.selectionMethod],
-    [t('survey.draw.entryDeadline'), rules?.entryDeadline],
-    [t('survey.draw.awardDate'), rules?.awardDate],
+    [t('survey.draw.selectionMethod'), ruleText('selectionMethod')],
+    [t('survey.draw.entryDeadline'), ruleText('entryDeadline')],
+    [t('survey.draw.awardDate'), ruleText('awardDate')],
   ].filter(([, value]) => value);
   return (
     <>
@@ -26,13 +30,13 @@ export function DrawDetails({ draw, entry }: { draw: CurrentDraw; entry: string 
           {t('survey.draw.title', { month: format.month(month) })}
         </Text>
         {prizes.length === 0 && <Text>{t('survey.draw.noPrizes')}</Text>}
-        {prizes.map(({ name, count }, index) => (
+        {prizes.map((prize, index) => (
           <View key={index} style={styles.prize}>
             <Icon name="gift-outline" color="accent" />
             <View style={styles.prizeWords}>
-              <Text variant="strong">{name}</Text>
+              <Text variant="strong">{nameIn(prize, language)}</Text>
               <Text variant="caption" color="inkSoft">
-                {t('survey.draw.winners', { count })}
+                {t('survey.draw.winners', { count: prize.count })}
               </Text>
             </View>
           </View>

@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
 import type { DrawResult } from '#domain/api/draws';
+import { prizeIn } from '#domain/draw';
 import { useAnnouncement } from '../../utils/hooks/useAnnouncement';
 import { useWords } from '../../utils/strings';
 import { space, useTheme } from '../theme';
@@ -14,7 +15,7 @@ const SUSPENSE_MS = 700;
 
 /** A sealed envelope that opens by itself once the stamp has landed. */
 export function ResultReveal({ result, onShown }: { result: DrawResult; onShown(): void }): ReactElement {
-  const { t, format } = useWords();
+  const { t, format, language } = useWords();
   const [open, setOpen] = useState(useTheme().reducedMotion);
   const progress = useEntrance(open);
   const won = result.outcome === 'won';
@@ -27,7 +28,7 @@ export function ResultReveal({ result, onShown }: { result: DrawResult; onShown(
     const timer = setTimeout(() => setOpen(true), LANDED_AFTER_MS + SUSPENSE_MS);
     return () => clearTimeout(timer);
   }, [open]);
-  useAnnouncement(open ? `${title}. ${verdict} ${result.prize ?? ''}` : undefined);
+  useAnnouncement(open ? `${title}. ${verdict} ${prizeIn(result, language)}` : undefined);
 
   return (
     <Card role="status">

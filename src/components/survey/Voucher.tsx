@@ -1,18 +1,20 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { DrawResult } from '#domain/api/draws';
+import { prizeIn } from '#domain/draw';
 import { useWords } from '../../utils/strings';
 import { space } from '../theme';
 import { Text } from '../ui';
 import { Perforation } from './Perforation';
 
 /** The lower part of a won month's `Card`: the prize, and its code on the stub. */
-export function Voucher({ result: { prize, voucherCode, redeemedAt } }: { result: DrawResult }): ReactElement {
-  const { t, format } = useWords();
+export function Voucher({ result }: { result: DrawResult }): ReactElement {
+  const { t, format, language } = useWords();
+  const { voucherCode, redeemedAt } = result;
   return (
     <>
       <Text variant="heading" center>
-        {prize}
+        {prizeIn(result, language)}
       </Text>
       <Perforation />
       <View style={styles.stub}>

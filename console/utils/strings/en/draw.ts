@@ -37,7 +37,7 @@ export const draw = {
   },
   prizes: {
     title: 'Prizes',
-    hint: 'List the best first. Customers see a month’s prizes on the survey start screen.',
+    hint: 'List the best first. Customers see them on the survey start screen, in the other language if theirs is blank.',
     name: 'Prize',
     count: 'Winners',
     nameOf: 'Prize {{position}}',
@@ -49,11 +49,13 @@ export const draw = {
     copy: 'Copy from {{month}}',
     save: 'Save prizes',
     saved: 'Prizes saved',
+    overtaken: 'The draw was run with the prizes below before your change was saved. You had entered: {{prizes}}',
     changed: 'Someone else changed the prizes',
   },
   rules: {
     title: 'Draw rules',
-    description: 'The app stores require these in the app. They show on the survey start screen, for every month.',
+    description:
+      'The app stores require these in the app. They show on the survey start screen, for every month. A language left blank shows the other.',
     missing: 'No rules are set. The app stores require them in any app that holds a draw.',
     write: 'Write the rules',
     fields: {

@@ -72,7 +72,7 @@ export const errors = {
     no_prizes: 'Set at least one prize first.',
     voucher_not_redeemed: 'This voucher is not marked as redeemed.',
     voucher_redeemed: 'This voucher has already been redeemed.',
-    prizes_changed: 'Someone else changed the prizes meanwhile.',
+    prizes_changed: 'Someone else changed the prizes meanwhile, so nothing was done. Check them as they now stand.',
     rules_changed: 'Someone else changed the rules meanwhile.',
     unknown_time_zone: 'Choose a time zone from the list.',
     store_changed: 'Someone else changed this store meanwhile.',

@@ -12,6 +12,7 @@ export const invalid = {
     invalid: 'This value cannot be used',
     not_text: 'Contains a character that is not text',
     unknown_id: 'This no longer exists',
+    unlikely_year: 'Check the year, and write all four digits',
     opens_too_late: 'Opening time must be before 24:00',
     closes_too_early: 'Closing must be after opening; write 01:00 the next day as 25:00',
     last_entry_too_early: 'The last entry must come after opening, in the shortest period too',

@@ -74,7 +74,7 @@ export const errors: Translation<typeof en> = {
     no_prizes: '先に賞品を1つ以上設定してください。',
     voucher_not_redeemed: 'この引換券は未使用です。',
     voucher_redeemed: 'この引換券は引き換え済みです。',
-    prizes_changed: '賞品は、ほかのユーザーが先に変更しています。',
+    prizes_changed: 'ほかのユーザーが先に賞品を変更したため、実行していません。現在の賞品をご確認ください。',
     rules_changed: '応募規約は、ほかのユーザーが先に変更しています。',
     unknown_time_zone: 'タイムゾーンを一覧から選択してください。',
     store_changed: 'この店舗は、ほかのユーザーが先に変更しています。',

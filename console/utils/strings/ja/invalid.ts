@@ -15,6 +15,7 @@ export const invalid: Translation<typeof en> = {
     invalid: 'この値は使用できません',
     not_text: '使用できない文字が含まれています',
     unknown_id: '対象が見つかりません',
+    unlikely_year: '年は西暦4桁で正しく入力してください',
     opens_too_late: '開店時刻は24:00より前にしてください',
     closes_too_early: '閉店時刻は開店時刻より後にしてください（翌日の1:00は25:00と入力します）',
     last_entry_too_early: '最終受付は、最も短い時間帯でも開店より後になるようにしてください',
