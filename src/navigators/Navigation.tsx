@@ -9,6 +9,7 @@ import { chartScreens } from './chartScreens';
 import { navigationRef, Stack } from './stack';
 import { storeScreens } from './storeScreens';
 import { Tabs } from './Tabs';
+import { unlessTooOld } from './unlessTooOld';
 import { VisitLinks } from './VisitLinks';
 import { visitScreens } from './visitScreens';
 
@@ -50,6 +51,7 @@ function Screens({ lastPlace }: { lastPlace: RefObject<Place | undefined> }): Re
       onStateChange={notePlace}
     >
       <Stack.Navigator
+        screenLayout={({ route, navigation, children }) => unlessTooOld(route.name, children, navigation.goBack)}
         screenOptions={{ headerShown: false, cardStyle: styles.card, ...(reducedMotion && { animation: 'none' }) }}
       >
         <Stack.Screen name="Tabs" component={Tabs} />

@@ -3,9 +3,11 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { makeStyles, size, space } from '../components/theme';
 import { Icon, Text, Touchable, type IconName } from '../components/ui';
+import { StatusBand } from '../screens/appStatus/StatusBand';
 import { useKeyboardOpen } from '../utils/hooks/useKeyboardOpen';
 import { useWords } from '../utils/strings';
 import type { TabRoutes } from './routes';
+import { needsServer } from './unlessTooOld';
 
 const ICONS: Record<keyof TabRoutes, [idle: IconName, chosen: IconName]> = {
   Chart: ['content-cut', 'content-cut'],
@@ -21,6 +23,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
   if (useKeyboardOpen()) return null;
   return (
     <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      <StatusBand offersUpdate={!needsServer(state.routes[state.index]!.name)} />
       <View role="tablist" style={styles.tabs}>
         {state.routes.map((route, index) => {
           const name = route.name as keyof TabRoutes;

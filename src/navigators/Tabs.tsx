@@ -5,6 +5,7 @@ import { later } from './later';
 import type { TabRoutes } from './routes';
 import { TabBar } from './TabBar';
 import { TabScene } from './TabScene';
+import { unlessTooOld } from './unlessTooOld';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
@@ -12,7 +13,7 @@ export function Tabs(): ReactElement {
   return (
     <Tab.Navigator
       tabBar={(props) => <TabBar {...props} />}
-      screenLayout={({ children }) => <TabScene>{children}</TabScene>}
+      screenLayout={({ route, children }) => <TabScene>{unlessTooOld(route.name, children)}</TabScene>}
       screenOptions={{ headerShown: false }}
     >
       <Tab.Screen name="Chart" component={ChartListScreen} />

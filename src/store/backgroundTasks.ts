@@ -1,4 +1,5 @@
 import { keepAlerts } from './alerts/keepAlerts';
+import { followAppStatus } from './appStatus/followAppStatus';
 import { followChain } from './chain/followChain';
 import { removeOrphanedPhotos } from './charts/photos';
 import { followDemoClock } from './clock/followDemoClock';
@@ -20,6 +21,7 @@ export const BACKGROUND_TASKS: BackgroundTask[] = [
   keepCopies,
   followStation,
   followChain,
+  followAppStatus,
   followAuth,
   forgetDeletedAccounts,
   followTickets,

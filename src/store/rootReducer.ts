@@ -1,6 +1,7 @@
 import { combineReducers } from '@reduxjs/toolkit';
 import { alertsSlice } from './alerts/slice';
 import { api } from './api/api';
+import { storedAppStatus } from './appStatus/slice';
 import { storedChain } from './chain/slice';
 import { storedChartDraft } from './charts/draftSlice';
 import { storedChartsShown } from './charts/shownSlice';
@@ -35,6 +36,7 @@ export function createRootReducer(vault: Vault) {
     clock: vault.keep('clock', storedClock),
     language: vault.keep('language', storedLanguage),
     chain: vault.keep('chain', storedChain),
+    appStatus: vault.keep('appStatus', storedAppStatus),
     star: vault.keep('star', storedStar),
     charts: vault.keep('charts', storedCharts),
     chartDraft: vault.keep('chartDraft', storedChartDraft),

@@ -14,6 +14,7 @@ function describeRefusal({ code, values }: Refusal, t: T): string {
     case 'email_unverified':
     case 'not_found':
     case 'rate_limited':
+    case 'update_required':
     case 'request_timeout':
     case 'bad_barcode':
     case 'unknown_store':

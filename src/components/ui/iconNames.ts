@@ -88,6 +88,7 @@ export const ICON_NAMES = [
   'timer-sand',
   'train',
   'trash-can-outline',
+  'update',
   'walk',
   'weather-pouring',
   'wifi-off',

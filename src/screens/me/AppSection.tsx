@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { LANGUAGE_NAMES, LANGUAGES } from '#domain/languages';
 import { PageLinks } from '../../components/account/PageLinks';
-import { optionsOf, Select } from '../../components/ui';
+import { optionsOf, Select, Text } from '../../components/ui';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { languageChosen, selectLanguageChoice } from '../../store/language/slice';
 import { useWords } from '../../utils/strings';
+import { THIS_APP } from '../../utils/thisApp';
 import { Section } from './Section';
 
 export function AppSection(): ReactElement {
@@ -20,6 +21,9 @@ export function AppSection(): ReactElement {
         onChange={(choice) => dispatch(languageChosen(choice))}
       />
       <PageLinks />
+      <Text variant="caption" color="inkSoft">
+        {t('appStatus.version', THIS_APP)}
+      </Text>
     </Section>
   );
 }

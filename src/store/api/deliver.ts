@@ -1,5 +1,5 @@
 import { isAnyOf, isFulfilled } from '@reduxjs/toolkit';
-import { isUnreachable, toFailure, type Failure } from '#domain/api/failure';
+import { isUnreachable, refusalOf, toFailure, type Failure } from '#domain/api/failure';
 import { selectOnline } from '../network/slice';
 import type { AppThunk } from '../types';
 import { api } from './api';
@@ -27,7 +27,7 @@ export function forgetBadLine(setback: Setback | null | undefined): void {
 
 /** These turn a request away at the door, and so say nothing of what an earlier try did. */
 const isTurnedAway = (failure: Failure): boolean =>
-  failure.kind === 'refused' && (failure.code === 'unauthenticated' || failure.code === 'rate_limited');
+  !!refusalOf(failure, 'unauthenticated', 'rate_limited', 'update_required');
 
 /** Sends a write that is safe to repeat, and resolves to null once it is accepted. `earlier` is its last setback. */
 export function deliver(send: () => Promise<unknown>, earlier?: Setback): AppThunk<Promise<Setback | null>> {

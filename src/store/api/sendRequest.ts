@@ -1,8 +1,10 @@
 import { fetchBaseQuery, type BaseQueryApi, type FetchBaseQueryError } from '@reduxjs/toolkit/query';
 import queryString from 'query-string';
 import { failureOfReply, type Failure } from '#domain/api/failure';
+import { APP_HEADERS } from '#domain/appVersion';
 import { SERVER_TIME_HEADER } from '#domain/time';
 import { appConfig } from '../../utils/services/config';
+import { THIS_APP } from '../../utils/thisApp';
 import { clockOffsetFound, hasDrifted, selectClockOffset } from '../clock/slice';
 
 const TIMEOUT_MS = 12_000;
@@ -22,6 +24,10 @@ export type ApiResult = { data: unknown; error?: undefined } | { error: Failure;
 
 const fetchJson = fetchBaseQuery({
   timeout: TIMEOUT_MS,
+  prepareHeaders(headers) {
+    headers.set(APP_HEADERS.platform, THIS_APP.platform);
+    headers.set(APP_HEADERS.version, THIS_APP.version);
+  },
   paramsSerializer: (params) => queryString.stringify(params, { skipNull: true, skipEmptyString: true }),
 });
 

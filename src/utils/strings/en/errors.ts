@@ -5,6 +5,7 @@ export const errors = {
   email_unverified: 'Your address has not been confirmed. Sign in again with a new link.',
   not_found: 'This is no longer there.',
   rate_limited: 'Too many requests. Wait a minute and try again.',
+  update_required: 'This needs a newer version of the app.',
   request_timeout: 'The connection is too slow. Check your signal and try again.',
   bad_barcode: 'This is not a visit ticket. Its number looks like AB12-20270131-045.',
   unknown_store: 'No store has the code on this ticket',

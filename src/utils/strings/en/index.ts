@@ -1,3 +1,4 @@
+import { appStatus } from './appStatus';
 import { charts } from './charts';
 import { common } from './common';
 import { errors } from './errors';
@@ -7,4 +8,4 @@ import { map } from './map';
 import { me } from './me';
 import { survey } from './survey';
 
-export const en = { common, formats, errors, charts, forecast, map, survey, me };
+export const en = { common, formats, errors, appStatus, charts, forecast, map, survey, me };

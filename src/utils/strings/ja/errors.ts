@@ -7,6 +7,7 @@ export const errors: Translation<typeof source> = {
   email_unverified: 'メールアドレスが確認されていません。新しいリンクでログインし直してください。',
   not_found: 'お探しの情報は見つかりませんでした。',
   rate_limited: 'アクセスが集中しています。1分ほど待ってからお試しください。',
+  update_required: 'ご利用には、アプリの更新が必要です。',
   request_timeout: '通信に時間がかかっています。電波の良い場所でもう一度お試しください。',
   bad_barcode: '来店チケットのコードではありません（例：AB12-20270131-045）。',
   unknown_store: 'このチケットの店舗が見つかりません',
