@@ -18,8 +18,8 @@ export interface AppOptions extends ServerOptions {
 
 /** The whole API, ready for `listen` or `inject`. Closing it leaves the dependencies open. */
 export async function buildApp(dependencies: Dependencies, options: AppOptions = {}): Promise<Api> {
-  const context = createContext(dependencies, options.reportCrash);
-  const app = await createServer(context.clock, options);
+  const app = await createServer(dependencies.clock, options);
+  const context = createContext(dependencies, app.log, options.reportCrash);
   const operators = context.use(OperatorService);
   enforceAccess(app, {
     identity: context.identity,

@@ -25,6 +25,8 @@ export interface Dependencies {
 export interface Context extends Dependencies {
   changes: Changes;
   writes: Writes;
+  /** For what happens apart from any one request. */
+  log: FastifyBaseLogger;
   /** For a reply that is already under way, and so cannot reach the error handler. */
   reportCrash?: CrashReporter;
   /** The app's one instance of a service, made on first use. Ask for it in a constructor, or as routes are declared. */
@@ -52,13 +54,18 @@ export const inOwnScope =
   async (app, context) =>
     void (await app.register(async (scope: Api) => module(scope, context)));
 
-export function createContext(dependencies: Dependencies, reportCrash?: CrashReporter): Context {
+export function createContext(
+  dependencies: Dependencies,
+  log: FastifyBaseLogger,
+  reportCrash?: CrashReporter,
+): Context {
   const changes = new Changes(dependencies.db, dependencies.clock);
   const services = new Map<unknown, unknown>();
   const context: Context = {
     ...dependencies,
     changes,
     writes: new Writes(changes),
+    log,
     reportCrash,
     use(Service) {
       if (!services.has(Service)) services.set(Service, new Service(context));

@@ -31,7 +31,13 @@ export type EventType = (typeof EVENT_TYPES)[number];
 export const MAX_EVENTS = 500;
 const MAX_ALIVE = 20_000;
 
-export const FeedEvent = z.object({ barcode: z.string(), type: z.enum(EVENT_TYPES), at: Instant });
+/** ISO 8601 also lets a machine leave out the seconds, and the colon of its offset. */
+const MachineTime = z
+  .string()
+  .overwrite((at) => at.replace(/(T\d\d:\d\d)(?=[Z+-])/, '$1:00').replace(/([+-]\d\d)(\d\d)$/, '$1:$2'))
+  .pipe(Instant);
+
+export const FeedEvent = z.object({ barcode: z.string(), type: z.enum(EVENT_TYPES), at: MachineTime });
 export type FeedEvent = z.infer<typeof FeedEvent>;
 
 /** Body of `POST /feed/events`. Entries are checked one by one, so that a bad one does not spoil the rest. */

@@ -2,7 +2,9 @@ import { open } from 'node:fs/promises';
 import { EVENT_TYPES, FeedEvent } from '#domain/api/feed';
 import { parseBarcode } from '#domain/barcode';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '#domain/time';
-import { applyEvent, timelineOf, type TicketEvent, type Tickets } from '../../server/modules/feed/rules/queue.ts';
+import { timelineOf } from '../../server/modules/feed/rules/line.ts';
+import { applyEvent, type TicketEvent, type Tickets } from '../../server/modules/feed/rules/queue.ts';
+import type { QueueDay } from '../../server/modules/feed/rules/queueDay.ts';
 import { ascending, quantile } from '../../server/statistics.ts';
 import { dayNumberOf } from '../../server/storeTime.ts';
 import { plain } from '../../server/tables/cells.ts';
@@ -84,7 +86,7 @@ const SHORT_CUT_MS = 7 * MINUTE_MS;
 /** A log does not say how many seats a store has, so this takes the most cuts at once on a well-staffed day. */
 export function seatsSeen(log: EventLog): number {
   const mostByDay = [...log.values()].map((events) => {
-    const all = timelineOf(ticketsOf(events)).cuts;
+    const all = timelineOf([...ticketsOf(events).values()]).cuts;
     const whole = all.filter(({ finished }) => finished < Infinity);
     const cuts = whole.length > all.length / 2 ? whole : all;
     const endOf = ({ started, finished }: (typeof cuts)[number]): number =>
@@ -105,3 +107,12 @@ export function midnightsSeen(log: EventLog): (day: number) => number {
   const noon = Math.round((quantile(times, 0) + quantile(times, 1)) / 2 / HOUR_MS) * HOUR_MS;
   return (day) => day * DAY_MS + noon - DAY_MS / 2;
 }
+
+/** Nor opening hours, so each date's tickets are read as a line of their own. */
+export const eachDateApart =
+  (midnightOf: (day: number) => number) =>
+  (day: number, ticketsOn: (day: number) => Tickets): QueueDay => ({
+    ...timelineOf([...ticketsOn(day).values()]),
+    midnightMs: midnightOf(day),
+    open: [],
+  });

@@ -1,11 +1,14 @@
 import range from 'lodash/range.js';
-import { SLOT_MINUTES } from '#domain/openHours';
-import { MINUTE_MS, MINUTES_PER_DAY } from '#domain/time';
+import { sameHoursEveryDay, SLOT_MINUTES, type OpenHours } from '#domain/openHours';
+import { MINUTE_MS, MINUTES_PER_DAY, toClockTime } from '#domain/time';
 import { seeded } from '../../server/demo/sample/chance.ts';
+import { outOfTurn } from '../../server/demo/sample/outOfTurn.ts';
 import { workDay, type Break, type Salon, type SalonDay } from '../../server/demo/sample/salon.ts';
+import { queueDayOf } from '../../server/modules/feed/rules/queueDay.ts';
 import { weekdayOfDay, type WaitHistory } from '../../server/modules/waits/rules/forecast.ts';
 import { dayNumberOf, midnightOf, SLOTS_PER_DAY } from '../../server/storeTime.ts';
 import type { EventLog } from './events.ts';
+import type { Shop } from './scoreMinutes.ts';
 
 const FIRST_DAY = dayNumberOf('2026-02-23');
 const ZONES = ['Asia/Tokyo', 'Europe/London', 'America/New_York', 'Asia/Kolkata', 'Pacific/Auckland'];
@@ -20,6 +23,7 @@ export interface MadeUpStore {
   breaks: keyof ReturnType<typeof breaksOf>;
   /** Weekends have their own rush and rota. */
   salonOn(day: number): Salon;
+  openHours: OpenHours;
 }
 
 type Between = (low: number, high: number) => number;
@@ -82,6 +86,16 @@ export function madeUpStore(seed: number): MadeUpStore {
     hasShifts: shared.breaks.includes(shifts[0]!),
     breaks,
     salonOn,
+    openHours: { weekly: sameHoursEveryDay([[toClockTime(from), toClockTime(to)]]), closed: [] },
+  };
+}
+
+/** The same store, open round the clock. Each day's stylists see out its line while the next day's begin theirs. */
+export function allNight(store: MadeUpStore): MadeUpStore {
+  return {
+    ...store,
+    salonOn: (day) => ({ ...store.salonOn(day), open: [[0, MINUTES_PER_DAY]] }),
+    openHours: { weekly: sameHoursEveryDay([['00:00', '24:00']]), closed: [] },
   };
 }
 
@@ -96,6 +110,15 @@ export const workedDays = ({ seed, salonOn }: MadeUpStore, length: number): Work
     salon: salonOn(day),
     ...workDay(salonOn(day), seed, day),
   }));
+
+export function shopOf(store: MadeUpStore): Shop {
+  const hours = { ...store, holidays: new Set<string>() };
+  return { seats: store.seats, minutesPerCut: 12, dayOf: (day, ticketsOn) => queueDayOf(hours, day, ticketsOn) };
+}
+
+/** The same days, with this share of their starts out of turn. */
+export const disordered = ({ seed }: MadeUpStore, days: WorkedDay[], share: number): WorkedDay[] =>
+  days.map((worked) => ({ ...worked, events: outOfTurn(worked.events, share, seeded('order', seed, worked.day)) }));
 
 /** What the machine reports. A ticket taken after midnight bears the next day's date. */
 export function feedOf(store: MadeUpStore, days: WorkedDay[]): EventLog {

@@ -1,14 +1,11 @@
-import fc from 'fast-check';
 import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { afterAll, expect, it } from 'vitest';
 import { DAY_MS, MINUTE_MS } from '#domain/time';
 import { simulateDay, type Salon } from '../../server/demo/sample/salon.ts';
-import { firstPace, readQueue } from '../../server/modules/feed/rules/minutes.ts';
-import { timelineOf } from '../../server/modules/feed/rules/queue.ts';
 import { sharedData, skipSharedData } from '../../test/demo/sharedData.ts';
-import { midnightsSeen, readEvents, seatsSeen, ticketsOf, type EventLog } from './events.ts';
+import { eachDateApart, midnightsSeen, readEvents, seatsSeen, type EventLog } from './events.ts';
 import { replay, withoutFinishes } from './scoreMinutes.ts';
 
 const rush = (minutes: number, hour: number) => Math.exp(-(((minutes / 60 - hour) / 2) ** 2));
@@ -36,7 +33,7 @@ function logOf(name: string, days: number): EventLog {
 }
 
 async function expectTargetsMet(log: EventLog): Promise<void> {
-  const shop = { seats: seatsSeen(log), minutesPerCut: 12, midnightOf: midnightsSeen(log) };
+  const shop = { seats: seatsSeen(log), minutesPerCut: 12, dayOf: eachDateApart(midnightsSeen(log)) };
   const whole = await replay(log, shop);
   expect(whole.error).toBeLessThanOrEqual(whole.seatsError / 2);
   for (const { error, inRange, waits } of [whole, await replay(withoutFinishes(log), shop)]) {
@@ -53,34 +50,6 @@ it.skipIf(skipSharedData)('meets its targets on the simulated feed of a store wi
   const log = (await readEvents(sharedData('queue', 'simulated_events.csv'))).get('Q3')!;
   expect(seatsSeen(log)).toBe(3);
   await expectTargetsMet(log);
-});
-
-// Learning relies on this, since it reads past days whole.
-it('says the same of a moment whether or not later events are known', () => {
-  const events = logOf('eight slow seats and long lunches', 1).get(0)!;
-  const read = (known: typeof events, nowMs: number) =>
-    readQueue({ ...timelineOf(ticketsOf(known)), midnightMs: 0 }, nowMs, firstPace(8, 20), 8);
-  const property = fc.property(fc.integer({ min: 450 * MINUTE_MS, max: DAY_MS }), (nowMs) => {
-    const { minutes, ...rest } = read(events, nowMs);
-    expect(
-      read(
-        events.filter(({ atMs }) => atMs <= nowMs),
-        nowMs,
-      ),
-    ).toEqual({ minutes, ...rest });
-    expect(0 <= minutes.low && minutes.low <= minutes.expected && minutes.expected <= minutes.high).toBe(true);
-  });
-  fc.assert(property, { seed: 3, numRuns: 200 });
-});
-
-it('expects no wait at a free chair, though someone who walked away still counts', () => {
-  const events = [
-    { number: '1', type: 'issued', atMs: 600 * MINUTE_MS },
-    { number: '2', type: 'issued', atMs: 601 * MINUTE_MS },
-    { number: '2', type: 'started', atMs: 601.5 * MINUTE_MS },
-  ] as const;
-  const day = { ...timelineOf(ticketsOf([...events])), midnightMs: 0 };
-  expect(readQueue(day, 605 * MINUTE_MS, firstPace(4, 12), 4)).toMatchObject({ waiting: 1, minutes: { expected: 0 } });
 });
 
 const folder = mkdtempSync(join(tmpdir(), 'backtest-'));

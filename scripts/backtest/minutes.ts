@@ -1,7 +1,7 @@
 import { midnightOf } from '../../server/storeTime.ts';
 import { canonicalZoneName } from '../../server/zones.ts';
 import { coverageLine, decimal, fail, percent, readArguments, sumOf, table, verdict } from './cli.ts';
-import { midnightsSeen, readEvents, seatsSeen } from './events.ts';
+import { eachDateApart, midnightsSeen, readEvents, seatsSeen } from './events.ts';
 import { replay, withoutFinishes, type MinutesScore } from './scoreMinutes.ts';
 
 const USAGE = `Usage: npm run backtest:minutes -- FILE [--seats CODE=N]... [--zone ZONE] [--json]
@@ -30,7 +30,7 @@ for (const [code, log] of stores) {
   const shop = {
     seats: givenSeats.get(code) ?? seatsSeen(log),
     minutesPerCut: MINUTES_PER_CUT,
-    midnightOf: timeZone ? (day: number): number => midnightOf({ timeZone }, day) : midnightsSeen(log),
+    dayOf: eachDateApart(timeZone ? (day): number => midnightOf({ timeZone }, day) : midnightsSeen(log)),
   };
   scored.push({
     code,

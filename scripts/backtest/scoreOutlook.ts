@@ -1,5 +1,6 @@
+import { SLOT_MINUTES } from '#domain/openHours';
 import type { WaitHistory } from '../../server/modules/waits/rules/forecast.ts';
-import { fitOutlook, foresee, linesAfter, type Lessons } from '../../server/modules/waits/rules/outlook.ts';
+import { fitOutlook, foresee, type Lessons } from '../../server/modules/waits/rules/outlook.ts';
 import { SLOTS_PER_DAY } from '../../server/storeTime.ts';
 
 /** Totals over the counts that were foreseen at one horizon. Errors are absolute. */
@@ -22,8 +23,12 @@ export async function scoreOutlook(history: WaitHistory): Promise<(horizon: numb
     const model = await fitOutlook({ history, today: day, lessons });
     counts.forEach((live, now) => {
       if (live === undefined) return;
-      for (const line of linesAfter(model, counts, now)) {
-        const { slot, waiting, low, high } = foresee(line, live);
+      for (const { waiting, low, high, ...row } of foresee(model, counts, {
+        minute: (now + 1) * SLOT_MINUTES,
+        waiting: live,
+      })) {
+        // A half hour's count is that of its end.
+        const slot = row.slot - 1;
         const actual = counts[slot] ?? history.get(day + 1)?.[slot - SLOTS_PER_DAY];
         if (actual === undefined) continue;
         const score = scoreAt(slot - now);

@@ -30,7 +30,7 @@ export const feedStores = pgTable('feed_stores', {
   upkeepAt: instant(),
 });
 
-/** Each is its number, then when it was issued, started, finished and cancelled: milliseconds from `day` in UTC. */
+/** Each is its number, then when it was issued, started, finished, cancelled and stamped: milliseconds from `day` in UTC. */
 export type PackedTickets = [number: string, ...times: (number | null)[]][];
 
 /** A store's tickets of one date. Every use needs the whole day, which one row gives far faster than hundreds. */

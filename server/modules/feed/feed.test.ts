@@ -8,12 +8,12 @@ import { parseBarcode } from '#domain/barcode';
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '#domain/time';
 import { feedDays, feedKeys, feedStores } from '../../db/schema/feed.ts';
 import { stores, type StoreRow } from '../../db/schema/stores.ts';
-import { waitSamples } from '../../db/schema/waits.ts';
 import { seeded } from '../../demo/sample/chance.ts';
+import { connectableStore, samplesOfStore } from '../../testing/connectedStore.ts';
 import { describeApi } from '../../testing/describeApi.ts';
 import { feedEvent, machineFor, newFeedKey } from '../../testing/feed.ts';
 import { START_TIME, storeInput } from '../../testing/fixtures.ts';
-import { MAX_TICKETS_A_DAY } from './rules/update.ts';
+import { MAX_TICKETS_A_DAY } from './rules/ledger.ts';
 import { FeedService } from './service.ts';
 import { FeedUpkeep } from './upkeep.service.ts';
 
@@ -22,21 +22,10 @@ const START_MS = Date.parse(START_TIME);
 describeApi('the feed', (api) => {
   const liveAt = async (store: StoreRow, from = api) => (await from.anonymous.get(`/stores/${store.id}/live`)).body;
   const deskAt = async (store: StoreRow) => (await api.admin.get(`/operator/stores/${store.id}/live`)).body;
-  const samplesAt = async (store: StoreRow) =>
-    (await api.db.select().from(waitSamples).orderBy(waitSamples.day, waitSamples.slot))
-      .filter(({ storeId }) => storeId === store.id)
-      .map(({ day, slot, waiting }) => `${day} ${slot}: ${waiting}`);
+  const samplesAt = (store: StoreRow) => samplesOfStore(api, store);
   const audited = async () => (await api.admin.get('/operator/audit')).body.entries.map(({ event }: any) => event.code);
 
-  async function connectable() {
-    const store = await api.addStore({ seats: 3 });
-    const machine = await machineFor(api, store);
-    const send = async (events: unknown[], alive?: string[]) =>
-      (await machine.post('/feed/events', { events, alive })).body;
-    const events = (type: EventType, numbers: number[], minutesAgo = 0) =>
-      numbers.map((number) => feedEvent(store, number, type, api.clock.now() - minutesAgo * MINUTE_MS));
-    return { store, machine, send, events };
-  }
+  const connectable = () => connectableStore(api);
 
   it('gives each request its own receipt when together they take several transactions', async () => {
     const rows = Array.from({ length: 700 }, (_, at) => ({ ...storeInput({ code: `S${at}` }), updatedAt: new Date() }));
@@ -94,10 +83,12 @@ describeApi('the feed', (api) => {
       [{ ...good, barcode: 'a\0b' }, 'bad_barcode'],
       [feedEvent(other, 1, 'issued', START_MS), 'wrong_store'],
       [feedEvent(store, 2, 'issued', START_MS - 56 * DAY_MS - 1), 'too_old'],
-      [feedEvent(store, 2, 'issued', START_MS + 2 * MINUTE_MS + 1), 'too_early'],
+      [feedEvent(store, 2, 'issued', START_MS + 15 * MINUTE_MS + 1), 'too_early'],
       [{ ...feedEvent(store, 2, 'issued', START_MS + DAY_MS), at: START_TIME }, 'wrong_day'],
     ];
-    const edges = [START_MS - 56 * DAY_MS, START_MS + 2 * MINUTE_MS].map((atMs) => feedEvent(store, 3, 'issued', atMs));
+    const edges = [START_MS - 56 * DAY_MS, START_MS + 15 * MINUTE_MS].map((atMs) =>
+      feedEvent(store, 3, 'issued', atMs),
+    );
     expect(await send([...bad.map(([event]) => event), good, ...edges], [other.code])).toEqual({
       accepted: 3,
       repeated: 0,

@@ -3,8 +3,8 @@ import type { StoreRow } from '../../db/schema/stores.ts';
 import { oneAtATime } from '../../oneAtATime.ts';
 import { StoreDirectory } from '../stores/directory.ts';
 import { LiveService } from '../waits/live.service.ts';
-import { recordReports } from './record.service.ts';
-import type { StoreEvent } from './rules/events.ts';
+import { logProblems, recordReports } from './record.service.ts';
+import type { Rejected, StoreEvent } from './rules/events.ts';
 import type { Outcome } from './rules/update.ts';
 
 const STORES_PER_TRANSACTION = 500;
@@ -15,6 +15,7 @@ type Outcomes = Map<StoreEvent, Outcome>;
 interface Arrival {
   store: StoreRow;
   events: StoreEvent[];
+  rejected: Rejected[];
   aliveMs: number;
   group: Group;
 }
@@ -46,6 +47,8 @@ export class FeedIntake {
   /** Resolves once all is committed, with what became of each event. */
   async take(given: {
     events: StoreEvent[];
+    /** Those that name a store show whether its machine is wrong. */
+    rejected: Rejected[];
     alive: StoreRow[];
     nowMs: number;
   }): Promise<(event: StoreEvent) => Outcome> {
@@ -56,6 +59,7 @@ export class FeedIntake {
       return arrival;
     };
     for (const event of given.events) arrivalAt(event.store).events.push(event);
+    for (const event of given.rejected) if (event.store) arrivalAt(event.store).rejected.push(event);
     for (const store of given.alive) arrivalAt(store).aliveMs = given.nowMs;
     const outcomes = await Promise.all([...groups].map(({ stored }) => stored));
     return (event) => outcomes.find((some) => some.has(event))!.get(event)!;
@@ -66,25 +70,29 @@ export class FeedIntake {
       const arrivals: Arrival[] = [];
       this.filling = { arrivals, stored: this.inTurn(() => this.write(arrivals)) };
     }
-    const arrival = { store, events: [], aliveMs: 0, group: this.filling };
+    const arrival = { store, events: [], rejected: [], aliveMs: 0, group: this.filling };
     arrival.group.arrivals.push(arrival);
     this.waiting.set(store.id, arrival);
     return arrival;
   }
 
   private async write(arrivals: Arrival[]): Promise<Outcomes> {
-    const { db, clock } = this.context;
+    const { db, clock, log } = this.context;
     if (this.filling?.arrivals === arrivals) this.filling = undefined;
     for (const { store } of arrivals) this.waiting.delete(store.id);
     const known = await this.directory.get();
-    const arrived = arrivals.map(({ store, events, aliveMs }) => ({
-      store,
+    const arrived = arrivals.map(({ store, events, rejected, aliveMs }) => ({
+      store: { ...store, holidays: known.holidays },
+      rejected,
       events: events.map(({ event }) => event),
       aliveMs,
       currentFromMs: this.live.currentFromMs(known, store),
     }));
     const { minutesPerCut } = known.chain;
-    const outcomes = await db.transaction((tx) => recordReports(tx, { arrived, minutesPerCut, nowMs: clock.now() }));
+    const { outcomes, news } = await db.transaction((tx) =>
+      recordReports(tx, { arrived, minutesPerCut, nowMs: clock.now() }),
+    );
+    logProblems(log, news);
     await this.live.reread(arrivals.map(({ store }) => store.id));
     return new Map(arrivals.flatMap(({ events }, at) => events.map((event, index) => [event, outcomes[at]![index]!])));
   }

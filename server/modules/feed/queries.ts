@@ -1,4 +1,4 @@
-import { and, eq, lt, sql } from 'drizzle-orm';
+import { and, between, eq, lt, sql } from 'drizzle-orm';
 import { queryRows, type Database } from '../../db/database.ts';
 import { asJson } from '../../db/json.ts';
 import { feedDays, feedStores, type PackedTickets } from '../../db/schema/feed.ts';
@@ -6,6 +6,7 @@ import { dateOfDay, dayNumberOf } from '../../storeTime.ts';
 import type { Pace } from './rules/minutes.ts';
 import type { Tickets } from './rules/queue.ts';
 import { unpack, type StoredDay } from './rules/storedDay.ts';
+import type { Watch } from './rules/watch.ts';
 
 export interface FeedState {
   storeId: string;
@@ -13,6 +14,7 @@ export interface FeedState {
   heardMs: number | null;
   /** As JSON. */
   pace: string | null;
+  watch: Watch | null;
 }
 
 /** Holds the stores until the transaction ends. They are taken in order, so two processes cannot deadlock. */
@@ -21,7 +23,7 @@ export function lockStores(tx: Database, storeIds: string[]): Promise<FeedState[
     tx,
     sql`insert into feed_stores as kept (store_id) select unnest(${sql.param(storeIds.toSorted())}::uuid[])
       on conflict (store_id) do update set is_connected = kept.is_connected
-      returning store_id as "storeId", is_connected as "isConnected", pace::text,
+      returning store_id as "storeId", is_connected as "isConnected", pace::text, watch,
         (extract(epoch from heard_at) * 1000)::float8 as "heardMs"`,
   );
 }
@@ -31,9 +33,9 @@ export type NewState = Omit<FeedState, 'pace'> & { upkeepMs: number };
 /** Upkeep is only ever brought forward. */
 export async function saveStates(tx: Database, states: NewState[]): Promise<void> {
   await tx.execute(sql`
-    update feed_stores set is_connected = "isConnected", heard_at = to_timestamp("heardMs" / 1000.0),
+    update feed_stores set is_connected = "isConnected", heard_at = to_timestamp("heardMs" / 1000.0), watch = given.watch,
       upkeep_at = least(upkeep_at, to_timestamp("upkeepMs" / 1000.0))
-    from json_to_recordset(${asJson(states)}) as given ("storeId" uuid, "isConnected" boolean, "heardMs" int8, "upkeepMs" int8)
+    from json_to_recordset(${asJson(states)}) as given ("storeId" uuid, "isConnected" boolean, "heardMs" int8, "upkeepMs" int8, watch json)
     where store_id = "storeId" and store_id = any(${sql.param(states.map(({ storeId }) => storeId))}::uuid[])`);
 }
 
@@ -78,7 +80,7 @@ export async function connectedTickets(db: Database, storeId: string, date: stri
 /** Whether it was connected. */
 export async function disconnect(tx: Database, storeId: string): Promise<boolean> {
   const isIt = and(eq(feedStores.storeId, storeId), feedStores.isConnected);
-  return (await tx.update(feedStores).set({ isConnected: false }).where(isIt).returning()).length > 0;
+  return (await tx.update(feedStores).set({ isConnected: false, watch: null }).where(isIt).returning()).length > 0;
 }
 
 /** Takes a store whose upkeep is due, and keeps other processes from it until `retryAt`. */
@@ -108,4 +110,22 @@ export async function finishUpkeep(
 
 export async function deleteDaysBefore(db: Database, storeId: string, day: number): Promise<void> {
   await db.delete(feedDays).where(and(eq(feedDays.storeId, storeId), lt(feedDays.day, dateOfDay(day))));
+}
+
+export async function deleteDays(tx: Database, storeId: string, from: string, to: string): Promise<number[]> {
+  const isAmong = and(eq(feedDays.storeId, storeId), between(feedDays.day, from, to));
+  const deleted = await tx.delete(feedDays).where(isAmong).returning({ day: feedDays.day });
+  return deleted.map(({ day }) => dayNumberOf(day));
+}
+
+/** As JSON. */
+export async function paceOf(db: Database, storeId: string): Promise<string | null> {
+  const json = sql<string | null>`${feedStores.pace}::text`;
+  const [found] = await db.select({ json }).from(feedStores).where(eq(feedStores.storeId, storeId));
+  return found?.json ?? null;
+}
+
+export async function watchOf(db: Database, storeId: string): Promise<Watch | undefined> {
+  const [found] = await db.select({ watch: feedStores.watch }).from(feedStores).where(eq(feedStores.storeId, storeId));
+  return (found?.watch as Watch | null) ?? undefined;
 }

@@ -1,8 +1,11 @@
+import partition from 'lodash/partition.js';
 import type { FeedBatch, FeedReceipt, RejectionCode } from '#domain/api/feed';
 import type { Barcode } from '#domain/barcode';
 import { recordAudit } from '../../audit.ts';
 import type { Context } from '../../context.ts';
 import type { Database } from '../../db/database.ts';
+import type { StoreRow } from '../../db/schema/stores.ts';
+import { dayNumberOf } from '../../storeTime.ts';
 import type { Actor } from '../../writes.ts';
 import { StoreDirectory } from '../stores/directory.ts';
 import { findStore } from '../stores/service.ts';
@@ -11,12 +14,13 @@ import { LiveService } from '../waits/live.service.ts';
 import { FeedIntake } from './intake.service.ts';
 import type { FeedCaller } from './keys.service.ts';
 import * as queries from './queries.ts';
-import { checkEvent, type StoreFinder } from './rules/events.ts';
+import { logProblems, recordReports, type Recorded } from './record.service.ts';
+import { checkEvent, keyOf, type Rejected, type StoreEvent, type StoreFinder } from './rules/events.ts';
 
-const isTaken = <Item extends object>(item: Item | RejectionCode): item is Item => typeof item !== 'string';
+const isTaken = (checked: StoreEvent | Rejected): checked is StoreEvent => 'event' in checked;
 
-const rejectionsIn = (outcomes: (object | string)[]): FeedReceipt['rejected'] =>
-  outcomes.flatMap((code, index) => (typeof code === 'string' ? { index, code: code as RejectionCode } : []));
+const rejectionsIn = (codes: (RejectionCode | false)[]): FeedReceipt['rejected'] =>
+  codes.flatMap((code, index) => (code ? { index, code } : []));
 
 export class FeedService {
   private readonly directory: StoreDirectory;
@@ -42,19 +46,23 @@ export class FeedService {
     const nowMs = this.context.clock.now();
     const checked = batch.events?.map((event) => checkEvent(event, find, nowMs)) ?? [];
     const alive = batch.alive?.map((code) => (typeof code === 'string' ? find(code) : 'invalid_event')) ?? [];
-    const events = checked.filter(isTaken);
-    const outcomeOf = await this.intake.take({ events, alive: alive.filter(isTaken), nowMs });
+    const [events, bad] = partition(checked, isTaken);
+    const working = alive.filter((store) => typeof store !== 'string');
+    // An event that names no store is still a sign against the only one that can have sent it.
+    const sender = own ?? (alive.length === 1 ? working[0] : undefined);
+    const rejected = bad.map((event) => ({ store: sender, ...event }));
+    const outcomeOf = await this.intake.take({ events, rejected, alive: working, nowMs });
 
-    const rejectedAlive = rejectionsIn(alive);
+    const rejectedAlive = rejectionsIn(alive.map((store) => typeof store === 'string' && store));
     return {
       accepted: events.filter((event) => outcomeOf(event) === 'new').length,
       repeated: events.filter((event) => outcomeOf(event) === 'repeated').length,
-      rejected: rejectionsIn(checked.map((it) => (isTaken(it) && outcomeOf(it) === 'day_full' ? 'day_full' : it))),
+      rejected: rejectionsIn(checked.map((it) => (isTaken(it) ? outcomeOf(it) === 'day_full' && 'day_full' : it.code))),
       ...(rejectedAlive.length > 0 && { rejectedAlive }),
     };
   }
 
-  /** At a connected store, a ticket is genuine if it was issued and not cancelled. */
+  /** At a connected store, a ticket is genuine if it was issued and not cancelled, or its issue was lost to a fault. */
   async checkTicket(
     storeId: string,
     { date, number }: Barcode,
@@ -63,7 +71,9 @@ export class FeedService {
     const tickets = await queries.connectedTickets(db, storeId, date);
     if (!tickets) return 'unconnected';
     const ticket = tickets.get(number);
-    return ticket?.issued !== undefined && ticket.cancelled === undefined ? 'genuine' : 'unknown';
+    if (ticket?.issued !== undefined) return ticket.cancelled === undefined ? 'genuine' : 'unknown';
+    const { printed } = (await queries.watchOf(db, storeId)) ?? {};
+    return printed?.includes(keyOf({ type: 'issued', day: dayNumberOf(date), number })) ? 'genuine' : 'unknown';
   }
 
   async disconnect(actor: Actor, storeId: string): Promise<void> {
@@ -74,5 +84,37 @@ export class FeedService {
       await recordAudit(tx, actor, 'feed_disconnected', { store: code }, { storeIds: [id] });
     });
     await this.live.reread([storeId]);
+  }
+
+  /**
+   * Runs the removal of a store's samples of some dates, and removes those dates' tickets with them, or a late event
+   * would bring the samples back. The count follows.
+   */
+  async removingDays<Result>(
+    actor: Actor,
+    store: StoreRow,
+    { from, to }: { from: string; to: string },
+    removeSamples: (tx: Database) => Promise<Result>,
+  ): Promise<Result> {
+    const { holidays, chain } = await this.directory.get();
+    const report = { store: { ...store, holidays }, events: [], rejected: [], aliveMs: 0, currentFromMs: Infinity };
+    let news: Recorded['news'] = [];
+    const result = await this.context.writes.commit(actor, ['samples'], async (tx) => {
+      // The feed takes this lock before any other, so neither can wait for the other.
+      await queries.lockStores(tx, [store.id]);
+      const removed = await removeSamples(tx);
+      const days = await queries.deleteDays(tx, store.id, from, to);
+      const arrived = [{ ...report, removedDays: days }];
+      if (days.length > 0)
+        ({ news } = await recordReports(tx, {
+          arrived,
+          minutesPerCut: chain.minutesPerCut,
+          nowMs: actor.at.getTime(),
+        }));
+      return removed;
+    });
+    logProblems(this.context.log, news);
+    await this.live.reread([store.id]);
+    return result;
   }
 }

@@ -32,12 +32,12 @@ export class FeedUpkeep {
 
   private async keepUp(storeId: string, claimedUntil: Date): Promise<void> {
     const { db, clock } = this.context;
-    const [store, { chain }] = [await findStore(db, storeId), await this.directory.get()];
+    const [store, { chain, holidays }] = [await findStore(db, storeId), await this.directory.get()];
     const today = storeTimeAt(store, clock.now()).day;
     await queries.deleteDaysBefore(db, storeId, today - KEEP_DAYS);
 
     const [days = []] = await queries.readDays(db, [{ storeId, days: range(today - LEARNING_DAYS, today) }]);
-    const pace = await learnFromStored({ store, days, minutesPerCut: chain.minutesPerCut });
+    const pace = await learnFromStored({ store: { ...store, holidays }, days, minutesPerCut: chain.minutesPerCut });
     await queries.finishUpkeep(db, storeId, pace, claimedUntil, new Date(midnightOf(store, today + 1)));
   }
 }

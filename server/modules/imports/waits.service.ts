@@ -14,6 +14,7 @@ import type { StoreRow } from '../../db/schema/stores.ts';
 import { mapSharingTime, shareTime } from '../../pacing.ts';
 import { Refusal } from '../../refusals.ts';
 import type { Actor } from '../../writes.ts';
+import { FeedService } from '../feed/service.ts';
 import { StoreDirectory } from '../stores/directory.ts';
 import { WAIT_HEADERS } from './headers.ts';
 import { runImport, type Plan } from './job.ts';
@@ -62,7 +63,11 @@ const viewOf = ({ at, undoneAt, ...row }: queries.WaitImportRow): WaitImport => 
 });
 
 export class WaitImportService {
-  constructor(private readonly context: Context) {}
+  private readonly feed: FeedService;
+
+  constructor(private readonly context: Context) {
+    this.feed = context.use(FeedService);
+  }
 
   import(job: ImportJob): Promise<ImportResult> {
     const { db, use } = this.context;
@@ -135,8 +140,9 @@ export class WaitImportService {
   }
 
   async remove(actor: Actor, storeId: string, { previewed, ...range }: SampleRemoval): Promise<SampleSummary> {
-    const { id, code } = await this.context.use(StoreDirectory).store(storeId);
-    return this.context.writes.commit(actor, ['samples'], async (tx) => {
+    const store = await this.context.use(StoreDirectory).store(storeId);
+    const { id, code } = store;
+    return this.feed.removingDays(actor, store, range, async (tx) => {
       const summary = await queries.summariseSamples(tx, id, range);
       if (summary.samples === 0) return summary;
       if (previewed !== undefined && previewed !== summary.samples) throw new Refusal('preview_outdated');

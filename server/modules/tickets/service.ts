@@ -9,6 +9,7 @@ import { Refusal } from '../../refusals.ts';
 import { monthIn, wallClockIn } from '../../zones.ts';
 import { enterDraw } from '../draws/service.ts';
 import { FeedService } from '../feed/service.ts';
+import { Turns } from '../feed/turns.service.ts';
 import { lockMailbox } from '../me/service.ts';
 import { StoreDirectory } from '../stores/directory.ts';
 import * as queries from './queries.ts';
@@ -16,7 +17,7 @@ import type { TicketRecord } from './queries.ts';
 
 type Scan = Pick<TicketRecord, 'childAgeBand' | 'idempotencyKey' | 'scannedAt'>;
 
-function ticketAt(record: TicketRecord, nowMs: number): Ticket {
+function ticketAt(record: TicketRecord, nowMs: number): Omit<Ticket, 'turn'> {
   const { id, storeId, storeName, storeTranslations, barcode, verified, childAgeBand } = record;
   const window = surveyWindow(record.scannedAt.getTime());
   return {
@@ -35,7 +36,6 @@ function ticketAt(record: TicketRecord, nowMs: number): Ticket {
     opensAt: window.opensAt,
     expiresAt: window.expiresAt,
     stampMonth: monthIn(record.timeZone, Date.parse(window.opensAt)),
-    turn: null,
   };
 }
 
@@ -47,14 +47,16 @@ function isLockedOut({ refusedScans }: UserRow, nowMs: number): boolean {
 
 export class TicketService {
   private readonly ticketsOf: (userId: string) => Promise<TicketRecord[]>;
+  private readonly turns: Turns;
 
   constructor(private readonly context: Context) {
     this.ticketsOf = queries.ticketReader(context.db);
+    this.turns = context.use(Turns);
   }
 
   async list(user: UserRow): Promise<TicketList> {
     const records = await this.ticketsOf(user.id);
-    return { tickets: records.map((record) => ticketAt(record, this.context.clock.now())) };
+    return { tickets: await Promise.all(records.map((record) => this.withTurn(record))) };
   }
 
   async scan(user: UserRow, input: ScanInput, idempotencyKey: string | null): Promise<Ticket> {
@@ -63,13 +65,13 @@ export class TicketService {
     const barcode = parseBarcode(input.barcode);
     const childAgeBand = (input.forChild && input.childAgeBand) || null;
     const outcome = await this.record(user, barcode, { childAgeBand, idempotencyKey, scannedAt: new Date(now) });
-    if (!(outcome instanceof Refusal)) return ticketAt(outcome, now);
+    if (!(outcome instanceof Refusal)) return this.withTurn(outcome);
 
     // A retry gets its ticket whatever would refuse a new scan, such as midnight having passed.
     const earlier = idempotencyKey ? await this.ticketsOf(user.id) : [];
     const first = earlier.find((ticket) => ticket.idempotencyKey === idempotencyKey);
     if (first) {
-      const added = ticketAt(first, now);
+      const added = await this.withTurn(first);
       if (added.barcode === barcode?.canonical && added.childAgeBand === childAgeBand) return added;
       throw new Refusal('key_reused', { ticketId: added.id, ...pick(added, 'barcode', 'forChild', 'childAgeBand') });
     }
@@ -104,6 +106,11 @@ export class TicketService {
     if (!first) throw new Refusal('unauthenticated');
     const { scores, comment, ...stamp } = first;
     throw new Refusal('already_answered', { ...stamp, sameAnswers: isEqual({ scores, comment }, given) });
+  }
+
+  private async withTurn(record: TicketRecord): Promise<Ticket> {
+    const ticket = ticketAt(record, this.context.clock.now());
+    return Object.assign(ticket, { turn: await this.turns.of(ticket, record.scannedAt.getTime()) });
   }
 
   private async record(user: UserRow, barcode: Barcode | null, scan: Scan): Promise<TicketRecord | Refusal> {

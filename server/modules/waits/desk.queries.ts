@@ -38,7 +38,8 @@ export function deskWriter(db: Database): (entry: DeskEntry) => Promise<DeskStat
   const setsCutting = value('setsCutting', 'boolean');
   const at = sql`to_timestamp(${value('atMs', 'int8')} / 1000.0)`;
   const countedAt = sql`case when ${waiting} is not null then ${at} end`;
-  const agreesWithMachine = sql`kept.minutes is not null and coalesce(${waiting}, kept.waiting) = kept.waiting
+  const agreesWithMachine = sql`kept.minutes is not null and kept.problem is null
+    and coalesce(${waiting}, kept.waiting) = kept.waiting
     and (not ${setsCutting} or ${cutting} = kept.cutting)
     and exists (select from feed_stores
       where store_id = ${storeId} and is_connected and heard_at >= ${value('trustMachineFrom', 'timestamptz')})`;

@@ -56,7 +56,11 @@ export class DeskService {
 
   private viewOf(known: KnownStores, store: StoreRow, { count, heardMs }: queries.DeskState): DeskView {
     const feed = heardMs
-      ? { lastHeardAt: new Date(heardMs).toISOString(), isOverridden: count?.minutes === null, problem: null }
+      ? {
+          lastHeardAt: new Date(heardMs).toISOString(),
+          isOverridden: count?.minutes === null,
+          problem: count?.problem ?? null,
+        }
       : null;
     return { ...this.live.view(known, store, count ?? undefined), feed, version: this.entry.versionAt(store.id) };
   }

@@ -1,4 +1,5 @@
-import { and, eq, isNotNull, sql, type SQL } from 'drizzle-orm';
+import { eq, sql, type SQL } from 'drizzle-orm';
+import type { FeedProblem } from '#domain/api/feed';
 import { prepareRows, queryRows, type Database } from '../../db/database.ts';
 import { fingerprintOf } from '../../db/fingerprint.ts';
 import { asJson } from '../../db/json.ts';
@@ -18,6 +19,10 @@ export interface Count {
   /** When the Desk last set the stylists. */
   cuttingMs?: number | null;
   minutes: number[] | null;
+  /** While the store's machine has one, its feed leaves the count alone. */
+  problem: FeedProblem | null;
+  /** The revision of the tickets behind it. Null at an unconnected store. */
+  line: number | null;
   /** Revisions of the samples of past days, and of today's past half hours. */
   history: number;
   today: number;
@@ -35,6 +40,7 @@ export interface Sample {
 
 export const COUNT = sql`json_build_object('storeId', store_id, 'waiting', waiting, 'cutting', cutting,
   'cuttingMs', (extract(epoch from cutting_at) * 1000)::int8, 'minutes', minutes,
+  'problem', problem, 'line', line_revision,
   'history', history_revision, 'today', today_revision, 'atMs', (extract(epoch from updated_at) * 1000)::int8)`;
 const AT = sql`to_timestamp("atMs" / 1000.0)`;
 
@@ -93,20 +99,25 @@ export async function lastHeard(db: Database): Promise<Map<string, Date | null>>
   return new Map(rows.map((row) => [row.storeId, row.heardAt]));
 }
 
-/** Leaves the machine's count as if it had been typed, without the stylists and minutes that it worked out. */
+/** Leaves the machine's count as if it had been typed, without all that the feed worked out. */
 export async function dropFedEstimates(tx: Database, storeId: string): Promise<void> {
-  const isFed = and(eq(liveWaits.storeId, storeId), isNotNull(liveWaits.minutes));
-  await tx.update(liveWaits).set({ minutes: null, cutting: null }).where(isFed);
+  const cutting = sql`case when minutes is null then cutting end`;
+  await tx
+    .update(liveWaits)
+    .set({ minutes: null, cutting, problem: null, lineRevision: null })
+    .where(eq(liveWaits.storeId, storeId));
 }
 
 export async function saveCounts(tx: Database, counts: Count[]): Promise<void> {
   await tx.execute(sql`
-    insert into live_waits (store_id, waiting, updated_at, cutting, minutes, history_revision, today_revision)
-    select "storeId", waiting, ${AT}, cutting, minutes, history, today from json_to_recordset(${asJson(counts)})
-      as given ("storeId" uuid, waiting int, "atMs" int8, cutting int, minutes int[], history int, today int)
+    insert into live_waits (store_id, waiting, updated_at, cutting, minutes, problem, line_revision, history_revision, today_revision)
+    select "storeId", waiting, ${AT}, cutting, minutes, problem, line, history, today
+    from json_to_recordset(${asJson(counts)})
+      as given ("storeId" uuid, waiting int, "atMs" int8, cutting int, minutes int[], problem text, line int,
+        history int, today int)
     on conflict (store_id) do update set waiting = excluded.waiting, updated_at = excluded.updated_at,
       cutting = excluded.cutting, minutes = excluded.minutes, history_revision = excluded.history_revision,
-      today_revision = excluded.today_revision`);
+      today_revision = excluded.today_revision, problem = excluded.problem, line_revision = excluded.line_revision`);
 }
 
 const givenSamples = (samples: object[]): SQL => sql`json_to_recordset(${asJson(samples)})

@@ -101,7 +101,9 @@ export class LiveService {
 
     const [expected = 0, low = 0, high = 0] = count.minutes ?? [];
     const minutes = count.minutes
-      ? { expected, low, high }
+      ? count.problem
+        ? null
+        : { expected, low, high }
       : deskMinutes(waiting, cutting ?? store.seats, known.chain.minutesPerCut);
     const updatedAt = new Date(atMs).toISOString();
     return { waiting, updatedAt, cutting, minutes: isCurrent && !stopped ? minutes : null, stopped };

@@ -1,12 +1,12 @@
 import type { Outlook } from '#domain/api/waits';
-import { openSlotsOnDate, type Holidays } from '#domain/openHours';
+import { openSlotsOnDate, SLOT_MINUTES, type Holidays } from '#domain/openHours';
 import { Derived } from '../../cache/derived.ts';
 import type { Context } from '../../context.ts';
 import { oneAtATime } from '../../oneAtATime.ts';
 import { dateOfDay, SLOTS_PER_DAY, storeTimeAt } from '../../storeTime.ts';
 import { HistoryService, type PastDays } from './history.service.ts';
 import { LiveService } from './live.service.ts';
-import { fitOutlook, foresee, linesAfter, type Line, type OutlookModel } from './rules/outlook.ts';
+import { fitOutlook, foresee, type OutlookModel } from './rules/outlook.ts';
 import { timeOfSlot, withTime } from './rules/slots.ts';
 
 /** All that the half hours after `slot` rest on, but for the count now. */
@@ -19,11 +19,17 @@ interface DaySoFar {
   unsettledMs: number | null;
 }
 
+interface Today {
+  samples: (number | undefined)[];
+  /** Whether the store takes customers in a half hour, which may be tomorrow's. */
+  isOpenIn(slot: number): boolean;
+}
+
 export class OutlookService {
   private readonly history: HistoryService;
   private readonly live: LiveService;
   private readonly models = new Derived<PastDays, OutlookModel>();
-  private readonly lines = new Derived<DaySoFar, Line[]>();
+  private readonly days = new Derived<DaySoFar, Today>();
   /** A fit shares time with requests, but many fits at once would each take a share. */
   private readonly inTurn = oneAtATime();
 
@@ -38,7 +44,7 @@ export class OutlookService {
     if (!count || !live.minutes) return { live, slots: [] };
 
     const past = await this.history.pastDays(store, count, nowMs);
-    const { slot } = storeTimeAt(store, nowMs);
+    const { slot, minute } = storeTimeAt(store, nowMs);
     const soFar: DaySoFar = {
       model: await this.models.get(store.id, past, () => this.fit(past)),
       holidays: known.holidays,
@@ -46,8 +52,14 @@ export class OutlookService {
       lateEvents: count.today,
       unsettledMs: storeTimeAt(store, count.atMs).slot === slot ? null : count.atMs,
     };
-    const lines = await this.lines.get(store.id, soFar, () => this.openLines(past, soFar));
-    return { live, slots: lines.map((line) => withTime(foresee(line, count.waiting))) };
+    const { samples, isOpenIn } = await this.days.get(store.id, soFar, () => this.today(past, known.holidays));
+    const now = { minute: slot * SLOT_MINUTES + minute, waiting: count.waiting, minutes: live.minutes };
+    return {
+      live,
+      slots: foresee(soFar.model, samples, now)
+        .filter((row) => isOpenIn(row.slot))
+        .map(withTime),
+    };
   }
 
   private async fit(past: PastDays): Promise<OutlookModel> {
@@ -55,12 +67,12 @@ export class OutlookService {
     return this.inTurn(() => fitOutlook({ history, today: past.today }));
   }
 
-  /** For the half hours ahead in which the store is open. */
-  private async openLines(past: PastDays, { model, holidays, slot: now }: DaySoFar): Promise<Line[]> {
+  private async today(past: PastDays, holidays: Holidays): Promise<Today> {
     const { store, today } = past;
     const times = [today, today + 1].map((day) => openSlotsOnDate(store.openHours, dateOfDay(day), holidays));
-    return linesAfter(model, await this.history.samplesToday(past), now).filter(({ slot }) =>
-      times[Math.floor(slot / SLOTS_PER_DAY)]!.includes(timeOfSlot(slot)),
-    );
+    return {
+      samples: await this.history.samplesToday(past),
+      isOpenIn: (slot) => times[Math.floor(slot / SLOTS_PER_DAY)]!.includes(timeOfSlot(slot)),
+    };
   }
 }

@@ -61,9 +61,10 @@ describeApi('outlook', (api) => {
       machine.post('/feed/events', {
         events: numbers.map((number) => feedEvent(store, number, type, api.clock.now() - minutesAgo * MINUTE_MS)),
       });
+    api.clock.advance(15 * MINUTE_MS);
     await send('issued', [100, 101], 0);
     const before = await outlookAt(store);
-    await send('issued', range(60), 10);
+    await send('issued', range(60), 25);
     await send('cancelled', range(60), 0);
     const afresh = await outlookAt(store, await api.secondProcess());
     expect(afresh).not.toEqual(before);
@@ -161,7 +162,8 @@ describeOnPostgres('a count that is stored only after its time', (api) => {
   it('is in the outlook of a process that only sees the same count again', async () => {
     const [store, other] = [await storeWithHistory(56), await api.secondProcess()];
     const early = await readTooSoon(store, '12:29', () => outlookAt(store, other));
-    api.clock.advance(SECOND_MS);
+    // Until then, the count now takes the place of that half hour's.
+    api.clock.advance(15 * MINUTE_MS);
     const afresh = await outlookAt(store, await api.secondProcess());
     expect(afresh).not.toEqual(early);
     expect(await outlookAt(store, other)).toEqual(afresh);

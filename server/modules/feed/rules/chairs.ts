@@ -1,14 +1,14 @@
-import { MINUTE_MS } from '#domain/time';
-import type { Timeline } from './queue.ts';
+import { MINUTE_MS, MINUTES_PER_DAY } from '#domain/time';
+import type { Stay } from './line.ts';
+import type { QueueDay } from './queueDay.ts';
 
 export const TICK_MINUTES = 5;
+/** More cuts at once than any salon has. It bounds what a machine's nonsense can cost. */
+const MOST_AT_ONCE = 50;
 
-export interface QueueDay extends Timeline {
-  /** The store's own. */
-  midnightMs: number;
-}
-
-export const minuteOf = ({ midnightMs }: QueueDay, atMs: number): number => (atMs - midnightMs) / MINUTE_MS;
+/** Minutes since the midnight before the day's own, so that those of the evening before are not negative. */
+export const minuteOf = ({ midnightMs }: QueueDay, atMs: number): number =>
+  (atMs - midnightMs) / MINUTE_MS + MINUTES_PER_DAY;
 
 /** How a store's cuts go. Their lengths are taken to be log-logistic, whose tail has a closed form. */
 export interface Cutting {
@@ -21,49 +21,54 @@ export interface Cutting {
   lost: number;
 }
 
-/** A stylist's time with one customer, in minutes since midnight. */
-export interface Turn {
+/** A stylist's time with one customer, by `minuteOf`. */
+export interface Sitting {
   from: number;
   /** Infinity while no finish is known. */
   finished: number;
   /** When the next customer took the chair, or else when the stylist is taken to have left it. */
   until: number;
-  /** How many turns were under way once this one had begun. */
+  /** How many sittings were under way once this one had begun. */
   atOnce: number;
 }
 
-export function turnsUntil(day: QueueDay, nowMs: number, { cutMinutes, shape, changeover, lost }: Cutting): Turn[] {
+export function sittingsUntil(
+  day: QueueDay,
+  nowMs: number,
+  { cutMinutes, shape, changeover, lost }: Cutting,
+): Sitting[] {
   // The age at which a cut with no finish is over, with these odds. Where few are lost, it is more likely running long.
   const overAt = (odds: number): number => cutMinutes * (odds / lost) ** (1 / shape);
   const [mayBeOver, surelyOver] = [overAt(0.1), overAt(6) + changeover];
-  const turns: Turn[] = [];
-  const open: Turn[] = [];
+  const sittings: Sitting[] = [];
+  const open: Sitting[] = [];
   for (const cut of day.cuts) {
     if (cut.started > nowMs) break;
     const from = minuteOf(day, cut.started);
     const finished = cut.finished <= nowMs ? minuteOf(day, cut.finished) : Infinity;
     // It takes the chair that has been free the longest, or else that of the oldest cut that may be over.
-    let before: Turn | undefined;
+    let before: Sitting | undefined;
     let kept = 0;
-    for (const turn of open) {
-      if (turn.until <= from) continue;
-      open[kept++] = turn;
-      if (turn.finished <= from && turn.finished < (before?.finished ?? Infinity)) before = turn;
-      else if (turn.finished === Infinity && turn.from + mayBeOver < from) before ??= turn;
+    for (const sitting of open) {
+      if (sitting.until <= from) continue;
+      open[kept++] = sitting;
+      if (sitting.finished <= from && sitting.finished < (before?.finished ?? Infinity)) before = sitting;
+      else if (sitting.finished === Infinity && sitting.from + mayBeOver < from) before ??= sitting;
     }
     while (open.length > kept) open.pop();
     if (before) before.until = from;
     const until = finished < Infinity ? finished + 2 * changeover + 0.5 : from + surelyOver;
-    const turn = { from, finished, until, atOnce: kept + (before ? 0 : 1) };
-    turns.push(turn);
-    open.push(turn);
+    const sitting = { from, finished, until, atOnce: kept + (before ? 0 : 1) };
+    sittings.push(sitting);
+    if (open.push(sitting) > MOST_AT_ONCE) open.shift();
   }
   const now = minuteOf(day, nowMs);
-  for (const turn of turns) {
+  for (const sitting of sittings) {
     // Nobody followed it, so it most likely ended at the usual time.
-    if (turn.until <= now && turn.until === turn.from + surelyOver) turn.until = turn.from + cutMinutes + changeover;
+    if (sitting.until <= now && sitting.until === sitting.from + surelyOver)
+      sitting.until = sitting.from + cutMinutes + changeover;
   }
-  return turns;
+  return sittings;
 }
 
 /**
@@ -72,17 +77,21 @@ export function turnsUntil(day: QueueDay, nowMs: number, { cutMinutes, shape, ch
  */
 export type Staffing = number[];
 
-export function staffingUntil(day: QueueDay, nowMs: number, turns: Turn[]): Staffing {
+/** `first` is at the head of the line now. */
+export function staffingUntil(day: QueueDay, nowMs: number, sittings: Sitting[], first?: Stay): Staffing {
   const staffing: Staffing = [];
   const tickAfter = (minute: number): number => Math.ceil(minute / TICK_MINUTES);
-  for (const { issued, passed, started } of day.stays) {
+  for (const stay of day.stays) {
+    const { issued, started, overtaken } = stay;
     if (issued > nowMs) break;
-    if (passed <= nowMs && started > nowMs) continue;
-    const end = tickAfter(minuteOf(day, Math.min(passed, nowMs)));
+    // Someone who was overtaken may have been out until their start.
+    const untilMs = stay === first ? nowMs : Math.min(started, overtaken);
+    if (stay !== first && started > nowMs) continue;
+    const end = tickAfter(minuteOf(day, untilMs));
     for (let tick = Math.max(staffing.length, tickAfter(minuteOf(day, issued) + 1)); tick < end; tick++)
       staffing[tick] = 0;
   }
-  for (const { from, until } of turns) {
+  for (const { from, until } of sittings) {
     const end = Math.min(staffing.length, tickAfter(until));
     for (let tick = tickAfter(from); tick < end; tick++) if (staffing[tick] !== undefined) staffing[tick]! += 1;
   }

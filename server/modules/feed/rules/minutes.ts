@@ -2,8 +2,9 @@ import type { Minutes } from '#domain/api/waits';
 import { LIMITS } from '#domain/limits';
 import { MINUTE_MS } from '#domain/time';
 import { dot, estimateOf, rangeOf, type Reach } from '../../../statistics.ts';
-import { minuteOf, staffingUntil, TICK_MINUTES, turnsUntil, type Cutting, type QueueDay, type Turn } from './chairs.ts';
-import { waitingAt } from './queue.ts';
+import { minuteOf, sittingsUntil, staffingUntil, TICK_MINUTES, type Cutting, type Sitting } from './chairs.ts';
+import { lineAt, type Stay } from './line.ts';
+import type { QueueDay } from './queueDay.ts';
 import { crewOf, usualAt, type Rhythm } from './rhythm.ts';
 
 /** What was known beforehand counts as this many of today's cuts. */
@@ -18,13 +19,19 @@ const RECENT_MINUTES = 180;
 const LAGS = [0, 20, 50, 120];
 /** A departure from the usual bears on this much of a wait. */
 const NEAR_MINUTES = 30;
+/** What someone who has just been skipped adds to a wait, since most of them have gone. */
+const SKIPPED_SHARE = 0.2;
+/** With more finishes lost than this, a missing one says nothing. */
+const MOSTLY_LOST = 0.6;
 
 /** What a store's past days have taught. It is stored as JSON. */
 export interface Pace extends Cutting {
   rhythm: Rhythm;
-  /** For the inputs of `sight`. */
+  /** For the inputs of a `Sight`. */
   weights: number[];
+  /** For a ticket taken now, and for one that is already in line. */
   reach: Reach;
+  turnReach: Reach;
 }
 
 export function firstPace(seats: number, cutMinutes: number): Pace {
@@ -33,7 +40,14 @@ export function firstPace(seats: number, cutMinutes: number): Pace {
     rhythm: { crew: 0.8 * seats, shares: [], tilts: [] },
     weights: [0.9, 0.1, 0, 0.3, 0, 0, 0],
     reach: [-1.1, 1.8],
+    turnReach: [-1.4, 1.8],
   };
+}
+
+/** A pace that was stored in an older form lacks what the first one then gives, or waits for the night's learning. */
+export function paceFrom(json: string | null, seats: number, minutesPerCut: number): Pace {
+  const learnt = JSON.parse(json ?? 'null') as Partial<Pace> | null;
+  return { ...firstPace(seats, minutesPerCut), ...(learnt?.shape && learnt) };
 }
 
 function cuttingToday({ cuts }: QueueDay, nowMs: number, pace: Pace): Cutting {
@@ -53,9 +67,9 @@ function cuttingToday({ cuts }: QueueDay, nowMs: number, pace: Pace): Cutting {
 }
 
 /** The median of the minutes until a chair takes its next customer. */
-function freeIn({ from, finished }: Turn, now: number, { cutMinutes, shape, changeover, lost }: Cutting): number {
+function freeIn({ from, finished }: Sitting, now: number, { cutMinutes, shape, changeover, lost }: Cutting): number {
   if (finished < Infinity) return Math.max(0.3, finished + changeover - now);
-  if (lost > 0.6) return Math.max(from + cutMinutes + changeover - now, (cutMinutes + changeover) / 8);
+  if (lost > MOSTLY_LOST) return Math.max(from + cutMinutes + changeover - now, (cutMinutes + changeover) / 8);
   return from + cutMinutes * (1 + 2 * ((now - from) / cutMinutes) ** shape) ** (1 / shape) + changeover - now;
 }
 
@@ -88,20 +102,26 @@ function replay(line: number, busy: number[], stylistsIn: (minutes: number) => n
   return 0;
 }
 
-/** The stylists at work, and the replay's wait with what may correct it. */
-export function sight(
-  day: QueueDay,
-  nowMs: number,
-  pace: Pace,
-  seats: number,
-): { cutting: number | null; inputs: number[] } {
-  const [now, cutting] = [minuteOf(day, nowMs), cuttingToday(day, nowMs, pace)];
-  const line = day.stays.filter(({ issued, passed }) => issued <= nowMs && nowMs < passed);
-  const isHeldUp = line.length > 0 && nowMs - line[0]!.issued > MINUTE_MS;
-  const turns = turnsUntil(day, nowMs, cutting);
-  const open = turns.filter(({ until }) => until > now).slice(-seats);
+/** A store at one moment, from nothing that happened later. */
+export interface Sight {
+  waiting: Stay[];
+  /** The stylists at work. */
+  cutting: number | null;
+  /** After this long, a cut with no finish is taken to be over. */
+  longestCutMs: number;
+  /** The replay's wait behind so many of the line, with what may correct it. */
+  inputsBehind(ahead: number): number[];
+}
 
-  const staffing = staffingUntil(day, nowMs, turns);
+export function sight(day: QueueDay, nowMs: number, pace: Pace, seats: number): Sight {
+  const [now, cutting] = [minuteOf(day, nowMs), cuttingToday(day, nowMs, pace)];
+  const { waiting, skipped } = lineAt(day, nowMs);
+  const first = waiting[skipped];
+  const isHeldUp = first !== undefined && nowMs - first.issued > MINUTE_MS;
+  const sittings = sittingsUntil(day, nowMs, cutting);
+  const open = sittings.filter(({ until }) => until > now).slice(-seats);
+
+  const staffing = staffingUntil(day, nowMs, sittings, first);
   const crew = crewOf(pace.rhythm, staffing, CREW_MEMORY);
   const usual = (minute: number): number => Math.min(seats, usualAt(pace.rhythm, crew, minute));
   const unusual = (tick: number): number =>
@@ -110,34 +130,47 @@ export function sight(
   const last = staffing.length - 1;
   const likely = usual(now) + unusual(last) * fading(now - last * TICK_MINUTES);
   const departure = Math.max(open.length, isHeldUp ? 0 : likely) - usual(now);
+  const stylistsIn = (minutes: number): number => usual(now + minutes) + departure * fading(minutes);
 
-  const busy = open.map((turn) => freeIn(turn, now, cutting));
-  const wait = replay(line.length, busy, (minutes) => usual(now + minutes) + departure * fading(minutes), cutting);
+  const busy = open.map((sitting) => freeIn(sitting, now, cutting));
   const earlier = LAGS.slice(1).map((ago, index) => {
     let sum = 0;
     for (let tick = Math.ceil((now - ago) / TICK_MINUTES); tick * TICK_MINUTES < now - LAGS[index]!; tick++)
       sum += unusual(tick);
     return (sum * TICK_MINUTES) / (ago - LAGS[index]!);
   });
-  const near = Math.min(wait, NEAR_MINUTES);
-  const mostAtOnce = turns.reduce(
+  const mostAtOnce = sittings.reduce(
     (most, { from, atOnce }) => (from > now - RECENT_MINUTES ? Math.max(most, atOnce) : most),
     0,
   );
   return {
+    waiting,
     cutting: Math.min(seats, isHeldUp ? open.length : mostAtOnce) || null,
-    inputs: [wait, near, Math.min(wait, 1), ...[departure, ...earlier].map((stylists) => (near * stylists) / crew)],
+    longestCutMs: (cutting.lost > MOSTLY_LOST ? 1.5 : 4) * cutting.cutMinutes * MINUTE_MS,
+    inputsBehind(ahead) {
+      const wait = replay(ahead - (1 - SKIPPED_SHARE) * Math.min(ahead, skipped), busy, stylistsIn, cutting);
+      const near = Math.min(wait, NEAR_MINUTES);
+      return [wait, near, Math.min(wait, 1), ...[departure, ...earlier].map((stylists) => (near * stylists) / crew)];
+    },
   };
 }
 
-/** The count, the stylists at work and the wait for a ticket taken now, from nothing that happened later. */
-export function readQueue(
-  day: QueueDay,
-  nowMs: number,
-  pace: Pace,
-  seats: number,
-): { waiting: number; cutting: number | null; minutes: Minutes } {
-  const { cutting, inputs } = sight(day, nowMs, pace, seats);
-  const minutes = rangeOf(estimateOf(dot(inputs, pace.weights)), pace.reach);
-  return { waiting: waitingAt(day, nowMs).length, cutting, minutes };
+export interface Reading extends Omit<Sight, 'inputsBehind'> {
+  atMs: number;
+  /** For a ticket taken now. */
+  minutes: Minutes;
+  /** For the ticket that has so many ahead of it. */
+  minutesBehind(ahead: number): Minutes;
+}
+
+export function readQueue(day: QueueDay, nowMs: number, pace: Pace, seats: number): Reading {
+  const { inputsBehind, ...seen } = sight(day, nowMs, pace, seats);
+  const waitBehind = (ahead: number): number => dot(inputsBehind(ahead), pace.weights);
+  const longest = waitBehind(seen.waiting.length);
+  return {
+    ...seen,
+    atMs: nowMs,
+    minutes: rangeOf(estimateOf(longest), pace.reach),
+    minutesBehind: (ahead) => rangeOf(estimateOf(Math.min(longest, waitBehind(ahead))), pace.turnReach),
+  };
 }

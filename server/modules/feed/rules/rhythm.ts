@@ -4,7 +4,7 @@ import { MINUTES_PER_DAY } from '#domain/time';
 import { TICK_MINUTES, type Staffing } from './chairs.ts';
 
 const STEP_MINUTES = 20;
-const STEPS = MINUTES_PER_DAY / STEP_MINUTES + 1;
+const STEPS = MINUTES_PER_DAY / STEP_MINUTES;
 /** What was known beforehand counts as this many ticks, so that a few move it little. */
 const PRIOR_TICKS = 5;
 
@@ -21,7 +21,7 @@ export interface Rhythm {
 function valueAt(steps: number[], minute: number, otherwise: number): number {
   const step = Math.floor(minute / STEP_MINUTES);
   const past = minute / STEP_MINUTES - step;
-  return (steps[step] ?? otherwise) * (1 - past) + (steps[step + 1] ?? otherwise) * past;
+  return (steps[step % STEPS] ?? otherwise) * (1 - past) + (steps[(step + 1) % STEPS] ?? otherwise) * past;
 }
 
 /** The stylists usually at work at a time of day, on a day with this crew. */
@@ -30,14 +30,12 @@ export const usualAt = (rhythm: Rhythm, crew: number, minute: number): number =>
 
 /** The crew that explains a day's staffing. Each tick keeps `memory` of what came before it. */
 export function crewOf({ crew, shares, tilts }: Rhythm, staffing: Staffing, memory = 1): number {
-  let [excess, due] = [0, 0];
-  for (let tick = 0; tick < staffing.length; tick++) {
-    excess *= memory;
-    due *= memory;
+  let [excess, due, weight] = [0, 0, 1];
+  for (let tick = staffing.length - 1; tick >= 0; tick--, weight *= memory) {
     if (staffing[tick] === undefined) continue;
     const share = valueAt(shares, tick * TICK_MINUTES, 1);
-    excess += staffing[tick]! - crew * share;
-    due += Math.max(0, share + valueAt(tilts, tick * TICK_MINUTES, 0));
+    excess += weight * (staffing[tick]! - crew * share);
+    due += weight * Math.max(0, share + valueAt(tilts, tick * TICK_MINUTES, 0));
   }
   return Math.max(0.5, crew + excess / (due + PRIOR_TICKS));
 }
@@ -53,8 +51,7 @@ export function learnRhythm(days: Staffing[], crew: number): Rhythm {
       staffing.forEach((stylists, tick) => {
         const [minute, extra] = [tick * TICK_MINUTES, crews[day]! - usual];
         for (const index of [0, 1].map((next) => Math.floor(minute / STEP_MINUTES) + next)) {
-          const [step, weight] = [steps[index], 1 - Math.abs(minute / STEP_MINUTES - index)];
-          if (!step) continue;
+          const [step, weight] = [steps[index % STEPS]!, 1 - Math.abs(minute / STEP_MINUTES - index)];
           step.ticks += weight;
           step.share += (weight * stylists) / crews[day]!;
           step.tilt += weight * extra * (stylists - crews[day]! * valueAt(rhythm.shares, minute, 1));

@@ -2,7 +2,7 @@ import { DAY_MS } from '#domain/time';
 import type { PackedTickets } from '../../../db/schema/feed.ts';
 import type { Tickets } from './queue.ts';
 
-/** A store's tickets of one date as the JSON that is stored, which is far cheaper to pass on than hundreds of objects. */
+/** A store's tickets of one date as the JSON that is stored. */
 export interface StoredDay {
   day: number;
   json: string | null;
@@ -19,6 +19,7 @@ export function unpack({ day, json }: StoredDay): Tickets {
       started: at(row[2]),
       finished: at(row[3]),
       cancelled: at(row[4]),
+      stamped: at(row[5]),
     });
   }
   return tickets;
@@ -26,5 +27,8 @@ export function unpack({ day, json }: StoredDay): Tickets {
 
 export function pack(day: number, tickets: Tickets): PackedTickets {
   const at = (time?: number): number | null => (time === undefined ? null : time - day * DAY_MS);
-  return [...tickets.values()].map((t) => [t.number, at(t.issued), at(t.started), at(t.finished), at(t.cancelled)]);
+  return [...tickets.values()].map((t) => [
+    t.number,
+    ...[t.issued, t.started, t.finished, t.cancelled, ...(t.stamped ? [t.stamped] : [])].map(at),
+  ]);
 }

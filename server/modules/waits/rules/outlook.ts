@@ -1,5 +1,7 @@
 import mean from 'lodash/mean.js';
 import sumBy from 'lodash/sumBy.js';
+import type { Minutes } from '#domain/api/waits';
+import { SLOT_MINUTES } from '#domain/openHours';
 import { shareTime } from '../../../pacing.ts';
 import { dot, fitLeastAbsolute, fitReach, rangeOf, type Example, type Reach } from '../../../statistics.ts';
 import { SLOTS_PER_DAY } from '../../../storeTime.ts';
@@ -21,8 +23,13 @@ const RECENT_DAYS = 28;
 const HALF_LIFE_DAYS = 14;
 /** For the inputs of `inputsAhead`, until history says otherwise. */
 const PRIOR = [0.4, 0, 0.1, 0, 0.5, 0.1, 0, 0, 0, 0];
-/** Both are in units of a usual departure from the median, so that they suit counts of any size. */
+/** The weights that leave the count as it is. The nearest horizon starts mostly from them, and each later one half as much. */
+const STAYING = [0, 0, 0, 0, 0, 1, 0, 0, 0, 0];
+const STAYING_SHARE = 0.8;
+/** These are in units of a usual departure from the median, so that they suit counts of any size. */
 const PULL = 20;
+/** Half an hour ahead the count now is hard to beat, so it takes more history to move from it. */
+const FIRST_PULL = 100;
 const SMALLEST_ERROR = 0.2;
 
 type Counts = (number | undefined)[];
@@ -42,9 +49,17 @@ interface Morning {
   yesterday: number;
 }
 
-export interface OutlookModel extends Morning {
-  fits: { horizon: number; weights: number[]; reach: Reach }[];
+interface Fit {
+  horizon: number;
+  weights: number[];
+  reach: Reach;
 }
+
+export interface OutlookModel extends Morning {
+  fits: Fit[];
+}
+
+const blend = (from: number, to: number, share: number): number => from + (to - from) * share;
 
 const isWeekend = (day: number): boolean => weekdayOfDay(day) % 6 === 0;
 
@@ -76,10 +91,14 @@ function morningOf(history: WaitHistory, day: number, usualBefore = usualOn(hist
   return { usual: usualOn(history, day), yesterday: mean(departures(usualBefore, history.get(day - 1) ?? [])) || 0 };
 }
 
-/** What may correct the median of a later half hour, from a day's counts that end with the present one. */
-export function inputsAhead({ usual, yesterday }: Morning, counts: Counts): (ahead: Usual) => number[] {
-  const [count, here] = [counts.at(-1)!, usual[counts.length - 1]];
-  const today = departures(usual, counts);
+/** What may correct the median of a later half hour, from the count now, what is usual now, and the counts before. */
+function inputsAhead(
+  { usual, yesterday }: Morning,
+  before: Counts,
+  count: number,
+  here: Usual | undefined,
+): (ahead: Usual) => number[] {
+  const today = [...departures(usual, before), ...(here ? [count - here.median] : [])];
   const [now, soFar] = [today.at(-1) ?? 0, mean(today) || 0];
   return ({ median, mean, recent }) => [
     now,
@@ -110,7 +129,7 @@ function lessonsOn(history: WaitHistory, day: number, morning: Morning): Lesson[
   const counts = history.get(day) ?? [];
   counts.forEach((count, slot) => {
     if (count === undefined) return;
-    const inputsFor = inputsAhead(morning, counts.slice(0, slot + 1));
+    const inputsFor = inputsAhead(morning, counts.slice(0, slot), count, morning.usual[slot]);
     HORIZONS.forEach((horizon, index) => {
       const dayAhead = day + Math.floor((slot + horizon) / SLOTS_PER_DAY);
       const [ahead, actual] = [
@@ -150,12 +169,14 @@ export async function fitOutlook({ history, today, lessons = new Map() }: Past):
       .byHorizon.forEach((taught, index) => examples[index]!.push(...taught.filter((one) => one.day < today)));
   }
 
-  const fits: OutlookModel['fits'] = [];
+  const fits: Fit[] = [];
   for (const [index, past] of examples.entries()) {
     if (past.length < MIN_ERRORS) continue;
     const unit = 0.5 + sumBy(past, ({ outcome }) => Math.abs(outcome)) / past.length;
+    const prior = PRIOR.map((weight, input) => blend(weight, STAYING[input]!, STAYING_SHARE / 2 ** index));
+    const pull = index === 0 ? FIRST_PULL : PULL;
     // An error of under half a person is rounded away.
-    const weights = await fitLeastAbsolute(past, PRIOR, PULL * unit, Math.max(0.5, SMALLEST_ERROR * unit));
+    const weights = await fitLeastAbsolute(past, prior, pull * unit, Math.max(0.5, SMALLEST_ERROR * unit));
     const reach = await fitReach(
       past.map(({ median, inputs, outcome }) => {
         const value = Math.max(0, median + dot(inputs, weights));
@@ -168,31 +189,47 @@ export async function fitOutlook({ history, today, lessons = new Map() }: Past):
   return { ...morningOf(history, today, lessons.get(today - 1)?.morning.usual), fits };
 }
 
-/** Every input is linear in the count now, so a later half hour is `base + slope × count`. */
-export interface Line {
-  /** 48 or more is tomorrow's. */
-  slot: number;
-  base: number;
-  slope: number;
-  reach: Reach;
+/** A half hour's sample is its last count, so what is usual within one lies between its own and the one before. */
+function usualWithin({ usual }: Morning, slot: number, past: number): Usual | undefined {
+  const [from, to] = [usual[slot - 1] ?? usual[slot], usual[slot] ?? usual[slot - 1]];
+  if (!from || !to) return undefined;
+  const at = (field: keyof Usual): number => blend(from[field], to[field], past);
+  return { median: at('median'), mean: at('mean'), recent: at('recent') };
 }
 
-/** The half hours after `now`, from today's counts before it. */
-export function linesAfter(model: OutlookModel, today: Counts, now: number): Line[] {
-  const inputsAt = (count: number): ReturnType<typeof inputsAhead> =>
-    inputsAhead(model, Object.assign(today.slice(0, now), { [now]: count }));
-  const [atNone, atOne] = [inputsAt(0), inputsAt(1)];
-  return model.fits.flatMap(({ horizon, weights, reach }) => {
-    const slot = now + horizon;
-    const ahead = model.usual[slot];
-    if (!ahead) return [];
-    const correction = dot(atNone(ahead), weights);
-    return { slot, base: ahead.median + correction, slope: dot(atOne(ahead), weights) - correction, reach };
+export interface CountNow {
+  /** Since midnight. */
+  minute: number;
+  waiting: number;
+  /** The wait behind that line, which says how fast the stylists can take it. */
+  minutes?: Pick<Minutes, 'expected'>;
+}
+
+/** The count at the start of each of the next four half hours. A `slot` of 48 or more is tomorrow's. */
+export function foresee(model: OutlookModel, today: Counts, { minute, waiting, minutes }: CountNow): SlotForecast[] {
+  const now = Math.floor(minute / SLOT_MINUTES);
+  const past = minute / SLOT_MINUTES - now;
+  const before = today.slice(0, Math.max(0, Math.round(now + past) - 1));
+  const inputsFor = inputsAhead(model, before, waiting, usualWithin(model, now, past));
+  const cutsPerMinute = minutes ? (waiting + 1) / minutes.expected : Infinity;
+  let last = { minute, value: waiting };
+  return HORIZONS.flatMap((horizon) => {
+    const [slot, ahead] = [now + horizon, model.usual[now + horizon - 1]];
+    const fitAt = (wanted: number): Fit | undefined => model.fits.find((fit) => fit.horizon >= wanted);
+    if (!ahead || !fitAt(horizon)) return [];
+    // The row lies between two whole horizons, and the nearest of all is the count itself.
+    const guessAt = (wanted: number): { value: number; reach: Reach } => {
+      if (wanted === 0) return { value: waiting, reach: [0, 0] };
+      const { weights, reach } = fitAt(wanted)!;
+      return { value: ahead.median + dot(inputsFor(ahead), weights), reach };
+    };
+    const [far, near] = [guessAt(horizon), guessAt(horizon - 1)];
+    const least = last.value - cutsPerMinute * (slot * SLOT_MINUTES - last.minute);
+    const value = Math.max(0, least, blend(far.value, near.value, past));
+    last = { minute: slot * SLOT_MINUTES, value };
+    // It is the square of an error that grows in step with time.
+    const side = (end: 0 | 1): number => Math.sqrt(blend(far.reach[end] ** 2, near.reach[end] ** 2, past));
+    const { expected, low, high } = rangeOf({ value, spread: spreadAt(value) }, [-side(0), side(1)]);
+    return { slot, waiting: expected, low, high };
   });
-}
-
-export function foresee({ slot, base, slope, reach }: Line, count: number): SlotForecast {
-  const value = Math.max(0, base + slope * count);
-  const { expected, low, high } = rangeOf({ value, spread: spreadAt(value) }, reach);
-  return { slot, waiting: expected, low, high };
 }

@@ -1,0 +1,25 @@
+import type { Turn } from '#domain/api/tickets';
+import type { Minutes } from '#domain/api/waits';
+import { MINUTE_MS } from '#domain/time';
+import type { Reading } from './minutes.ts';
+import type { Ticket } from './queue.ts';
+
+function lessElapsed({ expected, low, high }: Minutes, elapsedMs: number): Minutes {
+  const less = (minutes: number): number => Math.max(0, minutes - Math.floor(elapsedMs / MINUTE_MS));
+  // Once it is overdue, the end of the range still says that it may be a while.
+  return { expected: less(expected), low: less(low), high: less(expected) + high - expected };
+}
+
+/** `shown` is the count that customers see, which is the reading's unless staff have typed another. */
+export function turnOf(ticket: Ticket, reading: Reading, shown: number, nowMs: number): Turn {
+  const place = reading.waiting.findIndex((stay) => stay.ticket === ticket);
+  if (place >= 0) {
+    const ahead = Math.min(place, Math.max(0, shown - 1));
+    const minutes = lessElapsed(reading.minutesBehind(ahead), Math.max(0, nowMs - reading.atMs));
+    return { state: 'waiting', ahead, minutes };
+  }
+  const { started, finished, cancelled } = ticket;
+  const isOver = (finished ?? cancelled) !== undefined || nowMs - (started ?? 0) > reading.longestCutMs;
+  const state = (started ?? finished) === undefined ? 'passed' : isOver ? 'done' : 'cutting';
+  return { state, ahead: null, minutes: null };
+}

@@ -1,0 +1,109 @@
+import max from 'lodash/max.js';
+import union from 'lodash/union.js';
+import type { FeedProblem, RejectionCode } from '#domain/api/feed';
+import { MINUTE_MS } from '#domain/time';
+import { keyOf, type DatedEvent, type Rejected } from './events.ts';
+import type { Effect } from './queue.ts';
+
+/** One or two may be a slip, such as a reprinted ticket. */
+const SIGNS_NEEDED = 3;
+/** Events that come later than this are history, unless they keep coming just as late. */
+const LATE_MS = 45 * MINUTE_MS;
+const JUST_AS_LATE = { withinMs: 15 * MINUTE_MS, forMs: 5 * MINUTE_MS };
+/** A busy store's day. */
+const MOST_KEPT = 300;
+
+const FOR_ITS_TIME: RejectionCode[] = ['too_early', 'wrong_day'];
+
+/** Signs of one fault, with no good event between them. */
+interface Run {
+  cause: Exclude<FeedProblem, 'no_starts'>;
+  /** What tells each event from the others. */
+  keys: string[];
+  sinceMs: number;
+  /** How late they came, where only that speaks against them. */
+  lateMs?: number;
+}
+
+/** What is remembered of a machine between its reports. It is stored as JSON. */
+export interface Watch {
+  run?: Run;
+  fault?: Run['cause'];
+  /** When the last fault ended. Starts before then may have been lost. */
+  soundFromMs?: number;
+  /** The keys of the latest tickets whose issue was rejected during a fault. Their holders did take them. */
+  printed?: string[];
+}
+
+/** An event that passed its checks. */
+export interface Taken extends DatedEvent {
+  effect: Effect;
+  /** Whether its ticket is known to have been issued, on a date whose line is running now. */
+  isOfLine: boolean;
+}
+
+export interface Seen {
+  taken: Taken[];
+  rejected: Rejected[];
+  isOpen: boolean;
+  nowMs: number;
+}
+
+export const isCurrent = ({ isOfLine, atMs }: Taken, nowMs: number): boolean => isOfLine && nowMs - atMs <= LATE_MS;
+
+function signsIn({ taken, rejected, isOpen, nowMs }: Seen, good: Taken[]): Omit<Run, 'sinceMs'> | undefined {
+  const current = taken.filter((event) => isCurrent(event, nowMs));
+  const issuedMs = Math.max(...good.filter(({ type }) => type === 'issued').map(({ atMs }) => atMs));
+  const reused = current.filter(({ effect, atMs }) => effect === 'reused' && atMs > issuedMs);
+  if (reused.length > 0) return { cause: 'numbers_reused', keys: reused.map(keyOf) };
+  if (good.length > 0) return undefined;
+
+  // Among history, or a day that is sent again, only an event from the future is sure to be the latest.
+  const refused = rejected.filter(({ code }) => (taken.length > 0 ? code === 'too_early' : code !== 'too_old'));
+  if (refused.length > 0) {
+    const isForTime = refused.some(({ code }) => FOR_ITS_TIME.includes(code));
+    if (isForTime && !isOpen) return undefined;
+    return { cause: isForTime ? 'clock' : 'rejected', keys: refused.map(({ key }) => key) };
+  }
+
+  const isAstray = ({ type, atMs, isOfLine }: Taken): boolean =>
+    nowMs - atMs > LATE_MS || (type === 'issued' && !isOfLine);
+  const late = [
+    ...taken
+      .filter((event) => event.effect !== 'repeated' && isAstray(event))
+      .map((event) => ({ ...event, key: keyOf(event) })),
+    ...rejected.filter(({ code }) => code === 'too_old'),
+  ];
+  const latestMs = max(late.map(({ atMs }) => atMs));
+  if (latestMs === undefined || !isOpen) return undefined;
+  return { cause: 'clock', keys: late.map(({ key }) => key), lateMs: nowMs - latestMs };
+}
+
+function extend(run: Run | undefined, signs: Omit<Run, 'sinceMs'>, nowMs: number): Run {
+  const goesOn =
+    run?.cause === signs.cause &&
+    Math.abs((run.lateMs ?? -LATE_MS) - (signs.lateMs ?? -LATE_MS)) <= JUST_AS_LATE.withinMs;
+  const [from, keys] = goesOn ? [run, union(run.keys, signs.keys)] : [{ ...signs, sinceMs: nowMs }, union(signs.keys)];
+  return { ...from, keys: keys.slice(-MOST_KEPT) };
+}
+
+/** Takes in a report. A fault begins with enough signs of it, and lasts until good events come. */
+export function watchAfter(before: Watch, seen: Seen): Watch {
+  const { nowMs } = seen;
+  const good = seen.taken.filter((event) => event.effect === 'new' && isCurrent(event, nowMs));
+  // Those who took their tickets before the numbers began again are still served as they should be.
+  const isMended = (cause?: Run['cause']): boolean =>
+    good.some(({ type }) => type === 'issued' || cause !== 'numbers_reused');
+  const watch = { ...before };
+  if (isMended(watch.run?.cause)) watch.run = undefined;
+  if (watch.fault && isMended(watch.fault)) Object.assign(watch, { fault: undefined, soundFromMs: nowMs });
+
+  const signs = signsIn(seen, good);
+  if (!signs) return watch;
+  const run = extend(watch.run, signs, nowMs);
+  const hasLasted = run.lateMs === undefined || nowMs - run.sinceMs >= JUST_AS_LATE.forMs;
+  if (!hasLasted || run.keys.length < SIGNS_NEEDED) return { ...watch, run };
+  const issued = run.cause === 'numbers_reused' ? [] : run.keys.filter((key) => key.startsWith('issued'));
+  const printed = union(watch.printed, issued).slice(-MOST_KEPT);
+  return { ...watch, run: { ...run, keys: run.keys.slice(-SIGNS_NEEDED) }, fault: run.cause, printed };
+}

@@ -1,0 +1,64 @@
+import type { Ticket, Turn } from '#domain/api/tickets';
+import { LIVE_WAIT_FRESH_MS } from '#domain/liveWait';
+import { DAY_MS } from '#domain/time';
+import { Derived } from '../../cache/derived.ts';
+import type { Context } from '../../context.ts';
+import { dayNumberOf, minuteAt, storeTimeAt } from '../../storeTime.ts';
+import { StoreDirectory, type KnownStores } from '../stores/directory.ts';
+import type { Count } from '../waits/counts.service.ts';
+import { LiveService } from '../waits/live.service.ts';
+import * as queries from './queries.ts';
+import { readingAt } from './rules/counts.ts';
+import { Ledger } from './rules/ledger.ts';
+import { paceFrom, type Reading } from './rules/minutes.ts';
+import { daysAround } from './rules/queueDay.ts';
+import { turnOf } from './rules/turn.ts';
+
+/** All that a store's line rests on. */
+interface LineBasis {
+  known: KnownStores;
+  revision: number;
+  minute: number;
+}
+
+type Line = { ledger: Ledger; reading: Reading };
+
+/** Customers ask every few seconds, so a store's line is read once for each change and minute, whoever asks. */
+export class Turns {
+  private readonly directory: StoreDirectory;
+  private readonly live: LiveService;
+  private readonly lines = new Derived<LineBasis, Line>();
+
+  constructor(private readonly context: Context) {
+    this.directory = context.use(StoreDirectory);
+    this.live = context.use(LiveService);
+  }
+
+  /** Null where the store's machine cannot say. */
+  async of(
+    { storeId, date, number }: Pick<Ticket, 'storeId' | 'date' | 'number'>,
+    scannedMs: number,
+  ): Promise<Turn | null> {
+    const nowMs = this.context.clock.now();
+    if (nowMs - scannedMs > DAY_MS) return null;
+    const count = (await this.live.counts()).of(storeId);
+    if (count?.line == null || count.problem || nowMs - count.atMs > LIVE_WAIT_FRESH_MS) return null;
+    const known = await this.directory.get();
+    const basis = { known, revision: count.line, minute: minuteAt(count.atMs) };
+    const line = await this.lines.get(storeId, basis, () => this.read(known, count));
+    const ticket = line.ledger.ticketsOn(dayNumberOf(date)).get(number);
+    return ticket ? turnOf(ticket, line.reading, count.waiting, nowMs) : null;
+  }
+
+  private async read(known: KnownStores, { storeId, atMs }: Count): Promise<Line> {
+    const { db } = this.context;
+    const store = { ...known.byId.get(storeId)!, holidays: known.holidays };
+    const { day } = storeTimeAt(store, atMs);
+    const [[days = []], learnt] = await Promise.all([
+      queries.readDays(db, [{ storeId, days: daysAround(store, day) }]),
+      queries.paceOf(db, storeId),
+    ]);
+    const [ledger, pace] = [new Ledger(store, days), paceFrom(learnt, store.seats, known.chain.minutesPerCut)];
+    return { ledger, reading: readingAt(ledger.queueOn(day), atMs, pace, store.seats) };
+  }
+}
