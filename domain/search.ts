@@ -1,4 +1,3 @@
-import memoize from 'lodash/memoize.js';
 import { plainForm, spokenForm, writtenForm } from './searchForms.ts';
 
 /** What people add to the name of a place, and a store's own name may lack. */
@@ -23,8 +22,16 @@ function formsOf(text: string): Forms {
   return { written, plain: plainForm(written), spoken: spokenForm(written) };
 }
 
-// A list is sorted and fetched again far more often than its names change.
-const formsOfText = memoize(formsOf);
+// A list is sorted and fetched again far more often than its texts change.
+const knownForms = new Map<string, Forms>();
+const MOST_KNOWN = 20_000;
+
+function formsOfText(text: string): Forms {
+  if (knownForms.size > MOST_KNOWN) knownForms.clear();
+  const forms = knownForms.get(text) ?? formsOf(text);
+  knownForms.set(text, forms);
+  return forms;
+}
 
 /** The words of a query that name a place, in every form. */
 function placeWords(words: string[]): Forms[] {

@@ -20,7 +20,7 @@ export function AmountBar({ amount, cut }: { amount: number; cut: Cut | null }):
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  track: { flex: 1, height: 12, borderRadius: 3, overflow: 'hidden', backgroundColor: colors.line },
+  track: { flex: 1, height: 12, marginVertical: 2, borderRadius: 3, overflow: 'hidden', backgroundColor: colors.line },
   open: { borderWidth: 1.5, borderStyle: 'dashed', borderColor: colors.pole, backgroundColor: 'transparent' },
   fill: { height: '100%', backgroundColor: colors.accent },
   exact: { backgroundColor: colors.pole },
