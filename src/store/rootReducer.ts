@@ -15,7 +15,7 @@ import type { Vault } from './persistence/Vault';
 import { deletionSlice } from './session/deletionSlice';
 import { storedSession } from './session/stored';
 import { typingSlice } from './session/typingSlice';
-import { storedSettings } from './settings/slice';
+import { storedSettings } from './settings/stored';
 import { lastRepliesSlice } from './stores/lastRepliesSlice';
 import { storesSlice } from './stores/slice';
 import { storedStar } from './stores/starSlice';

@@ -8,13 +8,19 @@ export interface CutHabit {
 }
 
 export interface PlannedReminder {
-  cycle: number;
+  /** The cut that it follows. Null where an earlier release did not keep that. */
+  cutAt: number | null;
   firesAt: number;
 }
 
-/** Names the wait from one cut to the next, in any zone. Each has one reminder. */
-export const cycleOf = ({ lastCutAt, cutIntervalDays }: CutHabit): number =>
-  Date.parse(lastCutAt) + cutIntervalDays * DAY_MS;
+/** What the reminder's switch shows. */
+export interface ReminderState {
+  isOn: boolean;
+  needsLastCut: boolean;
+  /** Notifications are not allowed. */
+  isBlocked: boolean;
+  plan: { at: number; wasGiven: boolean } | null;
+}
 
 // This is the one rule that follows the device's own zone. Counting calendar days keeps 10:00 across clock changes.
 function reminderHourOn(dayMs: number, daysLater: number): number {
@@ -31,11 +37,17 @@ export function daysToNextCut(habit: CutHabit, nowMs: number): number {
   return Math.round((reminderDueAt(habit) - reminderHourOn(nowMs, 0)) / DAY_MS);
 }
 
-/** On its due day, or at the next 10:00 once that has passed. A reminder that was already given for the cycle stays. */
+/**
+ * On its due day, or at the next 10:00 once that has passed. A cut has one reminder: one that was given stays, whatever
+ * becomes of the interval, and also when the cut's date is corrected to another that was overdue by then.
+ */
 export function planReminder(habit: CutHabit, nowMs: number, given: (PlannedReminder | undefined)[]): PlannedReminder {
-  const cycle = cycleOf(habit);
+  const cutAt = Date.parse(habit.lastCutAt);
+  const dueAt = reminderDueAt(habit);
   const today = reminderHourOn(nowMs, 0);
   const nextChance = today > nowMs ? today : reminderHourOn(nowMs, 1);
-  const earlier = given.find((reminder) => reminder?.cycle === cycle && reminder.firesAt <= nowMs);
-  return earlier ?? { cycle, firesAt: Math.max(reminderDueAt(habit), nextChance) };
+  const earlier = given.find(
+    (reminder) => reminder && reminder.firesAt <= nowMs && (reminder.cutAt === cutAt || reminder.firesAt >= dueAt),
+  );
+  return earlier ?? { cutAt, firesAt: Math.max(dueAt, nextChance) };
 }

@@ -29,6 +29,7 @@ test('record the device image', async () => {
   await openTab('Me');
   await type('Nickname', 'Kim');
   await choose('Preferred style', 'Buzz');
+  await choose('Cut interval', 'Another number of days');
   await type('Cut interval in days', '45');
   await press('Save');
   await press(/^Remind me/, 'switch');
@@ -45,10 +46,12 @@ test('record the device image', async () => {
   await press('Take photo');
   await screen.findByLabelText('Chart photo');
   for (const [zone, amount] of Object.entries({ Fringe: 20, Sides: 40, Top: 60, Back: 80 })) slide(zone, [amount]);
+  await press('Mind a cowlick', 'checkbox');
   await type('Title', 'My usual');
   await type('Note for the stylist', '耳は出して ✂️');
   await press('Save');
-  await screen.findByText('My charts');
+  await press('Show My usual to stylist');
+  await press('Close');
   await press('New');
   await type('Title', 'Half done');
 

@@ -26,7 +26,7 @@ export function ShowChartScreen({ navigation, route }: RootScreenProps<'ShowChar
 
   const dispatch = useAppDispatch();
   const shownId = useAppSelector((state) => chartId ?? selectDraft(state).id);
-  useEffect(() => void dispatch(chartShown({ chartId: shownId, at: new Date().toISOString() })), [dispatch, shownId]);
+  useEffect(() => void dispatch(chartShown({ chartId: shownId, at: Date.now() })), [dispatch, shownId]);
 
   // Showing often follows saving at once, and "Chart saved" would cover an instruction.
   const toast = useToast();

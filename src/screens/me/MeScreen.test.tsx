@@ -24,6 +24,7 @@ test('the whole form is saved without an account, and a new account takes it', a
   await press(/^Shibuya/);
   await choose('Last cut month', 'May 2031');
   await choose('Last cut day', 'Sat 31');
+  await choose('Cut interval', 'Another number of days');
   await type('Cut interval in days', '４５');
   await press('Save');
   await screen.findByText('Saved');
@@ -72,9 +73,27 @@ test('an existing profile wins over the device', async () => {
   await waitFor(() => expect(screen.getByLabelText('Nickname')).toHaveDisplayValue('From the account'));
 });
 
+test('the interval is chosen in weeks, and one that is no whole number of them is listed in days', async () => {
+  await launchApp();
+  await openTab('Me');
+  expect(screen.getByRole('button', { name: 'Cut interval, 30 days' })).toBeOnTheScreen();
+  await choose('Cut interval', '6 weeks');
+  await press('Save');
+  await screen.findByText('Saved');
+  expect(storage.get('settings').profile.cutIntervalDays).toBe(42);
+});
+
+test("Me bears the chain's name", async () => {
+  await demo().asAdmin('PUT', '/operator/chain', { body: { name: 'Ten Minute Cuts' } });
+  await launchApp();
+  await openTab('Me');
+  expect(await screen.findByText('Ten Minute Cuts')).toBeOnTheScreen();
+});
+
 test('a bad interval or half a date is named, and nothing is saved', async () => {
   await launchApp();
   await openTab('Me');
+  await choose('Cut interval', 'Another number of days');
   for (const text of ['13', '121', '30.5', '']) {
     await type('Cut interval in days', text);
     await press('Save');

@@ -1,7 +1,8 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { choose, launchApp, openTab, press, quitApp, restartApp, type } from '../../../test/app';
 import { comeBackToApp, setPhoneClock } from '../../../test/app/visit';
 import { tray } from '../../../test/device/notifee';
+import { setReminder } from '../../store/alerts/setReminder';
 
 const ID = 'cut-reminder';
 const TOGGLE = 'Remind me to get a cut';
@@ -44,10 +45,33 @@ test('a reminder already due fires once, at the next 10:00', async () => {
   await openTab('Me');
   await screen.findByText(/^Reminded on Tue 10 Jun/);
   expect(tray.scheduled.size).toBe(0);
+});
 
-  await type('Cut interval in days', '20');
+test('after a reminder, the next follows the next cut, whatever becomes of the interval or the old date', async () => {
+  await turnOnReminder('Thu 1');
+  await waitFor(() => expect(firesAt()).toBe(june(10, 10)));
+  setPhoneClock(june(10, 11));
+  tray.fireUntil(june(10, 11));
+  const store = await restartApp();
+  await openTab('Me');
+  const reminded = 'Reminded on Tue 10 Jun. The next follows your next cut.';
+
+  for (const [label, choice] of [
+    ['Cut interval', '3 weeks'],
+    ['Cut interval', '8 weeks'],
+    ['Cut interval', '4 weeks'],
+    ['Last cut day', 'Fri 2'],
+  ] as const) {
+    await choose(label, choice);
+    await press('Save');
+    await act(() => store.dispatch(setReminder()));
+    expect(screen.getByText(reminded)).toBeOnTheScreen();
+    expect(tray.scheduled.size).toBe(0);
+  }
+
+  await press('Today, as the last cut');
   await press('Save');
-  await waitFor(() => expect(firesAt()).toBe(june(11, 10)));
+  await screen.findByText('Next reminder: Tue 8 Jul at 10:00');
 });
 
 test('turning the toggle off cancels the reminder, without Save', async () => {

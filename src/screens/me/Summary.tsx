@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { MINUTE_MS } from '#domain/time';
 import { space } from '../../components/theme';
 import { Card, PoleStripe, Text } from '../../components/ui';
+import { selectChain } from '../../store/chain/slice';
 import { useServerNow } from '../../store/clock/serverNow';
 import { useAppSelector } from '../../store/hooks';
 import { selectSettings } from '../../store/settings/slice';
@@ -28,13 +29,19 @@ function NextCut(habit: CutHabit): ReactElement {
   );
 }
 
-/** The saved nickname, and when the next cut is due. */
+/** The chain's name, the saved nickname, and when the next cut is due. */
 export function Summary(): ReactElement {
   const { t } = useWords();
   const { nickname, lastCutAt, cutIntervalDays } = useAppSelector(selectSettings);
+  const chainName = useAppSelector(selectChain)?.name;
   return (
     <Card style={styles.card}>
       <PoleStripe style={styles.stripe} />
+      {!!chainName && (
+        <Text variant="label" color="accent">
+          {chainName}
+        </Text>
+      )}
       {!!nickname && <Text variant="heading">{t('me.summary.hello', { nickname })}</Text>}
       {lastCutAt ? (
         <NextCut lastCutAt={lastCutAt} cutIntervalDays={cutIntervalDays} />

@@ -15,6 +15,7 @@ import { useAnnouncement } from '../../utils/hooks/useAnnouncement';
 import { useWords } from '../../utils/strings';
 import { nextMonthNote } from './home/nextMonthNote';
 import { useActiveTickets } from './home/useActiveTickets';
+import { NextVisitOffer } from './stamps/NextVisitOffer';
 import { PastMonth } from './stamps/PastMonth';
 import { hasUnusedVoucher } from './stamps/sheet';
 import { ThisMonth } from './stamps/ThisMonth';
@@ -29,7 +30,8 @@ function StampSheet({ navigation, route }: RootScreenProps<'Stamps'>): ReactElem
   const contact = useAppSelector((state) => selectChain(state)?.supportContact);
   const tickets = useActiveTickets();
   // The route outlasts a change of account, and the ticket does not.
-  const earned = tickets.remote.data?.find(({ id }) => id === route.params?.earned)?.id;
+  const answered = tickets.remote.data?.find(({ id }) => id === route.params?.earned);
+  const earned = answered?.id;
   const next = earned ? tickets.open[0] : undefined;
 
   const [editsCameLate] = useState(useAppSelector(selectLateEdits).includes(earned ?? ''));
@@ -71,6 +73,7 @@ function StampSheet({ navigation, route }: RootScreenProps<'Stamps'>): ReactElem
               ))}
               <ThisMonth sheet={sheet} lastLands={!!earned} entry={nextMonthNote(sheet.currentMonth, tickets, words)} />
               {!!earned && route.params?.score === 'low' && <SupportOffer contact={contact} />}
+              {answered && <NextVisitOffer ticket={answered} />}
               {past.length > 0 && (
                 <Text variant="heading" role="heading">
                   {t('survey.stamps.past')}

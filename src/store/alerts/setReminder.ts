@@ -1,6 +1,6 @@
 import { shallowEqual } from 'react-redux';
 import { notifications } from '../../utils/device/notifications/notifications';
-import { cycleOf, planReminder } from '../../utils/reminder';
+import { planReminder } from '../../utils/reminder';
 import { currentWords } from '../../utils/strings';
 import { selectClockOffset } from '../clock/slice';
 import { selectOwnerUid } from '../session/slice';
@@ -10,8 +10,8 @@ import {
   reminderPlanned,
   selectGivenReminders,
   selectPlannedReminder,
-  selectSettings,
-} from '../settings/slice';
+} from '../settings/remindersSlice';
+import { selectSettings } from '../settings/slice';
 import type { AppThunk, RootState } from '../types';
 import { REMINDER_ID } from './ids';
 import { selectAlertsBlocked } from './slice';
@@ -43,7 +43,7 @@ export function setReminder(): AppThunk<Promise<void>> {
     const reminded = selectGivenReminders(state);
     const given = [reminded[ownerOf(state)], reminded[NO_ACCOUNT]];
     // An inexact alarm comes late, and must not be put off to the next day for that.
-    const late = habit && isUndelivered && previous?.cycle === cycleOf(habit) ? previous : undefined;
+    const late = isUndelivered && previous ? previous : undefined;
     const plan = habit && planReminder(habit, now, [...given, late]);
     const wasGiven = !!plan && given.includes(plan);
     const next = wasGiven || !selectAlertsBlocked(state) ? plan : null;

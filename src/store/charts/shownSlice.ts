@@ -9,7 +9,7 @@ const SHOWINGS_KEPT = 10;
 
 interface Showing {
   chartId: string;
-  at: string;
+  at: number;
 }
 
 interface ShownState {
@@ -61,7 +61,6 @@ export const selectChartToShow = (state: RootState): Chart | undefined => select
 export const storedChartsShown = storedSlice(shownSlice.reducer, {
   fields: ['showings', 'offeredFor'],
   migrations: [],
-  isValid: ({ showings }) =>
-    Array.isArray(showings) && showings.every((showing) => !Number.isNaN(Date.parse(showing?.at))),
+  isValid: ({ showings }) => Array.isArray(showings) && showings.every((showing) => typeof showing?.at === 'number'),
   disposable: true,
 });

@@ -50,6 +50,16 @@ export function openDraft(chart?: Chart): AppThunk {
   };
 }
 
+/** Puts a copy of a chart in the editor, unsaved and without its photo, and gives the id that it will be saved under. */
+export function openCopyForNewPhoto(original: Chart | undefined, title: string): AppThunk<string> {
+  return (dispatch) => {
+    const id = newId();
+    dispatch(discardEdits());
+    dispatch(draftOpened({ id, content: { ...(original ? contentOf(original) : BLANK_CHART), ...NO_PHOTO, title } }));
+    return id;
+  };
+}
+
 export function saveDraft(): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
     const { id, content } = selectDraft(getState());

@@ -1,22 +1,13 @@
 import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import isEmpty from 'lodash/isEmpty';
-import omit from 'lodash/omit';
-import pickBy from 'lodash/pickBy';
 import type { Failure } from '#domain/api/failure';
-import type { Profile, ProfileFields } from '#domain/api/me';
-import { DEFAULT_PROFILE } from '#domain/profile';
-import { cycleOf, type CutHabit, type PlannedReminder } from '../../utils/reminder';
-import { storedSlice, type StoredData } from '../persistence/storedSlice';
+import type { Profile } from '#domain/api/me';
 import { setBy, type SetBy } from '../session/setBy';
 import { accountEntered, accountErased, accountLeft } from '../session/slice';
 import { visitsApi } from '../visits/endpoints';
+import { chosenIn, DEFAULT_SETTINGS, takenByNewAccount, type Settings } from './profile';
 
-export type Settings = Omit<ProfileFields, 'pushToken'>;
-
-const { pushToken, ...DEFAULT_SETTINGS } = DEFAULT_PROFILE;
-
-/** Stands for a uid while nobody is signed in. */
-export const NO_ACCOUNT = '';
+export type { Settings };
 
 interface Outgoing {
   /** Changes made while signed in that the server has not yet taken. They win over what it sends. */
@@ -25,13 +16,10 @@ interface Outgoing {
   offered: Partial<Settings>;
 }
 
-interface SettingsState extends Outgoing {
+export interface SettingsState extends Outgoing {
   profile: Settings;
   setBy: SetBy<Outgoing>;
   syncFailure: Failure | null;
-  reminder: PlannedReminder | null;
-  /** The last reminder that each uid was given. It outlasts a sign-out, or an overdue one would come again. */
-  reminded: Partial<Record<string, PlannedReminder>>;
 }
 
 const initialState: SettingsState = {
@@ -40,20 +28,10 @@ const initialState: SettingsState = {
   offered: {},
   setBy: {},
   syncFailure: null,
-  reminder: null,
-  reminded: {},
 };
 
-const chosenIn = (profile: Settings): Partial<Settings> =>
-  pickBy(profile, (value, field) => value !== DEFAULT_SETTINGS[field as keyof Settings]);
-
-/** A scan dates the last cut even on an account that never saved a profile, and the later date is the true one. */
-function takenByNewAccount(offered: Partial<Settings>, { lastCutAt }: Settings): Partial<Settings> {
-  const scanIsLater = lastCutAt && offered.lastCutAt && Date.parse(lastCutAt) >= Date.parse(offered.lastCutAt);
-  return scanIsLater ? omit(offered, 'lastCutAt') : offered;
-}
-
-const settingsSlice = createSlice({
+/** The device's copy of the profile, and what the account has yet to be told of it. */
+export const settingsSlice = createSlice({
   name: 'settings',
   initialState,
   reducers: {
@@ -77,12 +55,6 @@ const settingsSlice = createSlice({
     syncFailed(state, { payload }: PayloadAction<Failure>) {
       state.syncFailure = payload;
     },
-    reminderPlanned(state, { payload }: PayloadAction<PlannedReminder | null>) {
-      state.reminder = payload;
-    },
-    reminderGiven(state, { payload }: PayloadAction<{ uid: string; reminder: PlannedReminder }>) {
-      state.reminded[payload.uid] = payload.reminder;
-    },
   },
   extraReducers: (builder) =>
     builder
@@ -92,14 +64,12 @@ const settingsSlice = createSlice({
         Object.assign(state.profile, state.offered, state.unsent);
         delete state.setBy[uid];
       })
-      .addCase(accountLeft, ({ unsent, offered, ...state }, { payload }) => ({
-        ...initialState,
-        setBy: setBy(state.setBy, payload, { unsent, offered }),
-        reminded: omit(state.reminded, payload.reason === 'deleted' ? [NO_ACCOUNT, payload.uid] : [NO_ACCOUNT]),
-      }))
+      .addCase(accountLeft, (state, { payload }) => {
+        const { unsent, offered } = state;
+        Object.assign(state, initialState, { setBy: setBy(state.setBy, payload, { unsent, offered }) });
+      })
       .addCase(accountErased, (state, { payload: uid }) => {
         delete state.setBy[uid];
-        delete state.reminded[uid];
       })
       .addMatcher(visitsApi.endpoints.scanTicket.matchFulfilled, (state, { payload: ticket }) => {
         if (ticket.forChild) return;
@@ -123,38 +93,9 @@ const settingsSlice = createSlice({
     selectUnsentSettings: (state) => state.unsent,
     selectHasUnsentSettings: (state) => !isEmpty(state.unsent),
     selectSyncFailure: (state) => state.syncFailure,
-    selectPlannedReminder: (state) => state.reminder,
-    selectGivenReminders: (state) => state.reminded,
   },
 });
 
-export const { settingsChanged, settingsQueued, profileReceived, syncFailed, reminderPlanned, reminderGiven } =
-  settingsSlice.actions;
-export const {
-  selectSettings,
-  selectChosenProfile,
-  selectUnsentSettings,
-  selectHasUnsentSettings,
-  selectSyncFailure,
-  selectPlannedReminder,
-  selectGivenReminders,
-} = settingsSlice.selectors;
-
-function fromVersion1(data: StoredData): StoredData {
-  const reminder = data.reminder as (CutHabit & { firesAt: number }) | null;
-  return {
-    ...data,
-    // The account may have been signed in to and never reached.
-    offered: chosenIn(data.profile as Settings),
-    setBy: {},
-    reminder: reminder ? { cycle: cycleOf(reminder), firesAt: reminder.firesAt } : null,
-    reminded: {},
-  };
-}
-
-export const storedSettings = storedSlice(settingsSlice.reducer, {
-  fields: ['profile', 'unsent', 'offered', 'setBy', 'reminder', 'reminded'],
-  migrations: [fromVersion1],
-  isValid: ({ profile }) => Object.keys(DEFAULT_SETTINGS).every((field) => field in Object(profile)),
-  disposable: false,
-});
+export const { settingsChanged, settingsQueued, profileReceived, syncFailed } = settingsSlice.actions;
+export const { selectSettings, selectChosenProfile, selectUnsentSettings, selectHasUnsentSettings, selectSyncFailure } =
+  settingsSlice.selectors;

@@ -12,7 +12,7 @@ import { useWords } from '../../../utils/strings';
 interface ChartRowProps {
   chart: Chart;
   /** Given for the chart that was last shown. */
-  shownAt?: string;
+  shownAt?: number;
   onEdit(chart: Chart): void;
   onShow(chart: Chart): void;
 }
@@ -30,7 +30,7 @@ export const ChartRow = memo(function ChartRow({ chart, shownAt, onEdit, onShow 
   const perforationEnd = largeText ? { x2: '100%', y1: 1, y2: 1 } : { x1: 1, x2: 1, y2: '100%' };
   return (
     <>
-      {shownAt && (
+      {!!shownAt && (
         <Text variant="label" color="accent" style={styles.shown}>
           {t('charts.list.lastShown', { date: format.date(shownAt) })}
         </Text>

@@ -111,7 +111,7 @@ export const charts = {
     failed: 'That picture could not be downloaded. Check your signal and try again.',
   },
   nextVisit: {
-    title: 'The same again next time?',
+    title: 'For your next visit',
     copy: 'Take a photo now, and keep it on a copy of “{{title}}”.',
     fresh: 'Take a photo now, and show it to the stylist next time.',
     keepToday: 'Keep today’s cut',

@@ -34,7 +34,11 @@ export const me = {
   },
   reminder: {
     section: 'Next cut',
-    interval: 'Cut interval in days',
+    interval: 'Cut interval',
+    weeks_one: '{{count}} week',
+    weeks_other: '{{count}} weeks',
+    otherInterval: 'Another number of days',
+    intervalInDays: 'Cut interval in days',
     intervalRange: 'Use a whole number from {{min}} to {{max}}.',
     lastCutMonth: 'Last cut month',
     lastCutDay: 'Last cut day',

@@ -112,7 +112,7 @@ export const charts: Translation<typeof source> = {
     length: '長さ',
     offline: 'オフラインではモデルを表示できません',
     emptyTitle: 'モデルが見つかりません',
-    emptyFiltered: 'この条件に合うモデルはいません。',
+    emptyFiltered: 'この条件に合うモデルは見つかりませんでした。',
     empty: 'まだ登録されていません。カメラかアルバムをご利用ください。',
     showAll: 'すべて表示',
     tile: 'モデル{{position}}：{{length}}、{{gender}}',
@@ -121,7 +121,7 @@ export const charts: Translation<typeof source> = {
     failed: '写真をダウンロードできませんでした。電波の良い場所でお試しください。',
   },
   nextVisit: {
-    title: '次回も同じ髪型にしますか？',
+    title: '次回のご来店のために',
     copy: '写真を撮って、「{{title}}」のコピーに残せます。',
     fresh: '写真を残しておくと、次回は見せるだけで伝わります。',
     keepToday: '今日の髪型を残す',

@@ -35,7 +35,10 @@ export const me: Translation<typeof source> = {
   },
   reminder: {
     section: '次回のカット',
-    interval: 'カットの周期（日数）',
+    interval: 'カットの周期',
+    weeks_other: '{{count}}週間',
+    otherInterval: '日数で指定する',
+    intervalInDays: 'カットの周期（日数）',
     intervalRange: '{{min}}〜{{max}}の整数で入力してください。',
     lastCutMonth: '前回のカット（月）',
     lastCutDay: '日にち',
@@ -53,7 +56,7 @@ export const me: Translation<typeof source> = {
       '通知が1時間ほど遅れることがあります。時間どおりに受け取るには「アラームとリマインダー」を許可してください。',
     channel: 'カット時期のお知らせ',
     title: 'そろそろカットの時期です',
-    body: 'いつもの周期になりました。空いている時間をチェックしましょう。',
+    body: 'いつもの周期になりました。空いている時間をご確認ください。',
   },
   language: { section: 'アプリについて', label: '表示言語', device: '端末の設定に合わせる' },
   pages: {
