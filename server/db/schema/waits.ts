@@ -51,8 +51,9 @@ export const waitSamples = pgTable(
     /** Half hours since the store's midnight, 0 to 47. */
     slot: smallint().notNull(),
     waiting: smallint().notNull(),
-    /** The highest count of the half hour. Null in the samples from before version 1.2.0. */
+    /** The half hour's highest count by the feed's events, which late ones may lower, and the highest that was typed. */
     peak: smallint(),
+    typedPeak: smallint(),
     at: instant().notNull(),
     /** A fed sample is worked out again when a late event arrives. */
     isFed: boolean().notNull().default(false),

@@ -1,0 +1,1 @@
+ALTER TABLE "wait_samples" ADD COLUMN "typed_peak" smallint;
