@@ -23,11 +23,12 @@ test('an account is deleted from the public page, in the page’s language, with
   await expectAccessible(page);
   await page.getByRole('link', { name: 'このブラウザでログインして削除する' }).click();
   await tap(page, button(page, 'メールアドレスを入力する'));
-  await page.getByLabel('メールアドレス').fill(email);
+  await page.getByRole('textbox', { name: 'メールアドレス' }).fill(email);
   await page.keyboard.press('Enter');
 
   // As from a mail app.
   const other = await page.context().newPage();
+  await expect(seen(page, 'メールをご確認ください')).toBeVisible();
   await expect(button(page, 'もう一度送信する')).not.toHaveAttribute('aria-busy', 'true');
   await other.goto(await demo.signInLinkFor(email));
   await expect(seen(other, email)).toBeVisible();

@@ -42,7 +42,7 @@ export function ResultReveal({ result, onShown }: { result: DrawResult; onShown(
             size={44}
             color={open && won ? 'good' : 'inkSoft'}
           />
-          <Text variant="title" color={open && won ? 'good' : 'ink'} style={styles.words}>
+          <Text variant={open && !won ? 'heading' : 'title'} color={open && won ? 'good' : 'ink'} style={styles.words}>
             {open ? verdict : t('survey.stamps.opening')}
           </Text>
         </Animated.View>

@@ -16,6 +16,7 @@ const LOOKS = {
   passed: { icon: 'alert-outline', color: 'warn' },
   cutting: { icon: 'content-cut', color: 'good' },
   done: { icon: 'check-circle-outline', color: 'good' },
+  checking: { icon: 'timer-sand', color: 'inkSoft' },
   outdated: { icon: 'clock-alert-outline', color: 'warn' },
 } as const;
 
@@ -37,11 +38,11 @@ function whileWaiting(ahead: number, minutes: Minutes | null, words: Words): Rea
   };
 }
 
-function readingOf({ state, ahead, minutes, isCurrent, ageMs }: KnownTurn, words: Words): Reading {
+function readingOf({ state, ahead, minutes, standing, ageMs }: KnownTurn, words: Words): Reading {
   const { t, format } = words;
-  if (!isCurrent) {
-    const advice = ahead === null ? undefined : t('survey.turn.lastKnown', { count: ahead, age: format.age(ageMs) });
-    return { headline: t('survey.turn.outdated'), advice };
+  if (standing !== 'current') {
+    const advice = t('survey.turn.lastKnown', { count: ahead ?? 0, age: format.age(ageMs) });
+    return { headline: t(`survey.turn.${standing}`), advice };
   }
   if (state === 'waiting') return whileWaiting(ahead ?? 0, minutes, words);
   return { headline: t(`survey.turn.${state}`), advice: state === 'passed' ? t('survey.turn.askStaff') : undefined };
@@ -50,7 +51,7 @@ function readingOf({ state, ahead, minutes, isCurrent, ageMs }: KnownTurn, words
 /** Where a ticket stands in its store's line. */
 export function TurnReading({ turn }: { turn: KnownTurn }): ReactElement {
   const { headline, minutes, advice } = readingOf(turn, useWords());
-  const look = turn.isCurrent ? turn.state : 'outdated';
+  const look = turn.standing === 'current' ? turn.state : turn.standing;
   const { icon, color } = LOOKS[look];
   useAnnouncement(headline);
   return (

@@ -119,6 +119,8 @@ test('a win comes first on the stamp sheet, and its voucher follows what staff d
   await press('Back');
   await screen.findByText('1 stamp this month');
   expect(screen.queryByText(/voucher to use/)).toBeNull();
+  await demo().asAdmin('POST', '/operator/vouchers/undo', { body: { ...body, reason: 'The wrong code' } });
+  await screen.findByText('You have a voucher to use: Free cut');
 });
 
 test('a change of language rewords the planned notifications, the store’s name and the links at once', async () => {

@@ -15,7 +15,7 @@ import { selectSeenResults, selectSheetCopy, selectTicketsCopy } from './slice';
 // An older result is no news to someone who has just signed in on another device.
 const RESULT_IS_NEWS_FOR_MS = 31 * DAY_MS;
 
-export const VOUCHER_POLL_MS = 4 * SECOND_MS;
+const VOUCHER_POLL_MS = 4 * SECOND_MS;
 
 // Both hooks show the stored copy, which a scan or an answer changes at once.
 

@@ -1,5 +1,5 @@
 import { skipToken } from '@reduxjs/toolkit/query';
-import { HOUR_MS, SECOND_MS } from '#domain/time';
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from '#domain/time';
 import type { KnownTurn, ShownTicket } from '../../utils/format/ticket';
 import { selectClockOffset } from '../clock/slice';
 import { useAppSelector } from '../hooks';
@@ -10,9 +10,11 @@ import { visitsApi } from './endpoints';
 import { selectTickets } from './selectTickets';
 import { selectHeardTurns } from './turnsSlice';
 
-export const TURN_POLL_MS = 5 * SECOND_MS;
+const TURN_POLL_MS = 5 * SECOND_MS;
 /** Outlasts a poll on the slowest line that still answers. */
 export const TURN_HOLDS_MS = 30 * SECOND_MS;
+/** An older place in the line says nothing, and its holder may long be home. */
+const WORTH_RECALLING_MS = 30 * MINUTE_MS;
 /** After this, only the server's own word keeps a ticket in the line. */
 const LONGEST_VISIT_MS = 4 * HOUR_MS;
 
@@ -36,8 +38,10 @@ export function useTurns(inFront: boolean, now: number): (ticket: ShownTicket) =
   return (ticket) => {
     const last = heard[ticket.id];
     if (!last || !isVisiting(ticket)) return undefined;
-    const ageMs = deviceNow - last.at;
-    const isCurrent = last.turn.state === 'done' || (isOnline && last.isLatest && ageMs < TURN_HOLDS_MS);
-    return { ...last.turn, isCurrent, ageMs };
+    const { turn, at, isLatest } = last;
+    const ageMs = deviceNow - at;
+    const standing = !isOnline || !isLatest ? 'outdated' : ageMs < TURN_HOLDS_MS ? 'current' : 'checking';
+    if (standing === 'current' || turn.state === 'done') return { ...turn, ageMs, standing: 'current' };
+    return turn.state === 'waiting' && ageMs < WORTH_RECALLING_MS ? { ...turn, ageMs, standing } : undefined;
   };
 }

@@ -12,8 +12,11 @@ export interface ShownTicket extends KeptTicket {
   hasLookalike: boolean;
 }
 
-/** One that is not current is only the last that was heard. */
-export type KnownTurn = Turn & { isCurrent: boolean; ageMs: number };
+export interface KnownTurn extends Turn {
+  /** Unless it is `current`, this is only the last that was heard. `checking` awaits a reply, and `outdated` got none. */
+  standing: 'current' | 'checking' | 'outdated';
+  ageMs: number;
+}
 
 /** A connected store's machine prints this many random digits after the place in the queue. */
 const RANDOM_DIGITS = 6;

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
 import { QUESTIONS, type Question } from '#domain/vocabulary';
 import { keyframes, useEntrance } from '../../../components/survey/useEntrance';
-import { space } from '../../../components/theme';
+import { space, useTheme } from '../../../components/theme';
 import { Text } from '../../../components/ui';
 import { useAnnouncement } from '../../../utils/hooks/useAnnouncement';
 import { useWords } from '../../../utils/strings';
@@ -10,6 +10,7 @@ import { useWords } from '../../../utils/strings';
 /** The question, which slides in, with the faces that answer it right below. */
 export function QuestionStage({ question, children }: { question: Question; children: ReactNode }): ReactElement {
   const { t } = useWords();
+  const { largeText } = useTheme();
   const place = t('survey.game.progress', { number: QUESTIONS.indexOf(question) + 1, total: QUESTIONS.length });
   const ask = t(`survey.game.questions.${question}.ask`);
   useAnnouncement(`${place}. ${ask}`);
@@ -20,7 +21,7 @@ export function QuestionStage({ question, children }: { question: Question; chil
           <Text variant="label" color="inkSoft" center>
             {place}
           </Text>
-          <Text variant="title" role="heading" center>
+          <Text variant={largeText ? 'heading' : 'title'} role="heading" center>
             {ask}
           </Text>
         </Arriving>

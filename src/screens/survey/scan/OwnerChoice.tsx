@@ -32,7 +32,7 @@ export function OwnerChoice({ forChild, known, child, disabled, onChange }: Owne
       owner: { forChild: true, ...each },
     })),
     {
-      label: t('survey.scan.forChild'),
+      label: t(known.length > 0 ? 'survey.scan.forAnotherChild' : 'survey.scan.forChild'),
       chosen: forChild && !child,
       owner: { forChild: true, ...(child && { nickname: '', ageBand: null }) },
     },

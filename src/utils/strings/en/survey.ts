@@ -58,8 +58,9 @@ export const survey = {
     askStaff: 'If you still want your cut, please ask the staff.',
     cutting: 'It is your turn',
     done: 'This cut is finished',
+    checking: 'Checking your turn…',
     outdated: 'Your turn is not up to date',
-    lastKnown: 'Last heard {{age}}, with {{count}} ahead. Please check in the store.',
+    lastKnown: 'Last heard {{age}}, with {{count}} ahead.',
   },
   child: {
     nickname: 'Child’s nickname (optional)',
@@ -101,6 +102,7 @@ export const survey = {
     whose: 'Whose cut is this?',
     forMe: 'For me',
     forChild: 'For a child',
+    forAnotherChild: 'Another child',
     childAge: 'Child’s age band',
     chooseAge: 'Choose the child’s age band.',
     add: 'Add ticket',
