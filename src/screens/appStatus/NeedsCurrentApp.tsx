@@ -20,7 +20,7 @@ export function NeedsCurrentApp({ onBack, children }: Props): ReactNode {
   return (
     <Screen title={t('appStatus.update.screen')} onBack={onBack}>
       <EmptyState picture="update" title={t('appStatus.update.title')} message={t('appStatus.update.message')}>
-        <Button label={t('appStatus.update.action')} onPress={() => open(url)} />
+        <Button kind="primary" label={t('appStatus.update.action')} onPress={() => open(url)} />
       </EmptyState>
     </Screen>
   );
