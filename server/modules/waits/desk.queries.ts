@@ -17,7 +17,7 @@ export async function deskState(db: Database, storeId: string): Promise<DeskStat
   return (await queryRows<DeskState>(db, query))[0]!;
 }
 
-export interface DeskEntry extends Omit<Sample, 'isFed' | 'waiting'> {
+export interface DeskEntry extends Omit<Sample, 'isFed' | 'waiting' | 'peak'> {
   /** Null leaves the count and its age as they are. */
   waiting: number | null;
   cutting: number | null;
@@ -73,12 +73,13 @@ export function deskWriter(db: Database): (entry: DeskEntry) => Promise<DeskStat
           cutting_at = coalesce(excluded.cutting_at, kept.cutting_at)
         returning *
       ), sample as (
-        insert into wait_samples as kept (store_id, day, slot, waiting, at, is_fed, renewals)
+        insert into wait_samples as kept (store_id, day, slot, waiting, at, is_fed, renewals, typed_peak)
         select store_id, date '1970-01-01' + ${value('day', 'int')}, ${value('slot', 'int')}, waiting, updated_at,
-          minutes is not null, ${value('renewals', 'int')}
+          minutes is not null, ${value('renewals', 'int')}, case when minutes is null then waiting end
         from live where ${waiting} is not null and ${isEntryOpen(storeId, at)}
         on conflict (store_id, day, slot) do update set waiting = excluded.waiting, at = excluded.at,
-          is_fed = excluded.is_fed, renewals = kept.renewals | excluded.renewals
+          is_fed = excluded.is_fed, renewals = kept.renewals | excluded.renewals,
+          typed_peak = greatest(kept.typed_peak, excluded.typed_peak)
       )
       select ${COUNT} as count, ${heardMsOf(storeId)} from live`,
   );

@@ -36,6 +36,8 @@ export interface Sample {
   atMs: number;
   isFed: boolean;
   renewals: number;
+  /** The highest count by the half hour's events. Left out, it stays as it is. */
+  peak?: number;
 }
 
 export const COUNT = sql`json_build_object('storeId', store_id, 'waiting', waiting, 'cutting', cutting,
@@ -121,17 +123,18 @@ export async function saveCounts(tx: Database, counts: Count[]): Promise<void> {
 }
 
 const givenSamples = (samples: object[]): SQL => sql`json_to_recordset(${asJson(samples)})
-  as given ("storeId" uuid, day int, slot int, waiting int, "atMs" int8, "isFed" boolean, renewals int)`;
+  as given ("storeId" uuid, day int, slot int, waiting int, "atMs" int8, "isFed" boolean, renewals int, peak int)`;
 
 /** A later typed count stands. At most one sample may be given for a half hour. */
 export async function saveSamples(tx: Database, samples: Sample[]): Promise<void> {
   await tx.execute(sql`
-    insert into wait_samples as kept (store_id, day, slot, waiting, at, is_fed, renewals)
-    select "storeId", date '1970-01-01' + day, slot, waiting, ${AT}, "isFed", renewals from ${givenSamples(samples)}
+    insert into wait_samples as kept (store_id, day, slot, waiting, at, is_fed, renewals, peak)
+    select "storeId", date '1970-01-01' + day, slot, waiting, ${AT}, "isFed", renewals, peak
+    from ${givenSamples(samples)}
     where ${isEntryOpen(sql`"storeId"`, AT)}
     on conflict (store_id, day, slot) do update
     set waiting = excluded.waiting, at = greatest(kept.at, excluded.at), is_fed = excluded.is_fed,
-      renewals = kept.renewals | excluded.renewals
+      renewals = kept.renewals | excluded.renewals, peak = coalesce(excluded.peak, kept.peak)
     where kept.is_fed or excluded.at >= kept.at`);
 }
 

@@ -1,3 +1,4 @@
+import sortedLastIndexBy from 'lodash/sortedLastIndexBy.js';
 import { MINUTE_MS } from '#domain/time';
 import type { Ticket } from './queue.ts';
 
@@ -104,11 +105,15 @@ export interface Line {
   skipped: number;
 }
 
+/** How many items of a list in order of `time` are no later than `atMs`. */
+const countUpTo = <Time extends string>(items: Record<Time, number>[], time: Time, atMs: number): number =>
+  sortedLastIndexBy(items, { [time]: atMs } as Record<Time, number>, (item) => item[time]);
+
 /** People who walk away are seldom cancelled, so the line is read from the starts that went past them. */
 export function lineAt({ stays, calls }: Timeline, atMs: number): Line {
-  const latest = calls.findLastIndex((call) => call.atMs <= atMs);
+  const latest = countUpTo(calls, 'atMs', atMs) - 1;
   const { place: last = 0, front = 0 } = calls[latest] ?? {};
-  const waiting = stays.slice(front).filter(({ issued, left }) => issued <= atMs && atMs < left);
+  const waiting = stays.slice(front, countUpTo(stays, 'issued', atMs)).filter(({ left }) => atMs < left);
   const before = (place: number): number => waiting.filter((stay) => stay.place < place).length;
   const skippedTwice = before(Math.min(last, calls[latest - 1]?.place ?? 0));
   // When the two starts after a ticket are the very next two, they were in turn.

@@ -174,7 +174,7 @@ function apply(report: HeldReport, stored: StoredDay[], { minutesPerCut, nowMs }
   if (!problem && count.atMs >= report.currentFromMs) {
     const latest = sampleOf(store, count);
     const index = samples.findIndex(({ day, slot }) => day === latest.day && slot === latest.slot);
-    samples[index < 0 ? samples.length : index] = latest;
+    samples[index < 0 ? samples.length : index] = { ...samples[index], ...latest };
   }
   const altersToday = [...samples, ...corrections].some(({ day, slot }) => day === today && slot < thisSlot);
   effects.counts.push({
