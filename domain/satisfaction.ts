@@ -5,3 +5,5 @@ export const SATISFACTION_WINDOW_MS = 180 * DAY_MS;
 export const MIN_PEOPLE = 5;
 /** Of one person's answers at a store, only the latest so many count. */
 export const ANSWERS_PER_PERSON = 12;
+/** The lowest mean, in tenths, at which a store's face smiles. */
+export const LOWEST_SMILE_TENTHS = 34;

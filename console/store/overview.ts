@@ -3,6 +3,6 @@ import { api } from './api';
 
 export const { useOverviewQuery } = api.injectEndpoints({
   endpoints: (build) => ({
-    overview: build.query<Overview, void>({ query: () => 'operator/overview', providesTags: ['Stores', 'Me'] }),
+    overview: build.query<Overview, void>({ query: () => 'operator/overview', providesTags: ['Stores', 'Me', 'Desk'] }),
   }),
 });

@@ -1,6 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { ExportFormat } from '#domain/api/imports';
 import type { OperatorStore, OperatorStoreList, StoreChange, StoreUpdate } from '#domain/api/stores';
+import type { Language } from '#domain/languages';
 import { api, type Versioned } from './api';
 
 export const storesApi = api.injectEndpoints({
@@ -25,10 +26,10 @@ export const storesApi = api.injectEndpoints({
       invalidatesTags: ['Stores'],
     }),
     /** Gives an object URL, since a file cannot be kept in the store. */
-    exportTable: build.mutation<string, { name: string; format: ExportFormat }>({
-      query: ({ name, format }) => ({
+    exportTable: build.mutation<string, { name: string; format: ExportFormat; lang?: Language }>({
+      query: ({ name, ...params }) => ({
         url: `operator/exports/${name}`,
-        params: { format },
+        params,
         responseHandler: async (reply) => (reply.ok ? URL.createObjectURL(await reply.blob()) : reply.json()),
       }),
     }),

@@ -60,7 +60,7 @@ test('a holiday is added and removed, and the overview sorts and exports', async
   await page.getByRole('radio', { name: 'CSV' }).check();
   const [download] = await Promise.all([page.waitForEvent('download'), button(page, 'Download').click()]);
   expect(download.suggestedFilename()).toBe('overview.csv');
-  expect(readFileSync(await download.path(), 'utf8')).toContain('10,Ten,yes,8,');
+  expect(readFileSync(await download.path(), 'utf8')).toContain('10,Ten,Yes,8,');
 });
 
 test('the store table and the overview both leave out a count from before opening', async ({ page, demo }) => {

@@ -2,12 +2,19 @@
   display: flex;
   flex-wrap: wrap;
   align-items: center;
-  justify-content: space-between;
   gap: 12px;
 
   & > div {
-    flex: 0 1 24rem;
+    flex: 0 1 17rem;
   }
+
+  & > p {
+    margin-left: auto;
+  }
+}
+
+.wait {
+  white-space: nowrap;
 }
 
 /* Seven columns have to fit an upright tablet. */

@@ -2,31 +2,66 @@ import type { ReactElement } from 'react';
 import { Link } from 'react-router';
 import type { OverviewRow } from '#domain/api/overview';
 import type { Language } from '#domain/languages';
-import { isStale } from '#domain/liveWait';
 import { storeName } from '#domain/storeNames';
 import { Badge } from '../../components/Notice';
 import type { Column } from '../../components/Table';
 import { WaitNow } from '../../components/WaitNow';
 import { useServerNow } from '../../store/hooks';
+import { describeStop } from '../../utils/entryWords';
 import { formatAge, formatDecimal, formatNumber, formatPercent } from '../../utils/format';
 import { useWords, type T } from '../../utils/strings';
+import styles from './Overview.module.css';
 
 const note = (text: string): ReactElement => <span className="caption">{text}</span>;
 
-function Waiting({ row: { isOpen, live } }: { row: OverviewRow }): ReactElement {
-  return <WaitNow isOpen={isOpen} live={live} now={useServerNow()} />;
+function Waiting({ row }: { row: OverviewRow }): ReactElement {
+  const { t } = useWords();
+  const now = useServerNow();
+  const { isOpen, live, stopped, concerns } = row;
+  if (stopped) {
+    return (
+      <>
+        <Badge tone="warn">{t('overview.stopped')}</Badge>
+        <p className="caption">{describeStop(stopped, row)}</p>
+      </>
+    );
+  }
+  if (!live && concerns.includes('staleCount')) return <Badge tone="warn">{t('overview.noCount')}</Badge>;
+  return (
+    <span className={styles.wait}>
+      <WaitNow isOpen={isOpen} live={live} now={now} />
+    </span>
+  );
 }
 
-/** A closed store's machines may be switched off, so only an open one's silence is marked. */
-function Feed({ row: { feedHeardAt, isOpen } }: { row: OverviewRow }): ReactElement {
+function Feed({ row: { feedHeardAt, feedProblem, concerns } }: { row: OverviewRow }): ReactElement {
   const { t } = useWords();
   const now = useServerNow();
   if (!feedHeardAt) return note(t('overview.unconnected'));
-  if (!isOpen || !isStale(feedHeardAt, now)) return <Badge tone="good">{t('overview.connected')}</Badge>;
+  if (feedProblem) {
+    return (
+      <>
+        <Badge tone="bad">{t('overview.wrong')}</Badge>
+        <p className="caption">{t(`desk.feed.problems.${feedProblem}.what`)}</p>
+      </>
+    );
+  }
+  if (!concerns.includes('silentMachine')) return <Badge tone="good">{t('overview.connected')}</Badge>;
   return (
     <>
       <Badge tone="warn">{t('overview.silent')}</Badge>
       <p className="caption">{t('overview.lastHeard', { age: formatAge(now - Date.parse(feedHeardAt)) })}</p>
+    </>
+  );
+}
+
+function Score({ row: { id, score, concerns } }: { row: OverviewRow }): ReactElement {
+  const { t } = useWords();
+  if (score === null) return note(t('overview.hidden'));
+  return (
+    <>
+      {concerns.includes('lowScore') && <Badge tone="warn">{t('overview.low')}</Badge>}{' '}
+      <Link to={`/feedback?store=${id}`}>{formatDecimal(score)}</Link>
     </>
   );
 }
@@ -52,13 +87,12 @@ export const overviewColumns = (t: T, language: Language): Column<OverviewRow>[]
     cell: (row) => <Waiting row={row} />,
     sortBy: ({ live }) => live?.waiting,
     descendingFirst: true,
-    nowrap: true,
   },
   {
     id: 'feed',
     header: t('overview.feed'),
     cell: (row) => <Feed row={row} />,
-    sortBy: ({ feedHeardAt }) => feedHeardAt && Date.parse(feedHeardAt),
+    sortBy: ({ feedHeardAt, feedProblem }) => (feedProblem ? 0 : feedHeardAt && Date.parse(feedHeardAt)),
   },
   {
     id: 'peak',
@@ -78,8 +112,7 @@ export const overviewColumns = (t: T, language: Language): Column<OverviewRow>[]
   {
     id: 'score',
     header: t('overview.score'),
-    cell: ({ id, score }) =>
-      score === null ? note(t('overview.hidden')) : <Link to={`/feedback?store=${id}`}>{formatDecimal(score)}</Link>,
+    cell: (row) => <Score row={row} />,
     sortBy: ({ score }) => score,
     align: 'end',
   },

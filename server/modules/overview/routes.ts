@@ -1,5 +1,4 @@
-import { ExportQuery } from '#domain/api/imports';
-import { Overview } from '#domain/api/overview';
+import { Overview, OverviewExportQuery } from '#domain/api/overview';
 import type { Module } from '../../context.ts';
 import { sendTable } from '../../tables/write.ts';
 import { OverviewService } from './service.ts';
@@ -20,7 +19,8 @@ export const overviewRoutes: Module = (app, context) => {
 
   app.get(
     '/operator/exports/overview',
-    { config, schema: { summary: 'The overview as a CSV file or a workbook', querystring: ExportQuery } },
-    async ({ operator, query }, reply) => sendTable(reply, 'overview', query.format, await overview.table(operator)),
+    { config, schema: { summary: 'The overview as a CSV file or a workbook', querystring: OverviewExportQuery } },
+    async ({ operator, query }, reply) =>
+      sendTable(reply, 'overview', query.format, await overview.table(operator, query.lang)),
   );
 };

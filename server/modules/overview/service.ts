@@ -1,56 +1,68 @@
 import type { Operator } from '#domain/api/operators';
 import type { Overview, OverviewRow } from '#domain/api/overview';
-import { waitShownAt } from '#domain/liveWait';
+import type { Store } from '#domain/api/stores';
+import { concernsOf } from '#domain/attention';
+import { stopInForce } from '#domain/entry';
+import type { Language } from '#domain/languages';
+import { LIVE_WAIT_FRESH_MS, standingOf, waitShownAt } from '#domain/liveWait';
+import type { Holidays } from '#domain/openHours';
 import type { Context } from '../../context.ts';
-import { shareTime } from '../../pacing.ts';
-import type { Cell, OutputTable } from '../../tables/write.ts';
+import type { MonthScore } from '../../db/schema/satisfaction.ts';
+import { mapSharingTime } from '../../pacing.ts';
+import type { OutputTable } from '../../tables/write.ts';
 import { SatisfactionService } from '../satisfaction/service.ts';
 import { publicStore, StoreDirectory, storesOf } from '../stores/directory.ts';
-import { WaitSummaries } from '../waits/summary.service.ts';
+import { WaitSummaries, type WaitSummary } from '../waits/summary.service.ts';
+import { overviewSheet } from './sheet.ts';
 
-const COLUMNS: Record<string, (row: OverviewRow, overview: Overview) => Cell | undefined> = {
-  code: ({ code }) => code,
-  name: ({ name }) => name,
-  open: ({ isOpen }) => (isOpen ? 'yes' : 'no'),
-  waiting: ({ live }) => live?.waiting,
-  minutes: ({ live }) => live?.minutes?.expected,
-  countedAt: ({ live }) => live?.updatedAt,
-  feedHeardAt: ({ feedHeardAt }) => feedHeardAt,
-  lastWeekPeak: ({ peak }) => peak,
-  lastWeekFreshPercent: ({ freshShare }) => freshShare && Math.round(freshShare * 100),
-  month: ({ month }) => month,
-  score: ({ score }) => score,
-  change: ({ change }) => change,
-  chainMean: (_row, { chainMean }) => chainMean,
-};
+function rowOf(
+  store: Store,
+  waits: WaitSummary,
+  scored: MonthScore | undefined,
+  now: number,
+  holidays: Holidays,
+): OverviewRow {
+  const { id, code, name, translations, timeZone, utcOffsetMinutes, nextOffset } = store;
+  const { month = null, score = null, change = null } = scored ?? {};
+  const row = {
+    ...{ id, code, name, translations, timeZone, utcOffsetMinutes, nextOffset, month, score, change },
+    ...waitShownAt(store, waits.live, now, holidays),
+    ...waits.lastWeek,
+    stopped: stopInForce(store, waits.live.stopped, now, holidays),
+    feedHeardAt: waits.feed?.lastHeardAt ?? null,
+    feedProblem: waits.feed?.problem ?? null,
+  };
+  const hasJustOpened = standingOf(store, null, now - LIVE_WAIT_FRESH_MS, holidays) === 'closed';
+  const state = { ...row, hasJustOpened, isStopped: row.stopped !== null, countedAt: row.live?.updatedAt ?? null };
+  return { ...row, concerns: concernsOf(state, now) };
+}
 
 export class OverviewService {
-  constructor(private readonly context: Context) {}
+  private readonly directory: StoreDirectory;
+  private readonly waits: WaitSummaries;
+  private readonly satisfaction: SatisfactionService;
 
-  async of(operator: Operator): Promise<Overview> {
-    const { use, clock } = this.context;
-    const { active, holidays } = await use(StoreDirectory).get();
-    const own = storesOf(operator, active);
-    const [waits, scores] = await Promise.all([use(WaitSummaries).of(own), use(SatisfactionService).lastMonthScores()]);
-    const now = clock.now();
-
-    const stores: OverviewRow[] = [];
-    for (const row of own) {
-      await shareTime();
-      const store = publicStore(row, now);
-      const { id, code, name, translations } = store;
-      const { live, feed, lastWeek } = waits.get(id)!;
-      const { month = null, score = null, change = null } = scores.byStore.get(id) ?? {};
-      const wait = waitShownAt(store, live, now, holidays);
-      const feedHeardAt = feed?.lastHeardAt ?? null;
-      stores.push({ id, code, name, translations, ...wait, feedHeardAt, ...lastWeek, month, score, change });
-    }
-    return { stores, chainMean: scores.chainMean };
+  constructor(private readonly context: Context) {
+    this.directory = context.use(StoreDirectory);
+    this.waits = context.use(WaitSummaries);
+    this.satisfaction = context.use(SatisfactionService);
   }
 
-  async table(operator: Operator): Promise<OutputTable> {
-    const overview = await this.of(operator);
-    const rows = overview.stores.map((row) => Object.values(COLUMNS).map((cell) => cell(row, overview) ?? null));
-    return { sheet: 'Overview', header: Object.keys(COLUMNS), rows };
+  async of(operator: Operator): Promise<Overview> {
+    const { active, holidays } = await this.directory.get();
+    const own = storesOf(operator, active);
+    const [waits, { byStore, chainMean }] = await Promise.all([
+      this.waits.of(own),
+      this.satisfaction.lastMonthScores(),
+    ]);
+    const now = this.context.clock.now();
+    const stores = await mapSharingTime(own, (store) =>
+      rowOf(publicStore(store, now), waits.get(store.id)!, byStore.get(store.id), now, holidays),
+    );
+    return { stores, chainMean };
+  }
+
+  async table(operator: Operator, language?: Language): Promise<OutputTable> {
+    return overviewSheet(await this.of(operator), language);
   }
 }

@@ -1,5 +1,5 @@
 import { hash } from 'node:crypto';
-import { ANSWERS_PER_PERSON, MIN_PEOPLE, SATISFACTION_WINDOW_MS } from '#domain/satisfaction';
+import { LOWEST_SMILE_TENTHS, ANSWERS_PER_PERSON, MIN_PEOPLE, SATISFACTION_WINDOW_MS } from '#domain/satisfaction';
 import { AGE_BANDS, GENDERS, QUESTIONS, STYLES } from '#domain/vocabulary';
 import type { AgeBand, Face, Gender, Style } from '#domain/vocabulary';
 
@@ -10,7 +10,7 @@ const GRADES: (Verdict & { fromTenths: number })[] = [
   { fromTenths: Infinity, face: 'notEnough', goodForYou: false },
   { fromTenths: 42, face: 'bigSmile', goodForYou: true },
   { fromTenths: 40, face: 'smile', goodForYou: true },
-  { fromTenths: 34, face: 'smile', goodForYou: false },
+  { fromTenths: LOWEST_SMILE_TENTHS, face: 'smile', goodForYou: false },
   { fromTenths: 26, face: 'neutral', goodForYou: false },
   { fromTenths: 0, face: 'frown', goodForYou: false },
 ];

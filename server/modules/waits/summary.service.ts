@@ -1,47 +1,26 @@
 import chunk from 'lodash/chunk.js';
+import type { FeedProblem } from '#domain/api/feed';
 import type { LiveCount } from '#domain/api/waits';
-import { LIVE_WAIT_FRESH_MS } from '#domain/liveWait';
-import { entrySpans, SLOT_MINUTES, type Holidays } from '#domain/openHours';
-import { MINUTE_MS, MINUTES_PER_DAY } from '#domain/time';
+import type { Holidays } from '#domain/openHours';
 import { isSameBasis } from '../../cache/derived.ts';
 import type { Context } from '../../context.ts';
 import type { StoreRow } from '../../db/schema/stores.ts';
 import { shareTime } from '../../pacing.ts';
-import { dateOfDay } from '../../storeTime.ts';
 import { StoreDirectory } from '../stores/directory.ts';
-import { weeksOfSamples, type WeekOfSamples } from './history.queries.ts';
+import { weeksOfSamples } from './history.queries.ts';
 import { HistoryService, type PastDays } from './history.service.ts';
 import { lastHeard } from './live.queries.ts';
 import { LiveService } from './live.service.ts';
+import { freshShare, WEEK_DAYS } from './rules/freshShare.ts';
 
 const STORES_PER_QUERY = 200;
-const DAYS = 7;
 
 export interface WaitSummary {
   live: LiveCount;
   /** Null for an unconnected store. */
-  feed: { lastHeardAt: string } | null;
+  feed: { lastHeardAt: string; problem: FeedProblem | null } | null;
   /** The seven whole days before today. The share is of the minutes in which the store took customers. */
   lastWeek: { peak: number | null; freshShare: number | null };
-}
-
-function freshShare(store: StoreRow, from: number, holidays: Holidays, week: WeekOfSamples): number | null {
-  const isFresh = new Uint8Array(DAYS * MINUTES_PER_DAY);
-  week.slots?.forEach((slot, index) => {
-    for (let minute = 0, bits = week.renewals![index]!; bits > 0; minute++, bits >>= 1) {
-      const at = slot * SLOT_MINUTES + minute;
-      if (bits & 1) isFresh.fill(1, at, at + LIVE_WAIT_FRESH_MS / MINUTE_MS);
-    }
-  });
-  let [open, fresh] = [0, 0];
-  for (let day = 0; day < DAYS; day++) {
-    for (const [opens, closes] of entrySpans(store.openHours, dateOfDay(from + day), holidays)) {
-      for (let minute = Math.max(0, opens); minute < Math.min(MINUTES_PER_DAY, closes); minute++, open++) {
-        fresh += isFresh[day * MINUTES_PER_DAY + minute]!;
-      }
-    }
-  }
-  return open === 0 ? null : fresh / open;
 }
 
 /** All that a store's last week rests on. */
@@ -76,20 +55,21 @@ export class WaitSummaries {
       stores.map((store) => {
         const lastHeardAt = heard.get(store.id)?.toISOString();
         const { lastWeek } = this.weeks.get(store.id)!;
-        const feed = lastHeardAt ? { lastHeardAt } : null;
-        return [store.id, { live: this.live.view(known, store, counts.of(store.id)), feed, lastWeek }];
+        const count = counts.of(store.id);
+        const feed = lastHeardAt ? { lastHeardAt, problem: count?.problem ?? null } : null;
+        return [store.id, { live: this.live.view(known, store, count), feed, lastWeek }];
       }),
     );
   }
 
   private async sumUp(bases: WeekBasis[]): Promise<void> {
-    const wanted = bases.map(({ store, today }) => ({ storeId: store.id, from: today - DAYS }));
+    const wanted = bases.map(({ store, today }) => ({ storeId: store.id, from: today - WEEK_DAYS }));
     const byStore = new Map((await weeksOfSamples(this.context.db, wanted)).map((week) => [week.storeId, week]));
     for (const basis of bases) {
       await shareTime();
       const { store, today, holidays } = basis;
       const week = byStore.get(store.id)!;
-      const lastWeek = { peak: week.peak, freshShare: freshShare(store, today - DAYS, holidays, week) };
+      const lastWeek = { peak: week.peak, freshShare: freshShare(store, today - WEEK_DAYS, holidays, week) };
       this.weeks.set(store.id, { basis, lastWeek });
     }
   }

@@ -3,6 +3,21 @@ import type { overview as en } from '../en/overview';
 
 export const overview: Translation<typeof en> = {
   description: '「先週」は昨日までの7日間です。評価は、その月に5人以上の回答があると表示されます。',
+  show: '表示する店舗',
+  filters: {
+    all: 'すべての店舗',
+    attention: '要確認',
+    wrongMachine: '券売機の異常',
+    silentMachine: '券売機の応答なし',
+    stopped: '受付停止中',
+    staleCount: '人数が未更新',
+    lowScore: '低評価',
+  },
+  counted: '{{name}}（{{stores}}）',
+  noConcern: '現在、該当する店舗はありません',
+  wrong: '異常',
+  stopped: '受付停止',
+  low: '低評価',
   store: '店舗',
   now: '現在の待ち人数',
   closed: '営業時間外',
