@@ -36,6 +36,9 @@ export const namesOf = (named: Named | undefined): Localized => withPlainText(na
 
 export const nameIn = (named: Named, language: Language): string => inLanguage(namesOf(named), language);
 
+/** For comparing two of them, which may differ in one language only. */
+export const everyName = (named: Named): string => Object.values(namesOf(named)).join(' / ');
+
 /**
  * What is stored when a name is given plain, in each language or both. A blank `name` changes nothing. The plain name
  * stays in the language that it was in, and a new one is in the chain's.

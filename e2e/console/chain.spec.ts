@@ -42,10 +42,17 @@ test('a holiday is added and removed, and the overview sorts and exports', async
   for (const [index, { id }] of stores.entries())
     await demo.asAdmin('PUT', `/operator/stores/${id}/live`, { body: { waiting: 8 - index } });
   await signIn(page, demo, 'holidays');
+  await field(page, 'Date').fill('0027-01-12');
+  await field(page, 'Name in Japanese').fill('成人の日');
+  await button(page, 'Add').click();
+  await expect(field(page, 'Date')).toHaveAccessibleDescription(/Check the year/);
   await field(page, 'Date').fill('2099-01-12');
-  await field(page, 'Name').fill('成人の日');
   await button(page, 'Add').dblclick();
   await expect(page.getByRole('cell', { name: '成人の日' })).toBeVisible();
+  await button(page, 'Rename 12 Jan 2099').click();
+  await field(page.getByRole('dialog'), 'Name in English').fill('Coming of Age Day');
+  await button(page, 'Save').click();
+  await expect(page.getByRole('cell', { name: 'Coming of Age Day' })).toBeVisible();
   await review(page, 'holidays');
   await button(page, 'Remove 12 Jan 2099').click();
   await button(page.getByRole('dialog'), 'Remove').click();

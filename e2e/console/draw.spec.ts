@@ -31,35 +31,35 @@ test('an admin sets rules and prizes, and runs the draw once the month is over',
   await expect(heading(page, 'March 2027')).toBeVisible();
 
   await page.getByRole('link', { name: 'Write the rules' }).click();
-  await field(page, 'Sponsor').fill('The chain');
+  await field(page, 'Sponsor in English').fill('The chain');
   await button(page, 'Save rules').click();
-  await expect(field(page, 'How winners are chosen')).toHaveAccessibleDescription('Required');
-  await field(page, 'How winners are chosen').fill('At random');
-  await field(page, 'Entry deadline').fill('Month end');
-  await field(page, 'When prizes are awarded').fill('With the next stamp');
+  await expect(field(page, 'How winners are chosen in English')).toHaveAccessibleDescription('Required');
+  await field(page, 'How winners are chosen in English').fill('At random');
+  await field(page, 'Entry deadline in English').fill('Month end');
+  await field(page, 'When prizes are awarded in English').fill('With the next stamp');
   await button(page, 'Save rules').click();
   await expect(page.getByText('Rules saved')).toBeVisible();
 
   // Another admin saves while this one edits.
-  await field(page, 'Entry deadline').fill('The last day');
+  await field(page, 'Entry deadline in English').fill('The last day');
   const theirs = { sponsor: 'The chain', selectionMethod: 'By lot', entryDeadline: 'The 30th' };
   await demo.asAdmin('PUT', '/operator/draw-rules', { body: { ...theirs, awardDate: 'With the next stamp' } });
   await button(page, 'Save rules').click();
   await expect(page.getByRole('dialog', { name: 'Someone else changed the rules' })).toContainText(
-    /will be keptHow winners are chosen: By lot.*Theirs: The 30th/,
+    /will be keptHow winners are chosen in English: By lot.*Theirs: The 30th/,
   );
   await review(page, 'rules-conflict');
   await field(page, 'Yours: The last day').check();
   await button(page, 'Merge and save').click();
-  await expect(field(page, 'How winners are chosen')).toHaveValue('By lot');
-  await expect(field(page, 'Entry deadline')).toHaveValue('The last day');
+  await expect(field(page, 'How winners are chosen in English')).toHaveValue('By lot');
+  await expect(field(page, 'Entry deadline in English')).toHaveValue('The last day');
 
   await tab(page, 'Draw').click();
   await button(page, 'Add a prize').click();
-  await field(page, 'Prize 1').focus();
+  await field(page, 'Prize 1 in English').focus();
   await typeAndConvert(page, '券');
   await expect(page.getByText('Prizes saved')).toBeHidden();
-  await field(page, 'Prize 1').fill('Gift voucher');
+  await field(page, 'Prize 1 in English').fill('Gift voucher');
   await field(page, 'Winners of prize 1').fill('0');
   await button(page, 'Save prizes').click();
   await expect(field(page, 'Winners of prize 1')).toHaveAccessibleDescription('Must be 1 or more');
@@ -69,7 +69,7 @@ test('an admin sets rules and prizes, and runs the draw once the month is over',
   await expect(page.getByRole('dialog', { name: 'Someone else changed the prizes' })).toContainText('9 × Comb');
   await review(page, 'draw-conflict');
   await button(page, 'Keep editing').click();
-  await expect(field(page, 'Prize 1')).toHaveValue('Gift voucher');
+  await expect(field(page, 'Prize 1 in English')).toHaveValue('Gift voucher');
   await button(page, 'Save prizes').click();
   await field(page, 'Yours: 3 × Gift voucher').check();
   await button(page, 'Merge and save').click();
@@ -101,7 +101,7 @@ test('an admin sets rules and prizes, and runs the draw once the month is over',
 
   await page.getByRole('link', { name: 'April 2027' }).click();
   await button(page, 'Copy from March 2027').click();
-  await expect(field(page, 'Prize 1')).toHaveValue('Gift voucher');
+  await expect(field(page, 'Prize 1 in English')).toHaveValue('Gift voucher');
   await page.getByRole('link', { name: 'May 2027' }).click();
   await button(page.getByRole('dialog'), 'Discard changes').click();
   await expect(page.getByText('No prizes are set for this month')).toBeVisible();
@@ -173,14 +173,14 @@ test.describe('by touch', () => {
 
     // The next prize's button moves under the finger.
     await doubleTap(button(page, 'Remove prize 1'));
-    await expect(field(page, 'Prize 1')).toHaveValue('Wax');
+    await expect(field(page, 'Prize 1 in English')).toHaveValue('Wax');
     await loseNextReply(page, '/operator/draws/2027-03');
     await tap(page, button(page, 'Save prizes'));
     await expect(page.getByText('Prizes saved')).toBeVisible();
 
     // So that the refresh which follows a save is not still on its way.
     await page.reload();
-    await expect(field(page, 'Prize 1')).toHaveValue('Wax');
+    await expect(field(page, 'Prize 1 in English')).toHaveValue('Wax');
 
     // The question waits for the prizes as they now stand, and is not asked without them.
     await page.route('**/operator/draws', (route) => route.abort());

@@ -2,6 +2,7 @@ import difference from 'lodash/difference';
 import type { AuditChange } from '#domain/api/audit';
 import type { Prize } from '#domain/api/draws';
 import { LANGUAGES } from '#domain/languages';
+import { everyName } from '#domain/localized';
 import type { HoursRange } from '#domain/openHours';
 import { WEEKDAYS, type Gender, type HairLength, type Role } from '#domain/vocabulary';
 import { formatDate, formatLanguage, formatList, formatMoment } from '../../utils/format';
@@ -16,8 +17,8 @@ const hours = (ranges: HoursRange[]): string =>
   formatList(ranges.map(([opens, closes]) => t('activity.values.range', { opens, closes }))) ||
   t('activity.values.closed');
 
-export const formatPrizes = (prizes: Prize[]): string =>
-  formatList(prizes.map(({ name, count }) => t('activity.prize', { name, number: count })));
+export const formatPrizes = (prizes: Prize[], nameOf: (prize: Prize) => string): string =>
+  formatList(prizes.map((prize) => t('activity.prize', { name: nameOf(prize), number: prize.count })));
 
 /** How each field's values are written, where that is not as they are stored. */
 const WRITERS: Record<Field, ((value: never) => string) | null> = {
@@ -44,7 +45,7 @@ const WRITERS: Record<Field, ((value: never) => string) | null> = {
   terms: null,
   role: (role: Role) => t(`common.roles.${role}`),
   storeCodes: formatList,
-  prizes: formatPrizes,
+  prizes: (prizes: Prize[]) => formatPrizes(prizes, everyName),
   sponsor: null,
   selectionMethod: null,
   entryDeadline: null,

@@ -1,7 +1,9 @@
 import type { AuditEvent, AuditValues } from '#domain/api/audit';
+import { prizeIn } from '#domain/draw';
+import { nameIn } from '#domain/localized';
 import { withReason } from '../../utils/entryWords';
 import { formatDate, formatList, formatMonth, textOrder } from '../../utils/format';
-import { t } from '../../utils/strings';
+import { currentWords, t } from '../../utils/strings';
 import { formatPrizes } from './describeChange';
 
 export const describePerson = (by: string): string => (by === 'feed' ? t('desk.feed.title') : by);
@@ -14,6 +16,7 @@ function someStores({ count, codes }: AuditValues['stores_imported']['added']): 
 
 /** What an operator did, as a sentence. Undefined for an event that only a newer server knows. */
 export function describeEvent({ code, values }: AuditEvent): string | undefined {
+  const { language } = currentWords();
   switch (code) {
     case 'store_created':
       return t(`activity.events.${code}`, values);
@@ -46,7 +49,7 @@ export function describeEvent({ code, values }: AuditEvent): string | undefined 
     case 'role_revoked':
       return t(`activity.events.${values.role}_revoked`, values);
     case 'prizes_set': {
-      const prizes = formatPrizes(values.prizes);
+      const prizes = formatPrizes(values.prizes, (prize) => nameIn(prize, language));
       return t(`activity.events.${prizes ? code : 'prizes_cleared'}`, { month: formatMonth(values.month), prizes });
     }
     case 'rules_changed':
@@ -57,9 +60,17 @@ export function describeEvent({ code, values }: AuditEvent): string | undefined 
     case 'draw_run':
       return t(`activity.events.${code}`, { ...values, month: formatMonth(values.month) });
     case 'voucher_redeemed':
-      return t(`activity.events.${code}`, { ...values, month: formatMonth(values.month) });
+      return t(`activity.events.${code}`, {
+        ...values,
+        month: formatMonth(values.month),
+        prize: prizeIn(values, language),
+      });
     case 'redemption_undone':
-      return t(`activity.events.${code}`, { ...values, month: formatMonth(values.month) });
+      return t(`activity.events.${code}`, {
+        ...values,
+        month: formatMonth(values.month),
+        prize: prizeIn(values, language),
+      });
     case 'comment_hidden':
     case 'comment_restored':
       return t(`activity.events.${code}`, { ...values, month: formatMonth(values.month) });

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { requiredLocalized } from '#domain/api/common';
 import { Prize, type OperatorDraw } from '#domain/api/draws';
 import { LIMITS } from '#domain/limits';
-import { inEveryLanguage, namesOf, withoutBlankTexts } from '#domain/localized';
+import { everyName, inEveryLanguage, namesOf } from '#domain/localized';
 import { formatList, parseNumber } from '../../utils/format';
 import { t } from '../../utils/strings';
 
@@ -22,10 +22,7 @@ export const toPrizeValues = ({ prizes }: OperatorDraw): PrizeValues => ({
   prizes: prizes.map((prize) => ({ names: inEveryLanguage(namesOf(prize)), count: String(prize.count) })),
 });
 
-/** With every name, since two lists may differ in one language only. */
 export const describePrizes = ({ prizes }: PrizeValues): string =>
   formatList(
-    prizes.map(({ names, count }) =>
-      t('draw.prizes.line', { name: Object.values(withoutBlankTexts(names)).join(' / '), winners: count }),
-    ),
+    prizes.map(({ names, count }) => t('draw.prizes.line', { name: everyName({ name: '', names }), winners: count })),
   ) || t('draw.prizes.none');

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { VoucherInput, type Voucher } from '#domain/api/draws';
 import { refusalOf } from '#domain/api/failure';
+import { prizeIn } from '#domain/draw';
 import { Button } from '../../components/Button';
 import { ConfirmDialog } from '../../components/Dialog';
 import { TextField } from '../../components/Field';
@@ -24,12 +25,13 @@ interface TicketProps {
 }
 
 function VoucherTicket({ voucher, onOutdated, onDone }: TicketProps): ReactElement {
-  const { t } = useWords();
+  const { t, language } = useWords();
   const [confirming, setConfirming] = useState(false);
   const [undoing, setUndoing] = useState(false);
   const isAdmin = useOperator().role === 'admin';
   const [redeem, { data: justRedeemed, isLoading, isSuccess, error, reset }] = useRedeemVoucherMutation();
-  const { code, month, prize, redeemed } = voucher;
+  const { code, month, redeemed } = voucher;
+  const prize = prizeIn(voucher, language);
   const isUnsure = isUnconfirmed(error);
 
   const confirm = async (): Promise<void> => {

@@ -17,10 +17,10 @@ describeApi('a draw in each language', (api) => {
     await setPrizes([{ name: NAMES.ja, count: 1 }]);
     expect((await current()).prizes).toEqual([{ name: NAMES.ja, names: NAMES, count: 1 }]);
 
-    await visit(api, store, ann);
+    await visit(api, store, [ann]);
     api.clock.set('2027-02-02T03:00:00Z');
     await runDraw(api, '2027-01');
-    await visit(api, store, ann);
+    await visit(api, store, [ann]);
     const [result] = (await ann.get('/draws')).body.draws;
     const won = { prize: NAMES.ja, prizeNames: NAMES };
     expect(result).toMatchObject(won);

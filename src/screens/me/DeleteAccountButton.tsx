@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import type { DrawResult } from '#domain/api/draws';
 import { toFailure } from '#domain/api/failure';
+import { prizeIn } from '#domain/draw';
 import { Button, Notice } from '../../components/ui';
 import { isUnauthorized } from '../../store/api/baseQuery';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
@@ -9,12 +10,14 @@ import { selectSession } from '../../store/session/slice';
 import { deleteAccount } from '../../store/session/thunks';
 import { visitsApi } from '../../store/visits/endpoints';
 import { describeFailure } from '../../utils/describeFailure';
-import { useWords, type T } from '../../utils/strings';
+import { currentWords, useWords, type T } from '../../utils/strings';
 import { useOwnerConfirm } from './useOwnerConfirm';
 
 function lossesIn(draws: DrawResult[], t: T): string[] {
-  const unredeemed = draws.flatMap(({ prize, redeemedAt }) =>
-    prize && !redeemedAt ? t('me.account.losesPrize', { prize }) : [],
+  const unredeemed = draws.flatMap((result) =>
+    result.prize && !result.redeemedAt
+      ? t('me.account.losesPrize', { prize: prizeIn(result, currentWords().language) })
+      : [],
   );
   const isPending = draws.some(({ outcome }) => outcome === 'pending');
   return isPending ? [...unredeemed, t('me.account.losesPending')] : unredeemed;

@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { prizeIn } from '#domain/draw';
 import { space } from '../../../components/theme';
 import { Card, Icon, Text, Touchable } from '../../../components/ui';
 import type { StampSheet } from '../../../store/visits/endpoints';
@@ -9,13 +10,13 @@ import { useWords, type Words } from '../../../utils/strings';
 import { hasStampAfter, hasUnusedVoucher, stampsIn } from '../stamps/sheet';
 
 /** What the sheet holds for the customer. A result that has not been opened is not given away. */
-function remindersOf(sheet: StampSheet, unseenMonths: string[], { t, format }: Words): string[] {
+function remindersOf(sheet: StampSheet, unseenMonths: string[], { t, format, language }: Words): string[] {
   const vouchers = sheet.draws.filter((result) => hasUnusedVoucher(result) && !unseenMonths.includes(result.month));
   const pending = sheet.draws.find(({ outcome }) => outcome === 'pending')?.month;
   const awaited = pending && hasStampAfter(sheet, pending) ? 'undrawnResult' : 'waitingResult';
   return [
     ...(unseenMonths.length > 0 ? [t('survey.home.newResult')] : []),
-    ...vouchers.map(({ prize }) => t('survey.home.unusedVoucher', { prize: prize ?? '' })),
+    ...vouchers.map((result) => t('survey.home.unusedVoucher', { prize: prizeIn(result, language) })),
     ...(pending ? [t(`survey.home.${awaited}`, { month: format.month(pending) })] : []),
   ];
 }
