@@ -1,29 +1,55 @@
+import { SECOND_MS } from '#domain/time';
+import { Outage } from '../../adapters/outage.ts';
 import type { Context } from '../../context.ts';
 import type { StoreRow } from '../../db/schema/stores.ts';
-import { oneAtATime } from '../../oneAtATime.ts';
-import { StoreDirectory } from '../stores/directory.ts';
+import { StoreDirectory, type KnownStores } from '../stores/directory.ts';
 import { LiveService } from '../waits/live.service.ts';
+import { lockFreeStores } from './queries.ts';
 import { logProblems, recordReports } from './record.service.ts';
 import type { Rejected, StoreEvent } from './rules/events.ts';
-import type { Outcome } from './rules/update.ts';
+import type { Outcome, Report } from './rules/update.ts';
 
-const STORES_PER_TRANSACTION = 500;
+const STORES_PER_TRANSACTION = 200;
+/** For a store that another transaction holds. It is tried for as long as the database waits for any other lock. */
+const HELD = { retryMs: 20, giveUpMs: 5 * SECOND_MS };
 
-type Outcomes = Map<StoreEvent, Outcome>;
-
-/** What has come for a store since its last write began. */
-interface Arrival {
-  store: StoreRow;
+/** What a request brings, or a part of it. */
+export interface Delivery {
   events: StoreEvent[];
+  /** Those that name a store show whether its machine is wrong. */
   rejected: Rejected[];
-  aliveMs: number;
-  group: Group;
+  alive: StoreRow[];
+  nowMs: number;
 }
 
-/** The stores of one transaction, and the way to hear that they are stored. */
-interface Group {
-  arrivals: Arrival[];
-  stored: Promise<Outcomes>;
+export interface Stored {
+  outcomes: [StoreEvent, Outcome][];
+  /** Of the stored days that had to be read. */
+  bytesRead: number;
+}
+
+/** What a delivery brings for one store. */
+interface Arrival extends Pick<Delivery, 'events' | 'rejected'> {
+  store: StoreRow;
+  aliveMs: number;
+}
+
+interface Waiter extends Arrival {
+  giveUpMs: number;
+  resolve(stored: Stored): void;
+  reject(error: unknown): void;
+}
+
+function arrivalsOf({ events, rejected, alive, nowMs }: Delivery): Arrival[] {
+  const byStore = new Map<string, Arrival>();
+  function at(store: StoreRow): Arrival {
+    if (!byStore.has(store.id)) byStore.set(store.id, { store, events: [], rejected: [], aliveMs: 0 });
+    return byStore.get(store.id)!;
+  }
+  for (const event of events) at(event.store).events.push(event);
+  for (const event of rejected) if (event.store) at(event.store).rejected.push(event);
+  for (const store of alive) at(store).aliveMs = nowMs;
+  return [...byStore.values()];
 }
 
 /**
@@ -31,69 +57,80 @@ interface Group {
  * a second cost a few statements each hundredth of a second, and never more than one connection.
  */
 export class FeedIntake {
-  private readonly waiting = new Map<string, Arrival>();
-  private readonly inTurn = oneAtATime();
-  /** The last in line, until its write begins. */
-  private filling?: Group;
-
   private readonly directory: StoreDirectory;
   private readonly live: LiveService;
+  /** By store, longest waiting first. */
+  private readonly waiting = new Map<string, Waiter[]>();
+  private isWriting = false;
 
   constructor(private readonly context: Context) {
     this.directory = context.use(StoreDirectory);
     this.live = context.use(LiveService);
   }
 
-  /** Resolves once all is committed, with what became of each event. */
-  async take(given: {
-    events: StoreEvent[];
-    /** Those that name a store show whether its machine is wrong. */
-    rejected: Rejected[];
-    alive: StoreRow[];
-    nowMs: number;
-  }): Promise<(event: StoreEvent) => Outcome> {
-    const groups = new Set<Group>();
-    const arrivalAt = (store: StoreRow): Arrival => {
-      const arrival = this.waiting.get(store.id) ?? this.newArrival(store);
-      groups.add(arrival.group);
-      return arrival;
-    };
-    for (const event of given.events) arrivalAt(event.store).events.push(event);
-    for (const event of given.rejected) if (event.store) arrivalAt(event.store).rejected.push(event);
-    for (const store of given.alive) arrivalAt(store).aliveMs = given.nowMs;
-    const outcomes = await Promise.all([...groups].map(({ stored }) => stored));
-    return (event) => outcomes.find((some) => some.has(event))!.get(event)!;
-  }
-
-  private newArrival(store: StoreRow): Arrival {
-    if (!this.filling || this.filling.arrivals.length === STORES_PER_TRANSACTION) {
-      const arrivals: Arrival[] = [];
-      this.filling = { arrivals, stored: this.inTurn(() => this.write(arrivals)) };
-    }
-    const arrival = { store, events: [], rejected: [], aliveMs: 0, group: this.filling };
-    arrival.group.arrivals.push(arrival);
-    this.waiting.set(store.id, arrival);
-    return arrival;
-  }
-
-  private async write(arrivals: Arrival[]): Promise<Outcomes> {
-    const { db, clock, log } = this.context;
-    if (this.filling?.arrivals === arrivals) this.filling = undefined;
-    for (const { store } of arrivals) this.waiting.delete(store.id);
-    const known = await this.directory.get();
-    const arrived = arrivals.map(({ store, events, rejected, aliveMs }) => ({
-      store: { ...store, holidays: known.holidays },
-      rejected,
-      events: events.map(({ event }) => event),
-      aliveMs,
-      currentFromMs: this.live.currentFromMs(known, store),
-    }));
-    const { minutesPerCut } = known.chain;
-    const { outcomes, news } = await db.transaction((tx) =>
-      recordReports(tx, { arrived, minutesPerCut, nowMs: clock.now() }),
+  /** Resolves once all is committed, with what became of each store's events. */
+  async take(delivery: Delivery): Promise<Stored[]> {
+    const giveUpMs = performance.now() + HELD.giveUpMs;
+    const stored = arrivalsOf(delivery).map(
+      (arrival) => new Promise<Stored>((resolve, reject) => this.add({ ...arrival, giveUpMs, resolve, reject })),
     );
+    // Until its last store has left this line, a request must count against the queue's limits.
+    await Promise.allSettled(stored);
+    return Promise.all(stored);
+  }
+
+  private add(waiter: Waiter): void {
+    const { id } = waiter.store;
+    if (!this.waiting.has(id)) this.waiting.set(id, []);
+    this.waiting.get(id)!.push(waiter);
+    if (!this.isWriting) setImmediate(() => this.writeAll());
+    this.isWriting = true;
+  }
+
+  private async writeAll(): Promise<void> {
+    while (this.waiting.size > 0) {
+      const group = new Map([...this.waiting].slice(0, STORES_PER_TRANSACTION));
+      for (const id of group.keys()) this.waiting.delete(id);
+      await this.write(group).catch((error) => [...group.values()].flat().forEach(({ reject }) => reject(error)));
+    }
+    this.isWriting = false;
+  }
+
+  /** A store that is held elsewhere is left for a later transaction, so that the others do not wait for it. */
+  private async write(group: Map<string, Waiter[]>): Promise<void> {
+    const { db, clock, log } = this.context;
+    const known = await this.directory.get();
+    const { minutesPerCut } = known.chain;
+    const { free, outcomes, bytesRead, news } = await db.transaction(async (tx) => {
+      const free = await lockFreeStores(tx, [...group.keys()]);
+      const arrived = free.map((id) => this.reportOf(known, group.get(id)!));
+      return { free, ...(await recordReports(tx, { arrived, minutesPerCut, nowMs: clock.now() })) };
+    });
     logProblems(log, news);
-    await this.live.reread(arrivals.map(({ store }) => store.id));
-    return new Map(arrivals.flatMap(({ events }, at) => events.map((event, index) => [event, outcomes[at]![index]!])));
+    await this.live.reread(free);
+
+    for (const [at, id] of free.entries()) {
+      let next = 0;
+      for (const { events, resolve } of group.get(id)!)
+        resolve({ outcomes: events.map((event) => [event, outcomes[at]![next++]!]), bytesRead: bytesRead[at]! });
+      group.delete(id);
+    }
+    for (const held of [...group.values()].flat()) this.retry(held);
+  }
+
+  private reportOf(known: KnownStores, arrivals: Arrival[]): Report {
+    const { store } = arrivals.at(-1)!;
+    return {
+      store: { ...store, holidays: known.holidays },
+      events: arrivals.flatMap(({ events }) => events.map(({ event }) => event)),
+      rejected: arrivals.flatMap(({ rejected }) => rejected),
+      aliveMs: Math.max(...arrivals.map(({ aliveMs }) => aliveMs)),
+      currentFromMs: this.live.currentFromMs(known, store),
+    };
+  }
+
+  private retry(waiter: Waiter): void {
+    if (performance.now() < waiter.giveUpMs) setTimeout(() => this.add(waiter), HELD.retryMs);
+    else waiter.reject(new Outage('database', new Error('Another transaction holds the store')));
   }
 }

@@ -28,6 +28,18 @@ export function lockStores(tx: Database, storeIds: string[]): Promise<FeedState[
   );
 }
 
+/** Holds those of the stores that nobody else does, and gives them. One with no row yet is free, for `lockStores` to add. */
+export async function lockFreeStores(tx: Database, storeIds: string[]): Promise<string[]> {
+  const ids = sql`${sql.param(storeIds)}::uuid[]`;
+  const free = await queryRows<{ id: string }>(
+    tx,
+    sql`with locked as (select store_id from feed_stores where store_id = any(${ids}) for no key update skip locked)
+      select store_id as id from locked
+      union all (select unnest(${ids}) except select store_id from feed_stores where store_id = any(${ids}))`,
+  );
+  return free.map(({ id }) => id);
+}
+
 export type NewState = Omit<FeedState, 'pace'> & { upkeepMs: number };
 
 /** Upkeep is only ever brought forward. */
@@ -83,7 +95,7 @@ export async function disconnect(tx: Database, storeId: string): Promise<boolean
   return (await tx.update(feedStores).set({ isConnected: false, watch: null }).where(isIt).returning()).length > 0;
 }
 
-/** Takes a store whose upkeep is due, and keeps other processes from it until `retryAt`. */
+/** Takes the store whose upkeep has been due longest, and keeps other processes from it until `retryAt`. */
 export async function claimUpkeep(db: Database, now: Date, retryAt: Date): Promise<string | undefined> {
   // A time that is days ahead was set before the clock was moved back.
   const isDue = sql`upkeep_at not between ${now.toISOString()}::timestamptz + interval '1 ms'
@@ -91,7 +103,10 @@ export async function claimUpkeep(db: Database, now: Date, retryAt: Date): Promi
   const [claimed] = await db
     .update(feedStores)
     .set({ upkeepAt: retryAt })
-    .where(sql`store_id = (select store_id from feed_stores where ${isDue} limit 1 for no key update skip locked)`)
+    .where(
+      sql`store_id = (select store_id from feed_stores where ${isDue}
+      order by upkeep_at limit 1 for no key update skip locked)`,
+    )
     .returning({ storeId: feedStores.storeId });
   return claimed?.storeId;
 }

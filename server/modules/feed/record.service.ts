@@ -1,3 +1,4 @@
+import sumBy from 'lodash/sumBy.js';
 import type { FeedProblem } from '#domain/api/feed';
 import { recordAudit } from '../../audit.ts';
 import type { Context } from '../../context.ts';
@@ -16,6 +17,8 @@ interface ProblemNews {
 export interface Recorded {
   /** For each report's events. */
   outcomes: Outcome[][];
+  /** For each report, the size of the stored days that it needed. */
+  bytesRead: number[];
   news: ProblemNews[];
 }
 
@@ -32,6 +35,7 @@ export async function recordReports(
   tx: Database,
   { arrived, minutesPerCut, nowMs }: { arrived: Report[]; minutesPerCut: number; nowMs: number },
 ): Promise<Recorded> {
+  if (arrived.length === 0) return { outcomes: [], bytesRead: [], news: [] };
   const storeIds = arrived.map(({ store }) => store.id);
   const states = new Map((await queries.lockStores(tx, storeIds)).map((state) => [state.storeId, state]));
   const standing = await lockCounts(tx, storeIds);
@@ -40,7 +44,8 @@ export async function recordReports(
     return { ...report, state: states.get(id)!, standing: standing.get(id) };
   });
   const wanted = reports.map((report) => ({ storeId: report.store.id, days: daysNeeded(report, nowMs) }));
-  const effects = await applyReports({ reports, days: await queries.readDays(tx, wanted), minutesPerCut, nowMs });
+  const days = await queries.readDays(tx, wanted);
+  const effects = await applyReports({ reports, days, minutesPerCut, nowMs });
 
   for (const [index, { store, state }] of reports.entries()) {
     if (effects.states[index]!.isConnected && !state.isConnected)
@@ -60,5 +65,6 @@ export async function recordReports(
     const [problem, was] = [problems.get(store.id) ?? null, standing?.problem ?? null];
     return problem === was ? [] : { store: store.code, problem, was };
   });
-  return { outcomes: effects.outcomes, news };
+  const bytesRead = days.map((stored) => sumBy(stored, ({ json }) => json?.length ?? 0));
+  return { outcomes: effects.outcomes, bytesRead, news };
 }

@@ -4,27 +4,31 @@ import { FeedBatch, FeedKeyInput, FeedKeyList, FeedReceipt, NewFeedKey } from '#
 import type { Module } from '../../context.ts';
 import { unversioned } from '../../versions.ts';
 import { FeedKeyService } from './keys.service.ts';
+import { FeedQueue } from './queue.service.ts';
+import { FeedReceiver } from './receive.service.ts';
 import { FeedService } from './service.ts';
 
 /** Room for the most events, and the codes of a whole chain. */
 const BATCH_LIMIT_BYTES = 512 * 1024;
 
 export const feedRoutes: Module = (app, { use, actorOf }) => {
-  const [feed, keys] = [use(FeedService), use(FeedKeyService)];
+  const [feed, keys, queue, receiver] = [use(FeedService), use(FeedKeyService), use(FeedQueue), use(FeedReceiver)];
 
   app.post(
     '/feed/events',
     {
-      // One key may speak for every store of the chain, from one address.
+      // One key may speak for every store of the chain, from one address. The queue has limits of its own.
       config: { access: 'feed', rateLimit: false },
       bodyLimit: BATCH_LIMIT_BYTES,
+      onRequest: ({ feedKey }) => queue.awaitRoom(feedKey),
       schema: {
         summary: "Report tickets, and that a store's machine is working",
+        description: 'Refusals: 503 `feed_busy`. After any 5xx, send the batch again.',
         body: FeedBatch,
         response: { 200: FeedReceipt },
       },
     },
-    ({ feedKey, body }) => feed.receive(feedKey, body),
+    ({ feedKey, body }) => receiver.receive(feedKey, body),
   );
 
   app.get(
