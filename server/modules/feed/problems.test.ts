@@ -53,7 +53,7 @@ describeApi('a machine that is wrong', (api) => {
     expect([live.minutes, (await customer.get('/tickets')).body.tickets[0].turn]).toEqual([null, null]);
 
     const sampled = await samples();
-    for (const _ of range(4)) await goOn();
+    for (let again = 0; again < 4; again++) await goOn();
     expect([(await desk()).updatedAt, await samples()]).toEqual([live.updatedAt, sampled]);
     const typed = (await api.admin.put(`/operator/stores/${store.id}/live`, { waiting: 4 })).body;
     await goOn();
@@ -127,7 +127,7 @@ describeApi('a machine that is wrong', (api) => {
     const { send, events, after, desk } = await connectableStore(api);
     const day = [...events('issued', [1, 2, 3, 4], -14), ...events('started', [1, 2, 3], -15)];
     expect(await send(day)).toMatchObject({ accepted: 7 });
-    for (const _ of range(4)) expect(await after(5, () => day)).toMatchObject({ repeated: 7 });
+    for (let again = 0; again < 4; again++) expect(await after(5, () => day)).toMatchObject({ repeated: 7 });
     expect(await desk()).toMatchObject({ waiting: 1, feed: { problem: null } });
   });
 });

@@ -3,9 +3,9 @@ import { LIVE_WAIT_FRESH_MS } from '#domain/liveWait';
 import { DAY_MS } from '#domain/time';
 import { Derived } from '../../cache/derived.ts';
 import type { Context } from '../../context.ts';
+import type { StoreRow } from '../../db/schema/stores.ts';
 import { dayNumberOf, minuteAt, storeTimeAt } from '../../storeTime.ts';
 import { StoreDirectory, type KnownStores } from '../stores/directory.ts';
-import type { Count } from '../waits/counts.service.ts';
 import { LiveService } from '../waits/live.service.ts';
 import * as queries from './queries.ts';
 import { readingAt } from './rules/counts.ts';
@@ -44,15 +44,18 @@ export class Turns {
     const count = (await this.live.counts()).of(storeId);
     if (count?.line == null || count.problem || nowMs - count.atMs > LIVE_WAIT_FRESH_MS) return null;
     const known = await this.directory.get();
+    const store = known.byId.get(storeId);
+    if (!store) return null;
     const basis = { known, revision: count.line, minute: minuteAt(count.atMs) };
-    const line = await this.lines.get(storeId, basis, () => this.read(known, count));
+    const line = await this.lines.get(storeId, basis, () => this.read(known, store, count.atMs));
     const ticket = line.ledger.ticketsOn(dayNumberOf(date)).get(number);
-    return ticket ? turnOf(ticket, line.reading, count.waiting, nowMs) : null;
+    if (!ticket) return null;
+    return turnOf(ticket, line.reading, nowMs, count.minutes ? undefined : this.live.view(known, store, count));
   }
 
-  private async read(known: KnownStores, { storeId, atMs }: Count): Promise<Line> {
+  private async read(known: KnownStores, row: StoreRow, atMs: number): Promise<Line> {
     const { db } = this.context;
-    const store = { ...known.byId.get(storeId)!, holidays: known.holidays };
+    const [storeId, store] = [row.id, { ...row, holidays: known.holidays }];
     const { day } = storeTimeAt(store, atMs);
     const [[days = []], learnt] = await Promise.all([
       queries.readDays(db, [{ storeId, days: daysAround(store, day) }]),

@@ -4,6 +4,7 @@ import { CLOCK_SLACK_MS } from './events.ts';
 import { readQueue, type Pace, type Reading } from './minutes.ts';
 import { eventTimes } from './queue.ts';
 import type { QueueDay } from './queueDay.ts';
+import type { Seen } from './watch.ts';
 
 /** With no event, the minutes move on once a minute, however often a sign of life comes. */
 export const minuteStartOf = (atMs: number): number => atMs - (atMs % MINUTE_MS);
@@ -21,8 +22,14 @@ export function countOf({ waiting, cutting, minutes }: Reading): Pick<Count, 'wa
 }
 
 /** A typed count stands until the next event, or until the line that it counted has ended. */
-export function stillStands(count: StandingCount, { lineEnds }: QueueDay, eventMs: number, nowMs: number): boolean {
+export function stillStands(
+  count: StandingCount,
+  { lineEnds }: QueueDay,
+  { taken, nowMs }: Seen,
+  heardMs: number,
+): boolean {
   const { minutes, atMs, typedMs } = count;
-  if (minutes || atMs > nowMs + CLOCK_SLACK_MS || eventMs >= typedMs - CLOCK_SLACK_MS) return false;
-  return nowMs - typedMs < DAY_MS && !lineEnds.some((endMs) => typedMs < endMs && endMs <= nowMs);
+  if (minutes || atMs > nowMs + CLOCK_SLACK_MS) return false;
+  if (taken.some((event) => event.effect === 'new' && event.atMs >= typedMs - CLOCK_SLACK_MS)) return false;
+  return heardMs - typedMs < DAY_MS && !lineEnds.some((endMs) => typedMs < endMs && endMs <= heardMs);
 }

@@ -1,11 +1,15 @@
 import memoize from 'lodash/memoize.js';
-import type { DatedEvent } from './events.ts';
+import { storeTimeAt } from '../../../storeTime.ts';
+import { keyOf, type DatedEvent, type Rejected } from './events.ts';
 import { applyEvent, type Effect, type Tickets } from './queue.ts';
-import { queueDayOf, type QueueDay, type StoreHours } from './queueDay.ts';
+import { daysAround, isOpen, queueDayOf, type QueueDay, type StoreHours } from './queueDay.ts';
 import { unpack, type StoredDay } from './storedDay.ts';
+import type { Seen } from './watch.ts';
 
 /** Far more than any salon cuts. It bounds what one event can cost. */
 export const MAX_TICKETS_A_DAY = 3000;
+
+export type Outcome = 'new' | 'repeated' | 'day_full';
 
 /** A store's tickets of some dates, and what events do to them. */
 export class Ledger {
@@ -21,10 +25,28 @@ export class Ledger {
     unpack(this.stored.find((one) => one.day === day) ?? { day, json: null }),
   );
 
-  /** Ask only once the events have been added. */
+  /** Ask only once the events have been taken. */
   readonly queueOn = memoize((day: number): QueueDay => queueDayOf(this.store, day, this.ticketsOn));
 
-  add(event: DatedEvent): Effect | 'day_full' {
+  /** Gives what became of each event, and all that they show of the machine. */
+  take(
+    { events, rejected }: { events: DatedEvent[]; rejected: Rejected[] },
+    nowMs: number,
+  ): { outcomes: Outcome[]; seen: Seen } {
+    const today = storeTimeAt(this.store, nowMs).day;
+    const [dates, effects] = [daysAround(this.store, today), events.map((event) => this.add(event))];
+    const seen: Seen = { nowMs, isOpen: isOpen(this.queueOn(today), nowMs), taken: [], rejected: [...rejected] };
+    const outcomes = effects.map((effect, index): Outcome => {
+      const event = events[index]!;
+      const isOfLine = dates.includes(event.day) && this.ticketsOn(event.day).get(event.number)?.issued !== undefined;
+      if (effect === 'day_full') seen.rejected.push({ code: effect, key: keyOf(event) });
+      else seen.taken.push({ ...event, effect, isOfLine });
+      return effect === 'new' || effect === 'day_full' ? effect : 'repeated';
+    });
+    return { outcomes, seen };
+  }
+
+  private add(event: DatedEvent): Effect | 'day_full' {
     const { day, number, atMs } = event;
     const tickets = this.ticketsOn(day);
     if (tickets.size >= MAX_TICKETS_A_DAY && !tickets.has(number)) return 'day_full';

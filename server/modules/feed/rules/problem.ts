@@ -4,7 +4,8 @@ import { isOpen, type QueueDay } from './queueDay.ts';
 import { isStalled } from './stall.ts';
 import { isCurrent, type Seen, type Watch } from './watch.ts';
 
-interface Evidence extends Pick<Seen, 'taken' | 'nowMs'> {
+interface Evidence {
+  seen: Seen;
   before: FeedProblem | null;
   watch: Watch;
   /** The day on which the store was last heard. */
@@ -14,7 +15,8 @@ interface Evidence extends Pick<Seen, 'taken' | 'nowMs'> {
 }
 
 /** Why a store's machine cannot be believed, if it cannot. */
-export function problemOf({ before, watch, taken, queue, heardMs, nowMs, cutMinutes }: Evidence): FeedProblem | null {
+export function problemOf({ before, watch, seen, queue, heardMs, cutMinutes }: Evidence): FeedProblem | null {
+  const { taken, nowMs } = seen;
   if (watch.fault) return watch.fault;
   const isStuck = isStalled(queue, heardMs, cutMinutes, watch.soundFromMs);
   // A new day's empty line does not show that the machine has been mended.

@@ -1,3 +1,4 @@
+import memoize from 'lodash/memoize.js';
 import { tradingSpans, type Holidays, type OpenHours } from '#domain/openHours';
 import { HOUR_MS, MINUTE_MS } from '#domain/time';
 import { dateOfDay, midnightOf } from '../../../storeTime.ts';
@@ -24,7 +25,7 @@ export interface QueueDay extends Timeline {
   open: Span[];
 }
 
-function openAround(store: StoreHours, day: number): Span[] {
+function findOpen(store: StoreHours, day: number): Span[] {
   const spans = [day, day + 1].flatMap((each) => {
     const midnightMs = midnightOf(store, each);
     return tradingSpans(store.openHours, dateOfDay(each), store.holidays).map(([from, to]): Span => [
@@ -39,6 +40,18 @@ function openAround(store: StoreHours, day: number): Span[] {
     else whole.push(span);
   }
   return whole;
+}
+
+const found = new WeakMap<StoreHours, (day: number) => Span[]>();
+
+/** One report asks many times, and finding the hours costs more than reading the line. */
+function openAround(store: StoreHours, day: number): Span[] {
+  if (!found.has(store))
+    found.set(
+      store,
+      memoize((each: number) => findOpen(store, each)),
+    );
+  return found.get(store)!(day);
 }
 
 /** Where two periods are closer than their margins, each has half of the gap. */
@@ -74,3 +87,9 @@ export function queueDayOf(store: StoreHours, day: number, ticketsOn: (day: numb
 
 export const isOpen = ({ open }: QueueDay, atMs: number): boolean =>
   open.some(([fromMs, toMs]) => fromMs <= atMs && atMs < toMs);
+
+/** The days, up to `today`, whose line may hold tickets of these dates. */
+export function daysTouched(store: StoreHours, dates: Iterable<number>, today: number): number[] {
+  const days = new Set([...new Set(dates)].flatMap((date) => daysAround(store, date)));
+  return [...days].filter((day) => day <= today);
+}

@@ -1,12 +1,18 @@
+import partition from 'lodash/partition.js';
+import type { FeedProblem } from '#domain/api/feed';
 import { SLOT_MINUTES } from '#domain/openHours';
 import { MINUTE_MS } from '#domain/time';
 import { SLOTS_PER_DAY, storeTimeAt } from '../../../storeTime.ts';
-import type { Correction, Sample } from '../../waits/counts.service.ts';
+import type { Correction, Count, Sample } from '../../waits/counts.service.ts';
+import type { Ledger } from './ledger.ts';
 import { lineAt } from './line.ts';
 import { eventTimes } from './queue.ts';
-import type { QueueDay } from './queueDay.ts';
+import { daysAround, daysTouched, type QueueDay, type StoreHours } from './queueDay.ts';
+import { isStalled } from './stall.ts';
 
 const SLOT_MS = SLOT_MINUTES * MINUTE_MS;
+
+type Store = StoreHours & { id: string };
 
 export interface ChangedSamples {
   samples: Sample[];
@@ -14,7 +20,7 @@ export interface ChangedSamples {
 }
 
 interface Change {
-  store: { id: string; timeZone: string };
+  store: Store;
   day: number;
   queue: QueueDay;
   /** The earliest time that was added. */
@@ -39,7 +45,7 @@ function peaksOf({ store, day, queue, fromMs }: Change, firstSlot: number): numb
  * The samples of a day that new events change. A half hour with events has the count after its last. One without has a
  * sample only if a sign of life made it, so it is merely corrected.
  */
-export function samplesOf(change: Change): ChangedSamples {
+function samplesOf(change: Change): ChangedSamples {
   const { store, day, queue, fromMs, nowMs, isBelieved } = change;
   const changed: ChangedSamples = { samples: [], corrections: [] };
   const [first, now] = [storeTimeAt(store, fromMs), storeTimeAt(store, nowMs)];
@@ -69,4 +75,41 @@ export function samplesOf(change: Change): ChangedSamples {
     else changed.corrections.push(sample);
   }
   return changed;
+}
+
+interface Belief {
+  problem: FeedProblem | null;
+  /** The time of the last count before the problem. */
+  countedMs: number;
+  cutMinutes: number;
+}
+
+/** A wrong machine's counts are no samples. Where it lacks starts, late events still make good the time before that. */
+export function changedSamples(store: Store, ledger: Ledger, belief: Belief, nowMs: number): ChangedSamples {
+  const [{ problem, countedMs, cutMinutes }, today] = [belief, storeTimeAt(store, nowMs).day];
+  const days = problem === 'clock' ? [] : daysTouched(store, ledger.changedFrom.keys(), today);
+  const byDay = days.map((day) => {
+    const queue = ledger.queueOn(day);
+    const fromMs = Math.min(...daysAround(store, day).map((date) => ledger.changedFrom.get(date) ?? nowMs));
+    const workedMs = problem === 'no_starts' ? Math.max(queue.cuts.at(-1)?.started ?? 0, countedMs) : 0;
+    const untilMs = problem && day === today ? workedMs : Infinity;
+    const isBelieved = (atMs: number): boolean => atMs <= untilMs && !isStalled(queue, atMs, cutMinutes);
+    return samplesOf({ store, day, queue, fromMs, nowMs, isBelieved });
+  });
+  return { samples: byDay.flatMap((one) => one.samples), corrections: byDay.flatMap((one) => one.corrections) };
+}
+
+/** With a count as the sample of its half hour. */
+export function withCount(
+  samples: Sample[],
+  store: Store,
+  count: Pick<Count, 'waiting' | 'atMs' | 'minutes'>,
+): Sample[] {
+  const { waiting, atMs, minutes } = count;
+  const { day, slot, minute } = storeTimeAt(store, atMs);
+  const [[own], others] = partition(samples, { day, slot });
+  return [
+    ...others,
+    { ...own, storeId: store.id, day, slot, waiting, atMs, isFed: minutes !== null, renewals: 1 << minute },
+  ];
 }

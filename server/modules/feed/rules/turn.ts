@@ -1,5 +1,6 @@
+import mapValues from 'lodash/mapValues.js';
 import type { Turn } from '#domain/api/tickets';
-import type { Minutes } from '#domain/api/waits';
+import type { LiveCount, Minutes } from '#domain/api/waits';
 import { MINUTE_MS } from '#domain/time';
 import type { Reading } from './minutes.ts';
 import type { Ticket } from './queue.ts';
@@ -10,12 +11,13 @@ function lessElapsed({ expected, low, high }: Minutes, elapsedMs: number): Minut
   return { expected: less(expected), low: less(low), high: less(expected) + high - expected };
 }
 
-/** `shown` is the count that customers see, which is the reading's unless staff have typed another. */
-export function turnOf(ticket: Ticket, reading: Reading, shown: number, nowMs: number): Turn {
+/** `typed` is what customers see where staff have overruled the machine. No turn may lie behind that line. */
+export function turnOf(ticket: Ticket, reading: Reading, nowMs: number, typed?: LiveCount): Turn {
   const place = reading.waiting.findIndex((stay) => stay.ticket === ticket);
   if (place >= 0) {
-    const ahead = Math.min(place, Math.max(0, shown - 1));
-    const minutes = lessElapsed(reading.minutesBehind(ahead), Math.max(0, nowMs - reading.atMs));
+    const ahead = Math.min(place, Math.max(0, (typed?.waiting ?? Infinity) - 1));
+    const own = lessElapsed(reading.minutesBehind(ahead), Math.max(0, nowMs - reading.atMs));
+    const minutes = mapValues(own, (value, end) => Math.min(value, typed?.minutes?.[end as keyof Minutes] ?? Infinity));
     return { state: 'waiting', ahead, minutes };
   }
   const { started, finished, cancelled } = ticket;

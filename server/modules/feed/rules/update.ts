@@ -2,20 +2,19 @@ import { randomInt } from 'node:crypto';
 import type { FeedProblem } from '#domain/api/feed';
 import { shareTime } from '../../../pacing.ts';
 import { midnightOf, storeTimeAt } from '../../../storeTime.ts';
-import type { Count, Sample, StandingCount } from '../../waits/counts.service.ts';
+import type { Count, StandingCount } from '../../waits/counts.service.ts';
 import type { ChangedDay, FeedState, NewState } from '../queries.ts';
 import { countOf, minuteStartOf, readingAt, stillStands } from './counts.ts';
-import { keyOf, type DatedEvent, type Rejected } from './events.ts';
-import { Ledger } from './ledger.ts';
+import type { DatedEvent, Rejected } from './events.ts';
+import { Ledger, type Outcome } from './ledger.ts';
 import { paceFrom } from './minutes.ts';
 import { problemOf } from './problem.ts';
-import { daysAround, isOpen, type StoreHours } from './queueDay.ts';
-import { samplesOf, type ChangedSamples } from './samples.ts';
-import { isStalled } from './stall.ts';
+import { daysAround, daysTouched, type StoreHours } from './queueDay.ts';
+import { changedSamples, withCount, type ChangedSamples } from './samples.ts';
 import { pack, type StoredDay } from './storedDay.ts';
-import { watchAfter, type Seen } from './watch.ts';
+import { watchAfter, type Seen, type Watch } from './watch.ts';
 
-export type Outcome = 'new' | 'repeated' | 'day_full';
+export type { Outcome };
 
 export interface FedStore extends StoreHours {
   id: string;
@@ -64,12 +63,6 @@ function heardMsOf({ events, aliveMs, state }: HeldReport, nowMs: number): numbe
   return Math.min(nowMs, latestMs);
 }
 
-/** The days, up to today, whose line may hold tickets of these dates. */
-function daysTouched(store: FedStore, dates: Iterable<number>, nowMs: number): number[] {
-  const days = new Set([...new Set(dates)].flatMap((date) => daysAround(store, date)));
-  return [...days].filter((day) => day <= storeTimeAt(store, nowMs).day);
-}
-
 /** None for a sign of life that only renews a count of the same minute. */
 export function daysNeeded(report: HeldReport, nowMs: number): number[] {
   const { store, events, rejected, standing, state, removedDays } = report;
@@ -77,109 +70,71 @@ export function daysNeeded(report: HeldReport, nowMs: number): number[] {
   const isSameMinute = standing && minuteStartOf(state.heardMs ?? 0) === minuteStartOf(heardMs);
   if (isSameMinute && events.length + rejected.length === 0 && !removedDays) return [];
   const dates = events.map(({ day }) => day);
-  const read = new Set([storeTimeAt(store, heardMs).day, ...daysTouched(store, dates, nowMs)]);
+  const read = new Set([storeTimeAt(store, heardMs).day, ...daysTouched(store, dates, storeTimeAt(store, nowMs).day)]);
   return [...new Set([...dates, ...[...read].flatMap((day) => daysAround(store, day))])];
 }
 
-function takeEvents(
-  { store, events, rejected }: Report,
-  ledger: Ledger,
-  nowMs: number,
-): Seen & { outcomes: Outcome[] } {
-  const today = storeTimeAt(store, nowMs).day;
-  const [dates, effects] = [daysAround(store, today), events.map((event) => ledger.add(event))];
-  const full = events.filter((_, index) => effects[index] === 'day_full');
-  return {
-    nowMs,
-    isOpen: isOpen(ledger.queueOn(today), nowMs),
-    outcomes: effects.map((effect) => (effect === 'new' || effect === 'day_full' ? effect : 'repeated')),
-    rejected: [...rejected, ...full.map((event): Rejected => ({ code: 'day_full', key: keyOf(event) }))],
-    taken: events.flatMap((event, index) => {
-      const [{ day, number }, effect] = [event, effects[index]!];
-      const isOfLine = dates.includes(day) && ledger.ticketsOn(day).get(number)?.issued !== undefined;
-      return effect === 'day_full' ? [] : { ...event, effect, isOfLine };
-    }),
-  };
-}
-
-/** A wrong machine's counts are no samples. Where it lacks starts, late events still make good the time before that. */
-function samplesFrom(
-  { store, standing }: HeldReport,
-  ledger: Ledger,
-  problem: FeedProblem | null,
-  cutMinutes: number,
-  nowMs: number,
-): ChangedSamples {
-  const today = storeTimeAt(store, nowMs).day;
-  const days = problem === 'clock' ? [] : daysTouched(store, ledger.changedFrom.keys(), nowMs);
-  const byDay = days.map((day) => {
-    const queue = ledger.queueOn(day);
-    const fromMs = Math.min(...daysAround(store, day).map((date) => ledger.changedFrom.get(date) ?? nowMs));
-    const workedMs = problem === 'no_starts' ? Math.max(queue.cuts.at(-1)?.started ?? 0, standing?.atMs ?? 0) : 0;
-    const untilMs = problem && day === today ? workedMs : Infinity;
-    const isBelieved = (atMs: number): boolean => atMs <= untilMs && !isStalled(queue, atMs, cutMinutes);
-    return samplesOf({ store, day, queue, fromMs, nowMs, isBelieved });
-  });
-  return { samples: byDay.flatMap((one) => one.samples), corrections: byDay.flatMap((one) => one.corrections) };
-}
-
-function sampleOf(store: FedStore, { waiting, atMs, minutes }: Pick<Count, 'waiting' | 'atMs' | 'minutes'>): Sample {
-  const { day, slot, minute } = storeTimeAt(store, atMs);
-  return { storeId: store.id, day, slot, waiting, atMs, isFed: minutes !== null, renewals: 1 << minute };
-}
-
 const revised = (revision = 0, hasChanged: boolean): number => (hasChanged ? randomInt(2 ** 31) : revision);
+
+/** A sign of life renews no count of a machine that is wrong. */
+const renewed = (count: StandingCount, heardMs: number): StandingCount =>
+  count.problem ? count : { ...count, atMs: Math.max(count.atMs, heardMs) };
+
+interface Taking {
+  ledger: Ledger;
+  seen: Seen;
+  watch: Watch;
+  before: FeedProblem | null;
+  heardMs: number;
+}
+
+/** The count of a connected store, with its machine's problem, and the samples that follow. */
+function follow(
+  report: HeldReport,
+  taking: Taking,
+  minutesPerCut: number,
+): ChangedSamples & { count: Omit<Count, 'line' | 'history' | 'today'> } {
+  const [{ store, state, standing }, { ledger, seen, heardMs }] = [report, taking];
+  const pace = paceFrom(state.pace, store.seats, minutesPerCut);
+  const queue = ledger.queueOn(storeTimeAt(store, heardMs).day);
+  const problem = problemOf({ ...taking, queue, cutMinutes: pace.cutMinutes });
+  const believed = { problem, countedMs: standing?.atMs ?? 0, cutMinutes: pace.cutMinutes };
+  const { samples, corrections } = changedSamples(store, ledger, believed, seen.nowMs);
+  if (standing && problem) return { count: { ...standing, problem }, samples, corrections };
+
+  const count =
+    standing && stillStands(standing, queue, seen, heardMs)
+      ? renewed(standing, heardMs)
+      : { storeId: store.id, atMs: heardMs, ...countOf(readingAt(queue, heardMs, pace, store.seats)) };
+  // A machine that is left on all night says nothing about waits.
+  const isSample = !problem && count.atMs >= report.currentFromMs;
+  return { count: { ...count, problem }, samples: isSample ? withCount(samples, store, count) : samples, corrections };
+}
 
 function apply(report: HeldReport, stored: StoredDay[], { minutesPerCut, nowMs }: Batch, effects: Effects): void {
   const { store, state, standing, removedDays = [] } = report;
   const [storeId, heardMs, ledger] = [store.id, heardMsOf(report, nowMs), new Ledger(store, stored)];
   const { day: today, slot: thisSlot } = storeTimeAt(store, nowMs);
-  const { outcomes, ...seen } = takeEvents(report, ledger, nowMs);
+  const { outcomes, seen } = ledger.take(report, nowMs);
   const changed = [...ledger.changedFrom];
   const isConnected = state.isConnected || changed.length > 0;
-  const isAfresh = removedDays.includes(today);
   const isLate =
     removedDays.length > 0 || changed.some(([day, fromMs]) => day < today && storeTimeAt(store, fromMs).day < today);
-  const watch = isConnected ? watchAfter((!isAfresh && state.watch) || {}, seen) : {};
+  // Whatever spoke against the machine has gone with today's tickets.
+  const [watched, before] = removedDays.includes(today) ? [] : [state.watch, standing?.problem];
+  const watch = isConnected ? watchAfter(watched ?? {}, seen) : {};
+  const upkeepMs = isLate ? nowMs : midnightOf(store, today + 1);
   effects.outcomes.push(outcomes);
   effects.days.push(...changed.map(([day]) => ({ storeId, day, tickets: pack(day, ledger.ticketsOn(day)) })));
-  effects.states.push({
-    storeId,
-    isConnected,
-    heardMs,
-    watch,
-    upkeepMs: isLate ? nowMs : midnightOf(store, today + 1),
-  });
+  effects.states.push({ storeId, isConnected, heardMs, watch, upkeepMs });
   if (!isConnected) return;
-  const renewed = standing && {
-    ...standing,
-    atMs: standing.problem ? standing.atMs : Math.max(standing.atMs, heardMs),
-  };
-  if (renewed && stored.length === 0) return void effects.counts.push(renewed);
+  if (standing && stored.length === 0) return void effects.counts.push(renewed(standing, heardMs));
 
-  const pace = paceFrom(state.pace, store.seats, minutesPerCut);
-  const [queue, { cutMinutes }] = [ledger.queueOn(storeTimeAt(store, heardMs).day), pace];
-  const before = (!isAfresh && standing?.problem) || null;
-  const problem = problemOf({ ...seen, before, watch, queue, heardMs, cutMinutes });
-  const eventMs = seen.taken.reduce((latest, { effect, atMs }) => Math.max(latest, effect === 'new' ? atMs : 0), 0);
-  const count =
-    standing && problem
-      ? standing
-      : renewed && stillStands(renewed, queue, eventMs, nowMs)
-        ? renewed
-        : { storeId, atMs: heardMs, ...countOf(readingAt(queue, heardMs, pace, store.seats)) };
-
-  const { samples, corrections } = samplesFrom(report, ledger, problem, cutMinutes, nowMs);
-  // A machine that is left on all night says nothing about waits.
-  if (!problem && count.atMs >= report.currentFromMs) {
-    const latest = sampleOf(store, count);
-    const index = samples.findIndex(({ day, slot }) => day === latest.day && slot === latest.slot);
-    samples[index < 0 ? samples.length : index] = { ...samples[index], ...latest };
-  }
+  const taking = { ledger, seen, watch, before: before ?? null, heardMs };
+  const { count, samples, corrections } = follow(report, taking, minutesPerCut);
   const altersToday = [...samples, ...corrections].some(({ day, slot }) => day === today && slot < thisSlot);
   effects.counts.push({
     ...count,
-    problem,
     line: revised(standing?.line ?? 0, changed.length + removedDays.length > 0),
     history: revised(standing?.history, isLate),
     today: revised(standing?.today, altersToday),

@@ -59,7 +59,8 @@ function signsIn({ taken, rejected, isOpen, nowMs }: Seen, good: Taken[]): Omit<
   if (good.length > 0) return undefined;
 
   // Among history, or a day that is sent again, only an event from the future is sure to be the latest.
-  const refused = rejected.filter(({ code }) => (taken.length > 0 ? code === 'too_early' : code !== 'too_old'));
+  const isAmongOld = taken.some(({ effect, atMs }) => effect === 'repeated' || nowMs - atMs > LATE_MS);
+  const refused = rejected.filter(({ code }) => (isAmongOld ? code === 'too_early' : code !== 'too_old'));
   if (refused.length > 0) {
     const isForTime = refused.some(({ code }) => FOR_ITS_TIME.includes(code));
     if (isForTime && !isOpen) return undefined;
