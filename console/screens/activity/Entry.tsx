@@ -33,7 +33,9 @@ function Changes({ changes, count }: { changes: AuditChange[]; count: number }):
         ))}
       </dl>
       {isOpen && count > lines.length && (
-        <p className="caption">{t('activity.more', { count: count - lines.length })}</p>
+        <p className="caption">
+          {t('activity.more', { count: count - lines.length })} {changes[0]?.storeId && t('activity.moreByStore')}
+        </p>
       )}
       {folds && (
         <Button variant="quiet" aria-expanded={isOpen} onClick={() => setOpen(!isOpen)}>

@@ -32,6 +32,13 @@ test('a long text shows only the paragraphs that differ, unless they were only m
   expect(policy('One\nTwo', 'Two\nOne')).toMatchObject({ from: 'One\nTwo', to: 'Two\nOne' });
 });
 
+test('a long list shows only the items that differ', async () => {
+  await i18n.changeLanguage('en');
+  const codes = ['1', '2', '3', '4', '5'];
+  expect(said({ field: 'storeCodes', from: codes, to: [...codes, '6'] })).toBe('Stores | 5 unchanged | 6, 5 unchanged');
+  expect(said({ field: 'storeCodes', from: ['1'], to: ['1', '2'] })).toBe('Stores | 1 | 1, 2');
+});
+
 test('a field from a newer server is shown as it is stored', () => {
   expect(said({ field: 'parking.spaces', from: 1, to: [2] })).toBe('parking.spaces | 1 | [2]');
 });

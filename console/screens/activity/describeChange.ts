@@ -1,4 +1,6 @@
+import compact from 'lodash/compact';
 import difference from 'lodash/difference';
+import intersection from 'lodash/intersection';
 import type { AuditChange } from '#domain/api/audit';
 import type { Prize } from '#domain/api/draws';
 import { LANGUAGES } from '#domain/languages';
@@ -12,6 +14,7 @@ import type { activity } from '../../utils/strings/en/activity';
 type Field = keyof typeof activity.fields;
 
 const DATE = /^\d{4}-\d\d-\d\d$/;
+const MOST_SHARED_ITEMS = 4;
 
 const hours = (ranges: HoursRange[]): string =>
   formatList(ranges.map(([opens, closes]) => t('activity.values.range', { opens, closes }))) ||
@@ -78,6 +81,15 @@ function withoutSharedLines(from: string, to: string): [string, string] {
   return from && to && (gone || added) ? [gone, added] : [from, to];
 }
 
+/** Of two long lists, only the items that differ, with the number of the rest. */
+function withoutSharedItems(from: unknown, to: unknown, write: (value: unknown) => string): [string, string] {
+  const shared = Array.isArray(from) && Array.isArray(to) ? intersection(from, to) : [];
+  if (shared.length <= MOST_SHARED_ITEMS) return [write(from), write(to)];
+  const rest = t('activity.values.unchanged', { count: shared.length });
+  const own = (list: unknown): string => formatList(compact([write(difference(list as unknown[], shared)), rest]));
+  return [own(from), own(to)];
+}
+
 /** A change in words. An empty text is no value. A field that only a newer server knows is shown as it is stored. */
 export function describeChange({ item, field: path, from, to }: AuditChange): Record<'label' | 'from' | 'to', string> {
   const parts = path.split('.');
@@ -92,7 +104,7 @@ export function describeChange({ item, field: path, from, to }: AuditChange): Re
     if (writer) return writer(value as never);
     return typeof value === 'string' ? value : JSON.stringify(value);
   };
-  const [before, after] = withoutSharedLines(write(from), write(to));
+  const [before, after] = withoutSharedLines(...withoutSharedItems(from, to, write));
   return {
     label: item ? t('activity.ofItem', { item: qualifierOf(item) ?? item, label }) : label,
     from: before,

@@ -33,8 +33,9 @@ export const activity = {
   became: 'changed to',
   showAll: 'Show all',
   showLess: 'Show less',
-  more_one: 'And {{count}} more change. Filter by a store to see its own.',
-  more_other: 'And {{count}} more changes. Filter by a store to see its own.',
+  more_one: 'And {{count}} more change.',
+  more_other: 'And {{count}} more changes.',
+  moreByStore: 'Choose a store above to see its own.',
   qualified: '{{name}} ({{which}})',
   ofItem: '{{item}}: {{label}}',
   fields: {
@@ -77,6 +78,8 @@ export const activity = {
   },
   values: {
     none: 'None',
+    unchanged_one: '{{count}} unchanged',
+    unchanged_other: '{{count}} unchanged',
     yes: 'Yes',
     no: 'No',
     closed: 'Closed',

@@ -39,7 +39,8 @@ export const activity: Translation<typeof en> = {
   became: 'から',
   showAll: 'すべて表示',
   showLess: '折りたたむ',
-  more_other: 'ほか{{count}}件。店舗で絞り込むと、その店舗の変更を確認できます。',
+  more_other: 'ほかに{{count}}件の変更があります。',
+  moreByStore: '店舗で絞り込むと、その店舗の変更を確認できます。',
   qualified: '{{name}}（{{which}}）',
   ofItem: '{{item}}：{{label}}',
   fields: {
@@ -82,6 +83,7 @@ export const activity: Translation<typeof en> = {
   },
   values: {
     none: 'なし',
+    unchanged_other: 'ほか{{count}}件',
     yes: 'はい',
     no: 'いいえ',
     closed: '休業',
