@@ -82,7 +82,7 @@ it('builds once more for all the changes that came during a build, and gives nob
   const ask = () => asked.push(replies.get('list', String(revision), build).then(({ body }) => String(body)));
   function build() {
     const json = String(revision);
-    if (++made === 1) while (revision < 4) (revision++, ask());
+    if (++made === 1) for (revision of [2, 3, 4]) ask();
     return encode(json, false);
   }
   ask();
