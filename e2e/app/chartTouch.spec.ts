@@ -110,9 +110,10 @@ for (const gapMs of [80, 280]) {
     await twice(button(page, 'Duplicate'));
     await expect(page.getByLabel('Title', { exact: true })).toHaveValue('Usual (copy)');
     await tap(page, button(page, 'Back'));
-    await centreOf(button(page, /^Edit Usual, /));
-    const row = (await button(page, /^Edit Usual, /).boundingBox())!;
-    await tap(page, button(page, /^Edit Usual, /));
+    const secondRow = button(page, /^Edit Usual \(copy\), /);
+    await centreOf(secondRow);
+    const row = (await secondRow.boundingBox())!;
+    await tap(page, secondRow);
     const remove = await centreOf(button(page, 'Remove photo'));
     expect(remove.y, 'Remove photo lies where the second row was').toBeLessThan(row.y + row.height);
     await tap(page, button(page, 'Back'));

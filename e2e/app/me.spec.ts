@@ -60,6 +60,7 @@ for (const [fault, script] of Object.entries(LOCAL_STORAGE_FAULTS)) {
 }
 
 test('the form names its faults, asks before it is left, and says when permission is needed', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
   await page.goto('/app/me');
   await toggle(page).press('Space');
   await expect(seen(page, 'Notification permission is needed for the reminder.')).toBeVisible();

@@ -23,8 +23,8 @@ export function ReminderSection({ control, onToggle }: ReminderSectionProps): Re
   const reminder = useReminder();
   return (
     <Section title={t('me.reminder.section')} hint={t('me.reminder.lastCutHint')}>
-      <LastCutFields control={control} />
       <IntervalField control={control} />
+      <LastCutFields control={control} />
       <Card>
         <ReminderSwitch reminder={reminder} onChange={onToggle} askToNotify={() => dispatch(askToNotify())} />
         {!reminder.isBlocked && <LateAlertsNotice />}

@@ -1,7 +1,7 @@
 import moment from 'moment';
 import type { Station } from '#domain/api/stations';
 import { LIMITS } from '#domain/limits';
-import type { Settings } from '../../store/settings/slice';
+import type { Settings } from '../../store/settings/profile';
 
 export interface MeValues extends Pick<Settings, 'nickname' | 'gender' | 'ageBand' | 'preferredStyle'> {
   station: Station | null;

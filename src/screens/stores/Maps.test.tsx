@@ -19,7 +19,8 @@ import { phoneLanguages } from '../../../test/device/localize';
 import { googleMap } from '../../../test/device/maps';
 import { network } from '../../../test/device/network';
 import { system } from '../../../test/device/system';
-import { settingsChanged, type Settings } from '../../store/settings/slice';
+import type { Settings } from '../../store/settings/profile';
+import { settingsChanged } from '../../store/settings/slice';
 
 const demo = withDemo();
 let town: places.Town;

@@ -7,8 +7,6 @@ import { accountEntered, accountErased, accountLeft } from '../session/slice';
 import { visitsApi } from '../visits/endpoints';
 import { chosenIn, DEFAULT_SETTINGS, takenByNewAccount, type Settings } from './profile';
 
-export type { Settings };
-
 interface Outgoing {
   /** Changes made while signed in that the server has not yet taken. They win over what it sends. */
   unsent: Partial<Settings>;
