@@ -1,5 +1,6 @@
 import { LANGUAGES } from './languages.ts';
 import { LIMITS } from './limits.ts';
+import { DAYS_FROM_MONDAY } from './vocabulary.ts';
 
 export const MB = 1024 * 1024;
 
@@ -8,6 +9,12 @@ export type ImportKind = (typeof IMPORT_KINDS)[number];
 
 export const TRANSLATED_FIELDS = LANGUAGES.flatMap((language) => [`name_${language}`, `address_${language}`] as const);
 export type TranslatedField = (typeof TRANSLATED_FIELDS)[number];
+
+export const HOURS_DAYS = [...DAYS_FROM_MONDAY, 'holiday'] as const;
+
+/** For a list with a column for each day's opening, and another for its closing. */
+export const DAY_TIME_FIELDS = HOURS_DAYS.flatMap((day) => [`${day}Opens`, `${day}Closes`] as const);
+export type DayTimeField = (typeof DAY_TIME_FIELDS)[number];
 
 export const STORE_FIELDS = [
   'code',
@@ -20,23 +27,29 @@ export const STORE_FIELDS = [
   'timeZone',
   'seats',
   'hours',
+  'moreHours',
   'opens',
   'closes',
+  'break',
+  'breakStarts',
+  'breakEnds',
   'daysOpen',
   'daysOff',
-  'mon',
-  'tue',
-  'wed',
-  'thu',
-  'fri',
-  'sat',
-  'sun',
-  'holiday',
+  'monthlyDaysOff',
+  ...HOURS_DAYS,
+  'keepDaysOff',
   'lastEntry',
   'closed',
+  'dates',
   'active',
+  ...DAY_TIME_FIELDS,
 ] as const;
 export type StoreField = (typeof STORE_FIELDS)[number];
+
+/** A monthly day off as an export and a preview write it: "2nd Tue", or "last Sun". */
+export function formatMonthlyDay({ day, week }: { day: string; week: number }): string {
+  return `${['1st', '2nd', '3rd', '4th', '5th'][week - 1] ?? 'last'} ${day.charAt(0).toUpperCase()}${day.slice(1)}`;
+}
 
 export const WAIT_FIELDS = ['code', 'time', 'date', 'waiting'] as const;
 export type WaitField = (typeof WAIT_FIELDS)[number];
@@ -46,7 +59,7 @@ export type HolidayField = (typeof HOLIDAY_FIELDS)[number];
 
 export type ImportField = StoreField | WaitField | HolidayField;
 
-export const DATE_ORDERS = ['dayFirst', 'monthFirst'] as const;
+export const DATE_ORDERS = ['yearFirst', 'dayFirst', 'monthFirst'] as const;
 export type DateOrder = (typeof DATE_ORDERS)[number];
 
 export const TEXT_ENCODING_NAMES = { 'utf-8': 'UTF-8', shift_jis: 'Shift_JIS', 'utf-16le': 'UTF-16' } as const;

@@ -1,5 +1,5 @@
 import { addDays, MINUTES_PER_DAY, toClockTime, toMinutes, weekdayOf, type WallClock } from './time.ts';
-import { WEEKDAYS, type Weekday } from './vocabulary.ts';
+import { DAYS_FROM_MONDAY, WEEKDAYS, type Weekday } from './vocabulary.ts';
 
 export const SLOT_MINUTES = 30;
 
@@ -27,6 +27,10 @@ export interface OpenHours {
   lastEntryMinutes?: number;
 }
 
+/** One by one, from Monday to Sunday. */
+export const monthlyDaysIn = (daysOff: MonthlyDaysOff): { day: Weekday; week: number }[] =>
+  DAYS_FROM_MONDAY.flatMap((day) => (daysOff[day] ?? []).map((week) => ({ day, week })));
+
 /** The dates in the chain's calendar. */
 export type Holidays = ReadonlySet<string>;
 
@@ -35,7 +39,7 @@ type Span = [from: number, to: number];
 const rangesOnWeekday = (hours: OpenHours, weekday: number): HoursRange[] =>
   hours.weekly[WEEKDAYS[weekday % 7] as Weekday];
 
-function isMonthlyDayOff({ monthlyDaysOff }: OpenHours, date: string): boolean {
+export function isMonthlyDayOff({ monthlyDaysOff }: OpenHours, date: string): boolean {
   const weeks = monthlyDaysOff?.[WEEKDAYS[weekdayOf(date)] as Weekday];
   if (!weeks) return false;
   const isLast = addDays(date, WEEKDAYS.length).slice(0, 7) !== date.slice(0, 7);
@@ -54,8 +58,8 @@ export function rangesOnDate(hours: OpenHours, date: string, holidays: Holidays)
 }
 
 /** The weekly days off that the holiday hours open, unless `keepDaysOff` is set. */
-export function daysOffWithHolidayHours({ weekly, holiday }: OpenHours): Weekday[] {
-  return holiday?.length ? WEEKDAYS.filter((day) => weekly[day].length === 0) : [];
+export function daysOffWithHolidayHours({ weekly, holiday }: Pick<OpenHours, 'weekly' | 'holiday'>): Weekday[] {
+  return holiday?.length ? DAYS_FROM_MONDAY.filter((day) => weekly[day].length === 0) : [];
 }
 
 function spansOf(ranges: HoursRange[], daysLater: number): Span[] {

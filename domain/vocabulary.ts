@@ -11,6 +11,7 @@ export const ROLES = ['admin', 'staff'] as const;
 export const QUESTIONS = ['result', 'speed', 'manner', 'cleanliness', 'return'] as const;
 /** Indexed by weekday number, so 0 is Sunday. */
 export const WEEKDAYS = ['sun', 'mon', 'tue', 'wed', 'thu', 'fri', 'sat'] as const;
+export const DAYS_FROM_MONDAY = ['mon', 'tue', 'wed', 'thu', 'fri', 'sat', 'sun'] as const;
 
 export type Gender = (typeof GENDERS)[number];
 export type AgeBand = (typeof AGE_BANDS)[number];

@@ -1,10 +1,8 @@
-import { CITY_ZONES } from '#domain/storePlace';
+import countBy from 'lodash/countBy';
+import maxBy from 'lodash/maxBy';
 
 export const DEVICE_TIME_ZONE = Intl.DateTimeFormat().resolvedOptions().timeZone;
 
-export const timeZoneOption = (zone: string): { value: string; label: string } => ({
-  value: zone,
-  label: zone.replaceAll('_', ' '),
-});
-
-export const TIME_ZONE_OPTIONS = [...CITY_ZONES.toSorted(), 'UTC'].map(timeZoneOption);
+/** The zone that most of the stores keep. */
+export const usualTimeZone = (stores: readonly { timeZone: string }[] = []): string | undefined =>
+  maxBy(Object.entries(countBy(stores, 'timeZone')), ([, count]) => count)?.[0];

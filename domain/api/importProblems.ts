@@ -11,6 +11,9 @@ export const IMPORT_PROBLEMS = {
   open_quote: 'Row {{row}} opens a quotation mark that is never closed, or is far too long for a row',
   too_many_rows: 'The file has more than {{limit}} rows. Split it into several.',
   old_workbook: 'This is an old .xls workbook, or has a password. Save it as plain .xlsx.',
+  calendar_file:
+    'Calendar files (.ics) are not read. Import a CSV file or an .xlsx workbook, with a column of dates and one of names.',
+  not_a_table: 'This kind of file is not read. Save the table as a CSV file or an .xlsx workbook.',
   damaged_workbook: 'The file is damaged or is not an .xlsx workbook. Save it again as .xlsx or CSV.',
   unpacks_too_large: 'The workbook unpacks to more than {{megabytes}} MB. Split it, or save it as CSV.',
   too_much_text: 'The workbook holds more than {{megabytes}} MB of text. Split it, or save it as CSV.',
@@ -36,7 +39,7 @@ export const IMPORT_PROBLEMS = {
   half_of_hours: 'Only one of the opening time and the closing time has a column. Match both, or neither.',
   only_midnights: 'Every date is at midnight, and some repeat. Match the column with the time of day.',
   unread_hours:
-    'This column holds times such as "{{cell}}" but is not read, so new stores would get the default hours. Match it, or leave it unread.',
+    'This column holds times or days off, such as "{{cell}}", but is not read, so they would be lost. Match it, or leave it unread.',
   column_needed: 'New stores, such as "{{code}}", need this. Match a column.',
   column_or_default_needed: 'New stores, such as "{{code}}", need this. Match a column or give a default.',
 
@@ -60,7 +63,11 @@ export const IMPORT_PROBLEMS = {
   date_as_number: '"{{cell}}" is a spreadsheet\'s number for a date. Give the column a date format and save again.',
   ambiguous_date:
     '"{{cell}}" is ambiguous: the day or the month could come first. Write YYYY-MM-DD, or set the date order.',
-  ambiguous_year: '"{{cell}}" is ambiguous with a two-digit year. Write YYYY-MM-DD, or set the date order.',
+  ambiguous_year:
+    '"{{cell}}" is ambiguous with a two-digit year. Write YYYY-MM-DD, or choose whether the year, day or month is first.',
+  no_year: '"{{cell}}" has no year. Write it as YYYY-MM-DD.',
+  backward_dates: '"{{cell}}" ends before it starts',
+  year_not_first: '"{{cell}}" does not put the year first, as this file\'s dates should. Write YYYY-MM-DD.',
   day_not_first: '"{{cell}}" does not put the day first, as this file\'s dates should. Write YYYY-MM-DD.',
   month_not_first: '"{{cell}}" does not put the month first, as this file\'s dates should. Write YYYY-MM-DD.',
   wrong_weekday: '"{{cell}}" names a weekday that the date does not fall on',
@@ -87,7 +94,7 @@ export const IMPORT_PROBLEMS = {
   needs_timeZone: 'A new store needs a time zone',
   needs_seats: 'A new store needs a number of seats',
   needs_hours: 'A new store needs opening hours',
-  not_a_zone: '"{{cell}}" is not a time zone. Write its IANA name, such as Asia/Tokyo.',
+  not_a_zone: '"{{cell}}" is not a time zone. Write its city or its IANA name, such as Asia/Tokyo.',
   not_degrees: '"{{cell}}" is not a number of degrees, such as 35.658',
   sixty_or_more: '"{{cell}}" has 60 or more minutes or seconds. If it is a decimal, write it as 35.658.',
   not_a_pair: '"{{cell}}" is not a latitude and a longitude, such as 35.658, 139.7016',
@@ -105,6 +112,28 @@ export const IMPORT_PROBLEMS = {
   noon_or_midnight: '"{{cell}}" could close at noon or at midnight. Write 12:00 or 24:00.',
   days_after_hours: '"{{cell}}" has days after their hours. Write Mon-Fri 10:00-20:00; Sun closed.',
   days_contradicted: '"{{cell}}" gives the same days different hours. Put the exception last, or name each day once.',
+  closed_or_all_day: '"{{cell}}" has 00:00-00:00, which could mean closed or all day. Write "closed" or 00:00-24:00.',
+  no_times: '"{{cell}}" gives no times. Write them as 10:00-20:00.',
+  day_without_hours:
+    'Some days have no hours and are not listed as days off: {{days}}. Give their hours, or list them.',
+  saturday_not_named:
+    'Weekdays and Sunday have hours, but Saturday is not named. Give its hours, or say that it is closed.',
+  holiday_needs_hours: 'The store opens on holidays, but its days have different hours. Give the holiday hours.',
+  hours_of_which_days:
+    '"{{cell}}" in the second column of hours does not say which days it is for. Put them before it.',
+  break_of_which_days:
+    '"{{cell}}" does not say which days its break is for. Write it after each day\'s hours, or last, after a semicolon, for all.',
+  break_outside_hours: 'The break in "{{cell}}" is not within the opening hours',
+  break_needs_hours: 'A break needs the opening hours in the same row',
+  weekly_or_monthly:
+    '"{{cell}}" does not show which days are weekly and which monthly. Write it as "every Mon, 3rd Tue" or "3rd Mon, 3rd Tue".',
+  not_monthly: '"{{cell}}" is not only monthly days off. Write them as "2nd Tue, 3rd Tue".',
+  moving_day_off:
+    '"{{cell}}" has a day off that moves, which a store cannot hold. Take that part out, and give the dates as closed dates or dates with hours.',
+  no_fixed_days: '"{{part}}" in "{{cell}}" names no fixed days. Take it out, and give the dates as closed dates.',
+  not_date_and_hours: '"{{cell}}" is not a date with its hours. Write it as 2027-12-31 10:00-15:00.',
+  closed_and_open: '{{date}} is a closed date and has hours too. Take out one of them.',
+  last_entry_too_early: 'The last entry is as long as a period, so the store would take nobody in it',
   overlapping_hours: 'The periods overlap each other, or the night before',
   day_needs_hours: 'Is no longer a day off, so it needs hours. Add a column with the opening hours.',
   not_last_entry: '"{{cell}}" is not a last entry. Write the minutes before closing, up to {{limit}}, or a time.',
@@ -122,6 +151,7 @@ export const IMPORT_NOTES = {
   hidden_rows_other: '{{count}} rows are hidden in the workbook, but read like the others: rows {{rows}}.',
   hidden_columns: 'Hidden in the workbook, but read like the other columns: {{headers}}.',
   unread_columns: 'Columns that are not read: {{headers}}.',
+  year_first: 'Dates are read with the year first, since any other order puts some in a distant year.',
   day_first: 'Dates are read with the day first, as some must be.',
   month_first: 'Dates are read with the month first, as some must be.',
   header_zone: 'Times with no offset are read in the zone that their header names.',
@@ -129,6 +159,10 @@ export const IMPORT_NOTES = {
   blank_counts_other: '{{count}} rows with a blank count left out, since a blank is a gap and not a zero.',
   superseded_one: '{{count}} row replaced by a later reading in the same half hour.',
   superseded_other: '{{count}} rows replaced by a later reading in the same half hour.',
+  overtaken_one:
+    "{{count}} count is not used, since the store's desk or machine gave another later in the same half hour. To replace that, give yours a later time.",
+  overtaken_other:
+    "{{count}} counts are not used, since the store's desk or machine gave others later in the same half hours. To replace those, give yours later times.",
   repeated_hour_one: '{{count}} row in the hour that daylight saving repeats, read as the first of the two.',
   repeated_hour_other: '{{count}} rows in the hour that daylight saving repeats, read as the first of the two.',
   future_one: '{{count}} row dated in the future. Check the date: forecasts will use it once its day has passed.',
@@ -140,6 +174,14 @@ export const IMPORT_NOTES = {
   holiday_hours_kept_one: '{{count}} store gets new hours and keeps its holiday hours, which the file does not give.',
   holiday_hours_kept_other:
     '{{count}} stores get new hours and keep their holiday hours, which the file does not give.',
+  holiday_opens_day_off_one:
+    '{{count}} store will be open on its weekly day off when that is a holiday, because it has holiday hours: {{codes}}.',
+  holiday_opens_day_off_other:
+    '{{count}} stores will be open on a weekly day off when that is a holiday, because they have holiday hours: {{codes}}.',
+  other_zeros_one:
+    "{{count}} new code differs from a store's only by leading zeros: {{codes}}. Check it, since a store cannot be deleted.",
+  other_zeros_other:
+    "{{count}} new codes differ from a store's only by leading zeros: {{codes}}. Check them, since a store cannot be deleted.",
   past_holidays_one: '{{count}} holiday before {{year}} left out.',
   past_holidays_other: '{{count}} holidays before {{year}} left out.',
 } as const;

@@ -25,7 +25,9 @@ export const ImportOptions = z.strictObject({
   skipRows: z.array(z.int().min(1)).max(IMPORT_LIMITS.skippedRows).optional(),
   /** Leaves out the history of codes that no store has. */
   skipUnknownStores: z.boolean().optional(),
-  /** Headers of columns that look like opening hours and are not. */
+  /** A weekly day off stays closed on a holiday, where the file's holiday hours would open it and the row is silent. */
+  keepDaysOff: z.boolean().optional(),
+  /** Headers of columns to leave unread, whatever they hold. */
   ignoreColumns: z.array(text(300)).max(IMPORT_LIMITS.columns).optional(),
   /** A preview's `token`. If the import would now do anything else, it gets 409 `preview_outdated`. */
   previewed: text(100).optional(),
@@ -43,6 +45,7 @@ export const ImportTable = z.object({
   /** A workbook's sheets and the one that was read. Empty and null for CSV. */
   sheets: z.array(z.string()),
   sheet: z.string().nullable(),
+  /** In a file with no header, the row before the first. */
   headerRow: z.int(),
   headers: z.array(z.string()),
   /** Field to header, for the fields that were matched. */

@@ -48,7 +48,7 @@ test('a crash reaches Bugsnag without the address, the token or the sign-in code
 test('without a key nothing is sent, and the way back keeps unsaved edits', async ({ page, demo }) => {
   const { id } = await createStore(demo);
   await signIn(page, demo, `stores/${id}`);
-  await field(page, 'Name').fill('Typed before the crash');
+  await field(page, 'Name in English').fill('Typed before the crash');
   const posts: string[] = [];
   page.on('request', (request) => request.method() === 'POST' && posts.push(request.url()));
 
@@ -60,5 +60,5 @@ test('without a key nothing is sent, and the way back keeps unsaved edits', asyn
   expect(posts).toEqual([]);
 
   await button(page, 'Try again').click();
-  await expect(field(page, 'Name')).toHaveValue('Typed before the crash');
+  await expect(field(page, 'Name in English')).toHaveValue('Typed before the crash');
 });

@@ -172,6 +172,38 @@ test('Shift_JIS is named, read once chosen, and survives a lost connection', asy
   await button(page, 'Import 1 store').click();
   await expect(heading(page, 'list.csv imported')).toBeVisible();
   expect((await demo.call('GET', '/stores')).stores).toMatchObject([{ name: '渋谷' }]);
+
+  await button(page, 'Import another file').click();
+  await chooseFiles(page, 'Choose a file', csv(Buffer.from('636f64652c6e616d650a312c90568f68', 'hex')));
+  await expect(page.getByText('渋谷 → 新宿')).toBeVisible();
+  await chooseFiles(page, 'Choose another file', csv('code,name\n1,池袋'));
+  await expect(page.getByText('渋谷 → 池袋')).toBeVisible();
+});
+
+test('a barber’s list stops at an unread column, and keeps its day off on holidays', async ({ page, demo }) => {
+  await createStore(demo, { timeZone: 'Asia/Tokyo', name: '本店' });
+  await signIn(page, demo, 'import');
+  const list = (daysOff: string) =>
+    csv(
+      `店番,店名,緯度,経度,席数,平日,土日祝,定休日,備考\n7,渋谷店,35.6,139.7,3,10時～20時,9時～19時,${daysOff},年末は15時まで`,
+    );
+  await chooseFiles(page, 'Choose a file', list('第3月・火曜'));
+  await expect(page.getByRole('combobox', { name: 'Default time zone' })).toHaveValue('Tokyo, Japan');
+  await expect(problems(page)).toHaveText([/備考.*holds times/, /which days are weekly/]);
+  await review(page, 'import-unread');
+  await button(page, 'Leave it unread').dblclick();
+  await expect(problems(page)).toHaveCount(1);
+
+  await chooseFiles(page, 'Choose another file', list('毎週月曜・第2第3火曜'));
+  await expect(changes(page)).toContainText('Monthly days off2nd Tuesday, 3rd Tuesday');
+  await review(page, 'import-day-off');
+  await button(page, 'Keep days off closed').click();
+  await expect(changes(page)).toContainText('Days off stay closed on holidaysYes');
+  await button(page, 'Import 1 store').click();
+  await expect(heading(page, 'list.csv imported')).toBeVisible();
+  expect((await demo.call('GET', '/stores')).stores).toContainEqual(
+    expect.objectContaining({ code: '7', openHours: expect.objectContaining({ keepDaysOff: true }) }),
+  );
 });
 
 test('a long import shows its progress', async ({ page, demo }) => {

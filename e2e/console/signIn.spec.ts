@@ -82,13 +82,13 @@ test('requests refused together share one token refresh, and go through', async 
 test('a second 401 leads to sign-in, and the unsaved edit is there afterwards', async ({ page, demo }) => {
   const store = await createStore(demo);
   await signIn(page, demo, `stores/${store.id}`);
-  await field(page, 'Name').fill('Typed before the sign-in ended');
+  await field(page, 'Name in English').fill('Typed before the sign-in ended');
   await page.route('**/operator/stores/*', (route) => route.fulfill(UNAUTHORIZED), { times: 2 });
   await button(page, 'Save store').click();
   await expect(page.getByText('Your sign-in has ended')).toBeVisible();
 
   await page.goto(await askForLink(page, demo, ADMIN_EMAIL));
-  await expect(field(page, 'Name')).toHaveValue('Typed before the sign-in ended');
+  await expect(field(page, 'Name in English')).toHaveValue('Typed before the sign-in ended');
 });
 
 test('a refresh that cannot reach Firebase signs nobody out', async ({ page, demo }) => {
@@ -110,14 +110,14 @@ test('an edit left in one tab is not handed to the next operator who signs in fr
   const store = await createStore(demo);
   await demo.asAdmin('PUT', '/operator/roles/second@example.com', { body: { role: 'admin' } });
   await signIn(page, demo, `stores/${store.id}`);
-  await field(page, 'Name').fill('Typed by the first admin');
+  await field(page, 'Name in English').fill('Typed by the first admin');
 
   const otherTab = await context.newPage();
   await otherTab.goto('/console/vouchers');
   await button(otherTab, 'Sign out').click();
   await expect(heading(page, 'Sign in')).toBeVisible();
   await otherTab.goto(await askForLink(otherTab, demo, 'second@example.com'));
-  await expect(field(page, 'Name')).toHaveValue(store.name);
+  await expect(field(page, 'Name in English')).toHaveValue(store.name);
   await expect(page.getByText('second@example.com')).toBeVisible();
 });
 

@@ -1,7 +1,11 @@
 import { readFileSync } from 'node:fs';
 import type { OperatorStore } from '#domain/api/stores';
+import { sameHoursEveryDay } from '#domain/openHours';
+import { storeName } from '#domain/storeNames';
 import { createStore, expect, expectAccessible, test, type Demo } from '../support/index.ts';
+import { setDeviceLanguage } from '../support/wording.ts';
 import { button, choose, field, heading, loseNextReply, signIn, tab } from './console.ts';
+import { review } from './review.ts';
 
 const load = (demo: Demo, id: string) => demo.asAdmin<OperatorStore>('GET', `/operator/stores/${id}`);
 const change = async (demo: Demo, id: string, fields: Partial<OperatorStore>) =>
@@ -14,15 +18,15 @@ test('a new store is checked field by field, and saved as it was meant', async (
   await field(page, 'Latitude').fill('139.7');
   await field(page, 'Friday closes').fill('1');
   await button(page, 'Create store').click();
-  await expect(field(page, 'Name')).toBeFocused();
-  await expect(field(page, 'Name')).toHaveAccessibleDescription('Required');
+  await expect(field(page, 'Name in English')).toBeFocused();
+  await expect(field(page, 'Name in English')).toHaveAccessibleDescription(/Give the name in at least one language/);
   await expect(field(page, 'Code')).toHaveAccessibleDescription('Use letters and digits only');
   await expect(field(page, 'Latitude')).toHaveAccessibleDescription('Must be 90 or less');
   await expect(field(page, 'Longitude')).toHaveAccessibleDescription('Enter a number');
   await expect(page.getByRole('group', { name: 'Friday' })).toContainText('write 01:00 the next day as 25:00');
   await expectAccessible(page);
 
-  await field(page, 'Name').fill('渋谷 <b>East</b>');
+  await field(page, 'Name in English').fill('渋谷 <b>East</b>');
   await field(page, 'Code').fill('taken');
   await field(page, 'Seats').fill('５');
   await context.grantPermissions(['clipboard-read', 'clipboard-write']);
@@ -87,6 +91,78 @@ test('a new store is checked field by field, and saved as it was meant', async (
   });
 });
 
+test('days off and single dates are checked, and a changed name reaches its customers', async ({ page, demo }) => {
+  const openHours = { weekly: { ...sameHoursEveryDay([['10:00', '20:00']]), mon: [] }, closed: ['2028-01-01'] };
+  const translations = { en: { name: 'Shibuya' }, ja: { name: '渋谷店' } };
+  const { id } = await createStore(demo, { name: 'Hidden', address: '渋谷区1-1', translations, openHours });
+  await signIn(page, demo, `stores/${id}`);
+  await expect(field(page, 'Name in Japanese')).toHaveValue('渋谷店');
+  await expect(field(page, 'Address in Japanese')).toHaveValue('渋谷区1-1');
+  await field(page, 'Name in English').fill('Shibuya East');
+
+  await page.getByRole('checkbox', { name: 'Other hours on public holidays' }).check();
+  await expect(page.getByText('The store will open on its day off (Monday) when that is a holiday.')).toBeVisible();
+  await button(page, 'Add a monthly day off').click();
+  await field(page, 'Week of monthly day off 1').selectOption('2nd');
+  await field(page, 'Weekday of monthly day off 1').selectOption('Tuesday');
+  await button(page, 'Add a monthly day off').click();
+  await button(page, 'Add a date with hours').click();
+  await field(page, 'Date with hours 1').fill('2028-01-01');
+  await field(page, '1 Jan 2028 opens').fill('10');
+  await field(page, '1 Jan 2028 closes').fill('1030');
+  await field(page, 'Last entry (minutes before closing)').fill('30');
+  await button(page, 'Save store').click();
+  await expect(field(page, 'Date with hours 1')).toHaveAccessibleDescription('This is also a closed date');
+  await expect(page.getByText('The last entry must come after opening')).toBeVisible();
+  await review(page, 'store-other-days');
+
+  await page.getByRole('checkbox', { name: 'Keep weekly days off closed on holidays' }).check();
+  await field(page, 'Date with hours 1').fill('2027-12-31');
+  await field(page, '31 Dec 2027 closes').fill('15');
+  await loseNextReply(page, `/operator/stores/${id}`);
+  await button(page, 'Save store').dblclick();
+  await expect(page.getByText('Shibuya East saved')).toBeVisible();
+  await expect(page.getByText('Unsaved changes')).toBeHidden();
+  const store = await load(demo, id);
+  expect([storeName(store, 'en'), storeName(store, 'ja'), store.name]).toEqual([
+    'Shibuya East',
+    '渋谷店',
+    'Shibuya East',
+  ]);
+  expect(store.openHours).toMatchObject({
+    keepDaysOff: true,
+    monthlyDaysOff: { tue: [2, 3] },
+    dates: { '2027-12-31': [['10:00', '15:00']] },
+  });
+
+  await button(page, 'Remove hours on 31 Dec 2027').click();
+  await button(page, 'Remove 2nd Tuesday').click();
+  await page.getByRole('checkbox', { name: 'Other hours on public holidays' }).uncheck();
+  await field(page, 'Last entry (minutes before closing)').fill('');
+  await button(page, 'Save store').click();
+  await expect
+    .poll(async () => (await load(demo, id)).openHours)
+    .toEqual({ ...openHours, keepDaysOff: true, monthlyDaysOff: { tue: [3] } });
+});
+
+test('a zone is named and found in the console’s language', async ({ page, demo }) => {
+  await createStore(demo, { timeZone: 'Asia/Tokyo' });
+  await signIn(page, demo, 'stores/new');
+  await setDeviceLanguage(page, 'ja-JP');
+  const zone = page.getByRole('combobox', { name: 'タイムゾーン' });
+  await expect(zone).toHaveValue('東京（日本）');
+  for (const [typed, named] of Object.entries({
+    韓国: 'ソウル（韓国）',
+    日本: '東京（日本）',
+    パリ: 'パリ（フランス）',
+    JST: '東京（日本）',
+  })) {
+    await zone.fill(typed);
+    await zone.press('Enter');
+    await expect(zone).toHaveValue(named);
+  }
+});
+
 test('a zone can be typed by its IANA name, and a new store whose reply is lost is made once', async ({
   page,
   demo,
@@ -95,11 +171,11 @@ test('a zone can be typed by its IANA name, and a new store whose reply is lost 
   const zone = page.getByRole('combobox', { name: 'Time zone' });
   await zone.fill('America/New_York');
   await zone.press('Enter');
-  await expect(zone).toHaveValue('America/New York');
+  await expect(zone).toHaveValue('New York, United States');
   await zone.fill('Asia/Kolkata');
   await zone.press('Tab');
   for (const [label, value] of Object.entries({
-    Name: 'Bandra',
+    'Name in English': 'Bandra',
     Code: 'IN1',
     Seats: '4',
     Latitude: '19.06',
@@ -121,8 +197,8 @@ test("two people edit one store, and nobody's typing is lost", async ({ page, br
   await signIn(page, demo, `stores/${id}`);
 
   for (const [editor, edits] of [
-    [page, { Name: 'My name', Address: 'My address', 'Monday opens': '08:00' }],
-    [colleague, { Name: 'Their name', Address: 'Their address', Seats: '9' }],
+    [page, { 'Name in English': 'My name', 'Address in English': 'My address', 'Monday opens': '08:00' }],
+    [colleague, { 'Name in English': 'Their name', 'Address in English': 'Their address', Seats: '9' }],
   ] as const) {
     for (const [label, value] of Object.entries(edits)) await field(editor, label).fill(value);
   }
@@ -134,7 +210,7 @@ test("two people edit one store, and nobody's typing is lost", async ({ page, br
   await button(page, 'Save store').click();
   await expect(dialog).toContainText('aki@example.com saved this');
   await button(dialog, 'Keep editing').click();
-  await expect(field(page, 'Name')).toHaveValue('My name');
+  await expect(field(page, 'Name in English')).toHaveValue('My name');
 
   await button(page, 'Save store').click();
   await expect(dialog).toContainText('Seats: 9');
@@ -159,7 +235,7 @@ test("two people edit one store, and nobody's typing is lost", async ({ page, br
 test('a save whose reply is lost is found to have been made', async ({ page, demo }) => {
   const { id } = await createStore(demo);
   await signIn(page, demo, `stores/${id}`);
-  await field(page, 'Name').fill('Saved twice');
+  await field(page, 'Name in English').fill('Saved twice');
   await loseNextReply(page, `/operator/stores/${id}`);
   await button(page, 'Save store').click();
   await expect(page.getByText('Saved twice saved')).toBeVisible();
@@ -169,26 +245,26 @@ test('a save whose reply is lost is found to have been made', async ({ page, dem
 test('unsaved edits outlive a reload, and leaving asks first', async ({ page, demo }) => {
   const { id, name } = await createStore(demo);
   await signIn(page, demo, `stores/${id}`);
-  await field(page, 'Name').fill('Half typed');
+  await field(page, 'Name in English').fill('Half typed');
   page.once('dialog', (question) => question.accept());
   await page.reload();
-  await expect(field(page, 'Name')).toHaveValue('Half typed');
+  await expect(field(page, 'Name in English')).toHaveValue('Half typed');
 
   await tab(page, 'People').click();
   await button(page, 'Keep editing').click();
-  await expect(field(page, 'Name')).toHaveValue('Half typed');
+  await expect(field(page, 'Name in English')).toHaveValue('Half typed');
   await tab(page, 'People').click();
   await button(page.getByRole('dialog'), 'Discard changes').click();
   await expect(heading(page, 'People')).toBeVisible();
   await page.goBack();
-  await expect(field(page, 'Name')).toHaveValue(name);
+  await expect(field(page, 'Name in English')).toHaveValue(name);
 });
 
 test("deactivation hides a store, and neither saves nor overwrites anyone's edits", async ({ page, demo }) => {
   const { id, name } = await createStore(demo);
   const isPublic = async () => JSON.stringify(await demo.call('GET', '/stores')).includes(id);
   await signIn(page, demo, `stores/${id}`);
-  await field(page, 'Name').fill('Not saved yet');
+  await field(page, 'Name in English').fill('Not saved yet');
   await change(demo, id, { seats: 12 });
 
   await button(page, 'Deactivate').click();
@@ -252,7 +328,7 @@ test.describe('with 6,000 stores', () => {
     await field(page, 'Search stores').fill('ＢＲＡＮＣＨ 4321');
     await expect(names).toHaveText(['Branch 4321']);
     await page.getByRole('cell', { name: '4321', exact: true }).click();
-    await field(page, 'Name').fill('Branch 4321 West');
+    await field(page, 'Name in English').fill('Branch 4321 West');
     await button(page, 'Save store').click();
     await expect(page.getByText('Branch 4321 West saved')).toBeVisible();
     await page.goBack();

@@ -69,7 +69,7 @@ async function readStores(table: Table<keyof typeof HEADERS>, timeZone?: string)
 export async function readEvents(path: string, timeZone?: string): Promise<Map<string, EventLog>> {
   const file = await open(path);
   try {
-    return await readStores(await readTable(file, HEADERS), timeZone);
+    return await readStores(await readTable(file, { headers: HEADERS }), timeZone);
   } finally {
     await file.close();
   }

@@ -2,7 +2,7 @@ import { open } from 'node:fs/promises';
 import type { WaitField } from '#domain/importFields';
 import { SLOT_MINUTES } from '#domain/openHours';
 import { MINUTE_MS } from '#domain/time';
-import { WAIT_HEADERS } from '../../server/modules/imports/headers.ts';
+import { WAIT_LAYOUT } from '../../server/modules/imports/headers.ts';
 import { timeOf } from '../../server/modules/imports/waitReadings.ts';
 import type { WaitHistory } from '../../server/modules/waits/rules/forecast.ts';
 import { SLOTS_PER_DAY } from '../../server/storeTime.ts';
@@ -83,7 +83,7 @@ async function readSites(table: Table<WaitField>): Promise<Map<string, WaitHisto
 export async function readSeries(path: string): Promise<Map<string, WaitHistory>> {
   const file = await open(path);
   try {
-    return await readSites(await readTable(file, WAIT_HEADERS));
+    return await readSites(await readTable(file, WAIT_LAYOUT));
   } finally {
     await file.close();
   }

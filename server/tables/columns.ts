@@ -9,6 +9,20 @@ export type ChosenColumns = Record<string, string | null>;
 
 export type ColumnIndexes<Field extends string> = Partial<Record<Field, number>>;
 
+/** How the columns of one kind of file are recognised. */
+export interface Layout<Field extends string> {
+  headers: FieldHeaders<Field>;
+  /** For headers that follow a pattern instead: the fields that each column holds, which may be several. */
+  fieldsOf?(headers: string[]): Field[][];
+  /** For a kind that needs no header: the columns of a row that is plainly data. */
+  withoutHeader?(cells: string[]): ColumnIndexes<Field> | undefined;
+}
+
+export interface ColumnChoices {
+  columns?: ChosenColumns;
+  ignoreColumns?: string[];
+}
+
 const fold = (header: string): string =>
   header
     .normalize('NFKC')
@@ -19,7 +33,8 @@ const fold = (header: string): string =>
 const foldAll = memoize((headers: readonly string[]) => headers.map(fold));
 
 /** "Latitude (deg)" gives "latitude". "Waiting (min)" and "Hours (weekends)" stay whole: they hold something else. */
-const REMARK = /[([【](?!min|分|平日|[土日](?!付|本)|祝|休日|week|holiday|mon\b|sat|sun)[^()[\]【】]*[)\]】]|※.*/gis;
+const REMARK =
+  /[([【](?!min|分|平日|[土日](?!付|本)|[月火水木金]曜|祝|休日|[春夏秋冬]|week|holiday|mon\b|tue|wed|thu|fri|sat|sun|summer|winter)[^()[\]【】]*[)\]】]|※.*/gis;
 const foldWithoutRemarks = (header: string): string => fold(header.normalize('NFKC').replace(REMARK, ''));
 
 /** Gives every column a name of its own, so that a blank or repeated header can still be chosen. */
@@ -40,11 +55,11 @@ export interface ColumnMatch<Field extends string> {
   contested: Map<Field, number[]>;
 }
 
-/** Chosen columns come first. Each other field takes the free column whose header suits it best. */
+/** Chosen columns come first, then those that follow a pattern. Each other field takes the free one that suits it best. */
 export function matchColumns<Field extends string>(
   headers: string[],
-  fields: FieldHeaders<Field>,
-  chosen: ChosenColumns,
+  { headers: fields, fieldsOf }: Layout<Field>,
+  { columns: chosen = {}, ignoreColumns = [] }: ColumnChoices,
 ): ColumnMatch<Field> {
   const match: ColumnMatch<Field> = { columns: {}, contested: new Map() };
   const folded = headers.map(fold);
@@ -63,10 +78,24 @@ export function matchColumns<Field extends string>(
     if (index >= 0) match.columns[field] = index;
   }
 
-  for (const field of names.filter((name) => chosen[name] === undefined)) {
+  const patterned = fieldsOf?.(headers) ?? [];
+  const isIgnored = (index: number): boolean => ignoreColumns.includes(headers[index]!);
+  // A column that was chosen for one of its own fields still holds the others.
+  const holds = (index: number, field: Field): boolean =>
+    patterned[index]!.includes(field) &&
+    !isIgnored(index) &&
+    names.every((other) => match.columns[other] !== index || !chosen[other] || patterned[index]!.includes(other));
+  for (const field of new Set(patterned.flat().filter((name) => chosen[name] === undefined))) {
+    const fitting = [...patterned.keys()].filter((index) => holds(index, field));
+    if (fitting.length > 0) match.columns[field] = fitting[0];
+    if (fitting.length > 1) match.contested.set(field, fitting);
+  }
+
+  for (const field of names.filter((name) => chosen[name] === undefined && match.columns[name] === undefined)) {
     const taken = new Set(Object.values(match.columns));
+    const isFree = (index: number): boolean => !taken.has(index) && !isIgnored(index) && !patterned[index]?.length;
     for (const wanted of foldAll(fields[field])) {
-      const fitting = (columnsHeaded.get(wanted) ?? []).filter((index) => !taken.has(index));
+      const fitting = (columnsHeaded.get(wanted) ?? []).filter(isFree);
       if (fitting.length === 0) continue;
       const exact = fitting.find((index) => folded[index] === wanted);
       const repeated = fitting.some((index) => / \(column [A-Z]+\)$/.test(headers[index] ?? ''));
@@ -76,4 +105,14 @@ export function matchColumns<Field extends string>(
     }
   }
   return match;
+}
+
+/** The columns that the operator chose to leave unread: by their header, or by unmatching their field. */
+export function columnsSetAside(headers: string[], layout: Layout<string>, choices: ColumnChoices): number[] {
+  const declined = Object.entries(matchColumns(headers, layout, {}).columns).filter(
+    ([field]) => choices.columns?.[field] === null,
+  );
+  return [...headers.keys()].filter(
+    (index) => choices.ignoreColumns?.includes(headers[index]!) || declined.some(([, column]) => column === index),
+  );
 }

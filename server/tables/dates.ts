@@ -6,7 +6,7 @@ import { HOUR_MS, MINUTE_MS, SECOND_MS } from '#domain/time';
 import { WEEKDAYS } from '#domain/vocabulary';
 import { utcOffsetIn } from '../zones.ts';
 import { plain } from './cells.ts';
-import { CellError } from './errors.ts';
+import { attempt, CellError } from './errors.ts';
 
 /** moment's strict formats, for a date whose three parts have a space between them. */
 const FORMATS = {
@@ -14,14 +14,20 @@ const FORMATS = {
   dayFirst: ['D M YYYY', 'D M YY'],
   monthFirst: ['M D YYYY', 'M D YY'],
 };
+const OUT_OF_ORDER = { yearFirst: 'year_not_first', dayFirst: 'day_not_first', monthFirst: 'month_not_first' } as const;
 const TIME_YEARS = { min: '2000', max: '2099' };
 
 const PART = String.raw`(\d{1,4}(?!\d)|[a-z]{3,9}(?![a-z]))(?:st|nd|rd|th)?`;
 const THREE_PARTS = new RegExp(String.raw`^${PART}[-/., ]*${PART}[-/., ]*(\d{1,4})(?!\d)(.*)$`, 'i');
 const JAPANESE = /^(\d{4}) ?年 ?(\d\d?) ?月 ?(\d\d?)(?!\d)日?(.*)$/;
+/** 令和9年2月11日 or R9.2.11. An era's first year is written 元. */
+const ERA_YEAR = /^(?:(?<reiwa>令和|R)|平成|H) ?\.?(?<year>\d\d?|元)(?= ?[-/.年])/i;
+const YEAR_BEFORE = { reiwa: 2018, heisei: 1988 };
 const COMPACT = /^(\d{4})(\d\d)(\d\d)(.*)$/;
+const WITHOUT_YEAR = /^\d\d?[/月]\d\d?日?$/;
 const YEAR_LAST = /^(\d\d?)[-/. ]+(\d\d?)[-/. ]+(\d{4}|\d\d)(?!\d)/;
-const WEEKDAY = /^(sun|mon|tue|wed|thu|fri|sat)[a-z]*[., ]+| ?\(([日月火水木金土]|[a-z]{3})\)/i;
+const WEEKDAY =
+  /^(sun|mon|tue|wed|thu|fri|sat)[a-z]*[., ]+| ?\(([日月火水木金土](?:曜日?)?(?:・?[祝休]日?)?|[a-z]{3})\)/i;
 const CLOCK =
   /^(?:(?<before>午前|午後|[ap]\.?m\.?) ?)?(?<h>\d\d?)(?:(?<mark>[:.]?)(?<m>\d\d)(?:\k<mark>(?<s>\d\d)(?:[.,]\d+)?|分)?|h(?<hm>\d\d)?|時(?:(?<half>半)|(?<jm>\d\d?)分?(?:(?<js>\d\d?)秒)?)?)?(?: ?(?<after>[ap])\.?m\.?)?$/i;
 const OFFSET = / ?(?:Z|UTC|GMT|(?<jst>JST)|(?:UTC|GMT)?(?<sign>[+-])(?<h>\d\d?)(?::?(?<m>[0-5]\d))?)$/i;
@@ -63,16 +69,28 @@ export function orderShownBy(cell: string): DateOrder | 'either' | undefined {
   return Number(second) > 12 ? 'monthFirst' : 'either';
 }
 
-function formatsFor(cell: string, [first, second, year]: string[], order?: DateOrder): keyof typeof FORMATS {
+/** The years that a date such as 26/12/01 could be in. */
+export function twoDigitYearsOf(cell: string): { first: number; last: number } | undefined {
+  const [, first, , last] = YEAR_LAST.exec(plain(cell).replace(WEEKDAY, '')) ?? [];
+  return last?.length === 2 ? { first: 2000 + Number(first), last: 2000 + Number(last) } : undefined;
+}
+
+function withWesternYear(text: string): string {
+  const { reiwa, year } = ERA_YEAR.exec(text)?.groups ?? {};
+  return year ? text.replace(ERA_YEAR, String(YEAR_BEFORE[reiwa ? 'reiwa' : 'heisei'] + (Number(year) || 1))) : text;
+}
+
+function formatsFor(cell: string, [first, second, year]: string[], order?: DateOrder): DateOrder | 'unambiguous' {
   const shown = orderShownBy(cell);
   if (!shown) return 'unambiguous';
+  if (order === 'yearFirst' && year?.length === 4) throw new CellError(problem(OUT_OF_ORDER[order], { cell }));
   if (shown === 'either') {
-    if (!order && year?.length === 2) throw new CellError(problem('ambiguous_year', { cell }));
-    if (!order && first !== second) throw new CellError(problem('ambiguous_date', { cell }));
+    if (!order && year?.length !== 4) throw new CellError(problem('ambiguous_year', { cell }));
+    if (!order && Number(first) !== Number(second)) throw new CellError(problem('ambiguous_date', { cell }));
     return order ?? 'dayFirst';
   }
   if (!order || order === shown) return shown;
-  throw new CellError(problem(order === 'dayFirst' ? 'day_not_first' : 'month_not_first', { cell }));
+  throw new CellError(problem(OUT_OF_ORDER[order], { cell }));
 }
 
 /** moment takes tens of microseconds, and a history names each day thousands of times. */
@@ -81,15 +99,17 @@ const days = new LRUCache<string, moment.Moment>({ max: 2000 });
 function splitDate(cell: string, order?: DateOrder): { day: moment.Moment; rest: string } {
   const written = plain(cell);
   const weekday = WEEKDAY.exec(written);
-  const text = written.replace(WEEKDAY, ' ').trim();
+  const text = withWesternYear(written.replace(WEEKDAY, ' ').trim());
   const [, first = '', second = '', third = '', rest = ''] =
     JAPANESE.exec(text) ?? COMPACT.exec(text) ?? THREE_PARTS.exec(text) ?? [];
-  const date = `${first} ${second} ${third}`.replace(/\b0(?=\d )|(?<=^\d{4} \d+ )0|(?<=sep)t\b/gi, '');
-  const formats = formatsFor(cell, date.split(' '), order);
+  const shown = formatsFor(cell, [first, second, third], order);
+  const [lead, formats] = shown === 'yearFirst' ? [`20${first}`, 'unambiguous' as const] : [first, shown];
+  const date = `${lead} ${second} ${third}`.replace(/\b0(?=\d )|(?<=^\d{4} \d+ )0|(?<=sep)t\b/gi, '');
   const day = days.get(formats + date) ?? moment.utc(date, FORMATS[formats], 'en', true);
   days.set(formats + date, day);
   if (!day.isValid()) {
     if (/^\d{5}([.,]\d+)?$/.test(text)) throw new CellError(problem('date_as_number', { cell }));
+    if (WITHOUT_YEAR.test(text)) throw new CellError(problem('no_year', { cell }));
     throw new CellError(problem(day.invalidAt() >= 0 ? 'not_in_calendar' : 'not_a_date', { cell }));
   }
   if (weekday && weekdayNamed(weekday[1] ?? weekday[2] ?? '') !== day.day()) {
@@ -103,6 +123,16 @@ export function parseDate(cell: string, order?: DateOrder): string {
   const { day, rest } = splitDate(cell, order);
   if (rest !== '' && toClockMs(rest) !== 0) throw new CellError(problem('not_a_date', { cell }));
   return day.format('YYYY-MM-DD');
+}
+
+/** Whether a cell is meant as a date, even if it is not a sound one. */
+export function isDate(cell: string): boolean {
+  let isMeant = true;
+  attempt(
+    () => parseDate(cell),
+    ({ code }) => (isMeant = code !== 'not_a_date' && code !== 'date_as_number'),
+  );
+  return isMeant;
 }
 
 /**

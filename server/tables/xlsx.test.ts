@@ -43,7 +43,7 @@ async function read(file: Buffer) {
   writeFileSync(path, file);
   const handle = await open(path);
   try {
-    const table = await readTable(handle, { a: ['a'], b: ['b'] });
+    const table = await readTable(handle, { headers: { a: ['a'], b: ['b'] } });
     const rows = [];
     for await (const { number, cells } of table.rows()) rows.push([number, ...cells]);
     return rows;

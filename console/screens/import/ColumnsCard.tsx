@@ -23,7 +23,7 @@ const USUAL: Partial<Record<ImportField, readonly ImportField[]>> = {
   lon: ['coordinates'],
   timeZone: [],
   seats: [],
-  hours: ['opens', ...WEEKDAYS],
+  hours: ['opens', 'monOpens', ...WEEKDAYS],
   time: [],
   date: [],
   waiting: [],

@@ -2,11 +2,10 @@ import type { ReactElement } from 'react';
 import type { ImportFailure } from '#domain/api/imports';
 import { TextField } from '../../components/Field';
 import { Card } from '../../components/Page';
-import { SearchSelect } from '../../components/SearchSelect';
 import { StoreSelect } from '../../components/StoreSelect';
+import { TimeZoneSelect } from '../../components/TimeZoneSelect';
 import { useStoresQuery } from '../../store/stores';
 import { useWords } from '../../utils/strings';
-import { TIME_ZONE_OPTIONS } from '../../utils/timeZones';
 import styles from './Import.module.css';
 import type { SettingsProps } from './settings';
 import { problemText } from './wording';
@@ -27,7 +26,7 @@ export function DefaultsCard({
   return (
     <Card title={t('imports.defaults.title')} description={t('imports.defaults.description')}>
       <div className={styles.fields}>
-        <SearchSelect {...bind('timeZone')} options={TIME_ZONE_OPTIONS} onChange={(zone) => set('timeZone', zone)} />
+        <TimeZoneSelect {...bind('timeZone')} onChange={(zone) => set('timeZone', zone)} />
         <TextField {...bind('seats')} inputMode="numeric" onChange={({ target }) => set('seats', target.value)} />
         <TextField
           {...bind('hours')}

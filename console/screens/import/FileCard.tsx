@@ -83,11 +83,14 @@ export function FileCard({ draft: { kind, file, options }, table, onChange, onFi
           <>
             <SelectField
               label={t('imports.file.headerRow')}
-              options={asOptions(headerRows)}
+              options={[
+                ...(table.headerRow === 0 ? [{ value: '0', label: t('imports.file.noHeader') }] : []),
+                ...asOptions(headerRows),
+              ]}
               value={options.headerRow ?? table.headerRow}
-              onChange={({ target }) => onChange({ headerRow: Number(target.value), columns: {} })}
+              onChange={({ target }) => onChange({ headerRow: Number(target.value) || undefined, columns: {} })}
             />
-            {(kind !== 'stores' || table.columns.closed) && (
+            {(kind !== 'stores' || table.columns.closed || table.columns.dates) && (
               <SelectField
                 label={t('imports.file.dateOrder')}
                 options={(['', ...DATE_ORDERS] as const).map((value) => ({

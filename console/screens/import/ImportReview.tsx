@@ -8,11 +8,12 @@ import { classes } from '../../utils/classes';
 import { failureMessage } from '../../utils/failure';
 import { useWords, type T } from '../../utils/strings';
 import { ColumnsCard } from './ColumnsCard';
+import { Decisions } from './Decisions';
 import { DefaultsCard, WholeFileStore } from './Defaults';
 import { FileCard } from './FileCard';
 import styles from './Import.module.css';
 import { Outcome } from './Outcome';
-import { ProblemsCard, Skipped } from './ProblemsCard';
+import { ProblemsCard } from './ProblemsCard';
 import { useImport, type ImportDraft, type ImportState } from './useImport';
 import { problemText } from './wording';
 
@@ -30,7 +31,8 @@ function statusOf(t: T, { progress, verdict }: ImportState): string {
   if (result) {
     const { created, updated, unchanged } = result;
     if (created + updated > 0) return t('imports.status.summary', { created, updated });
-    return t(unchanged > 0 ? 'imports.status.allStored' : 'imports.status.nothing');
+    const isAllStored = unchanged > 0 && !result.codedNotes.some(({ code }) => code === 'overtaken');
+    return t(isAllStored ? 'imports.status.allStored' : 'imports.status.nothing');
   }
   const { problemCount: count, rows: [first] = [], problem, badDefault, failure } = rejection ?? {};
   if (badDefault) return t('imports.status.badDefault');
@@ -67,16 +69,11 @@ export function ImportReview({ draft, onChange, onFiles, onCancel, onImported }:
         )}
         {table && kind === 'stores' && <DefaultsCard badDefault={rejection?.badDefault} {...settings} />}
         <div ref={details} className="stack">
-          <Skipped {...settings} />
+          <Decisions {...settings} />
           {rejection?.problemCount && <ProblemsCard kind={kind} rejection={rejection} {...settings} />}
           {result && (
             <Card title={t('imports.preview.title')}>
-              <Outcome
-                kind={kind}
-                result={result}
-                from={options.previewFrom}
-                onFrom={(previewFrom) => change({ previewFrom })}
-              />
+              <Outcome kind={kind} result={result} from={options.previewFrom} onChange={change} />
             </Card>
           )}
         </div>

@@ -2,18 +2,22 @@ import { Undo2 } from 'lucide-react';
 import { useState, type ReactElement } from 'react';
 import { useSearchParams } from 'react-router';
 import type { ImportResult } from '#domain/api/imports';
-import { IMPORT_KINDS, IMPORT_LIMITS, MB, type ImportKind } from '#domain/importFields';
+import { IMPORT_KINDS, IMPORT_LIMITS, MB, type ImportKind, type TextEncoding } from '#domain/importFields';
 import { Button, LinkButton } from '../../components/Button';
 import { Choice } from '../../components/Field';
 import { FileDrop } from '../../components/FileDrop';
 import { Notice } from '../../components/Notice';
 import { Card, Page } from '../../components/Page';
 import { Table } from '../../components/Table';
+import { useAppDispatch } from '../../store/hooks';
+import { storesApi } from '../../store/stores';
 import { useWords } from '../../utils/strings';
+import { usualTimeZone } from '../../utils/timeZones';
 import { EarlierImports, UndoDialog } from './EarlierImports';
 import { ACCEPTED_FILES } from './FileCard';
 import styles from './Import.module.css';
 import { ImportReview } from './ImportReview';
+import { nextOptions } from './nextOptions';
 import { Outcome } from './Outcome';
 import { RemoveSamples } from './RemoveSamples';
 import type { ImportDraft } from './useImport';
@@ -72,13 +76,16 @@ function Start({ kind, onKind, onFiles }: StartProps): ReactElement {
 
 export function ImportScreen(): ReactElement {
   const { t } = useWords();
+  const dispatch = useAppDispatch();
   const [search, setSearch] = useSearchParams();
   const [draft, setDraft] = useState<ImportDraft>();
+  const [encoding, setEncoding] = useState<TextEncoding>();
   const [imported, setImported] = useState<ImportResult>();
   const [isUndoing, setUndoing] = useState(false);
   const [refusal, setRefusal] = useState<{ why: 'tooLarge' | 'unreadable'; name: string }>();
   const kind = draft?.kind ?? IMPORT_KINDS.find((known) => known === search.get('kind')) ?? 'stores';
   const { fileBytes } = IMPORT_LIMITS[kind];
+  if (draft?.options.encoding && draft.options.encoding !== encoding) setEncoding(draft.options.encoding);
 
   const choose = async ([chosen]: File[]): Promise<void> => {
     if (!chosen) return;
@@ -86,14 +93,9 @@ export function ImportScreen(): ReactElement {
     // A copy, so that what is imported is what was previewed, even if the file is saved again meanwhile.
     const bytes = await chosen.arrayBuffer().catch(() => null);
     if (!bytes) return setRefusal({ why: 'unreadable', name: chosen.name });
-    // The next file is usually the last one mended: its columns are the same, but its rows may have moved.
-    // The store for a whole history is not kept, since the next file is as likely to be another store's.
-    const { columns, defaults } = draft?.options ?? {};
-    setDraft({
-      kind,
-      file: new File([bytes], chosen.name),
-      options: { columns, ...(kind === 'stores' && { defaults }) },
-    });
+    const { data: stores } = await dispatch(storesApi.endpoints.stores.initiate(undefined, { subscribe: false }));
+    const known = { options: draft?.options, encoding, timeZone: usualTimeZone(stores) };
+    setDraft({ kind, file: new File([bytes], chosen.name), options: nextOptions(kind, bytes, known) });
     setRefusal(undefined);
   };
   const startAgain = (): void => {

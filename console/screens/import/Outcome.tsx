@@ -8,11 +8,22 @@ import { Figures } from '../../components/Page';
 import { Table, type Column } from '../../components/Table';
 import { formatDate } from '../../utils/format';
 import { useWords, type T } from '../../utils/strings';
+import type { SettingsProps } from './settings';
 import { Values } from './Values';
 import { noteText } from './wording';
 
 /** The notes that may mean that the file is not what the operator thinks it is. */
-const WARNINGS: NoteCode[] = ['hidden_rows', 'hidden_columns', 'future', 'too_old', 'holiday_hours_kept'];
+const WARNINGS: NoteCode[] = [
+  'hidden_rows',
+  'hidden_columns',
+  'future',
+  'too_old',
+  'holiday_hours_kept',
+  'holiday_opens_day_off',
+  'other_zeros',
+  'year_first',
+  'overtaken',
+];
 
 export function Samples({ added, replaced, firstDay, lastDay }: SampleCounts): ReactElement {
   const { t } = useWords();
@@ -66,13 +77,14 @@ function columnsOf(t: T, kind: ImportKind): Column<ImportChange>[] {
 interface Props {
   kind: ImportKind;
   result: ImportResult;
-  /** How many changes the preview passed over, and the way to ask for others. */
+  /** How many changes the preview passed over. */
   from?: number;
-  onFrom?: (from: number) => void;
+  /** Only while it is a preview. */
+  onChange?: SettingsProps['onChange'];
 }
 
 /** What an import would do, or did. */
-export function Outcome({ kind, result, from = 0, onFrom }: Props): ReactElement {
+export function Outcome({ kind, result, from = 0, onChange }: Props): ReactElement {
   const { t } = useWords();
   const { changes = [], changedStores: total = 0 } = result.preview ?? {};
   const last = from + changes.length;
@@ -84,7 +96,16 @@ export function Outcome({ kind, result, from = 0, onFrom }: Props): ReactElement
     <>
       <Figures figures={figures} />
       {result.codedNotes.map((note) => (
-        <Notice key={note.code} tone={WARNINGS.includes(note.code) ? 'warn' : 'plain'}>
+        <Notice
+          key={note.code}
+          tone={WARNINGS.includes(note.code) ? 'warn' : 'plain'}
+          action={
+            onChange &&
+            note.code === 'holiday_opens_day_off' && (
+              <Button onClick={() => onChange({ keepDaysOff: true })}>{t('imports.problems.keepDaysOff')}</Button>
+            )
+          }
+        >
           {noteText(note)}
         </Notice>
       ))}
@@ -98,13 +119,17 @@ export function Outcome({ kind, result, from = 0, onFrom }: Props): ReactElement
           pageSize={10}
         />
       )}
-      {onFrom && total > changes.length && (
+      {onChange && total > changes.length && (
         <div className="row">
           <p className="caption">{t('imports.preview.listed', { first: from + 1, last, total })}</p>
           {from > 0 && (
-            <Button onClick={() => onFrom(from - IMPORT_LIMITS.listedChanges)}>{t('imports.preview.earlier')}</Button>
+            <Button onClick={() => onChange({ previewFrom: from - IMPORT_LIMITS.listedChanges })}>
+              {t('imports.preview.earlier')}
+            </Button>
           )}
-          {last < total && <Button onClick={() => onFrom(last)}>{t('imports.preview.later')}</Button>}
+          {last < total && (
+            <Button onClick={() => onChange({ previewFrom: last })}>{t('imports.preview.later')}</Button>
+          )}
         </div>
       )}
     </>

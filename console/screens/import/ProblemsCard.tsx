@@ -2,15 +2,12 @@ import type { ReactElement } from 'react';
 import type { RowProblem } from '#domain/api/errors';
 import { IMPORT_LIMITS, type ImportKind } from '#domain/importFields';
 import { Button } from '../../components/Button';
-import { Notice } from '../../components/Notice';
 import { Card } from '../../components/Page';
 import { Table, type Column } from '../../components/Table';
 import type { Rejection } from '../../store/imports';
 import { useWords } from '../../utils/strings';
 import type { SettingsProps } from './settings';
 import { fieldName, headerName, problemText } from './wording';
-
-const ROWS_NAMED = 20;
 
 interface Props extends SettingsProps {
   kind: ImportKind;
@@ -45,7 +42,7 @@ export function ProblemsCard({ kind, rejection, options, onChange }: Props): Rea
         <>
           <p>{problemText(problem)}</p>
           {problem.code === 'unread_hours' && column && (
-            <Button onClick={() => onChange({ ignoreColumns: [...(options.ignoreColumns ?? []), column] })}>
+            <Button onClick={() => onChange({ ignoreColumns: [...new Set(options.ignoreColumns).add(column)] })}>
               {t('imports.problems.ignore')}
             </Button>
           )}
@@ -71,28 +68,5 @@ export function ProblemsCard({ kind, rejection, options, onChange }: Props): Rea
         <p className="caption">{t('imports.problems.partial', { listed: problems.length })}</p>
       )}
     </Card>
-  );
-}
-
-/** What the operator chose to leave out, and the way back. */
-export function Skipped({ options: { skipRows = [], skipUnknownStores }, onChange }: SettingsProps): ReactElement {
-  const { t } = useWords();
-  const rows = [...skipRows.slice(0, ROWS_NAMED), ...(skipRows.length > ROWS_NAMED ? ['…'] : [])].join(', ');
-  const stop = (changes: SettingsProps['options']): ReactElement => (
-    <Button onClick={() => onChange(changes)}>{t('imports.problems.unskip')}</Button>
-  );
-  return (
-    <>
-      {skipRows.length > 0 && (
-        <Notice tone="warn" action={stop({ skipRows: [] })}>
-          {t('imports.problems.skipped', { count: skipRows.length, rows })}
-        </Notice>
-      )}
-      {skipUnknownStores && (
-        <Notice tone="warn" action={stop({ skipUnknownStores: false })}>
-          {t('imports.problems.skippedStores')}
-        </Notice>
-      )}
-    </>
   );
 }

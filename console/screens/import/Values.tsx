@@ -1,14 +1,18 @@
 import { Fragment, type ReactElement } from 'react';
 import type { ImportValue } from '#domain/api/imports';
-import type { ImportKind } from '#domain/importFields';
+import { formatMonthlyDay, type ImportKind } from '#domain/importFields';
+import { WEEKS_OF_MONTH } from '#domain/openHours';
+import { DAYS_FROM_MONDAY } from '#domain/vocabulary';
 import { Badge } from '../../components/Notice';
+import { formatList } from '../../utils/format';
+import { monthlyDayName } from '../../utils/monthlyDays';
 import { useWords, type T } from '../../utils/strings';
-import { DAYS_FROM_MONDAY } from '../../utils/week';
 import styles from './Import.module.css';
 import { fieldName } from './wording';
 
 /** In the file's order, which starts the week on Monday. */
-const WEEK: string[] = DAYS_FROM_MONDAY;
+const WEEK: readonly string[] = DAYS_FROM_MONDAY;
+const MONTHLY_DAYS = DAYS_FROM_MONDAY.flatMap((day) => WEEKS_OF_MONTH.map((week) => ({ day, week })));
 
 type Run = ImportValue & { lastField?: string };
 
@@ -28,7 +32,10 @@ function inRuns(values: ImportValue[]): Run[] {
 
 function shown(t: T, field: string, cell: string): string {
   if (cell === '') return t('imports.preview.none');
-  if (field === 'active') return t(`imports.preview.${cell === 'true' ? 'yes' : 'no'}`);
+  if (field === 'monthlyDaysOff') {
+    return formatList(MONTHLY_DAYS.filter((day) => cell.includes(formatMonthlyDay(day))).map(monthlyDayName));
+  }
+  if (field === 'active' || field === 'keepDaysOff') return t(`imports.preview.${cell === 'true' ? 'yes' : 'no'}`);
   if (field === 'lastEntry') return t('imports.preview.lastEntry', { minutes: cell });
   return cell === 'closed' && [...WEEK, 'holiday'].includes(field) ? t('imports.preview.closed') : cell;
 }

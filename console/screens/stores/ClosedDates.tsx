@@ -1,6 +1,5 @@
 import { useState, type KeyboardEvent, type ReactElement } from 'react';
-import { useController, type Control } from 'react-hook-form';
-import type { StoreChange } from '#domain/api/stores';
+import { useController } from 'react-hook-form';
 import { LIMITS } from '#domain/limits';
 import { addDays, DAY_MS } from '#domain/time';
 import { Button } from '../../components/Button';
@@ -9,12 +8,10 @@ import { FieldError, TextField } from '../../components/Field';
 import { Card } from '../../components/Page';
 import { formatDate } from '../../utils/format';
 import { useWords } from '../../utils/strings';
-import { NO_CLOSING, type StoreValues } from './storeForm';
+import { DATE_FIELD, isLikelyDate, NO_CLOSING, type StoreForm } from './storeForm';
 import styles from './Stores.module.css';
 
-const DATE_FIELD = { type: 'date', min: '2000-01-01', max: '9999-12-31' };
-
-export function ClosedDates({ control }: { control: Control<StoreValues, unknown, StoreChange> }): ReactElement {
+export function ClosedDates({ form: { control } }: { form: StoreForm }): ReactElement {
   const { t } = useWords();
   const { field, fieldState } = useController({ control, name: 'closed' });
   const closing = useController({ control, name: 'closing' });
@@ -22,7 +19,7 @@ export function ClosedDates({ control }: { control: Control<StoreValues, unknown
   const [problem, setProblem] = useState<string>();
 
   const add = (): void => {
-    if (from < DATE_FIELD.min) return setProblem(t('stores.closedDates.needsDate'));
+    if (!isLikelyDate(from)) return setProblem(t('stores.closedDates.needsDate'));
     const days = (Date.parse(to || from) - Date.parse(from)) / DAY_MS + 1;
     if (days < 1) return setProblem(t('stores.closedDates.backwards'));
     const added = Array.from({ length: Math.min(days, LIMITS.closedDates + 1) }, (_, day) => addDays(from, day));

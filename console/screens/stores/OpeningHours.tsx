@@ -1,82 +1,34 @@
-import { Copy, Plus, X } from 'lucide-react';
-import { useId, type ReactElement } from 'react';
-import { useController, type Control, type UseFormReturn } from 'react-hook-form';
-import type { StoreChange } from '#domain/api/stores';
-import { LIMITS } from '#domain/limits';
-import type { HoursRange } from '#domain/openHours';
-import type { Weekday } from '#domain/vocabulary';
-import { Button, IconButton } from '../../components/Button';
-import { Choice, FieldError, TextField } from '../../components/Field';
+import { Copy } from 'lucide-react';
+import type { ReactElement } from 'react';
+import { daysOffWithHolidayHours } from '#domain/openHours';
+import { DAYS_FROM_MONDAY } from '#domain/vocabulary';
+import { Button } from '../../components/Button';
+import { Choice, TextField } from '../../components/Field';
+import { Notice } from '../../components/Notice';
 import { Card } from '../../components/Page';
+import { formatList } from '../../utils/format';
 import { useWords } from '../../utils/strings';
-import { DAYS_FROM_MONDAY } from '../../utils/week';
-import { tidyTime, type StoreValues } from './storeForm';
-import styles from './Stores.module.css';
+import { Periods } from './Periods';
+import type { StoreForm } from './storeForm';
 
-function Day({
-  day,
-  control,
-}: {
-  day: Weekday | 'holiday';
-  control: Control<StoreValues, unknown, StoreChange>;
-}): ReactElement {
-  const { field, fieldState } = useController({ control, name: day });
+/** Holiday hours come before the weekday's, which a store with a weekly day off may not expect. */
+function DaysOffOnHolidays({ form }: { form: StoreForm }): ReactElement | null {
   const { t } = useWords();
-  const ranges = field.value ?? [];
-  const name = t(`stores.fields.${day}`);
-  const label = (part: 'opens' | 'closes' | 'remove', index: number): string =>
-    index === 0
-      ? t(`stores.hours.${part}`, { day: name })
-      : t(`stores.hours.later.${part}`, { day: name, period: index + 1 });
-  const nameId = useId();
-
-  const time = (index: number, end: 0 | 1): ReactElement => {
-    const range = ranges[index] as HoursRange;
-    const set = (value: string): void => field.onChange(ranges.with(index, range.with(end, value) as HoursRange));
-    return (
-      <TextField
-        ref={index + end === 0 ? field.ref : undefined}
-        label={label(end ? 'closes' : 'opens', index)}
-        hideLabel
-        inputMode="numeric"
-        placeholder={end ? '20:00' : '10:00'}
-        value={range[end]}
-        onChange={(event) => set(event.target.value)}
-        onBlur={(event) => set(tidyTime(event.target.value))}
-      />
-    );
-  };
-
+  const { holiday, keepDaysOff, ...weekly } = form.watch();
+  const daysOff = daysOffWithHolidayHours({ weekly, holiday: holiday ?? undefined });
+  if (daysOff.length === 0) return null;
+  const days = formatList(daysOff.map((day) => t(`stores.fields.${day}`)));
   return (
-    <div className={styles.day} role="group" aria-labelledby={nameId} data-invalid={fieldState.invalid}>
-      <strong id={nameId}>{name}</strong>
-      <div className={styles.ranges}>
-        {ranges.length === 0 && <p className="soft">{t('stores.hours.closed')}</p>}
-        {ranges.map((_, index) => (
-          <div key={index} className={styles.range}>
-            {time(index, 0)}
-            <span aria-hidden>–</span>
-            {time(index, 1)}
-            <IconButton
-              icon={X}
-              label={label('remove', index)}
-              onClick={() => field.onChange(ranges.toSpliced(index, 1))}
-            />
-          </div>
-        ))}
-        <FieldError>{fieldState.error?.message}</FieldError>
-      </div>
-      <IconButton
-        icon={Plus}
-        label={t('stores.hours.add', { day: name })}
-        disabled={ranges.length >= LIMITS.rangesPerDay}
-        onClick={() => field.onChange([...ranges, ['', '']])}
-      />
+    <div className="stack">
+      <Notice tone={keepDaysOff ? 'plain' : 'warn'}>
+        {t(keepDaysOff ? 'stores.hours.daysOffKept' : 'stores.hours.daysOffOpened', { days })}
+      </Notice>
+      <Choice label={t('stores.fields.keepDaysOff')} {...form.register('keepDaysOff')} />
     </div>
   );
 }
 
-export function OpeningHours({ form }: { form: UseFormReturn<StoreValues, unknown, StoreChange> }): ReactElement {
+export function OpeningHours({ form }: { form: StoreForm }): ReactElement {
   const { t } = useWords();
   const hasHolidayHours = form.watch('holiday') !== null;
   const copyMonday = (): void => {
@@ -87,7 +39,7 @@ export function OpeningHours({ form }: { form: UseFormReturn<StoreValues, unknow
     <Card title={t('stores.hours.title')} description={t('stores.hours.hint')}>
       <div>
         {DAYS_FROM_MONDAY.map((day) => (
-          <Day key={day} day={day} control={form.control} />
+          <Periods key={day} form={form} name={day} day={t(`stores.fields.${day}`)} />
         ))}
       </div>
       <div>
@@ -106,7 +58,8 @@ export function OpeningHours({ form }: { form: UseFormReturn<StoreValues, unknow
             })
           }
         />
-        {hasHolidayHours && <Day day="holiday" control={form.control} />}
+        {hasHolidayHours && <Periods form={form} name="holiday" day={t('stores.fields.holiday')} />}
+        <DaysOffOnHolidays form={form} />
       </div>
       <TextField
         label={t('stores.fields.lastEntry')}

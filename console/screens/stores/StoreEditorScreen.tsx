@@ -1,36 +1,32 @@
-import countBy from 'lodash/countBy';
-import maxBy from 'lodash/maxBy';
-import { useMemo, type ClipboardEvent, type ComponentProps, type ReactElement } from 'react';
+import { useEffect, useMemo, type ClipboardEvent, type ComponentProps, type ReactElement } from 'react';
 import { Controller } from 'react-hook-form';
 import { useParams } from 'react-router';
 import type { OperatorStore } from '#domain/api/stores';
 import { storeName } from '#domain/storeNames';
 import { LinkButton } from '../../components/Button';
 import { TextField } from '../../components/Field';
+import { LocalizedFields } from '../../components/LocalizedFields';
 import { Notice } from '../../components/Notice';
 import { Card, Page } from '../../components/Page';
 import { Remote } from '../../components/Remote';
 import { SaveBar } from '../../components/SaveBar';
-import { SearchSelect } from '../../components/SearchSelect';
+import { TimeZoneSelect } from '../../components/TimeZoneSelect';
 import { useStoreQuery, useStoresQuery } from '../../store/stores';
 import { formatMoment } from '../../utils/format';
-import { useWords, type T } from '../../utils/strings';
-import { DEVICE_TIME_ZONE, TIME_ZONE_OPTIONS, timeZoneOption } from '../../utils/timeZones';
+import { currentWords, useWords, type T } from '../../utils/strings';
+import { DEVICE_TIME_ZONE, usualTimeZone } from '../../utils/timeZones';
 import { ActivationButton } from './ActivationButton';
 import { ClosedDates } from './ClosedDates';
-import { fieldLabel } from './fieldLabel';
+import { DateHours } from './DateHours';
 import { MapPreview } from './MapPreview';
+import { MonthlyDaysOff } from './MonthlyDaysOff';
 import { OpeningHours } from './OpeningHours';
 import { StoreConflict } from './StoreConflict';
-import { splitCoordinates, TRANSLATED, type StoreField } from './storeForm';
+import { splitCoordinates } from './storeForm';
 import styles from './Stores.module.css';
 import { useStoreEditor } from './useStoreEditor';
 
 const backIn = (t: T): ComponentProps<typeof Page>['back'] => ({ to: '/stores', label: t('common.nav.stores') });
-
-function usualTimeZone(stores: OperatorStore[]): string {
-  return maxBy(Object.entries(countBy(stores, 'timeZone')), ([, count]) => count)?.[0] ?? DEVICE_TIME_ZONE;
-}
 
 function StoreForm({ saved }: { saved: OperatorStore | null }): ReactElement {
   const { t, language } = useWords();
@@ -38,22 +34,17 @@ function StoreForm({ saved }: { saved: OperatorStore | null }): ReactElement {
   const others = useMemo(() => (stores ?? []).filter(({ id }) => id !== saved?.id), [stores, saved?.id]);
   const editor = useStoreEditor(
     saved,
-    useMemo(() => usualTimeZone(others), [others]),
+    useMemo(() => usualTimeZone(others) ?? DEVICE_TIME_ZONE, [others]),
   );
   const { form, base, conflict } = editor;
   const { errors, isSubmitted } = form.formState;
-  const [lat, lon, timeZone] = form.watch(['lat', 'lon', 'timeZone']);
-  // The store may hold an older name of its zone.
-  const zones = useMemo(
-    () =>
-      TIME_ZONE_OPTIONS.some(({ value }) => value === timeZone)
-        ? TIME_ZONE_OPTIONS
-        : [timeZoneOption(timeZone), ...TIME_ZONE_OPTIONS],
-    [timeZone],
-  );
+  const [lat, lon] = form.watch(['lat', 'lon']);
+  const isNew = saved === null;
+  const { setFocus } = form;
+  useEffect(() => void (isNew && setFocus(`name.${currentWords().language}`)), [isNew, setFocus]);
 
-  const text = (name: StoreField): ComponentProps<typeof TextField> => ({
-    label: fieldLabel(name),
+  const text = (name: 'code' | 'seats' | 'lat' | 'lon'): ComponentProps<typeof TextField> => ({
+    label: t(`stores.fields.${name}`),
     error: errors[name]?.message,
     ...form.register(name),
   });
@@ -93,29 +84,28 @@ function StoreForm({ saved }: { saved: OperatorStore | null }): ReactElement {
         <div className={styles.columns}>
           <div className="stack">
             <Card title={t('stores.editor.details')}>
-              <TextField {...text('name')} autoFocus={!base} />
+              <LocalizedFields
+                form={form}
+                name="name"
+                label={t('stores.fields.name')}
+                hint={t('stores.editor.nameHint')}
+              />
               <div className="fields">
                 <TextField {...text('code')} hint={t('stores.editor.codeHint')} autoCapitalize="characters" />
                 <TextField {...text('seats')} inputMode="numeric" />
               </div>
-              <TextField {...text('address')} />
+              <LocalizedFields form={form} name="address" label={t('stores.fields.address')} />
               <Controller
                 control={form.control}
                 name="timeZone"
                 render={({ field: { ref, value, onChange } }) => (
-                  <SearchSelect
+                  <TimeZoneSelect
                     label={t('stores.fields.timeZone')}
-                    options={zones}
                     error={errors.timeZone?.message}
                     {...{ ref, value, onChange }}
                   />
                 )}
               />
-            </Card>
-            <Card title={t('stores.translated.title')} description={t('stores.translated.hint')}>
-              {TRANSLATED.map(({ field }) => (
-                <TextField key={field} {...text(field)} />
-              ))}
             </Card>
             <Card title={t('stores.editor.place')} description={t('stores.editor.placeHint')}>
               <div className="fields">
@@ -127,7 +117,9 @@ function StoreForm({ saved }: { saved: OperatorStore | null }): ReactElement {
           </div>
           <div className="stack">
             <OpeningHours form={form} />
-            <ClosedDates control={form.control} />
+            <MonthlyDaysOff form={form} />
+            <DateHours form={form} />
+            <ClosedDates form={form} />
           </div>
         </div>
         <SaveBar label={base ? t('stores.editor.save') : t('stores.editor.create')} editor={editor} />

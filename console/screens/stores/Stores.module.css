@@ -62,6 +62,27 @@
   }
 }
 
+.dates .day {
+  grid-template-columns: 10.5rem minmax(0, 1fr) auto;
+  column-gap: 8px;
+
+  @media (width < 40em) {
+    grid-template-columns: minmax(0, 1fr) auto;
+    row-gap: 8px;
+
+    & > div:first-of-type {
+      grid-column: 1 / -1;
+    }
+  }
+}
+
+.monthly {
+  display: grid;
+  grid-template-columns: minmax(0, 7rem) minmax(0, 11rem) auto;
+  justify-content: start;
+  gap: 8px;
+}
+
 .ranges {
   display: grid;
   gap: 8px;

@@ -22,8 +22,8 @@ const DATES = ['2027-01-01', '2027-01-02', '2027-01-03', '2027-01-04'];
 
 const edited = fc
   .record({
-    name: fc.constantFrom('a', 'b', 'c'),
-    address: fc.constantFrom('a', 'b', 'c'),
+    code: fc.constantFrom('A1', 'b', 'c'),
+    seats: fc.constantFrom('4', '5', '6'),
     mon: fc.constantFrom<StoreValues['mon']>([['10:00', '20:00']], [['09:00', '20:00']], []),
     closed: fc.subarray(DATES),
   })
@@ -33,7 +33,7 @@ describe('mergeStoreEdits', () => {
   it('keeps each edit of either person, unless it reports a clash', () => {
     const keepsEdits = fc.property(edited, edited, (mine, theirs) => {
       const { values, clashes } = mergeStoreEdits(BASE, mine, theirs);
-      for (const field of ['name', 'address', 'mon'] as const) {
+      for (const field of ['code', 'seats', 'mon'] as const) {
         const edits = new Set([mine, theirs].map((side) => String(side[field])));
         edits.delete(String(BASE[field]));
         expect(clashes.includes(field)).toBe(edits.size === 2);

@@ -1,12 +1,13 @@
 import { useState } from 'react';
 import { useNavigate } from 'react-router';
 import type { OperatorStore, StoreChange } from '#domain/api/stores';
-import { changedHours } from '#domain/changedHours';
+import { withTexts } from '#domain/changedNames';
 import { sameHoursEveryDay } from '#domain/openHours';
+import { storeName } from '#domain/storeNames';
 import { useAppDispatch, useToast } from '../../store/hooks';
 import { storesApi, useCreateStoreMutation, useUpdateStoreMutation } from '../../store/stores';
 import { useSavedForm, type SavedForm } from '../../utils/hooks/useSavedForm';
-import { t } from '../../utils/strings';
+import { useWords } from '../../utils/strings';
 import { STORE_JOINS, storeResolver, toStoreValues, type StoreValues } from './storeForm';
 
 export interface StoreEditor extends SavedForm<OperatorStore | null, StoreValues, StoreChange> {
@@ -21,6 +22,7 @@ function blankStore(timeZone: string): StoreValues {
 }
 
 export function useStoreEditor(saved: OperatorStore | null, usualTimeZone: string): StoreEditor {
+  const { t, language } = useWords();
   const dispatch = useAppDispatch();
   const navigate = useNavigate();
   const toast = useToast();
@@ -31,18 +33,21 @@ export function useStoreEditor(saved: OperatorStore | null, usualTimeZone: strin
     dispatch(storesApi.endpoints.store.initiate(id, { subscribe: false, forceRefetch: true })).unwrap();
 
   const editor = useSavedForm({
-    draftKey: `store.${saved?.id ?? 'new'}`,
+    draftKey: `storeForm.${saved?.id ?? 'new'}`,
     saved,
     toValues: (store) => (store ? toStoreValues(store) : blank),
     resolver: storeResolver,
     joins: STORE_JOINS,
     fieldOfRefusal: { code_taken: 'code', code_fixed: 'code' },
-    send: ({ base, version, changes, whole }) =>
-      (base ? update({ ...changes, id: base.id, version }) : create(whole)).unwrap(),
+    send({ base, version, changes, whole }) {
+      const texts = withTexts(whole.translations, base ?? undefined);
+      if (!base) return create({ ...whole, ...texts }).unwrap();
+      return update({ ...changes, ...(changes.translations && texts), id: base.id, version }).unwrap();
+    },
     loadLatest: async () => saved && load(saved.id),
     onSaved(store) {
       if (!store) return;
-      toast(t('stores.editor.saved', { name: store.name }));
+      toast(t('stores.editor.saved', { name: storeName(store, language) }));
       if (saved) return;
       editor.rebase(null);
       void navigate(`/stores/${store.id}`, { replace: true });
@@ -59,7 +64,9 @@ export function useStoreEditor(saved: OperatorStore | null, usualTimeZone: strin
       // Edits that started from an older version keep it, so that saving them still meets the other person's.
       if (!editor.dirty) rebase(changed);
       else rebase(version === base.version ? changed : { ...base, active }, { ...form.getValues(), active });
-      toast(t(`stores.activation.${active ? 'reactivate' : 'deactivate'}.done`, { name: changed.name }));
+      toast(
+        t(`stores.activation.${active ? 'reactivate' : 'deactivate'}.done`, { name: storeName(changed, language) }),
+      );
     },
   };
 }

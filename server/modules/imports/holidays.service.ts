@@ -11,7 +11,7 @@ import { parseText } from '../../tables/cells.ts';
 import { parseDate } from '../../tables/dates.ts';
 import { attempt } from '../../tables/errors.ts';
 import { HolidayService } from '../chain/holidays.service.ts';
-import { HOLIDAY_HEADERS } from './headers.ts';
+import { HOLIDAY_LAYOUT } from './headers.ts';
 import { runImport, type Plan } from './job.ts';
 import { refuseUnknownFields, type ImportJob, type ImportSource } from './source.ts';
 
@@ -51,7 +51,7 @@ export class HolidayImportService {
 
   /** A name replaces the one in its own language, so a calendar can be imported once in each. */
   import(job: ImportJob): Promise<ImportResult> {
-    return runImport('holidays', HOLIDAY_HEADERS, job, async (source): Promise<Plan> => {
+    return runImport('holidays', HOLIDAY_LAYOUT, job, async (source): Promise<Plan> => {
       const given = await readHolidays(source);
       const stored = new Map((await this.holidays.all()).map((holiday) => [holiday.date, namesOf(holiday)]));
       const isNew = ({ date, name }: Holiday): boolean =>

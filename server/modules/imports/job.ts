@@ -4,7 +4,7 @@ import type { ImportChange, ImportResult, ImportValue } from '#domain/api/import
 import { IMPORT_LIMITS, type ImportKind } from '#domain/importFields';
 import { shareTime } from '../../pacing.ts';
 import { Refusal } from '../../refusals.ts';
-import type { FieldHeaders } from '../../tables/columns.ts';
+import type { Layout } from '../../tables/columns.ts';
 import { TableError } from '../../tables/errors.ts';
 import { readTable } from '../../tables/table.ts';
 import { ImportSource, refuseUnknownFields, type ImportJob } from './source.ts';
@@ -48,14 +48,14 @@ async function tokenOf({ changes, basis = changes }: Plan): Promise<string> {
 /** Reads the job's file into a plan, and previews or saves it. */
 export async function runImport<Field extends string>(
   kind: ImportKind,
-  headers: FieldHeaders<Field>,
+  layout: Layout<Field>,
   job: ImportJob,
   planFor: (source: ImportSource<Field>) => Promise<Plan>,
 ): Promise<ImportResult> {
   const { columns, previewed, previewFrom = 0 } = job.options;
-  refuseUnknownFields('columns', columns, Object.keys(headers));
+  refuseUnknownFields('columns', columns, Object.keys(layout.headers));
   try {
-    const table = await readTable(job.file.handle, headers, job.options);
+    const table = await readTable(job.file.handle, layout, job.options);
     const source = new ImportSource(table, job, IMPORT_LIMITS[kind].rows);
     const plan = await planFor(source);
     const { created, updated, unchanged, changes } = plan;

@@ -16,6 +16,7 @@ const LISTED_PER_MESSAGE = 200;
 const NAMED_IN_A_NOTE = 20;
 const MAX_CELL_LENGTH = 10_000;
 const DATE_OR_DECIMAL = /^-?\d+[-/.,]\d+[-/.,:T\d ]*$/;
+const ORDER_NOTES = { yearFirst: 'year_first', dayFirst: 'day_first', monthFirst: 'month_first' } as const;
 
 export interface ImportJob {
   file: { handle: FileHandle; name: string };
@@ -118,7 +119,7 @@ export class ImportSource<Field extends string> {
 
   /** The rows to import: those that the operator did not skip, and whose cells can be read at all. */
   async *rows(datesIn: (row: Row) => string[]): AsyncGenerator<Row> {
-    const { signal, report, options } = this.job;
+    const { signal, report, options, actor } = this.job;
     const toSkip = new Set(options.skipRows);
     const fields = Object.keys(this.table.columns) as Field[];
     const hidden: number[] = [];
@@ -132,10 +133,12 @@ export class ImportSource<Field extends string> {
       if (row.hidden) hidden.push(row.number);
       if (!isOrderSought && datesIn(row).some(orderShownBy)) {
         isOrderSought = true;
-        this.dateOrder = await findDateOrder(this.table.rows(), (each) =>
-          toSkip.has(each.number) ? [] : datesIn(each),
+        this.dateOrder = await findDateOrder(
+          this.table.rows(),
+          (each) => (toSkip.has(each.number) ? [] : datesIn(each)),
+          actor.at.getUTCFullYear(),
         );
-        if (this.dateOrder) this.notes.push(note(this.dateOrder === 'dayFirst' ? 'day_first' : 'month_first'));
+        if (this.dateOrder) this.notes.push(note(ORDER_NOTES[this.dateOrder]));
       }
       yield row;
     }

@@ -1,22 +1,34 @@
+import groupBy from 'lodash/groupBy.js';
 import { z } from 'zod';
 import { note, problem, type ImportProblem } from '#domain/api/importProblems';
 import type { ImportValue } from '#domain/api/imports';
 import { reasonOf } from '#domain/api/inputProblems';
 import { StoreInput } from '#domain/api/stores';
 import { changedHours } from '#domain/changedHours';
-import { STORE_FIELDS, TRANSLATED_FIELDS, type StoreField } from '#domain/importFields';
-import { LANGUAGES } from '#domain/languages';
+import { DAY_TIME_FIELDS, HOURS_DAYS, STORE_FIELDS, TRANSLATED_FIELDS, type StoreField } from '#domain/importFields';
 import { LIMITS } from '#domain/limits';
-import { overlappingDays } from '#domain/openHours';
+import { daysOffWithHolidayHours, isLastEntryTooEarly, overlappingDays, type OpenHours } from '#domain/openHours';
 import { WEEKDAYS } from '#domain/vocabulary';
 import type { StoreRow } from '../../db/schema/stores.ts';
-import { isMissing, parseCode, plain } from '../../tables/cells.ts';
+import { isMissing, parseCode } from '../../tables/cells.ts';
 import type { Row } from '../../tables/sheet.ts';
 import { notAStoreRow, withoutLeadingZeros } from './codes.ts';
 import { checkPlace } from './coordinates.ts';
-import { refuseUnknownFields, type ImportSource } from './source.ts';
-import { cellOf, flatten, nest, STORE_COLUMNS, type FlatStore, type StoreValues } from './storeCells.ts';
-import { splitDates, StoreRowReader, type Complain, type StoreCells, type StoreFacts } from './storeRow.ts';
+import { holdsHours } from './hours/columns.ts';
+import { datesWrittenIn } from './hours/dates.ts';
+import { RowReader, type Complain, type StoreCells } from './rowReader.ts';
+import { refuseUnknownFields, someOf, type ImportSource } from './source.ts';
+import {
+  cellOf,
+  flatten,
+  nest,
+  STORE_COLUMNS,
+  type FlatStore,
+  type StoreFacts,
+  type StoreValues,
+} from './storeCells.ts';
+import { readStoreRow } from './storeRow.ts';
+import { asCustomersSee, describes, settlePlainTexts, withTextsInPlace } from './storeTexts.ts';
 
 export interface PlannedStore {
   values: StoreValues;
@@ -32,26 +44,42 @@ const NEEDS = [
   ['lat', 'needs_place', ['lat', 'lon', 'coordinates']],
   ['timeZone', 'needs_timeZone', ['timeZone']],
   ['seats', 'needs_seats', ['seats']],
-  ['mon', 'needs_hours', ['hours', 'opens', 'closes', ...WEEKDAYS]],
+  ['mon', 'needs_hours', ['hours', 'moreHours', 'opens', 'closes', ...HOURS_DAYS, ...DAY_TIME_FIELDS]],
 ] as const;
 
 const OPTIONAL_VALUES: StoreFacts = {
   ...Object.fromEntries(TRANSLATED_FIELDS.map((field) => [field, ''])),
   ...{ address: '', closed: [], holiday: null, lastEntry: null, active: true },
+  ...{ keepDaysOff: null, monthlyDaysOff: null, dates: null },
 };
 
 /** "-" or "NULL" in these says that the value is unknown. Under a weekday, "-" says closed. */
-const MAY_BE_UNKNOWN = ['lat', 'lon', 'coordinates', 'timeZone', 'seats', 'hours', 'opens', 'closes', 'daysOpen'];
-/** A time of day, with no date before it. */
-const LIKE_HOURS = /^\D*\d\d?(:\d\d|時| ?[ap]m\b| ?[-~〜] ?\d\d?$)/i;
+const MAY_BE_UNKNOWN = [
+  'lat',
+  'lon',
+  'coordinates',
+  'timeZone',
+  'seats',
+  'hours',
+  'moreHours',
+  'opens',
+  'closes',
+  'daysOpen',
+];
 
 const CompiledInput = z.compile(StoreInput);
 
 class StorePlanner {
-  keptHolidayHours = 0;
+  /** The codes of the stores that each note is about. */
+  readonly noted = {
+    holiday_hours_kept: [] as string[],
+    holiday_opens_day_off: [] as string[],
+    other_zeros: [] as string[],
+  };
   private readonly defaults: StoreFacts;
   private readonly byCode: Map<string, StoreRow>;
-  private readonly byBareCode: Map<string, StoreRow>;
+  private readonly byBareCode: Map<string, StoreRow[]>;
+  private readonly sharedFields: StoreField[];
   private readonly rowOfCode = new Map<string, number>();
   private readonly reported = new Set<string>();
 
@@ -62,18 +90,26 @@ class StorePlanner {
     const { defaults = {}, dateOrder } = source.job.options;
     refuseUnknownFields('defaults', defaults, STORE_FIELDS.slice(1));
     const cells = Object.fromEntries(Object.entries(defaults).map(([field, value]) => [field, String(value)]));
-    const reader = new StoreRowReader(cells, {}, (field, found) => source.refuseDefault(field, found));
-    this.defaults = { ...OPTIONAL_VALUES, ...reader.facts(dateOrder) };
+    const reader = new RowReader(cells, (field, found) => source.refuseDefault(field, found));
+    this.defaults = { ...OPTIONAL_VALUES, ...readStoreRow(reader, {}, dateOrder) };
     this.byCode = new Map(stores.map((store) => [store.code.toUpperCase(), store]));
-    this.byBareCode = new Map(stores.map((store) => [withoutLeadingZeros(store.code), store]));
+    this.byBareCode = new Map(Object.entries(groupBy(stores, ({ code }) => withoutLeadingZeros(code))));
+    const { columns } = source.table;
+    const byColumn = groupBy(Object.keys(columns) as StoreField[], (field) => columns[field]);
+    this.sharedFields = Object.values(byColumn).flatMap((fields) => (fields.length > 1 ? fields : []));
   }
 
   /** Undefined when the row has a problem. */
   plan(row: Row): PlannedStore | undefined {
     const faulty = new Set<StoreField>();
+    const said = new Set<string>();
     const complain: Complain = (field, found) => {
       faulty.add(field);
-      this.source.complain(found.code === 'day_needs_hours' ? field : this.columnFor(field), found, row.number);
+      const column = found.code === 'day_needs_hours' ? field : this.columnFor(field);
+      // A column such as 平日 is read once for each of its days.
+      const complaint = JSON.stringify([this.source.table.columns[column] ?? column, found]);
+      if (!said.has(complaint)) this.source.complain(column, found, row.number);
+      said.add(complaint);
     };
     const cells = this.cellsOf(row);
     const code = parseCode(cells.code ?? '');
@@ -81,35 +117,53 @@ class StorePlanner {
     const stray = !existing && !(code && cells.name) && notAStoreRow(code);
     if (stray) return void complain('code', stray);
     this.checkCode(code, row, complain);
+    this.checkUnreadHours(row);
 
     const stored = existing && flatten(existing);
-    const given = new StoreRowReader(cells, stored ?? this.defaults, complain).facts(this.source.dateOrder);
-    if (!existing) {
-      // A list may give these only by language.
-      for (const field of ['name', 'address'] as const) {
-        const text = LANGUAGES.map((language) => given[`${field}_${language}`]).find(Boolean);
-        if (text && !(field in cells)) given[field] = text;
-      }
-    }
+    const reader = new RowReader(cells, complain, this.sharedFields);
+    const given = readStoreRow(reader, stored ?? this.defaults, this.source.dateOrder);
+    settlePlainTexts(given, (part) => part in cells, existing);
     const facts: StoreFacts = Object.assign({ code }, stored ?? this.defaults, given);
     if (!existing && !faulty.has('code')) this.checkNewStore(code, facts, faulty, complain);
-    if (!existing && this.defaults.mon && !cells.hours && !cells.opens) this.checkUnreadHours(row, given);
     const { lat, lon, timeZone } = facts;
     const hasMoved = lat !== existing?.lat || lon !== existing?.lon || timeZone !== existing?.timeZone;
     const misplaced = hasMoved && lat !== undefined && lon !== undefined && checkPlace({ lat, lon }, timeZone);
     if (misplaced) complain(...misplaced);
     if (faulty.size > 0 || STORE_COLUMNS.some((column) => facts[column] === undefined)) return undefined;
 
-    const values = this.validate(facts as FlatStore, complain);
+    const store = existing ? withTextsInPlace(facts as FlatStore, existing) : (facts as FlatStore);
+    this.settleDaysOff(store, given);
+    const values = this.validate(store, complain);
     if (!values) return undefined;
-    const shown = this.show(facts as FlatStore, stored, given);
-    const changesHours = shown.some(({ field }) => (WEEKDAYS as readonly string[]).includes(field));
-    if (changesHours || shown.some(({ field }) => field === 'holiday')) {
-      const [day] = overlappingDays(changedHours(values.openHours));
-      if (day) complain(day as StoreField, problem('overlapping_hours'));
+    const shown = this.show(store, stored, given);
+    const changes = (fields: readonly string[]): boolean => shown.some(({ field }) => fields.includes(field));
+    this.checkHours(changedHours(values.openHours), changes, complain);
+    if (changes(WEEKDAYS) && stored?.holiday?.length && given.holiday === undefined) {
+      this.noted.holiday_hours_kept.push(code);
     }
-    if (changesHours && stored?.holiday?.length && given.holiday === undefined) this.keptHolidayHours += 1;
     return { values, existing, shown };
+  }
+
+  /** Where the row's hours would open a day off on holidays and it says nothing of that, the operator decides. */
+  private settleDaysOff(store: FlatStore, given: StoreFacts): void {
+    if (store.keepDaysOff || given.keepDaysOff === false || !HOURS_DAYS.some((day) => given[day])) return;
+    if (daysOffWithHolidayHours(changedHours(nest(store).openHours)).length === 0) return;
+    if (this.source.job.options.keepDaysOff) store.keepDaysOff = true;
+    else this.noted.holiday_opens_day_off.push(store.code);
+  }
+
+  /** What the store form refuses, but only where the file changes it. */
+  private checkHours(hours: OpenHours, changes: (fields: readonly string[]) => boolean, complain: Complain): void {
+    if (changes([...HOURS_DAYS, 'dates'])) {
+      const [day] = overlappingDays(hours);
+      if (day) complain(HOURS_DAYS.find((named) => named === day) ?? 'dates', problem('overlapping_hours'));
+    }
+    const date = changes(['dates']) && hours.closed.find((closed) => hours.dates?.[closed]);
+    if (date) complain('dates', problem('closed_and_open', { date }));
+    const changesAny = changes([...HOURS_DAYS, 'dates', 'lastEntry', 'closed', 'monthlyDaysOff', 'keepDaysOff']);
+    if (changesAny && isLastEntryTooEarly(hours)) {
+      complain(this.source.has('lastEntry') ? 'lastEntry' : 'hours', problem('last_entry_too_early'));
+    }
   }
 
   private cellsOf(row: Row): StoreCells {
@@ -145,18 +199,24 @@ class StorePlanner {
   private show(store: FlatStore, stored: FlatStore | undefined, given: StoreFacts): ImportValue[] {
     // A day that the row only says is open has the very hours that the defaults hold.
     const defaultHours: unknown[] = WEEKDAYS.map((day) => this.defaults[day]);
+    const [was, now] = [stored && asCustomersSee(stored, store), asCustomersSee(store, stored)];
+    const isGiven = (field: keyof FlatStore): boolean => given[field] !== undefined || /^(name|address)_/.test(field);
     return STORE_COLUMNS.slice(1).flatMap((field): ImportValue | [] => {
-      const [before, after] = [stored && String(cellOf(stored, field)), String(cellOf(store, field))];
+      const [before, after] = [was && String(cellOf(was, field)), String(cellOf(now, field))];
       if (after === (before ?? '')) return [];
       if (stored) return { field, before, after };
-      return { field, after, isDefault: given[field] === undefined || defaultHours.includes(given[field]) };
+      return {
+        field,
+        after,
+        isDefault: (!isGiven(field) && field !== 'keepDaysOff') || defaultHours.includes(given[field]),
+      };
     });
   }
 
   /** Blames the column that holds the value, such as `coordinates` for a latitude. */
   private columnFor(field: StoreField): StoreField {
     const group = NEEDS.find(([, , columns]) => columns.some((column) => column === field))?.[2] ?? [];
-    return [field, ...group].find((column) => this.source.has(column)) ?? field;
+    return [field, `${field}Opens` as StoreField, ...group].find((column) => this.source.has(column)) ?? field;
   }
 
   /** For what is wrong with the columns, which only shows in the rows. */
@@ -174,26 +234,26 @@ class StorePlanner {
   }
 
   private checkNewStore(code: string, facts: StoreFacts, faulty: Set<StoreField>, complain: Complain): void {
-    const lookalike = this.byBareCode.get(withoutLeadingZeros(code));
-    if (lookalike && (facts.name === undefined || lookalike.name === facts.name)) {
-      return complain('code', problem('lookalike_code', { code, known: lookalike.code }));
-    }
+    const lookalikes = this.byBareCode.get(withoutLeadingZeros(code)) ?? [];
+    const same = lookalikes.find((store) => describes(facts, store));
+    if (same) return complain('code', problem('lookalike_code', { code, known: same.code }));
+    if (lookalikes.length > 0) this.noted.other_zeros.push(code);
     for (const [fact, lack, columns] of NEEDS) {
-      if (facts[fact] !== undefined || columns.some((column) => faulty.has(column))) continue;
+      const sources: readonly StoreField[] = fact === 'mon' ? [...columns, 'daysOff', 'daysOpen', 'closed'] : columns;
+      if (facts[fact] !== undefined || sources.some((column) => faulty.has(column))) continue;
       const hasDefault = fact !== 'name' && fact !== 'lat';
       if (columns.some((column) => this.source.has(column))) complain(columns[0], problem(lack));
       else this.complainOnce(columns[0], problem(hasDefault ? 'column_or_default_needed' : 'column_needed', { code }));
     }
   }
 
-  /** The default hours must not stand in for hours under a header that is not known. */
-  private checkUnreadHours({ cells }: Row, given: StoreFacts): void {
-    const { table, job, unread } = this.source;
-    if (WEEKDAYS.every((day) => given[day]) || job.options.columns?.hours === null) return;
+  /** Hours in a column that is not read would be lost without a word, whatever the other columns say. */
+  private checkUnreadHours({ cells }: Row): void {
+    const { table, unread } = this.source;
     for (const column of unread) {
       const [header = '', cell = ''] = [table.description.headers[column], cells[column]];
-      if (!LIKE_HOURS.test(plain(cell)) || job.options.ignoreColumns?.includes(header)) continue;
-      this.complainOnce(header, problem('unread_hours', { cell }));
+      if (table.setAside.includes(column) || this.reported.has(header)) continue;
+      if (holdsHours(header, cell)) this.complainOnce(header, problem('unread_hours', { cell }));
     }
   }
 }
@@ -208,11 +268,16 @@ export async function planStores(source: ImportSource<StoreField>, stores: Store
   source.stopIfProblems();
 
   const planned: PlannedStore[] = [];
-  for await (const row of source.rows((each) => splitDates(source.table.cell(each, 'closed')))) {
+  const { cell } = source.table;
+  for await (const row of source.rows((each) => datesWrittenIn(cell(each, 'closed'), cell(each, 'dates')))) {
     const store = planner.plan(row);
     if (store) planned.push(store);
   }
   source.stopIfProblems();
-  if (planner.keptHolidayHours > 0) source.notes.push(note('holiday_hours_kept', { count: planner.keptHolidayHours }));
+  const { holiday_hours_kept: kept, ...listed } = planner.noted;
+  if (kept.length > 0) source.notes.push(note('holiday_hours_kept', { count: kept.length }));
+  for (const [code, codes] of Object.entries(listed) as [keyof typeof listed, string[]][]) {
+    if (codes.length > 0) source.notes.push(note(code, { count: codes.length, codes: someOf(codes) }));
+  }
   return planned;
 }

@@ -1,139 +1,61 @@
-import uniqBy from 'lodash/uniqBy.js';
-import { problem, type ImportProblem } from '#domain/api/importProblems';
+import isEmpty from 'lodash/isEmpty.js';
+import pickBy from 'lodash/pickBy.js';
+import { problem } from '#domain/api/importProblems';
 import type { Point } from '#domain/geo';
-import { TRANSLATED_FIELDS, type DateOrder, type StoreField } from '#domain/importFields';
+import { TRANSLATED_FIELDS, type DateOrder } from '#domain/importFields';
 import { LIMITS } from '#domain/limits';
-import { sameHoursEveryDay, type HoursRange } from '#domain/openHours';
-import { WEEKDAYS } from '#domain/vocabulary';
+import { zoneCalled } from '#domain/zoneNames';
 import { parseText, parseWholeNumber, parseYesNo, plain } from '../../tables/cells.ts';
-import { parseDate } from '../../tables/dates.ts';
-import { attempt, CellError } from '../../tables/errors.ts';
+import { CellError } from '../../tables/errors.ts';
 import { canonicalZoneName } from '../../zones.ts';
 import { parseDegrees, parsePair } from './coordinates.ts';
-import { parseDayHours, parseDays, parseLastEntry, parseWeekHours, type WeekHours } from './hours.ts';
-import type { FlatStore } from './storeCells.ts';
+import { parseDates, parseHoursByDate, splitDates } from './hours/dates.ts';
+import type { RowReader } from './rowReader.ts';
+import type { StoreFacts } from './storeCells.ts';
+import { readWeek } from './storeWeek.ts';
 
-/** A row's cells. A field with no column is absent, which differs from a blank cell. */
-export type StoreCells = Partial<Record<StoreField, string>>;
-/** What is known about a store, or what a row says about it. */
-export type StoreFacts = Partial<FlatStore>;
-export type Complain = (field: StoreField, problem: ImportProblem) => void;
-
-// A comma separates dates, except before the year of "Jan 31, 2027".
-const DATE_SEPARATOR = /[;、|\n]|,(?! ?\d{4}(?![-/.年\d]))|(?= )(?<=[-/.]\d+|日) +(?=\d+[-/.年])/;
-/** A time cell can hold a date that its format hides, and databases export times on 1899-12-30. */
-const DATE_OF_TIME_CELL = /^\d{4}[-/]\d\d?[-/]\d\d?[T ]/;
-const NO_DATES = /^(none|なし|-)$/i;
-
-export function splitDates(cell: string): string[] {
-  const dates = plain(cell).split(DATE_SEPARATOR);
-  return dates.map((date) => date.trim()).filter((date) => date !== '' && !NO_DATES.test(date));
-}
+const WEEKS_OF_MONTH = /第[\d ,、・./第]+|\d(st|nd|rd|th)|\[[-\d, ]+\]/gi;
 
 function parseZone(cell: string): string {
-  const zone = canonicalZoneName(plain(cell).replaceAll(' ', '_'));
+  const zone = canonicalZoneName(plain(cell).replaceAll(' ', '_')) ?? zoneCalled(plain(cell));
   if (!zone) throw new CellError(problem('not_a_zone', { cell }));
   return zone;
 }
 
-/** The hours that all of a week's open days share, if they do. */
-function sharedHours(week: HoursRange[][]): HoursRange[] | undefined {
-  const open = uniqBy(week, String).filter((ranges) => ranges.length > 0);
-  return open.length === 1 ? open[0] : undefined;
+function readPlace(row: RowReader): Point | undefined {
+  if (!row.cells.lat && !row.cells.lon) return row.read('coordinates', parsePair);
+  if (!row.hasBoth('lat', 'lon')) return undefined;
+  const [lat, lon] = (['lat', 'lon'] as const).map((axis) => row.read(axis, (cell) => parseDegrees(cell, axis)));
+  return lat === undefined || lon === undefined ? undefined : { lat, lon };
 }
 
-/** Reads one row. `before` is the store as it is, or the defaults, which the row's days amend. */
-export class StoreRowReader {
-  constructor(
-    private readonly cells: StoreCells,
-    private readonly before: StoreFacts,
-    private readonly complain: Complain,
-  ) {}
+/** Headers such as "Closed" and 休業日 stand over weekdays as often as over dates. */
+const namesNoDates = (cell = ''): boolean =>
+  splitDates(cell).length > 0 && !/\d/.test(plain(cell).replace(WEEKS_OF_MONTH, ''));
 
-  /** Whatever the row does not say is left out. */
-  facts(dateOrder?: DateOrder): StoreFacts {
-    const { cells } = this;
-    // Headers such as "Closed" and 休業日 stand over weekdays as often as over dates.
-    const listsDaysOff =
-      !cells.daysOff && splitDates(cells.closed ?? '').length > 0 && !/\p{Nd}/u.test(cells.closed ?? '');
-    const parseDates = (cell: string): string[] => splitDates(cell).map((date) => parseDate(date, dateOrder));
-    const closed = listsDaysOff ? undefined : cells.closed === '' ? [] : this.read('closed', parseDates);
-    const facts: StoreFacts = {
-      timeZone: this.read('timeZone', parseZone),
-      seats: this.read('seats', (cell) => parseWholeNumber(cell, LIMITS.seats)),
-      closed: closed && [...new Set(closed)].sort(),
-      active: this.read('active', parseYesNo),
-    };
-    Object.assign(facts, this.place(), this.week(listsDaysOff ? 'closed' : 'daysOff'));
-    for (const field of ['name', 'address', ...TRANSLATED_FIELDS] as const) facts[field] = this.read(field, parseText);
-    return Object.fromEntries(Object.entries(facts).filter(([, value]) => value !== undefined));
-  }
+function readDates(row: RowReader, before: StoreFacts, hasClosedDates: boolean, order?: DateOrder): StoreFacts {
+  const listed = hasClosedDates ? row.readOrClear('closed', (cell) => parseDates(cell, order)) : undefined;
+  const byDate = row.readOrClear('dates', (cell) => parseHoursByDate(cell, order));
+  const alsoClosed = Object.keys(pickBy(byDate, isEmpty));
+  const open = pickBy(byDate, (ranges) => ranges.length > 0);
+  const closed = listed === undefined && alsoClosed.length > 0 ? before.closed : listed;
+  return {
+    closed: closed === undefined ? undefined : [...new Set([...(closed ?? []), ...alsoClosed])].sort(),
+    dates: byDate && (isEmpty(open) ? null : open),
+  };
+}
 
-  private read<Value>(field: StoreField, parse: (cell: string) => Value): Value | undefined {
-    const cell = this.cells[field];
-    return cell
-      ? attempt(
-          () => parse(cell),
-          (found) => this.complain(field, found),
-        )
-      : undefined;
-  }
-
-  /** Both of two fields, or neither. */
-  private hasBoth(first: StoreField, second: StoreField): boolean {
-    const [given, lacking] = this.cells[first] ? [first, second] : [second, first];
-    if (this.cells[lacking] || !this.cells[given]) return Boolean(this.cells[given]);
-    if (lacking in this.cells) this.complain(lacking, problem('blank_half'));
-    else this.complain(given, problem(first === 'lat' ? 'half_of_place' : 'half_of_hours'));
-    return false;
-  }
-
-  private place(): Point | undefined {
-    if (!this.cells.lat && !this.cells.lon) return this.read('coordinates', parsePair);
-    if (!this.hasBoth('lat', 'lon')) return undefined;
-    const [lat, lon] = (['lat', 'lon'] as const).map((axis) => this.read(axis, (cell) => parseDegrees(cell, axis)));
-    return lat === undefined || lon === undefined ? undefined : { lat, lon };
-  }
-
-  private usualHours(): WeekHours | undefined {
-    if (this.cells.hours) return this.read('hours', parseWeekHours);
-    if (!this.hasBoth('opens', 'closes')) return undefined;
-    const range = [this.cells.opens, this.cells.closes].map((time) => time?.replace(DATE_OF_TIME_CELL, '')).join('-');
-    return this.read('opens', () => sameHoursEveryDay(parseDayHours(range)));
-  }
-
-  /** The usual hours, less the days off, with each day's own column having the last word. */
-  private week(daysOffField: StoreField): StoreFacts {
-    const { cells, before } = this;
-    const usual = this.usualHours();
-    const daysOpen = this.read('daysOpen', (cell) => parseDays(cell, 'open'));
-    const daysOff = this.read(daysOffField, (cell) => parseDays(cell, 'off'));
-    const givesOnlyDays = !cells.hours && !cells.opens && WEEKDAYS.some((day) => cells[day]);
-    const week: StoreFacts = { ...usual };
-
-    for (const day of WEEKDAYS) {
-      const isLeftBlank = givesOnlyDays && (cells[day] === '' || !before[day]);
-      if (cells[day]) week[day] = this.read(day, parseDayHours);
-      else if (isLeftBlank || daysOff?.includes(day) || daysOpen?.includes(day) === false) week[day] = [];
-      else if (!cells.hours && !cells.opens && (daysOff || daysOpen) && before[day]?.length === 0) {
-        // A list of days is complete, so a day off that it no longer names opens like the others.
-        week[day] = sharedHours(WEEKDAYS.map((other) => before[other] ?? []));
-        if (!week[day]) this.complain(day, problem('day_needs_hours'));
-      }
-    }
-
-    const now = WEEKDAYS.map((day) => week[day] ?? before[day] ?? []);
-    if (cells.holiday) week.holiday = this.read('holiday', parseDayHours);
-    else if (daysOff?.includes('holiday')) week.holiday = [];
-    else if (!usual?.holiday && daysOpen?.includes('holiday') && !before.holiday?.length) {
-      week.holiday = (now.some((ranges) => ranges.length === 0) && sharedHours(now)) || null;
-    } else if (!usual?.holiday && (cells.holiday === '' || (daysOff && before.holiday?.length === 0))) {
-      week.holiday = null;
-    }
-
-    const days = [...now, (week.holiday === undefined ? before.holiday : week.holiday) ?? []];
-    if (cells.lastEntry) week.lastEntry = this.read('lastEntry', (cell) => parseLastEntry(cell, days));
-    else if (cells.lastEntry === '') week.lastEntry ??= null;
-    return week;
-  }
+/** What a row says, and nothing else. `before` is the store as it is, or the defaults, which the row's days amend. */
+export function readStoreRow(row: RowReader, before: StoreFacts, dateOrder?: DateOrder): StoreFacts {
+  const closedHasDaysOff = !row.cells.daysOff && namesNoDates(row.cells.closed);
+  const facts: StoreFacts = {
+    ...readWeek(row, before, closedHasDaysOff ? 'closed' : 'daysOff'),
+    ...readDates(row, before, !closedHasDaysOff, dateOrder),
+    timeZone: row.read('timeZone', parseZone),
+    seats: row.read('seats', (cell) => parseWholeNumber(cell, LIMITS.seats)),
+    active: row.read('active', parseYesNo),
+    ...readPlace(row),
+  };
+  for (const field of ['name', 'address', ...TRANSLATED_FIELDS] as const) facts[field] = row.read(field, parseText);
+  return pickBy(facts, (value) => value !== undefined);
 }

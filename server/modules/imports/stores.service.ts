@@ -1,28 +1,37 @@
 import chunk from 'lodash/chunk.js';
 import type { ImportResult } from '#domain/api/imports';
 import { recordAudit } from '../../audit.ts';
+import { changesBetween } from '../../changesBetween.ts';
 import type { Context } from '../../context.ts';
 import { lockUntilCommit } from '../../db/database.ts';
-import { shareTime } from '../../pacing.ts';
+import type { StoreRow } from '../../db/schema/stores.ts';
+import { mapSharingTime, shareTime } from '../../pacing.ts';
 import type { OutputTable } from '../../tables/write.ts';
 import { StoreDirectory } from '../stores/directory.ts';
 import { StoreService } from '../stores/service.ts';
-import { STORE_HEADERS } from './headers.ts';
+import { STORE_LAYOUT } from './headers.ts';
 import { runImport, type Plan } from './job.ts';
 import type { ImportJob } from './source.ts';
 import { cellOf, flatten, STORE_COLUMNS } from './storeCells.ts';
 import { planStores, type PlannedStore } from './storePlan.ts';
+import { withoutRepeats } from './storeTexts.ts';
 
 /** Building a statement holds the process, so it is kept small. */
 const BATCH = 20;
 const CODES_IN_AUDIT = 20;
 
 export class StoreImportService {
-  constructor(private readonly context: Context) {}
+  private readonly directory: StoreDirectory;
+  private readonly stores: StoreService;
+
+  constructor(private readonly context: Context) {
+    this.directory = context.use(StoreDirectory);
+    this.stores = context.use(StoreService);
+  }
 
   import(job: ImportJob): Promise<ImportResult> {
-    return runImport('stores', STORE_HEADERS, job, async (source): Promise<Plan> => {
-      const planned = await planStores(source, await this.context.use(StoreDirectory).readAll());
+    return runImport('stores', STORE_LAYOUT, job, async (source): Promise<Plan> => {
+      const planned = await planStores(source, await this.directory.readAll());
       const added = planned.filter(({ existing }) => !existing);
       const changed = planned.filter(({ existing, shown }) => existing && shown.length > 0);
       return {
@@ -50,21 +59,26 @@ export class StoreImportService {
       await lockUntilCommit(tx, 'store import');
       // New stores first, so that the others are locked against edits for as short a time as can be.
       const batches = chunk([...added, ...changed], BATCH);
+      const saved: StoreRow[] = [];
       for (const [index, batch] of batches.entries()) {
         await shareTime();
         signal.throwIfAborted();
         report({ phase: 'saving', fraction: index / batches.length });
-        await this.context.use(StoreService).saveMany(tx, batch, actor);
+        saved.push(...(await this.stores.saveMany(tx, batch, actor)));
       }
-      await recordAudit(tx, actor, 'stores_imported', { added: some(added), changed: some(changed) });
+      const changes = await mapSharingTime([...saved.slice(added.length).entries()], ([index, store]) =>
+        changesBetween(changed[index]?.existing, store, { item: store.code, storeId: store.id }),
+      );
+      const details = { changes: changes.flat(), storeIds: saved.map(({ id }) => id) };
+      await recordAudit(tx, actor, 'stores_imported', { added: some(added), changed: some(changed) }, details);
     });
   }
 
   async export(): Promise<OutputTable> {
-    const { all } = await this.context.use(StoreDirectory).get();
+    const { all } = await this.directory.get();
     function* rows(): Generator<(string | number)[]> {
       for (const store of all) {
-        const flat = flatten(store);
+        const flat = withoutRepeats(flatten(store));
         yield STORE_COLUMNS.map((column) => cellOf(flat, column));
       }
     }

@@ -44,7 +44,7 @@ describeApi('importing wait history', (api) => {
 
   it('previews exactly what it then does, and changes nothing the second time', async () => {
     await send(csv('001,2026-12-01 10:30,8', '001,2026-12-02 10:59,5'));
-    const file = `${CLEAN}\n001,2026-12-02 10:40,1`;
+    const file = `${CLEAN}\n001,2026-12-02 10:40,5`;
     const counts = { created: 1, updated: 1, unchanged: 1 };
 
     const { body } = await send(file, {}, '?dryRun=true');
@@ -55,11 +55,11 @@ describeApi('importing wait history', (api) => {
     expect(body.preview.changes[0].readings).toEqual({
       first: [
         { date: '2026-12-01', time: '10:30', waiting: 3 },
-        { date: '2026-12-02', time: '10:40', waiting: 1 },
+        { date: '2026-12-02', time: '10:40', waiting: 5 },
         { date: '2026-12-15', time: '00:00', waiting: 0 },
       ],
       lowest: 0,
-      highest: 3,
+      highest: 5,
     });
     expect(await stored()).toEqual(['2026-12-01 10:30 8', '2026-12-02 10:30 5']);
 
@@ -242,6 +242,27 @@ describeApi('importing wait history', (api) => {
     ]);
     const { entries } = (await api.admin.get('/operator/audit')).body;
     expect(entries.filter(({ summary }: { summary: string }) => summary.startsWith('Undid'))).toHaveLength(2);
+  });
+
+  it('lets a correction stand over an earlier import’s later count, and outlast its undoing', async () => {
+    const wrong = (await send(csv('001,2026-12-01 10:20,30'))).body.importId;
+    const correction = csv('001,2026-12-01 10:00,3');
+    expect((await send(correction)).body).toMatchObject({ updated: 1, unchanged: 0 });
+    expect(await stored()).toEqual(['2026-12-01 10:00 3']);
+    expect((await send(correction)).body).toMatchObject({ updated: 0, unchanged: 1 });
+    await undo(wrong);
+    expect(await stored()).toEqual(['2026-12-01 10:00 3']);
+  });
+
+  it('does not call a count stored while the desk’s later one stands', async () => {
+    const at = new Date('2026-12-01T01:20Z');
+    await api.db.insert(waitSamples).values({ storeId: tokyoId, day: '2026-12-01', slot: 20, waiting: 9, at });
+    expect((await send(csv('001,2026-12-01 10:00,3'))).body).toMatchObject({
+      updated: 0,
+      unchanged: 0,
+      codedNotes: [{ code: 'overtaken', values: { count: 1 } }],
+    });
+    expect((await send(csv('001,2026-12-01 10:29,3'))).body.updated).toBe(1);
   });
 
   it('takes an undone import out of the forecast at once', async () => {

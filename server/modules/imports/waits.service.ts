@@ -1,4 +1,5 @@
 import sumBy from 'lodash/sumBy.js';
+import { note } from '#domain/api/importProblems';
 import type {
   ImportResult,
   SampleCounts,
@@ -16,7 +17,7 @@ import { Refusal } from '../../refusals.ts';
 import type { Actor } from '../../writes.ts';
 import { FeedService } from '../feed/service.ts';
 import { StoreDirectory } from '../stores/directory.ts';
-import { WAIT_HEADERS } from './headers.ts';
+import { WAIT_LAYOUT } from './headers.ts';
 import { runImport, type Plan } from './job.ts';
 import type { ImportJob } from './source.ts';
 import { previewOf, readWaits, unpack, type Reading, type StoreReadings } from './waitReadings.ts';
@@ -71,14 +72,17 @@ export class WaitImportService {
 
   import(job: ImportJob): Promise<ImportResult> {
     const { db, use } = this.context;
-    return runImport('waits', WAIT_HEADERS, job, async (source): Promise<Plan> => {
+    return runImport('waits', WAIT_LAYOUT, job, async (source): Promise<Plan> => {
       const stores = await readWaits(source, (await use(StoreDirectory).get()).byCode);
       const earlier = await queries.latestImports(db, LISTED_IMPORTS);
       const parts = new Map<StoreRow, SampleCounts[]>();
+      let overtaken = 0;
       for await (const [store, readings] of batchesOf(stores, job, 'comparing')) {
-        const [part] = await queries.compareSamples(db, store.id, readings);
-        if (part) parts.set(store, [...(parts.get(store) ?? []), part]);
+        const part = await queries.compareSamples(db, store.id, readings);
+        overtaken += part.overtaken;
+        if (part.added + part.replaced > 0) parts.set(store, [...(parts.get(store) ?? []), part]);
       }
+      if (overtaken > 0) source.notes.push(note('overtaken', { count: overtaken }));
       const changes = await mapSharingTime(
         stores.filter(({ store }) => parts.has(store)),
         (read) => {
@@ -92,7 +96,7 @@ export class WaitImportService {
       return {
         created: total.added,
         updated: total.replaced,
-        unchanged: sizeOf(stores) - total.added - total.replaced,
+        unchanged: sizeOf(stores) - total.added - total.replaced - overtaken,
         changes,
         // Not the counts, which every desk moves while the preview is read. A later count stands over the file's anyway.
         basis: [earlier, ...stores.map(({ store, packed }) => [store.id, store.timeZone, packed.length])],
@@ -116,7 +120,7 @@ export class WaitImportService {
       for await (const [store, readings] of batchesOf(stores, job, 'saving')) {
         await queries.insertSamples(tx, id, store.id, readings);
       }
-      await recordAudit(tx, actor, 'waits_imported', counts);
+      await recordAudit(tx, actor, 'waits_imported', counts, { storeIds: stores.map(({ store }) => store.id) });
       return id;
     });
   }
@@ -127,8 +131,9 @@ export class WaitImportService {
 
   undo(actor: Actor, id: number): Promise<WaitImport> {
     return this.context.writes.commit(actor, ['samples'], async (tx) => {
+      const storeIds = await queries.storesOfImport(tx, id);
       const undone = await queries.undoImport(tx, id, actor.at);
-      if (undone) await recordAudit(tx, actor, 'waits_import_undone', { fileName: undone.fileName });
+      if (undone) await recordAudit(tx, actor, 'waits_import_undone', { fileName: undone.fileName }, { storeIds });
       const found = undone ?? (await queries.findImport(tx, id));
       if (!found) throw new Refusal('not_found', { what: 'file' });
       return viewOf(found);
@@ -147,7 +152,13 @@ export class WaitImportService {
       if (summary.samples === 0) return summary;
       if (previewed !== undefined && previewed !== summary.samples) throw new Refusal('preview_outdated');
       await queries.deleteSamples(tx, id, range);
-      await recordAudit(tx, actor, 'samples_removed', { store: code, ...range, count: summary.samples });
+      await recordAudit(
+        tx,
+        actor,
+        'samples_removed',
+        { store: code, ...range, count: summary.samples },
+        { storeIds: [id] },
+      );
       return summary;
     });
   }

@@ -11,9 +11,10 @@ import {
   type StoreUpdate,
 } from '#domain/api/stores';
 import { changedHours } from '#domain/changedHours';
+import { changedTranslations } from '#domain/changedNames';
 import { isLastEntryTooEarly } from '#domain/openHours';
-import { withoutBlanks } from '#domain/storeNames';
-import { recordAudit } from '../../audit.ts';
+import { recordAudit, type AuditDetails } from '../../audit.ts';
+import { changesBetween } from '../../changesBetween.ts';
 import type { Context } from '../../context.ts';
 import type { Database } from '../../db/database.ts';
 import { violates } from '../../db/errors.ts';
@@ -44,7 +45,7 @@ function nextRow(input: StoreChange, existing: StoreRow | undefined, { by, at }:
     ...input,
     timeZone,
     openHours,
-    translations: withoutBlanks(input.translations ?? existing?.translations ?? {}),
+    translations: changedTranslations(input, existing),
     active: input.active ?? existing?.active ?? true,
     id: existing?.id ?? randomUUID(),
     version: (existing?.version ?? 0) + 1,
@@ -53,6 +54,11 @@ function nextRow(input: StoreChange, existing: StoreRow | undefined, { by, at }:
     updatedBy: by,
   };
 }
+
+const detailsOf = (before: StoreRow | undefined, after: StoreRow): AuditDetails => ({
+  changes: changesBetween(before, after),
+  storeIds: [after.id],
+});
 
 /** Whether all were written. One is not if its code is taken, or if it has changed since it was read. */
 async function saveRows(tx: Database, rows: StoreRow[]): Promise<boolean> {
@@ -71,16 +77,20 @@ export async function findStore(db: Database, id: string, lock?: 'update' | 'no 
 }
 
 export class StoreService {
-  constructor(private readonly context: Context) {}
+  private readonly directory: StoreDirectory;
+
+  constructor(private readonly context: Context) {
+    this.directory = context.use(StoreDirectory);
+  }
 
   async listActive(): Promise<StoreList> {
-    const { active, calendar } = await this.context.use(StoreDirectory).get();
+    const { active, calendar } = await this.directory.get();
     const now = this.context.clock.now();
     return { stores: await mapSharingTime(active, (store) => publicStore(store, now)), holidays: calendar };
   }
 
   async listFor(operator: Operator): Promise<OperatorStoreList> {
-    const { all } = await this.context.use(StoreDirectory).get();
+    const { all } = await this.directory.get();
     const now = this.context.clock.now();
     return { stores: await mapSharingTime(storesOf(operator, all), (store) => operatorStore(store, now)) };
   }
@@ -93,7 +103,13 @@ export class StoreService {
     return this.context.writes.once(actor, ['stores'], input, async (tx) => {
       const store = nextRow(input, undefined, actor);
       if (!(await saveRows(tx, [store]))) throw new Refusal('code_taken', { code: store.code });
-      await recordAudit(tx, actor, 'store_created', { code: store.code, name: store.name });
+      await recordAudit(
+        tx,
+        actor,
+        'store_created',
+        { code: store.code, name: store.name },
+        detailsOf(undefined, store),
+      );
       return operatorStore(store, this.context.clock.now());
     });
   }
@@ -102,7 +118,7 @@ export class StoreService {
     return this.context.writes.commit(actor, ['stores'], async (tx) => {
       const current = await findStore(tx, id, 'no key update');
       requireVersion(version, current.version, new Refusal('store_changed', { by: current.updatedBy }));
-      const store = nextRow({ ...pick(current, FIELDS), ...input }, current, actor);
+      const store = nextRow({ ...pick(current, FIELDS), translations: undefined, ...input }, current, actor);
       const fields = FIELDS.filter((field) => !isEqual(store[field], current[field]));
       if (fields.length === 0) return operatorStore(current, actor.at.getTime());
 
@@ -113,14 +129,19 @@ export class StoreService {
       }
       if (!(await saveRows(tx, [store]))) throw new Refusal('code_taken', { code });
       const event = active === current.active ? 'store_edited' : active ? 'store_reactivated' : 'store_deactivated';
-      await recordAudit(tx, actor, event, { code, name, fields });
+      await recordAudit(tx, actor, event, { code, name, fields }, detailsOf(current, store));
       return operatorStore(store, actor.at.getTime());
     });
   }
 
   /** Saves stores over the versions that they were planned against, inside a commit on the `stores` topic. */
-  async saveMany(tx: Database, planned: { values: StoreChange; existing?: StoreRow }[], actor: Actor): Promise<void> {
+  async saveMany(
+    tx: Database,
+    planned: { values: StoreChange; existing?: StoreRow }[],
+    actor: Actor,
+  ): Promise<StoreRow[]> {
     const rows = planned.map(({ values, existing }) => nextRow(values, existing, actor));
     if (!(await saveRows(tx, rows))) throw new Refusal('store_changed', { by: null });
+    return rows;
   }
 }

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { expect, it } from 'vitest';
 import { StoreList } from '#domain/api/stores';
 import { sameHoursEveryDay } from '#domain/openHours';
+import { storeName } from '#domain/storeNames';
 import { SECOND_MS } from '#domain/time';
 import { auditLog } from '../../db/schema/audit.ts';
 import { stores } from '../../db/schema/stores.ts';
@@ -69,6 +70,24 @@ describeApi('stores', (api) => {
     expect((await listed())[0].translations).toEqual({ ja: { name: '渋谷店' } });
     await update(id, { translations: {} });
     expect((await listed())[0]).not.toHaveProperty('translations');
+  });
+
+  it.each<[string, object, object, string[]]>([
+    ['a store with one name', {}, { name: '渋谷店' }, ['渋谷店', '渋谷店']],
+    ['the plain name’s language', { ja: { name: '渋谷' } }, { name: 'East' }, ['East', '渋谷']],
+    ['another language', { ja: { name: '渋谷' } }, { name: '東店' }, ['Shibuya', '東店']],
+    ['a name that both hid', { en: { name: 'SB' }, ja: { name: '渋谷' } }, { name: 'East' }, ['East', '渋谷']],
+    ['a name that is there twice', { en: { name: 'Shibuya' } }, { name: 'East' }, ['East', 'East']],
+  ])('shows customers a changed name, in %s', async (_, translations, change, seen) => {
+    // Both a program that sends the store back whole, and one that knows no translations.
+    for (const [code, sent] of [
+      ['A', translations],
+      ['B', undefined],
+    ] as const) {
+      const { id } = (await create({ code, translations })).body;
+      const { body } = await update(id, { code, translations: sent, ...change });
+      expect([storeName(body, 'en'), storeName(body, 'ja')]).toEqual(seen);
+    }
   });
 
   it('keeps the other hours through a change that leaves them out, and removes those that are null', async () => {

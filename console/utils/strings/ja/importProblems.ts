@@ -7,6 +7,9 @@ export const importProblems: Translation<typeof IMPORT_PROBLEMS> = {
   open_quote: '{{row}}行目の引用符（"）が閉じられていないか、行が長すぎます。',
   too_many_rows: '{{limit}}行を超えています。ファイルを分けてください。',
   old_workbook: '古い.xls形式か、パスワード付きのブックです。パスワードなしの.xlsx形式で保存してください。',
+  calendar_file:
+    'カレンダー形式（.ics）のファイルは読み込めません。日付と名称の列があるCSVファイルか.xlsxブックを選んでください。',
+  not_a_table: 'この形式のファイルは読み込めません。表をCSVファイルか.xlsxブックで保存してください。',
   damaged_workbook: 'ファイルが壊れているか、.xlsx形式ではありません。.xlsxかCSVで保存し直してください。',
   unpacks_too_large: 'ブックの中身が{{megabytes}}MBを超えています。分けるか、CSVで保存してください。',
   too_much_text: 'ブック内の文字が{{megabytes}}MBを超えています。分けるか、CSVで保存してください。',
@@ -31,7 +34,7 @@ export const importProblems: Translation<typeof IMPORT_PROBLEMS> = {
   half_of_hours: '開店時刻と閉店時刻の片方にしか列がありません。両方選ぶか、両方外してください。',
   only_midnights: 'すべての日時が0時で、同じ日が重複しています。時刻の列を選んでください。',
   unread_hours:
-    'この列には「{{cell}}」のような時刻がありますが、読み込まれないため、新しい店舗の営業時間は初期値になります。項目に割り当てるか、読み込まないことを選んでください。',
+    'この列には「{{cell}}」のような時刻や休みがありますが、このままでは読み込まれません。項目に割り当てるか、読み込まないことを選んでください。',
   column_needed: '「{{code}}」などの新しい店舗に必要です。列を選んでください。',
   column_or_default_needed: '「{{code}}」などの新しい店舗に必要です。列を選ぶか、初期値を入力してください。',
 
@@ -53,6 +56,9 @@ export const importProblems: Translation<typeof IMPORT_PROBLEMS> = {
   date_as_number: '「{{cell}}」は日付のシリアル値です。列の表示形式を日付にして保存し直してください。',
   ambiguous_date: '「{{cell}}」は月と日の順序が判断できません。2027-01-31の形にするか、日付の順序を選んでください。',
   ambiguous_year: '「{{cell}}」は年が2桁のため判断できません。2027-01-31の形にするか、日付の順序を選んでください。',
+  no_year: '「{{cell}}」には年がありません。2027-01-31の形で入力してください。',
+  backward_dates: '「{{cell}}」は終了日が開始日より前です。',
+  year_not_first: '「{{cell}}」は、このファイルの順序（年・月・日）と合いません。2027-01-31の形で入力してください。',
   day_not_first: '「{{cell}}」は、このファイルの順序（日・月・年）と合いません。2027-01-31の形で入力してください。',
   month_not_first: '「{{cell}}」は、このファイルの順序（月・日・年）と合いません。2027-01-31の形で入力してください。',
   wrong_weekday: '「{{cell}}」は日付と曜日が合いません。',
@@ -78,7 +84,7 @@ export const importProblems: Translation<typeof IMPORT_PROBLEMS> = {
   needs_timeZone: '新しい店舗にはタイムゾーンが必要です。',
   needs_seats: '新しい店舗には席数が必要です。',
   needs_hours: '新しい店舗には営業時間が必要です。',
-  not_a_zone: '「{{cell}}」はタイムゾーンではありません。Asia/Tokyoのように入力してください。',
+  not_a_zone: '「{{cell}}」はタイムゾーンではありません。「東京」やAsia/Tokyoのように入力してください。',
   not_degrees: '「{{cell}}」は読み取れません。35.658のように入力してください。',
   sixty_or_more: '「{{cell}}」は分か秒が60以上です。小数なら35.658のように入力してください。',
   not_a_pair: '「{{cell}}」は緯度と経度として読み取れません。35.658, 139.7016のように入力してください。',
@@ -96,6 +102,31 @@ export const importProblems: Translation<typeof IMPORT_PROBLEMS> = {
   noon_or_midnight: '「{{cell}}」は閉店が正午か深夜か判断できません。12:00か24:00と入力してください。',
   days_after_hours: '「{{cell}}」は曜日が時間の後にあります。「月〜金 10:00-20:00、日曜定休」の順で入力してください。',
   days_contradicted: '「{{cell}}」は同じ曜日に異なる時間があります。例外を後に書くか、各曜日を1回だけ書いてください。',
+  closed_or_all_day:
+    '「{{cell}}」の0:00〜0:00は、休みか24時間営業か判断できません。「休み」か「0:00-24:00」と入力してください。',
+  no_times: '「{{cell}}」には時刻がありません。10:00-20:00の形で入力してください。',
+  day_without_hours:
+    '営業時間がなく、定休日にも含まれていない曜日があります（{{days}}）。営業時間を入力するか、定休日に加えてください。',
+  saturday_not_named:
+    '平日と日曜の営業時間はありますが、土曜がありません。土曜の営業時間か、休みであることを入力してください。',
+  holiday_needs_hours: '祝日は営業とありますが、曜日によって営業時間が違います。祝日の営業時間を入力してください。',
+  hours_of_which_days:
+    '2つ目の営業時間「{{cell}}」は、どの曜日のものか判断できません。時間の前に曜日を入力してください。',
+  break_of_which_days:
+    '「{{cell}}」の休憩は、どの曜日のものか判断できません。それぞれの時間の後に書くか、全曜日なら最後に「※休憩13:00-14:00」と書いてください。',
+  break_outside_hours: '「{{cell}}」の休憩が営業時間の中にありません。',
+  break_needs_hours: '休憩を取り込むには、同じ行に営業時間が必要です。',
+  weekly_or_monthly:
+    '「{{cell}}」は、毎週の休みと第何週の休みを区別できません。「毎週月曜・第3火曜」や「第3月曜・第3火曜」のように入力してください。',
+  not_monthly: '「{{cell}}」には毎月の定休日でないものがあります。「第2・第3火曜」のように入力してください。',
+  moving_day_off:
+    '「{{cell}}」には祝日などで動く休みがあり、そのままでは登録できません。その部分を消し、該当する日を臨時休業日か日付別の営業時間に入力してください。',
+  no_fixed_days:
+    '「{{cell}}」の「{{part}}」は日を特定できません。その部分を消し、休む日を臨時休業日に入力してください。',
+  not_date_and_hours:
+    '「{{cell}}」は日付と営業時間として読み取れません。2027-12-31 10:00-15:00の形で入力してください。',
+  closed_and_open: '{{date}}は臨時休業日ですが、営業時間も入力されています。どちらかを消してください。',
+  last_entry_too_early: '最終受付が開店時刻以前になる時間帯があります。',
   overlapping_hours: '時間帯どうし、または前日の深夜の時間帯と重なっています。',
   day_needs_hours: '定休日ではなくなるため、営業時間が必要です。営業時間の列を追加してください。',
   not_last_entry:
@@ -110,14 +141,21 @@ export const importNotes: Translation<typeof IMPORT_NOTES> = {
   hidden_rows_other: 'ブックで非表示の{{count}}行（{{rows}}行目）も、ほかの行と同じく読み込みます。',
   hidden_columns: 'ブックで非表示の列（{{headers}}）も読み込みます。',
   unread_columns: '読み込まない列：{{headers}}',
+  year_first: 'ほかの順序では遠い年になる日付があるため、年・月・日の順と判断しました。',
   day_first: 'ファイル内の日付から、日・月・年の順と判断しました。',
   month_first: 'ファイル内の日付から、月・日・年の順と判断しました。',
   header_zone: '時差のない時刻は、見出しに書かれたタイムゾーンで読み込みます。',
   blank_counts_other: '待ち人数が空欄の{{count}}行は、0人ではなく記録なしとして除きました。',
   superseded_other: '{{count}}行は、同じ30分の中の後の記録に置き換えました。',
+  overtaken_other:
+    '{{count}}件は、同じ30分の中に受付か発券機のより後の記録があるため、使われません。置き換えるには、それより後の時刻にしてください。',
   repeated_hour_other: '夏時間の終了で2回ある時刻の{{count}}行は、1回目として読み込みます。',
   future_other: '{{count}}行が未来の日時です。その日を過ぎると混雑予報に使われるため、日付を確認してください。',
   too_old_other: '{{count}}行は、混雑予報に使う直近8週間より前の記録です。保存はされます。',
   holiday_hours_kept_other: '{{count}}店舗は営業時間が変わりますが、祝日の営業時間はファイルにないため今のままです。',
+  holiday_opens_day_off_other:
+    '{{count}}店舗（{{codes}}）は祝日の営業時間があるため、定休日が祝日に重なると営業になります。',
+  other_zeros_other:
+    '新しい店舗コード{{count}}件（{{codes}}）は、登録済みの店舗と先頭の0だけが違います。店舗は削除できないため、確認してください。',
   past_holidays_other: '{{year}}年より前の祝日{{count}}件は除きました。',
 };
