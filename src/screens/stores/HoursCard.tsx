@@ -1,13 +1,22 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { rangesOnDate, type Holidays, type HoursRange, type OpenHours } from '#domain/openHours';
+import {
+  daysOffWithHolidayHours,
+  isMonthlyDayOff,
+  LAST_WEEK,
+  monthlyDaysIn,
+  rangesOnDate,
+  type Holidays,
+  type HoursRange,
+  type OpenHours,
+} from '#domain/openHours';
 import { addDays, weekdayOf } from '#domain/time';
-import { WEEKDAYS } from '#domain/vocabulary';
+import { WEEKDAYS, type Weekday } from '#domain/vocabulary';
 import { makeStyles, space } from '../../components/theme';
 import { Card, Text } from '../../components/ui';
-import { useWords } from '../../utils/strings';
+import { useWords, type Words } from '../../utils/strings';
 
-const CLOSED_DATES_AHEAD_DAYS = 60;
+const DATES_AHEAD_DAYS = 60;
 
 interface HoursCardProps {
   hours: OpenHours;
@@ -15,26 +24,51 @@ interface HoursCardProps {
   today: string;
 }
 
-/** The coming seven days as they will really be, closed dates and holidays included. */
+const periodsOf = (ranges: HoursRange[], { t, format }: Words): string[] =>
+  ranges.length > 0 ? ranges.map(format.hoursRange) : [t('map.detail.dayOff')];
+
+/** What the coming week does not show: the standing rules, and the dates after it that differ. */
+function notesOn(hours: OpenHours, today: string, words: Words): string[] {
+  const { t, format } = words;
+  const later = (dates: string[]): string[] =>
+    dates.filter((date) => date >= addDays(today, WEEKDAYS.length) && date <= addDays(today, DATES_AHEAD_DAYS)).sort();
+  const weekday = (day: Weekday): string => format.weekday(WEEKDAYS.indexOf(day));
+  const periods = (ranges: HoursRange[]): string => format.list(periodsOf(ranges, words));
+  const monthly = monthlyDaysIn(hours.monthlyDaysOff ?? {}).map(({ day, week }) =>
+    t(`map.detail.weekOfMonth.${week === LAST_WEEK ? 'last' : (week as 1 | 2 | 3 | 4 | 5)}`, { weekday: weekday(day) }),
+  );
+  const keptOff = hours.keepDaysOff ? daysOffWithHolidayHours(hours).map(weekday) : [];
+  const closed = later(hours.closed);
+  const withHours = later(Object.keys(hours.dates ?? {})).filter((date) => !closed.includes(date));
+  return [
+    hours.lastEntryMinutes && t('map.detail.lastEntry', { count: hours.lastEntryMinutes }),
+    hours.holiday && t('map.detail.holidayHours', { hours: periods(hours.holiday) }),
+    keptOff.length > 0 && t('map.detail.daysOffKept', { days: format.list(keptOff) }),
+    monthly.length > 0 && t('map.detail.monthlyDaysOff', { days: format.list(monthly) }),
+    closed.length > 0 && t('map.detail.closedDates', { dates: format.list(closed.map(format.day)) }),
+    ...withHours.map((date) =>
+      t('map.detail.dateHours', { date: format.day(date), hours: periods(hours.dates![date]!) }),
+    ),
+  ].filter((note) => typeof note === 'string');
+}
+
+/** The coming seven days as they will really be. A day that differs from its weekday says so. */
 export function HoursCard({ hours, holidays, today }: HoursCardProps): ReactElement {
   const styles = useStyles();
-  const { t, format } = useWords();
+  const words = useWords();
+  const { t, format } = words;
   const week = WEEKDAYS.map((_, days) => addDays(today, days));
-  const closedLater = hours.closed
-    .filter((date) => date >= addDays(today, week.length) && date <= addDays(today, CLOSED_DATES_AHEAD_DAYS))
-    .sort();
+  const notes = notesOn(hours, today, words);
 
-  const periodsOf = (ranges: HoursRange[]): string[] =>
-    ranges.length > 0 ? ranges.map(format.hoursRange) : [t('map.detail.dayOff')];
-  const hoursOn = (date: string): string =>
-    hours.closed.includes(date)
-      ? t('map.detail.closedOn', { date: format.day(date) })
-      : periodsOf(rangesOnDate(hours, date, holidays)).join('\n');
-  const notes = [
-    hours.lastEntryMinutes && t('map.detail.lastEntry', { count: hours.lastEntryMinutes }),
-    hours.holiday && t('map.detail.holidayHours', { hours: format.list(periodsOf(hours.holiday)) }),
-    closedLater.length > 0 && t('map.detail.closedDates', { dates: format.list(closedLater.map(format.day)) }),
-  ].filter(Boolean);
+  const hoursOn = (date: string): string => {
+    const ranges = rangesOnDate(hours, date, holidays);
+    const isShutOnce = ranges.length === 0 && (hours.closed.includes(date) || isMonthlyDayOff(hours, date));
+    return isShutOnce ? t('map.detail.closedOn', { date: format.day(date) }) : periodsOf(ranges, words).join('\n');
+  };
+  const remarkOn = (date: string): string | false =>
+    hours.dates?.[date] && !hours.closed.includes(date)
+      ? t('map.detail.ownHours')
+      : holidays.has(date) && t('map.detail.holiday');
 
   return (
     <Card>
@@ -44,14 +78,15 @@ export function HoursCard({ hours, holidays, today }: HoursCardProps): ReactElem
       <View role="list">
         {week.map((date) => {
           const weekday = format.weekday(weekdayOf(date));
+          const remark = remarkOn(date);
           const variant = date === today ? 'strong' : 'body';
           return (
             <View key={date} role="listitem" accessible style={styles.day}>
               <View>
                 <Text variant={variant}>{date === today ? t('map.detail.today', { weekday }) : weekday}</Text>
-                {holidays.has(date) && (
+                {remark && (
                   <Text variant="caption" color="accent">
-                    {t('map.detail.holiday')}
+                    {remark}
                   </Text>
                 )}
               </View>
