@@ -31,7 +31,7 @@ export function DateHours({ form }: { form: StoreForm }): ReactElement {
                 key={id}
                 form={form}
                 name={`dates.${index}.hours`}
-                day={isLikelyDate(date) ? formatDate(date) : label}
+                day={isLikelyDate(date) ? formatDate(date) : t('stores.dates.unchosen')}
                 onEmptied={() => remove(index)}
               >
                 <TextField

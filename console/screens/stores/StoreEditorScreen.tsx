@@ -22,11 +22,23 @@ import { MapPreview } from './MapPreview';
 import { MonthlyDaysOff } from './MonthlyDaysOff';
 import { OpeningHours } from './OpeningHours';
 import { StoreConflict } from './StoreConflict';
-import { splitCoordinates } from './storeForm';
+import { splitCoordinates, type StoreForm as Form } from './storeForm';
 import styles from './Stores.module.css';
 import { useStoreEditor } from './useStoreEditor';
 
 const backIn = (t: T): ComponentProps<typeof Page>['back'] => ({ to: '/stores', label: t('common.nav.stores') });
+
+type TextProps = { form: Form; name: 'code' | 'seats' | 'lat' | 'lon'; hint?: string } & Omit<
+  ComponentProps<'input'>,
+  'form'
+>;
+
+/** A component, so that fields register in the order of the page, which is the order in which errors take the focus. */
+function Text({ form, name, ...props }: TextProps): ReactElement {
+  const { t } = useWords();
+  const error = form.formState.errors[name]?.message;
+  return <TextField label={t(`stores.fields.${name}`)} error={error} {...form.register(name)} {...props} />;
+}
 
 function StoreForm({ saved }: { saved: OperatorStore | null }): ReactElement {
   const { t, language } = useWords();
@@ -43,11 +55,6 @@ function StoreForm({ saved }: { saved: OperatorStore | null }): ReactElement {
   const { setFocus } = form;
   useEffect(() => void (isNew && setFocus(`name.${currentWords().language}`)), [isNew, setFocus]);
 
-  const text = (name: 'code' | 'seats' | 'lat' | 'lon'): ComponentProps<typeof TextField> => ({
-    label: t(`stores.fields.${name}`),
-    error: errors[name]?.message,
-    ...form.register(name),
-  });
   const moveTo = (position: { lat: string; lon: string }): void => {
     form.setValue('lat', position.lat, { shouldValidate: isSubmitted });
     form.setValue('lon', position.lon, { shouldValidate: isSubmitted });
@@ -91,8 +98,8 @@ function StoreForm({ saved }: { saved: OperatorStore | null }): ReactElement {
                 hint={t('stores.editor.nameHint')}
               />
               <div className="fields">
-                <TextField {...text('code')} hint={t('stores.editor.codeHint')} autoCapitalize="characters" />
-                <TextField {...text('seats')} inputMode="numeric" />
+                <Text form={form} name="code" hint={t('stores.editor.codeHint')} autoCapitalize="characters" />
+                <Text form={form} name="seats" inputMode="numeric" />
               </div>
               <LocalizedFields form={form} name="address" label={t('stores.fields.address')} />
               <Controller
@@ -109,8 +116,8 @@ function StoreForm({ saved }: { saved: OperatorStore | null }): ReactElement {
             </Card>
             <Card title={t('stores.editor.place')} description={t('stores.editor.placeHint')}>
               <div className="fields">
-                <TextField {...text('lat')} onPaste={pastePosition} />
-                <TextField {...text('lon')} onPaste={pastePosition} />
+                <Text form={form} name="lat" onPaste={pastePosition} />
+                <Text form={form} name="lon" onPaste={pastePosition} />
               </div>
               <MapPreview lat={lat} lon={lon} others={others} onMove={moveTo} />
             </Card>

@@ -59,6 +59,7 @@ export const stores = {
     full: 'A store can hold {{most}} dates with hours. Remove past ones to add more.',
     add: 'Add a date with hours',
     date: 'Date with hours {{number}}',
+    unchosen: 'New date',
     isClosed: 'This is also a closed date',
     twice: 'This date is listed twice',
   },

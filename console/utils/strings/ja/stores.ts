@@ -59,6 +59,7 @@ export const stores: Translation<typeof en> = {
     full: '登録できるのは{{most}}日までです。追加するには、過ぎた日を削除してください。',
     add: '日付別の営業時間を追加',
     date: '営業時間を変える日{{number}}',
+    unchosen: '新しい日付',
     isClosed: '臨時休業日にも登録されています',
     twice: '同じ日付が2つあります',
   },
