@@ -72,3 +72,13 @@ test('a screen whose code could not be fetched says so, and a retry brings it', 
   await button(page, 'Try again').click();
   await expect(page.getByLabel('Nickname')).toBeVisible();
 });
+
+test('such a screen also comes by itself when the signal returns', async ({ page }) => {
+  await page.route('**/laterScreens-*.js', (route) => route.abort());
+  await page.goto('/app/me');
+  await expect(page.getByText(/^No connection/).filter({ visible: true })).toBeVisible();
+  await page.context().setOffline(true);
+  await page.unrouteAll();
+  await page.context().setOffline(false);
+  await expect(page.getByLabel('Nickname')).toBeVisible();
+});

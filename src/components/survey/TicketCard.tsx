@@ -10,7 +10,7 @@ import {
   type ShownTicket,
 } from '../../utils/format/ticket';
 import { useWords } from '../../utils/strings';
-import { makeStyles, space } from '../theme';
+import { makeStyles, space, useTheme } from '../theme';
 import { Button, Card, Icon, Notice, Text } from '../ui';
 import { Perforation } from './Perforation';
 import { SurveyCountdown } from './SurveyCountdown';
@@ -34,6 +34,8 @@ export function TicketCard(props: TicketCardProps): ReactElement {
   const words = useWords();
   const { t, format } = words;
   const styles = useStyles();
+  const { largeText } = useTheme();
+  const reading = turn && <TurnReading turn={turn} />;
   // The app's idea of the server's clock may lag by a second or two.
   const untilOpen = Math.min(Date.parse(ticket.opensAt) - now, SURVEY_OPENS_AFTER_MS);
   const { place, rest } = ticketNumber(ticket, words);
@@ -41,6 +43,8 @@ export function TicketCard(props: TicketCardProps): ReactElement {
   const action = halfAnswered ? t('survey.ticket.resume') : t('survey.ticket.start');
   return (
     <Card>
+      {/* In large text the names alone fill a small screen. */}
+      {largeText && reading}
       <View style={styles.head}>
         <View style={styles.names}>
           <View style={styles.whose}>
@@ -65,7 +69,7 @@ export function TicketCard(props: TicketCardProps): ReactElement {
           )}
         </View>
       </View>
-      {turn && <TurnReading turn={turn} />}
+      {!largeText && reading}
       {isBeforeCut && onShowChart && (
         <Button icon="arrow-expand" label={t('charts.editor.show')} onPress={onShowChart} />
       )}

@@ -21,7 +21,7 @@ export function SurveyHomeScreen({ navigation }: TabScreenProps<'Survey'>): Reac
   const tickets = useActiveTickets();
   const footer = account ? (
     <Button
-      kind={tickets.open.length > 0 ? 'secondary' : 'primary'}
+      kind={tickets.open.length + tickets.waiting.length > 0 ? 'secondary' : 'primary'}
       icon="barcode-scan"
       label={t('survey.home.scan')}
       onPress={() => navigation.navigate('Scan')}

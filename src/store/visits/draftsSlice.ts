@@ -177,21 +177,14 @@ const draftsSlice = createSlice({
     selectSurveyDrafts: (state) => state.surveys,
     selectLateEdits: (state) => state.lateEdits,
     selectPendingScans: (state) => state.scans,
-    selectHasDoubts: (state) => doubtsIn(state).length > 0,
     selectIsSending: (state, barcodeOrTicketId: string) => state.sending.includes(barcodeOrTicketId),
   },
 });
 
 export const { surveyEdited, surveySent, surveySetBack, lateEditsSeen, scanSent, scanSetBack, scanRemoved } =
   draftsSlice.actions;
-export const {
-  selectSurveyDraft,
-  selectSurveyDrafts,
-  selectLateEdits,
-  selectPendingScans,
-  selectHasDoubts,
-  selectIsSending,
-} = draftsSlice.selectors;
+export const { selectSurveyDraft, selectSurveyDrafts, selectLateEdits, selectPendingScans, selectIsSending } =
+  draftsSlice.selectors;
 
 const fromVersion1 = (data: StoredData): StoredData => ({
   ...data,

@@ -5,13 +5,17 @@ import { deletionSetBack } from '../session/deletionSlice';
 import { selectAccount, selectSession } from '../session/slice';
 import { syncRequested } from '../settings/syncProfile';
 import type { BackgroundTask, RootState } from '../types';
-import { scanSetBack, selectHasDoubts, selectSurveyDrafts, surveySetBack } from './draftsSlice';
+import { scanSetBack, selectSurveyDrafts, surveySetBack } from './draftsSlice';
 import { visitsApi } from './endpoints';
+import { scansToSettle } from './scansToSettle';
 import { submitSurvey } from './thunks';
 
 export const FIND_OUT_AFTER_MS = 10 * SECOND_MS;
 
-const isInDoubt = (state: RootState): boolean => selectHasDoubts(state) || selectSession(state).deleting;
+function isInDoubt(state: RootState): boolean {
+  const writes = [...scansToSettle(state), ...Object.values(selectSurveyDrafts(state))];
+  return writes.some(({ setback }) => setback?.fate === 'unconfirmed') || selectSession(state).deleting;
+}
 
 /** Keeps the tickets current on every screen, because the survey alerts are set from them. */
 export const followTickets: BackgroundTask = ({ dispatch, getState, listen }) => {

@@ -48,8 +48,7 @@ export const survey = {
     unconfirmed: 'We do not know yet whether your answers arrived.',
   },
   turn: {
-    ahead_one: '{{count}} person ahead of you',
-    ahead_other: '{{count}} people ahead of you',
+    ahead: '{{count}} ahead of you',
     next: 'You are next',
     minutes: '{{about}} to your turn',
     backBy: 'If you step out, be back within {{minutes}} min.',

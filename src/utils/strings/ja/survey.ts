@@ -52,7 +52,7 @@ export const survey: Translation<typeof source> = {
     unconfirmed: '回答が届いたかどうか、まだ確認できていません。',
   },
   turn: {
-    ahead_other: '前に{{count}}人お待ちです',
+    ahead: '前にあと{{count}}人',
     next: '次のご案内です',
     minutes: 'ご案内まで{{about}}',
     backBy: '外出される場合は、{{minutes}}分以内にお戻りください。',
