@@ -69,19 +69,22 @@ function staysOf(tickets: Ticket[], lineEnds: number[]): Stay[] {
 }
 
 function callsOf(stays: Stay[]): Call[] {
+  const inOrder = stays.filter(({ started }) => started < Infinity).sort((a, b) => a.started - b.started);
   const calls: Call[] = [];
-  let [forgotten, recent]: [number, number[]] = [0, Array(STARTS_TO_FORGET).fill(0)];
-  for (const { started, place } of stays
-    .filter((stay) => stay.started < Infinity)
-    .sort((a, b) => a.started - b.started)) {
+  const places: number[] = [];
+  function earliestOfLast(starts: number): number {
+    let earliest = Infinity;
+    for (let back = 1; back <= starts; back++) earliest = Math.min(earliest, places.at(-back) ?? 0);
+    return earliest;
+  }
+  for (const { started, place } of inOrder) {
     // Someone who came back long after their turn says nothing of the others.
-    if (place < forgotten) continue;
+    if (place < earliestOfLast(STARTS_TO_FORGET)) continue;
     const last = calls.at(-1) ?? { atMs: -Infinity, place: -1 };
     // After a stall, most likely of the machine, the line is wherever the next start is.
-    const endsStall = started - Math.max(last.atMs, stays[last.place + STALL.people]?.issued ?? Infinity) > STALL.ms;
-    recent = [...recent, ...Array(endsStall ? STARTS_TO_PASS : 1).fill(place)].slice(-STARTS_TO_FORGET);
-    forgotten = Math.min(...recent);
-    calls.push({ atMs: started, place, front: Math.min(...recent.slice(-STARTS_TO_PASS)) });
+    const endsStall = started - Math.max(last.atMs, stays.at(last.place + STALL.people)?.issued ?? Infinity) > STALL.ms;
+    for (let times = endsStall ? STARTS_TO_PASS : 1; times > 0; times--) places.push(place);
+    calls.push({ atMs: started, place, front: earliestOfLast(STARTS_TO_PASS) });
   }
   return calls;
 }

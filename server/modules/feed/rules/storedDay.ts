@@ -19,7 +19,7 @@ export function unpack({ day, json }: StoredDay): Tickets {
       started: at(row[2]),
       finished: at(row[3]),
       cancelled: at(row[4]),
-      stamped: at(row[5]),
+      stamped: row.length > 5 ? at(row[5]) : undefined,
     });
   }
   return tickets;
@@ -27,8 +27,8 @@ export function unpack({ day, json }: StoredDay): Tickets {
 
 export function pack(day: number, tickets: Tickets): PackedTickets {
   const at = (time?: number): number | null => (time === undefined ? null : time - day * DAY_MS);
-  return [...tickets.values()].map((t) => [
-    t.number,
-    ...[t.issued, t.started, t.finished, t.cancelled, ...(t.stamped ? [t.stamped] : [])].map(at),
-  ]);
+  return Array.from(tickets.values(), ({ number, issued, started, finished, cancelled, stamped }) => {
+    const row: PackedTickets[number] = [number, at(issued), at(started), at(finished), at(cancelled)];
+    return stamped ? [...row, at(stamped)] : row;
+  });
 }
