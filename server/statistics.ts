@@ -86,19 +86,6 @@ export function rangeOf(estimate: Estimate, [below, above]: Reach): Record<'expe
   return { expected: edge(estimate, 0), low: edge(estimate, below), high: edge(estimate, above) };
 }
 
-export type Judged = Estimate & { outcome: number };
-
-const errorsOf = (past: Judged[]): Float64Array =>
-  ascending(past.map(({ value, spread, outcome }) => (outcome - value) / spread));
-
-const spanOf = (errors: Float64Array, low: number, high: number): Reach => [
-  Math.min(0, quantile(errors, low)),
-  Math.max(0, quantile(errors, high)),
-];
-
-/** The reach that would have had these shares of past outcomes below its two ends. */
-export const reachBetween = (past: Judged[], low: number, high: number): Reach => spanOf(errorsOf(past), low, high);
-
 /** Ranges are meant to hold 80%. A fit flatters the days that it was made on, and few days the most, so it aims higher. */
 const coverageOn = (days: number): number => 0.8 + 0.09 / Math.sqrt(days);
 
@@ -106,9 +93,12 @@ const coverageOn = (days: number): number => 0.8 + 0.09 / Math.sqrt(days);
  * The reach whose ranges would have held closest to the wanted share of past outcomes. Rounding to whole numbers changes what a
  * range holds, so the share to cut from each end is searched for.
  */
-export async function fitReach(past: Judged[], days: number): Promise<Reach> {
-  const errors = errorsOf(past);
-  const reachAt = (tail: number): Reach => spanOf(errors, tail, 1 - tail);
+export async function fitReach(past: (Estimate & { outcome: number })[], days: number): Promise<Reach> {
+  const errors = ascending(past.map(({ value, spread, outcome }) => (outcome - value) / spread));
+  const reachAt = (tail: number): Reach => [
+    Math.min(0, quantile(errors, tail)),
+    Math.max(0, quantile(errors, 1 - tail)),
+  ];
   let [wide, narrow] = [0, 0.5];
   let best = { miss: Infinity, reach: reachAt(wide) };
   for (let step = 0; step < 8; step++) {

@@ -5,8 +5,9 @@ import { afterAll, expect, it } from 'vitest';
 import { dayNumberOf } from '../../server/storeTime.ts';
 import { sharedData, skipSharedData } from '../../test/demo/sharedData.ts';
 import { sumOf } from './cli.ts';
-import { madeUpStore, samplesOf, workedDays } from './family.ts';
+import { feedOf, madeUpStore, samplesOf, shopOf, workedDays } from './family.ts';
 import { coverage, errorReduction, scoreByRollingOrigin } from './score.ts';
+import { scoreAnyMinute } from './scoreAnyMinute.ts';
 import { scoreOutlook } from './scoreOutlook.ts';
 import { readSeries } from './series.ts';
 
@@ -67,6 +68,15 @@ it('has an outlook that does as well whatever the unit of the counts', async () 
     return error / medianError;
   };
   expect(await errorIn(1000)).toBeCloseTo(await errorIn(20), 2);
+});
+
+it('has an outlook that holds at any minute at six simulated salons, and starts no worse than the count now', async () => {
+  const scores = [];
+  for (const store of [101, 102, 103, 104, 105, 106].map(madeUpStore))
+    scores.push(await scoreAnyMinute(feedOf(store, workedDays(store, 70)), shopOf(store), 14));
+  const { inRange, rows, firstError, firstLiveError } = sumOf(scores);
+  expect(inRange / rows).toSatisfy((share: number) => share >= 0.75 && share <= 0.9);
+  expect(firstError).toBeLessThanOrEqual(firstLiveError);
 });
 
 it.skipIf(skipSharedData)('meets its targets on the visitors of 16 gyms', async () => {

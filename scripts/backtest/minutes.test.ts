@@ -1,8 +1,11 @@
+import sortBy from 'lodash/sortBy.js';
 import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { afterAll, expect, it } from 'vitest';
 import { DAY_MS, MINUTE_MS } from '#domain/time';
+import { seeded } from '../../server/demo/sample/chance.ts';
+import { outOfTurn } from '../../server/demo/sample/outOfTurn.ts';
 import { simulateDay, type Salon } from '../../server/demo/sample/salon.ts';
 import { sharedData, skipSharedData } from '../../test/demo/sharedData.ts';
 import { eachDateApart, midnightsSeen, readEvents, seatsSeen, type EventLog } from './events.ts';
@@ -35,6 +38,14 @@ function logOf(name: string, days: number): EventLog {
 async function expectTargetsMet(log: EventLog): Promise<void> {
   const shop = { seats: seatsSeen(log), minutesPerCut: 12, dayOf: eachDateApart(midnightsSeen(log)) };
   const whole = await replay(log, shop);
+  const jumps = [...log].map(([day, events]) => [day, outOfTurn(sortBy(events, 'atMs'), 0.05, seeded(day))] as const);
+  const jumped = await replay(new Map(jumps), shop);
+  expect(jumped.error).toBeLessThan(1.35 * whole.error);
+  expect(whole.turnError).toBeLessThanOrEqual(0.7 * whole.aheadError);
+  for (const { turnInRange, turnEarly, turns } of [whole, jumped]) {
+    expect(turnInRange / turns).toSatisfy((share: number) => share >= 0.75 && share <= 0.9);
+    expect(turnEarly / turns).toBeLessThanOrEqual(0.1);
+  }
   expect(whole.error).toBeLessThanOrEqual(whole.seatsError / 2);
   for (const { error, inRange, waits } of [whole, await replay(withoutFinishes(log), shop)]) {
     expect(error).toBeLessThan(whole.queueLengthError);

@@ -48,6 +48,7 @@ interface Figures extends Accuracy {
   queueLengthError: number;
   withoutFinished: Accuracy;
   desk: Accuracy;
+  turn: Accuracy & Record<'aheadError' | 'early', number>;
 }
 
 function figuresOf(whole: MinutesScore, partial: MinutesScore): Figures {
@@ -60,6 +61,12 @@ function figuresOf(whole: MinutesScore, partial: MinutesScore): Figures {
     queueLengthError: mean(whole.queueLengthError),
     withoutFinished: { error: mean(partial.error), coverage: mean(partial.inRange) },
     desk: { error: mean(whole.deskError), coverage: mean(whole.deskInRange) },
+    turn: {
+      error: whole.turnError / whole.turns,
+      coverage: whole.turnInRange / whole.turns,
+      aheadError: whole.aheadError / whole.turns,
+      early: whole.turnEarly / whole.turns,
+    },
   };
 }
 
@@ -89,5 +96,8 @@ const report = (): string[] => [
   ]),
   ...['\nWith every event', ...verdicts(all)],
   ...['\nWith finished left out', ...verdicts(all.withoutFinished)],
+  '\nA turn, five minutes into its wait',
+  `Error ${decimal(all.turn.error)} minutes, against ${decimal(all.turn.aheadError)} for (ahead + 1) × mean cut ÷ stylists`,
+  `In range ${percent(all.turn.coverage)}, and called before its low end ${percent(all.turn.early)}`,
 ];
 console.log(values.json ? JSON.stringify({ ...all, stores: byStore }) : report().join('\n'));

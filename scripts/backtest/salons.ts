@@ -1,11 +1,13 @@
+import mapKeys from 'lodash/mapKeys.js';
 import mean from 'lodash/mean.js';
 import range from 'lodash/range.js';
 import { seeded } from '../../server/demo/sample/chance.ts';
 import { MIN_SAMPLES } from '../../server/modules/waits/rules/forecast.ts';
 import { decimal, fail, percent, table } from './cli.ts';
-import { feedOf, madeUpStore, samplesOf, shopOf, workedDays } from './family.ts';
+import { disordered, feedOf, madeUpStore, samplesOf, shopOf, workedDays } from './family.ts';
 import { minutesFloor, outlookFloor } from './floor.ts';
-import { replay, withoutFinishes } from './scoreMinutes.ts';
+import { scoreAnyMinute } from './scoreAnyMinute.ts';
+import { replay, withoutFinishes, type MinutesScore } from './scoreMinutes.ts';
 import { scoreOutlook } from './scoreOutlook.ts';
 
 const USAGE = 'Usage: npm run backtest:salons -- [FIRST_SEED]';
@@ -13,11 +15,33 @@ const USAGE = 'Usage: npm run backtest:salons -- [FIRST_SEED]';
 const REPORTED_SEED = 1001;
 const STORES = 20;
 const OUTLOOK_DAYS = 98;
+const ASKED_DAYS = 28;
+const OUT_OF_TURN = 0.05;
 
 const first = Number(process.argv[2] ?? REPORTED_SEED);
 if (!Number.isInteger(first)) fail(USAGE);
 
-type Figures = { name: string } & Record<'minutes' | 'outlook', Record<string, number>>;
+const PARTS = {
+  minutes: 'Minutes',
+  disorder: 'Minutes with one start in twenty out of turn. Late is over 15 minutes after the expected time',
+  turn: 'A turn five minutes into its wait, on orderly days and then with those starts',
+  outlook: `Outlook an hour ahead, over ${OUTLOOK_DAYS} days`,
+  anyMinute: `Outlook asked at any minute of the last ${ASKED_DAYS} days`,
+};
+
+type Figures = { name: string } & Record<keyof typeof PARTS, Record<string, number>>;
+
+const turnFigures = ({
+  turns,
+  turnError,
+  aheadError,
+  turnInRange,
+  turnEarly,
+}: MinutesScore): Record<string, number> => ({
+  '% below by length': 1 - turnError / aheadError,
+  '% in range': turnInRange / turns,
+  '% early': turnEarly / turns,
+});
 
 async function figuresOf(seed: number): Promise<Figures> {
   const [store, random] = [madeUpStore(seed), seeded('floor', seed)];
@@ -26,6 +50,8 @@ async function figuresOf(seed: number): Promise<Figures> {
   const shop = shopOf(store);
   const whole = await replay(feedOf(store, fed), shop);
   const partial = await replay(withoutFinishes(feedOf(store, fed)), shop);
+  const jumped = await replay(feedOf(store, disordered(store, fed, OUT_OF_TURN)), shop);
+  const asked = await scoreAnyMinute(feedOf(store, days), shop, ASKED_DAYS);
   const floor = mean(fed.flatMap((day) => minutesFloor(day, random)));
   const hour = (await scoreOutlook(samplesOf(days)))(2);
   const hourFloor = mean(days.slice(7 * MIN_SAMPLES).flatMap((day) => outlookFloor(day, random)));
@@ -42,6 +68,17 @@ async function figuresOf(seed: number): Promise<Figures> {
       '% in range': whole.inRange / whole.waits,
       '% without': partial.inRange / whole.waits,
     },
+    disorder: {
+      Error: jumped.error / jumped.waits,
+      '% in range': jumped.inRange / jumped.waits,
+      '% late': jumped.late / jumped.waits,
+      '% late if orderly': whole.late / whole.waits,
+    },
+    turn: { ...turnFigures(whole), ...mapKeys(turnFigures(jumped), (_, name) => `${name} `) },
+    anyMinute: {
+      '% in range': asked.inRange / asked.rows,
+      '% first row below now': 1 - asked.firstError / asked.firstLiveError,
+    },
     outlook: {
       Error: hour.error / hour.foreseen,
       Floor: hourFloor,
@@ -57,7 +94,7 @@ async function figuresOf(seed: number): Promise<Figures> {
 const stores: Figures[] = [];
 for (const seed of range(first, first + STORES)) stores.push(await figuresOf(seed));
 
-function report(part: 'minutes' | 'outlook'): string {
+function report(part: keyof typeof PARTS): string {
   const headers = Object.keys(stores[0]![part]);
   const rows = stores.map((store) => Object.values(store[part]));
   const means = headers.map((_, column) => mean(rows.map((row) => row[column])));
@@ -70,4 +107,4 @@ function report(part: 'minutes' | 'outlook'): string {
   ]);
 }
 
-console.log(`Minutes\n${report('minutes')}\n\nOutlook an hour ahead, over ${OUTLOOK_DAYS} days\n${report('outlook')}`);
+for (const [part, title] of Object.entries(PARTS)) console.log(`${title}\n${report(part as keyof typeof PARTS)}\n`);

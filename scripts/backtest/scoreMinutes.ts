@@ -31,8 +31,7 @@ export interface MinutesScore {
   /** What an unconnected store shows, from a count and stylists that are always right. */
   deskError: number;
   deskInRange: number;
-  /** Those who were still waiting five minutes later. The rest of the figures are of those among them with minutes. */
-  turnsAsked: number;
+  /** Those who were still in line five minutes later, of whom the rest of the figures speak. */
   turns: number;
   turnError: number;
   turnInRange: number;
@@ -46,7 +45,7 @@ export interface MinutesScore {
 export async function replay(log: EventLog, { seats, minutesPerCut, dayOf }: Shop): Promise<MinutesScore> {
   const score: MinutesScore = {
     ...{ waits: 0, error: 0, inRange: 0, late: 0, seatsError: 0, queueLengthError: 0, deskError: 0, deskInRange: 0 },
-    ...{ turnsAsked: 0, turns: 0, turnError: 0, turnInRange: 0, turnEarly: 0, aheadError: 0 },
+    ...{ turns: 0, turnError: 0, turnInRange: 0, turnEarly: 0, aheadError: 0 },
   };
   const knownAt = (day: number, nowMs: number): QueueDay =>
     dayOf(day, (each) => ticketsOf(log.get(each)?.filter(({ atMs }) => atMs <= nowMs) ?? []));
@@ -55,7 +54,7 @@ export async function replay(log: EventLog, { seats, minutesPerCut, dayOf }: Sho
   for (const { day, queue } of wholeDays) {
     const past = wholeDays
       .filter((other) => other.day < day && other.day >= day - LEARNING_DAYS)
-      .map((other) => knownAt(other.day, queue.midnightMs));
+      .map((other) => (other.day < day - 1 ? other.queue : knownAt(other.day, queue.midnightMs)));
     const pace = (await learnPace(past, seats, minutesPerCut)) ?? firstPace(seats, minutesPerCut);
     const readAt = (nowMs: number): Reading => readQueue(knownAt(day, nowMs), nowMs, pace, seats);
     const byLength = (ahead: number, { cutting }: Reading): number =>
@@ -75,7 +74,6 @@ export async function replay(log: EventLog, { seats, minutesPerCut, dayOf }: Sho
 
       const rest = wait - TURN_ASKED_MS / MINUTE_MS;
       if (rest <= 0) continue;
-      score.turnsAsked += 1;
       const later = readAt(issued + TURN_ASKED_MS);
       const ahead = later.waiting.findIndex((stay) => stay.ticket.number === ticket.number && stay.issued === issued);
       if (ahead < 0) continue;

@@ -4,55 +4,39 @@ import sumBy from 'lodash/sumBy.js';
 import { LIMITS } from '#domain/limits';
 import { MINUTE_MS } from '#domain/time';
 import { shareTime } from '../../../pacing.ts';
-import {
-  ascending,
-  dot,
-  estimateOf,
-  fitLeastAbsolute,
-  fitReach,
-  quantile,
-  reachBetween,
-  type Example,
-  type Judged,
-} from '../../../statistics.ts';
+import { ascending, dot, estimateOf, fitLeastAbsolute, fitReach, quantile, type Example } from '../../../statistics.ts';
 import { sittingsUntil, staffingUntil, type Cutting, type Staffing } from './chairs.ts';
+import { Ledger } from './ledger.ts';
 import type { Stay } from './line.ts';
 import { firstPace, sight, type Pace } from './minutes.ts';
-import type { Tickets } from './queue.ts';
-import { queueDayOf, type QueueDay, type StoreHours } from './queueDay.ts';
+import type { QueueDay, StoreHours } from './queueDay.ts';
 import { learnRhythm } from './rhythm.ts';
-import { unpack, type StoredDay } from './storedDay.ts';
+import type { StoredDay } from './storedDay.ts';
 
 export const LEARNING_DAYS = 28;
 const MIN_EXAMPLES = 20;
-const MIN_TURNS = 100;
 const MIN_SPANS = 5;
 const PULL = 300;
 const SMALLEST_ERROR = 0.5;
 /** Each example reads its whole day. Beyond this many tickets read, examples are skipped evenly. */
 const TICKETS_READ = 1_500_000;
-/** The shares of past turns that came before each end of their range. Few may be called before its low end. */
-const TURN_RANGE = [0.05, 0.88] as const;
 
 /** Those of the evening before are that day's. */
 export const served = ({ stays, midnightMs }: QueueDay): Stay[] =>
   stays.filter(({ issued, started }) => issued >= midnightMs && started < Infinity);
 
-/** How long each ticket waited, and how long one of those who were then in line still had to. */
-async function examplesOf(days: QueueDay[], pace: Pace, seats: number): Promise<Record<'waits' | 'turns', Example[]>> {
-  const [waits, turns]: [Example[], Example[]] = [[], []];
-  const stride = Math.ceil(sumBy(days, (day) => served(day).length * day.stays.length) / TICKETS_READ);
+/** Each wait, with what was known just before its ticket was taken. */
+async function examplesOf(days: QueueDay[], pace: Pace, seats: number): Promise<Example[]> {
+  const examples: Example[] = [];
+  const stride = Math.ceil(sumBy(days, (day) => served(day).length * day.tickets.length) / TICKETS_READ);
   for (const day of days) {
     for (const { issued, started } of served(day).filter((_, index) => index % stride === 0)) {
       await shareTime();
       const { waiting, inputsBehind } = sight(day, issued - 1, pace, seats);
-      waits.push({ inputs: inputsBehind(waiting.length), outcome: (started - issued) / MINUTE_MS });
-      const ahead = waits.length % waiting.length;
-      const outcome = ((waiting[ahead]?.started ?? Infinity) - issued) / MINUTE_MS;
-      if (outcome < Infinity) turns.push({ inputs: inputsBehind(ahead), outcome });
+      examples.push({ inputs: inputsBehind(waiting.length), outcome: (started - issued) / MINUTE_MS });
     }
   }
-  return { waits, turns };
+  return examples;
 }
 
 /** The minutes from a finish to the start of someone who was already waiting. */
@@ -109,15 +93,10 @@ export async function learnPace(allDays: QueueDay[], seats: number, minutesPerCu
   }
   pace.rhythm = learnRhythm(staffings, pace.rhythm.crew);
 
-  const { waits, turns } = await examplesOf(days, pace, seats);
-  pace.weights = await fitLeastAbsolute(waits, pace.weights, PULL, SMALLEST_ERROR);
-  const judged = ({ inputs, outcome }: Example): Judged => ({
-    ...estimateOf(dot(inputs, pace.weights)),
-    outcome,
-  });
-  pace.reach = await fitReach(waits.map(judged), days.length);
-  if (turns.length >= MIN_TURNS) pace.turnReach = reachBetween(turns.map(judged), ...TURN_RANGE);
-  return pace;
+  const examples = await examplesOf(days, pace, seats);
+  pace.weights = await fitLeastAbsolute(examples, pace.weights, PULL, SMALLEST_ERROR);
+  const past = examples.map(({ inputs, outcome }) => ({ ...estimateOf(dot(inputs, pace.weights)), outcome }));
+  return { ...pace, reach: await fitReach(past, days.length) };
 }
 
 interface StoredPast {
@@ -127,14 +106,10 @@ interface StoredPast {
 }
 
 export async function learnFromStored({ store, days, minutesPerCut }: StoredPast): Promise<Pace | null> {
-  const [tickets, queueDays] = [new Map<number, Tickets>(), [] as QueueDay[]];
-  for (const stored of days) {
-    await shareTime();
-    tickets.set(stored.day, unpack(stored));
-  }
+  const [ledger, queueDays] = [new Ledger(store, days), [] as QueueDay[]];
   for (const { day } of days) {
     await shareTime();
-    queueDays.push(queueDayOf(store, day, (each) => tickets.get(each)));
+    queueDays.push(ledger.queueOn(day));
   }
   return learnPace(queueDays, store.seats, minutesPerCut);
 }

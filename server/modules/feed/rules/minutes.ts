@@ -23,15 +23,15 @@ const NEAR_MINUTES = 30;
 const SKIPPED_SHARE = 0.2;
 /** With more finishes lost than this, a missing one says nothing. */
 const MOSTLY_LOST = 0.6;
+/** People come back by the low end of their turn, so it reaches further than that of a wait. */
+const EARLY_MARGIN = 1.3;
 
 /** What a store's past days have taught. It is stored as JSON. */
 export interface Pace extends Cutting {
   rhythm: Rhythm;
   /** For the inputs of a `Sight`. */
   weights: number[];
-  /** For a ticket taken now, and for one that is already in line. */
   reach: Reach;
-  turnReach: Reach;
 }
 
 export function firstPace(seats: number, cutMinutes: number): Pace {
@@ -40,14 +40,13 @@ export function firstPace(seats: number, cutMinutes: number): Pace {
     rhythm: { crew: 0.8 * seats, shares: [], tilts: [] },
     weights: [0.9, 0.1, 0, 0.3, 0, 0, 0],
     reach: [-1.1, 1.8],
-    turnReach: [-1.4, 1.8],
   };
 }
 
-/** A pace that was stored in an older form lacks what the first one then gives, or waits for the night's learning. */
+/** A pace that was stored in an older form waits for the night's learning. */
 export function paceFrom(json: string | null, seats: number, minutesPerCut: number): Pace {
-  const learnt = JSON.parse(json ?? 'null') as Partial<Pace> | null;
-  return { ...firstPace(seats, minutesPerCut), ...(learnt?.shape && learnt) };
+  const learnt = JSON.parse(json ?? 'null') as Pace | null;
+  return learnt?.shape ? learnt : firstPace(seats, minutesPerCut);
 }
 
 function cuttingToday({ cuts }: QueueDay, nowMs: number, pace: Pace): Cutting {
@@ -171,6 +170,7 @@ export function readQueue(day: QueueDay, nowMs: number, pace: Pace, seats: numbe
     ...seen,
     atMs: nowMs,
     minutes: rangeOf(estimateOf(longest), pace.reach),
-    minutesBehind: (ahead) => rangeOf(estimateOf(Math.min(longest, waitBehind(ahead))), pace.turnReach),
+    minutesBehind: (ahead) =>
+      rangeOf(estimateOf(Math.min(longest, waitBehind(ahead))), [EARLY_MARGIN * pace.reach[0], pace.reach[1]]),
   };
 }
