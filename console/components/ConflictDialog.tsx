@@ -66,7 +66,7 @@ export function ConflictDialog<Values extends object>({
         <div className={styles.part}>
           <h3>{t('conflict.taken')}</h3>
           {taken.map((field) => (
-            <Quoted key={field} text={textOf(sides.yours, field)}>
+            <Quoted key={field} text={textOf(sides.theirs, field)}>
               {(value) => <p>{t('conflict.line', { field: labelOf(field), value })}</p>}
             </Quoted>
           ))}

@@ -2,8 +2,9 @@ import type { Page } from '@playwright/test';
 import sharp from 'sharp';
 import { answerVisits, createStore, expect, holdRequests, test, uploadModel, type Demo } from '../support/index.ts';
 import { tap } from '../support/touch.ts';
-import { button, choose, field, loseNextReply, loseReplies, makeStaff, signIn, SIZES } from './console.ts';
+import { button, choose, field, heading, loseNextReply, loseReplies, makeStaff, signIn, SIZES } from './console.ts';
 import { doubleTap } from './doubleTap.ts';
+import { chooseFiles } from './files.ts';
 import { review } from './review.ts';
 
 test.use({ viewport: SIZES.tablet, hasTouch: true });
@@ -119,6 +120,24 @@ test('both texts of a policy that two admins wrote are shown, and the chosen one
   expect((await sent).postDataJSON()).toEqual({ minutesPerCut: 14, version: 1 });
   await expect(page.getByText('Settings saved')).toBeVisible();
   await expect(policy).toHaveValue(theirs);
+});
+
+test('an import whose reply is lost is found to have gone in', async ({ page, demo }) => {
+  await signIn(page, demo, 'import?kind=holidays');
+  const file = { name: 'days.csv', mimeType: 'text/csv', buffer: Buffer.from('date,name\n2098-01-01,元日') };
+  await chooseFiles(page, 'Choose a file', file);
+  // The browser hides an upload's bytes from the test, so the reply is lost in the page.
+  await page.evaluate(() => {
+    const status = Object.getOwnPropertyDescriptor(XMLHttpRequest.prototype, 'status')!;
+    Object.defineProperty(XMLHttpRequest.prototype, 'status', {
+      get(this: XMLHttpRequest) {
+        return this.responseURL.includes('dryRun=false') ? 0 : status.get!.call(this);
+      },
+    });
+  });
+  await tap(page, button(page, 'Import 1 holiday'));
+  await expect(heading(page, 'days.csv imported')).toBeVisible();
+  await expect(page.getByRole('alert')).toBeHidden();
 });
 
 test('a holiday’s date added again keeps its name', async ({ page, demo }) => {

@@ -66,11 +66,20 @@ export function useImport(
     };
   }, [dispatch, draft]);
 
+  /** With no reply, the file is checked again. If nothing in it is left to import, it went in as it was previewed. */
+  async function findOut(lost: ImportVerdict): Promise<ImportVerdict> {
+    const { result } = await dispatch(sendImport({ ...draft, dryRun: true, onProgress: setProgress }));
+    const previewed = checked?.verdict.result;
+    const isIn = result && result.created + result.updated === 0;
+    return isIn && previewed ? { result: { ...previewed, preview: undefined } } : lost;
+  }
+
   // An import goes on when the operator moves to another page, so its end is told in a toast too.
   async function apply(): Promise<void> {
     const options = { ...draft.options, previewed: checked?.verdict.result?.preview?.token };
     setApplying(true);
-    const verdict = await dispatch(sendImport({ ...draft, options, dryRun: false, onProgress: setProgress }));
+    const reply = await dispatch(sendImport({ ...draft, options, dryRun: false, onProgress: setProgress }));
+    const verdict = reply.rejection && !refusalOf(reply.rejection.failure) ? await findOut(reply) : reply;
     setApplying(false);
     setProgress(STARTING);
     if (verdict.result) {

@@ -3,7 +3,7 @@ export const conflict = {
   someone: 'Someone',
   taken: 'Their changes, which will be kept',
   line: '{{field}}: {{value}}',
-  clash: 'You both changed {{field}}. Which should stay?',
+  clash: 'You both changed “{{field}}”. Which should stay?',
   unanswered: 'Choose one',
   yours: 'Yours: {{value}}',
   theirs: 'Theirs: {{value}}',
