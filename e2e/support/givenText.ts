@@ -5,8 +5,8 @@ const collected = new WeakMap<BrowserContext, Set<string>>();
 /** Such as "female" or "bigSmile", which a screen must put into words. */
 const CODE = /^[a-z][a-zA-Z_]*$/;
 
-/** The same in both languages: the chain's own name, and the codes of stores and vouchers. */
-const SAMPLE_NAMES = /^(Sample Cuts|[A-Z\d-]+)$/;
+/** What has one language by nature: the names of the chain and of its key, and codes. */
+const SAMPLE_NAMES = /^(Sample Cuts|Simulated machines|[A-Z\d-]+)$/;
 const JAPANESE = /[\p{sc=Hiragana}\p{sc=Katakana}\p{sc=Han}]/u;
 
 function textsIn(value: unknown): string[] {
@@ -23,7 +23,7 @@ function textsIn(value: unknown): string[] {
 
 /**
  * Notes what is typed and what the server gives as data, which is in whatever language its author chose. The sample
- * chain's author is the product, so its English is not excused.
+ * chain's author is the product, so its English is not excused, except in its customers' comments.
  */
 export async function collectGivenText(context: BrowserContext, isSample: boolean): Promise<void> {
   const texts = new Set<string>();
@@ -32,8 +32,9 @@ export async function collectGivenText(context: BrowserContext, isSample: boolea
   await context.addInitScript(`addEventListener('input', ({ target }) => noteTyped(target.value), true)`);
   context.on('response', async (response) => {
     if (!response.ok() || !response.headers()['content-type']?.includes('json')) return;
+    const isExcused = !isSample || response.url().includes('/feedback');
     for (const text of textsIn(await response.json().catch(() => null))) {
-      if (!isSample || JAPANESE.test(text) || SAMPLE_NAMES.test(text)) texts.add(text);
+      if (isExcused || JAPANESE.test(text) || SAMPLE_NAMES.test(text)) texts.add(text);
     }
   });
 }
@@ -45,5 +46,6 @@ export async function givenText(page: Page): Promise<string[]> {
     .locator('input, textarea')
     .evaluateAll((all) => all.map((field) => (field as unknown as { value: string }).value));
   for (const text of inFields) texts.add(text);
-  return [...texts];
+  // "on" is what a checkbox or radio button holds, and nobody's text.
+  return [...texts].filter((text) => text !== 'on');
 }
