@@ -92,6 +92,57 @@
           <p>Results show with your next stamp. Scan the new day’s ticket, press <b>+1 hour</b>, and answer again.</p>
         </li>
       </ol>
+
+      <section id="bad-day" aria-labelledby="bad-day-title" hidden>
+        <h2 id="bad-day-title">On a bad day</h2>
+        <div id="bad-no-machine" class="scene">
+          <p>A moving turn and a wrong machine need a store with a ticket machine.</p>
+          <div class="buttons"><button id="choose-connected">Choose a connected store</button></div>
+        </div>
+        <div id="bad-machine" hidden>
+          <p class="at"><b id="bad-store"></b> <span id="bad-queue"></span></p>
+          <div class="scene">
+            <h3>Your turn</h3>
+            <p>Join the line, scan that ticket in the app, and watch its card as the others are called.</p>
+            <div class="buttons">
+              <button id="join-line">Join a long line</button>
+              <button id="call-next">Call the next customer</button>
+            </div>
+            <output id="turn" aria-label="The ticket’s turn"></output>
+          </div>
+          <div class="scene">
+            <h3>A start out of turn</h3>
+            <p>A child is cut beside a parent. Everyone else stays counted, and keeps their place.</p>
+            <div class="buttons"><button id="out-of-turn">Start a newcomer first</button></div>
+          </div>
+          <div class="scene">
+            <h3>A wrong machine</h3>
+            <p>
+              The app stops giving minutes and turns, and the console’s <b>Desk</b> and <b>Overview</b> say why. Missing
+              starts take time to notice, so that button moves the clock on two hours.
+            </p>
+            <div class="buttons">
+              <button data-fault="clock">Wrong clock</button>
+              <button data-fault="no_starts">No starts</button>
+              <button data-fault="numbers_reused">Reused numbers</button>
+              <button data-fault="rejected">Garbled reports</button>
+            </div>
+            <div class="buttons">
+              <button id="mend" class="primary">Mend the machine</button>
+              <output id="fault" aria-label="The machine"></output>
+            </div>
+          </div>
+        </div>
+        <div class="scene">
+          <h3>A storm</h3>
+          <p>Head office ends today’s entry everywhere. See <b>Map</b> in the app. Those in line keep their turn.</p>
+          <div class="buttons">
+            <button id="end-entry">End today’s entry</button>
+            <button id="reopen">Reopen</button>
+            <output id="storm" aria-label="Today’s entry"></output>
+          </div>
+        </div>
+      </section>
     </main>
     <aside aria-label="The app">
       <iframe name="app" title="The customer app" src="/app/" loading="lazy"></iframe>

@@ -52,6 +52,7 @@ main {
 
 h1,
 h2,
+h3,
 time,
 #code,
 ol > li::before {
@@ -63,12 +64,14 @@ h1 {
   font-size: 56px;
   line-height: 60px;
 }
-h2 {
+h2,
+h3 {
   font-size: 22px;
   line-height: 26px;
 }
 header p,
-ol p {
+ol p,
+.scene p {
   color: var(--inkSoft);
 }
 b {
@@ -271,6 +274,33 @@ figcaption {
   letter-spacing: 1px;
   overflow-wrap: anywhere;
   user-select: all;
+}
+
+#bad-day > h2 {
+  margin-top: 40px;
+  font-size: 40px;
+  line-height: 44px;
+}
+.at {
+  display: flex;
+  flex-wrap: wrap;
+  justify-content: space-between;
+  gap: 0 16px;
+  margin-top: 12px;
+  padding: 12px 14px;
+  border-radius: 6px;
+  background: var(--sunken);
+}
+.scene {
+  display: grid;
+  grid-template-columns: minmax(0, 1fr);
+  gap: 8px;
+  padding: 16px 0;
+  border-bottom: 1px solid var(--line);
+  overflow-wrap: anywhere;
+}
+.scene > output:empty {
+  position: absolute;
 }
 
 aside {

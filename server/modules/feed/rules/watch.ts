@@ -6,7 +6,7 @@ import { keyOf, type DatedEvent, type Rejected } from './events.ts';
 import type { Effect } from './queue.ts';
 
 /** One or two may be a slip, such as a reprinted ticket. */
-const SIGNS_NEEDED = 3;
+export const SIGNS_NEEDED = 3;
 /** Events that come later than this are history, unless they keep coming just as late. */
 const LATE_MS = 45 * MINUTE_MS;
 const JUST_AS_LATE = { withinMs: 15 * MINUTE_MS, forMs: 5 * MINUTE_MS };
