@@ -7,6 +7,7 @@ import { FeedKeyService } from './modules/feed/keys.service.ts';
 import { MODULES } from './modules/index.ts';
 import { backgroundJobs } from './modules/jobs.ts';
 import { AccountService } from './modules/me/service.ts';
+import { metricsRoutes } from './modules/metrics/routes.ts';
 import { OperatorService } from './modules/operators/service.ts';
 
 export interface AppOptions extends ServerOptions {
@@ -14,6 +15,8 @@ export interface AppOptions extends ServerOptions {
   modules?: Module[];
   /** Background jobs beside the API's. */
   jobs?: Job[];
+  /** Turns on `GET /metrics`, for callers who send it. */
+  metricsToken?: string;
 }
 
 /** The whole API, ready for `listen` or `inject`. Closing it leaves the dependencies open. */
@@ -28,7 +31,8 @@ export async function buildApp(dependencies: Dependencies, options: AppOptions =
     feedKeys: context.use(FeedKeyService),
   });
   await describeRoutes(app);
-  for (const module of [...MODULES, ...(options.modules ?? [])]) await module(app, context);
+  for (const module of [...MODULES, metricsRoutes(options.metricsToken), ...(options.modules ?? [])])
+    await module(app, context);
   for (const job of [...backgroundJobs(context), ...(options.jobs ?? [])]) repeatWhileOpen(app, job);
 
   await operators.appointFirstAdmins();

@@ -37,6 +37,7 @@ export function productionOptions(settings: Settings, dist?: string): AppOptions
     },
     rates: { account: settings.RATE_LIMIT_PER_ACCOUNT, address: settings.RATE_LIMIT_PER_ADDRESS },
     modules: [home, ...webApps(() => clientConfig, dist)],
+    metricsToken: settings.METRICS_TOKEN,
     reportCrash: crashReporter(settings, 'production'),
   };
 }

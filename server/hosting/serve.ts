@@ -25,9 +25,7 @@ function refuseDatabase(error: NodeJS.ErrnoException): never {
 export async function serve(settings: Settings, standIns?: Pick<Dependencies, 'identity' | 'images'>): Promise<Api> {
   tuneHeap();
   const { DATABASE_URL, DATABASE_POOL_SIZE, HOST, PORT } = settings;
-  // With only one connection, an import would hold up every request.
-  const poolSize = Math.max(2, DATABASE_POOL_SIZE);
-  const database = await openPostgres(DATABASE_URL, { poolSize }).catch(refuseDatabase);
+  const database = await openPostgres(DATABASE_URL, { poolSize: DATABASE_POOL_SIZE }).catch(refuseDatabase);
   const firebase = initializeApp({
     projectId: settings.FIREBASE_PROJECT_ID,
     credential: applicationDefault(),

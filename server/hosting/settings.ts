@@ -88,15 +88,17 @@ const Settings = z.object({
   )
     .prefault('loopback,linklocal,uniquelocal')
     .describe('Whose X-Forwarded-For is believed'),
-  DATABASE_POOL_SIZE: wholeNumber(2, 500)
-    .prefault('10')
-    .describe('Connections for each process, one of them for the feed. 2 is taken as 3'),
+  // With only one connection, an import would hold up every request.
+  DATABASE_POOL_SIZE: wholeNumber(2, 500).prefault('10').describe('Connections for each process'),
   RATE_LIMIT_PER_ACCOUNT: wholeNumber(1, 1e9).prefault('600').describe('Signed-in requests a minute'),
   RATE_LIMIT_PER_ADDRESS: wholeNumber(1, 1e9).prefault('12000').describe('Public requests a minute'),
   NOMINATIM_URL: webAddress().prefault('https://nominatim.openstreetmap.org').describe('The station search service'),
   NOMINATIM_COUNTRY_CODES: listOf(z.string().regex(/^[a-z]{2}$/i), 'two-letter country codes with commas between')
     .optional()
     .describe('Countries to search, such as jp. All when left out'),
+  METRICS_TOKEN: matching(/^[!-~]{32,}$/, 'at least 32 ASCII characters, with no spaces')
+    .optional()
+    .describe('Turns on GET /metrics, for whoever sends it as a bearer token'),
   LOG_LEVEL: z
     .enum(['debug', 'info', 'warn', 'error'], expected('debug, info, warn or error'))
     .prefault('info')
