@@ -32,6 +32,20 @@ export default typescript.config(
     rules: { '@typescript-eslint/no-require-imports': 'off', '@typescript-eslint/no-explicit-any': 'off' },
   },
   {
+    files: ['server/**/*.ts'],
+    ignores: TESTS,
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            "MethodDefinition[kind!='constructor'] CallExpression:matches([callee.name='use'], [callee.property.name='use'])",
+          message: 'Ask for a service in the constructor, where all that a class depends on can be seen.',
+        },
+      ],
+    },
+  },
+  {
     files: ['e2e/**'],
     rules: {
       'no-restricted-properties': [

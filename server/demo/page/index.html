@@ -19,6 +19,7 @@
         <nav aria-label="The product">
           <a href="/app/" target="_blank">Open the app in a tab</a>
           <button id="console" class="link">Open the console as admin</button>
+          <a id="to-bad-day" href="#bad-day" hidden>See a bad day</a>
           <a href="/openapi.json">API reference</a>
         </nav>
       </header>

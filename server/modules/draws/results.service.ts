@@ -29,9 +29,11 @@ function resultOf({ month, runAt, prize, prizeNames, voucherCode, redeemedAt }: 
 
 /** Revealing writes nothing, so a stamp and a draw at the same instant cannot miss it. */
 export class ResultService {
+  private readonly directory: StoreDirectory;
   private readonly entriesOf: (userId: string) => Promise<Entry[]>;
 
   constructor(private readonly context: Context) {
+    this.directory = context.use(StoreDirectory);
     this.entriesOf = queries.entryReader(context.db);
   }
 
@@ -49,6 +51,6 @@ export class ResultService {
   }
 
   private async monthFor(entries: Entry[]): Promise<string> {
-    return customerMonth(await this.context.use(StoreDirectory).get(), entries, this.context.clock.now());
+    return customerMonth(await this.directory.get(), entries, this.context.clock.now());
   }
 }

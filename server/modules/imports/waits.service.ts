@@ -64,16 +64,18 @@ const viewOf = ({ at, undoneAt, ...row }: queries.WaitImportRow): WaitImport => 
 });
 
 export class WaitImportService {
+  private readonly directory: StoreDirectory;
   private readonly feed: FeedService;
 
   constructor(private readonly context: Context) {
+    this.directory = context.use(StoreDirectory);
     this.feed = context.use(FeedService);
   }
 
   import(job: ImportJob): Promise<ImportResult> {
-    const { db, use } = this.context;
+    const { db } = this.context;
     return runImport('waits', WAIT_LAYOUT, job, async (source): Promise<Plan> => {
-      const stores = await readWaits(source, (await use(StoreDirectory).get()).byCode);
+      const stores = await readWaits(source, (await this.directory.get()).byCode);
       const earlier = await queries.latestImports(db, LISTED_IMPORTS);
       const parts = new Map<StoreRow, SampleCounts[]>();
       let overtaken = 0;
@@ -141,11 +143,11 @@ export class WaitImportService {
   }
 
   async summarise(storeId: string, range: SampleRange): Promise<SampleSummary> {
-    return queries.summariseSamples(this.context.db, (await this.context.use(StoreDirectory).store(storeId)).id, range);
+    return queries.summariseSamples(this.context.db, (await this.directory.store(storeId)).id, range);
   }
 
   async remove(actor: Actor, storeId: string, { previewed, ...range }: SampleRemoval): Promise<SampleSummary> {
-    const store = await this.context.use(StoreDirectory).store(storeId);
+    const store = await this.directory.store(storeId);
     const { id, code } = store;
     return this.feed.removingDays(actor, store, range, async (tx) => {
       const summary = await queries.summariseSamples(tx, id, range);

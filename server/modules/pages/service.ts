@@ -19,10 +19,14 @@ export const PAGE_NAMES = Object.keys(en.titles) as PageName[];
 
 /** The pages that anyone can read without the app, an account or JavaScript. */
 export class PageService {
-  constructor(private readonly context: Context) {}
+  private readonly chain: ChainService;
+
+  constructor(context: Context) {
+    this.chain = context.use(ChainService);
+  }
 
   async render(page: PageName, language: Language): Promise<string> {
-    const { name, supportContact, policies } = await this.context.use(ChainService).settings();
+    const { name, supportContact, policies } = await this.chain.settings();
     const texts = TEXTS[language];
     const chain = name || texts.unnamed;
     const values: Record<string, string | number> = {

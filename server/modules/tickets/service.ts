@@ -47,10 +47,14 @@ function isLockedOut({ refusedScans }: UserRow, nowMs: number): boolean {
 
 export class TicketService {
   private readonly ticketsOf: (userId: string) => Promise<TicketRecord[]>;
+  private readonly directory: StoreDirectory;
+  private readonly feed: FeedService;
   private readonly turns: Turns;
 
   constructor(private readonly context: Context) {
     this.ticketsOf = queries.ticketReader(context.db);
+    this.directory = context.use(StoreDirectory);
+    this.feed = context.use(FeedService);
     this.turns = context.use(Turns);
   }
 
@@ -114,15 +118,15 @@ export class TicketService {
   }
 
   private async record(user: UserRow, barcode: Barcode | null, scan: Scan): Promise<TicketRecord | Refusal> {
-    const { db, use } = this.context;
+    const { db } = this.context;
     const now = scan.scannedAt.getTime();
     if (isLockedOut(user, now)) return new Refusal('too_many_refusals');
     if (!barcode) return new Refusal('bad_barcode');
-    const store = (await use(StoreDirectory).get()).byCode.get(barcode.storeCode);
+    const store = (await this.directory.get()).byCode.get(barcode.storeCode);
     if (!store) return new Refusal('unknown_store');
     if (!store.active) return new Refusal('inactive_store');
     if (barcode.date !== wallClockIn(store.timeZone, now).date) return new Refusal('not_today');
-    const standing = await use(FeedService).checkTicket(store.id, barcode);
+    const standing = await this.feed.checkTicket(store.id, barcode);
     if (standing === 'unknown') return new Refusal('unknown_ticket');
 
     const { id: storeId, name: storeName, translations: storeTranslations, timeZone } = store;
