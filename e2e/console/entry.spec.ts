@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import { sameHoursEveryDay } from '#domain/openHours';
-import { createStore, expect, setLiveCount, test, type Demo } from '../support/index.ts';
+import { MINUTE_MS } from '#domain/time';
+import { createStore, expect, newBarcode, setEntry, setLiveCount, test, type Demo } from '../support/index.ts';
 import { doubleTap, tap } from '../support/touch.ts';
 import { button, field, loseNextReply, makeStaff, signIn, SIZES } from './console.ts';
 import { review } from './review.ts';
@@ -46,7 +47,7 @@ test('staff pause, end and reopen entry, through a double tap and a lost reply',
 test('a pause from an old screen does not undo what head office has ended', async ({ page, demo }) => {
   const store = await openDesk(page, demo);
   await tap(page, button(page, 'Pause'));
-  await demo.asAdmin('PUT', '/operator/entry', { body: { state: 'ended', reason: 'weather', storeIds: [store.id] } });
+  await setEntry(demo, [store], { state: 'ended', reason: 'weather' });
   await tap(page, button(dialog(page), 'Pause'));
   await expect(page.getByRole('alert')).toContainText('Someone else changed this');
   await expect(page.getByText('Ended for today: Bad weather')).toBeVisible();
@@ -85,4 +86,38 @@ test('an admin ends entry at the stores that a search finds, and reopens those t
   await tap(page, page.getByRole('checkbox', { name: /^Motomachi.*Ended for today: Bad weather$/ }));
   await tap(page, button(dialog(page), 'Reopen'));
   await expect.poll(states).toEqual([undefined, 'ended', undefined]);
+});
+
+test('a wrong machine is named with what to do, in view with the stylists on a small upright tablet', async ({
+  page,
+  demo,
+}) => {
+  await page.clock.install();
+  await page.setViewportSize({ width: 768, height: 1024 });
+  const store = await openDesk(page, demo);
+  const { key: token } = await demo.asAdmin('POST', '/operator/feed-keys', {
+    body: { name: 'Machine', storeId: store.id },
+  });
+  const issue = async (aheadMs: number) => {
+    const events = [
+      { barcode: await newBarcode(demo, store), type: 'issued', at: new Date(+(await demo.now()) + aheadMs) },
+    ];
+    await demo.call('POST', '/feed/events', { token, body: { events, alive: [store.code] } });
+  };
+  await issue(0);
+  await page.clock.fastForward(11_000);
+  await expect(page.getByText('Customers see 1 waiting')).toBeVisible();
+  await issue(0);
+  await tap(page, button(page, 'Still correct'));
+  await expect(page.getByText('Customers see 2 waiting')).toBeVisible();
+  expect((await demo.asAdmin('GET', `/operator/stores/${store.id}/live`)).feed.isOverridden).toBe(false);
+
+  for (const minutes of [60, 61, 62]) await issue(minutes * MINUTE_MS);
+  await page.clock.fastForward(11_000);
+  await expect(page.getByRole('alert')).toContainText('The machine’s clock is wrong Set its date and time.');
+  await review(page, 'desk-wrong-machine');
+  for (const name of ['Stylists cutting now', 'Ticket machine'])
+    await expect(page.getByRole('region', { name })).toBeInViewport({ ratio: 1 });
+  await tap(page, button(page, 'Set to 4'));
+  await expect(page.getByRole('status').first()).toContainText(/Customers see 4 waiting About \d+/);
 });

@@ -5,6 +5,7 @@ export {
   createStore,
   importWaits,
   newBarcode,
+  setEntry,
   setLiveCount,
   ticketMachine,
   uploadModel,

@@ -1,3 +1,4 @@
+import type { EntryInput } from '#domain/api/entry';
 import type { AnswerInput } from '#domain/api/tickets';
 import type { ProfileUpdate } from '#domain/api/me';
 import type { CutModel, ModelTags } from '#domain/api/models';
@@ -39,6 +40,10 @@ export async function setLiveCount(
   cutting?: number | null,
 ): Promise<void> {
   await demo.asAdmin('PUT', `/operator/stores/${store.id}/live`, { body: { waiting, cutting } });
+}
+
+export async function setEntry(demo: Demo, stores: { id: string }[], entry: EntryInput): Promise<void> {
+  await demo.asAdmin('PUT', '/operator/entry', { body: { ...entry, storeIds: stores.map(({ id }) => id) } });
 }
 
 export function uploadModel(demo: Demo, picture: Buffer, tags: ModelTags): Promise<CutModel> {

@@ -47,7 +47,7 @@ export function EntryCard({ store, view: { stopped, version } }: { store: Store;
           {t('entry.actions.ended')}
         </Button>
       </div>
-      <p className="caption">{stopped ? describeStop(stopped, store) : t('entry.notStopped')}</p>
+      {stopped ? <strong>{describeStop(stopped, store)}</strong> : <p className="caption">{t('entry.notStopped')}</p>}
       {!asking && !isSettled && <FailureNotice error={error} />}
       {asking && (
         <EntryDialog

@@ -2,7 +2,7 @@ import { screen, within } from '@testing-library/react-native';
 import { PALETTES } from '#domain/palette';
 import { choose, launchApp, openTab, press, withDemo } from '../../../test/app';
 import { findMarker, layOutMap } from '../../../test/app/map';
-import { importWaits, skipSharedData } from '../../../test/demo';
+import { createStore, importWaits, skipSharedData } from '../../../test/demo';
 import * as places from '../../../test/demo/places';
 import { gps } from '../../../test/device/geolocation';
 import { googleMap } from '../../../test/device/maps';
@@ -109,6 +109,28 @@ test('offers only times that are still ahead, and after closing, another day', a
   await system.toForeground();
   await screen.findByText('Closed for the rest of today');
   await press('Show Sat 9 Jan');
+});
+
+test('Now stays Now as time passes', async () => {
+  await openForecast();
+  await choose('Time', '14:30');
+  await choose('Time', 'Now');
+  await demo().setClock('2027-01-08T17:40:00+09:00');
+  await system.toForeground();
+  await screen.findByRole('img', { name: /^17:30, .*chosen$/ });
+  await findSelect('Time, Now');
+});
+
+test('a store that has been deactivated is said to be gone, and no other takes its place', async () => {
+  const kiosk = await createStore(demo(), { name: 'Kiosk', lat: 35.7 });
+  await openForecast();
+  await choose('Store', /^Kiosk/);
+  await demo().asAdmin('PUT', `/operator/stores/${kiosk.id}`, { body: { active: false } });
+  await system.toForeground();
+  await screen.findByText('Your store is no longer listed');
+  expect(screen.queryByTestId('queue-count')).toBeNull();
+  await choose('Store', /^Shibuya/);
+  await screen.findByTestId('queue-count');
 });
 
 test('tells apart no history, a gap in it, and a closed day', async () => {

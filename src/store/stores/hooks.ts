@@ -1,8 +1,10 @@
 import type { Store } from '#domain/api/stores';
 import type { Outlook } from '#domain/api/waits';
+import { nameIn } from '#domain/localized';
 import { MINUTE_MS, SECOND_MS } from '#domain/time';
 import type { CountsByStore, Queues } from '../../utils/places/wait';
 import type { Remote } from '../../utils/remote';
+import { useWords } from '../../utils/strings';
 import { useRemote } from '../api/useRemote';
 import { useServerNow } from '../clock/serverNow';
 import { useAppSelector } from '../hooks';
@@ -55,5 +57,7 @@ export function useOutlook(storeId: string, inFront: boolean): Remote<Outlook> {
 
 /** In the customer's language. Empty for a holiday that has no name, and undefined on any other day. */
 export function useHolidayName(date: string): string | undefined {
-  return useAppSelector(selectHolidayCopy)?.data.find((each) => each.date === date)?.name;
+  const { language } = useWords();
+  const holiday = useAppSelector(selectHolidayCopy)?.data.find((each) => each.date === date);
+  return holiday && nameIn(holiday, language);
 }

@@ -1,4 +1,5 @@
 import type { Store } from '#domain/api/stores';
+import type { StopState } from '#domain/entry';
 import { sameHoursEveryDay, type HoursRange, type OpenHours } from '#domain/openHours';
 import { wordsIn } from '../strings';
 import { openingOf } from './opening';
@@ -23,5 +24,17 @@ test.each<[string, OpenHours, string]>([
 ])('%s', (line, openHours, time) => {
   const store = { openHours, utcOffsetMinutes: 0, nextOffset: null } as Store;
   const moment = { now: Date.parse(`2027-01-05T${time}Z`), holidays: new Set(['2027-01-06']), stops: {} };
+  expect(openingOf(store, moment, wordsIn('en')).line).toBe(line);
+});
+
+test.each<[string, StopState, string, string]>([
+  ['Entry paused, reopens 14:30', 'paused', '14:00', '14:30'],
+  ['Entry paused, reopens 10:00 tomorrow', 'paused', '19:50', '20:20'],
+  ['Entry ended for today, reopens 10:00 tomorrow', 'ended', '07:00', '20:00'],
+  ['Closed, opens 10:00', 'paused', '09:00', '09:30'],
+])('%s', (line, state, time, until) => {
+  const store = { id: 'a', openHours: TEN_TO_EIGHT, utcOffsetMinutes: 0, nextOffset: null } as Store;
+  const stops = { a: { state, reason: null, until: `2027-01-05T${until}:00Z` } };
+  const moment = { now: Date.parse(`2027-01-05T${time}Z`), holidays: new Set<string>(), stops };
   expect(openingOf(store, moment, wordsIn('en')).line).toBe(line);
 });

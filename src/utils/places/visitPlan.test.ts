@@ -60,6 +60,12 @@ describe('quietest times', () => {
     expect(times).toEqual(['10:00', '12:30']);
   });
 
+  it('gives an all-night store’s night one place, and the others to the day', () => {
+    const counts = Array.from({ length: 48 }, (_, slot) => (slot < 12 ? 0 : [21, 30].includes(slot) ? 3 : 6));
+    const slots = counts.map((waiting, slot) => ({ time: toClockTime(slot * 30), waiting, low: 0, high: waiting }));
+    expect(quietestTimes(slots, 4).map(({ time }) => time)).toEqual(['00:00', '10:30', '15:00']);
+  });
+
   it('holds the lowest count of the day unless even that is Busy, and never a Busy one', () => {
     const property = fc.property(
       fc.array(fc.nat(30), { maxLength: 28 }),
