@@ -43,6 +43,11 @@ export function deskWriter(db: Database): (entry: DeskEntry) => Promise<DeskStat
     and (not ${setsCutting} or ${cutting} = kept.cutting)
     and exists (select from feed_stores
       where store_id = ${storeId} and is_connected and heard_at >= ${value('trustMachineFrom', 'timestamptz')})`;
+  const isDisbelieved = sql`kept.minutes is not null and kept.problem is not null`;
+  // Stylists alone do not make a wrong machine's count a typed one.
+  const staysFed = sql`${agreesWithMachine} or ${waiting} is null and ${isDisbelieved}`;
+  const stylistsAt = sql`case when not (${isDisbelieved}) or kept.cutting_at >= kept.updated_at
+    then greatest(kept.updated_at, kept.cutting_at) end`;
   const write = prepareRows<DeskState>(
     db,
     'record_count',
@@ -66,10 +71,9 @@ export function deskWriter(db: Database): (entry: DeskEntry) => Promise<DeskStat
           waiting = coalesce(${waiting}, kept.waiting),
           updated_at = coalesce(${countedAt}, kept.updated_at),
           typed_at = coalesce(${countedAt}, case when kept.minutes is null then kept.typed_at else kept.updated_at end),
-          minutes = case when ${agreesWithMachine} then kept.minutes end,
+          minutes = case when ${staysFed} then kept.minutes end,
           cutting = case when ${setsCutting} then ${cutting}
-            when greatest(kept.updated_at, kept.cutting_at) >= ${value('keepCuttingFrom', 'timestamptz')}
-            then kept.cutting end,
+            when ${stylistsAt} >= ${value('keepCuttingFrom', 'timestamptz')} then kept.cutting end,
           cutting_at = coalesce(excluded.cutting_at, kept.cutting_at)
         returning *
       ), sample as (

@@ -3,8 +3,8 @@ import { sameHoursEveryDay, type HoursRange } from '#domain/openHours';
 import { HOUR_MS, MINUTE_MS } from '#domain/time';
 import type { StoreRow } from '../../db/schema/stores.ts';
 import { waitSamples } from '../../db/schema/waits.ts';
+import { connectableStore } from '../../testing/connectedStore.ts';
 import { describeApi } from '../../testing/describeApi.ts';
-import { feedEvent, machineFor } from '../../testing/feed.ts';
 import { START_TIME } from '../../testing/fixtures.ts';
 
 describeApi('the Desk', (api) => {
@@ -16,13 +16,12 @@ describeApi('the Desk', (api) => {
 
   /** Two are being cut, and two wait. */
   async function connectedStore() {
-    const store = await api.addStore();
-    const machine = await machineFor(api, store);
-    const at = api.clock.now() - 5 * MINUTE_MS;
-    const issued = [1, 2, 3, 4].map((number) => feedEvent(store, number, 'issued', at + number));
-    const started = [1, 2].map((number) => feedEvent(store, number, 'started', at + MINUTE_MS));
-    await machine.post('/feed/events', { events: [...issued, ...started], alive: [store.code] });
-    return { store, signOfLife: () => machine.post('/feed/events', { alive: [store.code] }) };
+    const machine = await connectableStore(api, { seats: 4 });
+    await machine.after(0, () => [
+      ...machine.events('issued', [1, 2, 3, 4], 5),
+      ...machine.events('started', [1, 2], 4),
+    ]);
+    return machine;
   }
 
   it('changes the stylists alone, leaving the count, its age and its sample', async () => {
@@ -78,11 +77,23 @@ describeApi('the Desk', (api) => {
   });
 
   it("does not let a change of stylists pass yesterday's fed count off as new", async () => {
-    const { store, signOfLife } = await connectedStore();
+    const { store, after } = await connectedStore();
     api.clock.advance(23 * HOUR_MS);
     expect(await enter(store, { cutting: 3 })).toMatchObject({ updatedAt: START_TIME, minutes: null });
-    await signOfLife();
+    await after(0);
     expect((await liveAt(store)).waiting).toBe(0);
+  });
+
+  it("makes no minutes from a wrong machine's count or stylists", async () => {
+    const { store, send, events } = await connectedStore();
+    await send(events('issued', [5, 6, 7], -60));
+    expect(await liveAt(store)).toMatchObject({ waiting: 2, cutting: null, minutes: null });
+    expect(await enter(store, { cutting: 1 })).toMatchObject({ cutting: 1, minutes: null, feed: { problem: 'clock' } });
+    expect(await enter(store, { waiting: 2 })).toMatchObject({ cutting: 1, minutes: expect.any(Object) });
+
+    const other = await connectedStore();
+    await other.send(other.events('issued', [5, 6, 7], -60));
+    expect(await enter(other.store, { waiting: 2 })).toMatchObject({ cutting: null, minutes: expect.any(Object) });
   });
 
   it("drops the machine's stylists and minutes when the store is disconnected", async () => {

@@ -21,6 +21,9 @@ export interface Reading {
   nowMs: number;
 }
 
+/** It came from a machine that has since gone wrong. */
+const isDisbelieved = ({ minutes, problem }: Count): boolean => minutes !== null && problem !== null;
+
 export class LiveService {
   private readonly directory: StoreDirectory;
   private readonly board: LiveBoard;
@@ -95,17 +98,21 @@ export class LiveService {
     if (!count) return uncounted;
     const { waiting, atMs } = count;
     const isCurrent = atMs >= this.currentFromMs(known, store);
-    const areStylistsCurrent = isCurrent || Math.max(atMs, count.cuttingMs ?? 0) >= this.stylistsFromMs(known, store);
-    const cutting = areStylistsCurrent ? count.cutting : null;
+    const cutting = this.stylistsOf(known, store, count, isCurrent);
     if (atMs === queries.NEVER_COUNTED_MS) return { ...uncounted, cutting };
 
     const [expected = 0, low = 0, high = 0] = count.minutes ?? [];
     const minutes = count.minutes
-      ? count.problem
-        ? null
-        : { expected, low, high }
+      ? { expected, low, high }
       : deskMinutes(waiting, cutting ?? store.seats, known.chain.minutesPerCut);
-    const updatedAt = new Date(atMs).toISOString();
-    return { waiting, updatedAt, cutting, minutes: isCurrent && !stopped ? minutes : null, stopped };
+    const hasMinutes = isCurrent && !stopped && !isDisbelieved(count);
+    return { waiting, updatedAt: new Date(atMs).toISOString(), cutting, minutes: hasMinutes ? minutes : null, stopped };
+  }
+
+  /** Null once they are another day's, or when they are only a wrong machine's word. */
+  private stylistsOf(known: KnownStores, store: StoreRow, count: Count, isCurrent: boolean): number | null {
+    const enteredMs = count.cuttingMs ?? 0;
+    if (isDisbelieved(count) && enteredMs < count.atMs) return null;
+    return isCurrent || Math.max(count.atMs, enteredMs) >= this.stylistsFromMs(known, store) ? count.cutting : null;
   }
 }
