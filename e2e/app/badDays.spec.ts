@@ -56,7 +56,8 @@ test('a stormy evening: paused, ended, nobody cutting, and a queue past closing'
   await review(page, 'forecast-ended');
 });
 
-test('Satisfaction leaves a whole row in view, on a small phone too', async ({ page }) => {
+test('Satisfaction leaves a whole row in view, on a small phone too', async ({ page, demo }) => {
+  await demo.setClock('2027-01-09T12:00:00+09:00');
   await page.goto('/app/map');
   await openTab(page, 'Satisfaction');
   for (const size of [page.viewportSize()!, { width: 375, height: 667 }, { width: 320, height: 568 }]) {

@@ -58,11 +58,11 @@ function countedColumns(columns: Column[], chosenTime: string, columnWidth: numb
   return new Set(hasRoom && peak.estimate.waiting > chosen.estimate.waiting ? [chosen, peak] : [chosen]);
 }
 
-/** The highest count under a bar's number, which is wider than the bar and has to clear its neighbours too. */
+/** The top of the bars and ranges under a bar's number, which is wider than the bar itself. */
 function highestAround(columns: Column[], index: number, columnWidth: number): number {
   const reach = Math.round(COUNT_LABEL_WIDTH / 2 / columnWidth);
   const covered = columns.slice(Math.max(0, index - reach), index + reach + 1);
-  return Math.max(...covered.map(({ estimate }) => estimate?.waiting ?? 0));
+  return Math.max(...covered.flatMap(({ estimate }) => (estimate ? [estimate.waiting, estimate.high] : 0)));
 }
 
 // Bars are narrower than a thumb, so tapping one is a shortcut: the Time select does the same.
@@ -123,7 +123,7 @@ export function ForecastChart({ label, columns, chosenTime, onChoose }: Forecast
                           styles.figure,
                           styles.count,
                           isChosen && styles.chosenFigure,
-                          { bottom: heightOf(highestAround(columns, index, columnWidth)) + 2 },
+                          { bottom: heightOf(highestAround(columns, index, columnWidth)) },
                         ]}
                       >
                         {slot.waiting}

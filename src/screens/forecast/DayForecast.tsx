@@ -22,13 +22,13 @@ interface DayForecastProps {
   date: string;
   slots: VisitSlot[];
   chosen: VisitSlot;
-  /** However quiet this time usually is, it is not so today. */
-  isNobodyCutting: boolean;
+  /** Entry is stopped or nobody is cutting, so no time of this day is called quiet. */
+  isDisrupted: boolean;
   onChoose(time: string): void;
 }
 
 export function DayForecast(props: DayForecastProps): ReactElement {
-  const { store, today, date, slots, chosen, isNobodyCutting, onChoose } = props;
+  const { store, today, date, slots, chosen, isDisrupted, onChoose } = props;
   const words = useWords();
   const { t, format } = words;
   const forecast = useForecast({ storeId: store.id, weekday: weekdayOf(date), today });
@@ -54,7 +54,7 @@ export function DayForecast(props: DayForecastProps): ReactElement {
               }
               figure={t('map.wait.people', { count: expected.waiting })}
               color="ink"
-              crowd={isNobodyCutting ? null : crowdOf(expected.waiting, store.seats)}
+              crowd={isDisrupted ? null : crowdOf(expected.waiting, store.seats)}
               detail={t('forecast.likely', { range: describeRange(expected, words) })}
             />
           ) : (
@@ -73,7 +73,7 @@ export function DayForecast(props: DayForecastProps): ReactElement {
             {t(weeks < FULL_HISTORY_WEEKS ? 'forecast.basisWithGaps' : 'forecast.basis', { weeks, weekday })}
           </Text>
         </Card>
-        {quietest.length > 0 && !isNobodyCutting && (
+        {quietest.length > 0 && !isDisrupted && (
           <QuietTimes
             title={t(slots[0]?.state === 'ahead' ? 'forecast.quietest' : 'forecast.quietestLeft')}
             times={quietest.map((slot) => ({ ...slot, crowd: crowdOf(slot.waiting, store.seats) }))}

@@ -106,7 +106,12 @@ export function Planner({ store, onAct }: { store: Store; onAct(): void }): Reac
         />
       )}
       {chosen ? (
-        <DayForecast {...{ store, date, slots, chosen, isNobodyCutting }} today={now.date} onChoose={chooseTime} />
+        <DayForecast
+          {...{ store, date, slots, chosen }}
+          isDisrupted={isNobodyCutting || todaysStop !== null}
+          today={now.date}
+          onChoose={chooseTime}
+        />
       ) : (
         <EmptyState
           picture={todaysStop ? stopIconOf(todaysStop) : 'door-closed'}

@@ -44,6 +44,8 @@ test('a pause replaces Open on the pin, row, Store detail and Forecast, offline 
   await press('Forecast for this store');
   await screen.findByText(/^Entry paused, reopens 12:4\d\. Equipment trouble\.$/);
   await screen.findByRole('button', { name: /^Time, 12:4\d$/ });
+  await screen.findByText(/^Expected at 12:4/);
+  expect(screen.queryByText(/^Quietest/)).toBeNull();
 
   await waitFor(() => expect(storage.written).toContain('copy/stopped'));
   await quitApp();
@@ -64,11 +66,10 @@ test('once entry has ended, Forecast offers no time today, and tomorrow is as us
 test('with no stylists a store is never Quiet, nor best now', async () => {
   await setLiveCount(demo(), town.shibuya, 0, 0);
   await launchOnMap('Shibuya, 0 waiting, Nobody cutting');
-  expect(row('Shibuya')).toHaveTextContent(/0 waitingNobody cutting$/);
+  expect(row('Shibuya')).toHaveTextContent(/Nobody cutting0 waiting$/);
   await tapMarker(/^Shibuya/);
-  expect(await screen.findByTestId('queue-count')).toHaveTextContent(
-    'Waiting now0 people waitingNobody is cutting at the moment',
-  );
+  expect(await screen.findByTestId('queue-count')).toHaveTextContent('Waiting now0 people waiting');
+  expect(screen.getByText('Nobody is cutting at the moment')).toBeOnTheScreen();
   await press('Forecast for this store');
   await choose('Time', '14:30');
   await screen.findByText('Expected at 14:30');

@@ -55,6 +55,7 @@ export function LiveCountCard({ store, wait, queues }: { store: Store; wait: Wai
           {t(queues.counts ? 'map.wait.none' : 'map.wait.unknown')}
         </Text>
       )}
+      {wait.standing === 'live' && !wait.crowd && <Notice tone="warn" message={t('map.wait.nobodyCutting')} />}
       {wait.standing === 'live' && wait.mayEndEarly && <Notice tone="warn" message={t('map.detail.mayEndEarly')} />}
       {wait.count && <CountAge store={store} count={wait.count} now={queues.now} />}
     </Card>
@@ -65,8 +66,6 @@ function WaitNow({ wait: { count, crowd, minutes } }: { wait: LiveWait }): React
   const words = useWords();
   const { t } = words;
   const people = t('map.wait.people', { count: count.waiting });
-  const { cutting = null } = count;
-  const stylists = cutting ? t('map.wait.cutting', { count: cutting }) : t('map.wait.nobodyCutting');
   return (
     <QueueCount
       caption={t(minutes ? 'map.detail.waitNow' : 'map.detail.live')}
@@ -74,7 +73,7 @@ function WaitNow({ wait: { count, crowd, minutes } }: { wait: LiveWait }): React
       beside={minutes ? people : undefined}
       color="ink"
       crowd={crowd}
-      detail={cutting === null ? undefined : stylists}
+      detail={count.cutting ? t('map.wait.cutting', { count: count.cutting }) : undefined}
     />
   );
 }

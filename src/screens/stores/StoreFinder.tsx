@@ -25,6 +25,9 @@ import { StoreList } from './StoreList';
 import { StoreRow } from './StoreRow';
 import { useListedStores, type SortBySoonest } from './useListedStores';
 
+/** Taken from the map, so that a small phone still shows a whole row under a tab's controls. */
+const CONTROLS_HEIGHT = 104;
+
 /** What one of the map's tabs lays over the stores. */
 interface Overlay {
   remote: Remote<unknown>;
@@ -105,6 +108,8 @@ function MapAndList({ overlay, stores, nearest }: MapAndListProps): ReactElement
     <SoonestChip isOn={order === 'soonest'} onChange={(isOn) => dispatch(soonestToggled(isOn))} />
   );
 
+  // Controls take the room above the rows, so it then goes below them.
+  const originLine = <OriginLine order={order === 'soonest' ? order : 'nearest'} />;
   const header = (
     <>
       {chosen && order === 'nearest' && (
@@ -117,11 +122,7 @@ function MapAndList({ overlay, stores, nearest }: MapAndListProps): ReactElement
         <RefreshTrouble remote={overlay.remote} missing={overlay.missing} fallback={stores} />
         {overlay.controls}
         {largeText && soonestChip}
-        {areNearest ? (
-          <Notice icon="magnify" message={t('common.nearestMatches')} />
-        ) : (
-          <OriginLine order={order === 'soonest' ? order : 'nearest'} />
-        )}
+        {areNearest ? <Notice icon="magnify" message={t('common.nearestMatches')} /> : !overlay.controls && originLine}
       </View>
     </>
   );
@@ -144,6 +145,7 @@ function MapAndList({ overlay, stores, nearest }: MapAndListProps): ReactElement
   ];
   const footer = (
     <View style={styles.footer}>
+      {overlay.controls && originLine}
       {notes.map(
         (note) =>
           note && (
@@ -172,6 +174,7 @@ function MapAndList({ overlay, stores, nearest }: MapAndListProps): ReactElement
       <StoreList
         stores={listed}
         orderKey={`${order} ${starredId} ${starts} ${isLocated}`}
+        extraHeight={overlay.controls ? CONTROLS_HEIGHT : 0}
         topKey={chosenStoreId}
         tool={overlay.legend ?? (!largeText && soonestChip)}
         header={header}

@@ -13,6 +13,8 @@ interface StoreListProps {
   orderKey: string;
   /** The list goes back to its top when this or the query changes. */
   topKey: string | null;
+  /** On top of its share of the screen. */
+  extraHeight: number;
   /** Beside the search box, while that is empty. */
   tool: ReactNode;
   /** Scrolls away with the rows, so that it cannot crowd them out at large text sizes. */
@@ -25,7 +27,7 @@ interface StoreListProps {
 }
 
 export function StoreList(props: StoreListProps): ReactElement {
-  const { stores, orderKey, topKey, tool, header, footer, empty, renderRow, query, onQueryChange } = props;
+  const { stores, orderKey, topKey, extraHeight, tool, header, footer, empty, renderRow, query, onQueryChange } = props;
   const styles = useStyles();
   const { t } = useWords();
   const list = useRef<FlashListRef<ListedStore>>(null);
@@ -40,7 +42,7 @@ export function StoreList(props: StoreListProps): ReactElement {
   };
 
   return (
-    <View style={styles.panel}>
+    <View style={[styles.panel, { flexBasis: extraHeight }]}>
       <View style={styles.search}>
         <TextField
           label={t('map.search')}
@@ -74,7 +76,7 @@ export function StoreList(props: StoreListProps): ReactElement {
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  panel: { flex: 1, backgroundColor: colors.paper },
+  panel: { flexGrow: 1, flexShrink: 1, backgroundColor: colors.paper },
   search: {
     flexDirection: 'row',
     alignItems: 'center',

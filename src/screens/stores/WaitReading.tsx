@@ -40,12 +40,23 @@ export function WaitReading({ wait, now }: { wait: Wait; now: number }): ReactEl
       </>
     );
   }
-  const isDoubtful = !wait.crowd || wait.mayEndEarly;
-  const color = wait.crowd && !isDoubtful ? CROWD_LOOKS[wait.crowd].color : 'warn';
-  const crowd = wait.crowd ? t(`map.wait.crowd.${wait.crowd}`) : t('map.wait.nobodyShort');
+  if (!wait.crowd) {
+    return (
+      <>
+        <Text variant="strong" color="warn" style={side}>
+          {t('map.wait.nobodyShort')}
+        </Text>
+        <Text variant="caption" color="inkSoft" style={side}>
+          {count}
+        </Text>
+      </>
+    );
+  }
+  const crowd = t(`map.wait.crowd.${wait.crowd}`);
+  const note = wait.minutes ? crowd : `${crowd} · ${age}`;
   return (
     <>
-      <Figure size="heading" color={color}>
+      <Figure size="heading" color={wait.mayEndEarly ? 'warn' : CROWD_LOOKS[wait.crowd].color}>
         {wait.minutes ? describeMinutes(wait.minutes, words) : count}
       </Figure>
       {wait.minutes && (
@@ -53,8 +64,8 @@ export function WaitReading({ wait, now }: { wait: Wait; now: number }): ReactEl
           {count}
         </Text>
       )}
-      <Text variant="caption" color={isDoubtful ? 'warn' : 'inkSoft'} style={side}>
-        {wait.mayEndEarly ? t('map.wait.mayEndEarly') : wait.minutes || !wait.crowd ? crowd : `${crowd} · ${age}`}
+      <Text variant="caption" color={wait.mayEndEarly ? 'warn' : 'inkSoft'} style={side}>
+        {wait.mayEndEarly ? t('map.wait.mayEndEarly') : note}
       </Text>
     </>
   );

@@ -69,7 +69,7 @@ export const map: Translation<typeof source> = {
     cutting_other: 'スタイリスト{{count}}人で対応中',
     nobodyCutting: 'ただいま対応中のスタイリストはいません',
     nobodyShort: 'スタイリスト不在',
-    mayEndEarly: '早めに受付終了の場合あり',
+    mayEndEarly: '早期終了の場合あり',
     range: '約{{low}}〜{{high}}分',
     about: '約{{minutes}}分',
     shortRange: '{{low}}〜{{high}}分',
