@@ -1,6 +1,5 @@
 // Fills every table through the API, and keeps the dump and the replies for later releases to be tested against.
 import assert from 'node:assert/strict';
-import { execFileSync } from 'node:child_process';
 import { mkdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { addDays, HOUR_MS } from '#domain/time';
@@ -9,7 +8,7 @@ import { PRODUCT } from '../server/hosting/product.ts';
 import { feedEvent, machineFor } from '../server/testing/feed.ts';
 import { ADMIN_EMAIL, storeInput } from '../server/testing/fixtures.ts';
 import { KeyServer } from '../server/testing/keyServer.ts';
-import { findPostgres, startPostgres } from '../server/testing/postgresCluster.ts';
+import { runPostgresProgram, startPostgres } from '../server/testing/postgresCluster.ts';
 import {
   countRows,
   RELEASES_FOLDER,
@@ -21,7 +20,6 @@ import { ROUTES, send, type Scene } from '../server/testing/routeExamples.ts';
 import { TestApi } from '../server/testing/testApi.ts';
 import { upload } from '../server/testing/uploads.ts';
 import { newBarcode, runDraw, scan, setPrizes, visit } from '../server/testing/visits.ts';
-import { ensureBuilt } from './builds.ts';
 
 const CUSTOMERS = ['ann', 'bob', 'cy', 'dee', 'eve', 'leaver'].map((name) => `${name}@example.com`);
 const STATION = { name: '渋谷, Tokyo, Japan', lat: 35.658, lon: 139.7016 };
@@ -82,11 +80,10 @@ async function fill(api: TestApi): Promise<Read[]> {
 
 /** Plain SQL with no psql commands, so that PGlite can read it too. */
 function dump(url: string): string {
-  const text = execFileSync(join(findPostgres()!, 'pg_dump'), ['--inserts', '--no-owner', url], { encoding: 'utf8' });
+  const text = runPostgresProgram('pg_dump', '--inserts', '--no-owner', url);
   return text.replace(/^(\\(un)?restrict .*|--.*|)\n/gm, '');
 }
 
-await ensureBuilt('server');
 const cluster = await startPostgres({ timezone: 'UTC' });
 try {
   const [connection, keys] = await Promise.all([openPostgres(cluster.url), KeyServer.start()]);

@@ -136,8 +136,8 @@ test('Enter that ends Japanese input submits nothing', async ({ page, context })
   await devtools.send('Input.imeSetComposition', { text: 'いつも', selectionStart: 3, selectionEnd: 3 });
   await devtools.send('Input.dispatchKeyEvent', { type: 'rawKeyDown', key: 'Enter', windowsVirtualKeyCode: 229 });
   await devtools.send('Input.insertText', { text: 'いつも' });
-  // Submitting lets go of the field, a moment later.
-  await page.waitForTimeout(100);
+  // Submitting lets go of the field from a timer, which would run before this one.
+  await page.evaluate(() => new Promise((resolve) => setTimeout(resolve)));
   await expect(title).toBeFocused();
   await page.keyboard.press('Enter');
   await expect(title).not.toBeFocused();

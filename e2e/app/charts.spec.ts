@@ -209,8 +209,8 @@ test('a double tap on Show leaves the chart in front of the stylist', async ({ p
   await newChart(page);
   await saveAs(page, 'Usual');
   await button(page, 'Show Usual to stylist').dblclick();
-  await page.waitForTimeout(1000);
-  await expect(page.getByText('Tap anywhere to close')).toBeVisible();
+  // This waits until it holds still, which it would not while closing.
+  await page.getByText('Tap anywhere to close').click({ trial: true });
   await page.mouse.click(160, 420);
   await expect(page.getByText('Tap anywhere to close')).toBeHidden();
 });

@@ -49,7 +49,7 @@ describe.skipIf(!inject('postgresUrl'))('two processes on one database', () => {
     const rolePath = '/operator/roles/staff@example.com';
     const livePath = `/operator/stores/${store.id}/live`;
     await one.request('PUT', rolePath, { ...admin, body: { role: 'staff', storeIds: [store.id] } });
-    await sleep(SECOND_MS);
+    await vi.waitUntil(async () => (await other.request('GET', '/stores')).body.stores.length > 0, PATIENCE);
     expect((await other.request('PUT', livePath, { ...staff, body: { waiting: 1 } })).status).toBe(200);
     expect((await other.request('GET', '/stores')).body.stores).toMatchObject([{ name: 'Shibuya' }]);
     expect((await other.request('GET', '/live')).body.live).toMatchObject([{ waiting: 1 }]);
@@ -59,6 +59,7 @@ describe.skipIf(!inject('postgresUrl'))('two processes on one database', () => {
       body: storeInput({ timeZone, name: 'Ebisu' }),
     });
     await one.request('PUT', livePath, { ...staff, body: { waiting: 7 } });
+    // The second that is promised, which holds however slow the machine is.
     await sleep(SECOND_MS);
     expect((await other.request('GET', '/stores')).body.stores).toMatchObject([{ name: 'Ebisu' }]);
     expect((await other.request('GET', '/live')).body.live).toMatchObject([{ waiting: 7 }]);
@@ -160,9 +161,9 @@ describe.skipIf(!inject('postgresUrl'))('two processes on one database', () => {
 
       async function restartPostgres(mode: 'fast' | 'immediate'): Promise<void> {
         await cluster.stop(mode);
-        await sleep(SECOND_MS);
         for (const { request } of servers) {
           for (const path of ['/healthz', '/stores', '/me']) {
+            await vi.waitUntil(async () => (await request('GET', path, admin)).status !== 200, PATIENCE);
             expect(await request('GET', path, admin)).toMatchObject({
               status: 503,
               body: { error: { code: 'unavailable' } },

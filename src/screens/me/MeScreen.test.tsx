@@ -204,8 +204,10 @@ describe('station search', () => {
   });
 
   test('typing a name sends nothing until submit, and results carry their attribution', async () => {
+    jest.useFakeTimers({ advanceTimers: true, doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
     for (const text of ['S', 'Shi', 'Shinjuku']) await type('Station name', text);
-    await act(() => new Promise((resume) => setTimeout(resume, 1200)));
+    await act(() => jest.runOnlyPendingTimersAsync());
+    jest.useRealTimers();
     expect(searches()).toEqual([]);
 
     const field = screen.getByLabelText('Station name');
