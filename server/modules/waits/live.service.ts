@@ -1,6 +1,6 @@
 import type { LiveCount, LiveList } from '#domain/api/waits';
 import { LIVE_WAIT_FRESH_MS } from '#domain/liveWait';
-import { isOpenAt, tradingSpans } from '#domain/openHours';
+import { tradingSpans } from '#domain/openHours';
 import { MINUTE_MS, SECOND_MS } from '#domain/time';
 import type { Context } from '../../context.ts';
 import type { StoreRow } from '../../db/schema/stores.ts';
@@ -12,6 +12,7 @@ import * as queries from './live.queries.ts';
 import type { Count } from './live.queries.ts';
 import { LiveBoard, type Counts } from './liveBoard.ts';
 import { deskMinutes } from './rules/deskMinutes.ts';
+import { takesCustomers } from './takesCustomers.ts';
 
 /** An active store and its count at one moment. All that one reply says of the wait comes from one reading. */
 export interface Reading {
@@ -80,7 +81,7 @@ export class LiveService {
   }
 
   isOpen(known: KnownStores, store: StoreRow): boolean {
-    return isOpenAt(store.openHours, wallClockIn(store.timeZone, this.context.clock.now()), known.holidays);
+    return takesCustomers(store, known.holidays, this.context.clock.now());
   }
 
   /** Stylists from before this were another day's. Those of a fresh count hold even as the day turns. */
