@@ -1,23 +1,23 @@
 import { useMemo, type ComponentProps, type ReactElement } from 'react';
 import { CITY_ZONES } from '#domain/storePlace';
-import { zonePlace, zoneWords } from '#domain/zoneNames';
+import { zoneWords } from '#domain/zoneNames';
 import { useStoresQuery } from '../store/stores';
 import { useWords } from '../utils/strings';
+import { zoneName } from '../utils/timeZones';
 import { SearchSelect } from './SearchSelect';
 
 /** Zones by city and country in the console's language, with those of the chain's stores first. */
 export function TimeZoneSelect(props: Omit<ComponentProps<typeof SearchSelect>, 'options'>): ReactElement {
-  const { t, language } = useWords();
+  const words = useWords();
   const { data: stores } = useStoresQuery();
   const { value } = props;
   const options = useMemo(() => {
     // A store may hold an older name of its zone, which is listed only here.
     const inUse = [...(value ? [value] : []), ...(stores ?? []).map(({ timeZone }) => timeZone)];
     return [...new Set([...inUse, ...CITY_ZONES.toSorted(), 'UTC'])].map((zone) => {
-      const { city, country } = zonePlace(zone, language);
-      const label = country && country !== city ? t('stores.zone', { city, country }) : city;
+      const label = zoneName(zone, words);
       return { value: zone, label, detail: label === zone ? undefined : zone, keywords: zoneWords(zone).join(' ') };
     });
-  }, [language, stores, t, value]);
+  }, [stores, value, words]);
   return <SearchSelect {...props} options={options} />;
 }

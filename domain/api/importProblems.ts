@@ -130,7 +130,7 @@ export const IMPORT_PROBLEMS = {
   not_monthly: '"{{cell}}" is not only monthly days off. Write them as "2nd Tue, 3rd Tue".',
   moving_day_off:
     '"{{cell}}" has a day off that moves, which a store cannot hold. Take that part out, and give the dates as closed dates or dates with hours.',
-  no_fixed_days: '"{{part}}" in "{{cell}}" names no fixed days. Take it out, and give the dates as closed dates.',
+  no_fixed_days: '"{{part}}" in "{{cell}}" cannot be kept as a rule. Take it out, and give the dates as closed dates.',
   not_date_and_hours: '"{{cell}}" is not a date with its hours. Write it as 2027-12-31 10:00-15:00.',
   closed_and_open: '{{date}} is a closed date and has hours too. Take out one of them.',
   last_entry_too_early: 'The last entry is as long as a period, so the store would take nobody in it',

@@ -12,7 +12,7 @@ import { Decisions } from './Decisions';
 import { DefaultsCard, WholeFileStore } from './Defaults';
 import { FileCard } from './FileCard';
 import styles from './Import.module.css';
-import { Outcome } from './Outcome';
+import { Outcome, WARNINGS } from './Outcome';
 import { ProblemsCard } from './ProblemsCard';
 import { useImport, type ImportDraft, type ImportState } from './useImport';
 import { problemText } from './wording';
@@ -30,7 +30,9 @@ function statusOf(t: T, { progress, verdict }: ImportState): string {
   const { result, rejection } = verdict ?? {};
   if (result) {
     const { created, updated, unchanged } = result;
-    if (created + updated > 0) return t('imports.status.summary', { created, updated });
+    // The warnings themselves may be far below the button.
+    const hasWarnings = result.codedNotes.some(({ code }) => WARNINGS.includes(code));
+    if (created + updated > 0) return t(`imports.status.${hasWarnings ? 'warned' : 'summary'}`, { created, updated });
     const isAllStored = unchanged > 0 && !result.codedNotes.some(({ code }) => code === 'overtaken');
     return t(isAllStored ? 'imports.status.allStored' : 'imports.status.nothing');
   }

@@ -13,7 +13,7 @@ import { Values } from './Values';
 import { noteText } from './wording';
 
 /** The notes that may mean that the file is not what the operator thinks it is. */
-const WARNINGS: NoteCode[] = [
+export const WARNINGS: NoteCode[] = [
   'hidden_rows',
   'hidden_columns',
   'future',

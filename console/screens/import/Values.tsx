@@ -6,7 +6,8 @@ import { DAYS_FROM_MONDAY } from '#domain/vocabulary';
 import { Badge } from '../../components/Notice';
 import { formatList } from '../../utils/format';
 import { monthlyDayName } from '../../utils/monthlyDays';
-import { useWords, type T } from '../../utils/strings';
+import { currentWords, useWords, type T } from '../../utils/strings';
+import { zoneName } from '../../utils/timeZones';
 import styles from './Import.module.css';
 import { fieldName } from './wording';
 
@@ -32,6 +33,7 @@ function inRuns(values: ImportValue[]): Run[] {
 
 function shown(t: T, field: string, cell: string): string {
   if (cell === '') return t('imports.preview.none');
+  if (field === 'timeZone') return zoneName(cell, currentWords());
   if (field === 'monthlyDaysOff') {
     return formatList(MONTHLY_DAYS.filter((day) => cell.includes(formatMonthlyDay(day))).map(monthlyDayName));
   }

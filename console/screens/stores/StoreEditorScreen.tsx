@@ -125,9 +125,11 @@ function StoreForm({ saved }: { saved: OperatorStore | null }): ReactElement {
           <div className="stack">
             <OpeningHours form={form} />
             <MonthlyDaysOff form={form} />
-            <DateHours form={form} />
-            <ClosedDates form={form} />
           </div>
+        </div>
+        <div className={styles.columns}>
+          <ClosedDates form={form} />
+          <DateHours form={form} />
         </div>
         <SaveBar label={base ? t('stores.editor.save') : t('stores.editor.create')} editor={editor} />
       </form>

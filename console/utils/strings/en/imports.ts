@@ -169,6 +169,7 @@ export const imports = {
     comparing: 'Comparing with what is stored…',
     saving: 'Saving…',
     summary: '{{created}} new and {{updated}} changed. Nothing is saved yet.',
+    warned: '{{created}} new and {{updated}} changed. Nothing is saved yet. Read the warnings under Details first.',
     allStored: 'Everything in this file is already stored.',
     nothing: 'This file has nothing to import.',
     badDefault: 'Correct the default that is marked.',

@@ -168,6 +168,7 @@ export const imports: Translation<typeof en> = {
     comparing: '登録済みのデータと比べています…',
     saving: '保存しています…',
     summary: '新規{{created}}件、変更{{updated}}件。まだ保存されていません。',
+    warned: '新規{{created}}件、変更{{updated}}件。まだ保存されていません。先に「詳細」の注意を確認してください。',
     allStored: 'このファイルの内容はすべて登録済みです。',
     nothing: 'このファイルには取り込む内容がありません。',
     badDefault: '印の付いた初期値を直してください。',

@@ -18,6 +18,15 @@ export interface Clause {
 
 const ENDS_CLAUSE = /[;。|\n※]| \/ /;
 
+/** In 平日（水曜定休） and "Mon-Fri, Sun closed", the first days are those on which the store is open. */
+function isTwoLists(days: Token[]): boolean {
+  return days.slice(1).some((token, at) => {
+    const isWeekday = token.kind === 'monthly' || (token.kind === 'days' && daysOf(token)[0] !== 'holiday');
+    const followsSpan = days[at]!.kind === 'days' && daysOf(days[at]!).length > 2;
+    return isWeekday && (followsSpan || /[(;]/.test(token.after));
+  });
+}
+
 /** Groups the tokens of a cell of hours, from left to right, and refuses what could be grouped in two ways. */
 class ClauseReader {
   readonly clauses: Clause[] = [];
@@ -26,6 +35,8 @@ class ClauseReader {
   private takesDaysAfter = false;
   /** In "10-20 Mon-Fri, Sun closed", the first days belong to the hours before them. */
   private mayLookBack = false;
+  /** Once some days may have followed their hours, so may all the others. */
+  private hasLookedBack = false;
 
   constructor(private readonly cell: string) {}
 
@@ -79,15 +90,16 @@ class ClauseReader {
   /** Whether the days so far are set apart from this token. */
   private partsDays({ kind, after }: Token): boolean {
     if (kind === 'monthly') return /[;)\n]/.test(after);
-    const isAfterSpan = kind === 'days' && daysOf(this.clause.days.at(-1)!).length > 2;
-    return /[,;、)\n]/.test(after) || (isAfterSpan && after.includes(' '));
+    const isLaterList = kind === 'days' && this.clauses.length > 2;
+    return /[,;、)\n]/.test(after) || (isLaterList && after.includes(' '));
   }
 
   private readDays(token: Token): void {
     const { says, days } = this.clause;
     if (this.takesDaysAfter && days.length === 0 && /[,;、|]/.test(token.after)) throw this.daysAfterHours();
-    if (says === 'open' && days.length === 0) {
+    if (says === 'open' && (days.length === 0 || this.hasLookedBack)) {
       this.mayLookBack = token.kind === 'days' && !isEveryWeek(token) && !/[,;、。/|\n※]/.test(token.after);
+      this.hasLookedBack = this.mayLookBack;
     }
     if (token.kind === 'monthly') this.mayLookBack = false;
     (says && !this.takesDaysAfter ? this.start() : this.clause).days.push(token);
@@ -105,6 +117,7 @@ class ClauseReader {
 
   private readClosed({ text }: Token): void {
     const takesDaysAfter = !this.awaitsHours;
+    if (!takesDaysAfter && isTwoLists(this.clause.days)) throw this.daysAfterHours();
     this.say('closed').word = text;
     this.takesDaysAfter = takesDaysAfter;
   }

@@ -39,20 +39,23 @@ const FORMS = {
   period: PERIOD,
   noDaysOff: raw`(?:年中)?無休|(?:定休日?|休業日|休み)[は: ]*(?:なし|無し?)|no days off`,
   openOnHolidays: raw`[祝祭]祭?日?(?:(?:の場合|の時|のとき)?[はも]?(?:通常)?営業(?:します)?(?!時間|[: ]*\d)|[をは]?除く)|(?:except|open)(?: on)? (?:public )?holidays`,
+  // In 平日（火～金）, the days in brackets say what the word means.
+  heading: raw`(?:平日|週末|week(?:day|end)s?)(?= ?\((?:${DAY}|[-・,、 祝])+\))|休日(?= ?\([土日祝曜・,、 ]+\))`,
   monthly: MONTHLY,
   days: raw`(毎週 ?|every (?!day))?(?:(${DAY_GROUP})|(${DAY})(?:-(${DAY}))?)(?:-(?=\d|closed)|は)?`,
   closed: raw`closed(?: on)?|off\b|定休日?は?|店?休日|休業日?|店休|お?休み|休|[x×✕](?![a-z])|-(?=$|[,;、|])`,
-  label: raw`営業時間は?|(?:opening |business )?hours\b`,
-  gap: raw`[\s,;、。・/&|:()[\]【】※]|and\b|と|及び|および`,
+  label: raw`営業時間は?|^(?:opening |business )?hours\b|^open\b|(?<!\d ?)(?:hours|open)(?=[: ]*\d)`,
+  gap: raw`[\s,;、。・/&|:()[\]【】「」<>※■□●◆◇★+!]|and\b|と|及び|および`,
 };
 const PATTERNS = Object.entries(FORMS).map(([kind, form]) => ({ kind, pattern: new RegExp(form, 'y') }));
 
 /** Rules that people write and a store cannot hold, which deserve a better answer than "not understood". */
-const NO_FIXED_DAYS = /不定休?|隔週|年末年始|お?盆|正月|夏季|冬季|臨時|に準[じず]|irregular|every other|new year/;
+const NO_FIXED_DAYS =
+  /不定休?|隔週|年末年始|元[日旦]|お?盆|正月|夏季|冬季|臨時|に準[じず]|irregular|every other|new year/;
 const MOVING_DAY_OFF = /翌(平日|日(?! ?\d)|[日月火水木金土]曜)|振替|代休|連休|(next|following) day/;
 
 export interface Token {
-  kind: Exclude<keyof typeof FORMS, 'gap' | 'label'>;
+  kind: Exclude<keyof typeof FORMS, 'gap' | 'heading' | 'label'>;
   groups: (string | undefined)[];
   text: string;
   /** The spaces and punctuation before it. A label such as "Hours" counts as a semicolon. */
@@ -82,7 +85,7 @@ export function tokensOf(cell: string, misfit: Misfit): Token[] {
     const form = PATTERNS.find(({ pattern }) => (match = Object.assign(pattern, { lastIndex: at }).exec(text)));
     if (!form || !match) throw refusalOf(text.slice(at), cell, misfit);
     const [whole, ...groups]: RegExpExecArray = match;
-    if (form.kind === 'gap' || form.kind === 'label') after += form.kind === 'gap' ? whole : ';';
+    if (['gap', 'heading', 'label'].includes(form.kind)) after += form.kind === 'label' ? ';' : whole;
     else {
       tokens.push({ kind: form.kind as Token['kind'], groups, text: whole, after });
       after = '';

@@ -13,6 +13,8 @@ const EARLIEST_USUAL_CLOSING = 16 * 60;
 const NOON = 12 * 60;
 const AFTERNOON = 13 * 60;
 
+const AM = /a\.?m|午前/;
+const PM = /p\.?m|午後/;
 const NEXT_DAY = /^翌[日朝]? ?/;
 /** As in PM19:00, which says the same twice. */
 const NEEDLESS_PM = /^(午後|p\.?m\.?) ?(?=(1[3-9]|2[0-3])(?!\d))/;
@@ -35,14 +37,17 @@ export function toRange(token: Token, cell: string): HoursRange {
   if (opens === 0 && closes === 0) throw new CellError(problem('closed_or_all_day', { cell }));
   // In Japan, 午前12時 and AM12:00 are as often noon as midnight.
   if (opens < NOON && /^(午前|am) ?12/.test(closesText)) throw new CellError(problem('noon_or_midnight', { cell }));
+  // In 午後1時～5時, the one word does for both.
+  if (PM.test(opensText) && isBareHour(closesText) && closes + NOON > opens) closes += NOON;
+  if (closes === opens && [opensText, closesText].every((time) => AM.test(time) || PM.test(time))) {
+    closes += MINUTES_PER_DAY;
+  }
   // "9:00-5:00" and "09:00-05:00" may mean five in the afternoon, while "18:00-2:00" and "10:00-01:00" run past midnight.
   const onlyNight =
-    opens >= AFTERNOON ||
-    /a\.?m|午前/.test(closesText) ||
-    (closesText.startsWith('0') && closes + NOON < EARLIEST_USUAL_CLOSING);
-  if (closes <= opens && closes <= LATEST_SMALL_HOUR && onlyNight) closes += MINUTES_PER_DAY;
+    opens >= AFTERNOON || AM.test(closesText) || (closesText.startsWith('0') && closes + NOON < EARLIEST_USUAL_CLOSING);
+  if (closes < opens && closes <= LATEST_SMALL_HOUR && onlyNight) closes += MINUTES_PER_DAY;
   if (closes <= opens) throw new CellError(problem('closes_too_soon', { cell }));
-  const fitsAfternoon = /p\.?m|午後/.test(closesText) ? opens + NOON < closes : closes < NOON && isBareHour(closesText);
+  const fitsAfternoon = PM.test(closesText) ? opens + NOON < closes : closes < NOON && isBareHour(closesText);
   if (isBareHour(opensText) && opens < EARLIEST_USUAL_OPENING && fitsAfternoon) {
     throw new CellError(problem('morning_or_afternoon', { cell }));
   }
