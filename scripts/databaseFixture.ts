@@ -2,6 +2,7 @@
 import assert from 'node:assert/strict';
 import { mkdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
+import type { OpenHours } from '#domain/openHours';
 import { addDays, HOUR_MS } from '#domain/time';
 import { openPostgres } from '../server/db/postgres.ts';
 import { PRODUCT } from '../server/hosting/product.ts';
@@ -63,7 +64,13 @@ async function fill(api: TestApi): Promise<Read[]> {
   const events = (['issued', 'started'] as const).map((type) => feedEvent(fed, 1123456, type, api.clock.now()));
   await (await machineFor(api, fed)).post('/feed/events', { events });
   for (const route of ['PUT /operator/chain', 'POST /operator/holidays']) await sendExample(scene, route);
-  await api.admin.post('/operator/stores', storeInput({ code: 'ONCE' }), { 'idempotency-key': 'once' });
+  const openHours: OpenHours = {
+    ...storeInput().openHours,
+    keepDaysOff: true,
+    monthlyDaysOff: { tue: [2, 3] },
+    dates: { '2027-12-31': [['10:00', '15:00']] },
+  };
+  await api.admin.post('/operator/stores', storeInput({ code: 'ONCE', openHours }), { 'idempotency-key': 'once' });
 
   const paths = [
     ...['/stores', '/live', '/satisfaction', '/models', '/stations?q=shibuya', '/draws/current', '/chain'],
