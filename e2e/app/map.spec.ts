@@ -136,7 +136,8 @@ test.describe('in a town of five stores', () => {
     await setLiveCount(demo, town.shibuya, 0, null);
   });
 
-  test('the next two hours say when they did not load, and give each kind of advice', async ({ page }) => {
+  test('the next two hours say when they did not load, and give each kind of advice', async ({ page, demo }) => {
+    const live = await demo.call('GET', `/stores/${town.harajuku.id}/live`);
     let reply: object = { status: 502 };
     await page.route('**/outlook', (route) => route.fulfill(reply));
     await button(page, 'Harajuku, 9 waiting').click();
@@ -150,7 +151,7 @@ test.describe('in a town of five stores', () => {
       ['no-better', 9, 'No later time looks clearly better.'],
     ] as const) {
       const slot = { waiting, low: Math.max(0, waiting - 1), high: waiting + 1 };
-      reply = { json: { slots: ['12:30', '13:00', '13:30', '14:00'].map((time) => ({ time, ...slot })) } };
+      reply = { json: { live, slots: ['12:30', '13:00', '13:30', '14:00'].map((time) => ({ time, ...slot })) } };
       await page.reload();
       await expect(page.getByText(advice)).toBeVisible();
       await review(page, `store-outlook-${name}`);
@@ -218,6 +219,8 @@ test.describe('in a town of five stores', () => {
     await expect(shibuya).toHaveAccessibleName('Shibuya, Big smile');
     await expect.poll(async () => Math.abs((await left()) - panned)).toBeLessThanOrEqual(1);
 
+    // The first view is fitted to the map, which is shorter on this tab.
+    await openTab(page, 'Stores');
     for (let step = 0; step < 4; step++) await button(page, 'Zoom out').click();
     await button(page, 'Group of 5 stores').click();
     await expect(button(page, 'Group of 5 stores')).toHaveCount(0);

@@ -137,8 +137,11 @@ test('a slow poll does not undo a newer entry', async ({ page, demo }) => {
   const deliver = await polled;
   await tap(page, button(page, 'One more'));
   await expect(page.getByText('Customers see 5 waiting')).toBeVisible();
+  // The next poll sets out only once this one has been taken in.
+  let isPollingAgain = false;
+  await page.route(LIVE, () => void (isPollingAgain = true));
   await deliver();
-  await page.waitForTimeout(500);
+  await expect.poll(() => page.clock.fastForward(11_000).then(() => isPollingAgain)).toBe(true);
   expect(await field(page, 'People waiting').inputValue()).toBe('5');
 });
 

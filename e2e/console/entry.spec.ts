@@ -115,6 +115,7 @@ test('a wrong machine is named with what to do, in view with the stylists on a s
   for (const minutes of [60, 61, 62]) await issue(minutes * MINUTE_MS);
   await page.clock.fastForward(11_000);
   await expect(page.getByRole('alert')).toContainText('The machine’s clock is wrong Set its date and time.');
+  await expect(page.getByText(/^It is the machine’s last count/)).toBeVisible();
   await review(page, 'desk-wrong-machine');
   for (const name of ['Stylists cutting now', 'Ticket machine'])
     await expect(page.getByRole('region', { name })).toBeInViewport({ ratio: 1 });

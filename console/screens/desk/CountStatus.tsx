@@ -55,7 +55,9 @@ export function CountStatus({ view, seen, mayEndEarly, entries, refreshing, now 
   }
   if (entries.waiting ?? entries.cutting) return <Notice title={title}>{t('desk.sending')}</Notice>;
 
-  const why = !refreshing ? 'notRefreshing' : mayEndEarly ? 'mayEndEarly' : seen;
+  const isDisbelieved = seen === 'live' && Boolean(view.feed?.problem) && !view.feed?.isOverridden;
+  const doubt = isDisbelieved ? 'wrongMachine' : mayEndEarly ? 'mayEndEarly' : undefined;
+  const why = refreshing ? (doubt ?? seen) : 'notRefreshing';
   return (
     <Notice tone={why === seen ? TONES[seen] : 'warn'} title={title}>
       {seen === 'live' && minutes && <p className={styles.minutes}>{formatMinutes(minutes)}</p>}
