@@ -39,7 +39,7 @@ export const appStatusRoutes: Module = (app, { use, actorOf }) => {
         summary: "The least version of each app, and the chain's notice",
         description:
           `An app names itself in the headers \`${APP_HEADERS.platform}\` and \`${APP_HEADERS.version}\`. One that is ` +
-          'too old gets 426 `update_required`, except here and on `GET /chain`, `GET /models` and `DELETE /me`.',
+          'too old gets 426 `update_required`, except here and on the routes that charts and deleting an account need.',
         response,
       },
     },

@@ -31,7 +31,7 @@ export const drawRoutes: Module = (app, context) => {
   app.get(
     '/stamps',
     {
-      config: { access: 'customer' },
+      config: { access: 'customer', servesOldApps: true },
       schema: { summary: "The customer's stamps, oldest first", response: { 200: StampList } },
     },
     ({ user }) => results.stampsOf(user.id),
@@ -49,7 +49,7 @@ export const drawRoutes: Module = (app, context) => {
   app.get(
     '/draws',
     {
-      config: { access: 'customer' },
+      config: { access: 'customer', servesOldApps: true },
       schema: { summary: "The customer's draw results, newest first", response: { 200: DrawResultList } },
     },
     ({ user }) => results.resultsOf(user.id),

@@ -8,14 +8,17 @@ export const meRoutes: Module = (app, { use }) => {
 
   app.get(
     '/me',
-    { config: { access: 'customer' }, schema: { summary: "The customer's profile", response: { 200: Profile } } },
+    {
+      config: { access: 'customer', servesOldApps: true },
+      schema: { summary: "The customer's profile", response: { 200: Profile } },
+    },
     async ({ user }) => profileOf(user),
   );
 
   app.get(
     '/deleted-accounts',
     {
-      config: { access: 'public' },
+      config: { access: 'public', servesOldApps: true },
       schema: {
         summary: 'Whether the account with this Firebase user ID has been deleted',
         querystring: DeletionQuery,

@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { launchApp, openTab, press, restartApp, untilAnswered, withDemo } from '../../../test/app';
 import { THIS_RELEASE } from '../../../test/app/deviceImage';
+import { comeBackToApp, launchSignedIn } from '../../../test/app/visit';
 import { network } from '../../../test/device/network';
 import { system } from '../../../test/device/system';
 
@@ -11,11 +12,11 @@ const ASKING = 'Please update the app';
 const setLeast = (least: string, platform = 'ios') =>
   demo().asAdmin('PUT', `/operator/app-versions/${platform}`, { body: { least, storeUrl: STORE_URL } });
 
-async function comeBack() {
+/** Once every reply is in, and the app has drawn another tab since. */
+async function expectNo(text: string) {
   await untilAnswered();
-  await system.toBackground();
-  await system.toForeground();
-  await untilAnswered();
+  await openTab('Me');
+  expect(screen.queryByText(text)).toBeNull();
 }
 
 describe('the least version', () => {
@@ -25,10 +26,8 @@ describe('the least version', () => {
     await setLeast(THIS_RELEASE);
     await setLeast('99.0.0', 'android');
     await launchApp();
-    await untilAnswered();
-    await openTab('Me');
+    await expectNo(ASKING);
     expect(screen.getByText(`Version ${THIS_RELEASE}`)).toBeOnTheScreen();
-    expect(screen.queryByText(ASKING)).toBeNull();
   });
 
   test('raised while the app is open, is found out from the next request, and leads to the store', async () => {
@@ -41,8 +40,19 @@ describe('the least version', () => {
     expect(system.openedUrls).toEqual([STORE_URL]);
 
     await demo().asAdmin('DELETE', '/operator/app-versions/ios');
-    await comeBack();
-    expect(screen.queryByText(ASKING)).toBeNull();
+    await comeBackToApp();
+    await waitFor(() => expect(screen.queryByText(ASKING)).toBeNull());
+  });
+
+  test('leaves the account free to be deleted', async () => {
+    await launchSignedIn();
+    await setLeast('99.0.0');
+    await comeBackToApp();
+    await openTab('Me');
+    await screen.findByText(ASKING);
+    await press('Delete account');
+    await press('Delete for good');
+    await screen.findByText('Account deleted');
   });
 
   test('is not held against an app that cannot fetch it', async () => {
@@ -51,8 +61,7 @@ describe('the least version', () => {
     await screen.findByText(ASKING);
     network.online = false;
     await restartApp();
-    await untilAnswered();
-    expect(screen.queryByText(ASKING)).toBeNull();
+    await expectNo(ASKING);
   });
 });
 
@@ -66,11 +75,10 @@ describe('the notice', () => {
     await demo().setClock('2031-06-09T00:00:00Z');
     await setNotice('点検します');
     await launchApp();
-    await untilAnswered();
-    expect(screen.queryByText('点検します')).toBeNull();
+    await expectNo('点検します');
 
     await demo().setClock('2031-06-11T00:00:00Z');
-    await comeBack();
+    await comeBackToApp();
     await screen.findByText('点検します');
     network.online = false;
     await restartApp();
@@ -78,7 +86,7 @@ describe('the notice', () => {
 
     network.online = true;
     await demo().setClock('2031-06-12T00:01:00Z');
-    await comeBack();
+    await comeBackToApp();
     await waitFor(() => expect(screen.queryByText('点検します')).toBeNull());
   });
 
@@ -88,11 +96,10 @@ describe('the notice', () => {
     await launchApp();
     await press('Dismiss the notice');
     await restartApp();
-    await untilAnswered();
-    expect(screen.queryByText('点検します')).toBeNull();
+    await expectNo('点検します');
 
     await setNotice('点検を延長します');
-    await comeBack();
+    await comeBackToApp();
     await screen.findByText('点検を延長します');
   });
 });
