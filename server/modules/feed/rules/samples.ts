@@ -6,6 +6,7 @@ import { SLOTS_PER_DAY, storeTimeAt } from '../../../storeTime.ts';
 import type { Correction, Count, Sample } from '../../waits/counts.service.ts';
 import type { Ledger } from './ledger.ts';
 import { lineAt } from './line.ts';
+import { peaksOf } from './peaks.ts';
 import { eventTimes } from './queue.ts';
 import { daysAround, daysTouched, type QueueDay, type StoreHours } from './queueDay.ts';
 import { isStalled } from './stall.ts';
@@ -29,24 +30,11 @@ interface Change {
   isBelieved(atMs: number): boolean;
 }
 
-/** Each half hour's highest count from `firstSlot` on. A line is at its longest just after a ticket is issued. */
-function peaksOf({ store, day, queue, fromMs }: Change, firstSlot: number): number[] {
-  const peaks: number[] = [];
-  for (const { issued } of queue.stays) {
-    if (issued < fromMs - SLOT_MS) continue;
-    const at = storeTimeAt(store, issued);
-    if (at.day !== day || at.slot < firstSlot) continue;
-    peaks[at.slot] = Math.max(peaks[at.slot] ?? 0, lineAt(queue, issued).waiting.length);
-  }
-  return peaks;
-}
-
 /**
  * The samples of a day that new events change. A half hour with events has the count after its last. One without has a
  * sample only if a sign of life made it, so it is merely corrected.
  */
-function samplesOf(change: Change): ChangedSamples {
-  const { store, day, queue, fromMs, nowMs, isBelieved } = change;
+function samplesOf({ store, day, queue, fromMs, nowMs, isBelieved }: Change): ChangedSamples {
   const changed: ChangedSamples = { samples: [], corrections: [] };
   const [first, now] = [storeTimeAt(store, fromMs), storeTimeAt(store, nowMs)];
   if (first.day > day) return changed;
@@ -57,9 +45,11 @@ function samplesOf(change: Change): ChangedSamples {
   }
   const lastSlot = Math.max(lastIn.length - 1, day < now.day ? SLOTS_PER_DAY - 1 : now.slot);
   let asOfMs = Math.max(fromMs, first.day < day ? queue.midnightMs - 1 : 0);
-  const firstSlot = first.day < day ? 0 : first.slot;
-  const peaks = peaksOf(change, firstSlot);
-  for (let slot = firstSlot; slot <= lastSlot; slot++) {
+  const peaks = peaksOf(queue, fromMs - SLOT_MS, (atMs) => {
+    const at = storeTimeAt(store, atMs);
+    return (at.day - day) * SLOTS_PER_DAY + at.slot;
+  });
+  for (let slot = first.day < day ? 0 : first.slot; slot <= lastSlot; slot++) {
     const endedMs = queue.lineEnds.findLast((endMs) => endMs <= queue.midnightMs + slot * SLOT_MS) ?? 0;
     asOfMs = lastIn[slot] ?? Math.max(asOfMs, endedMs);
     if (!isBelieved(asOfMs)) continue;
