@@ -10,6 +10,11 @@
   align-items: flex-start;
   gap: 12px;
 
+  /* A table gives a cell with a button less padding. */
+  &:has(button) {
+    padding-top: 8px;
+  }
+
   & img {
     flex: none;
     width: 48px;
