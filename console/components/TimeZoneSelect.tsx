@@ -1,15 +1,17 @@
 import { useMemo, type ComponentProps, type ReactElement } from 'react';
 import { CITY_ZONES } from '#domain/storePlace';
 import { zoneWords } from '#domain/zoneNames';
-import { useStoresQuery } from '../store/stores';
 import { useWords } from '../utils/strings';
 import { zoneName } from '../utils/timeZones';
 import { SearchSelect } from './SearchSelect';
 
+interface Props extends Omit<ComponentProps<typeof SearchSelect>, 'options'> {
+  stores?: readonly { timeZone: string }[];
+}
+
 /** Zones by city and country in the console's language, with those of the chain's stores first. */
-export function TimeZoneSelect(props: Omit<ComponentProps<typeof SearchSelect>, 'options'>): ReactElement {
+export function TimeZoneSelect({ stores, ...props }: Props): ReactElement {
   const words = useWords();
-  const { data: stores } = useStoresQuery();
   const { value } = props;
   const options = useMemo(() => {
     // A store may hold an older name of its zone, which is listed only here.

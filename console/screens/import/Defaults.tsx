@@ -16,6 +16,7 @@ export function DefaultsCard({
   badDefault,
 }: SettingsProps & Pick<ImportFailure, 'badDefault'>): ReactElement {
   const { t } = useWords();
+  const { data: stores } = useStoresQuery();
   const set = (field: string, value: string): void => onChange({ defaults: { ...options.defaults, [field]: value } });
   const bind = (field: 'timeZone' | 'seats' | 'hours'): { label: string; value: string; error?: string } => ({
     label: t(`imports.defaults.${field}`),
@@ -26,7 +27,7 @@ export function DefaultsCard({
   return (
     <Card title={t('imports.defaults.title')} description={t('imports.defaults.description')}>
       <div className={styles.fields}>
-        <TimeZoneSelect {...bind('timeZone')} onChange={(zone) => set('timeZone', zone)} />
+        <TimeZoneSelect {...bind('timeZone')} stores={stores} onChange={(zone) => set('timeZone', zone)} />
         <TextField {...bind('seats')} inputMode="numeric" onChange={({ target }) => set('seats', target.value)} />
         <TextField
           {...bind('hours')}

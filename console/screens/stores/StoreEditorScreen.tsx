@@ -107,6 +107,7 @@ function StoreForm({ saved }: { saved: OperatorStore | null }): ReactElement {
                 name="timeZone"
                 render={({ field: { ref, value, onChange } }) => (
                   <TimeZoneSelect
+                    stores={stores}
                     label={t('stores.fields.timeZone')}
                     error={errors.timeZone?.message}
                     {...{ ref, value, onChange }}
