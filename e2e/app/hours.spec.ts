@@ -16,7 +16,7 @@ test('a store’s monthly days off and single dates decide its day, and are list
   await page.goto(`/app/StoreDetail?storeId=${id}`);
 
   const days = page.getByRole('listitem').filter({ hasText: /day/ });
-  await expect(days.first()).toHaveText('Tuesday (today)Closed on Tue 12 Jan');
+  await expect(days.first()).toHaveText('Tuesday (today)Monthly day offClosed');
   await expect(days.nth(3)).toHaveText('FridaySpecial hours10:00 – 15:00');
   await expect(page.getByText(/opens.*tomorrow/i).first()).toBeVisible();
   const notes = page.getByText('Closed each month: 2nd Tuesday, 3rd Tuesday');

@@ -60,15 +60,15 @@ export function HoursCard({ hours, holidays, today }: HoursCardProps): ReactElem
   const week = WEEKDAYS.map((_, days) => addDays(today, days));
   const notes = notesOn(hours, today, words);
 
-  const hoursOn = (date: string): string => {
-    const ranges = rangesOnDate(hours, date, holidays);
-    const isShutOnce = ranges.length === 0 && (hours.closed.includes(date) || isMonthlyDayOff(hours, date));
-    return isShutOnce ? t('map.detail.closedOn', { date: format.day(date) }) : periodsOf(ranges, words).join('\n');
+  const hoursOn = (date: string): string =>
+    hours.closed.includes(date)
+      ? t('map.detail.closedOn', { date: format.day(date) })
+      : periodsOf(rangesOnDate(hours, date, holidays), words).join('\n');
+  const remarkOn = (date: string): string | false => {
+    if (hours.dates?.[date] && !hours.closed.includes(date)) return t('map.detail.ownHours');
+    if (isMonthlyDayOff(hours, date)) return t('map.detail.monthlyDayOff');
+    return holidays.has(date) && t('map.detail.holiday');
   };
-  const remarkOn = (date: string): string | false =>
-    hours.dates?.[date] && !hours.closed.includes(date)
-      ? t('map.detail.ownHours')
-      : holidays.has(date) && t('map.detail.holiday');
 
   return (
     <Card>

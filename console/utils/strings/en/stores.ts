@@ -66,7 +66,7 @@ export const stores = {
   editor: {
     loading: 'Store',
     details: 'Details',
-    nameHint: 'A language that is left blank shows the other, here and in the address.',
+    nameHint: 'A name or address that is left blank shows the other language’s.',
     needsName: 'Give the name in at least one language',
     codeHint: 'Printed on tickets. Fixed once one is scanned.',
     place: 'Location',

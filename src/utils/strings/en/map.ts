@@ -124,6 +124,7 @@ export const map = {
     lastEntry_other: 'Last entry is {{count}} minutes before closing.',
     closedDates: 'Also closed: {{dates}}',
     ownHours: 'Special hours',
+    monthlyDayOff: 'Monthly day off',
     dateHours: '{{date}}: {{hours}}',
     daysOffKept: 'Closed on {{days}}, even on a public holiday.',
     monthlyDaysOff: 'Closed each month: {{days}}',

@@ -130,6 +130,7 @@ export const map: Translation<typeof source> = {
     lastEntry_other: '最終受付は閉店の{{count}}分前です。',
     closedDates: 'その他の休業日：{{dates}}',
     ownHours: '特別営業時間',
+    monthlyDayOff: '毎月の定休日',
     dateHours: '{{date}}：{{hours}}',
     daysOffKept: '{{days}}は祝日でも休業です。',
     monthlyDaysOff: '毎月の定休日：{{days}}',
