@@ -13,6 +13,4 @@ CREATE TABLE "notice" (
 );
 --> statement-breakpoint
 ALTER TABLE "stores" ADD COLUMN "created_at" timestamp (3) with time zone;--> statement-breakpoint
-ALTER TABLE "wait_samples" ADD COLUMN "peak" smallint;--> statement-breakpoint
--- A store that was never changed was created when it was last written.
-UPDATE "stores" SET "created_at" = "updated_at" WHERE "version" = 1;
+ALTER TABLE "wait_samples" ADD COLUMN "peak" smallint;

@@ -21,7 +21,7 @@ export const stores = pgTable(
     active: boolean().notNull().default(true),
     /** Goes up with each change, so that an edit of an older state can be refused. */
     version: integer().notNull().default(1),
-    /** Null where it is not known, for a store from before version 1.2.0. */
+    /** Null for a store from before version 1.2.0, which is taken to have always existed. */
     createdAt: instant(),
     updatedAt: instant().notNull(),
     updatedBy: text(),
