@@ -9,8 +9,8 @@ import { review } from './review.ts';
 
 const SUBMIT = 'Submit and get my stamp';
 const PRIZES = [
-  { name: '¥5,000 gift voucher', count: 1 },
-  { name: 'A free haircut', count: 20 },
+  { names: { en: '¥5,000 gift voucher', ja: 'ギフト券 5,000円分' }, count: 1 },
+  { names: { en: 'A free haircut', ja: 'カット無料券' }, count: 20 },
 ];
 
 let store: OperatorStore;
