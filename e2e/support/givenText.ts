@@ -13,9 +13,9 @@ function textsIn(value: unknown): string[] {
   if (typeof value === 'string') return CODE.test(value) ? [] : [value];
   if (typeof value !== 'object' || value === null) return [];
   // A text that is also given in Japanese has no cause to show in another language.
-  const { names, prizeNames } = value as Record<string, { ja?: string } | undefined>;
+  const { names, prizeNames, ...rest } = value as Record<string, { ja?: string } | undefined>;
   const name = (names ?? prizeNames)?.ja;
-  if (name) return [name];
+  if (name) return textsIn({ ...rest, name, prize: null });
   // Nor has a store that has a Japanese name or address.
   const japanese = (value as { translations?: { ja?: object } }).translations?.ja;
   return Object.values({ ...value, ...(japanese && { ...japanese, translations: null }) }).flatMap(textsIn);
