@@ -43,7 +43,7 @@ async function fill(api: TestApi): Promise<Read[]> {
   await api.admin.post('/operator/imports/waits', upload(['code,time,waiting', ...tuesdays].join('\n')));
 
   await visit(api, store, customers, { scores: [5, 5, 4, 4, 4], comment: 'Quick.\nありがとう \\o/' });
-  await setPrizes(api, '2027-01', [{ name: '¥500 voucher', count: 4 }]);
+  await setPrizes(api, '2027-01', [{ name: '¥500 voucher', names: { en: '¥500 voucher', ja: '500円券' }, count: 4 }]);
   api.clock.set('2027-02-01T03:00:00Z');
   await runDraw(api, '2027-01');
   await setPrizes(api, '2027-02', [{ name: 'Free cut', count: 1 }]);
@@ -57,13 +57,15 @@ async function fill(api: TestApi): Promise<Read[]> {
 
   await scan(scene.customer, newBarcode(api, store));
   api.clock.advance(HOUR_MS);
-  for (const route of ['POST /tickets', 'PUT /operator/stores/{id}/live']) await sendExample(scene, route);
+  for (const route of ['POST /tickets', 'PUT /operator/stores/{id}/live', 'PUT /operator/stores/{id}/entry'])
+    await sendExample(scene, route);
   await scan(scene.customer, 'not a ticket');
 
   const fed = await api.addStore({ name: 'Connected', translations: { ja: { name: '連携店' } } });
   const events = (['issued', 'started'] as const).map((type) => feedEvent(fed, 1123456, type, api.clock.now()));
   await (await machineFor(api, fed)).post('/feed/events', { events });
-  for (const route of ['PUT /operator/chain', 'POST /operator/holidays']) await sendExample(scene, route);
+  for (const route of ['PUT /operator/chain', 'POST /operator/holidays', 'PUT /operator/holidays/{date}'])
+    await sendExample(scene, route);
   const openHours: OpenHours = {
     ...storeInput().openHours,
     keepDaysOff: true,
