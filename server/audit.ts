@@ -4,6 +4,14 @@ import { auditLog } from './db/schema/audit.ts';
 import type { Actor } from './writes.ts';
 import { counted } from './counted.ts';
 
+const CODES_KEPT = 20;
+
+/** For an event at many stores: how many, and the first few by code. */
+export const auditedStores = (stores: { code: string }[]): AuditValues['entry_reopened']['stores'] => ({
+  count: stores.length,
+  codes: stores.slice(0, CODES_KEPT).map(({ code }) => code),
+});
+
 const STORE_FIELDS: Record<string, string> = {
   translations: 'names in other languages',
   lat: 'latitude',

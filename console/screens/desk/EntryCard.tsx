@@ -20,6 +20,7 @@ export function EntryCard({ store, view: { stopped, version } }: { store: Store;
   const [setEntry, { isLoading, error, reset, originalArgs }] = useSetEntryMutation();
   // The version is the one on screen when the question was opened, whatever arrives behind it.
   const [asking, setAsking] = useState<{ state: StopState; version: number } | null>(null);
+  // Once the entry is seen to have changed, an earlier try's failure is old news.
   const isSettled = originalArgs?.version !== version && !isOutdated(error);
 
   const ask = (state: StopState): void => {

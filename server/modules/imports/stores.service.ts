@@ -1,6 +1,6 @@
 import chunk from 'lodash/chunk.js';
 import type { ImportResult } from '#domain/api/imports';
-import { recordAudit } from '../../audit.ts';
+import { auditedStores, recordAudit } from '../../audit.ts';
 import { changesBetween } from '../../changesBetween.ts';
 import type { Context } from '../../context.ts';
 import { lockUntilCommit } from '../../db/database.ts';
@@ -18,7 +18,6 @@ import { withoutRepeats } from './storeTexts.ts';
 
 /** Building a statement holds the process, so it is kept small. */
 const BATCH = 20;
-const CODES_IN_AUDIT = 20;
 
 export class StoreImportService {
   private readonly directory: StoreDirectory;
@@ -50,10 +49,6 @@ export class StoreImportService {
   }
 
   private save({ actor, signal, report }: ImportJob, added: PlannedStore[], changed: PlannedStore[]): Promise<void> {
-    const some = (stores: PlannedStore[]): { count: number; codes: string[] } => ({
-      count: stores.length,
-      codes: stores.slice(0, CODES_IN_AUDIT).map(({ values }) => values.code),
-    });
     return this.context.writes.commit(actor, ['stores'], async (tx) => {
       // Two imports that met the same stores in different orders would deadlock.
       await lockUntilCommit(tx, 'store import');
@@ -70,7 +65,11 @@ export class StoreImportService {
         changesBetween(changed[index]?.existing, store, { item: store.code, storeId: store.id }),
       );
       const details = { changes: changes.flat(), storeIds: saved.map(({ id }) => id) };
-      await recordAudit(tx, actor, 'stores_imported', { added: some(added), changed: some(changed) }, details);
+      const values = {
+        added: auditedStores(saved.slice(0, added.length)),
+        changed: auditedStores(saved.slice(added.length)),
+      };
+      await recordAudit(tx, actor, 'stores_imported', values, details);
     });
   }
 

@@ -2,7 +2,7 @@ import type { ChainEntryInput, EntryInput, EntryList } from '#domain/api/entry';
 import { endOfDaysHours, type Stopped } from '#domain/entry';
 import type { Holidays } from '#domain/openHours';
 import { DAY_MS, MINUTE_MS } from '#domain/time';
-import { recordAudit } from '../../audit.ts';
+import { auditedStores, recordAudit } from '../../audit.ts';
 import type { Context } from '../../context.ts';
 import type { Database } from '../../db/database.ts';
 import type { StoreRow } from '../../db/schema/stores.ts';
@@ -20,7 +20,6 @@ import type { EntryRow } from './entry.queries.ts';
 const KEEP_MS = 60 * DAY_MS;
 /** The process that stopped the entry may have a clock that is ahead of this one's. */
 const CLOCK_SLACK_MS = MINUTE_MS;
-const CODES_AUDITED = 10;
 
 function stopOf(row: EntryRow | undefined, nowMs: number): Stopped | null {
   if (!row || row.state === 'open') return null;
@@ -36,7 +35,7 @@ function endOf({ state, minutes = 0 }: EntryInput, store: StoreRow, at: Date, ho
 
 function audit(tx: Database, actor: Actor, input: EntryInput, changed: StoreRow[]): Promise<void> {
   const { state, minutes = 0, reason = null } = input;
-  const stores = { count: changed.length, codes: changed.slice(0, CODES_AUDITED).map(({ code }) => code) };
+  const stores = auditedStores(changed);
   const details = { storeIds: changed.map(({ id }) => id) };
   if (state === 'paused') return recordAudit(tx, actor, 'entry_paused', { stores, minutes, reason }, details);
   if (state === 'ended') return recordAudit(tx, actor, 'entry_ended', { stores, reason }, details);

@@ -84,12 +84,14 @@ describeApi("today's entry", (api) => {
     expect(await sampledSlots()).toEqual([26, 28]);
   });
 
-  it('still takes the tickets of those in the line', async () => {
+  it('still takes the tickets of those in the line, and gives them their turn', async () => {
     const store = await api.addStore();
     const issued = feedEvent(store, 1, 'issued', api.clock.now());
     await (await machineFor(api, store)).post('/feed/events', { events: [issued] });
     await set(store, { state: 'ended' });
-    expect(outcomeOf(await scan(api.as('ann@example.com'), issued.barcode))).toBe('201');
+    const ann = api.as('ann@example.com');
+    expect(outcomeOf(await scan(ann, issued.barcode))).toBe('201');
+    expect((await ann.get('/tickets')).body.tickets).toMatchObject([{ turn: { state: 'waiting', ahead: 0 } }]);
   });
 
   it('changes many stores or none, and audits those that changed', async () => {

@@ -1,9 +1,10 @@
 import { screen, within } from '@testing-library/react-native';
 import { PALETTES } from '#domain/palette';
-import { choose, launchApp, openTab, press, withDemo } from '../../../test/app';
+import { choose, launchApp, openTab, press, quitApp, withDemo } from '../../../test/app';
 import { findMarker, layOutMap } from '../../../test/app/map';
 import { createStore, importWaits, skipSharedData } from '../../../test/demo';
 import * as places from '../../../test/demo/places';
+import { storage } from '../../../test/device/asyncStorage';
 import { gps } from '../../../test/device/geolocation';
 import { googleMap } from '../../../test/device/maps';
 import { network } from '../../../test/device/network';
@@ -121,17 +122,26 @@ test('Now stays Now as time passes', async () => {
   await findSelect('Time, Now');
 });
 
-test('a store that has been deactivated is said to be gone, and no other takes its place', async () => {
-  const kiosk = await createStore(demo(), { name: 'Kiosk', lat: 35.7 });
-  await openForecast();
-  await choose('Store', /^Kiosk/);
-  await demo().asAdmin('PUT', `/operator/stores/${kiosk.id}`, { body: { active: false } });
-  await system.toForeground();
-  await screen.findByText('Your store is no longer listed');
-  expect(screen.queryByTestId('queue-count')).toBeNull();
-  await choose('Store', /^Shibuya/);
-  await screen.findByTestId('queue-count');
-});
+test.each(['chosen', 'starred'])(
+  'a %s store that is deactivated is said to be gone, and no other takes its place',
+  async (how) => {
+    const kiosk = await createStore(demo(), { name: 'Kiosk', lat: 35.7 });
+    if (how === 'starred') storage.rows.set('star.1', JSON.stringify({ version: 1, data: { storeId: kiosk.id } }));
+    gps.answer = places.NEAR_SHIBUYA;
+    await launchApp();
+    await openTab('Forecast');
+    await findSelect(how === 'starred' ? 'Store, Kiosk' : 'Store, Shibuya');
+    if (how === 'chosen') await choose('Store', /^Kiosk/);
+    await demo().asAdmin('PUT', `/operator/stores/${kiosk.id}`, { body: { active: false } });
+    await system.toForeground();
+    await screen.findByText('Your store is no longer listed');
+    await choose('Store', /^Harajuku/);
+    await screen.findByText('Not enough data for this store');
+
+    await quitApp();
+    await openForecast();
+  },
+);
 
 test('tells apart no history, a gap in it, and a closed day', async () => {
   const dates = ['2026-12-18', '2026-12-25', '2027-01-01'];
