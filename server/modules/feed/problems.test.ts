@@ -65,6 +65,16 @@ describeApi('a machine that is wrong', (api) => {
     expect((await desk()).waiting).toBeLessThanOrEqual(1);
   });
 
+  it('is not wrong again when it resends the numbers that it once reused', async () => {
+    const salon = await working();
+    const reused = salon.events('issued', [1, 2, 3]);
+    await salon.send(reused);
+    expect(await problemAt(salon)).toBe('numbers_reused');
+    await salon.after(1, () => salon.events('issued', [7]));
+    await salon.after(1, () => reused);
+    expect(await problemAt(salon)).toBeNull();
+  });
+
   it('is known through a key of the whole chain, by its own events alone', async () => {
     const [wrong, right, machine] = [await working(), await working(), await machineFor(api)];
     const events = [...wrong.events('issued', [7, 8, 9], -60), ...right.events('issued', [7]), 'a', 'b', 'c'];

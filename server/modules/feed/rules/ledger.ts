@@ -35,7 +35,9 @@ export class Ledger {
   ): { outcomes: Outcome[]; seen: Seen } {
     const today = storeTimeAt(this.store, nowMs).day;
     const [dates, effects] = [daysAround(this.store, today), events.map((event) => this.add(event))];
-    const seen: Seen = { nowMs, isOpen: isOpen(this.queueOn(today), nowMs), taken: [], rejected: [...rejected] };
+    const queue = this.queueOn(today);
+    const issuedMs = queue.stays.at(-1)?.issued ?? 0;
+    const seen: Seen = { nowMs, issuedMs, isOpen: isOpen(queue, nowMs), taken: [], rejected: [...rejected] };
     const outcomes = effects.map((effect, index): Outcome => {
       const event = events[index]!;
       const isOfLine = dates.includes(event.day) && this.ticketsOn(event.day).get(event.number)?.issued !== undefined;

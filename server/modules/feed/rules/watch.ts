@@ -46,14 +46,15 @@ export interface Seen {
   taken: Taken[];
   rejected: Rejected[];
   isOpen: boolean;
+  /** When the line's newest ticket was issued. */
+  issuedMs: number;
   nowMs: number;
 }
 
 export const isCurrent = ({ isOfLine, atMs }: Taken, nowMs: number): boolean => isOfLine && nowMs - atMs <= LATE_MS;
 
-function signsIn({ taken, rejected, isOpen, nowMs }: Seen, good: Taken[]): Omit<Run, 'sinceMs'> | undefined {
+function signsIn({ taken, rejected, isOpen, issuedMs, nowMs }: Seen, good: Taken[]): Omit<Run, 'sinceMs'> | undefined {
   const current = taken.filter((event) => isCurrent(event, nowMs));
-  const issuedMs = Math.max(...good.filter(({ type }) => type === 'issued').map(({ atMs }) => atMs));
   const reused = current.filter(({ effect, atMs }) => effect === 'reused' && atMs > issuedMs);
   if (reused.length > 0) return { cause: 'numbers_reused', keys: reused.map(keyOf) };
   if (good.length > 0) return undefined;
