@@ -1,3 +1,4 @@
+import clamp from 'lodash/clamp.js';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { SECOND_MS } from '#domain/time';
 import { oneAtATime, type Turns } from '../../oneAtATime.ts';
@@ -12,8 +13,11 @@ export const ENTRIES_A_REQUEST = 10;
 const LONGEST_WAIT_MS = 15 * SECOND_MS;
 /** Several times what the work took, so that one store gets a small share of a process whatever it sends. */
 const REST = { msPerByte: 0.001, atMostMs: 400 };
-/** Answered at once, a machine that ignores `Retry-After` would keep the process busy refusing it. */
-const HOLD_MS = SECOND_MS;
+/**
+ * Answered at once, a machine that ignores `Retry-After` would keep the process busy refusing it. So a refusal is held
+ * back, and for longer the more connections that machine has open.
+ */
+const HOLD = { leastMs: SECOND_MS, msEach: 5, atMostMs: 5 * SECOND_MS };
 
 /** Whose share was used up: the whole process's, or only the caller's. */
 export type Overload = 'process' | 'key';
@@ -24,6 +28,8 @@ export type Step = (write: () => Promise<number>) => Promise<void>;
 /** The requests of one store's keys, or of the chain's. */
 interface Lane {
   entries: number;
+  /** Requests that found no room. */
+  held: number;
   inTurn: Turns;
   restedMs: number;
 }
@@ -37,7 +43,9 @@ export class FeedQueue {
   /** Await this before reading a request's body, which is most of what a refusal would cost. */
   async awaitRoom(caller: FeedCaller): Promise<void> {
     if (!this.overloadFor(caller)) return;
-    await sleep(HOLD_MS);
+    const lane = this.laneOf(caller);
+    await sleep(clamp(HOLD.msEach * ++lane.held, HOLD.leastMs, HOLD.atMostMs));
+    lane.held -= 1;
     this.requireRoom(caller);
   }
 
@@ -66,7 +74,7 @@ export class FeedQueue {
   }
 
   private laneOf({ storeId }: FeedCaller): Lane {
-    if (!this.lanes.has(storeId)) this.lanes.set(storeId, { entries: 0, inTurn: oneAtATime(), restedMs: 0 });
+    if (!this.lanes.has(storeId)) this.lanes.set(storeId, { entries: 0, held: 0, inTurn: oneAtATime(), restedMs: 0 });
     return this.lanes.get(storeId)!;
   }
 
