@@ -73,6 +73,14 @@ describeApi('the line', (api) => {
     expect((await scan(api.as('ann@example.com'), newBarcode(api, await api.addStore()))).body.turn).toBeNull();
   });
 
+  it('keeps its turns, and its tickets scan, while entry is stopped', async () => {
+    const salon = await busy();
+    await api.admin.put(`/operator/stores/${salon.store.id}/entry`, { state: 'ended' });
+    const turn = await holding(salon, 9);
+    expect(await salon.desk()).toMatchObject({ stopped: { state: 'ended' }, minutes: null });
+    expect(await turn()).toMatchObject({ state: 'waiting', ahead: 5, minutes: expect.any(Object) });
+  });
+
   it('takes a cut with no finish to be done in time', async () => {
     const salon = await busy();
     const turn = await holding(salon, 1);
