@@ -66,6 +66,9 @@ async function fill(api: TestApi): Promise<Read[]> {
   await (await machineFor(api, fed)).post('/feed/events', { events });
   for (const route of ['PUT /operator/chain', 'POST /operator/holidays', 'PUT /operator/holidays/{date}'])
     await sendExample(scene, route);
+  for (const route of ['PUT /operator/notice', 'PUT /operator/app-versions/{platform}'])
+    await sendExample(scene, route);
+  await sendExample(scene, 'PUT /operator/stores/{id}/feedback/{month}/hidden');
   const openHours: OpenHours = {
     ...storeInput().openHours,
     keepDaysOff: true,
@@ -75,10 +78,20 @@ async function fill(api: TestApi): Promise<Read[]> {
   await api.admin.post('/operator/stores', storeInput({ code: 'ONCE', openHours }), { 'idempotency-key': 'once' });
 
   const paths = [
-    ...['/stores', '/live', '/satisfaction', '/models', '/stations?q=shibuya', '/draws/current', '/chain'],
+    ...[
+      '/stores',
+      '/live',
+      '/satisfaction',
+      '/models',
+      '/stations?q=shibuya',
+      '/draws/current',
+      '/chain',
+      '/app-status',
+    ],
     ...['stores', 'roles', 'draws', 'audit', 'chain', 'feed-keys', 'overview', `stores/${store.id}/feedback`].map(
       (path) => `/operator/${path}`,
     ),
+    `/operator/stores/${store.id}/feedback/2026-12/comments`,
     `/stores/${store.id}/forecast?weekday=2`,
   ];
   return [

@@ -1,19 +1,21 @@
 // `npm run fixture:device`: uses the app through its screens, and keeps what it stored for later releases to open.
 import { screen, waitFor } from '@testing-library/react-native';
 import { choose, openTab, press, quitApp, type, withDemo } from '.';
-import { createStore, setLiveCount } from '../demo';
+import { createStore, newBarcode, setLiveCount } from '../demo';
 import { storage } from '../device/asyncStorage';
 import { camera } from '../device/visionCamera';
 import { cornersPicture } from '../pictures';
 import { slide } from './charts';
 import { saveDeviceImage } from './deviceImage';
-import { launchSignedIn, openSurvey, tapFaces } from './visit';
+import { launchSignedIn, openSurvey, showToCamera, tapFaces } from './visit';
 
 const demo = withDemo();
 
 test('record the device image', async () => {
   await demo().setClock('2031-06-10T01:00:00Z');
   const store = await createStore(demo(), { code: 'SB01', name: 'Shibuya' });
+  const notice = { text: { en: 'Closed on 1 July' }, startsAt: '2031-06-01T00:00:00Z', endsAt: '2031-07-02T00:00:00Z' };
+  await demo().asAdmin('PUT', '/operator/notice', { body: notice });
   await launchSignedIn('kim@example.com');
 
   await openSurvey(store);
@@ -25,6 +27,14 @@ test('record the device image', async () => {
   await tapFaces([4, 2]);
   await screen.findByText('Question 3 of 5');
   await press('Back');
+
+  await press('Scan ticket');
+  await showToCamera(await newBarcode(demo(), store));
+  await press('For a child', 'radio');
+  await choose('Child’s age band', '10s');
+  await type('Child’s nickname (optional)', 'Hanako');
+  await press('Add ticket');
+  await screen.findByText(/Hanako/);
 
   await openTab('Me');
   await type('Nickname', 'Kim');

@@ -83,3 +83,15 @@ test('a reminder and an unsent scan of release 1.0.0 keep their time and key', a
   expect(settings.reminder).toEqual({ cutAt: Date.parse(reminder.lastCutAt), firesAt: reminder.firesAt });
   expect(visitDrafts.scans[scan.scan.barcode]).toMatchObject({ ...scan, setback: { fate: 'unconfirmed' } });
 });
+
+test('release 1.2.0’s notice, last showing, caution and child’s nickname are kept', async () => {
+  restoreDeviceImage('1.2.0');
+  await launchApp();
+  await screen.findByText('Closed on 1 July');
+  await screen.findByText(/^Last shown/);
+  await press('Show My usual to stylist');
+  await screen.findByText('Mind a cowlick');
+  await press('Close');
+  await openTab('Survey');
+  await screen.findByText(/Hanako/);
+});
