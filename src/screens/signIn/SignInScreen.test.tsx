@@ -4,7 +4,6 @@ import {
   askForLink,
   comeBackToApp,
   launchSignedIn,
-  linkFor,
   newEmail,
   refusal,
   requestsTo,
