@@ -106,13 +106,17 @@ export const IMPORT_PROBLEMS = {
 
   // Opening hours
   not_hours: '"{{cell}}" is not opening hours: "{{part}}" is not understood. Write them as 10:00-20:00.',
-  not_weekdays: '"{{cell}}" is not a list of weekdays: "{{part}}" is not understood. Write them as Mon-Fri.',
+  not_weekdays:
+    '"{{cell}}" is not a list of weekdays: "{{part}}" is not understood. Write them as Mon-Fri, or a monthly day off as 3rd Tue.',
   closes_too_soon: '"{{cell}}" does not close after it opens. Write 5 pm as 17:00, and 1 am next day as 25:00.',
   morning_or_afternoon: '"{{cell}}" could open in the morning or the afternoon. Write 01:00 or 13:00.',
   noon_or_midnight: '"{{cell}}" could close at noon or at midnight. Write 12:00 or 24:00.',
   days_after_hours: '"{{cell}}" has days after their hours. Write Mon-Fri 10:00-20:00; Sun closed.',
   days_contradicted: '"{{cell}}" gives the same days different hours. Put the exception last, or name each day once.',
   closed_or_all_day: '"{{cell}}" has 00:00-00:00, which could mean closed or all day. Write "closed" or 00:00-24:00.',
+  closed_or_as_usual: '"{{cell}}" could mean closed or the usual hours. Write "closed", or leave the cell blank.',
+  hours_disagree:
+    'These times, {{cell}}, differ from the hours in another column. Make them agree, or leave one unread.',
   no_times: '"{{cell}}" gives no times. Write them as 10:00-20:00.',
   day_without_hours:
     'Some days have no hours and are not listed as days off: {{days}}. Give their hours, or list them.',

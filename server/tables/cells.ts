@@ -6,6 +6,7 @@ const FORMULA_START = /^[=+\-@＝＋－＠]/;
 const SPREADSHEET_ERROR = /^#(N\/A|REF!|VALUE!|NAME\?|DIV\/0!|NUM!|NULL!|SPILL!|ERROR!)$/;
 const MAX_FORM_LENGTH = 500;
 const MISSING = /^(|-|na|n\/a|nan|null|none)$/i;
+const NONE = /^(none|なし|無し?|特になし)$/i;
 const YES = /^(true|yes|y|1|on|active|open|有効|はい|営業中|[○〇◯✓])$/;
 const NO = /^(false|no|n|0|off|inactive|closed|無効|いいえ|閉店|休業|[×✕])$/;
 
@@ -24,6 +25,12 @@ export function plainAndShort(cell: string): string {
 export function isMissing(cell: string): boolean {
   return MISSING.test(plain(cell));
 }
+
+/** The long vowel mark is what a Japanese keyboard types for a dash. */
+export const isDash = (cell: string): boolean => /^[-ー]$/.test(plain(cell));
+
+/** Says that there is none of what the column lists. */
+export const saysNone = (cell: string): boolean => isDash(cell) || NONE.test(plain(cell));
 
 /** True for text that a spreadsheet would run, or that `parseText` would tidy or refuse. */
 function needsProtection(text: string): boolean {

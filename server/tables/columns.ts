@@ -33,8 +33,14 @@ const fold = (header: string): string =>
 const foldAll = memoize((headers: readonly string[]) => headers.map(fold));
 
 /** "Latitude (deg)" gives "latitude". "Waiting (min)" and "Hours (weekends)" stay whole: they hold something else. */
-const REMARK =
-  /[([【](?!min|分|平日|[土日](?!付|本)|[月火水木金]曜|祝|休日|[春夏秋冬]|week|holiday|mon\b|tue|wed|thu|fri|sat|sun|summer|winter)[^()[\]【】]*[)\]】]|※.*/gis;
+const NARROWS_HEADER = [
+  /min|分/,
+  /平日|週末|[土日](?!付|本)|[月火水木金]曜|祝|休日|week|holiday|mon\b|tue|wed|thu|fri|sat|sun/,
+  /第\d|隔週|毎月|monthly|every other/,
+  /[春夏秋冬]|年末|年始|お?盆|臨時|特別|summer|winter|new year/,
+  /午[前後]|パーマ|カラー|morning|afternoon/,
+].map(({ source }) => source);
+const REMARK = new RegExp(String.raw`[([【](?!${NARROWS_HEADER.join('|')})[^()[\]【】]*[)\]】]|※.*`, 'gis');
 const foldWithoutRemarks = (header: string): string => fold(header.normalize('NFKC').replace(REMARK, ''));
 
 /** Gives every column a name of its own, so that a blank or repeated header can still be chosen. */

@@ -68,7 +68,7 @@ const STORE_HEADERS: FieldHeaders<StoreField> = {
   daysOff: oneOf(
     'days off, day off, regular holiday, regular holidays, 定休日, 定休, 定休曜日, 店休日, 休み, お休み, 休日',
   ),
-  monthlyDaysOff: oneOf('monthly days off, monthly day off, 毎月の定休日, 月の定休日'),
+  monthlyDaysOff: oneOf('monthly days off, monthly day off, 毎月の定休日, 月の定休日, 定休日 毎月'),
   mon: weekday('monday', '月'),
   tue: weekday('tuesday', '火'),
   wed: weekday('wednesday', '水'),
@@ -81,7 +81,7 @@ const STORE_HEADERS: FieldHeaders<StoreField> = {
   lastEntry: oneOf(
     'last entry, last entry minutes, last entry min, last admission, 最終受付, 最終受付 分, 最終受付時間, 最終受付時刻, 受付終了, 受付終了時間, カット最終受付, ラストオーダー',
   ),
-  closed: oneOf('closed, closed dates, closed days, closed on, 休業日, 臨時休業日, 臨時休業'),
+  closed: oneOf('closed, closed dates, closed days, closed on, 休業日, 臨時休業日, 臨時休業, 休業日 臨時'),
   dates: oneOf('dates, hours by date, special hours, 特別営業時間, 臨時営業時間, 日付別の営業時間'),
   active: oneOf('active, is active, enabled, 有効'),
   ...(Object.fromEntries(DAY_TIME_FIELDS.map((field) => [field, [field]])) as Record<DayTimeField, DayTimeField[]>),

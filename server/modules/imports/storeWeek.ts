@@ -5,7 +5,7 @@ import { allMonthlyDaysOff } from '#domain/changedHours';
 import { HOURS_DAYS, type StoreField } from '#domain/importFields';
 import { sameHoursEveryDay, type HoursRange } from '#domain/openHours';
 import { DAYS_FROM_MONDAY, WEEKDAYS, type Weekday } from '#domain/vocabulary';
-import { parseYesNo, plain } from '../../tables/cells.ts';
+import { isDash, parseYesNo, saysNone } from '../../tables/cells.ts';
 import { CellError } from '../../tables/errors.ts';
 import { clausesOf } from './hours/clauses.ts';
 import { parseDays, parseDaysOff, parseMonthlyDaysOff, type DaysOff } from './hours/days.ts';
@@ -17,7 +17,6 @@ import type { StoreFacts } from './storeCells.ts';
 
 /** A time cell can hold a date that its format hides, and databases export times on 1899-12-30. */
 const DATE_OF_TIME_CELL = /^\d{4}[-/]\d\d?[-/]\d\d?[T ]/;
-const NO_BREAK = /^(none|なし|無し?|-)$/i;
 
 /** The hours that all of a week's open days share, if they do. */
 function sharedHours(week: (HoursRange[] | undefined)[]): HoursRange[] | undefined {
@@ -35,6 +34,15 @@ function readPair<Value>(
   const isWord = start !== '' && (end === '' || end === start) && !/\p{Nd}/u.test(start) && fields[0] !== 'opens';
   if (isWord) return row.read(fields[0], parse);
   return row.hasBoth(...fields) ? row.read(fields[0], () => parse(`${start}-${end}`)) : undefined;
+}
+
+/** A row may give its hours twice, as a cell and as two times. The cell is taken, so the times must be among its own. */
+function checkRepeat(row: RowReader, fields: [StoreField, StoreField], given: HoursRange[]): void {
+  if (!fields.every((field) => /\p{Nd}/u.test(row.cells[field] ?? ''))) return;
+  const [times] = readPair(row, fields, parseDayHours)?.ranges ?? [];
+  if (times && !times.every((time, end) => given.some((range) => range[end] === time))) {
+    row.complain(fields[0], problem('hours_disagree', { cell: times.join('-') }));
+  }
 }
 
 /** A second column of hours carries on the first. After hours for some days, it must name its own. */
@@ -68,11 +76,17 @@ class WeekReader {
     daysOffField: StoreField,
   ) {
     this.usual = readUsualHours(row);
+    if (this.usual) checkRepeat(row, ['opens', 'closes'], Object.values(this.usual.days).flat());
     if (this.usual?.lastEntry !== undefined) this.lastEntries.push(['hours', this.usual.lastEntry]);
+    const parseDay = (cell: string): ReturnType<typeof parseDayHours> => {
+      // Beside general hours, a dash is as often "nothing special" as "closed".
+      if (this.usual && isDash(cell)) throw new CellError(problem('closed_or_as_usual', { cell }));
+      return parseDayHours(cell);
+    };
     for (const day of HOURS_DAYS) {
-      const read = row.cells[day]
-        ? row.read(day, parseDayHours)
-        : readPair(row, [`${day}Opens`, `${day}Closes`], parseDayHours);
+      const pair: [StoreField, StoreField] = [`${day}Opens`, `${day}Closes`];
+      const read = row.cells[day] ? row.read(day, parseDay) : readPair(row, pair, parseDay);
+      if (read) checkRepeat(row, pair, read.ranges);
       if (read) this.own[day] = read.ranges;
       if (read?.lastEntry !== undefined) this.lastEntries.push([day, read.lastEntry]);
     }
@@ -172,7 +186,7 @@ class WeekReader {
 
   private takeBreak(days: HoursByDay): void {
     const take = (cell: string): void => {
-      if (NO_BREAK.test(plain(cell))) return;
+      if (saysNone(cell)) return;
       // The stored hours may have another break in them already.
       if (!this.usual && Object.keys(this.own).length === 0) throw new CellError(problem('break_needs_hours'));
       const breaks = parseWeekHours(cell).days;

@@ -95,7 +95,8 @@ export const importProblems: Translation<typeof IMPORT_PROBLEMS> = {
   open_sea: '緯度0・経度0は海の上です。',
 
   not_hours: '「{{cell}}」の「{{part}}」は営業時間として読み取れません。10:00-20:00の形で入力してください。',
-  not_weekdays: '「{{cell}}」の「{{part}}」は曜日として読み取れません。月〜金のように入力してください。',
+  not_weekdays:
+    '「{{cell}}」の「{{part}}」は曜日として読み取れません。「月〜金」、毎月の定休日は「第3火曜」のように入力してください。',
   closes_too_soon:
     '「{{cell}}」は閉店が開店より後になっていません。午後5時は17:00、翌日の1時は25:00と入力してください。',
   morning_or_afternoon: '「{{cell}}」は開店が午前か午後か判断できません。01:00か13:00のように入力してください。',
@@ -104,6 +105,9 @@ export const importProblems: Translation<typeof IMPORT_PROBLEMS> = {
   days_contradicted: '「{{cell}}」は同じ曜日に異なる時間があります。例外を後に書くか、各曜日を1回だけ書いてください。',
   closed_or_all_day:
     '「{{cell}}」の0:00〜0:00は、休みか24時間営業か判断できません。「休み」か「0:00-24:00」と入力してください。',
+  closed_or_as_usual: '「{{cell}}」は、休みか通常どおりか判断できません。「休み」と入力するか、空欄にしてください。',
+  hours_disagree:
+    'この時刻（{{cell}}）は、別の列の営業時間と異なります。そろえるか、どちらかの列を読み込まないようにしてください。',
   no_times: '「{{cell}}」には時刻がありません。10:00-20:00の形で入力してください。',
   day_without_hours:
     '営業時間がなく、定休日にも含まれていない曜日があります（{{days}}）。営業時間を入力するか、定休日に加えてください。',

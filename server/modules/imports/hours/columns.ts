@@ -50,12 +50,17 @@ const TIMESTAMP =
 const BARE_PERIOD = /(?<![\d-])(\d\d?(\.\d\d)? ?([-~〜]|to) ?\d\d?(\.\d\d)?|\d{3,4} ?[-~〜] ?[12]\d[03]0)(?![\d-])/;
 /** As 730 is 07:30, 9.5 is 09:30, and 0.375 is a spreadsheet's 09:00. */
 const TIME_AS_NUMBER = /^([012]?\d([0-5]\d)?|[012]?\d\.\d+)$/;
-const DAY_OFF = /[曜祝]日?[ はが]?(定休|お?休)|定休日?[ :は]*[毎第日月火水木金土]|第\d[日月火水木金土]曜/;
+const DAY_OFF = /[曜祝]日?[ はがも]?(定休|お?休)|定休日?[ :は]*[毎第日月火水木金土]|第\d[日月火水木金土]曜/;
 
 const HEADER_OF_TIMES =
   /open(?!ed)|clos(e(?!d)|ing)|start|(?<![a-z])end|hours|break|lunch|開店|閉店|開始|終了|休憩|時刻|営業時間|オープン|クローズ/i;
 const HEADER_OF_DATES = /year|date|since|[年日]$/i;
 const HEADER_OF_DAYS_OFF = /closed|(?<![a-z])off(?![a-z])|holiday|休/i;
+const HEADER_OF_DAYS_OPEN = /^(曜日|days?( of (the )?week)?)$|営業|\bopen/i;
+/** Over a tick or a 1, as in 月曜定休. */
+const HEADER_OF_ONE_DAY_OFF = /[曜祝]日? ?(定休|休)|closed (on )?(mon|tues|wednes|thurs|fri|satur|sun)day/i;
+const SAYS_CLOSED = /closed|\boff\b|休/i;
+const DAY_OF_YEAR = /\d[/月]\d|\b20\d\d[-.]\d\d?[-.]\d/;
 
 /** Whether a cell that nothing reads says when the store is open. */
 export function holdsHours(header: string, cell: string): boolean {
@@ -63,7 +68,11 @@ export function holdsHours(header: string, cell: string): boolean {
   if (text === '' || TIMESTAMP.test(text)) return false;
   if (CLOCK_TIME.test(text) || DAY_OFF.test(text)) return true;
   const words = header.replace(/(?<=[a-z])(?=[A-Z])/g, ' ');
-  const daysOff = HEADER_OF_DAYS_OFF.test(words) ? ifReadable(() => parseDaysOff(text)) : undefined;
+  if (HEADER_OF_ONE_DAY_OFF.test(words)) return true;
+  if (HEADER_OF_DAYS_OPEN.test(words) && ifReadable(() => parseDays(text))) return true;
+  const isOfDaysOff = HEADER_OF_DAYS_OFF.test(words) || SAYS_CLOSED.test(text);
+  if (isOfDaysOff && DAY_OF_YEAR.test(text)) return true;
+  const daysOff = isOfDaysOff ? ifReadable(() => parseDaysOff(text)) : undefined;
   if (daysOff?.days.length || daysOff?.monthly) return true;
   const isOfTimes = HEADER_OF_TIMES.test(words) && !HEADER_OF_DATES.test(words);
   if (TIME_AS_NUMBER.test(text)) return isOfTimes;

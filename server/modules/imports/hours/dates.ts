@@ -1,7 +1,7 @@
 import { problem } from '#domain/api/importProblems';
 import type { DateOrder } from '#domain/importFields';
 import type { HoursRange } from '#domain/openHours';
-import { plain, plainAndShort } from '../../../tables/cells.ts';
+import { plain, plainAndShort, saysNone } from '../../../tables/cells.ts';
 import { datesIn, endsOf } from '../../../tables/dateSpans.ts';
 import { attempt, CellError } from '../../../tables/errors.ts';
 import { formatDayHours } from './times.ts';
@@ -14,11 +14,10 @@ const DATE_SEPARATOR = /[;、|\n]|・(?![^(]*\))|,(?! ?\d{4}(?![-/.年\d]))|(?= 
 /** Between dates with hours, a comma may also part two periods. */
 const ENTRY_SEPARATOR = /[;|\n]|[,、] ?(?=\d{4}[-/.年]\d\d?[-/.月]|令和)/;
 const BEFORE_HOURS = /:? +|(?<=[日)]):?/g;
-const NO_DATES = /^(none|なし|-)$/i;
 
 function split(cell: string, separator: RegExp): string[] {
   const parts = plain(cell).split(separator);
-  return parts.map((part) => part.trim()).filter((part) => part !== '' && !NO_DATES.test(part));
+  return parts.map((part) => part.trim()).filter((part) => part !== '' && !saysNone(part));
 }
 
 export const splitDates = (cell: string): string[] => split(cell, DATE_SEPARATOR);

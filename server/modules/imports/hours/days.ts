@@ -3,7 +3,7 @@ import { allMonthlyDaysOff } from '#domain/changedHours';
 import { formatMonthlyDay } from '#domain/importFields';
 import { monthlyDaysIn, type MonthlyDaysOff } from '#domain/openHours';
 import { WEEKDAYS } from '#domain/vocabulary';
-import { plainAndShort } from '../../../tables/cells.ts';
+import { saysNone } from '../../../tables/cells.ts';
 import { CellError } from '../../../tables/errors.ts';
 import {
   daysNamedIn,
@@ -23,8 +23,6 @@ export interface DaysOff {
   /** As in 月曜（祝日は営業）. */
   opensOnHolidays: boolean;
 }
-
-const NONE = /^(none|なし|無し?|特になし|-)$/i;
 
 const notWeekdays =
   (cell: string): Misfit =>
@@ -62,7 +60,7 @@ export function daysOffIn(tokens: Token[], cell: string): DaysOff {
 /** "Mon, 2nd Tue", 毎週月曜・第2第3火曜, 火曜定休 or 年中無休. */
 export function parseDaysOff(cell: string): DaysOff {
   const misfit = notWeekdays(cell);
-  const tokens = NONE.test(plainAndShort(cell)) ? [] : tokensOf(cell, misfit);
+  const tokens = saysNone(cell) ? [] : tokensOf(cell, misfit);
   const namesDays = tokens.some(({ kind }) => kind === 'days' || kind === 'monthly');
   const allowed = namesDays ? /days|monthly|closed|openOnHolidays/ : /noDaysOff/;
   const stray = tokens.find(({ kind }) => !allowed.test(kind));

@@ -311,6 +311,8 @@ describe('columns', () => {
     ['Area', '730'],
     ['Opened', '2015'],
     ['Delivery', 'Mon'],
+    ['Status', 'Closed'],
+    ['Access', 'Just off Route 1-2'],
     ['駐車場', '1時間無料'],
     ['URL', 'https://example.com:8080/'],
   ])('finds none under %j in %j', (header, cell) => expect(holdsHours(header, cell)).toBe(false));

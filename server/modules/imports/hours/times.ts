@@ -2,7 +2,7 @@ import { problem } from '#domain/api/importProblems';
 import { LIMITS } from '#domain/limits';
 import type { HoursRange } from '#domain/openHours';
 import { MINUTE_MS, MINUTES_PER_DAY, toClockTime, toMinutes } from '#domain/time';
-import { plainAndShort } from '../../../tables/cells.ts';
+import { plainAndShort, saysNone } from '../../../tables/cells.ts';
 import { toClockMs } from '../../../tables/dates.ts';
 import { CellError } from '../../../tables/errors.ts';
 import { MINUTES_BEFORE, partsOf, TIME, type Token } from './forms.ts';
@@ -92,8 +92,8 @@ const LAST_ENTRY_CELL = new RegExp(`^(${MINUTES_BEFORE}|${TIME})(?:まで)?$`);
 
 /** "30", "30 min", 閉店30分前, or a time such as "19:30" for a store whose days all close together. */
 export function parseLastEntry(cell: string, days: HoursRange[][]): number | null {
+  if (saysNone(cell)) return null;
   const text = plainAndShort(cell).toLowerCase();
-  if (/^(none|なし|-)$/.test(text)) return null;
   const [, written = ''] = LAST_ENTRY_CELL.exec(text) ?? [];
   const open = days.filter((ranges) => ranges.length > 0);
   return oneLastEntry(
