@@ -12,6 +12,11 @@
   &::backdrop {
     background: var(--scrim);
   }
+
+  /* A choice made now would seem to count, and would not be sent. */
+  &[aria-busy='true'] form > :not(.actions) {
+    pointer-events: none;
+  }
 }
 
 .actions {

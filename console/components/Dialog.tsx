@@ -44,6 +44,7 @@ export function ConfirmDialog({
       ref={dialog}
       className={styles.dialog}
       aria-labelledby={titleId}
+      aria-busy={busy}
       onCancel={(event) => {
         event.preventDefault();
         if (!busy) onCancel();

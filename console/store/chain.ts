@@ -4,7 +4,7 @@ import type { Holidays } from '#domain/openHours';
 import { HOUR_MS } from '#domain/time';
 import { api, type Versioned } from './api';
 
-export const chainApi = api.injectEndpoints({
+const chainApi = api.injectEndpoints({
   endpoints: (build) => ({
     chain: build.query<ChainSettings, void>({
       query: () => 'operator/chain',

@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { sameHoursEveryDay } from '#domain/openHours';
 import { createStore, expect, expectAccessible, setLiveCount, test } from '../support/index.ts';
+import { holdRequests } from '../support/line.ts';
 import { button, field, heading, loseNextReply, signIn, tab } from './console.ts';
 import { review } from './review.ts';
 
@@ -47,8 +48,13 @@ test('a holiday is added and removed, and the overview sorts and exports', async
   await button(page, 'Add').click();
   await expect(field(page, 'Date')).toHaveAccessibleDescription(/Check the year/);
   await field(page, 'Date').fill('2099-01-12');
+  const release = await holdRequests(page, '**/holidays/2099-01-12');
   await button(page, 'Add').dblclick();
+  await field(page, 'Date').fill('2099-02-11');
+  release();
   await expect(page.getByRole('cell', { name: '成人の日' })).toBeVisible();
+  await expect(field(page, 'Name in Japanese')).toHaveValue('');
+  await expect(field(page, 'Date'), 'typed while the last one travelled').toHaveValue('2099-02-11');
   await button(page, 'Rename 12 Jan 2099').click();
   await field(page.getByRole('dialog'), 'Name in English').fill('Coming of Age Day');
   await button(page, 'Save').click();

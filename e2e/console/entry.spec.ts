@@ -2,7 +2,8 @@ import type { Page } from '@playwright/test';
 import { sameHoursEveryDay } from '#domain/openHours';
 import { MINUTE_MS } from '#domain/time';
 import { createStore, expect, newBarcode, setEntry, setLiveCount, test, type Demo } from '../support/index.ts';
-import { doubleTap, tap } from '../support/touch.ts';
+import { holdRequests } from '../support/line.ts';
+import { centreOf, doubleTap, tap } from '../support/touch.ts';
 import { button, field, loseNextReply, makeStaff, signIn, SIZES } from './console.ts';
 import { review } from './review.ts';
 
@@ -30,7 +31,7 @@ test('staff pause, end and reopen entry, through a double tap and a lost reply',
   await review(page, 'desk-pause');
   await loseNextReply(page, '/entry');
   await doubleTap(page, button(dialog(page), 'Pause'));
-  await expect(page.getByRole('status').first()).toHaveText(/^Customers see “Entry paused” Updated/);
+  await expect(page.getByRole('status').first()).toHaveText(/^Customers see “Entry paused” Last counted/);
   await expect(page.getByText(/^Paused until 15:0\d: Long queue$/)).toBeVisible();
   await review(page, 'desk-paused');
 
@@ -76,7 +77,13 @@ test('an admin ends entry at the stores that a search finds, and reopens those t
   await tap(page, button(page, 'Choose all 2'));
   await field(page, 'Reason shown to customers').selectOption('Bad weather');
   await review(page, 'chain-entry');
+  const motomachi = await centreOf(page.getByRole('checkbox', { name: /^Motomachi/ }));
+  const release = await holdRequests(page, '**/operator/entry');
   await doubleTap(page, button(dialog(page), 'End for today'));
+  await expect(button(dialog(page), 'Cancel')).toBeDisabled();
+  await tap(page, motomachi);
+  await expect(page.getByRole('checkbox', { checked: true }), 'what is on its way').toHaveCount(2);
+  release();
   await expect(page.getByText('Entry ended for today at 2 stores')).toBeVisible();
   expect(await states()).toEqual(['ended', 'ended', undefined]);
 

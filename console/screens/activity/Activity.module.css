@@ -3,6 +3,11 @@
   grid-template-columns: repeat(auto-fit, minmax(min(10rem, 100%), 1fr));
   align-items: start;
   gap: 12px 16px;
+
+  /* Three to a row would part the two dates. */
+  @media (40em <= width < 68.75em) {
+    grid-template-columns: repeat(2, minmax(0, 1fr));
+  }
 }
 
 .entry {

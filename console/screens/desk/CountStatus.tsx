@@ -34,8 +34,8 @@ interface Props {
 export function CountStatus({ view, seen, mayEndEarly, entries, refreshing, now }: Props): ReactElement {
   const { t } = useWords();
   const { waiting, updatedAt, minutes } = view;
-  const title =
-    seen === 'live' || seen === 'stale' ? t('desk.seen.count', { count: waiting ?? 0 }) : t(`desk.seen.${seen}`);
+  const isCountSeen = seen === 'live' || seen === 'stale';
+  const title = isCountSeen ? t('desk.seen.count', { count: waiting ?? 0 }) : t(`desk.seen.${seen}`);
 
   const field = FIELDS.find((each) => entries[each]?.trouble);
   const { value: count = 0, trouble } = (field && entries[field]) ?? {};
@@ -61,7 +61,9 @@ export function CountStatus({ view, seen, mayEndEarly, entries, refreshing, now 
   return (
     <Notice tone={why === seen ? TONES[seen] : 'warn'} title={title}>
       {seen === 'live' && minutes && <p className={styles.minutes}>{formatMinutes(minutes)}</p>}
-      {updatedAt && <p>{t('desk.updated', { age: formatAge(now - Date.parse(updatedAt)) })} </p>}
+      {updatedAt && (
+        <p>{t(isCountSeen ? 'desk.updated' : 'desk.counted', { age: formatAge(now - Date.parse(updatedAt)) })} </p>
+      )}
       {why !== 'live' && <p>{t(`desk.why.${why}`)}</p>}
     </Notice>
   );

@@ -17,26 +17,30 @@ import { isOutdated } from '../../utils/failure';
 import { formatDate } from '../../utils/format';
 import { useCheckedForm } from '../../utils/hooks/useCheckedForm';
 import { useSavedForm } from '../../utils/hooks/useSavedForm';
+import { mergeEdits } from '../../utils/mergeEdits';
 import { useWords } from '../../utils/strings';
 import { resolverOf } from '../../utils/validation';
 
 const Naming = z.object({ names: localized(LIMITS.holidayNameLength) });
 const namingResolver = resolverOf(Naming);
+const NO_HOLIDAY = { date: '', names: inEveryLanguage() };
 
 export function AddHoliday(): ReactElement {
   const { t } = useWords();
   const toast = useToast();
   const [save, { isLoading, error }] = useSaveHolidayMutation();
   const form = useCheckedForm({
-    defaultValues: { date: '', names: inEveryLanguage() },
+    defaultValues: NO_HOLIDAY,
     resolver: resolverOf(Naming.extend({ date: LikelyDate })),
   });
 
   const submit = form.handleSubmit(async (holiday) => {
+    const sent = structuredClone(form.getValues());
     const { error: failure } = await save({ ...holiday, version: 0 });
     if (isOutdated(failure)) form.setError('date', { message: t('holidays.exists') }, { shouldFocus: true });
     if (failure) return;
-    form.reset();
+    // On a slow line, the next holiday may have been begun.
+    form.reset(mergeEdits(sent, form.getValues(), NO_HOLIDAY).values);
     toast(t('holidays.added', { date: formatDate(holiday.date) }));
   });
 

@@ -23,5 +23,9 @@
     flex-wrap: wrap;
     column-gap: 0;
     width: min-content;
+
+    [data-align='end'] > & {
+      justify-content: flex-end;
+    }
   }
 }

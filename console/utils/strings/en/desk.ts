@@ -33,6 +33,7 @@ export const desk = {
     notRefreshing: 'The server cannot be reached, so a count from another device may be missing here.',
   },
   updated: 'Updated {{age}}.',
+  counted: 'Last counted {{age}}.',
   lost: { waiting: 'Your count of {{count}} did not arrive', cutting: 'Your change of stylists did not arrive' },
   lostWhy: '{{seen}}. {{reason}}',
   unknown: {

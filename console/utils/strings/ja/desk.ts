@@ -36,6 +36,7 @@ export const desk: Translation<typeof en> = {
     notRefreshing: 'サーバーに接続できないため、ほかの端末での入力が反映されていない可能性があります。',
   },
   updated: '最終更新：{{age}}',
+  counted: '待ち人数の最終更新：{{age}}',
   lost: { waiting: '「{{count}}人」を送信できませんでした', cutting: 'スタイリスト数を送信できませんでした' },
   lostWhy: '{{seen}}。{{reason}}',
   unknown: { waiting: '「{{count}}人」が届いたか確認中です', cutting: 'スタイリスト数が届いたか確認中です' },
