@@ -10,7 +10,7 @@ test('the demo page shows a turn moving, a wrong machine and a storm', async ({ 
   test.slow();
   const app = page.frameLocator('iframe');
   const photograph = (name: string) => page.screenshot({ path: testInfo.outputPath(`${name}.png`) });
-  const aheadOfYou = (count: number) => app.getByText(`${count} people ahead of you`);
+  const aheadOfYou = (count: number) => app.getByText(`${count} ahead of you`);
   await demo.setClock('2031-03-12T04:00:00+09:00');
   await page.goto('/demo/');
   await app.getByRole('tab', { name: 'Survey' }).click();
