@@ -29,7 +29,11 @@ test('an app that is too old asks to be updated, and its charts still work', asy
   await demo.asAdmin('PUT', '/operator/app-versions/web', { body: { least: '99.0.0', storeUrl: `${demo.url}/app/` } });
   await newChart(page);
   await saveAs(page, 'My usual');
-  await expect(button(page, 'Update')).toBeVisible();
+  const toast = (await page.getByRole('status').filter({ hasText: 'Chart saved' }).elementHandle())!;
+  await expect(async () => {
+    const [above, band] = await Promise.all([toast.boundingBox(), button(page, 'Update').boundingBox()]);
+    expect(above!.y + above!.height).toBeLessThanOrEqual(band!.y);
+  }).toPass({ timeout: 5000 });
   await review(page, 'update-charts');
 
   await openTab(page, 'Me');

@@ -18,15 +18,25 @@ type ShowToast = (message: Message | null, icon?: IconName) => void;
 
 const ToastContext = createContext<ShowToast>(() => undefined);
 
+const BandHeightContext = createContext<(height: number) => void>(() => undefined);
+
 /** Says briefly how a tap turned out. A failure that needs action belongs in a `Notice`, which stays. */
 export function useToast(): ShowToast {
   return use(ToastContext);
+}
+
+/** Goes round what lies on the tab bar, so that a toast comes above it. */
+export function ClearOfToasts({ children }: { children: ReactNode }): ReactElement {
+  const setHeight = use(BandHeightContext);
+  useEffect(() => () => setHeight(0), [setHeight]);
+  return <View onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}>{children}</View>;
 }
 
 export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const [toast, setToast] = useState<{ message: Message; icon: IconName } | null>(null);
+  const [bandHeight, setBandHeight] = useState(0);
   const show = useCallback<ShowToast>(
     (message, icon = 'check-circle-outline') => setToast(message && { message, icon }),
     [],
@@ -42,20 +52,24 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
 
   return (
     <ToastContext value={show}>
-      {children}
-      {toast && (
-        <View role="status" style={[styles.toast, { bottom: insets.bottom + ABOVE_THE_BARS }]}>
-          <Icon name={toast.icon} size={20} color="good" />
-          <Text variant="label" style={styles.message}>
-            {message}
-          </Text>
-        </View>
-      )}
+      {/* An absolute place ignores its parent's padding, which is how the shell avoids the keyboard. */}
+      <View style={styles.aboveKeyboard}>
+        <BandHeightContext value={setBandHeight}>{children}</BandHeightContext>
+        {toast && (
+          <View role="status" style={[styles.toast, { bottom: insets.bottom + ABOVE_THE_BARS + bandHeight }]}>
+            <Icon name={toast.icon} size={20} color="good" />
+            <Text variant="label" style={styles.message}>
+              {message}
+            </Text>
+          </View>
+        )}
+      </View>
     </ToastContext>
   );
 }
 
 const useStyles = makeStyles(({ colors }) => ({
+  aboveKeyboard: { flex: 1 },
   // A band from edge to edge, a shape that no button has.
   toast: {
     position: 'absolute',

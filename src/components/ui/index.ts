@@ -19,7 +19,7 @@ export { Sheet } from './Sheet';
 export { TapArea } from './TapArea';
 export { Text } from './Text';
 export { TextField } from './TextField';
-export { ToastProvider, useToast } from './ToastProvider';
+export { ClearOfToasts, ToastProvider, useToast } from './ToastProvider';
 export { Toggle } from './Toggle';
 export { Touchable } from './Touchable';
 export { useDiscardGuard } from './useDiscardGuard';

@@ -5,7 +5,7 @@ import { inLanguage } from '#domain/localized';
 import { SECOND_MS } from '#domain/time';
 import { useOpenLink } from '../../components/account/useOpenLink';
 import { makeStyles, size, space } from '../../components/theme';
-import { Button, IconButton, Text } from '../../components/ui';
+import { Button, ClearOfToasts, IconButton, Text } from '../../components/ui';
 import { noticeDismissed, selectUndismissedNotice, selectUpdateUrl } from '../../store/appStatus/slice';
 import { useServerNow } from '../../store/clock/serverNow';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
@@ -54,14 +54,14 @@ export function StatusBand({ offersUpdate }: { offersUpdate: boolean }): ReactEl
   const notice = useAppSelector(selectUndismissedNotice);
   const url = useAppSelector(selectUpdateUrl);
   return (
-    <>
+    <ClearOfToasts>
       {notice && <NoticeBand {...notice} />}
       {offersUpdate && url && (
         <Band message={t('appStatus.update.title')}>
           <Button kind="quiet" label={t('appStatus.update.action')} onPress={() => open(url)} />
         </Band>
       )}
-    </>
+    </ClearOfToasts>
   );
 }
 
