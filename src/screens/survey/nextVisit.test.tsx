@@ -1,8 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 import { SURVEY_OPENS_AFTER_MS } from '#domain/ticketState';
-import { openTab, press, restartApp, withDemo } from '../../../test/app';
+import { choose, openTab, press, restartApp, withDemo } from '../../../test/app';
 import { seedCharts, storedCharts } from '../../../test/app/charts';
-import { comeBackToApp, launchSignedIn, openSurvey, setPhoneClock, tapFaces } from '../../../test/app/visit';
+import { comeBackToApp, launchSignedIn, openSurvey, scan, setPhoneClock, tapFaces } from '../../../test/app/visit';
 import { createStore, newBarcode } from '../../../test/demo';
 import { tray } from '../../../test/device/notifee';
 import { camera } from '../../../test/device/visionCamera';
@@ -54,6 +54,35 @@ test("today's cut is kept as a new photo on a copy of the chart last shown, and 
     usual!,
   ]);
   expect(storedCharts()[0]!.photoUri).not.toBe('old.jpg');
+
+  await press('Back');
+  await scan(await newBarcode(demo(), shop));
+  await press('Show to stylist');
+  expect(navigationRef.getCurrentRoute()!.params).toEqual({ chartId: storedCharts()[0]!.id });
+});
+
+test("a parent picks the chart to show and to copy, since the one last shown may be a child's", async () => {
+  await seedCharts({ title: 'Mine', top: 80 }, { title: 'Haruto', top: 10 });
+  const { api } = await launchSignedIn();
+  await api('POST', '/tickets', { barcode: await newBarcode(demo(), shop), forChild: true, childAgeBand: 'child' });
+  await comeBackToApp();
+  await press('Show to stylist');
+  await press('Show Haruto to stylist');
+  await press('Close');
+  await openTab('Survey');
+  await scan(await newBarcode(demo(), shop));
+  await demo().advanceClock(SURVEY_OPENS_AFTER_MS + 3000);
+  await comeBackToApp();
+  await press(/^Start survey, Your/);
+  await answer();
+
+  await choose('Your own chart', 'Mine');
+  await press('Keep today’s cut');
+  await screen.findByRole('button', { name: 'Take photo' });
+  await press('Back');
+  await press('Save');
+  await screen.findByText(/^Kept in your charts/);
+  expect(storedCharts()[0]).toMatchObject({ title: 'Cut of 10 Jun 2031', top: 80 });
 });
 
 test('the offer is made once, leaves out a reminder that is on, and stores nothing until it is saved', async () => {

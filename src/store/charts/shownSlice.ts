@@ -1,7 +1,6 @@
 import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Chart } from '../../utils/chart/chart';
 import { storedSlice } from '../persistence/storedSlice';
-import type { RootState } from '../types';
 import { selectCharts } from './slice';
 
 /** More than one is kept, since the latest may be of a chart that was deleted or never saved. */
@@ -56,7 +55,13 @@ export const selectListedCharts = createSelector(selectCharts, selectLastShown, 
   last ? [last.chart, ...charts.filter((chart) => chart !== last.chart)] : charts,
 );
 
-export const selectChartToShow = (state: RootState): Chart | undefined => selectListedCharts(state)[0];
+/** A chart made since the last showing, such as a cut that was kept, was made for this visit. */
+export const selectChartToShow = createSelector(
+  selectCharts,
+  selectLastShown,
+  (charts, last): Chart | undefined =>
+    charts.find(({ createdAt }) => !last || Date.parse(createdAt) > last.at) ?? last?.chart,
+);
 
 export const storedChartsShown = storedSlice(shownSlice.reducer, {
   fields: ['showings', 'offeredFor'],

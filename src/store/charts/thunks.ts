@@ -1,3 +1,4 @@
+import moment from 'moment';
 import { BLANK_CHART, contentOf, NO_PHOTO, TITLE_LENGTH, type Chart, type ChartContent } from '../../utils/chart/chart';
 import { chartTitle } from '../../utils/chart/wording';
 import { photoFiles } from '../../utils/device/photoFiles';
@@ -28,7 +29,7 @@ function replaceChart(id: string, next: Chart | null): AppThunk<Promise<void>> {
 
 function storeChart(id: string, content: ChartContent): AppThunk<Promise<void>> {
   return (dispatch, getState) => {
-    const updatedAt = new Date().toISOString();
+    const updatedAt = moment().toISOString();
     const createdAt = selectChart(getState(), id)?.createdAt ?? updatedAt;
     return dispatch(replaceChart(id, { ...content, id, createdAt, updatedAt }));
   };

@@ -2,7 +2,7 @@ import { createSelector } from '@reduxjs/toolkit';
 import countBy from 'lodash/countBy';
 import { queueNumber, type ShownTicket } from '../../utils/format/ticket';
 import type { RootState } from '../types';
-import { selectNicknames } from './childrenSlice';
+import { selectChildren, selectNicknames } from './childrenSlice';
 import { selectTicketsCopy } from './slice';
 
 /** The last known tickets, newest first, with what the device adds to them. */
@@ -20,3 +20,7 @@ export const selectTickets = createSelector(
     return named.map((ticket) => ({ ...ticket, hasLookalike: counts[lookOf(ticket)]! > 1 }));
   },
 );
+
+/** Whether the charts on this device may be a child's too. Nothing says whose each one is. */
+export const selectBringsChildren = (state: RootState): boolean =>
+  selectChildren(state).length > 0 || selectTickets(state).some(({ forChild }) => forChild);

@@ -6,7 +6,6 @@ import { TicketCard } from '../../../components/survey/TicketCard';
 import { RemoteView } from '../../../components/ui';
 import { selectAlertsBlocked } from '../../../store/alerts/slice';
 import { askToNotify } from '../../../store/alerts/thunks';
-import { selectChartToShow } from '../../../store/charts/shownSlice';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { selectSurveyDrafts, type SurveyDraft } from '../../../store/visits/draftsSlice';
 import { selectSheetCopy } from '../../../store/visits/slice';
@@ -16,6 +15,7 @@ import { ClosedTickets } from './ClosedTickets';
 import { HowItWorks } from './HowItWorks';
 import { PendingScans } from './PendingScans';
 import type { ActiveTicketsState } from './useActiveTickets';
+import { useShowChart } from './useShowChart';
 
 export function ActiveTickets({ remote, now, open, waiting }: ActiveTicketsState): ReactElement {
   const { t } = useWords();
@@ -24,7 +24,7 @@ export function ActiveTickets({ remote, now, open, waiting }: ActiveTicketsState
   const drafts = useAppSelector(selectSurveyDrafts);
   const alertsBlocked = useAppSelector(selectAlertsBlocked);
   const hasNoStamp = useAppSelector(selectSheetCopy)?.data.stamps.length === 0;
-  const chartId = useAppSelector(selectChartToShow)?.id;
+  const showChart = useShowChart();
   const turnOf = useTurns(useIsFocused(), now);
   // A ticket that is in the line matters more than last week's survey.
   const active = sortBy([...open, ...waiting], (ticket) => (turnOf(ticket)?.state ?? 'done') === 'done');
@@ -54,7 +54,7 @@ export function ActiveTickets({ remote, now, open, waiting }: ActiveTicketsState
               halfAnswered={ticket.id in drafts}
               warning={warningOf(drafts[ticket.id])}
               onOpen={() => navigation.navigate('SurveyGame', { ticketId: ticket.id })}
-              onShowChart={chartId ? () => navigation.navigate('ShowChart', { chartId }) : undefined}
+              onShowChart={showChart}
             />
           ))
         }

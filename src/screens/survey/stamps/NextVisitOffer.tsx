@@ -5,16 +5,22 @@ import type { Ticket } from '#domain/api/tickets';
 import { MINUTE_MS } from '#domain/time';
 import { ReminderSwitch } from '../../../components/account/ReminderSwitch';
 import { askToDiscard } from '../../../components/chart/askToDiscard';
-import { Button, Card, Notice, Text, useConfirm } from '../../../components/ui';
+import { Button, Card, Notice, Select, Text, useConfirm } from '../../../components/ui';
 import { askToNotify } from '../../../store/alerts/thunks';
 import { useReminder } from '../../../store/alerts/useReminder';
 import { selectDraftContent, selectHasUnsavedEdits } from '../../../store/charts/draftSlice';
-import { keepingOffered, selectLastShown, selectOfferedFor } from '../../../store/charts/shownSlice';
+import {
+  keepingOffered,
+  selectLastShown,
+  selectListedCharts,
+  selectOfferedFor,
+} from '../../../store/charts/shownSlice';
 import { selectChart } from '../../../store/charts/slice';
 import { openCopyForNewPhoto } from '../../../store/charts/thunks';
 import { useServerNow } from '../../../store/clock/serverNow';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { saveSettings } from '../../../store/settings/thunks';
+import { selectBringsChildren } from '../../../store/visits/selectTickets';
 import { chartTitle } from '../../../utils/chart/wording';
 import { useCameraPermission } from '../../../utils/hooks/useCameraPermission';
 import { useWords } from '../../../utils/strings';
@@ -26,7 +32,12 @@ function KeepCut({ cutAt }: { cutAt: string }): ReactElement {
   const confirm = useConfirm();
   const camera = useCameraPermission();
   const isToday = moment(cutAt).isSame(useServerNow(MINUTE_MS), 'day');
-  const original = useAppSelector(selectLastShown)?.chart;
+  const charts = useAppSelector(selectListedCharts);
+  const lastShown = useAppSelector(selectLastShown);
+  const [originalId, setOriginalId] = useState(lastShown?.chart.id ?? '');
+  const original = charts.find(({ id }) => id === originalId);
+  // The chart that a parent showed last may be a child's.
+  const mayPick = useAppSelector(selectBringsChildren) && charts.length > 0;
   const leftOver = useAppSelector((state) => (selectHasUnsavedEdits(state) ? selectDraftContent(state) : null));
   const [copyId, setCopyId] = useState('');
   const kept = useAppSelector((state) => selectChart(state, copyId));
@@ -46,6 +57,17 @@ function KeepCut({ cutAt }: { cutAt: string }): ReactElement {
       <Text color="inkSoft">
         {original ? t('charts.nextVisit.copy', { title: chartTitle(t, original) }) : t('charts.nextVisit.fresh')}
       </Text>
+      {mayPick && (
+        <Select
+          label={t('charts.nextVisit.original')}
+          options={[
+            ...charts.map((chart) => ({ value: chart.id, label: chartTitle(t, chart) })),
+            { value: '', label: t('charts.editor.newTitle') },
+          ]}
+          value={originalId}
+          onChange={setOriginalId}
+        />
+      )}
       <Button
         icon="camera-outline"
         label={t(isToday ? 'charts.nextVisit.keepToday' : 'charts.nextVisit.keep')}

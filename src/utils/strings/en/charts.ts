@@ -114,6 +114,7 @@ export const charts = {
     title: 'For your next visit',
     copy: 'Take a photo now, and keep it on a copy of “{{title}}”.',
     fresh: 'Take a photo now, and show it to the stylist next time.',
+    original: 'Your own chart',
     keepToday: 'Keep today’s cut',
     keep: 'Keep this cut',
     keptTitle: 'Cut of {{date}}',

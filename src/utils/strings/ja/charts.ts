@@ -124,6 +124,7 @@ export const charts: Translation<typeof source> = {
     title: '次回のご来店のために',
     copy: '写真を撮って、「{{title}}」のコピーに残せます。',
     fresh: '写真を残しておくと、次回は見せるだけで伝わります。',
+    original: 'ご自身のカルテ',
     keepToday: '今日の髪型を残す',
     keep: 'この髪型を残す',
     keptTitle: '{{date}}の髪型',
