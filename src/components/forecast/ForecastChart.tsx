@@ -176,7 +176,15 @@ const useStyles = makeStyles(({ colors, dark }) => ({
   figure: { fontFamily: DISPLAY_FONT, fontSize: 13, lineHeight: 15, color: colors.inkSoft },
   scale: { position: 'absolute', top: -8, left: -SCALE_WIDTH - 10, width: SCALE_WIDTH + 4, textAlign: 'right' },
   hour: { position: 'absolute', bottom: -AXIS_HEIGHT, width: HOUR_LABEL_WIDTH, textAlign: 'center' },
-  count: { position: 'absolute', width: COUNT_LABEL_WIDTH, fontSize: 15, lineHeight: 17, textAlign: 'center' },
+  // On its own ground, or a grid line would strike it through.
+  count: {
+    position: 'absolute',
+    width: COUNT_LABEL_WIDTH,
+    fontSize: 15,
+    lineHeight: 17,
+    textAlign: 'center',
+    backgroundColor: colors.card,
+  },
   columns: { flexDirection: 'row', height: PLOT_HEIGHT + HEADROOM },
   column: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
   inFront: { zIndex: 1 },
