@@ -23,6 +23,8 @@ test('an account is deleted from the public page, in the page’s language, with
   await expectAccessible(page);
   await page.getByRole('link', { name: 'このブラウザでログインして削除する' }).click();
   await tap(page, button(page, 'メールアドレスを入力する'));
+  await expect(page).toHaveURL(/SignIn/);
+  await page.reload();
   await page.getByRole('textbox', { name: 'メールアドレス' }).fill(email);
   await page.keyboard.press('Enter');
 
@@ -32,6 +34,7 @@ test('an account is deleted from the public page, in the page’s language, with
   await expect(button(page, 'もう一度送信する')).not.toHaveAttribute('aria-busy', 'true');
   await other.goto(await demo.signInLinkFor(email));
   await expect(seen(other, email)).toBeVisible();
+  await other.reload();
   await doubleTap(other, button(other, 'アカウントを削除'));
   await tap(other, button(other, '完全に削除する'));
   await expect(seen(other, 'アカウントを削除しました')).toBeVisible();
