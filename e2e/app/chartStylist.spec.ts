@@ -61,6 +61,11 @@ test('with an English phone and no signal, a chart of select boxes reads wholly 
   expect(largerThanCaptions).toContain('この髪型でお願いします');
   expect(largerThanCaptions.join(' ').replace(/[\d.]+[cm]m/g, '')).not.toMatch(/[a-z\d]/i);
   await review(page, 'charts-show-two-languages');
+
+  await page.setViewportSize({ width: 844, height: 390 });
+  for (const words of [...CHOICES.map(([, , japanese]) => japanese), 'ツーブロック', '生えぐせに注意'])
+    await expect(seen(page, words)).toBeInViewport({ ratio: 0.99 });
+  await expect(chartPhoto(page).filter({ visible: true })).toBeInViewport({ ratio: 0.99 });
 });
 
 test('a plain chart fits every screen and text size, and no instruction is under 22 px', async ({ page }) => {

@@ -76,26 +76,32 @@ function FinishTile({ finish, choice }: { finish: Finish; choice: FinishChoice }
   );
 }
 
-/** The overall request and the four zones, then whatever else was chosen. A screen reader hears the customer's language. */
-export function Instructions({ chart }: { chart: ChartContent }): ReactElement {
-  const styles = useStyles();
-  const { own, sizes } = useShowing();
+/** The overall request and the four zones. A screen reader hears the customer's language. */
+export function Amounts({ chart }: { chart: ChartContent }): ReactElement {
   return (
-    <View style={{ gap: sizes.gap }}>
+    <View style={{ gap: useShowing().sizes.gap }}>
       {MEASURES.map((measure) => (
         <MeasureRow key={measure} measure={measure} chart={chart} />
       ))}
-      <View style={[styles.tiles, { gap: sizes.gap + 1 }]}>
-        {FINISHES.map((finish) => {
-          const choice = chart[finish];
-          return choice && <FinishTile key={finish} finish={finish} choice={choice} />;
-        })}
-        {WISHES.filter((wish) => chart.requests.includes(wish)).map((wish) => (
-          <View key={wish} accessible role="img" aria-label={own.t(`charts.requests.${wish}`)} style={styles.tile}>
-            <InEach size={sizes.instruction} say={({ t }) => t(`charts.requests.${wish}`)} />
-          </View>
-        ))}
-      </View>
+    </View>
+  );
+}
+
+/** Whatever finishes and wishes were chosen. */
+export function Choices({ chart }: { chart: ChartContent }): ReactElement {
+  const styles = useStyles();
+  const { own, sizes } = useShowing();
+  return (
+    <View style={[styles.tiles, { gap: sizes.gap + 1 }]}>
+      {FINISHES.map((finish) => {
+        const choice = chart[finish];
+        return choice && <FinishTile key={finish} finish={finish} choice={choice} />;
+      })}
+      {WISHES.filter((wish) => chart.requests.includes(wish)).map((wish) => (
+        <View key={wish} accessible role="img" aria-label={own.t(`charts.requests.${wish}`)} style={styles.tile}>
+          <InEach size={sizes.instruction} say={({ t }) => t(`charts.requests.${wish}`)} />
+        </View>
+      ))}
     </View>
   );
 }

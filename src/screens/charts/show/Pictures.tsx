@@ -22,13 +22,19 @@ function Drawing({ share = 1, children }: { share?: number; children: ReactNode 
   );
 }
 
-/** The photo, as large as its shape allows, with the dial and the head. `isWide` is for a screen on its side. */
-export function Pictures({ chart, isWide }: { chart: ChartContent; isWide: boolean }): ReactElement {
+interface PicturesProps {
+  chart: ChartContent;
+  /** Of their room: across an upright screen, or a column of one on its side. */
+  shape: 'across' | 'half' | 'narrow';
+}
+
+/** The photo, as large as its shape allows, with the dial and the head. */
+export function Pictures({ chart, shape }: PicturesProps): ReactElement {
   const styles = useStyles();
   const { own, sizes } = useShowing();
   const [isLandscape, setLandscape] = useState(false);
-  const isStacked = isLandscape && !isWide && sizes.pictures >= STACKS_FROM;
-  const isLow = !isWide && sizes.pictures < COLUMN_FROM;
+  const isStacked = shape === 'narrow' || (shape === 'across' && isLandscape && sizes.pictures >= STACKS_FROM);
+  const isLow = shape === 'across' && sizes.pictures < COLUMN_FROM;
   const drawings = (
     <>
       <Drawing share={chart.photoUri ? 1.2 : 1.7}>
@@ -39,7 +45,7 @@ export function Pictures({ chart, isWide }: { chart: ChartContent; isWide: boole
       </Drawing>
     </>
   );
-  if (!chart.photoUri) return <View style={[styles.pictures, styles.row]}>{drawings}</View>;
+  if (!chart.photoUri) return <View style={[styles.pictures, !isStacked && styles.row]}>{drawings}</View>;
 
   return (
     <View style={[styles.pictures, !isStacked && styles.row]}>

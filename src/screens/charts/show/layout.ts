@@ -33,13 +33,15 @@ export interface Sizes extends Density {
   name: number;
   /** The customer's own language. */
   aside: number;
+  /** The gap between the page's parts. */
+  between: number;
 }
 
 /** This type is large already, and is not the customer's to read, so their text size raises only the small print. */
 export function sizesOf(density: Density, textScale: number): Sizes {
   const { instruction, typed } = density;
   const aside = Math.min(TYPE_SCALE.caption.style.fontSize * textScale, instruction * 0.7);
-  return { ...density, name: instruction - 4, aside, typed: Math.max(typed, aside) };
+  return { ...density, name: instruction - 4, aside, between: density.gap + 2, typed: Math.max(typed, aside) };
 }
 
 interface Showing extends Readers {
