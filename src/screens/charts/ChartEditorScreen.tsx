@@ -25,6 +25,7 @@ export function ChartEditorScreen({ navigation }: RootScreenProps<'ChartEditor'>
   const showButton = (
     <Button
       label={t('charts.editor.show')}
+      disabled={isWaitingForPhoto}
       onPress={() => navigation.navigate('ShowChart')}
       style={!largeText && styles.show}
     />

@@ -1,8 +1,8 @@
 import { existsSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { basename, dirname, join } from 'node:path';
 import { fileURLToPath } from 'node:url';
-import { screen, waitFor } from '@testing-library/react-native';
-import { Platform } from 'react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { NativeModules, Platform } from 'react-native';
 import sharp from 'sharp';
 import { launchApp, meanwhile, press, quitApp, restartApp, startPhone } from '../../../test/app';
 import { editChart, seedCharts, storedCharts } from '../../../test/app/charts';
@@ -62,6 +62,21 @@ describe.each(['ios', 'android'] as const)('on %s', (platform) => {
     await press('Take photo');
     expect(await meanwhile(pictureDifference(await shownFile(), scene))).toBeLessThan(SAME_PICTURE);
   });
+});
+
+test('showing the chart waits for a photo that is on its way, which leaving the editor would drop', async () => {
+  await launchApp();
+  await press('New');
+  const picker = jest.spyOn(NativeModules.ImagePicker, 'launchImageLibrary').mockImplementationOnce(() => {});
+  photoPicker.answer = await meanwhile(cornersPicture());
+  await press('Library');
+  expect(await screen.findByRole('button', { name: 'Show to stylist' })).toBeDisabled();
+
+  await waitFor(() => expect(picker).toHaveBeenCalled());
+  await act(async () => NativeModules.ImagePicker.launchImageLibrary(...picker.mock.calls[0]!));
+  await press('Show to stylist');
+  await screen.findByRole('button', { name: 'Close' });
+  expect(existsSync(await shownFile())).toBe(true);
 });
 
 test('a photo survives an emptied temporary folder and a moved app folder', async () => {
