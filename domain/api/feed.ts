@@ -66,7 +66,7 @@ export const RejectionCode = z.enum([
 export type RejectionCode = z.infer<typeof RejectionCode>;
 
 /** Why a store's ticket machine cannot be believed. */
-export const FEED_PROBLEMS = ['clock', 'no_starts', 'numbers_reused', 'rejected'] as const;
+export const FEED_PROBLEMS = ['clock', 'no_starts', 'no_issues', 'numbers_reused', 'rejected'] as const;
 export const FeedProblem = z.enum(FEED_PROBLEMS);
 export type FeedProblem = z.infer<typeof FeedProblem>;
 

@@ -53,6 +53,7 @@ export const FAULTS = {
   'a clock a year slow': { problem: 'clock', alter: clockOff(-365 * DAY_MS) },
   'no starts': { problem: 'no_starts', alter: without('started') },
   'nothing but issues': { problem: 'no_starts', alter: without('started', 'finished', 'cancelled') },
+  'no issues': { problem: 'no_issues', alter: without('issued') },
   'numbers that begin again': { problem: 'numbers_reused', alter: renumbered },
   'letters in its numbers': { problem: 'rejected', alter: (event) => [{ ...event, number: `N${event.number}` }] },
 } satisfies Record<string, Fault>;

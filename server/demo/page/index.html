@@ -125,6 +125,7 @@
             <div class="buttons">
               <button data-fault="clock">Wrong clock</button>
               <button data-fault="no_starts">No starts</button>
+              <button data-fault="no_issues">No tickets</button>
               <button data-fault="numbers_reused">Reused numbers</button>
               <button data-fault="rejected">Garbled reports</button>
             </div>

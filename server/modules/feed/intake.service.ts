@@ -3,6 +3,7 @@ import { Outage } from '../../adapters/outage.ts';
 import type { Context } from '../../context.ts';
 import type { StoreRow } from '../../db/schema/stores.ts';
 import { StoreDirectory, type KnownStores } from '../stores/directory.ts';
+import { EntryService } from '../waits/entry.service.ts';
 import { LiveService } from '../waits/live.service.ts';
 import { lockFreeStores } from './queries.ts';
 import { logProblems, recordReports } from './record.service.ts';
@@ -59,6 +60,7 @@ function arrivalsOf({ events, rejected, alive, nowMs }: Delivery): Arrival[] {
 export class FeedIntake {
   private readonly directory: StoreDirectory;
   private readonly live: LiveService;
+  private readonly entry: EntryService;
   /** By store, longest waiting first. */
   private readonly waiting = new Map<string, Waiter[]>();
   private isWriting = false;
@@ -66,6 +68,7 @@ export class FeedIntake {
   constructor(private readonly context: Context) {
     this.directory = context.use(StoreDirectory);
     this.live = context.use(LiveService);
+    this.entry = context.use(EntryService);
   }
 
   /** Resolves once all is committed, with what became of each store's events. */
@@ -126,6 +129,7 @@ export class FeedIntake {
       rejected: arrivals.flatMap(({ rejected }) => rejected),
       aliveMs: Math.max(...arrivals.map(({ aliveMs }) => aliveMs)),
       currentFromMs: this.live.currentFromMs(known, store),
+      stoppedUntilMs: this.entry.stoppedUntilMs(store.id),
     };
   }
 

@@ -68,6 +68,8 @@ describeApi('the line', (api) => {
     await api.admin.put(`/operator/stores/${salon.store.id}/live`, { waiting: 5, cutting: 12 });
     await salon.after(0);
     expect(await turn()).toMatchObject({ ahead: 4, minutes: { expected: (await salon.desk()).minutes!.expected } });
+    await api.admin.put(`/operator/stores/${salon.store.id}/live`, { waiting: 0 });
+    expect(await turn()).toEqual({ state: 'passed', ahead: null, minutes: null });
     await api.admin.delete(`/operator/stores/${salon.store.id}/feed`);
     expect(await turn()).toBeNull();
     expect((await scan(api.as('ann@example.com'), newBarcode(api, await api.addStore()))).body.turn).toBeNull();

@@ -19,6 +19,7 @@ const FAULTS: [string, FeedProblem, (salon: ConnectableStore, nth: number) => un
     ({ events, store }, nth) => [{ ...events('issued', [0])[0], barcode: `${store.code}-20270114-${nth}` }],
   ],
   ['sends no starts', 'no_starts', ({ events }, nth) => events('issued', [100 + nth])],
+  ['sends no issues', 'no_issues', ({ events }, nth) => events('started', [100 + nth])],
   ['issues its numbers again', 'numbers_reused', ({ events }, nth) => events('issued', [1 + (nth % 5)])],
   ['misnames its events', 'rejected', ({ events }, nth) => [{ ...events('issued', [100 + nth])[0], type: 'new' }]],
   ['sends no events at all', 'rejected', (_salon, nth) => [`ticket ${nth}`]],
@@ -73,6 +74,82 @@ describeApi('a machine that is wrong', (api) => {
     await salon.after(1, () => salon.events('issued', [7]));
     await salon.after(1, () => reused);
     expect(await problemAt(salon)).toBeNull();
+  });
+
+  it.each([
+    ['has never sent a start', 65, false],
+    ['finishes cuts that it never started', 15, true],
+  ])('that %s is noticed within %i minutes', async (_name, minutes, hasWorked) => {
+    const salon = hasWorked ? await working() : await connectableStore(api);
+    const { send, events, after } = salon;
+    await send(events('issued', range(7, 15)));
+    if (hasWorked) await send(events('finished', [7, 8, 9]));
+    await after(minutes - 10);
+    expect(await problemAt(salon)).toBeNull();
+    await after(10);
+    expect(await problemAt(salon)).toBe('no_starts');
+    await after(1, () => [...events('finished', hasWorked ? [6, 10, 11, 12] : []), ...events('started', [13])]);
+    expect(await salon.desk()).toMatchObject({ waiting: 1, feed: { problem: null } });
+  });
+
+  it.each([
+    ['clock', { at: '2030-01-01T00:00Z' }],
+    ['rejected', { type: 'new' }],
+  ])('that resends its whole day has the problem %s once, and not after it is mended', async (problem, flaw) => {
+    const salon = await connectableStore(api);
+    const day: unknown[] = salon.events('issued', [1], 50);
+    const resend = async (...added: unknown[]) => {
+      day.push(...added);
+      await salon.after(1, () => day);
+      return problemAt(salon);
+    };
+    expect(await resend()).toBeNull();
+    expect(await resend(...salon.events('issued', [2, 3, 4]).map((event) => ({ ...event, ...flaw })))).toBe(problem);
+    expect([await resend(), await resend(...salon.events('issued', [5])), await resend()]).toEqual([
+      problem,
+      null,
+      null,
+    ]);
+  });
+
+  it('is not mended when time catches up with its fast events, and gets no other name once it is', async () => {
+    const salon = await working();
+    const { send, events, after } = salon;
+    const fast = events('issued', [7, 8, 9], -60);
+    await send(fast);
+    expect(await after(50, () => fast.slice(0, 1))).toMatchObject({ accepted: 1 });
+    expect(await problemAt(salon)).toBe('clock');
+    await after(1, () => events('issued', [20]));
+    await after(1, () => events('started', [8, 9, 10]));
+    await after(15);
+    expect(await problemAt(salon)).toBeNull();
+  });
+
+  const pause = ({ store }: ConnectableStore) =>
+    api.admin.put(`/operator/stores/${store.id}/entry`, { state: 'paused', minutes: 120, reason: 'weather' });
+
+  it('is not one whose line went home while entry was stopped, though a stop mends nothing', async () => {
+    const salon = await working();
+    await salon.send(salon.events('issued', range(7, 15)));
+    await pause(salon);
+    for (const minutes of [100, 30, 90]) {
+      await salon.after(minutes);
+      expect(await problemAt(salon)).toBeNull();
+    }
+    await salon.send(salon.events('issued', [20, 21, 22]));
+    await salon.after(95);
+    await pause(salon);
+    await salon.after(1);
+    expect(await problemAt(salon)).toBe('no_starts');
+  });
+
+  it('is not one whose last few customers walked away before a quiet spell', async () => {
+    const salon = await working();
+    await salon.send(salon.events('issued', [7, 8], 25));
+    await salon.after(150, () => salon.events('issued', [9]));
+    expect(await problemAt(salon)).toBeNull();
+    await salon.after(1, () => salon.events('started', [9]));
+    expect((await salon.desk()).waiting).toBe(0);
   });
 
   it('is known through a key of the whole chain, by its own events alone', async () => {

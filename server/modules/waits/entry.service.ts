@@ -64,6 +64,11 @@ export class EntryService {
     return stopOf(this.kept?.latest.get(storeId), this.context.clock.now());
   }
 
+  /** When the store's latest stop ended, or will. It is 0 if there has been none. */
+  stoppedUntilMs(storeId: string): number {
+    return this.kept?.latest.get(storeId)?.endsAt.getTime() ?? 0;
+  }
+
   /** Goes up with each change at the store, and past every other store's. */
   versionAt(storeId: string): number {
     return this.kept?.latest.get(storeId)?.id ?? 0;

@@ -70,6 +70,10 @@ export const desk = {
         what: 'No cuts are being reported',
         remedy: 'Scan each ticket as its cut starts. If you do, check the scanners.',
       },
+      no_issues: {
+        what: 'No new tickets are being reported',
+        remedy: 'Check that the ticket machine is connected to the network.',
+      },
       numbers_reused: {
         what: 'The machine has started its numbers again',
         remedy: 'Set its next number above today’s highest.',

@@ -6,8 +6,11 @@ import type { Ticket } from './queue.ts';
 const STARTS_TO_PASS = 3;
 /** Until then, a start among those who were passed puts the ones behind it back in line. */
 const STARTS_TO_FORGET = 6;
-/** So many people, kept this long with nobody started, are more than any cut and break explain. */
-export const STALL = { people: 3, ms: 90 * MINUTE_MS };
+/**
+ * So many people, kept this long with nobody started, are more than any cut and break explain. Nobody takes a break
+ * before the day's first cut.
+ */
+export const STALL = { people: 3, ms: 90 * MINUTE_MS, beforeFirstCutMs: 60 * MINUTE_MS };
 
 /** A customer's time in the line. Each time is Infinity until it happens. */
 export interface Stay {
@@ -82,7 +85,8 @@ function callsOf(stays: Stay[]): Call[] {
     if (place < earliestOfLast(STARTS_TO_FORGET)) continue;
     const last = calls.at(-1) ?? { atMs: -Infinity, place: -1 };
     // After a stall, most likely of the machine, the line is wherever the next start is.
-    const endsStall = started - Math.max(last.atMs, stays.at(last.place + STALL.people)?.issued ?? Infinity) > STALL.ms;
+    const stoodMs = started - Math.max(last.atMs, stays.at(last.place + STALL.people)?.issued ?? Infinity);
+    const endsStall = stoodMs > (calls.length > 0 ? STALL.ms : STALL.beforeFirstCutMs);
     for (let times = endsStall ? STARTS_TO_PASS : 1; times > 0; times--) places.push(place);
     calls.push({ atMs: started, place, front: earliestOfLast(STARTS_TO_PASS) });
   }

@@ -9,7 +9,7 @@ import { lineAt } from './line.ts';
 import { peaksOf } from './peaks.ts';
 import { eventTimes } from './queue.ts';
 import { daysAround, daysTouched, type QueueDay, type StoreHours } from './queueDay.ts';
-import { isStalled } from './stall.ts';
+import { isStalled, lacksIssues } from './stall.ts';
 
 const SLOT_MS = SLOT_MINUTES * MINUTE_MS;
 
@@ -74,16 +74,18 @@ interface Belief {
   cutMinutes: number;
 }
 
-/** A wrong machine's counts are no samples. Where it lacks starts, late events still make good the time before that. */
+/** A wrong machine's counts are no samples. Where it lacks some events, late ones still make good the time before that. */
 export function changedSamples(store: Store, ledger: Ledger, belief: Belief, nowMs: number): ChangedSamples {
   const [{ problem, countedMs, cutMinutes }, today] = [belief, storeTimeAt(store, nowMs).day];
   const days = problem === 'clock' ? [] : daysTouched(store, ledger.changedFrom.keys(), today);
   const byDay = days.map((day) => {
     const queue = ledger.queueOn(day);
     const fromMs = Math.min(...daysAround(store, day).map((date) => ledger.changedFrom.get(date) ?? nowMs));
-    const workedMs = problem === 'no_starts' ? Math.max(queue.cuts.at(-1)?.started ?? 0, countedMs) : 0;
+    const lastMs = { no_starts: queue.cuts.at(-1)?.started, no_issues: queue.stays.at(-1)?.issued };
+    const workedMs = problem === 'no_starts' || problem === 'no_issues' ? Math.max(lastMs[problem] ?? 0, countedMs) : 0;
     const untilMs = problem && day === today ? workedMs : Infinity;
-    const isBelieved = (atMs: number): boolean => atMs <= untilMs && !isStalled(queue, atMs, cutMinutes);
+    const isBelieved = (atMs: number): boolean =>
+      atMs <= untilMs && !isStalled(queue, atMs, cutMinutes) && !lacksIssues(queue, atMs);
     return samplesOf({ store, day, queue, fromMs, nowMs, isBelieved });
   });
   return { samples: byDay.flatMap((one) => one.samples), corrections: byDay.flatMap((one) => one.corrections) };

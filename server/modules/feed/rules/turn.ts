@@ -14,8 +14,8 @@ function lessElapsed({ expected, low, high }: Minutes, elapsedMs: number): Minut
 /** `typed` is what customers see where staff have overruled the machine. No turn may lie behind that line. */
 export function turnOf(ticket: Ticket, reading: Reading, nowMs: number, typed?: LiveCount): Turn {
   const place = reading.waiting.findIndex((stay) => stay.ticket === ticket);
-  if (place >= 0) {
-    const ahead = Math.min(place, Math.max(0, (typed?.waiting ?? Infinity) - 1));
+  if (place >= 0 && typed?.waiting !== 0) {
+    const ahead = Math.min(place, (typed?.waiting ?? Infinity) - 1);
     const own = lessElapsed(reading.minutesBehind(ahead), Math.max(0, nowMs - reading.atMs));
     const minutes = mapValues(own, (value, end) => Math.min(value, typed?.minutes?.[end as keyof Minutes] ?? Infinity));
     return { state: 'waiting', ahead, minutes };

@@ -31,6 +31,8 @@ export interface Report {
   aliveMs: number;
   /** A count from before this says nothing of the wait now. */
   currentFromMs: number;
+  /** When the store's latest stop of entry ended, or will. */
+  stoppedUntilMs?: number;
   /** Dates whose tickets have just been removed. */
   removedDays?: number[];
 }
@@ -94,10 +96,10 @@ function follow(
   taking: Taking,
   minutesPerCut: number,
 ): ChangedSamples & { count: Omit<Count, 'line' | 'history' | 'today'> } {
-  const [{ store, state, standing }, { ledger, seen, heardMs }] = [report, taking];
+  const [{ store, state, standing, stoppedUntilMs = 0 }, { ledger, seen, heardMs }] = [report, taking];
   const pace = paceFrom(state.pace, store.seats, minutesPerCut);
   const queue = ledger.queueOn(storeTimeAt(store, heardMs).day);
-  const problem = problemOf({ ...taking, queue, cutMinutes: pace.cutMinutes });
+  const problem = problemOf({ ...taking, queue, cutMinutes: pace.cutMinutes, stoppedUntilMs });
   const believed = { problem, countedMs: standing?.atMs ?? 0, cutMinutes: pace.cutMinutes };
   const { samples, corrections } = changedSamples(store, ledger, believed, seen.nowMs);
   if (standing && problem) return { count: { ...standing, problem }, samples, corrections };

@@ -1,8 +1,9 @@
+import map from 'lodash/map.js';
 import max from 'lodash/max.js';
 import union from 'lodash/union.js';
 import type { FeedProblem, RejectionCode } from '#domain/api/feed';
-import { MINUTE_MS } from '#domain/time';
-import { keyOf, type DatedEvent, type Rejected } from './events.ts';
+import { DAY_MS, MINUTE_MS } from '#domain/time';
+import { CLOCK_SLACK_MS, keyOf, type DatedEvent, type Rejected } from './events.ts';
 import type { Effect } from './queue.ts';
 
 /** One or two may be a slip, such as a reprinted ticket. */
@@ -12,12 +13,13 @@ const LATE_MS = 45 * MINUTE_MS;
 const JUST_AS_LATE = { withinMs: 15 * MINUTE_MS, forMs: 5 * MINUTE_MS };
 /** A busy store's day. */
 const MOST_KEPT = 300;
+const EVENTS_A_TICKET = 3;
 
 const FOR_ITS_TIME: RejectionCode[] = ['too_early', 'wrong_day'];
 
 /** Signs of one fault, with no good event between them. */
 interface Run {
-  cause: Exclude<FeedProblem, 'no_starts'>;
+  cause: Exclude<FeedProblem, 'no_starts' | 'no_issues'>;
   /** What tells each event from the others. */
   keys: string[];
   sinceMs: number;
@@ -33,6 +35,8 @@ export interface Watch {
   soundFromMs?: number;
   /** The keys of the latest tickets whose issue was rejected during a fault. Their holders did take them. */
   printed?: string[];
+  /** The latest events that were rejected, and when. A machine that resends its day sends them again. */
+  refused?: { keys: string[]; atMs: number };
 }
 
 /** An event that passed its checks. */
@@ -59,8 +63,8 @@ function signsIn({ taken, rejected, isOpen, issuedMs, nowMs }: Seen, good: Taken
   if (reused.length > 0) return { cause: 'numbers_reused', keys: reused.map(keyOf) };
   if (good.length > 0) return undefined;
 
-  // Among history, or a day that is sent again, only an event from the future is sure to be the latest.
-  const isAmongOld = taken.some(({ effect, atMs }) => effect === 'repeated' || nowMs - atMs > LATE_MS);
+  // Among history, only an event from the future is sure to be the latest.
+  const isAmongOld = taken.some(({ effect, atMs }) => effect === 'new' && nowMs - atMs > LATE_MS);
   const refused = rejected.filter(({ code }) => (isAmongOld ? code === 'too_early' : code !== 'too_old'));
   if (refused.length > 0) {
     const isForTime = refused.some(({ code }) => FOR_ITS_TIME.includes(code));
@@ -89,18 +93,27 @@ function extend(run: Run | undefined, signs: Omit<Run, 'sinceMs'>, nowMs: number
   return { ...from, keys: keys.slice(-MOST_KEPT) };
 }
 
+function refusedAfter({ refused }: Watch, { rejected, nowMs }: Seen): Watch['refused'] {
+  if (rejected.length === 0) return refused && nowMs - refused.atMs < DAY_MS ? refused : undefined;
+  const keys = union(refused?.keys, map(rejected, 'key'));
+  return { keys: keys.slice(-EVENTS_A_TICKET * MOST_KEPT), atMs: nowMs };
+}
+
 /** Takes in a report. A fault begins with enough signs of it, and lasts until good events come. */
 export function watchAfter(before: Watch, seen: Seen): Watch {
   const { nowMs } = seen;
-  const good = seen.taken.filter((event) => event.effect === 'new' && isCurrent(event, nowMs));
+  const known = new Set(before.refused?.keys);
+  // An event from a fast clock that is sent again and again is taken at last, which mends nothing.
+  const hasRipened = (event: Taken): boolean => (event.aheadMs ?? 0) > CLOCK_SLACK_MS && known.has(keyOf(event));
+  const good = seen.taken.filter((event) => event.effect === 'new' && isCurrent(event, nowMs) && !hasRipened(event));
   // Those who took their tickets before the numbers began again are still served as they should be.
   const isMended = (cause?: Run['cause']): boolean =>
     good.some(({ type }) => type === 'issued' || cause !== 'numbers_reused');
-  const watch = { ...before };
+  const watch = { ...before, refused: refusedAfter(before, seen) };
   if (isMended(watch.run?.cause)) watch.run = undefined;
   if (watch.fault && isMended(watch.fault)) Object.assign(watch, { fault: undefined, soundFromMs: nowMs });
 
-  const signs = signsIn(seen, good);
+  const signs = signsIn({ ...seen, rejected: seen.rejected.filter(({ key }) => !known.has(key)) }, good);
   if (!signs) return watch;
   const run = extend(watch.run, signs, nowMs);
   const hasLasted = run.lateMs === undefined || nowMs - run.sinceMs >= JUST_AS_LATE.forMs;
