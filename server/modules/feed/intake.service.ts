@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { SECOND_MS } from '#domain/time';
 import { Outage } from '../../adapters/outage.ts';
 import type { Context } from '../../context.ts';
@@ -11,6 +12,8 @@ import type { Rejected, StoreEvent } from './rules/events.ts';
 import type { Outcome, Report } from './rules/update.ts';
 
 const STORES_PER_TRANSACTION = 200;
+/** A transaction costs as much as dozens of events, so while requests overlap, each waits this long for company. */
+const GATHER_MS = 40;
 /** For a store that another transaction holds. It is tried for as long as the database waits for any other lock. */
 const HELD = { retryMs: 20, giveUpMs: 5 * SECOND_MS };
 
@@ -55,7 +58,7 @@ function arrivalsOf({ events, rejected, alive, nowMs }: Delivery): Arrival[] {
 
 /**
  * Writes the feed, one transaction at a time. Whatever arrives during one goes into the next, so thousands of requests
- * a second cost a few statements each hundredth of a second, and never more than one connection.
+ * a second cost a few dozen transactions, and never more than one connection.
  */
 export class FeedIntake {
   private readonly directory: StoreDirectory;
@@ -95,6 +98,7 @@ export class FeedIntake {
       const group = new Map([...this.waiting].slice(0, STORES_PER_TRANSACTION));
       for (const id of group.keys()) this.waiting.delete(id);
       await this.write(group).catch((error) => [...group.values()].flat().forEach(({ reject }) => reject(error)));
+      if (this.waiting.size > 0 && this.waiting.size < STORES_PER_TRANSACTION) await sleep(GATHER_MS);
     }
     this.isWriting = false;
   }

@@ -1,36 +1,36 @@
-import { desc, eq, getTableColumns, sql } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import type { Translations } from '#domain/storeNames';
 import { REFUSED_SCAN_LIMIT, TICKETS_PER_DAY } from '#domain/ticketState';
 import { batchedRows } from '../../db/batchedRows.ts';
-import { queryRows, type Database } from '../../db/database.ts';
+import { prepareRows, queryRows, type Database } from '../../db/database.ts';
 import { violates } from '../../db/errors.ts';
 import { answers } from '../../db/schema/answers.ts';
 import { markOf, personKeyOf } from '../../db/schema/mailboxes.ts';
-import { stores } from '../../db/schema/stores.ts';
 import { stamps, tickets } from '../../db/schema/tickets.ts';
 
 export type NewTicket = Omit<typeof tickets.$inferSelect, 'id'>;
-export type TicketRecord = typeof tickets.$inferSelect & {
+export type TicketRecord = Omit<typeof tickets.$inferSelect, 'scannedAt'> & {
+  scannedMs: number;
   storeName: string;
   storeTranslations: Translations;
   timeZone: string;
   answered: boolean;
 };
 
-/** Reads an account's tickets, newest first. */
+/** Reads an account's tickets, newest first. Everyone in a line polls them, and the builder's mapping of rows is slow. */
 export function ticketReader(db: Database): (userId: string) => Promise<TicketRecord[]> {
-  const store = { storeName: stores.name, storeTranslations: stores.translations, timeZone: stores.timeZone };
-  return batchedRows(
-    'userId',
-    db
-      .select({ ...getTableColumns(tickets), ...store, answered: sql<boolean>`${stamps.id} is not null` })
-      .from(tickets)
-      .innerJoin(stores, eq(stores.id, tickets.storeId))
-      .leftJoin(stamps, eq(stamps.ticketId, tickets.id))
-      .where(sql`${tickets.userId} = any(${sql.placeholder('keys')})`)
-      .orderBy(desc(tickets.scannedAt), desc(tickets.barcode))
-      .prepare('tickets_by_user'),
+  const execute = prepareRows<TicketRecord>(
+    db,
+    'tickets_by_user',
+    sql`select tickets.id, tickets.user_id as "userId", store_id as "storeId", barcode, day, verified,
+        child_age_band as "childAgeBand", idempotency_key as "idempotencyKey",
+        (extract(epoch from scanned_at) * 1000)::float8 as "scannedMs", stamps.id is not null as answered,
+        name as "storeName", translations as "storeTranslations", time_zone as "timeZone"
+      from tickets join stores on stores.id = store_id left join stamps on ticket_id = tickets.id
+      where tickets.user_id = any(${sql.placeholder('keys')}::uuid[])
+      order by scanned_at desc, barcode desc`,
   );
+  return batchedRows('userId', { execute });
 }
 
 export const isUsed = async (db: Database, barcode: string): Promise<boolean> =>

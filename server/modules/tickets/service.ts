@@ -2,7 +2,13 @@ import isEqual from 'lodash/isEqual.js';
 import pick from 'lodash/pick.js';
 import type { AnswerInput, AnswerReply, ScanInput, Ticket, TicketList } from '#domain/api/tickets';
 import { parseBarcode, type Barcode } from '#domain/barcode';
-import { REFUSED_SCAN_LIMIT, surveyWindow, TICKETS_PER_DAY, ticketStateAt } from '#domain/ticketState';
+import {
+  REFUSED_SCAN_LIMIT,
+  SURVEY_OPENS_AFTER_MS,
+  surveyWindow,
+  TICKETS_PER_DAY,
+  ticketStateAt,
+} from '#domain/ticketState';
 import type { Context } from '../../context.ts';
 import type { UserRow } from '../../db/schema/users.ts';
 import { Refusal } from '../../refusals.ts';
@@ -15,11 +21,11 @@ import { StoreDirectory } from '../stores/directory.ts';
 import * as queries from './queries.ts';
 import type { TicketRecord } from './queries.ts';
 
-type Scan = Pick<TicketRecord, 'childAgeBand' | 'idempotencyKey' | 'scannedAt'>;
+type Scan = Pick<queries.NewTicket, 'childAgeBand' | 'idempotencyKey' | 'scannedAt'>;
 
 function ticketAt(record: TicketRecord, nowMs: number): Omit<Ticket, 'turn'> {
-  const { id, storeId, storeName, storeTranslations, barcode, verified, childAgeBand } = record;
-  const window = surveyWindow(record.scannedAt.getTime());
+  const { id, storeId, storeName, storeTranslations, barcode, verified, childAgeBand, scannedMs } = record;
+  const window = surveyWindow(scannedMs);
   return {
     id,
     storeId,
@@ -32,10 +38,10 @@ function ticketAt(record: TicketRecord, nowMs: number): Omit<Ticket, 'turn'> {
     number: barcode.slice(barcode.lastIndexOf('-') + 1),
     forChild: childAgeBand !== null,
     state: record.answered ? 'answered' : ticketStateAt(window, nowMs),
-    scannedAt: record.scannedAt.toISOString(),
+    scannedAt: new Date(scannedMs).toISOString(),
     opensAt: window.opensAt,
     expiresAt: window.expiresAt,
-    stampMonth: monthIn(record.timeZone, Date.parse(window.opensAt)),
+    stampMonth: monthIn(record.timeZone, scannedMs + SURVEY_OPENS_AFTER_MS),
   };
 }
 
@@ -114,7 +120,7 @@ export class TicketService {
 
   private async withTurn(record: TicketRecord): Promise<Ticket> {
     const ticket = ticketAt(record, this.context.clock.now());
-    return Object.assign(ticket, { turn: await this.turns.of(ticket, record.scannedAt.getTime()) });
+    return Object.assign(ticket, { turn: await this.turns.of(ticket, record.scannedMs) });
   }
 
   private async record(user: UserRow, barcode: Barcode | null, scan: Scan): Promise<TicketRecord | Refusal> {
@@ -133,7 +139,7 @@ export class TicketService {
     const verified = standing === 'genuine';
     const ticket = { ...scan, userId: user.id, storeId, barcode: barcode.canonical, day: barcode.date, verified };
     const id = await queries.insertTicket(db, ticket);
-    if (id) return { ...ticket, id, storeName, storeTranslations, timeZone, answered: false };
+    if (id) return { ...ticket, id, scannedMs: now, storeName, storeTranslations, timeZone, answered: false };
     if (await queries.isUsed(db, barcode.canonical)) return new Refusal('ticket_used');
     return new Refusal('daily_limit', { limit: TICKETS_PER_DAY });
   }

@@ -1,5 +1,6 @@
 import { sql, type SQL } from 'drizzle-orm';
-import { prepareRows, queryRows, type Database } from '../../db/database.ts';
+import { batchedRows } from '../../db/batchedRows.ts';
+import { prepareRows, type Database } from '../../db/database.ts';
 import { isEntryOpen } from './entry.queries.ts';
 import { COUNT, NEVER_COUNTED_MS, type Count, type Sample } from './live.queries.ts';
 
@@ -12,9 +13,16 @@ export interface DeskState {
 const heardMsOf = (storeId: unknown): SQL =>
   sql`(select (extract(epoch from heard_at) * 1000)::float8 from feed_stores where store_id = ${storeId} and is_connected) as "heardMs"`;
 
-export async function deskState(db: Database, storeId: string): Promise<DeskState> {
-  const query = sql`select (select ${COUNT} from live_waits where store_id = ${storeId}) as count, ${heardMsOf(storeId)}`;
-  return (await queryRows<DeskState>(db, query))[0]!;
+/** Batched, since every Desk in the chain asks every ten seconds. */
+export function deskReader(db: Database): (storeId: string) => Promise<DeskState> {
+  const read = prepareRows<DeskState & { id: string }>(
+    db,
+    'desk_states',
+    sql`select id, (select ${COUNT} from live_waits where store_id = id) as count, ${heardMsOf(sql`id`)}
+      from unnest(${sql.placeholder('keys')}::uuid[]) as id`,
+  );
+  const byStore = batchedRows('id', { execute: read });
+  return async (storeId) => (await byStore(storeId))[0]!;
 }
 
 export interface DeskEntry extends Omit<Sample, 'isFed' | 'waiting' | 'peak'> {

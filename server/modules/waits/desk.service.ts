@@ -16,18 +16,20 @@ export class DeskService {
   private readonly directory: StoreDirectory;
   private readonly live: LiveService;
   private readonly entry: EntryService;
+  private readonly read: ReturnType<typeof queries.deskReader>;
   private readonly write: ReturnType<typeof queries.deskWriter>;
 
   constructor(private readonly context: Context) {
     this.directory = context.use(StoreDirectory);
     this.live = context.use(LiveService);
     this.entry = context.use(EntryService);
+    this.read = queries.deskReader(context.db);
     this.write = queries.deskWriter(context.db);
   }
 
   async view(storeId: string): Promise<DeskView> {
     const { known, store } = await this.anyStore(storeId);
-    return this.viewOf(known, store, await queries.deskState(this.context.db, store.id));
+    return this.viewOf(known, store, await this.read(store.id));
   }
 
   /** A typed count also becomes the sample of its half hour. */
@@ -46,7 +48,7 @@ export class DeskService {
       sequence: entry?.sequence ?? null,
     });
     if (written) await this.live.reread([store.id]);
-    return this.viewOf(known, store, written ?? (await queries.deskState(this.context.db, store.id)));
+    return this.viewOf(known, store, written ?? (await this.read(store.id)));
   }
 
   async setEntry(actor: Actor, storeId: string, input: EntryInput): Promise<DeskView> {
