@@ -9,7 +9,8 @@ import { encode, type Encoded } from './encoded.ts';
 import { JSON_TYPE } from './errors.ts';
 import { revalidate } from './etags.ts';
 
-const MAX_BYTES = 80 * 2 ** 20;
+/** Room for every filter's faces at 6,000 stores. */
+const MAX_BYTES = 48 * 2 ** 20;
 const ENTRY_OVERHEAD_BYTES = 400;
 const ACCEPTS_GZIP = /\bgzip\b(?!\s*;\s*q=0(\.0*)?\s*(,|$))/i;
 

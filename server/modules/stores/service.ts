@@ -90,9 +90,12 @@ export class StoreService {
   }
 
   async listFor(operator: Operator): Promise<OperatorStoreList> {
-    const { all } = await this.directory.get();
+    const { all, byId } = await this.directory.get();
     const now = this.context.clock.now();
-    return { stores: await mapSharingTime(storesOf(operator, all), (store) => operatorStore(store, now)) };
+    // Every Desk asks every ten seconds, and one store needs no search through the chain to be in order.
+    const isOfOneStore = operator.role === 'staff' && operator.storeIds.length === 1;
+    const own = isOfOneStore ? operator.storeIds.flatMap((id) => byId.get(id) ?? []) : storesOf(operator, all);
+    return { stores: await mapSharingTime(own, (store) => operatorStore(store, now)) };
   }
 
   async get(id: string): Promise<OperatorStore> {

@@ -1,5 +1,6 @@
 import type { Outlook } from '#domain/api/waits';
 import { openSlotsOnDate, SLOT_MINUTES, type Holidays } from '#domain/openHours';
+import { toMinutes } from '#domain/time';
 import { Derived } from '../../cache/derived.ts';
 import type { Context } from '../../context.ts';
 import { oneAtATime } from '../../oneAtATime.ts';
@@ -7,7 +8,7 @@ import { dateOfDay, SLOTS_PER_DAY, storeTimeAt } from '../../storeTime.ts';
 import { HistoryService, type PastDays } from './history.service.ts';
 import { LiveService } from './live.service.ts';
 import { fitOutlook, foresee, type OutlookModel } from './rules/outlook.ts';
-import { timeOfSlot, withTime } from './rules/slots.ts';
+import { withTime } from './rules/slots.ts';
 
 /** All that the half hours after `slot` rest on, but for the count now. */
 interface DaySoFar {
@@ -21,8 +22,8 @@ interface DaySoFar {
 
 interface Today {
   samples: (number | undefined)[];
-  /** Whether the store takes customers in a half hour, which may be tomorrow's. */
-  isOpenIn(slot: number): boolean;
+  /** The half hours in which the store takes customers, running on into tomorrow. */
+  openSlots: Set<number>;
 }
 
 export class OutlookService {
@@ -52,12 +53,12 @@ export class OutlookService {
       lateEvents: count.today,
       unsettledMs: storeTimeAt(store, count.atMs).slot === slot ? null : count.atMs,
     };
-    const { samples, isOpenIn } = await this.days.get(store.id, soFar, () => this.today(past, known.holidays));
+    const { samples, openSlots } = await this.days.get(store.id, soFar, () => this.today(past, known.holidays));
     const now = { minute: slot * SLOT_MINUTES + minute, waiting: count.waiting, minutes: live.minutes };
     return {
       live,
       slots: foresee(soFar.model, samples, now)
-        .filter((row) => isOpenIn(row.slot))
+        .filter((row) => openSlots.has(row.slot))
         .map(withTime),
     };
   }
@@ -69,10 +70,14 @@ export class OutlookService {
 
   private async today(past: PastDays, holidays: Holidays): Promise<Today> {
     const { store, today } = past;
-    const times = [today, today + 1].map((day) => openSlotsOnDate(store.openHours, dateOfDay(day), holidays));
+    const open = [0, 1].flatMap((ahead) =>
+      openSlotsOnDate(store.openHours, dateOfDay(today + ahead), holidays).map(
+        (time) => ahead * SLOTS_PER_DAY + toMinutes(time) / SLOT_MINUTES,
+      ),
+    );
     return {
       samples: await this.history.samplesToday(past),
-      isOpenIn: (slot) => times[Math.floor(slot / SLOTS_PER_DAY)]!.includes(timeOfSlot(slot)),
+      openSlots: new Set(open),
     };
   }
 }

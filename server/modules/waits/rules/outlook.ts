@@ -98,7 +98,8 @@ function inputsAhead(
   count: number,
   here: Usual | undefined,
 ): (ahead: Usual) => number[] {
-  const today = [...departures(usual, before), ...(here ? [count - here.median] : [])];
+  const today = departures(usual, before);
+  if (here) today.push(count - here.median);
   const [now, soFar] = [today.at(-1) ?? 0, mean(today) || 0];
   return ({ median, mean, recent }) => [
     now,
@@ -213,15 +214,16 @@ export function foresee(model: OutlookModel, today: Counts, { minute, waiting, m
   const inputsFor = inputsAhead(model, before, waiting, usualWithin(model, now, past));
   const cutsPerMinute = minutes ? (waiting + 1) / minutes.expected : Infinity;
   let last = { minute, value: waiting };
-  return HORIZONS.flatMap((horizon) => {
-    const [slot, ahead] = [now + horizon, model.usual[now + horizon - 1]];
-    const fitAt = (wanted: number): Fit | undefined => model.fits.find((fit) => fit.horizon >= wanted);
-    if (!ahead || !fitAt(horizon)) return [];
+  const fitAt = (wanted: number): Fit | undefined => model.fits.find((fit) => fit.horizon >= wanted);
+  const known = HORIZONS.filter((horizon) => model.usual[now + horizon - 1] && fitAt(horizon));
+  return known.map((horizon) => {
+    const [slot, ahead] = [now + horizon, model.usual[now + horizon - 1]!];
+    const inputs = inputsFor(ahead);
     // The row lies between two whole horizons, and the nearest of all is the count itself.
     const guessAt = (wanted: number): { value: number; reach: Reach } => {
       if (wanted === 0) return { value: waiting, reach: [0, 0] };
       const { weights, reach } = fitAt(wanted)!;
-      return { value: ahead.median + dot(inputsFor(ahead), weights), reach };
+      return { value: ahead.median + dot(inputs, weights), reach };
     };
     const [far, near] = [guessAt(horizon), guessAt(horizon - 1)];
     const least = last.value - cutsPerMinute * (slot * SLOT_MINUTES - last.minute);

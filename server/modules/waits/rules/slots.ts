@@ -6,4 +6,9 @@ import type { SlotForecast } from './forecast.ts';
 
 export const timeOfSlot = (slot: number): string => toClockTime((slot % SLOTS_PER_DAY) * SLOT_MINUTES);
 
-export const withTime = ({ slot, ...bar }: SlotForecast): ForecastSlot => ({ time: timeOfSlot(slot), ...bar });
+export const withTime = ({ slot, waiting, low, high }: SlotForecast): ForecastSlot => ({
+  time: timeOfSlot(slot),
+  waiting,
+  low,
+  high,
+});
