@@ -24,7 +24,7 @@ export const ProfileUpdate = ProfileFields.partial();
 export type ProfileUpdate = z.infer<typeof ProfileUpdate>;
 
 /** `GET /deleted-accounts`, for a device that still holds the unsent work of an account that it cannot sign in to. */
-export const DeletionQuery = z.object({ uid: z.string().regex(/^[!-~]{1,128}$/, 'Give a Firebase user ID') });
+export const DeletionQuery = z.object({ uid: z.string().regex(/^[\w@.+-]{1,128}$/, 'Give a Firebase user ID') });
 export const Deletion = z.object({ deleted: z.boolean() });
 export type Deletion = z.infer<typeof Deletion>;
 
