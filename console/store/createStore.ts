@@ -50,6 +50,8 @@ export function createStore(services: Services, { mapTiles, emulators }: ClientC
     reducer,
     preloadedState: { settings: { mapTiles, isDemo: emulators !== null } },
     middleware: (defaults) => defaults({ thunk: { extraArgument: services } }).concat(api.middleware, recheckRole),
+    // By default a reply reaches components at the next frame, so code that awaits it could still draw the old data.
+    enhancers: (defaults) => defaults({ autoBatch: { type: 'tick' } }),
   });
   setupListeners(store.dispatch);
   services.auth.watch((email) => {

@@ -121,8 +121,10 @@ test('the longest title and note fit 390 × 844, a smaller screen says that ther
   await review(page, 'charts-show-longest');
 
   await page.setViewportSize({ width: 320, height: 568 });
+  const more = button(page, /下に続きます\s*More below/);
+  await expect(more).toBeVisible();
   await expect(async () => {
-    await button(page, /下に続きます\s*More below/).click();
+    if (await more.isVisible()) await more.click({ timeout: 5000 });
     await expect(seen(page, LONGEST_NOTE)).toBeInViewport({ ratio: 0.99, timeout: 1000 });
   }).toPass();
   await expect(button(page, /More below/)).toBeHidden();

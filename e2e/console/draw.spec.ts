@@ -53,6 +53,7 @@ test('an admin sets rules and prizes, and runs the draw once the month is over',
   await button(page, 'Merge and save').click();
   await expect(field(page, 'How winners are chosen in English')).toHaveValue('By lot');
   await expect(field(page, 'Entry deadline in English')).toHaveValue('The last day');
+  await expect(page.getByText('Unsaved changes')).toBeHidden();
 
   await tab(page, 'Draw').click();
   await button(page, 'Add a prize').click();
@@ -168,6 +169,8 @@ test.describe('by touch', () => {
     const prizes = ['Comb', 'Wax', 'Free cut'].map((name) => ({ name, count: 1 }));
     await demo.asAdmin('PUT', '/operator/draws/2027-03', { body: { prizes } });
     await demo.setClock('2027-04-02T03:00Z');
+    // A busy tablet draws its frames late.
+    await page.addInitScript(() => (window.requestAnimationFrame = (draw) => window.setTimeout(draw, 200)));
     await signIn(page, demo, 'draw');
     const dialog = page.getByRole('dialog');
 

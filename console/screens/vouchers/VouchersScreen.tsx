@@ -36,8 +36,7 @@ function VoucherTicket({ voucher, onOutdated, onDone }: TicketProps): ReactEleme
 
   const confirm = async (): Promise<void> => {
     const outcome = await redeem(code);
-    if (outcome.data) setConfirming(false);
-    else if (refusalOf(outcome.error, 'voucher_redeemed')) onOutdated();
+    if (refusalOf(outcome.error, 'voucher_redeemed')) onOutdated();
   };
   const cancel = (): void => {
     if (isUnsure) onOutdated();
@@ -81,7 +80,7 @@ function VoucherTicket({ voucher, onOutdated, onDone }: TicketProps): ReactEleme
       {undoing && (
         <UndoDialog voucher={justRedeemed ?? voucher} onOutdated={onOutdated} onCancel={() => setUndoing(false)} />
       )}
-      {confirming && (
+      {confirming && !isSuccess && (
         <ConfirmDialog
           title={t('vouchers.confirmTitle')}
           confirmLabel={t('vouchers.redeem')}
