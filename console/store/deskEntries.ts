@@ -11,6 +11,9 @@ import { subjectSettled } from './toasts';
 export const FIELDS = ['waiting', 'cutting'] as const;
 export type DeskField = (typeof FIELDS)[number];
 
+/** Of one that is `overtaken`, a later count hides for good whether it arrived. */
+type Fate = 'lost' | 'unknown' | 'overtaken';
+
 /** A number that the server is not known to have. */
 export interface Entry {
   value: number;
@@ -18,7 +21,7 @@ export interface Entry {
   /** The count's time when this was entered. Only a later one can be this entry's. */
   countedAt: string | null;
   /** Absent while it is on its way. `asOf` is by this page's own clock. */
-  trouble?: { failure: Failure; isUnknown: boolean; asOf: number };
+  trouble?: { failure: Failure; fate: Fate; asOf: number };
 }
 
 export type Entries = Partial<Record<DeskField, Entry>>;
@@ -63,7 +66,8 @@ export const desk = createSlice({
         const entry = entries[field];
         if (!entry?.trouble || view.asOf < entry.trouble.asOf) continue;
         if (shows(view, field, entry)) delete entries[field];
-        else entry.trouble.isUnknown = false;
+        else if (entry.trouble.fate === 'unknown')
+          entry.trouble.fate = field === 'waiting' && view.updatedAt !== entry.countedAt ? 'overtaken' : 'lost';
       }
     }),
 });
@@ -98,7 +102,8 @@ export function enterAtDesk(entered: Entered): ThunkAction<Promise<Entries>, Roo
       );
       if (data) dispatch(deskViewReplied(storeId, data));
       const failure = omit(toFailure(error), 'unconfirmed') as Failure;
-      const trouble = error && { failure, isUnknown: isUnconfirmed(error), asOf: performance.now() };
+      const fate: Fate = isUnconfirmed(error) ? 'unknown' : 'lost';
+      const trouble = error && { failure, fate, asOf: performance.now() };
       dispatch(desk.actions.answered({ storeId, sequence, trouble }));
       if (data) dispatch(subjectSettled(deskSubject(storeId)));
     }

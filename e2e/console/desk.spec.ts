@@ -199,7 +199,7 @@ test('after lost replies the desk finds out, and never says that a count that ar
   demo,
 }) => {
   await page.clock.install();
-  await openDesk(page, demo, 3);
+  const { store } = await openDesk(page, demo, 3);
   await loseNextReply(page, '/live');
   await tap(page, button(page, 'Set to 6'));
   await expect(page.getByText('Customers see 6 waiting')).toBeVisible();
@@ -213,6 +213,17 @@ test('after lost replies the desk finds out, and never says that a count that ar
   await page.clock.fastForward(11_000);
   await expect(page.getByText('Customers see 8 waiting')).toBeVisible();
   await expect(page.getByRole('alert')).toBeHidden();
+
+  // Another tablet counts before this one has found out.
+  await page.route(LIVE, (route) => (route.request().method() === 'GET' ? route.abort() : route.fallback()));
+  await tap(page, button(page, 'Set to 4'));
+  await expect(page.getByText('We do not know yet whether your count of 4 arrived')).toBeVisible();
+  await setLiveCount(demo, store, 5);
+  await page.unroute(LIVE);
+  await page.clock.fastForward(11_000);
+  await expect(page.getByText('Customers see 5 waiting, from a later update.')).toBeVisible();
+  await expect(page.getByText('did not arrive')).toBeHidden();
+  await review(page, 'desk-overtaken');
 });
 
 test('a change of stylists does not take a lost count with it', async ({ page, context, demo }) => {

@@ -4,7 +4,7 @@ import { MINUTE_MS } from '#domain/time';
 import { createStore, expect, newBarcode, setEntry, setLiveCount, test, type Demo } from '../support/index.ts';
 import { holdRequests } from '../support/line.ts';
 import { centreOf, doubleTap, tap } from '../support/touch.ts';
-import { button, field, loseNextReply, makeStaff, signIn, SIZES } from './console.ts';
+import { button, field, loseNextReply, loseReplies, makeStaff, signIn, SIZES } from './console.ts';
 import { review } from './review.ts';
 
 test.use({ viewport: SIZES.tablet, hasTouch: true });
@@ -91,8 +91,19 @@ test('an admin ends entry at the stores that a search finds, and reopens those t
   await field(dialog(page), 'Change').selectOption('Reopen');
   await tap(page, button(page, 'Choose the 2 stopped'));
   await tap(page, page.getByRole('checkbox', { name: /^Motomachi.*Ended for today: Bad weather$/ }));
+  // Trying again after lost replies does not undo what a colleague has done since.
+  const mendLine = await loseReplies(page, '/operator/entry');
+  const releaseList = await holdRequests(page, /\/operator\/entry$/, 'GET');
   await tap(page, button(dialog(page), 'Reopen'));
-  await expect.poll(states).toEqual([undefined, 'ended', undefined]);
+  await expect(dialog(page)).toContainText('it will not happen twice');
+  expect(await states()).toEqual([undefined, 'ended', undefined]);
+  await demo.asAdmin('PUT', `/operator/stores/${stores[0]!.id}/entry`, { body: { state: 'ended' } });
+  releaseList();
+  await expect(page.getByRole('checkbox', { name: /^Sannomiya.*Ended for today$/ })).toBeVisible();
+  await mendLine();
+  await tap(page, button(dialog(page), 'Reopen'));
+  await expect(dialog(page)).toBeHidden();
+  expect(await states()).toEqual(['ended', 'ended', undefined]);
 });
 
 test('a wrong machine is named with what to do, in view with the stylists on a small upright tablet', async ({

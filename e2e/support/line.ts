@@ -1,11 +1,11 @@
 import type { Page } from '@playwright/test';
 
 /** Holds back the requests to these addresses, as a slow line does, until the function that it gives is called. */
-export async function holdRequests(page: Page, url: string | RegExp): Promise<() => void> {
+export async function holdRequests(page: Page, url: string | RegExp, method?: string): Promise<() => void> {
   let release = () => {};
   const released = new Promise<void>((resolve) => (release = resolve));
   await page.route(url, async (route) => {
-    await released;
+    if (!method || route.request().method() === method) await released;
     await route.fallback();
   });
   return release;

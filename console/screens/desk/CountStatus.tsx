@@ -39,10 +39,17 @@ export function CountStatus({ view, seen, mayEndEarly, entries, refreshing, now 
 
   const field = FIELDS.find((each) => entries[each]?.trouble);
   const { value: count = 0, trouble } = (field && entries[field]) ?? {};
-  if (field && trouble?.isUnknown) {
+  if (field && trouble?.fate === 'unknown') {
     return (
       <Notice key="unknown" tone="warn" title={t(`desk.unknown.${field}`, { count })}>
         {t('desk.unknownWhy')}
+      </Notice>
+    );
+  }
+  if (trouble?.fate === 'overtaken') {
+    return (
+      <Notice key="overtaken" tone="warn" title={t('desk.overtaken', { count })}>
+        {t('desk.overtakenWhy', { seen: title })}
       </Notice>
     );
   }

@@ -55,7 +55,7 @@ function Desk({ store }: { store: OperatorStore }): ReactElement {
     // A store that was taken away has no desk to go back to.
     if (!trouble || !left.current || refusalOf(trouble.failure, 'forbidden')) return;
     const named = { count: troubled.waiting?.value ?? 0, store: storeName(store, language) };
-    const news = trouble.isUnknown ? 'unknown' : troubled.waiting ? 'waiting' : 'cutting';
+    const news = trouble.fate !== 'lost' ? 'unknown' : troubled.waiting ? 'waiting' : 'cutting';
     toast(t(`desk.elsewhere.${news}`, named), 'bad');
   };
   const enterCount = (waiting: number): void => {

@@ -23,6 +23,7 @@ function Calendar({ holidays }: { holidays: OperatorHoliday[] }): ReactElement {
   const cutoff = useServerNow() - 1.5 * DAY_MS;
   const ahead = holidays.filter(({ date }) => Date.parse(date) > cutoff);
   const rows = showsPast ? holidays : ahead;
+  const asListed = (day: OperatorHoliday): OperatorHoliday => holidays.find(({ date }) => date === day.date) ?? day;
   const columns: Column<OperatorHoliday>[] = [
     { header: t('holidays.date'), cell: ({ date }) => formatDate(date), nowrap: true },
     { header: t('holidays.name'), cell: (holiday) => nameIn(holiday, language) },
@@ -62,13 +63,8 @@ function Calendar({ holidays }: { holidays: OperatorHoliday[] }): ReactElement {
           description={t('holidays.empty.description')}
         />
       )}
-      {renaming && <RenameHoliday holiday={renaming} onClose={() => setRenaming(undefined)} />}
-      {removing && (
-        <RemoveHoliday
-          holiday={holidays.find(({ date }) => date === removing.date) ?? removing}
-          onClose={() => setRemoving(undefined)}
-        />
-      )}
+      {renaming && <RenameHoliday holiday={asListed(renaming)} onClose={() => setRenaming(undefined)} />}
+      {removing && <RemoveHoliday holiday={asListed(removing)} onClose={() => setRemoving(undefined)} />}
     </div>
   );
 }

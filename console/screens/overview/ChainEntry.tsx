@@ -1,3 +1,4 @@
+import isMatch from 'lodash/isMatch';
 import keyBy from 'lodash/keyBy';
 import { DoorClosed } from 'lucide-react';
 import { useMemo, useState, type ReactElement } from 'react';
@@ -9,6 +10,7 @@ import { Remote } from '../../components/Remote';
 import { useChainEntryQuery, useSetChainEntryMutation } from '../../store/entry';
 import { useToast } from '../../store/hooks';
 import { useStoresQuery } from '../../store/stores';
+import { isUnconfirmed } from '../../utils/failure';
 import { useOperator } from '../../utils/hooks/useOperator';
 import { useWords } from '../../utils/strings';
 import { StoreChecklist } from './StoreChecklist';
@@ -17,7 +19,7 @@ function ChainEntryDialog({ onClose }: { onClose: () => void }): ReactElement {
   const { t } = useWords();
   const toast = useToast();
   const [stores, entries] = [useStoresQuery(), useChainEntryQuery()];
-  const [setEntry, { isLoading, error }] = useSetChainEntryMutation();
+  const [setEntry, { isLoading, error, originalArgs }] = useSetChainEntryMutation();
   const [state, setState] = useState<EntryState>('ended');
   const [storeIds, setStoreIds] = useState<string[]>([]);
   const [wasTried, setTried] = useState(false);
@@ -26,7 +28,10 @@ function ChainEntryDialog({ onClose }: { onClose: () => void }): ReactElement {
   const send = async (change: EntryChange): Promise<void> => {
     setTried(true);
     if (storeIds.length === 0) return;
-    const version = Math.max(...storeIds.map((id) => entryOf[id]?.version ?? 0));
+    // A try that may have arrived is repeated as it was, though the list already shows what it did.
+    const isRepeat =
+      originalArgs && isUnconfirmed(error) && isMatch(originalArgs, change) && originalArgs.storeIds === storeIds;
+    const version = isRepeat ? originalArgs.version : Math.max(...storeIds.map((id) => entryOf[id]?.version ?? 0));
     if ((await setEntry({ ...change, storeIds, version })).error) return;
     toast(t(`entry.chain.done.${state}`, { stores: t('activity.stores', { count: storeIds.length }) }));
     onClose();

@@ -115,6 +115,10 @@ function PeopleTable({ operators, stores, onStart }: TableProps): ReactElement {
   );
 }
 
+/** A dialog may be opened before the list has caught up with the last save. */
+const asListed = (operator: RoleHolder, list: RoleHolder[]): RoleHolder =>
+  list.find(({ email }) => email === operator.email) ?? operator;
+
 export function PeopleScreen(): ReactElement {
   const { t } = useWords();
   const operators = useOperatorsQuery();
@@ -137,14 +141,11 @@ export function PeopleScreen(): ReactElement {
           <>
             <PeopleTable operators={loaded} stores={stores.currentData ?? []} onStart={setTask} />
             {task?.kind === 'revoke' ? (
-              <RevokeDialog
-                operator={loaded.find(({ email }) => email === task.operator.email) ?? task.operator}
-                onClose={close}
-              />
+              <RevokeDialog operator={asListed(task.operator, loaded)} onClose={close} />
             ) : (
               task && (
                 <RoleDialog
-                  operator={task.kind === 'edit' ? task.operator : undefined}
+                  operator={task.kind === 'edit' ? asListed(task.operator, loaded) : undefined}
                   stores={stores.currentData ?? []}
                   onClose={close}
                 />

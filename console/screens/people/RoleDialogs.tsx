@@ -44,7 +44,7 @@ export function RoleDialog({ operator, stores, onClose }: RoleDialogProps): Reac
   const { t, language } = useWords();
   const toast = useToast();
   const isOwn = useOperator().email === operator?.email;
-  const [grant] = useGrantRoleMutation();
+  const [grant, { originalArgs }] = useGrantRoleMutation();
   const { refetch } = useOperatorsQuery();
   const editor = useSavedForm({
     saved: operator ?? null,
@@ -62,6 +62,7 @@ export function RoleDialog({ operator, stores, onClose }: RoleDialogProps): Reac
   const { form, conflict } = editor;
   // Adding someone a second time would replace their role unseen.
   const isTaken = !operator && isOutdated(editor.error);
+  const isStillTaken = isTaken && form.watch('email').trim().toLowerCase() === originalArgs?.email;
   const { field, fieldState } = useController({ control: form.control, name: 'storeIds' });
   const [chosen, unchosen] = useMemo(() => {
     const ids = new Set(field.value);
@@ -90,7 +91,7 @@ export function RoleDialog({ operator, stores, onClose }: RoleDialogProps): Reac
             label={t('people.email')}
             type="email"
             hint={t('people.emailHint')}
-            error={form.formState.errors.email?.message ?? (isTaken ? t('people.exists') : undefined)}
+            error={form.formState.errors.email?.message ?? (isStillTaken ? t('people.exists') : undefined)}
             {...form.register('email')}
           />
         )}

@@ -41,6 +41,8 @@ export const desk = {
     cutting: 'We do not know yet whether your change of stylists arrived',
   },
   unknownWhy: 'No answer came. The Desk keeps asking, and will say.',
+  overtaken: 'No answer came to your count of {{count}}',
+  overtakenWhy: '{{seen}}, from a later update.',
   elsewhere: {
     waiting: 'Your count of {{count}} for {{store}} did not arrive. Open Desk to send it again.',
     cutting: 'Your change of stylists for {{store}} did not arrive. Open Desk to send it again.',

@@ -41,6 +41,8 @@ export const desk: Translation<typeof en> = {
   lostWhy: '{{seen}}。{{reason}}',
   unknown: { waiting: '「{{count}}人」が届いたか確認中です', cutting: 'スタイリスト数が届いたか確認中です' },
   unknownWhy: 'サーバーから応答がありません。確認でき次第、ここに表示します。',
+  overtaken: '「{{count}}人」が届いたか確認できませんでした',
+  overtakenWhy: 'その後、人数は更新されています。{{seen}}。',
   elsewhere: {
     waiting: '{{store}}の待ち人数（{{count}}人）を送信できませんでした。「受付」から再送信してください。',
     cutting: '{{store}}のスタイリスト数を送信できませんでした。「受付」から再送信してください。',
