@@ -59,3 +59,16 @@ test('an address that has no account is told so, and is left with none', async (
   await askToDelete(page, demo, 'member@example.com');
   await expect(button(page, 'Delete account')).toBeVisible();
 });
+
+test('a link that is asked for again still leads to deletion', async ({ page, demo }) => {
+  const email = 'elsewhere@example.com';
+  await page.goto('/app/DeleteAccount');
+  await tap(page, button(page, 'Enter my address'));
+  await page.getByLabel('Email address').fill(email);
+  await page.keyboard.press('Enter');
+  const spent = new URL(await sentLink(page, demo, email));
+  spent.searchParams.set('oobCode', 'spent');
+  await page.goto(spent.href);
+  await askToDelete(page, demo, email);
+  await expect(seen(page, 'That address has no account')).toBeVisible();
+});

@@ -20,7 +20,9 @@ function openAlert(id: string): void {
 
 function openSignInForLink(): void {
   if (currentScreen() === 'SignIn') return;
-  navigationRef.navigate('SignIn', currentScreen() === 'Chart' ? { then: 'Survey' } : undefined);
+  // A link for a deletion stays one, also when it has to be asked for again.
+  const then = ({ Chart: 'Survey', DeleteAccount: 'DeleteAccount' } as const)[currentScreen()];
+  navigationRef.navigate('SignIn', then && { then });
 }
 
 /** Leads to the right screen after a notification's tap, a sign-in link or the end of a session. */

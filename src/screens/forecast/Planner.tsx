@@ -1,4 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
+import max from 'lodash/max';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import type { Store } from '#domain/api/stores';
@@ -44,7 +45,7 @@ export function Planner({ store, onAct }: { store: Store; onAct(): void }): Reac
   const stoppedUntil = stop ? storeWallClock(store, Date.parse(stop.until)) : undefined;
   const calendar = { hours: store.openHours, holidays: queues.holidays, now, stoppedUntil };
   // A stop is news, so it does not pass on to the next open day unasked.
-  const { date, slots, chosen } = planVisit(calendar, stop ? { date: now.date, ...wish } : wish);
+  const { date, slots, chosen } = planVisit(calendar, stop ? { ...wish, date: max([wish.date, now.date]) } : wish);
   const holiday = useHolidayName(date);
   const wait = waitAt(store, queues);
   const todaysStop = date === now.date ? stop : null;

@@ -1,6 +1,7 @@
 import { screen, waitFor, within } from '@testing-library/react-native';
 import { choose, launchApp, openTab, press, quitApp, withDemo } from '../../../test/app';
 import { findMarker, listedStores, openMap, tapMarker } from '../../../test/app/map';
+import { comeBackToApp } from '../../../test/app/visit';
 import { setEntry, setLiveCount } from '../../../test/demo';
 import * as places from '../../../test/demo/places';
 import { storage } from '../../../test/device/asyncStorage';
@@ -106,4 +107,14 @@ test('a holiday closing names the holiday, in the customer’s language', async 
   await press('Forecast for this store');
   await choose('Date', /^Wed 13 Jan/);
   await screen.findByText('Closed on Wed 13 Jan (Founding Day)');
+});
+
+test("a time that was chosen yesterday does not hide today's stop", async () => {
+  await launchApp();
+  await openTab('Forecast');
+  await choose('Time', '14:30');
+  await demo().setClock('2027-01-09T12:00:00+09:00');
+  await setEntry(demo(), [town.shibuya], { state: 'ended', reason: 'weather' });
+  await comeBackToApp();
+  await screen.findByText('Entry ended for today');
 });

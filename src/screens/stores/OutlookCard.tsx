@@ -20,7 +20,7 @@ interface OutlookCardProps {
 }
 
 /** Whether to go now or later. A store with too little history has no such card. */
-export function OutlookCard({ wait: { count, crowd }, outlook }: OutlookCardProps): ReactElement | null {
+export function OutlookCard({ wait: { count, crowd, mayEndEarly }, outlook }: OutlookCardProps): ReactElement | null {
   const { t } = useWords();
   const { data, failure, retry } = outlook;
   const slots = data?.slots;
@@ -28,7 +28,7 @@ export function OutlookCard({ wait: { count, crowd }, outlook }: OutlookCardProp
     return <Notice message={t('map.outlook.failed')} action={{ label: t('common.retry'), onPress: retry }} />;
   if (!slots?.length) return null;
 
-  const advice = adviceOn(slots, { waiting: count.waiting, crowd });
+  const advice = adviceOn(slots, { waiting: count.waiting, crowd, mayEndEarly });
   return (
     <Card>
       <Text variant="heading" role="heading">

@@ -77,7 +77,7 @@ export function StoreDetailScreen({ route, navigation }: RootScreenProps<'StoreD
       onBack={navigation.goBack}
       actions={<StarButton storeId={store.id} />}
     >
-      <RefreshTrouble remote={counts} missing={t('map.countsFailed')} fallback={stores} />
+      <RefreshTrouble remote={outlook.data ? outlook : counts} missing={t('map.countsFailed')} fallback={stores} />
       <View style={styles.place}>
         <Icon name="map-marker-outline" color="inkSoft" />
         <View style={styles.fill}>

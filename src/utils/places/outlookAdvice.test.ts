@@ -18,3 +18,8 @@ test.each<[string, number, number[], number, string[]]>([
   const advice = adviceOn(slots, { waiting, crowd: crowdOf(waiting, 4) });
   expect([advice.kind, 'slot' in advice ? advice.slot.time : undefined]).toEqual([kind, time]);
 });
+
+test('advises no time when the line already runs past closing', () => {
+  const slots = [{ time: '19:30', waiting: 6, low: 4, high: 8 }];
+  expect(adviceOn(slots, { waiting: 11, crowd: 'busy', mayEndEarly: true })).toEqual({ kind: 'noBetter' });
+});

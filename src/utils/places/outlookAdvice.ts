@@ -8,9 +8,13 @@ export type Advice = { kind: 'betterLater' | 'busierLater'; slot: ForecastSlot }
 
 /**
  * A later time is clearly better, or worse, only when its whole likely range is on that side of the count now.
- * With nobody cutting there is no crowd, and now is never the time to go.
+ * With nobody cutting there is no crowd, and now is never the time to go. Nor is any time, once the line runs past closing.
  */
-export function adviceOn(outlook: readonly ForecastSlot[], now: { waiting: number; crowd: Crowd | null }): Advice {
+export function adviceOn(
+  outlook: readonly ForecastSlot[],
+  now: { waiting: number; crowd: Crowd | null; mayEndEarly?: boolean },
+): Advice {
+  if (now.mayEndEarly) return { kind: 'noBetter' };
   const different = outlook.filter(({ waiting }) => Math.abs(waiting - now.waiting) >= PEOPLE_THAT_MATTER);
   const lower = different.filter(({ high }) => high < now.waiting);
   const lowest = Math.min(...lower.map(({ waiting }) => waiting));
