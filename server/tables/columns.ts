@@ -43,12 +43,14 @@ const NARROWS_HEADER = [
 const REMARK = new RegExp(String.raw`[([【](?!${NARROWS_HEADER.join('|')})[^()[\]【】]*[)\]】]|※.*`, 'gis');
 const foldWithoutRemarks = (header: string): string => fold(header.normalize('NFKC').replace(REMARK, ''));
 
+export const blankColumnName = (index: number): string => `Column ${columnLetters(index)}`;
+
 /** Gives every column a name of its own, so that a blank or repeated header can still be chosen. */
 export function nameColumns(cells: string[], width: number): string[] {
   const seen = new Set<string>();
   return Array.from({ length: width }, (_, index) => {
     const header = (cells[index] ?? '').replace(/\s+/g, ' ').trim().slice(0, 200);
-    if (header === '') return `Column ${columnLetters(index)}`;
+    if (header === '') return blankColumnName(index);
     const name = seen.has(header) ? `${header} (column ${columnLetters(index)})` : header;
     seen.add(header);
     return name;

@@ -1,9 +1,11 @@
+import range from 'lodash/range.js';
 import { readFileSync } from 'node:fs';
 import { describe, expect, it } from 'vitest';
 import type { ImportOptions } from '#domain/api/imports';
 import { sameHoursEveryDay, type HoursRange } from '#domain/openHours';
 import { describeApi } from '../../testing/describeApi.ts';
 import { importer } from '../../testing/importer.ts';
+import { workbook } from '../../testing/workbooks.ts';
 
 const fixture = (name: string): Buffer =>
   readFileSync(new URL(`../../../test/fixtures/imports/${name}`, import.meta.url));
@@ -137,6 +139,14 @@ describeApi('importing opening hours', (api) => {
     expect(await problems(file, { defaults })).toHaveLength(1);
     await send(file, { defaults, ...options });
     expect(await storedHours()).toEqual([expected]);
+  });
+
+  it("stops at times in a workbook's column that has no header and begins far down", async () => {
+    const shop = (nth: number) => [`F${nth}`, `Shop ${nth}`, 35.6, 139.7, ...(nth === 70 ? ['土 9:00-18:00'] : [])];
+    const file = await workbook({ Shops: [['code', 'name', 'lat', 'lon'], ...range(80).map(shop)] });
+    expect(await problems(file, { defaults })).toEqual([expect.stringMatching(/^1 Column E: /)]);
+    await send(file, { defaults, ignoreColumns: ['Column E'] });
+    expect(await storedHours()).toHaveLength(80);
   });
 
   it('sets aside the column of a field that is unmatched, and no other', async () => {

@@ -1,4 +1,5 @@
 import groupBy from 'lodash/groupBy.js';
+import range from 'lodash/range.js';
 import { z } from 'zod';
 import { note, problem, type ImportProblem } from '#domain/api/importProblems';
 import type { ImportValue } from '#domain/api/imports';
@@ -11,6 +12,7 @@ import { daysOffWithHolidayHours, isLastEntryTooEarly, overlappingDays, type Ope
 import { WEEKDAYS } from '#domain/vocabulary';
 import type { StoreRow } from '../../db/schema/stores.ts';
 import { isMissing, parseCode } from '../../tables/cells.ts';
+import { blankColumnName } from '../../tables/columns.ts';
 import type { Row } from '../../tables/sheet.ts';
 import { notAStoreRow, withoutLeadingZeros } from './codes.ts';
 import { checkPlace } from './coordinates.ts';
@@ -249,10 +251,13 @@ class StorePlanner {
 
   /** Hours in a column that is not read would be lost without a word, whatever the other columns say. */
   private checkUnreadHours({ cells }: Row): void {
-    const { table, unread } = this.source;
-    for (const column of unread) {
-      const [header = '', cell = ''] = [table.description.headers[column], cells[column]];
-      if (table.setAside.includes(column) || this.reported.has(header)) continue;
+    const { table, unread, job } = this.source;
+    const { headers } = table.description;
+    // A workbook's column with no header may be first filled below the rows that gave the table its width.
+    for (const column of [...unread, ...range(headers.length, cells.length, 1)]) {
+      const [header = blankColumnName(column), cell = ''] = [headers[column], cells[column]];
+      const isSetAside = table.setAside.includes(column) || job.options.ignoreColumns?.includes(header);
+      if (isSetAside || this.reported.has(header)) continue;
       if (holdsHours(header, cell)) this.complainOnce(header, problem('unread_hours', { cell }));
     }
   }
