@@ -1,4 +1,12 @@
-import { isOpenAt, nextOpenChange, rangesOnDate, tradingSpans, type Holidays, type OpenHours } from './openHours.ts';
+import {
+  isOpenAt,
+  isWithin,
+  nextOpenChange,
+  rangesOnDate,
+  tradingSpans,
+  type Holidays,
+  type OpenHours,
+} from './openHours.ts';
 import {
   addDays,
   MINUTES_PER_DAY,
@@ -61,5 +69,5 @@ export function startsAfterClosing(hours: OpenHours, now: WallClock, inMinutes: 
   const start = now.minutes + inMinutes;
   const days = Math.floor(start / MINUTES_PER_DAY);
   const minutes = start - days * MINUTES_PER_DAY;
-  return !tradingSpans(hours, addDays(now.date, days), holidays).some(([from, to]) => from <= minutes && minutes < to);
+  return !isWithin(tradingSpans(hours, addDays(now.date, days), holidays), minutes);
 }

@@ -70,7 +70,7 @@ function spansOf(ranges: HoursRange[], daysLater: number): Span[] {
 const byStart = (a: Span, b: Span): number => a[0] - b[0];
 
 /** Periods that touch are one, so a store that is open round the clock has no last entry at midnight. */
-function joined(spans: Span[]): Span[] {
+export function joined(spans: Span[]): Span[] {
   const whole: Span[] = [];
   for (const [from, to] of spans.sort(byStart)) {
     const last = whole[whole.length - 1];
@@ -93,8 +93,7 @@ export function entrySpans(hours: OpenHours, date: string, holidays: Holidays): 
     .filter(([from, to]) => from < to);
 }
 
-const isWithin = (spans: Span[], minutes: number): boolean =>
-  spans.some(([from, to]) => from <= minutes && minutes < to);
+export const isWithin = (spans: Span[], at: number): boolean => spans.some(([from, to]) => from <= at && at < to);
 
 function slotsWithin(spans: Span[]): string[] {
   const slots: string[] = [];

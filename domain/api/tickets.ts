@@ -61,6 +61,10 @@ export type Ticket = z.infer<typeof Ticket>;
 export const TicketList = z.object({ tickets: z.array(Ticket) });
 export type TicketList = z.infer<typeof TicketList>;
 
+/** `GET /turns`: those of `GET /tickets` that are not null, for a client that follows the line. */
+export const TurnList = z.object({ turns: z.array(z.object({ ticketId: Id, turn: Turn })) });
+export type TurnList = z.infer<typeof TurnList>;
+
 /** Body of `POST /tickets/{id}/answers`. Refusals: 409 `not_open_yet`, `ticket_expired`, `already_answered`. */
 export const AnswerInput = z.object({
   scores: z.array(z.int().min(1).max(5)).length(QUESTIONS.length),

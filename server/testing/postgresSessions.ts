@@ -8,8 +8,8 @@ export async function urlOf(db: Database): Promise<string> {
   return new URL(database!.name, inject('postgresUrl')!).href;
 }
 
-/** Until exactly one session waits for a lock. */
-export function untilBlocked(db: Database): Promise<void> {
+/** Until exactly this many sessions wait for a lock. */
+export function untilBlocked(db: Database, sessions = 1): Promise<void> {
   const isBlocked = sql`datname = current_database() and wait_event_type = 'Lock'`;
-  return expect.poll(() => db.$count(sql`pg_stat_activity`, isBlocked), { timeout: 20_000 }).toBe(1);
+  return expect.poll(() => db.$count(sql`pg_stat_activity`, isBlocked), { timeout: 20_000 }).toBe(sessions);
 }

@@ -104,6 +104,7 @@ export const ROUTES: Record<string, [Access, Example]> = {
     }),
   ],
   'GET /tickets': ['customer', bare],
+  'GET /turns': ['customer', bare],
   'POST /tickets/{id}/answers': [
     'customer',
     async ({ api, store, customer }) => {

@@ -18,6 +18,8 @@ export const liveWaits = pgTable('live_waits', {
   minutes: integer().array(),
   /** While the store's machine has one, its feed leaves the count alone. */
   problem: text().$type<FeedProblem>(),
+  /** The machine's latest event or sign of life. Null at an unconnected store. */
+  heardAt: instant(),
   /** Changes with the tickets behind the count, so that turns are worked out again. Null at an unconnected store. */
   lineRevision: integer(),
   /** Changes when late events alter the store's past days, so that only its own forecasts are worked out again. */

@@ -69,7 +69,7 @@ export const chainRoutes: Module = (app, context) => {
       bodyLimit,
       schema: {
         summary: 'Add or rename holidays',
-        ...unversioned('It is for programs that keep the whole calendar, and it erases no name'),
+        ...unversioned('It is for programs that keep the whole calendar, and a blank `name` erases none'),
         body: HolidaysInput,
         response: { 200: HolidayList },
       },

@@ -15,7 +15,11 @@ describeApi('the line', (api) => {
   async function holding({ events }: ConnectableStore, number: number): Promise<(from?: typeof api) => Promise<Turn>> {
     const email = `holder${number}@example.com`;
     const scanned = await scan(api.as(email), events('issued', [number])[0]!.barcode);
-    const turn = async (from = api) => (await from.as(email).get('/tickets')).body.tickets[0].turn;
+    async function turn(from = api): Promise<Turn> {
+      const [{ id, turn }] = (await from.as(email).get('/tickets')).body.tickets;
+      expect((await from.as(email).get('/turns')).body.turns).toEqual(turn ? [{ ticketId: id, turn }] : []);
+      return turn;
+    }
     expect(scanned.body.turn).toEqual(await turn());
     return turn;
   }
@@ -66,6 +70,8 @@ describeApi('the line', (api) => {
     api.clock.advance(6 * MINUTE_MS);
     expect(await turn()).toBeNull();
     await api.admin.put(`/operator/stores/${salon.store.id}/live`, { waiting: 5, cutting: 12 });
+    // The machine is still silent, so nobody knows how far its tickets have come.
+    expect(await turn()).toBeNull();
     await salon.after(0);
     expect(await turn()).toMatchObject({ ahead: 4, minutes: { expected: (await salon.desk()).minutes!.expected } });
     await api.admin.put(`/operator/stores/${salon.store.id}/live`, { waiting: 0 });
@@ -156,5 +162,16 @@ describeApi('the line', (api) => {
     expect([(await desk(other)).waiting, await samples()]).toEqual([0, ['2027-01-13 24: 2']]);
     await send(events('issued', [3], 24 * 60 + 60));
     expect(await samples()).toEqual(['2027-01-13 24: 2', '2027-01-14 22: 1', '2027-01-15 24: 0']);
+  });
+
+  it('records the removal of days that had tickets but no samples', async () => {
+    const { store, send, events, samples } = await connectableStore(api);
+    await api.admin.put(`/operator/stores/${store.id}/entry`, { state: 'ended' });
+    await send(events('issued', [1]));
+    expect(await samples()).toEqual([]);
+    await api.admin.delete(`/operator/stores/${store.id}/samples?from=2027-01-15&to=2027-01-15`);
+    expect((await api.admin.get('/operator/audit')).body.entries[0]).toMatchObject({
+      event: { code: 'samples_removed' },
+    });
   });
 });

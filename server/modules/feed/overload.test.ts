@@ -154,4 +154,17 @@ describeOnPostgres('the feed under overload', (api) => {
       expect(samples.map(({ waiting }) => waiting)).toEqual([1, 1, 1]);
     },
   );
+
+  it("takes a Desk's count while today's samples are removed", async () => {
+    const { store } = await connected();
+    const { removal, typed } = await api.db.transaction(async (tx) => {
+      await tx.execute(sql`select from wait_samples for update`);
+      const removal = api.admin.delete(`/operator/stores/${store.id}/samples?from=2027-01-15&to=2027-01-15`);
+      await untilBlocked(api.db);
+      const typed = api.admin.put(`/operator/stores/${store.id}/live`, { waiting: 6 });
+      await untilBlocked(api.db, 2);
+      return { removal, typed };
+    });
+    expect([(await removal).status, (await typed).body.waiting]).toEqual([200, 6]);
+  });
 });

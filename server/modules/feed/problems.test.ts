@@ -66,6 +66,13 @@ describeApi('a machine that is wrong', (api) => {
     expect((await desk()).waiting).toBeLessThanOrEqual(1);
   });
 
+  it('leaves no count behind when it is disconnected', async () => {
+    const salon = await working();
+    await salon.send(salon.events('issued', [1, 2, 3]));
+    await api.admin.delete(`/operator/stores/${salon.store.id}/feed`);
+    expect(await salon.desk()).toMatchObject({ waiting: null, minutes: null, feed: null });
+  });
+
   it('is not wrong again when it resends the numbers that it once reused', async () => {
     const salon = await working();
     const reused = salon.events('issued', [1, 2, 3]);

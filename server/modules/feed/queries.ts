@@ -1,5 +1,5 @@
 import { and, between, eq, lt, sql } from 'drizzle-orm';
-import { queryRows, type Database } from '../../db/database.ts';
+import { prepareRows, queryRows, type Database } from '../../db/database.ts';
 import { asJson } from '../../db/json.ts';
 import { feedDays, feedStores, type PackedTickets } from '../../db/schema/feed.ts';
 import { dateOfDay, dayNumberOf } from '../../storeTime.ts';
@@ -133,11 +133,22 @@ export async function deleteDays(tx: Database, storeId: string, from: string, to
   return deleted.map(({ day }) => dayNumberOf(day));
 }
 
-/** As JSON. */
-export async function paceOf(db: Database, storeId: string): Promise<string | null> {
-  const json = sql<string | null>`${feedStores.pace}::text`;
-  const [found] = await db.select({ json }).from(feedStores).where(eq(feedStores.storeId, storeId));
-  return found?.json ?? null;
+/** A store's pace, as JSON, and those of the wanted days that it has. */
+export function lineReader(
+  db: Database,
+): (storeId: string, days: number[]) => Promise<{ pace: string | null; days: StoredDay[] }> {
+  const read = prepareRows<StoredDay & { pace: string | null }>(
+    db,
+    'line_of_store',
+    sql`select pace::text, day - date '1970-01-01' as day, tickets::text as json
+      from feed_stores left join feed_days
+        on feed_days.store_id = feed_stores.store_id and day = any(${sql.placeholder('dates')}::date[])
+      where feed_stores.store_id = ${sql.placeholder('storeId')}`,
+  );
+  return async (storeId, days) => {
+    const rows = await read({ storeId, dates: days.map(dateOfDay) });
+    return { pace: rows[0]?.pace ?? null, days: rows.filter(({ json }) => json !== null) };
+  };
 }
 
 export async function watchOf(db: Database, storeId: string): Promise<Watch | undefined> {

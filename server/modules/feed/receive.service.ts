@@ -4,7 +4,6 @@ import sumBy from 'lodash/sumBy.js';
 import type { FeedBatch, FeedReceipt, RejectionCode } from '#domain/api/feed';
 import type { Context } from '../../context.ts';
 import { StoreDirectory } from '../stores/directory.ts';
-import { findStore } from '../stores/service.ts';
 import { FeedIntake, type Delivery } from './intake.service.ts';
 import type { FeedCaller } from './keys.service.ts';
 import { FeedQueue, type Overload, type Step } from './queue.service.ts';
@@ -67,10 +66,9 @@ export class FeedReceiver {
   }
 
   private async store(caller: FeedCaller, given: unknown[], codes: unknown[], step: Step): Promise<FeedReceipt> {
-    const { byCode, byId } = await this.directory.get();
+    const { byCode } = await this.directory.get();
     const { storeId } = caller;
-    // A store that another process has only just added is not in the directory yet.
-    const own = storeId === null ? undefined : (byId.get(storeId) ?? (await findStore(this.context.db, storeId)));
+    const own = storeId === null ? undefined : await this.directory.store(storeId);
     const find: StoreFinder = (code) => {
       const plain = code.trim().toUpperCase();
       if (own) return own.code.toUpperCase() === plain ? own : 'wrong_store';

@@ -7,7 +7,7 @@ import { dayNumberOf } from '../../storeTime.ts';
 import type { Actor } from '../../writes.ts';
 import { StoreDirectory } from '../stores/directory.ts';
 import { findStore } from '../stores/service.ts';
-import { dropFedEstimates } from '../waits/counts.service.ts';
+import { dropFedEstimates, lockCounts } from '../waits/counts.service.ts';
 import { LiveService } from '../waits/live.service.ts';
 import * as queries from './queries.ts';
 import { logProblems, recordReports, type Recorded } from './record.service.ts';
@@ -54,16 +54,17 @@ export class FeedService {
     actor: Actor,
     store: StoreRow,
     { from, to }: { from: string; to: string },
-    removeSamples: (tx: Database) => Promise<Result>,
+    removeSamples: (tx: Database, hadTickets: boolean) => Promise<Result>,
   ): Promise<Result> {
     const { holidays, chain } = await this.directory.get();
     const report = { store: { ...store, holidays }, events: [], rejected: [], aliveMs: 0, currentFromMs: Infinity };
     let news: Recorded['news'] = [];
     const result = await this.context.writes.commit(actor, ['samples'], async (tx) => {
-      // The feed takes this lock before any other, so neither can wait for the other.
+      // The feed and the Desk take these before any sample, so none of the three can deadlock with another.
       await queries.lockStores(tx, [store.id]);
-      const removed = await removeSamples(tx);
+      await lockCounts(tx, [store.id]);
       const days = await queries.deleteDays(tx, store.id, from, to);
+      const removed = await removeSamples(tx, days.length > 0);
       const arrived = [{ ...report, removedDays: days }];
       if (days.length > 0)
         ({ news } = await recordReports(tx, {

@@ -14,6 +14,9 @@ import { paceFrom, type Reading } from './rules/minutes.ts';
 import { daysAround } from './rules/queueDay.ts';
 import { turnOf } from './rules/turn.ts';
 
+/** From a ticket's scan. */
+export const TURN_LASTS_MS = DAY_MS;
+
 /** All that a store's line rests on. */
 interface LineBasis {
   known: KnownStores;
@@ -27,11 +30,13 @@ type Line = { ledger: Ledger; reading: Reading };
 export class Turns {
   private readonly directory: StoreDirectory;
   private readonly live: LiveService;
+  private readonly readLine: ReturnType<typeof queries.lineReader>;
   private readonly lines = new Derived<LineBasis, Line>();
 
   constructor(private readonly context: Context) {
     this.directory = context.use(StoreDirectory);
     this.live = context.use(LiveService);
+    this.readLine = queries.lineReader(context.db);
   }
 
   /** Null where the store's machine cannot say. */
@@ -40,9 +45,10 @@ export class Turns {
     scannedMs: number,
   ): Promise<Turn | null> {
     const nowMs = this.context.clock.now();
-    if (nowMs - scannedMs > DAY_MS) return null;
+    if (nowMs - scannedMs > TURN_LASTS_MS) return null;
     const count = (await this.live.counts()).of(storeId);
-    if (count?.line == null || count.problem || nowMs - count.atMs > LIVE_WAIT_FRESH_MS) return null;
+    // A typed count is fresh, but says nothing of where a silent machine's tickets now stand.
+    if (count?.line == null || count.problem || nowMs - (count.heardMs ?? 0) > LIVE_WAIT_FRESH_MS) return null;
     const known = await this.directory.get();
     const store = known.byId.get(storeId);
     if (!store) return null;
@@ -54,13 +60,9 @@ export class Turns {
   }
 
   private async read(known: KnownStores, row: StoreRow, atMs: number): Promise<Line> {
-    const { db } = this.context;
-    const [storeId, store] = [row.id, { ...row, holidays: known.holidays }];
+    const store = { ...row, holidays: known.holidays };
     const { day } = storeTimeAt(store, atMs);
-    const [[days = []], learnt] = await Promise.all([
-      queries.readDays(db, [{ storeId, days: daysAround(store, day) }]),
-      queries.paceOf(db, storeId),
-    ]);
+    const { days, pace: learnt } = await this.readLine(store.id, daysAround(store, day));
     const [ledger, pace] = [new Ledger(store, days), paceFrom(learnt, store.seats, known.chain.minutesPerCut)];
     return { ledger, reading: readingAt(ledger.queueOn(day), atMs, pace, store.seats) };
   }

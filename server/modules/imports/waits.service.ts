@@ -149,9 +149,9 @@ export class WaitImportService {
   async remove(actor: Actor, storeId: string, { previewed, ...range }: SampleRemoval): Promise<SampleSummary> {
     const store = await this.directory.store(storeId);
     const { id, code } = store;
-    return this.feed.removingDays(actor, store, range, async (tx) => {
+    return this.feed.removingDays(actor, store, range, async (tx, hadTickets) => {
       const summary = await queries.summariseSamples(tx, id, range);
-      if (summary.samples === 0) return summary;
+      if (summary.samples === 0 && !hadTickets) return summary;
       if (previewed !== undefined && previewed !== summary.samples) throw new Refusal('preview_outdated');
       await queries.deleteSamples(tx, id, range);
       await recordAudit(

@@ -49,15 +49,15 @@ export class OverviewService {
   }
 
   async of(operator: Operator): Promise<Overview> {
-    const { active, holidays } = await this.directory.get();
-    const own = storesOf(operator, active);
+    const known = await this.directory.get();
+    const own = storesOf(operator, known).filter(({ active }) => active);
     const [waits, { byStore, chainMean }] = await Promise.all([
       this.waits.of(own),
       this.satisfaction.lastMonthScores(),
     ]);
     const now = this.context.clock.now();
     const stores = await mapSharingTime(own, (store) =>
-      rowOf(publicStore(store, now), waits.get(store.id)!, byStore.get(store.id), now, holidays),
+      rowOf(publicStore(store, now), waits.get(store.id)!, byStore.get(store.id), now, known.holidays),
     );
     return { stores, chainMean };
   }

@@ -1,4 +1,5 @@
 import isEqual from 'lodash/isEqual.js';
+import sortBy from 'lodash/sortBy.js';
 import type { Chain, Holiday } from '#domain/api/chain';
 import type { Operator } from '#domain/api/operators';
 import type { Holidays } from '#domain/openHours';
@@ -9,7 +10,7 @@ import { mapSharingTime } from '../../pacing.ts';
 import { Refusal } from '../../refusals.ts';
 import { HolidayService } from '../chain/holidays.service.ts';
 import { ChainService } from '../chain/service.ts';
-import { readStores, type StoresAsRead } from './queries.ts';
+import { readStores, storeById, type StoresAsRead } from './queries.ts';
 
 export { publicStore } from './views.ts';
 
@@ -61,9 +62,9 @@ export class StoreDirectory {
     return [...(await readStores(this.context.db, this.kept?.rows)).values()];
   }
 
-  /** Active or not. */
+  /** Active or not. One that another process has only just added is read from the database. */
   async store(id: string): Promise<StoreRow> {
-    const store = (await this.get()).byId.get(id.toLowerCase());
+    const store = (await this.get()).byId.get(id.toLowerCase()) ?? (await storeById(this.context.db, id));
     if (!store) throw new Refusal('not_found', { what: 'store' });
     return store;
   }
@@ -88,10 +89,11 @@ export class StoreDirectory {
   }
 }
 
-/** All of them for an admin, and their own for staff. */
-export function storesOf({ role, storeIds }: Operator, stores: StoreRow[]): StoreRow[] {
-  const own = new Set(storeIds);
-  return role === 'admin' ? stores : stores.filter(({ id }) => own.has(id));
+/** All of them for an admin, and their own for staff, in order of code. */
+export function storesOf({ role, storeIds }: Operator, { all, byId }: KnownStores): StoreRow[] {
+  if (role === 'admin') return all;
+  const own = [...new Set(storeIds)].flatMap((id) => byId.get(id) ?? []);
+  return sortBy(own, (store) => all.indexOf(store));
 }
 
 /** Customers cannot tell a deactivated store from one that never existed. */

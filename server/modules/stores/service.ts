@@ -90,11 +90,8 @@ export class StoreService {
   }
 
   async listFor(operator: Operator): Promise<OperatorStoreList> {
-    const { all, byId } = await this.directory.get();
+    const own = storesOf(operator, await this.directory.get());
     const now = this.context.clock.now();
-    // Every Desk asks every ten seconds, and one store needs no search through the chain to be in order.
-    const isOfOneStore = operator.role === 'staff' && operator.storeIds.length === 1;
-    const own = isOfOneStore ? operator.storeIds.flatMap((id) => byId.get(id) ?? []) : storesOf(operator, all);
     return { stores: await mapSharingTime(own, (store) => operatorStore(store, now)) };
   }
 

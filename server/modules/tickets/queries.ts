@@ -17,20 +17,36 @@ export type TicketRecord = Omit<typeof tickets.$inferSelect, 'scannedAt'> & {
   answered: boolean;
 };
 
-/** Reads an account's tickets, newest first. Everyone in a line polls them, and the builder's mapping of rows is slow. */
+const SCANNED_MS = sql`(extract(epoch from scanned_at) * 1000)::float8 as "scannedMs"`;
+
+/** Reads an account's tickets, newest first. The builder's mapping of rows would be most of the cost. */
 export function ticketReader(db: Database): (userId: string) => Promise<TicketRecord[]> {
   const execute = prepareRows<TicketRecord>(
     db,
     'tickets_by_user',
     sql`select tickets.id, tickets.user_id as "userId", store_id as "storeId", barcode, day, verified,
         child_age_band as "childAgeBand", idempotency_key as "idempotencyKey",
-        (extract(epoch from scanned_at) * 1000)::float8 as "scannedMs", stamps.id is not null as answered,
+        ${SCANNED_MS}, stamps.id is not null as answered,
         name as "storeName", translations as "storeTranslations", time_zone as "timeZone"
       from tickets join stores on stores.id = store_id left join stamps on ticket_id = tickets.id
       where tickets.user_id = any(${sql.placeholder('keys')}::uuid[])
       order by scanned_at desc, barcode desc`,
   );
   return batchedRows('userId', { execute });
+}
+
+export type ScannedTicket = Pick<TicketRecord, 'id' | 'userId' | 'storeId' | 'barcode' | 'day' | 'scannedMs'>;
+
+/** Reads the tickets that an account has scanned since `sinceMs()`. Everyone in a line asks every few seconds. */
+export function recentTicketReader(db: Database, sinceMs: () => number): (userId: string) => Promise<ScannedTicket[]> {
+  const execute = prepareRows<ScannedTicket>(
+    db,
+    'recent_tickets_by_user',
+    sql`select id, user_id as "userId", store_id as "storeId", barcode, day, ${SCANNED_MS} from tickets
+      where user_id = any(${sql.placeholder('keys')}::uuid[]) and scanned_at >= ${sql.placeholder('since')}
+      order by scanned_at desc, barcode desc`,
+  );
+  return batchedRows('userId', { execute: ({ keys }) => execute({ keys, since: new Date(sinceMs()).toISOString() }) });
 }
 
 export const isUsed = async (db: Database, barcode: string): Promise<boolean> =>

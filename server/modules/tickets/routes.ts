@@ -1,5 +1,5 @@
 import { IdempotencyHeaders, IdParams } from '#domain/api/common';
-import { AnswerInput, AnswerReply, ScanInput, Ticket, TicketList } from '#domain/api/tickets';
+import { AnswerInput, AnswerReply, ScanInput, Ticket, TicketList, TurnList } from '#domain/api/tickets';
 import type { Module } from '../../context.ts';
 import { TicketService } from './service.ts';
 
@@ -26,10 +26,17 @@ export const ticketRoutes: Module = (app, { use }) => {
     {
       config: { access: 'customer' },
       schema: { summary: "The customer's tickets, newest first", response: { 200: TicketList } },
-      // Checking each ticket against the schema again costs more than reading it.
-      serializerCompiler: () => JSON.stringify,
     },
     ({ user }) => visits.list(user),
+  );
+
+  app.get(
+    '/turns',
+    {
+      config: { access: 'customer' },
+      schema: { summary: "The turn of each of the customer's tickets that has one", response: { 200: TurnList } },
+    },
+    ({ user }) => visits.listTurns(user),
   );
 
   app.post(

@@ -1,6 +1,6 @@
 import isEqual from 'lodash/isEqual.js';
 import pick from 'lodash/pick.js';
-import type { AnswerInput, AnswerReply, ScanInput, Ticket, TicketList } from '#domain/api/tickets';
+import type { AnswerInput, AnswerReply, ScanInput, Ticket, TicketList, Turn, TurnList } from '#domain/api/tickets';
 import { parseBarcode, type Barcode } from '#domain/barcode';
 import {
   REFUSED_SCAN_LIMIT,
@@ -15,13 +15,15 @@ import { Refusal } from '../../refusals.ts';
 import { monthIn, wallClockIn } from '../../zones.ts';
 import { enterDraw } from '../draws/service.ts';
 import { FeedService } from '../feed/service.ts';
-import { Turns } from '../feed/turns.service.ts';
+import { TURN_LASTS_MS, Turns } from '../feed/turns.service.ts';
 import { lockMailbox } from '../me/service.ts';
 import { StoreDirectory } from '../stores/directory.ts';
 import * as queries from './queries.ts';
-import type { TicketRecord } from './queries.ts';
+import type { ScannedTicket, TicketRecord } from './queries.ts';
 
 type Scan = Pick<queries.NewTicket, 'childAgeBand' | 'idempotencyKey' | 'scannedAt'>;
+
+const numberIn = (barcode: string): string => barcode.slice(barcode.lastIndexOf('-') + 1);
 
 function ticketAt(record: TicketRecord, nowMs: number): Omit<Ticket, 'turn'> {
   const { id, storeId, storeName, storeTranslations, barcode, verified, childAgeBand, scannedMs } = record;
@@ -35,7 +37,7 @@ function ticketAt(record: TicketRecord, nowMs: number): Omit<Ticket, 'turn'> {
     verified,
     childAgeBand,
     date: record.day,
-    number: barcode.slice(barcode.lastIndexOf('-') + 1),
+    number: numberIn(barcode),
     forChild: childAgeBand !== null,
     state: record.answered ? 'answered' : ticketStateAt(window, nowMs),
     scannedAt: new Date(scannedMs).toISOString(),
@@ -53,12 +55,14 @@ function isLockedOut({ refusedScans }: UserRow, nowMs: number): boolean {
 
 export class TicketService {
   private readonly ticketsOf: (userId: string) => Promise<TicketRecord[]>;
+  private readonly recentTicketsOf: (userId: string) => Promise<ScannedTicket[]>;
   private readonly directory: StoreDirectory;
   private readonly feed: FeedService;
   private readonly turns: Turns;
 
   constructor(private readonly context: Context) {
     this.ticketsOf = queries.ticketReader(context.db);
+    this.recentTicketsOf = queries.recentTicketReader(context.db, () => context.clock.now() - TURN_LASTS_MS);
     this.directory = context.use(StoreDirectory);
     this.feed = context.use(FeedService);
     this.turns = context.use(Turns);
@@ -67,6 +71,15 @@ export class TicketService {
   async list(user: UserRow): Promise<TicketList> {
     const records = await this.ticketsOf(user.id);
     return { tickets: await Promise.all(records.map((record) => this.withTurn(record))) };
+  }
+
+  async listTurns(user: UserRow): Promise<TurnList> {
+    const turns: TurnList['turns'] = [];
+    for (const ticket of await this.recentTicketsOf(user.id)) {
+      const turn = await this.turnOf(ticket);
+      if (turn) turns.push({ ticketId: ticket.id, turn });
+    }
+    return { turns };
   }
 
   async scan(user: UserRow, input: ScanInput, idempotencyKey: string | null): Promise<Ticket> {
@@ -119,8 +132,11 @@ export class TicketService {
   }
 
   private async withTurn(record: TicketRecord): Promise<Ticket> {
-    const ticket = ticketAt(record, this.context.clock.now());
-    return Object.assign(ticket, { turn: await this.turns.of(ticket, record.scannedMs) });
+    return Object.assign(ticketAt(record, this.context.clock.now()), { turn: await this.turnOf(record) });
+  }
+
+  private turnOf({ storeId, day, barcode, scannedMs }: ScannedTicket): Promise<Turn | null> {
+    return this.turns.of({ storeId, date: day, number: numberIn(barcode) }, scannedMs);
   }
 
   private async record(user: UserRow, barcode: Barcode | null, scan: Scan): Promise<TicketRecord | Refusal> {

@@ -2,27 +2,17 @@ import { sql, type SQL } from 'drizzle-orm';
 import { batchedRows } from '../../db/batchedRows.ts';
 import { prepareRows, type Database } from '../../db/database.ts';
 import { isEntryOpen } from './entry.queries.ts';
-import { COUNT, NEVER_COUNTED_MS, type Count, type Sample } from './live.queries.ts';
-
-export interface DeskState {
-  count: Count | null;
-  /** Null unless the store is connected. */
-  heardMs: number | null;
-}
-
-const heardMsOf = (storeId: unknown): SQL =>
-  sql`(select (extract(epoch from heard_at) * 1000)::float8 from feed_stores where store_id = ${storeId} and is_connected) as "heardMs"`;
+import { COUNT, IS_DISBELIEVED, NEVER_COUNTED_MS, type Count, type Sample } from './live.queries.ts';
 
 /** Batched, since every Desk in the chain asks every ten seconds. */
-export function deskReader(db: Database): (storeId: string) => Promise<DeskState> {
-  const read = prepareRows<DeskState & { id: string }>(
+export function deskReader(db: Database): (storeId: string) => Promise<Count | undefined> {
+  const read = prepareRows<{ id: string; count: Count }>(
     db,
-    'desk_states',
-    sql`select id, (select ${COUNT} from live_waits where store_id = id) as count, ${heardMsOf(sql`id`)}
-      from unnest(${sql.placeholder('keys')}::uuid[]) as id`,
+    'desk_counts',
+    sql`select store_id as id, ${COUNT} as count from live_waits where store_id = any(${sql.placeholder('keys')}::uuid[])`,
   );
   const byStore = batchedRows('id', { execute: read });
-  return async (storeId) => (await byStore(storeId))[0]!;
+  return async (storeId) => (await byStore(storeId))[0]?.count;
 }
 
 export interface DeskEntry extends Omit<Sample, 'isFed' | 'waiting' | 'peak'> {
@@ -39,7 +29,7 @@ export interface DeskEntry extends Omit<Sample, 'isFed' | 'waiting' | 'peak'> {
 }
 
 /** One statement, since every desk in the chain calls it all day. An overtaken or repeated entry gives no row. */
-export function deskWriter(db: Database): (entry: DeskEntry) => Promise<DeskState | undefined> {
+export function deskWriter(db: Database): (entry: DeskEntry) => Promise<Count | undefined> {
   const value = (name: keyof DeskEntry, type: string): SQL => sql`${sql.placeholder(name)}::${sql.raw(type)}`;
   const [storeId, desk] = [value('storeId', 'uuid'), value('desk', 'uuid')];
   const [waiting, cutting] = [value('waiting', 'int'), value('cutting', 'int')];
@@ -49,14 +39,12 @@ export function deskWriter(db: Database): (entry: DeskEntry) => Promise<DeskStat
   const agreesWithMachine = sql`kept.minutes is not null and kept.problem is null
     and coalesce(${waiting}, kept.waiting) = kept.waiting
     and (not ${setsCutting} or ${cutting} = kept.cutting)
-    and exists (select from feed_stores
-      where store_id = ${storeId} and is_connected and heard_at >= ${value('trustMachineFrom', 'timestamptz')})`;
-  const isDisbelieved = sql`kept.minutes is not null and kept.problem is not null`;
+    and kept.heard_at >= ${value('trustMachineFrom', 'timestamptz')}`;
   // Stylists alone do not make a wrong machine's count a typed one.
-  const staysFed = sql`${agreesWithMachine} or ${waiting} is null and ${isDisbelieved}`;
-  const stylistsAt = sql`case when not (${isDisbelieved}) or kept.cutting_at >= kept.updated_at
+  const staysFed = sql`${agreesWithMachine} or ${waiting} is null and ${IS_DISBELIEVED}`;
+  const stylistsAt = sql`case when not (${IS_DISBELIEVED}) or kept.cutting_at >= kept.updated_at
     then greatest(kept.updated_at, kept.cutting_at) end`;
-  const write = prepareRows<DeskState>(
+  const write = prepareRows<{ count: Count }>(
     db,
     'record_count',
     sql`
@@ -93,7 +81,7 @@ export function deskWriter(db: Database): (entry: DeskEntry) => Promise<DeskStat
           is_fed = excluded.is_fed, renewals = kept.renewals | excluded.renewals,
           typed_peak = greatest(kept.typed_peak, excluded.typed_peak)
       )
-      select ${COUNT} as count, ${heardMsOf(storeId)} from live`,
+      select ${COUNT} as count from live`,
   );
-  return async (entry) => (await write({ ...entry }))[0];
+  return async (entry) => (await write({ ...entry }))[0]?.count;
 }

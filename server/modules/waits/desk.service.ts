@@ -6,9 +6,9 @@ import type { StoreRow } from '../../db/schema/stores.ts';
 import { storeTimeAt } from '../../storeTime.ts';
 import type { Actor } from '../../writes.ts';
 import { StoreDirectory, type KnownStores } from '../stores/directory.ts';
-import { findStore } from '../stores/service.ts';
 import * as queries from './desk.queries.ts';
 import { EntryService } from './entry.service.ts';
+import type { Count } from './live.queries.ts';
 import { LiveService } from './live.service.ts';
 
 /** What a store's staff see and enter. */
@@ -28,13 +28,13 @@ export class DeskService {
   }
 
   async view(storeId: string): Promise<DeskView> {
-    const { known, store } = await this.anyStore(storeId);
+    const [known, store] = [await this.directory.get(), await this.directory.store(storeId)];
     return this.viewOf(known, store, await this.read(store.id));
   }
 
   /** A typed count also becomes the sample of its half hour. */
   async enter(storeId: string, { waiting, cutting, entry }: LiveInput): Promise<DeskView> {
-    const { known, store } = await this.anyStore(storeId);
+    const [known, store] = [await this.directory.get(), await this.directory.store(storeId)];
     const atMs = this.context.clock.now();
     const { day, slot, minute } = storeTimeAt(store, atMs);
     const written = await this.write({
@@ -56,20 +56,14 @@ export class DeskService {
     return this.view(storeId);
   }
 
-  private viewOf(known: KnownStores, store: StoreRow, { count, heardMs }: queries.DeskState): DeskView {
-    const feed = heardMs
+  private viewOf(known: KnownStores, store: StoreRow, count: Count | undefined): DeskView {
+    const feed = count?.heardMs
       ? {
-          lastHeardAt: new Date(heardMs).toISOString(),
-          isOverridden: count?.minutes === null,
-          problem: count?.problem ?? null,
+          lastHeardAt: new Date(count.heardMs).toISOString(),
+          isOverridden: count.minutes === null,
+          problem: count.problem,
         }
       : null;
-    return { ...this.live.view(known, store, count ?? undefined), feed, version: this.entry.versionAt(store.id) };
-  }
-
-  private async anyStore(id: string): Promise<{ known: KnownStores; store: StoreRow }> {
-    const known = await this.directory.get();
-    // A store that another process has only just added is not in the directory yet.
-    return { known, store: known.byId.get(id) ?? (await findStore(this.context.db, id)) };
+    return { ...this.live.view(known, store, count), feed, version: this.entry.versionAt(store.id) };
   }
 }

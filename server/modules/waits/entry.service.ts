@@ -12,7 +12,6 @@ import { requireVersion } from '../../versions.ts';
 import type { Actor } from '../../writes.ts';
 import { instantIn, wallClockIn } from '../../zones.ts';
 import { StoreDirectory } from '../stores/directory.ts';
-import { findStore } from '../stores/service.ts';
 import * as queries from './entry.queries.ts';
 import type { EntryRow } from './entry.queries.ts';
 
@@ -82,12 +81,11 @@ export class EntryService {
 
   /** At all of the stores, or at none. */
   async set(actor: Actor, { storeIds: given, ...input }: ChainEntryInput): Promise<void> {
-    const { db, writes } = this.context;
-    const { byId, holidays } = await this.directory.get();
+    const { writes } = this.context;
+    const { holidays } = await this.directory.get();
     const storeIds = [...new Set(given.map((id) => id.toLowerCase()))];
     const stores: StoreRow[] = [];
-    // A store that another process has only just added is not in the directory yet.
-    for (const id of storeIds) stores.push(byId.get(id) ?? (await findStore(db, id)));
+    for (const id of storeIds) stores.push(await this.directory.store(id));
 
     await writes.commit(actor, ['entry'], async (tx) => {
       await queries.lockEntry(tx);

@@ -1,9 +1,8 @@
-import { eq, sql, type SQL } from 'drizzle-orm';
+import { sql, type SQL } from 'drizzle-orm';
 import type { FeedProblem } from '#domain/api/feed';
 import { prepareRows, queryRows, type Database } from '../../db/database.ts';
 import { fingerprintOf } from '../../db/fingerprint.ts';
 import { asJson } from '../../db/json.ts';
-import { feedStores } from '../../db/schema/feed.ts';
 import { liveWaits } from '../../db/schema/waits.ts';
 import { isEntryOpen } from './entry.queries.ts';
 
@@ -21,6 +20,8 @@ export interface Count {
   minutes: number[] | null;
   /** While the store's machine has one, its feed leaves the count alone. */
   problem: FeedProblem | null;
+  /** When the machine was last heard. Null at an unconnected store. */
+  heardMs: number | null;
   /** The revision of the tickets behind it. Null at an unconnected store. */
   line: number | null;
   /** Revisions of the samples of past days, and of today's past half hours. */
@@ -42,7 +43,7 @@ export interface Sample {
 
 export const COUNT = sql`json_build_object('storeId', store_id, 'waiting', waiting, 'cutting', cutting,
   'cuttingMs', (extract(epoch from cutting_at) * 1000)::int8, 'minutes', minutes,
-  'problem', problem, 'line', line_revision,
+  'problem', problem, 'heardMs', (extract(epoch from heard_at) * 1000)::int8, 'line', line_revision,
   'history', history_revision, 'today', today_revision, 'atMs', (extract(epoch from updated_at) * 1000)::int8)`;
 const AT = sql`to_timestamp("atMs" / 1000.0)`;
 
@@ -94,32 +95,30 @@ export async function lockCounts(tx: Database, storeIds: string[]): Promise<Stan
   return rows.map(({ count, typedMs }) => Object.assign(count, { typedMs }));
 }
 
-/** When each connected store was last heard. */
-export async function lastHeard(db: Database): Promise<Map<string, Date | null>> {
-  const { storeId, heardAt, isConnected } = feedStores;
-  const rows = await db.select({ storeId, heardAt }).from(feedStores).where(eq(isConnected, true));
-  return new Map(rows.map((row) => [row.storeId, row.heardAt]));
-}
+/** It came from a machine that has since gone wrong. */
+export const IS_DISBELIEVED = sql`kept.minutes is not null and kept.problem is not null`;
 
-/** Leaves the machine's count as if it had been typed, without all that the feed worked out. */
+/** Leaves the machine's count as if it had been typed, without all that the feed worked out. A wrong one goes too. */
 export async function dropFedEstimates(tx: Database, storeId: string): Promise<void> {
-  const cutting = sql`case when minutes is null then cutting end`;
-  await tx
-    .update(liveWaits)
-    .set({ minutes: null, cutting, problem: null, lineRevision: null })
-    .where(eq(liveWaits.storeId, storeId));
+  await tx.execute(sql`
+    update live_waits as kept set minutes = null, problem = null, heard_at = null, line_revision = null,
+      cutting = case when minutes is null then cutting end,
+      updated_at = case when ${IS_DISBELIEVED} then to_timestamp(${NEVER_COUNTED_MS}::int8) else updated_at end
+    where store_id = ${storeId}`);
 }
 
 export async function saveCounts(tx: Database, counts: Count[]): Promise<void> {
   await tx.execute(sql`
-    insert into live_waits (store_id, waiting, updated_at, cutting, minutes, problem, line_revision, history_revision, today_revision)
-    select "storeId", waiting, ${AT}, cutting, minutes, problem, line, history, today
+    insert into live_waits (store_id, waiting, updated_at, cutting, minutes, problem, heard_at, line_revision,
+      history_revision, today_revision)
+    select "storeId", waiting, ${AT}, cutting, minutes, problem, to_timestamp("heardMs" / 1000.0), line, history, today
     from json_to_recordset(${asJson(counts)})
-      as given ("storeId" uuid, waiting int, "atMs" int8, cutting int, minutes int[], problem text, line int,
-        history int, today int)
+      as given ("storeId" uuid, waiting int, "atMs" int8, cutting int, minutes int[], problem text,
+        "heardMs" int8, line int, history int, today int)
     on conflict (store_id) do update set waiting = excluded.waiting, updated_at = excluded.updated_at,
       cutting = excluded.cutting, minutes = excluded.minutes, history_revision = excluded.history_revision,
-      today_revision = excluded.today_revision, problem = excluded.problem, line_revision = excluded.line_revision`);
+      today_revision = excluded.today_revision, problem = excluded.problem, heard_at = excluded.heard_at,
+      line_revision = excluded.line_revision`);
 }
 
 const givenSamples = (samples: object[]): SQL => sql`json_to_recordset(${asJson(samples)})

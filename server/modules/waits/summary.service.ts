@@ -9,7 +9,6 @@ import { shareTime } from '../../pacing.ts';
 import { StoreDirectory } from '../stores/directory.ts';
 import { weeksOfSamples } from './history.queries.ts';
 import { HistoryService, type PastDays } from './history.service.ts';
-import { lastHeard } from './live.queries.ts';
 import { LiveService } from './live.service.ts';
 import { freshShare, WEEK_DAYS } from './rules/freshShare.ts';
 
@@ -41,8 +40,8 @@ export class WaitSummaries {
   }
 
   async of(stores: StoreRow[]): Promise<Map<string, WaitSummary>> {
-    const { db, clock } = this.context;
-    const [known, counts, heard] = await Promise.all([this.directory.get(), this.live.counts(), lastHeard(db)]);
+    const { clock } = this.context;
+    const [known, counts] = await Promise.all([this.directory.get(), this.live.counts()]);
     const outdated: WeekBasis[] = [];
     for (const store of stores) {
       const past = await this.history.pastDays(store, counts.of(store.id), clock.now());
@@ -53,10 +52,11 @@ export class WaitSummaries {
 
     return new Map(
       stores.map((store) => {
-        const lastHeardAt = heard.get(store.id)?.toISOString();
         const { lastWeek } = this.weeks.get(store.id)!;
         const count = counts.of(store.id);
-        const feed = lastHeardAt ? { lastHeardAt, problem: count?.problem ?? null } : null;
+        const feed = count?.heardMs
+          ? { lastHeardAt: new Date(count.heardMs).toISOString(), problem: count.problem }
+          : null;
         return [store.id, { live: this.live.view(known, store, count), feed, lastWeek }];
       }),
     );

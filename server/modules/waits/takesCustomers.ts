@@ -1,4 +1,4 @@
-import { entrySpans, SLOT_MINUTES, type Holidays } from '#domain/openHours';
+import { entrySpans, isWithin, SLOT_MINUTES, type Holidays } from '#domain/openHours';
 import type { StoreRow } from '../../db/schema/stores.ts';
 import { dateOfDay, storeTimeAt } from '../../storeTime.ts';
 
@@ -13,6 +13,5 @@ export function takesCustomers(store: StoreRow, holidays: Holidays, atMs: number
     hours = { day, holidays, spans: entrySpans(store.openHours, dateOfDay(day), holidays) };
     hoursToday.set(store, hours);
   }
-  const minutes = slot * SLOT_MINUTES + minute;
-  return hours.spans.some(([from, to]) => from <= minutes && minutes < to);
+  return isWithin(hours.spans, slot * SLOT_MINUTES + minute);
 }

@@ -1,6 +1,6 @@
 import type { CurrentDraw, DrawResultList } from '#domain/api/draws';
 import { refusalOf } from '#domain/api/failure';
-import type { AnswerInput, AnswerReply, ScanInput, StampList, Ticket, TicketList } from '#domain/api/tickets';
+import type { AnswerInput, AnswerReply, ScanInput, StampList, Ticket, TicketList, TurnList } from '#domain/api/tickets';
 import { api } from '../api/api';
 import { NEEDS_ACCOUNT } from '../api/baseQuery';
 
@@ -15,6 +15,12 @@ export const visitsApi = api.enhanceEndpoints({ addTagTypes: ['Tickets', 'Stamps
       query: () => ({ url: '/tickets' }),
       transformResponse: ({ tickets }: TicketList) => tickets,
       providesTags: ['Tickets'],
+      keepUnusedDataFor: 0,
+      extraOptions: NEEDS_ACCOUNT,
+    }),
+
+    turns: build.query<TurnList, string>({
+      query: () => ({ url: '/turns' }),
       keepUnusedDataFor: 0,
       extraOptions: NEEDS_ACCOUNT,
     }),

@@ -55,7 +55,7 @@ const visitsSlice = createSlice({
       .addMatcher(tickets.matchFulfilled, (state, { payload, meta }) => {
         if (state.overtaken.tickets) return;
         const [known, data] = [original(state)?.tickets?.data, payload.map(withoutTurn)];
-        // The list is read every few seconds during a wait, and the alerts are set again whenever it is another.
+        // The alerts are set again whenever the list is another.
         state.tickets = { data: known && isEqual(known, data) ? known : data, loadedAt: meta.fulfilledTimeStamp };
       })
       .addMatcher(stampSheet.matchFulfilled, (state, { payload, meta }) => {

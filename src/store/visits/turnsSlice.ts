@@ -1,5 +1,5 @@
-import { createSlice } from '@reduxjs/toolkit';
-import type { Turn } from '#domain/api/tickets';
+import { createSlice, isAnyOf } from '@reduxjs/toolkit';
+import type { Turn, TurnList } from '#domain/api/tickets';
 import { accountLeft } from '../session/slice';
 import { visitsApi } from './endpoints';
 
@@ -14,15 +14,23 @@ export interface HeardTurn {
 interface TurnsState {
   /** By ticket id. */
   heard: Partial<Record<string, HeardTurn>>;
-  askedAt: number;
+  /** By endpoint, since both the list of tickets and the poll of turns bring them. */
+  askedAt: Partial<Record<string, number>>;
+  /** When the read that `heard` follows was asked for. */
+  heardAt: number;
 }
 
-const initialState: TurnsState = { heard: {}, askedAt: 0 };
+const initialState: TurnsState = { heard: {}, askedAt: {}, heardAt: 0 };
 
-const { tickets } = visitsApi.endpoints;
+const { tickets, turns } = visitsApi.endpoints;
 
-function outdate({ heard }: TurnsState): void {
-  for (const turn of Object.values(heard)) turn!.isLatest = false;
+/** A read that a later one has overtaken says nothing. */
+function hear(state: TurnsState, { endpointName }: { endpointName: string }, given: TurnList['turns']): void {
+  const at = state.askedAt[endpointName] ?? 0;
+  if (at < state.heardAt) return;
+  state.heardAt = at;
+  for (const turn of Object.values(state.heard)) turn!.isLatest = false;
+  for (const { ticketId, turn } of given) state.heard[ticketId] = { turn, at, isLatest: true };
 }
 
 /** Each ticket's last known place in the line. It is never stored, since it would be wrong by the next launch. */
@@ -33,11 +41,18 @@ export const turnsSlice = createSlice({
   extraReducers: (builder) =>
     builder
       .addCase(accountLeft, () => initialState)
-      .addMatcher(tickets.matchPending, (state, { meta }) => void (state.askedAt = meta.startedTimeStamp))
-      .addMatcher(tickets.matchRejected, (state, { meta }) => (meta.condition ? undefined : outdate(state)))
-      .addMatcher(tickets.matchFulfilled, (state, { payload }) => {
-        outdate(state);
-        for (const { id, turn } of payload) if (turn) state.heard[id] = { turn, at: state.askedAt, isLatest: true };
+      .addMatcher(isAnyOf(tickets.matchPending, turns.matchPending), (state, { meta }) => {
+        state.askedAt[meta.arg.endpointName] = meta.startedTimeStamp;
+        // The phone's clock may have been set back.
+        state.heardAt = Math.min(state.heardAt, meta.startedTimeStamp);
+      })
+      .addMatcher(isAnyOf(tickets.matchRejected, turns.matchRejected), (state, { meta }) => {
+        if (!meta.condition) hear(state, meta.arg, []);
+      })
+      .addMatcher(turns.matchFulfilled, (state, { payload, meta }) => hear(state, meta.arg, payload.turns))
+      .addMatcher(tickets.matchFulfilled, (state, { payload, meta }) => {
+        const given = payload.flatMap(({ id, turn }) => (turn ? { ticketId: id, turn } : []));
+        hear(state, meta.arg, given);
       }),
   selectors: { selectHeardTurns: (state) => state.heard },
 });

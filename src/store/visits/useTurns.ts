@@ -33,7 +33,7 @@ export function useTurns(inFront: boolean, now: number): (ticket: ShownTicket) =
     return ticket.state !== 'answered' && isVisiting(ticket) && (state ? state !== 'done' : ticket.verified);
   };
   const isFollowed = useAppSelector(selectTickets).some(mayMove) && inFront && isOnline;
-  visitsApi.endpoints.tickets.useQuerySubscription(uid ?? skipToken, usePolling(isFollowed, TURN_POLL_MS));
+  visitsApi.endpoints.turns.useQuerySubscription(uid ?? skipToken, usePolling(isFollowed, TURN_POLL_MS));
 
   return (ticket) => {
     const last = heard[ticket.id];

@@ -1,5 +1,5 @@
 import memoize from 'lodash/memoize.js';
-import { tradingSpans, type Holidays, type OpenHours } from '#domain/openHours';
+import { isWithin, joined, tradingSpans, type Holidays, type OpenHours } from '#domain/openHours';
 import { HOUR_MS, MINUTE_MS } from '#domain/time';
 import { dateOfDay, midnightOf } from '../../../storeTime.ts';
 import { timelineOf, type Timeline } from './line.ts';
@@ -33,13 +33,7 @@ function findOpen(store: StoreHours, day: number): Span[] {
       midnightMs + to * MINUTE_MS,
     ]);
   });
-  const whole: Span[] = [];
-  for (const span of spans.sort((a, b) => a[0] - b[0])) {
-    const last = whole.at(-1);
-    if (last && span[0] <= last[1]) last[1] = Math.max(last[1], span[1]);
-    else whole.push(span);
-  }
-  return whole;
+  return joined(spans);
 }
 
 const found = new WeakMap<StoreHours, (day: number) => Span[]>();
@@ -85,8 +79,7 @@ export function queueDayOf(store: StoreHours, day: number, ticketsOn: (day: numb
   return { ...timelineOf(tickets, lineEndsOf(open)), midnightMs, open };
 }
 
-export const isOpen = ({ open }: QueueDay, atMs: number): boolean =>
-  open.some(([fromMs, toMs]) => fromMs <= atMs && atMs < toMs);
+export const isOpen = ({ open }: QueueDay, atMs: number): boolean => isWithin(open, atMs);
 
 /** The days, up to `today`, whose line may hold tickets of these dates. */
 export function daysTouched(store: StoreHours, dates: Iterable<number>, today: number): number[] {

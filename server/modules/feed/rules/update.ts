@@ -95,7 +95,7 @@ function follow(
   report: HeldReport,
   taking: Taking,
   minutesPerCut: number,
-): ChangedSamples & { count: Omit<Count, 'line' | 'history' | 'today'> } {
+): ChangedSamples & { count: Omit<Count, 'heardMs' | 'line' | 'history' | 'today'> } {
   const [{ store, state, standing, stoppedUntilMs = 0 }, { ledger, seen, heardMs }] = [report, taking];
   const pace = paceFrom(state.pace, store.seats, minutesPerCut);
   const queue = ledger.queueOn(storeTimeAt(store, heardMs).day);
@@ -130,13 +130,14 @@ function apply(report: HeldReport, stored: StoredDay[], { minutesPerCut, nowMs }
   effects.days.push(...changed.map(([day]) => ({ storeId, day, tickets: pack(day, ledger.ticketsOn(day)) })));
   effects.states.push({ storeId, isConnected, heardMs, watch, upkeepMs });
   if (!isConnected) return;
-  if (standing && stored.length === 0) return void effects.counts.push(renewed(standing, heardMs));
+  if (standing && stored.length === 0) return void effects.counts.push({ ...renewed(standing, heardMs), heardMs });
 
   const taking = { ledger, seen, watch, before: before ?? null, heardMs };
   const { count, samples, corrections } = follow(report, taking, minutesPerCut);
   const altersToday = [...samples, ...corrections].some(({ day, slot }) => day === today && slot < thisSlot);
   effects.counts.push({
     ...count,
+    heardMs,
     line: revised(standing?.line ?? 0, changed.length + removedDays.length > 0),
     history: revised(standing?.history, isLate),
     today: revised(standing?.today, altersToday),
