@@ -1,13 +1,19 @@
+import clamp from 'lodash/clamp.js';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 
-const SLICE_MS = 1;
+/** On a busy process a millisecond in each turn would starve the work, so it gets a share of what the others took. */
+const SLICE = { leastMs: 1, mostMs: 10, share: 0.5 };
 
-let sliceStart = 0;
+let sliceEnd = 0;
 
-/** Await this at each step of a long loop. Other requests then get their turn after every millisecond of work. */
+/** Await this at each step of a long loop. Other requests then get their turn after every few milliseconds of work. */
 export function shareTime(): Promise<void> | undefined {
-  if (performance.now() - sliceStart < SLICE_MS) return undefined;
-  return nextTurn().then(() => void (sliceStart = performance.now()));
+  const pausedMs = performance.now();
+  if (pausedMs < sliceEnd) return undefined;
+  return nextTurn().then(() => {
+    const nowMs = performance.now();
+    sliceEnd = nowMs + clamp(SLICE.share * (nowMs - pausedMs), SLICE.leastMs, SLICE.mostMs);
+  });
 }
 
 const ITEMS_PER_STEP = 100;

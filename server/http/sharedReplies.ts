@@ -15,7 +15,7 @@ const ENTRY_OVERHEAD_BYTES = 400;
 const ACCEPTS_GZIP = /\bgzip\b(?!\s*;\s*q=0(\.0*)?\s*(,|$))/i;
 
 /** A list that changes hundreds of times a second would take all of a process, so it rests between builds. */
-const REST = { timesTheBuild: 4, atMostMs: 250 };
+const REST = { timesTheBuild: 4, atMostMs: 1000 };
 
 /** Days, months and offsets change on a quarter of an hour in every zone. */
 const CALENDAR_TICK_MS = 15 * MINUTE_MS;

@@ -1,4 +1,5 @@
 import { and, between, eq, lt, sql } from 'drizzle-orm';
+import { batchedRows } from '../../db/batchedRows.ts';
 import { prepareRows, queryRows, type Database } from '../../db/database.ts';
 import { asJson } from '../../db/json.ts';
 import { feedDays, feedStores, type PackedTickets } from '../../db/schema/feed.ts';
@@ -133,21 +134,26 @@ export async function deleteDays(tx: Database, storeId: string, from: string, to
   return deleted.map(({ day }) => dayNumberOf(day));
 }
 
-/** A store's pace, as JSON, and those of the wanted days that it has. */
-export function lineReader(
-  db: Database,
-): (storeId: string, days: number[]) => Promise<{ pace: string | null; days: StoredDay[] }> {
-  const read = prepareRows<StoredDay & { pace: string | null }>(
+interface StoredLine {
+  /** As JSON. */
+  pace: string | null;
+  days: StoredDay[];
+}
+
+/** A store's pace, and those of the wanted days that it has. Batched, since each event makes its store's line stale. */
+export function lineReader(db: Database): (storeId: string, days: number[]) => Promise<StoredLine> {
+  const read = prepareRows<StoredDay & Pick<StoredLine, 'pace'> & { key: string }>(
     db,
-    'line_of_store',
-    sql`select pace::text, day - date '1970-01-01' as day, tickets::text as json
-      from feed_stores left join feed_days
-        on feed_days.store_id = feed_stores.store_id and day = any(${sql.placeholder('dates')}::date[])
-      where feed_stores.store_id = ${sql.placeholder('storeId')}`,
+    'lines_of_stores',
+    sql`select key, day - date '1970-01-01' as day, tickets::text as json,
+        (select pace::text from feed_stores where store_id = feed_days.store_id) as pace
+      from unnest(${sql.placeholder('keys')}::text[]) as key
+      join feed_days on store_id = split_part(key, ' ', 1)::uuid and day = split_part(key, ' ', 2)::date`,
   );
-  return async (storeId, days) => {
-    const rows = await read({ storeId, dates: days.map(dateOfDay) });
-    return { pace: rows[0]?.pace ?? null, days: rows.filter(({ json }) => json !== null) };
+  const byDay = batchedRows('key', { execute: read });
+  return async (storeId, wanted) => {
+    const days = (await Promise.all(wanted.map((day) => byDay(`${storeId} ${dateOfDay(day)}`)))).flat();
+    return { pace: days[0]?.pace ?? null, days };
   };
 }
 

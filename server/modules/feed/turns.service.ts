@@ -1,4 +1,4 @@
-import type { Ticket, Turn } from '#domain/api/tickets';
+import type { Turn } from '#domain/api/tickets';
 import { LIVE_WAIT_FRESH_MS } from '#domain/liveWait';
 import { DAY_MS } from '#domain/time';
 import { Derived } from '../../cache/derived.ts';
@@ -10,9 +10,10 @@ import { LiveService } from '../waits/live.service.ts';
 import * as queries from './queries.ts';
 import { readingAt } from './rules/counts.ts';
 import { Ledger } from './rules/ledger.ts';
-import { paceFrom, type Reading } from './rules/minutes.ts';
+import { paceFrom } from './rules/minutes.ts';
+import type { Ticket } from './rules/queue.ts';
 import { daysAround } from './rules/queueDay.ts';
-import { turnOf } from './rules/turn.ts';
+import { placesOf, ticketKey, turnOf, type Places } from './rules/turn.ts';
 
 /** From a ticket's scan. */
 export const TURN_LASTS_MS = DAY_MS;
@@ -24,14 +25,12 @@ interface LineBasis {
   minute: number;
 }
 
-type Line = { ledger: Ledger; reading: Reading };
-
 /** Customers ask every few seconds, so a store's line is read once for each change and minute, whoever asks. */
 export class Turns {
   private readonly directory: StoreDirectory;
   private readonly live: LiveService;
   private readonly readLine: ReturnType<typeof queries.lineReader>;
-  private readonly lines = new Derived<LineBasis, Line>();
+  private readonly lines = new Derived<LineBasis, Places>();
 
   constructor(private readonly context: Context) {
     this.directory = context.use(StoreDirectory);
@@ -41,7 +40,7 @@ export class Turns {
 
   /** Null where the store's machine cannot say. */
   async of(
-    { storeId, date, number }: Pick<Ticket, 'storeId' | 'date' | 'number'>,
+    { storeId, date, number }: { storeId: string; date: string; number: string },
     scannedMs: number,
   ): Promise<Turn | null> {
     const nowMs = this.context.clock.now();
@@ -53,17 +52,22 @@ export class Turns {
     const store = known.byId.get(storeId);
     if (!store) return null;
     const basis = { known, revision: count.line, minute: minuteAt(count.atMs) };
-    const line = await this.lines.get(storeId, basis, () => this.read(known, store, count.atMs));
-    const ticket = line.ledger.ticketsOn(dayNumberOf(date)).get(number);
-    if (!ticket) return null;
-    return turnOf(ticket, line.reading, nowMs, count.minutes ? undefined : this.live.view(known, store, count));
+    const places = await this.lines.get(storeId, basis, () => this.read(known, store, count.atMs));
+    const typed = count.minutes ? undefined : this.live.view(known, store, count);
+    return turnOf(ticketKey(dayNumberOf(date), number), places, nowMs, typed);
   }
 
-  private async read(known: KnownStores, row: StoreRow, atMs: number): Promise<Line> {
+  private async read(known: KnownStores, row: StoreRow, atMs: number): Promise<Places> {
     const store = { ...row, holidays: known.holidays };
     const { day } = storeTimeAt(store, atMs);
     const { days, pace: learnt } = await this.readLine(store.id, daysAround(store, day));
     const [ledger, pace] = [new Ledger(store, days), paceFrom(learnt, store.seats, known.chain.minutesPerCut)];
-    return { ledger, reading: readingAt(ledger.queueOn(day), atMs, pace, store.seats) };
+    const tickets = days.flatMap((each) =>
+      Array.from(ledger.ticketsOn(each.day), ([number, ticket]): [string, Ticket] => [
+        ticketKey(each.day, number),
+        ticket,
+      ]),
+    );
+    return placesOf(tickets, readingAt(ledger.queueOn(day), atMs, pace, store.seats));
   }
 }
