@@ -3,7 +3,7 @@ import type { DeskView } from '#domain/api/waits';
 import { MINUTE_MS } from '#domain/time';
 import type { Seen } from './customerView';
 
-/** Machines report every minute. */
+/** Machines report every minute. Staff are told well before the count goes stale, which is when Overview names it. */
 const SILENT_MS = 3 * MINUTE_MS;
 
 /** Only while it `counts` do the count and the stylists come from the machine. */
