@@ -16,7 +16,7 @@ export interface Plan extends Pick<ImportResult, 'created' | 'updated' | 'unchan
   /** What must be as it was in the preview, where that is not `changes`. */
   basis?: unknown[];
   /** Gives the id by which it can be undone, if it can. */
-  save(): Promise<number | void>;
+  save: () => Promise<number | void>;
 }
 
 function valueInEnglish({ field, before, after, isDefault }: ImportValue): string {
@@ -45,6 +45,34 @@ async function tokenOf({ changes, basis = changes }: Plan): Promise<string> {
   return hash.digest('base64url');
 }
 
+/** Apart from saving, so that a long list of changes is let go of before the save needs the memory. */
+async function review<Field extends string>(
+  source: ImportSource<Field>,
+  planFor: (source: ImportSource<Field>) => Promise<Plan>,
+): Promise<{ result: ImportResult; save?: Plan['save'] }> {
+  const { notes, table, job } = source;
+  const { previewed, previewFrom = 0 } = job.options;
+  const plan = await planFor(source);
+  const { created, updated, unchanged, changes } = plan;
+  const result = {
+    created,
+    updated,
+    unchanged,
+    notes: notes.map(inEnglish),
+    codedNotes: notes,
+    table: table.description,
+  };
+  if (job.dryRun) {
+    const listed = changes
+      .slice(previewFrom, previewFrom + IMPORT_LIMITS.listedChanges)
+      .map((change) => ({ ...change, details: detailsOf(change) }));
+    const preview = { changedStores: changes.length, changes: listed, token: await tokenOf(plan) };
+    return { result: { ...result, preview } };
+  }
+  if (previewed !== undefined && previewed !== (await tokenOf(plan))) throw new Refusal('preview_outdated');
+  return { result, save: changes.length > 0 ? plan.save : undefined };
+}
+
 /** Reads the job's file into a plan, and previews or saves it. */
 export async function runImport<Field extends string>(
   kind: ImportKind,
@@ -52,30 +80,11 @@ export async function runImport<Field extends string>(
   job: ImportJob,
   planFor: (source: ImportSource<Field>) => Promise<Plan>,
 ): Promise<ImportResult> {
-  const { columns, previewed, previewFrom = 0 } = job.options;
-  refuseUnknownFields('columns', columns, Object.keys(layout.headers));
+  refuseUnknownFields('columns', job.options.columns, Object.keys(layout.headers));
   try {
     const table = await readTable(job.file.handle, layout, job.options);
-    const source = new ImportSource(table, job, IMPORT_LIMITS[kind].rows);
-    const plan = await planFor(source);
-    const { created, updated, unchanged, changes } = plan;
-    const { notes } = source;
-    const result = {
-      created,
-      updated,
-      unchanged,
-      notes: notes.map(inEnglish),
-      codedNotes: notes,
-      table: table.description,
-    };
-    if (job.dryRun) {
-      const listed = changes
-        .slice(previewFrom, previewFrom + IMPORT_LIMITS.listedChanges)
-        .map((change) => ({ ...change, details: detailsOf(change) }));
-      return { ...result, preview: { changedStores: changes.length, changes: listed, token: await tokenOf(plan) } };
-    }
-    if (previewed !== undefined && previewed !== (await tokenOf(plan))) throw new Refusal('preview_outdated');
-    return { ...result, importId: (changes.length > 0 && (await plan.save())) || undefined };
+    const { result, save } = await review(new ImportSource(table, job, IMPORT_LIMITS[kind].rows), planFor);
+    return { ...result, importId: (await save?.()) || undefined };
   } catch (error) {
     if (!(error instanceof TableError)) throw error;
     const { problem, code, message } = error;

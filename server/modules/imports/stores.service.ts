@@ -1,11 +1,11 @@
 import chunk from 'lodash/chunk.js';
+import partition from 'lodash/partition.js';
 import type { ImportResult } from '#domain/api/imports';
-import { auditedStores, recordAudit } from '../../audit.ts';
+import { auditedStores, recordAudit, type AuditDetails } from '../../audit.ts';
 import { changesBetween } from '../../changesBetween.ts';
 import type { Context } from '../../context.ts';
 import { lockUntilCommit } from '../../db/database.ts';
-import type { StoreRow } from '../../db/schema/stores.ts';
-import { mapSharingTime, shareTime } from '../../pacing.ts';
+import { shareTime } from '../../pacing.ts';
 import type { OutputTable } from '../../tables/write.ts';
 import { StoreDirectory } from '../stores/directory.ts';
 import { StoreService } from '../stores/service.ts';
@@ -33,6 +33,8 @@ export class StoreImportService {
       const planned = await planStores(source, await this.directory.readAll());
       const added = planned.filter(({ existing }) => !existing);
       const changed = planned.filter(({ existing, shown }) => existing && shown.length > 0);
+      // New stores first, so that the others are locked against edits for as short a time as can be.
+      const toSave = [...added, ...changed].map(({ values, existing }) => ({ values, existing }));
       return {
         created: added.length,
         updated: changed.length,
@@ -43,33 +45,32 @@ export class StoreImportService {
           name,
           values: shown,
         })),
-        save: () => this.save(job, added, changed),
+        save: () => this.save(job, toSave),
       };
     });
   }
 
-  private save({ actor, signal, report }: ImportJob, added: PlannedStore[], changed: PlannedStore[]): Promise<void> {
+  private save({ actor, signal, report }: ImportJob, planned: Omit<PlannedStore, 'shown'>[]): Promise<void> {
     return this.context.writes.commit(actor, ['stores'], async (tx) => {
       // Two imports that met the same stores in different orders would deadlock.
       await lockUntilCommit(tx, 'store import');
-      // New stores first, so that the others are locked against edits for as short a time as can be.
-      const batches = chunk([...added, ...changed], BATCH);
-      const saved: StoreRow[] = [];
+      const batches = chunk(planned, BATCH);
+      const details: Required<Omit<AuditDetails, 'imageKey'>> = { changes: [], storeIds: [] };
       for (const [index, batch] of batches.entries()) {
         await shareTime();
         signal.throwIfAborted();
         report({ phase: 'saving', fraction: index / batches.length });
-        saved.push(...(await this.stores.saveMany(tx, batch, actor)));
+        for (const [at, store] of (await this.stores.saveMany(tx, batch, actor)).entries()) {
+          const { existing } = batch[at]!;
+          if (existing)
+            details.changes.push(...changesBetween(existing, store, { item: store.code, storeId: store.id }));
+          details.storeIds.push(store.id);
+        }
       }
-      const changes = await mapSharingTime([...saved.slice(added.length).entries()], ([index, store]) =>
-        changesBetween(changed[index]?.existing, store, { item: store.code, storeId: store.id }),
+      const [changed, added] = partition(planned, 'existing').map((some) =>
+        auditedStores(some.map(({ values }) => values)),
       );
-      const details = { changes: changes.flat(), storeIds: saved.map(({ id }) => id) };
-      const values = {
-        added: auditedStores(saved.slice(0, added.length)),
-        changed: auditedStores(saved.slice(added.length)),
-      };
-      await recordAudit(tx, actor, 'stores_imported', values, details);
+      await recordAudit(tx, actor, 'stores_imported', { added: added!, changed: changed! }, details);
     });
   }
 
