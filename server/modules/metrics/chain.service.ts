@@ -5,7 +5,6 @@ import { mapSharingTime } from '../../pacing.ts';
 import { OverdueDraws } from '../draws/overdue.service.ts';
 import { StoreDirectory } from '../stores/directory.ts';
 import { LiveService } from '../waits/live.service.ts';
-import { WaitSummaries } from '../waits/summary.service.ts';
 
 export const MACHINE_STATES = ['working', 'silent', ...FEED_PROBLEMS] as const;
 type MachineState = (typeof MACHINE_STATES)[number];
@@ -20,24 +19,22 @@ export interface ChainState {
 export class ChainStateService {
   private readonly directory: StoreDirectory;
   private readonly live: LiveService;
-  private readonly waits: WaitSummaries;
   private readonly overdue: OverdueDraws;
 
   constructor(private readonly context: Context) {
     this.directory = context.use(StoreDirectory);
     this.live = context.use(LiveService);
-    this.waits = context.use(WaitSummaries);
     this.overdue = context.use(OverdueDraws);
   }
 
   async read(): Promise<ChainState> {
     const known = await this.directory.get();
-    const waits = await this.waits.of(known.active);
+    const counts = await this.live.counts();
     const machines = await mapSharingTime(known.active, (store): MachineState[] => {
-      const { feed } = waits.get(store.id)!;
-      if (!feed || !this.live.isOpen(known, store)) return [];
-      const machine = { isOpen: true, feedHeardAt: feed.lastHeardAt, feedProblem: feed.problem };
-      return [feed.problem ?? (machineConcern(machine, this.context.clock.now()) ? 'silent' : 'working')];
+      const count = counts.of(store.id);
+      if (!count?.heardMs || !this.live.isOpen(known, store)) return [];
+      const machine = { isOpen: true, feedHeardAt: new Date(count.heardMs).toISOString(), feedProblem: count.problem };
+      return [count.problem ?? (machineConcern(machine, this.context.clock.now()) ? 'silent' : 'working')];
     });
     return { machines: machines.flat(), overdueDraws: (await this.overdue.months()).length };
   }
