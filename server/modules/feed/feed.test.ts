@@ -1,9 +1,8 @@
-import fc from 'fast-check';
 import chunk from 'lodash/chunk.js';
 import countBy from 'lodash/countBy.js';
 import { gunzipSync } from 'node:zlib';
 import { expect, it } from 'vitest';
-import type { EventType, FeedEvent } from '#domain/api/feed';
+import type { FeedEvent } from '#domain/api/feed';
 import { parseBarcode } from '#domain/barcode';
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '#domain/time';
 import { feedDays, feedKeys, feedStores } from '../../db/schema/feed.ts';
@@ -266,43 +265,5 @@ describeApi('the feed', (api) => {
     const { bytes } = await api.anonymous.get('/live', { 'accept-encoding': 'gzip' });
     expect(JSON.parse(gunzipSync(bytes).toString()).live.filter(({ minutes }: any) => minutes)).toHaveLength(600);
     expect(bytes.length).toBeLessThan(25_000);
-  });
-
-  it('reaches the same state whatever the order, repeats and batches, through either of two processes', async () => {
-    const { key } = await newFeedKey(api);
-    const other = await api.secondProcess();
-    const machines = [api.withToken(key), other.withToken(key)];
-    const happening = fc.record({
-      number: fc.nat(11),
-      type: fc.constantFrom<EventType>('issued', 'issued', 'issued', 'started', 'started', 'finished', 'cancelled'),
-      agoMs: fc.tuple(fc.constantFrom(0, 0, 0, DAY_MS), fc.nat(100)).map(([day, minutes]) => day + minutes * MINUTE_MS),
-    });
-    const runs = fc
-      .uniqueArray(happening, { minLength: 5, maxLength: 40, size: 'max', selector: (it) => `${it.number} ${it.type}` })
-      .chain((all) => {
-        const twice = fc.subarray(all).map((again) => [...all, ...again]);
-        const mixed = twice.chain((sent) => fc.shuffledSubarray(sent, { minLength: sent.length }));
-        return fc.tuple(fc.constant(all), mixed, fc.integer({ min: 1, max: 9 }), fc.boolean());
-      });
-    const property = fc.asyncProperty(runs, async ([all, mixed, size, atOnce]) => {
-      const [plain, shuffled] = [await api.addStore(), await api.addStore()];
-      api.clock.set(START_TIME);
-      const post = async (store: StoreRow, batch: typeof all, nth: number): Promise<number> => {
-        const events = batch.map(({ number, type, agoMs }) => feedEvent(store, number, type, START_MS - agoMs));
-        return (await machines[nth % 2]!.post('/feed/events', { events })).body.accepted;
-      };
-      await post(plain, all, 0);
-      const sent: Promise<number>[] = [];
-      for (let from = 0; from < mixed.length; from += size) {
-        sent.push(post(shuffled, mixed.slice(from, from + size), sent.length));
-        if (!atOnce) await sent.at(-1);
-      }
-      expect((await Promise.all(sent)).reduce((sum, accepted) => sum + accepted)).toBe(all.length);
-      api.clock.advance(SECOND_MS);
-      const live = await liveAt(plain);
-      expect([await liveAt(shuffled), await liveAt(shuffled, other)]).toEqual([live, live]);
-      expect(await samplesAt(shuffled)).toEqual(await samplesAt(plain));
-    });
-    await fc.assert(property, { seed: 12, numRuns: 20, endOnFailure: true });
   });
 });

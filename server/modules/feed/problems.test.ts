@@ -187,6 +187,16 @@ describeApi('a machine that is wrong', (api) => {
     expect(await salon.desk()).toMatchObject({ waiting: 2, feed: { problem: null } });
   });
 
+  it('leaves no samples of a morning on which it was still wrong, once it is mended', async () => {
+    const salon = await working();
+    await salon.send(salon.events('issued', [7, 8, 9]));
+    await salon.after(120);
+    await salon.after(20 * 60, () => salon.events('issued', [1, 2]));
+    await salon.after(45, () => salon.events('started', [2]));
+    const today = (await salon.samples()).filter((sample) => sample.startsWith('2027-01-16'));
+    expect([await problemAt(salon), today]).toEqual([null, ['2027-01-16 21: 1']]);
+  });
+
   const dayOf = ({ events }: ConnectableStore, minutesAgo: number) =>
     range(20).flatMap((nth) => [
       ...events('issued', [50 + nth], minutesAgo - nth),

@@ -137,11 +137,16 @@ export async function saveSamples(tx: Database, samples: Sample[]): Promise<void
     where kept.is_fed or excluded.at >= kept.at`);
 }
 
-export type Correction = Pick<Sample, 'storeId' | 'day' | 'slot' | 'waiting'>;
+/** With no count, it takes the sample back. */
+export type Correction = Pick<Sample, 'storeId' | 'day' | 'slot'> & { waiting: number | null };
 
-/** Changes fed samples that exist, and adds none. */
+/** Changes fed samples that exist, and adds none. A half hour in which staff typed a count keeps its sample. */
 export async function correctSamples(tx: Database, corrections: Correction[]): Promise<void> {
+  const isGiven = sql`kept.is_fed
+    and (kept.store_id, kept.day, kept.slot) = ("storeId", date '1970-01-01' + given.day, given.slot)`;
   await tx.execute(sql`
-    update wait_samples kept set waiting = given.waiting from ${givenSamples(corrections)}
-    where (kept.store_id, kept.day, kept.slot) = ("storeId", date '1970-01-01' + given.day, given.slot) and kept.is_fed`);
+    with given as (select * from ${givenSamples(corrections)}),
+      taken_back as (
+        delete from wait_samples kept using given where ${isGiven} and given.waiting is null and typed_peak is null)
+    update wait_samples kept set waiting = given.waiting from given where ${isGiven} and given.waiting is not null`);
 }

@@ -1,7 +1,7 @@
 import memoize from 'lodash/memoize.js';
 import { storeTimeAt } from '../../../storeTime.ts';
 import { keyOf, type DatedEvent, type Rejected } from './events.ts';
-import { applyEvent, type Effect, type Tickets } from './queue.ts';
+import { applyEvent, eventTimes, type Effect, type Tickets } from './queue.ts';
 import { daysAround, isOpen, queueDayOf, type QueueDay, type StoreHours } from './queueDay.ts';
 import { unpack, type StoredDay } from './storedDay.ts';
 import type { Seen } from './watch.ts';
@@ -13,7 +13,7 @@ export type Outcome = 'new' | 'repeated' | 'day_full';
 
 /** A store's tickets of some dates, and what events do to them. */
 export class Ledger {
-  /** For each date whose tickets have changed, the earliest time that was added. */
+  /** For each date whose tickets have changed, the earliest time that they now tell differently. */
   readonly changedFrom = new Map<number, number>();
 
   constructor(
@@ -49,12 +49,15 @@ export class Ledger {
   }
 
   private add(event: DatedEvent): Effect | 'day_full' {
-    const { day, number, atMs } = event;
+    const { day, number, type, atMs } = event;
     const tickets = this.ticketsOn(day);
     if (tickets.size >= MAX_TICKETS_A_DAY && !tickets.has(number)) return 'day_full';
     const effect = applyEvent(tickets, event);
-    if (effect === 'new' || effect === 'earlier')
-      this.changedFrom.set(day, Math.min(atMs, this.changedFrom.get(day) ?? Infinity));
+    if (effect === 'new' || effect === 'earlier') {
+      // Without its issue a ticket's other events meant something else, even those that are stamped before it.
+      const times = type === 'issued' ? eventTimes([tickets.get(number)!], 0) : [atMs];
+      this.changedFrom.set(day, Math.min(...times, this.changedFrom.get(day) ?? Infinity));
+    }
     return effect;
   }
 }

@@ -16,6 +16,9 @@ interface Evidence {
   stoppedUntilMs: number;
 }
 
+/** A problem that began on this day rests on its tickets, which may only have come out of order. */
+export const isDoubtedOn = ({ midnightMs }: QueueDay, { doubtedMs = 0 }: Watch): boolean => doubtedMs >= midnightMs;
+
 /** Why a store's machine cannot be believed, if it cannot. */
 export function problemOf(evidence: Evidence): FeedProblem | null {
   const { before, watch, seen, queue, heardMs, cutMinutes, stoppedUntilMs } = evidence;
@@ -24,7 +27,8 @@ export function problemOf(evidence: Evidence): FeedProblem | null {
   const isStuckFrom = (fromMs: number): boolean =>
     isStalled(queue, heardMs, cutMinutes, Math.max(fromMs, watch.soundFromMs ?? 0));
   // A new day's empty line does not show that the machine has been mended.
-  if (before === 'no_starts') return isStuckFrom(0) || queue.cuts.length === 0 ? before : null;
+  const hasYetToStart = queue.cuts.length === 0 && !isDoubtedOn(queue, watch);
+  if (before === 'no_starts') return isStuckFrom(0) || hasYetToStart ? before : null;
   if (before === 'no_issues') return lacksIssues(queue, heardMs) || queue.stays.length === 0 ? before : null;
   // A machine that is catching up has more starts to send.
   const isCatchingUp =

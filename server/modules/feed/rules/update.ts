@@ -8,7 +8,7 @@ import { countOf, minuteStartOf, readingAt, stillStands } from './counts.ts';
 import type { DatedEvent, Rejected } from './events.ts';
 import { Ledger, type Outcome } from './ledger.ts';
 import { paceFrom } from './minutes.ts';
-import { problemOf } from './problem.ts';
+import { isDoubtedOn, problemOf } from './problem.ts';
 import { daysAround, daysTouched, type StoreHours } from './queueDay.ts';
 import { changedSamples, withCount, type ChangedSamples } from './samples.ts';
 import { pack, type StoredDay } from './storedDay.ts';
@@ -96,13 +96,15 @@ function follow(
   taking: Taking,
   minutesPerCut: number,
 ): ChangedSamples & { count: Omit<Count, 'heardMs' | 'line' | 'history' | 'today'> } {
-  const [{ store, state, standing, stoppedUntilMs = 0 }, { ledger, seen, heardMs }] = [report, taking];
+  const [{ store, state, standing, stoppedUntilMs = 0 }, { ledger, seen, watch, heardMs }] = [report, taking];
   const pace = paceFrom(state.pace, store.seats, minutesPerCut);
   const queue = ledger.queueOn(storeTimeAt(store, heardMs).day);
   const problem = problemOf({ ...taking, queue, cutMinutes: pace.cutMinutes, stoppedUntilMs });
-  const believed = { problem, countedMs: standing?.atMs ?? 0, cutMinutes: pace.cutMinutes };
-  const { samples, corrections } = changedSamples(store, ledger, believed, seen.nowMs);
-  if (standing && problem) return { count: { ...standing, problem }, samples, corrections };
+  const isCleared = !problem && isDoubtedOn(queue, watch);
+  const heldFromMs = isCleared ? Math.max(queue.midnightMs, watch.soundFromMs ?? 0) : undefined;
+  const believed = { problem, countedMs: standing?.atMs ?? 0, heldFromMs, cutMinutes: pace.cutMinutes };
+  const changed = changedSamples(store, ledger, believed, seen.nowMs);
+  if (standing && problem) return { count: { ...standing, problem }, ...changed };
 
   const count =
     standing && stillStands(standing, queue, seen, heardMs)
@@ -110,7 +112,7 @@ function follow(
       : { storeId: store.id, atMs: heardMs, ...countOf(readingAt(queue, heardMs, pace, store.seats)) };
   // A machine that is left on all night says nothing about waits.
   const isSample = !problem && count.atMs >= report.currentFromMs;
-  return { count: { ...count, problem }, samples: isSample ? withCount(samples, store, count) : samples, corrections };
+  return { count: { ...count, problem }, ...(isSample ? withCount(changed, store, count) : changed) };
 }
 
 function apply(report: HeldReport, stored: StoredDay[], { minutesPerCut, nowMs }: Batch, effects: Effects): void {
@@ -134,6 +136,7 @@ function apply(report: HeldReport, stored: StoredDay[], { minutesPerCut, nowMs }
 
   const taking = { ledger, seen, watch, before: before ?? null, heardMs };
   const { count, samples, corrections } = follow(report, taking, minutesPerCut);
+  watch.doubtedMs = count.problem ? (watch.doubtedMs ?? nowMs) : undefined;
   const altersToday = [...samples, ...corrections].some(({ day, slot }) => day === today && slot < thisSlot);
   effects.counts.push({
     ...count,

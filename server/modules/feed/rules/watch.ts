@@ -33,6 +33,8 @@ export interface Watch {
   fault?: Run['cause'];
   /** When the last fault ended. Starts before then may have been lost. */
   soundFromMs?: number;
+  /** When the store's problem began, whatever its kind. */
+  doubtedMs?: number;
   /** The keys of the latest tickets whose issue was rejected during a fault. Their holders did take them. */
   printed?: string[];
   /** The latest events that were rejected, and when. A machine that resends its day sends them again. */
