@@ -46,6 +46,7 @@ test('staff pause, end and reopen entry, through a double tap and a lost reply',
 });
 
 test('a pause from an old screen does not undo what head office has ended', async ({ page, demo }) => {
+  await page.clock.install();
   const store = await openDesk(page, demo);
   await tap(page, button(page, 'Pause'));
   await setEntry(demo, [store], { state: 'ended', reason: 'weather' });
@@ -53,6 +54,8 @@ test('a pause from an old screen does not undo what head office has ended', asyn
   await expect(page.getByRole('alert')).toContainText('Someone else changed this');
   await expect(page.getByText('Ended for today: Bad weather')).toBeVisible();
   expect(await stopAt(demo, store)).toMatchObject({ state: 'ended' });
+  await page.clock.fastForward('01:00');
+  await expect(page.getByText('Someone else changed this')).toBeHidden();
 });
 
 test('near closing, the desk says that entry may end early', async ({ page, demo }) => {

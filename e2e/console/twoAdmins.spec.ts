@@ -50,6 +50,8 @@ test('People neither brings back nor demotes someone whom another admin changed'
   await tap(page, button(dialog, 'Save'));
   await expect(dialog.getByRole('alert')).toHaveText([/already has a role/]);
   expect(await roleOf(demo, mei)).toMatchObject({ role: 'admin' });
+  await field(dialog, 'Email address').fill('ren@example.com');
+  await expect(dialog.getByRole('alert')).toHaveCount(0);
 });
 
 test('People finds out what became of a write whose reply was lost', async ({ page, demo }) => {

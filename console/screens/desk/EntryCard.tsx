@@ -1,9 +1,10 @@
 import { DoorClosed, DoorOpen, Pause } from 'lucide-react';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import type { Store } from '#domain/api/stores';
 import type { DeskView } from '#domain/api/waits';
 import type { StopState } from '#domain/entry';
 import { storeName } from '#domain/storeNames';
+import { MINUTE_MS } from '#domain/time';
 import { Button } from '../../components/Button';
 import { EntryDialog, type EntryChange } from '../../components/EntryDialog';
 import { FailureNotice } from '../../components/Notice';
@@ -22,6 +23,12 @@ export function EntryCard({ store, view: { stopped, version } }: { store: Store;
   const [asking, setAsking] = useState<{ state: StopState; version: number } | null>(null);
   // Once the entry is seen to have changed, an earlier try's failure is old news.
   const isSettled = originalArgs?.version !== version && !isOutdated(error);
+  // A desk is left on for days, and being overtaken is news only to whoever has just tapped.
+  useEffect(() => {
+    if (!isOutdated(error)) return;
+    const timer = setTimeout(reset, MINUTE_MS);
+    return () => clearTimeout(timer);
+  }, [error, reset]);
 
   const ask = (state: StopState): void => {
     reset();
