@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { expect, expectAccessible, test, type Demo } from '../support/index.ts';
 import { doubleTap, tap } from '../support/touch.ts';
-import { button } from './controls.ts';
+import { button, choose, openTab } from './controls.ts';
 import { seen, sentLink } from './customer.ts';
 import { review } from './review.ts';
 
@@ -58,6 +58,20 @@ test('an address that has no account is told so, and is left with none', async (
   }
   await askToDelete(page, demo, 'member@example.com');
   await expect(button(page, 'Delete account')).toBeVisible();
+});
+
+test('settings that were chosen while signed out stay when there was nothing to delete', async ({ page, demo }) => {
+  await page.goto('/app/me');
+  await choose(page, 'Cut interval', '3 weeks');
+  await tap(page, button(page, 'Save'));
+  await expect(seen(page, 'Saved')).toBeVisible();
+  await page.goto('/app/DeleteAccount');
+  await tap(page, button(page, 'Enter my address'));
+  await askToDelete(page, demo, 'visitor@example.com');
+  await expect(seen(page, 'That address has no account')).toBeVisible();
+  await tap(page, button(page, 'Back'));
+  await openTab(page, 'Me');
+  await expect(button(page, 'Cut interval, 3 weeks')).toBeVisible();
 });
 
 test('a link that is asked for again still leads to deletion', async ({ page, demo }) => {

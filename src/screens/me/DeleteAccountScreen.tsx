@@ -5,7 +5,7 @@ import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectDeletionSetback } from '../../store/session/deletionSlice';
 import { selectSignIn } from '../../store/session/signInSlice';
 import { selectAccount } from '../../store/session/slice';
-import { deleteAccount } from '../../store/session/thunks';
+import { deleteNeedlessAccount } from '../../store/session/thunks';
 import { useWords } from '../../utils/strings';
 import { DeleteAccountButton } from './DeleteAccountButton';
 
@@ -20,7 +20,9 @@ export function DeleteAccountScreen({ navigation }: RootScreenProps<'DeleteAccou
 
   // Proving an address makes an account for it, which is not one that its owner asked for.
   const isNeedless = !!needlessUid && account?.uid === needlessUid;
-  useEffect(() => void (isNeedless && dispatch(deleteAccount(needlessUid))), [isNeedless, needlessUid, dispatch]);
+  useEffect(() => {
+    if (isNeedless) void dispatch(deleteNeedlessAccount(needlessUid));
+  }, [isNeedless, needlessUid, dispatch]);
 
   const prove = (): void => navigation.navigate('SignIn', { then: 'DeleteAccount' });
 

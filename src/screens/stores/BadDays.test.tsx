@@ -1,5 +1,5 @@
 import { screen, waitFor, within } from '@testing-library/react-native';
-import { choose, launchApp, openTab, press, quitApp, withDemo } from '../../../test/app';
+import { choose, launchApp, openTab, press, quitApp, untilAnswered, withDemo } from '../../../test/app';
 import { findMarker, listedStores, openMap, tapMarker } from '../../../test/app/map';
 import { comeBackToApp } from '../../../test/app/visit';
 import { setEntry, setLiveCount } from '../../../test/demo';
@@ -95,6 +95,17 @@ test('Store detail takes the count from the reply that has the outlook', async (
   await tapMarker('Shibuya, 2 waiting');
   await screen.findByRole('img', { name: 'Now, 9 waiting' });
   expect(screen.getByTestId('queue-count')).toHaveTextContent(/9 people waiting/);
+});
+
+test("Store detail does not pass on the map's trouble while its own reading holds", async () => {
+  const trouble = 'Live counts did not load.';
+  network.intercept = (request, send) => (request.url.endsWith('/live') ? Promise.reject(new TypeError()) : send());
+  await launchOnMap(/^Shibuya/);
+  await screen.findByText(trouble);
+  await tapMarker(/^Shibuya/);
+  await screen.findByRole('img', { name: 'Now, 2 waiting' });
+  await untilAnswered();
+  expect(screen.queryByText(trouble)).toBeNull();
 });
 
 test('a holiday closing names the holiday, in the customer’s language', async () => {

@@ -4,6 +4,8 @@ import { noteGivenReminder } from '../alerts/setReminder';
 import { UNTRACKED } from '../api/baseQuery';
 import { deliver, NO_REPLY, type Setback } from '../api/deliver';
 import { profileApi } from '../settings/endpoints';
+import { chosenIn } from '../settings/profile';
+import { selectSettings, settingsChanged } from '../settings/slice';
 import type { AppThunk } from '../types';
 import { deletionSetBack } from './deletionSlice';
 import {
@@ -73,5 +75,14 @@ export function deleteAccount(uid: string): AppThunk<Promise<Setback | null>> {
     dispatch(clearAccount({ uid, reason: 'deleted' }));
     await auth.deleteUser(uid);
     return null;
+  };
+}
+
+/** For an account that was made only to prove an address. Its settings were the device's own, and they stay. */
+export function deleteNeedlessAccount(uid: string): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    const chosen = chosenIn(selectSettings(getState()));
+    await dispatch(deleteAccount(uid));
+    if (!selectOwnerUid(getState())) dispatch(settingsChanged(chosen));
   };
 }
